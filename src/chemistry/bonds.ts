@@ -1,0 +1,71 @@
+import { findContacts } from './contacts';
+import { ELEMENTS, type ElementSymbol } from './elements';
+import { computeDistance } from './geometry';
+import type { Structure } from './structure';
+
+/** Two atoms are bonded below this multiple of the sum of their covalent radii. */
+export const BOND_FACTOR = 1.2;
+
+/** From BOND_FACTOR up to this multiple, a bond is forming or breaking. */
+export const STRETCHED_BOND_FACTOR = 1.5;
+
+/** Each list holds atom index pairs `[a0, b0, a1, b1, …]` with `a < b`, in no particular order. */
+export interface BondLists {
+  bonds: Uint16Array;
+  stretchedBonds: Uint16Array;
+}
+
+/** Returns the sum of the covalent radii in Å. */
+export function sumCovalentRadii(first: ElementSymbol, second: ElementSymbol): number {
+  return ELEMENTS[first].covalentRadius + ELEMENTS[second].covalentRadius;
+}
+
+/** Returns the flat index pairs closer than `factor` times the sum of their covalent radii. */
+export function findCovalentPairs(structure: Structure, factor: number): number[] {
+  const radii = structure.elements.map(element => factor * ELEMENTS[element].covalentRadius);
+  return findContacts(structure.positions, radii);
+}
+
+/** Returns the adjacency list of the graph whose edges are the flat index `pairs`. */
+export function listNeighbors(atomCount: number, pairs: ArrayLike<number>): number[][] {
+  const neighbors = Array.from({ length: atomCount }, (): number[] => []);
+  for (let index = 0; index < pairs.length; index += 2) {
+    neighbors[pairs[index]].push(pairs[index + 1]);
+    neighbors[pairs[index + 1]].push(pairs[index]);
+  }
+  return neighbors;
+}
+
+/** Two atoms that share a bonded neighbour span a bond angle, so they have no stretched bond. */
+export function findBonds(structure: Structure): BondLists {
+  const { elements, positions } = structure;
+  const pairs = findCovalentPairs(structure, STRETCHED_BOND_FACTOR);
+
+  const bonds: number[] = [];
+  const longPairs: number[] = [];
+  for (let index = 0; index < pairs.length; index += 2) {
+    const a = pairs[index];
+    const b = pairs[index + 1];
+    const maxBondLength = BOND_FACTOR * sumCovalentRadii(elements[a], elements[b]);
+    if (computeDistance(positions, a, b) < maxBondLength) {
+      bonds.push(a, b);
+    } else {
+      longPairs.push(a, b);
+    }
+  }
+
+  const neighbors = listNeighbors(elements.length, bonds);
+  const stretchedBonds: number[] = [];
+  for (let index = 0; index < longPairs.length; index += 2) {
+    const a = longPairs[index];
+    const b = longPairs[index + 1];
+    if (!hasCommonIndex(neighbors[a], neighbors[b])) {
+      stretchedBonds.push(a, b);
+    }
+  }
+  return { bonds: new Uint16Array(bonds), stretchedBonds: new Uint16Array(stretchedBonds) };
+}
+
+function hasCommonIndex(first: readonly number[], second: readonly number[]): boolean {
+  return first.some(atomIndex => second.includes(atomIndex));
+}

@@ -1,0 +1,50 @@
+import { computeExtent } from './geometry';
+import { MIN_ATOM_DISTANCE } from './limits';
+
+/**
+ * Returns every pair of atoms closer than the sum of their `radii` (Å), as a flat list
+ * `[a0, b0, a1, b1, …]` with `a < b` in each pair.
+ *
+ * Sweep and prune: the atoms are sorted along the longest axis, and each is compared only with the
+ * following atoms that are within reach on that axis.
+ */
+export function findContacts(positions: Float64Array, radii: readonly number[]): number[] {
+  const { size } = computeExtent(positions);
+  const sweepAxis = Math.max(0, size.indexOf(Math.max(...size)));
+  const order = radii
+    .map((_, atomIndex) => atomIndex)
+    .sort((a, b) => positions[3 * a + sweepAxis] - positions[3 * b + sweepAxis]);
+
+  // Coordinates and radii in sweep order; u is the sweep axis.
+  const u = order.map(atomIndex => positions[3 * atomIndex + sweepAxis]);
+  const v = order.map(atomIndex => positions[3 * atomIndex + ((sweepAxis + 1) % 3)]);
+  const w = order.map(atomIndex => positions[3 * atomIndex + ((sweepAxis + 2) % 3)]);
+  const sortedRadii = order.map(atomIndex => radii[atomIndex]);
+  const maxRadius = Math.max(...radii);
+  const atomCount = order.length;
+
+  const pairs: number[] = [];
+  for (let i = 0; i < atomCount; i++) {
+    const cutoff = sortedRadii[i] + maxRadius;
+    const sweepEnd = u[i] + cutoff;
+    for (let j = i + 1; j < atomCount && u[j] < sweepEnd; j++) {
+      const dv = v[j] - v[i];
+      if (dv > cutoff || dv < -cutoff) {
+        continue;
+      }
+      const du = u[j] - u[i];
+      const dw = w[j] - w[i];
+      const radiusSum = sortedRadii[i] + sortedRadii[j];
+      if (du * du + dv * dv + dw * dw < radiusSum * radiusSum) {
+        pairs.push(Math.min(order[i], order[j]), Math.max(order[i], order[j]));
+      }
+    }
+  }
+  return pairs;
+}
+
+/** Returns the pairs of atoms closer than MIN_ATOM_DISTANCE, in the format of `findContacts`. */
+export function findOverlaps(positions: Float64Array): number[] {
+  const radii = new Array<number>(positions.length / 3).fill(MIN_ATOM_DISTANCE / 2);
+  return findContacts(positions, radii);
+}

@@ -1,0 +1,21 @@
+import { ELEMENTS } from './elements';
+import type { SystemState } from './system';
+
+type ChargedAtoms = Pick<SystemState, 'atoms' | 'charge'>;
+
+/** Beyond this absolute charge, extra electrons are unbound and results are only qualitative. */
+const MAX_QUANTITATIVE_CHARGE = 2;
+
+/** The result is negative when `charge` exceeds the total nuclear charge. */
+export function countElectrons({ atoms, charge }: ChargedAtoms): number {
+  return atoms.reduce((sum, atom) => sum + ELEMENTS[atom.element].atomicNumber, 0) - charge;
+}
+
+/** An odd electron count leaves one electron unpaired. A system without atoms has none. */
+export function isOpenShell(system: ChargedAtoms): boolean {
+  return system.atoms.length > 0 && countElectrons(system) % 2 === 1;
+}
+
+export function isChargeQualitative(charge: number): boolean {
+  return Math.abs(charge) > MAX_QUANTITATIVE_CHARGE;
+}

@@ -1,0 +1,177 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { Structure } from '@/src/chemistry/structure';
+
+import { decodeMessage, encodeMessage } from './codec';
+import type { EngineRun, RunOptions } from './EngineRun';
+import type { EngineStatus } from './engineStatus';
+import type { EngineTransport } from './EngineTransport';
+import type {
+  EngineReply,
+  EngineRequest,
+  Evaluation,
+  RunConfig,
+  UnavailableCause,
+} from './protocol';
+import { RunController } from './RunController';
+
+export const STARTUP_TIMEOUT_MS = 20_000;
+
+/** Restarts without a result in between, after which the engine counts as unavailable. */
+export const MAX_CONSECUTIVE_RESTARTS = 3;
+
+interface PendingEvaluation {
+  request: EngineRequest;
+  resolve(evaluation: Evaluation): void;
+  reject(error: Error): void;
+}
+
+/** The app's side of the engine: its life cycle, single-point evaluations and runs. */
+export class EngineClient {
+  readonly statusStore = createStore<EngineStatus>(() => ({ state: 'starting' }));
+
+  private readonly transport: EngineTransport;
+  private readonly pendingEvaluations = new Map<number, PendingEvaluation>();
+  private nextRequestId = 0;
+  private activeRun: RunController | null = null;
+  /** Increases with every `start` request. A frame of an earlier revision is outdated. */
+  private revision = 0;
+  private restartCount = 0;
+  private startupTimer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(transport: EngineTransport) {
+    this.transport = transport;
+  }
+
+  connect(): void {
+    this.setStatus({ state: 'starting' });
+    this.startupTimer = setTimeout(() => this.markUnavailable('timeout'), STARTUP_TIMEOUT_MS);
+    this.transport.connect({
+      onMessage: message => this.handleReply(decodeMessage<EngineReply>(message)),
+      onTerminate: () => this.restartEngine(),
+      onLoadError: () => this.markUnavailable('loadFailed'),
+    });
+  }
+
+  disconnect(): void {
+    this.activeRun?.pause();
+    this.transport.disconnect();
+    this.setStatus({ state: 'starting' });
+  }
+
+  /** Starts the engine again after it became unavailable. */
+  retry(): void {
+    this.restartCount = 0;
+    this.connect();
+  }
+
+  /**
+   * Evaluates a structure without affecting a run. Waits for a starting engine, and rejects when
+   * the engine is unavailable or the result is not finite.
+   */
+  evaluate(structure: Structure, charge: number): Promise<Evaluation> {
+    const status = this.statusStore.getState();
+    if (status.state === 'unavailable') {
+      return Promise.reject(createUnavailableError(status.cause));
+    }
+    return new Promise((resolve, reject) => {
+      const requestId = this.nextRequestId++;
+      const request: EngineRequest = { type: 'evaluate', requestId, structure, charge };
+      this.pendingEvaluations.set(requestId, { request, resolve, reject });
+      if (status.state === 'ready') {
+        this.sendRequest(request);
+      }
+    });
+  }
+
+  /** Starts dynamics or a relaxation as soon as the engine is ready, and pauses any other run. */
+  startRun(config: RunConfig, options: RunOptions): EngineRun {
+    const run = new RunController(config, options, controller => this.activateRun(controller));
+    run.resume();
+    return run;
+  }
+
+  private activateRun(run: RunController): void {
+    if (this.activeRun !== run) {
+      this.activeRun?.pause();
+      this.activeRun?.unload();
+      this.activeRun = run;
+    }
+    if (this.statusStore.getState().state === 'ready') {
+      this.loadActiveRun();
+    }
+  }
+
+  private loadActiveRun(): void {
+    this.revision++;
+    this.activeRun?.load(this.revision, request => this.sendRequest(request));
+  }
+
+  private sendRequest(request: EngineRequest): void {
+    this.transport.send(encodeMessage(request));
+  }
+
+  private handleReply(reply: EngineReply): void {
+    switch (reply.type) {
+      case 'ready':
+        this.pendingEvaluations.forEach(({ request }) => this.sendRequest(request));
+        this.loadActiveRun();
+        this.setStatus({ state: 'ready' });
+        break;
+      case 'startupFailed':
+        this.markUnavailable(reply.cause);
+        break;
+      case 'evaluation':
+        this.restartCount = 0;
+        this.takeEvaluation(reply.requestId)?.resolve(reply.evaluation);
+        break;
+      case 'evaluationFailed':
+        this.takeEvaluation(reply.requestId)?.reject(new Error(reply.message));
+        break;
+      case 'frame':
+        this.restartCount = 0;
+        if (reply.revision === this.revision) {
+          this.activeRun?.receiveFrame(reply.frame);
+        }
+        break;
+      case 'crashed':
+        console.error(`The engine threw an exception: ${reply.message}`);
+        this.restartEngine();
+        break;
+    }
+  }
+
+  private takeEvaluation(requestId: number): PendingEvaluation | undefined {
+    const evaluation = this.pendingEvaluations.get(requestId);
+    this.pendingEvaluations.delete(requestId);
+    return evaluation;
+  }
+
+  private restartEngine(): void {
+    if (this.restartCount < MAX_CONSECUTIVE_RESTARTS) {
+      this.restartCount++;
+      this.connect();
+    } else {
+      this.markUnavailable('terminated');
+    }
+  }
+
+  private markUnavailable(cause: UnavailableCause): void {
+    this.transport.disconnect();
+    this.pendingEvaluations.forEach(({ reject }) => reject(createUnavailableError(cause)));
+    this.pendingEvaluations.clear();
+    this.setStatus({ state: 'unavailable', cause });
+  }
+
+  private setStatus(status: EngineStatus): void {
+    clearTimeout(this.startupTimer);
+    if (status.state !== 'ready') {
+      this.activeRun?.unload();
+    }
+    this.statusStore.setState(status, true);
+  }
+}
+
+function createUnavailableError(cause: UnavailableCause): Error {
+  return new Error(`engine status must not be "unavailable", got cause "${cause}"`);
+}

@@ -1,0 +1,35 @@
+import type { Vector3 } from '@/src/chemistry/vector';
+import type { DistanceRestraint } from '@/src/simulation/restraints';
+import type { AtomDrag, SimulationSettings } from '@/src/simulation/types';
+
+import type { SimulationFrame } from './protocol';
+
+export type RunSpeed = 'slow' | 'normal' | 'fast';
+
+/** A frame has fewer steps when its time budget is spent first. */
+export const MAX_STEPS_PER_FRAME: Record<RunSpeed, number> = { slow: 1, normal: 6, fast: 1000 };
+
+/** The engine starts no further step of a frame after this time. */
+export const FRAME_TIME_BUDGET_MS = 13;
+
+export interface RunOptions {
+  speed: RunSpeed;
+  /** Receives every frame in order. The last one has a status other than `running`. */
+  onFrame(frame: SimulationFrame): void;
+}
+
+/** The handle of one run. It continues by itself after the engine restarts. */
+export interface EngineRun {
+  /** Takes effect at once: `onFrame` is not called again until `resume`. */
+  pause(): void;
+  /** Continues from the last delivered frame, and pauses any other run. */
+  resume(): void;
+  setSpeed(speed: RunSpeed): void;
+  /** A change of box or charge applies from the last delivered frame on. */
+  updateSettings(settings: Partial<SimulationSettings>): void;
+  /** Replaces one atom's velocity (Å/ps). */
+  pushAtom(atomIndex: number, velocity: Vector3): void;
+  /** Attaches, moves or (with null) releases the drag spring. */
+  setDrag(drag: AtomDrag | null): void;
+  setRestraints(restraints: readonly DistanceRestraint[]): void;
+}

@@ -1,0 +1,178 @@
+import type { Vector3 } from '@/src/chemistry/vector';
+import type { DistanceRestraint } from '@/src/simulation/restraints';
+import type { AtomDrag, SimulationSettings } from '@/src/simulation/types';
+
+import {
+  FRAME_TIME_BUDGET_MS,
+  MAX_STEPS_PER_FRAME,
+  type EngineRun,
+  type RunOptions,
+  type RunSpeed,
+} from './EngineRun';
+import type { EngineRequest, RunConfig, SimulationFrame } from './protocol';
+
+/** Android holds each message until the next vsync, so one request would idle the engine. */
+const MAX_REQUESTS_IN_FLIGHT = 2;
+
+/** The engine is up to two frames ahead, and these settings must match the state on screen. */
+const SETTINGS_THAT_RELOAD = ['boxEnabled', 'boxLength', 'charge'] as const;
+
+type RequestSender = (request: EngineRequest) => void;
+
+/** Paces one run and keeps what is needed to load it into the engine again. */
+export class RunController implements EngineRun {
+  /** Starts the run from its last delivered frame. */
+  private config: RunConfig;
+  private speed: RunSpeed;
+  private drag: AtomDrag | null = null;
+  private readonly onFrame: RunOptions['onFrame'];
+  private readonly requestLoad: (run: RunController) => void;
+
+  /** Null while the engine does not hold this run. */
+  private sendRequest: RequestSender | null = null;
+  private inFlightCount = 0;
+  /** Frames that arrived during a pause. Their analysis reports are deltas, so none is dropped. */
+  private bufferedFrames: SimulationFrame[] = [];
+  /** Null while paused. */
+  private animationFrameId: number | null = null;
+  private isRequestDue = false;
+  private hasEnded = false;
+
+  /** `requestLoad` asks the client to call `load` as soon as the engine is ready. */
+  constructor(config: RunConfig, options: RunOptions, requestLoad: (run: RunController) => void) {
+    this.config = config;
+    this.speed = options.speed;
+    this.onFrame = options.onFrame;
+    this.requestLoad = requestLoad;
+  }
+
+  pause(): void {
+    if (this.animationFrameId !== null) {
+      cancelAnimationFrame(this.animationFrameId);
+      this.animationFrameId = null;
+    }
+  }
+
+  resume(): void {
+    if (this.hasEnded || !this.isPaused()) {
+      return;
+    }
+    if (!this.sendRequest) {
+      this.requestLoad(this);
+    }
+    this.scheduleTick();
+  }
+
+  setSpeed(speed: RunSpeed): void {
+    this.speed = speed;
+  }
+
+  updateSettings(changes: Partial<SimulationSettings>): void {
+    const previousSettings = this.config.settings;
+    const settings = { ...previousSettings, ...changes };
+    this.config = { ...this.config, settings };
+    if (!this.sendRequest) {
+      return;
+    }
+    if (SETTINGS_THAT_RELOAD.some(key => settings[key] !== previousSettings[key])) {
+      this.requestLoad(this);
+    } else {
+      this.sendRequest({ type: 'updateSettings', settings: changes });
+    }
+  }
+
+  pushAtom(atomIndex: number, velocity: Vector3): void {
+    this.sendRequest?.({ type: 'pushAtom', atomIndex, velocity });
+  }
+
+  setDrag(drag: AtomDrag | null): void {
+    this.drag = drag;
+    this.sendRequest?.({ type: 'setDrag', drag });
+  }
+
+  setRestraints(restraints: readonly DistanceRestraint[]): void {
+    this.config = { ...this.config, restraints };
+    this.sendRequest?.({ type: 'setRestraints', restraints });
+  }
+
+  /** Starts the run in the engine, from its last delivered frame. */
+  load(revision: number, sendRequest: RequestSender): void {
+    this.unload();
+    this.sendRequest = sendRequest;
+    sendRequest({ type: 'start', revision, config: this.config });
+    if (this.drag) {
+      sendRequest({ type: 'setDrag', drag: this.drag });
+    }
+  }
+
+  /** Records that the engine no longer holds this run. */
+  unload(): void {
+    this.sendRequest = null;
+    this.inFlightCount = 0;
+    this.bufferedFrames = [];
+  }
+
+  receiveFrame(frame: SimulationFrame): void {
+    this.inFlightCount--;
+    this.bufferedFrames.push(frame);
+    // Request first, so that the engine works while the app draws.
+    this.requestFrames();
+    this.deliverFrames();
+  }
+
+  private isPaused(): boolean {
+    return this.animationFrameId === null;
+  }
+
+  private scheduleTick(): void {
+    this.animationFrameId = requestAnimationFrame(() => {
+      this.scheduleTick();
+      this.isRequestDue = true;
+      this.requestFrames();
+      this.deliverFrames();
+    });
+  }
+
+  /** Fast keeps the engine busy. The other speeds request one frame per display frame. */
+  private requestFrames(): void {
+    while (
+      this.sendRequest &&
+      !this.isPaused() &&
+      this.inFlightCount < MAX_REQUESTS_IN_FLIGHT &&
+      (this.isRequestDue || this.speed === 'fast')
+    ) {
+      this.isRequestDue = false;
+      this.inFlightCount++;
+      this.sendRequest({
+        type: 'advance',
+        maxStepCount: MAX_STEPS_PER_FRAME[this.speed],
+        timeBudgetMs: FRAME_TIME_BUDGET_MS,
+      });
+    }
+  }
+
+  private deliverFrames(): void {
+    while (!this.isPaused()) {
+      const frame = this.bufferedFrames.shift();
+      if (!frame) {
+        return;
+      }
+      this.config = continueFromFrame(this.config, frame);
+      if (frame.status !== 'running') {
+        this.hasEnded = true;
+        this.pause();
+      }
+      this.onFrame(frame);
+    }
+  }
+}
+
+function continueFromFrame(config: RunConfig, frame: SimulationFrame): RunConfig {
+  return {
+    ...config,
+    structure: { elements: config.structure.elements, positions: frame.positions },
+    velocities: frame.velocities,
+    startStep: frame.step,
+    molecules: frame.analysis.molecules ?? config.molecules,
+  };
+}

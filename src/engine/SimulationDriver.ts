@@ -1,0 +1,96 @@
+import { findBonds } from '@/src/chemistry/bonds';
+import { computeTemperature } from '@/src/simulation/kinetics';
+import type { Potential } from '@/src/simulation/potential';
+import { Simulation } from '@/src/simulation/Simulation';
+import { convertStepsToPs } from '@/src/simulation/units';
+
+import { createTrajectoryAnalyzer } from './analysis/trajectoryAnalyzer';
+import type { TrajectoryAnalyzer } from './analysis/types';
+import type { RunCommand, RunConfig, SimulationFrame } from './protocol';
+
+/** Steps a simulation, analyses its trajectory and reports both as frames. */
+export class SimulationDriver {
+  private readonly simulation: Simulation;
+  /** Null in a relaxation, which has no trajectory in time. */
+  private readonly analyzer: TrajectoryAnalyzer | null;
+
+  constructor(potential: Potential, config: RunConfig) {
+    this.simulation = new Simulation(potential, config);
+    this.analyzer =
+      config.task === 'dynamics'
+        ? createTrajectoryAnalyzer(config.structure.elements, config.molecules)
+        : null;
+    if (!this.isUnstable()) {
+      this.analyzer?.observeState(this.simulation.state);
+    }
+  }
+
+  /**
+   * Takes steps until the run ends, `maxStepCount` is reached or `timeBudgetMs` is spent. The
+   * trajectory does not depend on how the steps are divided between calls.
+   */
+  advance(maxStepCount: number, timeBudgetMs = Infinity): SimulationFrame {
+    const { simulation } = this;
+    const deadlineMs = performance.now() + timeBudgetMs;
+    let stepCount = 0;
+    let kineticEnergySumEv = 0;
+    while (simulation.status === 'running' && stepCount < maxStepCount) {
+      simulation.advanceStep();
+      if (this.isUnstable()) {
+        break;
+      }
+      stepCount++;
+      kineticEnergySumEv += simulation.state.kineticEnergyEv;
+      this.analyzer?.observeState(simulation.state);
+      if (performance.now() >= deadlineMs) {
+        break;
+      }
+    }
+    const meanKineticEnergyEv =
+      stepCount > 0 ? kineticEnergySumEv / stepCount : simulation.state.kineticEnergyEv;
+    return this.createFrame(stepCount, meanKineticEnergyEv);
+  }
+
+  applyCommand(command: RunCommand): void {
+    const { simulation } = this;
+    switch (command.type) {
+      case 'updateSettings':
+        simulation.settings = { ...simulation.settings, ...command.settings };
+        break;
+      case 'setRestraints':
+        simulation.restraints = command.restraints;
+        break;
+      case 'pushAtom':
+        simulation.pushAtom(command.atomIndex, command.velocity);
+        break;
+      case 'setDrag':
+        simulation.setDrag(command.drag);
+        break;
+    }
+  }
+
+  private isUnstable(): boolean {
+    return this.simulation.status === 'unstable';
+  }
+
+  private createFrame(stepCount: number, meanKineticEnergyEv: number): SimulationFrame {
+    const { elements, state, status } = this.simulation;
+    return {
+      ...state,
+      ...findBonds({ elements, positions: state.positions }),
+      status,
+      stepCount,
+      timePs: this.analyzer ? convertStepsToPs(state.step) : 0,
+      positions: state.positions.slice(),
+      velocities: state.velocities.slice(),
+      partialCharges: state.partialCharges.slice(),
+      meanTemperatureK: computeTemperature(meanKineticEnergyEv, elements.length),
+      analysis: this.analyzer?.drainReport() ?? {
+        molecules: null,
+        events: [],
+        clips: [],
+        samples: null,
+      },
+    };
+  }
+}

@@ -1,0 +1,56 @@
+import type { Potential } from '@/src/simulation/potential';
+
+import { decodeMessage, encodeMessage } from './codec';
+import { evaluateStructure } from './evaluateStructure';
+import type { EngineReply, EngineRequest } from './protocol';
+import { SimulationDriver } from './SimulationDriver';
+
+export type MessageHandler = (message: string) => void;
+
+/**
+ * Creates the engine, which holds one run at a time. It posts `ready` and returns the handler for
+ * encoded requests. It uses no timers, because a hidden WebView may throttle them.
+ */
+export function createEngine(potential: Potential, postMessage: MessageHandler): MessageHandler {
+  let run: { revision: number; driver: SimulationDriver } | null = null;
+
+  function postReply(reply: EngineReply): void {
+    postMessage(encodeMessage(reply));
+  }
+
+  function handleRequest(request: EngineRequest): void {
+    if (request.type === 'evaluate') {
+      postReply(createEvaluationReply(potential, request));
+    } else if (request.type === 'start') {
+      run = { revision: request.revision, driver: new SimulationDriver(potential, request.config) };
+    } else if (!run) {
+      throw new Error(`request.type "${request.type}" requires an earlier "start" request`);
+    } else if (request.type === 'advance') {
+      const frame = run.driver.advance(request.maxStepCount, request.timeBudgetMs);
+      postReply({ type: 'frame', revision: run.revision, frame });
+    } else {
+      run.driver.applyCommand(request);
+    }
+  }
+
+  postReply({ type: 'ready' });
+  return message => {
+    try {
+      handleRequest(decodeMessage<EngineRequest>(message));
+    } catch (error) {
+      postReply({ type: 'crashed', message: String(error) });
+    }
+  };
+}
+
+function createEvaluationReply(
+  potential: Potential,
+  { requestId, structure, charge }: Extract<EngineRequest, { type: 'evaluate' }>
+): EngineReply {
+  try {
+    const evaluation = evaluateStructure(potential, structure, charge);
+    return { type: 'evaluation', requestId, evaluation };
+  } catch (error) {
+    return { type: 'evaluationFailed', requestId, message: String(error) };
+  }
+}

@@ -1,0 +1,90 @@
+import type { Molecule } from '@/src/chemistry/species';
+import type { Structure } from '@/src/chemistry/structure';
+import type { Vector3 } from '@/src/chemistry/vector';
+import type { DistanceRestraint } from '@/src/simulation/restraints';
+import type {
+  AtomDrag,
+  SimulationConfig,
+  SimulationSettings,
+  SimulationStatus,
+} from '@/src/simulation/types';
+
+import type { AnalysisReport } from './analysis/types';
+
+export interface RunConfig extends SimulationConfig {
+  /** The molecules that an earlier run last reported, when this run continues it. */
+  molecules?: Molecule[];
+}
+
+/** The state of a run after a batch of steps. Each frame owns its arrays. */
+export interface SimulationFrame {
+  /** An `unstable` frame holds the last stable state, so every number in a frame is finite. */
+  status: SimulationStatus;
+  /** Counts iterations in a relaxation. */
+  step: number;
+  /** Stays 0 in a relaxation. */
+  timePs: number;
+  /** Number of steps since the previous frame. */
+  stepCount: number;
+  /** In Å, 3N. */
+  positions: Float64Array;
+  /** In Å/ps, 3N. Zero in a relaxation. */
+  velocities: Float64Array;
+  /** In units of e, N. */
+  partialCharges: Float64Array;
+  /** Flat pairs of atom indices. */
+  bonds: Uint16Array;
+  stretchedBonds: Uint16Array;
+  /** The model's energy, without restraints and the drag spring. */
+  potentialEnergyEv: number;
+  kineticEnergyEv: number;
+  restraintEnergyEv: number;
+  /** Mean over the `stepCount` steps of this frame. */
+  meanTemperatureK: number;
+  /** The largest net force on one atom, in eV/Å. */
+  maxForce: number;
+  /** Molecules, events, clips and samples since the previous frame. Empty in a relaxation. */
+  analysis: AnalysisReport;
+}
+
+/** A single-point evaluation of the potential. */
+export interface Evaluation {
+  energyEv: number;
+  /** In eV/Å, 3N. */
+  forces: Float64Array;
+  maxForce: number;
+  partialCharges: Float64Array;
+}
+
+/** A change to the run that the engine holds. */
+export type RunCommand =
+  | { type: 'updateSettings'; settings: Partial<SimulationSettings> }
+  | { type: 'pushAtom'; atomIndex: number; velocity: Vector3 }
+  | { type: 'setDrag'; drag: AtomDrag | null }
+  | { type: 'setRestraints'; restraints: readonly DistanceRestraint[] };
+
+/** Client to engine. The engine handles requests in order. */
+export type EngineRequest =
+  | { type: 'evaluate'; requestId: number; structure: Structure; charge: number }
+  | { type: 'start'; revision: number; config: RunConfig }
+  | { type: 'advance'; maxStepCount: number; timeBudgetMs: number }
+  | RunCommand;
+
+/**
+ * - `noWebAssembly`: the WebView has no WebAssembly, as in iOS Lockdown Mode.
+ * - `outdatedWebView`: its WebAssembly cannot compile the SIMD kernel.
+ * - `timeout`: the engine did not report within the start-up timeout.
+ * - `terminated`: its process terminated repeatedly.
+ * - `loadFailed`: any other start-up error.
+ */
+export type UnavailableCause =
+  'noWebAssembly' | 'outdatedWebView' | 'timeout' | 'terminated' | 'loadFailed';
+
+/** Engine to client. `revision` is that of the run's `start` request. */
+export type EngineReply =
+  | { type: 'ready' }
+  | { type: 'startupFailed'; cause: UnavailableCause }
+  | { type: 'evaluation'; requestId: number; evaluation: Evaluation }
+  | { type: 'evaluationFailed'; requestId: number; message: string }
+  | { type: 'frame'; revision: number; frame: SimulationFrame }
+  | { type: 'crashed'; message: string };

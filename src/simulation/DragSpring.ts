@@ -1,0 +1,54 @@
+import { findBonds, listNeighbors } from '@/src/chemistry/bonds';
+import type { Structure } from '@/src/chemistry/structure';
+import type { Vector3 } from '@/src/chemistry/vector';
+
+import type { AtomDrag } from './types';
+
+/** In eV/Å². */
+const STIFFNESS = 4;
+/** In eV/Å. With MIN_FRICTION it limits a dragged atom to 140 Å/ps. */
+const MAX_FORCE = 14;
+/** Friction coefficient of the dragged atom in eV·ps/Å². */
+const MIN_FRICTION = 0.1;
+/** Friction coefficient in eV·ps/Å² that the dragged atom's bonded neighbours share. */
+const NEIGHBOR_FRICTION = 0.12;
+
+/**
+ * Pulls one atom towards `target` with a capped, damped spring. Friction on the atom's bonded
+ * neighbours turns the drag speed into bond tension: a slow drag moves the whole molecule, and a
+ * fast one pulls the atom off.
+ */
+export class DragSpring {
+  readonly atomIndex: number;
+  target: Vector3;
+  private readonly friction: number;
+  private readonly neighborIndices: readonly number[];
+
+  constructor(drag: AtomDrag, structure: Structure, masses: Float64Array) {
+    this.atomIndex = drag.atomIndex;
+    this.target = drag.target;
+    const criticalFriction = 2 * Math.sqrt(STIFFNESS * masses[drag.atomIndex]);
+    this.friction = Math.max(MIN_FRICTION, criticalFriction);
+    this.neighborIndices = listNeighbors(masses.length, findBonds(structure).bonds)[drag.atomIndex];
+  }
+
+  addForces(positions: Float64Array, velocities: Float64Array, forces: Float64Array): void {
+    const { target, neighborIndices } = this;
+    const offset = 3 * this.atomIndex;
+    let squaredDistance = 0;
+    for (let axis = 0; axis < 3; axis++) {
+      squaredDistance += (target[axis] - positions[offset + axis]) ** 2;
+    }
+    const cappedStiffness = Math.min(STIFFNESS, MAX_FORCE / Math.sqrt(squaredDistance));
+
+    for (let axis = 0; axis < 3; axis++) {
+      forces[offset + axis] +=
+        cappedStiffness * (target[axis] - positions[offset + axis]) -
+        this.friction * velocities[offset + axis];
+      for (const neighborIndex of neighborIndices) {
+        const index = 3 * neighborIndex + axis;
+        forces[index] -= (NEIGHBOR_FRICTION / neighborIndices.length) * velocities[index];
+      }
+    }
+  }
+}

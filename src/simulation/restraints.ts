@@ -1,0 +1,78 @@
+/**
+ * A spring on the distance between two atoms. Its rest length moves linearly from `startDistance`
+ * to `endDistance` and then stays there. Times are on the simulation's clock, so a restraint acts
+ * at the same steps at every speed.
+ */
+export interface DistanceRestraint {
+  atomIndices: readonly [number, number];
+  /** `upperBound` only pulls the atoms together, `lowerBound` only pushes them apart. */
+  kind: 'harmonic' | 'upperBound' | 'lowerBound';
+  /** Rest length in Å at `startTimePs`. */
+  startDistance: number;
+  /** Rest length in Å from `endTimePs` on. */
+  endDistance: number;
+  /** The restraint is inactive before this time. */
+  startTimePs: number;
+  endTimePs: number;
+  /** The restraint is inactive from this time on. By default it is never released. */
+  releaseTimePs?: number;
+  /** Spring constant in eV/Å². */
+  stiffness: number;
+  /** Force cap in eV/Å. */
+  maxForce: number;
+}
+
+/** Returns the restraint's rest length in Å at `timePs`. */
+export function computeRestLength(restraint: DistanceRestraint, timePs: number): number {
+  const { startDistance, endDistance, startTimePs, endTimePs } = restraint;
+  if (timePs >= endTimePs) {
+    return endDistance;
+  }
+  const progress = Math.max(0, (timePs - startTimePs) / (endTimePs - startTimePs));
+  return startDistance + progress * (endDistance - startDistance);
+}
+
+/** Adds the forces of the restraints active at `timePs` to `forces`. Returns their energy in eV. */
+export function addRestraintForces(
+  restraints: readonly DistanceRestraint[],
+  timePs: number,
+  positions: Float64Array,
+  forces: Float64Array
+): number {
+  let energyEv = 0;
+  for (const restraint of restraints) {
+    if (timePs >= restraint.startTimePs && timePs < (restraint.releaseTimePs ?? Infinity)) {
+      energyEv += addRestraintForce(restraint, timePs, positions, forces);
+    }
+  }
+  return energyEv;
+}
+
+function addRestraintForce(
+  restraint: DistanceRestraint,
+  timePs: number,
+  positions: Float64Array,
+  forces: Float64Array
+): number {
+  const { atomIndices, kind, stiffness, maxForce } = restraint;
+  const firstOffset = 3 * atomIndices[0];
+  const secondOffset = 3 * atomIndices[1];
+  const dx = positions[secondOffset] - positions[firstOffset];
+  const dy = positions[secondOffset + 1] - positions[firstOffset + 1];
+  const dz = positions[secondOffset + 2] - positions[firstOffset + 2];
+  const distance = Math.sqrt(dx * dx + dy * dy + dz * dz);
+
+  const extension = distance - computeRestLength(restraint, timePs);
+  const minTension = kind === 'upperBound' ? 0 : -maxForce;
+  const maxTension = kind === 'lowerBound' ? 0 : maxForce;
+  const tension = Math.min(maxTension, Math.max(minTension, stiffness * extension));
+
+  for (let axis = 0; axis < 3; axis++) {
+    const separation = positions[secondOffset + axis] - positions[firstOffset + axis];
+    const force = (tension * separation) / distance;
+    forces[firstOffset + axis] += force;
+    forces[secondOffset + axis] -= force;
+  }
+  // E = ½·k·x² below the cap, continued linearly above it.
+  return tension * (extension - tension / (2 * stiffness));
+}

@@ -1,0 +1,13 @@
+import type { PotentialResult } from './potential';
+import { computeMaxNorm } from './vectorArrays';
+
+/** In Å/ps. */
+export const MAX_STABLE_SPEED = 500;
+
+export function isResultFinite(result: PotentialResult): boolean {
+  return Number.isFinite(result.energy) && Number.isFinite(computeMaxNorm(result.forces));
+}
+
+export function isStateStable(result: PotentialResult, velocities: Float64Array): boolean {
+  return isResultFinite(result) && computeMaxNorm(velocities) <= MAX_STABLE_SPEED;
+}

@@ -1,0 +1,43 @@
+import type { Structure } from '@/src/chemistry/structure';
+import type { SystemSettings } from '@/src/chemistry/system';
+import type { Vector3 } from '@/src/chemistry/vector';
+
+import type { DistanceRestraint } from './restraints';
+
+/** Settings that can change during a run. */
+export interface SimulationSettings extends SystemSettings {
+  /** When false, the total energy is conserved. */
+  thermostatEnabled: boolean;
+}
+
+/** `dynamics` is velocity Verlet; `relaxation` is FIRE minimisation. */
+export type SimulationTask = 'dynamics' | 'relaxation';
+
+/**
+ * Every status but `running` is final. A relaxation ends as `converged` or `stepLimit`, dynamics
+ * as `completed` at its `endStep`, and either can end as `unstable`.
+ */
+export type SimulationStatus = 'running' | 'converged' | 'stepLimit' | 'completed' | 'unstable';
+
+/** Everything that determines a trajectory. The simulation copies the arrays. */
+export interface SimulationConfig {
+  task: SimulationTask;
+  structure: Structure;
+  /** In Å/ps, 3N. When absent or all zero, dynamics draws them at the target temperature. */
+  velocities?: Float64Array;
+  settings: SimulationSettings;
+  /** A 32-bit integer. Default 0. */
+  seed?: number;
+  /** The step number of the given state. Default 0. */
+  startStep?: number;
+  /** Dynamics completes at this step number. By default it never does. */
+  endStep?: number;
+  /** They act in dynamics only. */
+  restraints?: readonly DistanceRestraint[];
+}
+
+/** A spring from one atom to a point in Å. */
+export interface AtomDrag {
+  atomIndex: number;
+  target: Vector3;
+}

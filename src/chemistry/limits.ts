@@ -27,3 +27,7 @@ export function isInRange(value: number, range: NumericRange): boolean {
 export function clampToRange(value: number, range: NumericRange): number {
   return Math.min(range.max, Math.max(range.min, value));
 }
+
+export function isValidCharge(charge: number): boolean {
+  return Number.isInteger(charge) && isInRange(charge, CHARGE_RANGE);
+}

@@ -2,6 +2,7 @@ import type { ElementSymbol } from './elements';
 import { createId } from './identifier';
 import { DEFAULT_BOX_LENGTH, DEFAULT_TEMPERATURE_K } from './limits';
 import type { Structure } from './structure';
+import type { Vector3 } from './vector';
 
 /** Position in Å, velocity in Å/ps. */
 export interface Atom {
@@ -36,6 +37,10 @@ export const EMPTY_SYSTEM: SystemState = {
   boxLength: DEFAULT_BOX_LENGTH,
   targetTemperature: DEFAULT_TEMPERATURE_K,
 };
+
+export function getAtomPosition(atom: Atom): Vector3 {
+  return [atom.x, atom.y, atom.z];
+}
 
 export function extractStructure(atoms: readonly Atom[]): Structure {
   const positions = new Float64Array(3 * atoms.length);

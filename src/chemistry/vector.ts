@@ -39,3 +39,10 @@ export function normalizeVector(vector: Vector3, fallback: Vector3 = [1, 0, 0]):
   const length = computeLength(vector);
   return length < MIN_DIRECTION_LENGTH ? fallback : scaleVector(vector, 1 / length);
 }
+
+export function computeSquaredDistance(a: Vector3, b: Vector3): number {
+  const dx = a[0] - b[0];
+  const dy = a[1] - b[1];
+  const dz = a[2] - b[2];
+  return dx * dx + dy * dy + dz * dz;
+}

@@ -1,0 +1,118 @@
+import { BOND_FACTOR, findCovalentPairs, listNeighbors } from '../bonds';
+import { ELEMENTS, type ElementSymbol } from '../elements';
+import { formatFormula } from '../formula';
+import { MAX_ATOM_COUNT, MIN_ATOM_DISTANCE } from '../limits';
+import { createStructure } from '../structure';
+import { extractStructure, getAtomPosition, type SystemState } from '../system';
+import {
+  addScaledVector,
+  computeSquaredDistance,
+  normalizeVector,
+  subtractVectors,
+  type Vector3,
+} from '../vector';
+import { appendStructure } from './atoms';
+import { listBondArrangements, listConeDirections, TETRAHEDRAL, TRIGONAL } from './bondDirections';
+import { isInsideBox } from './box';
+import { refuseEdit, type EditResult } from './result';
+
+/** Atoms within this distance in Å of the heavy atom influence where its hydrogens go. */
+const OBSTACLE_RADIUS = 2.8;
+
+/** The cost of a site is the sum of 1/r⁴ over the obstacles, with r in Å. */
+const OVERLAP_COST = 1 / MIN_ATOM_DISTANCE ** 4;
+const OUTSIDE_BOX_COST = 1;
+
+/** A hydrogen whose ideal site is occupied deviates from it by this angle. */
+const DEVIATION_RADIANS = Math.PI / 4;
+
+/** Adds hydrogens until every heavy atom has as many bonded neighbours as its usual valence. */
+export function addHydrogens(system: SystemState): EditResult {
+  const { atoms } = system;
+  const bonds = findCovalentPairs(extractStructure(atoms), BOND_FACTOR);
+  const neighbors = listNeighbors(atoms.length, bonds);
+  const missingCounts = atoms.map(({ element }, atomIndex) =>
+    element === 'H' ? 0 : Math.max(0, ELEMENTS[element].valence - neighbors[atomIndex].length)
+  );
+  const addedCount = missingCounts.reduce((sum, count) => sum + count, 0);
+  if (addedCount === 0) {
+    return refuseEdit('valencesFilled');
+  }
+  if (atoms.length + addedCount > MAX_ATOM_COUNT) {
+    return refuseEdit('tooManyAtoms');
+  }
+
+  // Each hydrogen joins `positions`, so the later ones avoid it.
+  const positions = atoms.map(getAtomPosition);
+  missingCounts.forEach((missingCount, atomIndex) => {
+    if (missingCount > 0) {
+      positions.push(...findHydrogenSites(system, atomIndex, neighbors[atomIndex], positions));
+    }
+  });
+  const sites = positions.slice(atoms.length);
+  return appendStructure(system, createStructure(sites.map(([x, y, z]) => ['H', x, y, z])));
+}
+
+/** Returns a message such as `Added 6 H: C₆H₆ → C₆H₁₂`. */
+export function describeAddedHydrogens(before: SystemState, after: SystemState): string {
+  const [formulaBefore, formulaAfter] = [before, after].map(({ atoms }) =>
+    formatFormula(atoms.map(atom => atom.element))
+  );
+  return `Added ${after.atoms.length - before.atoms.length} H: ${formulaBefore} → ${formulaAfter}`;
+}
+
+/** Returns the least crowded positions that complete the valence of one heavy atom. */
+function findHydrogenSites(
+  system: SystemState,
+  atomIndex: number,
+  neighborIndices: readonly number[],
+  positions: readonly Vector3[]
+): Vector3[] {
+  const { element } = system.atoms[atomIndex];
+  const center = positions[atomIndex];
+  const bondLength = getHydrogenBondLength(element);
+  const obstacles = positions.filter(
+    position =>
+      position !== center &&
+      computeSquaredDistance(position, center) < OBSTACLE_RADIUS * OBSTACLE_RADIUS
+  );
+  const computeSite = (direction: Vector3) => addScaledVector(center, direction, bondLength);
+  const computeCost = (direction: Vector3) =>
+    computeSiteCost(computeSite(direction), obstacles, system);
+
+  const arrangements = listBondArrangements(
+    neighborIndices.map(index => normalizeVector(subtractVectors(positions[index], center))),
+    ELEMENTS[element].valence - neighborIndices.length,
+    element === 'B' ? TRIGONAL : TETRAHEDRAL
+  );
+  const directions = findMinimum(arrangements, arrangement =>
+    arrangement.reduce((sum, direction) => sum + computeCost(direction), 0)
+  );
+  return directions
+    .map(direction =>
+      computeCost(direction) < OVERLAP_COST
+        ? direction
+        : findMinimum(listConeDirections(direction, DEVIATION_RADIANS), computeCost)
+    )
+    .map(computeSite);
+}
+
+/** Returns a starting length within 1.0–1.1 Å for every element; Relax finds the true one. */
+function getHydrogenBondLength(element: ElementSymbol): number {
+  return element === 'N' || element === 'O' || element === 'F' ? 1.01 : 1.09;
+}
+
+function computeSiteCost(site: Vector3, obstacles: readonly Vector3[], system: SystemState) {
+  let cost = isInsideBox(site, system) ? 0 : OUTSIDE_BOX_COST;
+  for (const obstacle of obstacles) {
+    const squaredDistance = computeSquaredDistance(site, obstacle);
+    cost += 1 / (squaredDistance * squaredDistance);
+  }
+  return cost;
+}
+
+/** Returns the first of the candidates with the lowest cost. */
+function findMinimum<T>(candidates: readonly T[], computeCost: (candidate: T) => number): T {
+  const costs = candidates.map(computeCost);
+  return candidates[costs.indexOf(Math.min(...costs))];
+}

@@ -1,0 +1,11 @@
+export { addAtom, appendStructure, deleteAtom, replaceStructure } from './atoms';
+export type { PlacementTarget } from './atoms';
+export { setBox } from './box';
+export { setCharge } from './charge';
+export { addHydrogens, describeAddedHydrogens } from './hydrogens';
+export { moveAtom } from './move';
+export { addTemplate, placeBeside } from './placement';
+export { describeRefusal } from './result';
+export type { EditRefusal, EditResult } from './result';
+export { MOLECULE_TEMPLATES } from './templates';
+export type { MoleculeTemplate } from './templates';

@@ -1,0 +1,33 @@
+import { parseJson } from './json';
+import { createStoredValue, type StoredValue } from './storedValue';
+import { decodeRecord, encodeRecord, RECORD_JSON_PREFIX, type RecordFormat } from './versioning';
+
+/** Stores versioned records under `key`, as a JSON array. A corrupt record costs only itself. */
+export function createStoredList<T extends object>(
+  format: RecordFormat<T> & { key: string }
+): StoredValue<readonly T[]> {
+  return createStoredValue<readonly T[]>({
+    key: format.key,
+    fallback: [],
+    serialize(records) {
+      const entries = records.map(record => encodeRecord(record, format));
+      return entries.includes(null) ? null : JSON.stringify(entries);
+    },
+    deserialize(text) {
+      const json = parseJson(text);
+      const entries: unknown[] = Array.isArray(json) ? json : recoverEntries(text);
+      const records = entries
+        .map(entry => decodeRecord(entry, format))
+        .filter(record => record !== null);
+      return { value: records, isCorrupt: !Array.isArray(json) || records.length < entries.length };
+    },
+  });
+}
+
+/** Parses each record of a truncated or otherwise malformed array separately. */
+function recoverEntries(text: string): unknown[] {
+  return text
+    .split(RECORD_JSON_PREFIX)
+    .slice(1)
+    .map(chunk => parseJson(RECORD_JSON_PREFIX + chunk.slice(0, chunk.lastIndexOf('}') + 1)));
+}

@@ -1,8 +1,7 @@
 import { findOverlaps } from '../contacts';
-import { sumAtomicNumbers } from '../electrons';
 import { computeDistance } from '../geometry';
-import { isValidCharge } from '../limits';
 import { createStructure, getPosition, type AtomRow, type Structure } from '../structure';
+import { parseCharge, parseColumnLayout, type ColumnLayout } from './comment';
 import {
   describeXyzError,
   MAX_COORDINATE,
@@ -12,10 +11,7 @@ import {
 } from './errors';
 import { splitFrames, type NumberedLine } from './frames';
 import { validateHeader } from './header';
-import { ATOM_TOKEN_COUNT, parseElement, parseNumber, splitAtomTokens } from './tokens';
-
-/** Matches `charge=-1`, `Charge = "+1"` and RDKit's `charge=-1=`, but not `partial_charge=0.4`. */
-const CHARGE_FIELD = /\bcharge\s*=\s*["']?([^\s"'=,;)]*)/i;
+import { parseElement, parseNumber, splitTokens } from './tokens';
 
 export interface ParsedXyz {
   ok: true;
@@ -45,12 +41,13 @@ export function parseXyz(text: string, { checkGeometry = true } = {}): XyzResult
   }
 
   const { commentLine, atomLines } = frames[0];
-  const rows = atomLines.map(parseAtomLine);
+  const layout = parseColumnLayout(commentLine.text);
+  const rows = atomLines.map(atomLine => parseAtomLine(atomLine, layout));
   if (!rows.every(isAtomRow)) {
     return createFailure(rows.filter(row => 'code' in row));
   }
   const structure = createStructure(rows);
-  const { charge, errors } = parseCharge(commentLine, structure);
+  const { charge, errors } = parseCharge(commentLine, structure.elements);
   if (checkGeometry) {
     errors.push(...validateGeometry(structure, atomLines));
   }
@@ -81,16 +78,18 @@ function isAtomRow(row: AtomRow | XyzError): row is AtomRow {
   return Array.isArray(row);
 }
 
-function parseAtomLine({ line, text }: NumberedLine): AtomRow | XyzError {
-  const tokens = splitAtomTokens(text);
-  if (tokens.length < ATOM_TOKEN_COUNT) {
+function parseAtomLine({ line, text }: NumberedLine, layout: ColumnLayout): AtomRow | XyzError {
+  const { elementIndex, xIndex } = layout;
+  const tokenCount = Math.max(elementIndex + 1, xIndex + 3);
+  const tokens = splitTokens(text, tokenCount);
+  if (tokens.length < tokenCount) {
     return { code: 'missingCoordinates', line };
   }
-  const element = parseElement(tokens[0]);
+  const element = parseElement(tokens[elementIndex]);
   if (element === null) {
-    return { code: 'unknownElement', line, symbol: tokens[0] };
+    return { code: 'unknownElement', line, symbol: tokens[elementIndex] };
   }
-  const coordinateTokens = tokens.slice(1);
+  const coordinateTokens = tokens.slice(xIndex, xIndex + 3);
   const coordinates = coordinateTokens.map(parseNumber);
   const [x, y, z] = coordinates;
   if (x === null || y === null || z === null) {
@@ -98,24 +97,6 @@ function parseAtomLine({ line, text }: NumberedLine): AtomRow | XyzError {
   }
   // An exponent such as 1e999 overflows to Infinity.
   return Number.isFinite(x + y + z) ? [element, x, y, z] : { code: 'coordinateOutOfRange', line };
-}
-
-function parseCharge(
-  { line, text }: NumberedLine,
-  structure: Structure
-): { charge: number | null; errors: XyzError[] } {
-  const token = CHARGE_FIELD.exec(text)?.[1];
-  if (token === undefined) {
-    return { charge: null, errors: [] };
-  }
-  const charge = parseNumber(token);
-  if (charge === null || !isValidCharge(charge)) {
-    return { charge: null, errors: [{ code: 'invalidCharge', line, token }] };
-  }
-  if (charge > sumAtomicNumbers(structure.elements)) {
-    return { charge: null, errors: [{ code: 'negativeElectronCount', line, charge }] };
-  }
-  return { charge, errors: [] };
 }
 
 /** Returns at most one error for each atom. */

@@ -17,11 +17,11 @@ const ELEMENTS_BY_TOKEN = new Map<string, ElementSymbol>(
 );
 
 /** The element and x, y, z. */
-export const ATOM_TOKEN_COUNT = 4;
+const ATOM_TOKEN_COUNT = 4;
 
-/** Returns at most ATOM_TOKEN_COUNT tokens. `\s` includes tabs, non-breaking spaces and the BOM. */
-export function splitAtomTokens(line: string): string[] {
-  return line.trim().split(/\s+/, ATOM_TOKEN_COUNT);
+/** Returns the first `maxCount` tokens. `\s` includes tabs, non-breaking spaces and the BOM. */
+export function splitTokens(line: string, maxCount: number): string[] {
+  return line.trim().split(/\s+/, maxCount);
 }
 
 /** Accepts a Unicode minus, a decimal comma and a Fortran `D` exponent. Returns `null` otherwise. */
@@ -41,7 +41,7 @@ export function parseElement(token: string): ElementSymbol | null {
 
 /** Whether three numbers follow the first token, which need not be a supported element. */
 export function isAtomLine(line: string): boolean {
-  const tokens = splitAtomTokens(line);
+  const tokens = splitTokens(line, ATOM_TOKEN_COUNT);
   return (
     tokens.length === ATOM_TOKEN_COUNT &&
     tokens.slice(1).every(token => parseNumber(token) !== null)

@@ -1,0 +1,24 @@
+import { countElectrons, isChargeQualitative, isOpenShell } from '@/src/chemistry/electrons';
+import { createSystem } from '@/src/chemistry/system';
+import { buildSystem, getTemplate } from '@/test/support/chemistry';
+
+const water = getTemplate('water').structure;
+
+it('subtracts the charge from the nuclear charge', () => {
+  expect(countElectrons(createSystem(water, { charge: -2 }))).toBe(12);
+});
+
+it.each([
+  [0, false],
+  [1, true],
+])('reports water with charge %i as open-shell: %s', (charge, expected) => {
+  expect(isOpenShell(createSystem(water, { charge }))).toBe(expected);
+});
+
+it('does not call a charged system without atoms open-shell', () => {
+  expect(isOpenShell(buildSystem([], { charge: -1 }))).toBe(false);
+});
+
+it('calls results qualitative only beyond a charge of ±2', () => {
+  expect([-3, -2, 2, 3].map(isChargeQualitative)).toEqual([true, false, false, true]);
+});

@@ -1,0 +1,19 @@
+import { z } from 'zod';
+
+import type { NumericRange } from '@/src/chemistry/limits';
+
+export const ATOM_SCALE_RANGE: NumericRange = { min: 0.6, max: 3 };
+
+export const preferencesSchema = z.object({
+  showBox: z.boolean(),
+  showLabels: z.boolean(),
+  /** Multiplies every atom's drawn radius. */
+  atomScale: z.number().min(ATOM_SCALE_RANGE.min).max(ATOM_SCALE_RANGE.max),
+  colorMode: z.enum(['element', 'speed', 'charge']),
+  speed: z.enum(['slow', 'normal', 'fast']),
+  energyUnit: z.enum(['eV', 'kJ/mol']),
+  /** Turns the thermostat off. */
+  isInsulated: z.boolean(),
+});
+
+export type Preferences = z.infer<typeof preferencesSchema>;

@@ -1,0 +1,50 @@
+import { extractStructure, extractVelocities, type Atom } from '@/src/chemistry/system';
+import { computeKineticEnergy, createMasses } from '@/src/simulation/kinetics';
+
+import { getEngineSession } from './engineSession';
+import { workspaceSceneStore } from './scene';
+import { getSystem, isSimulating, updateRunState, useWorkspaceStore } from './workspace';
+
+/** Returns the kinetic energy in eV. */
+export function computeAtomsKineticEnergy(atoms: readonly Atom[]): number {
+  const masses = createMasses(atoms.map(atom => atom.element));
+  return computeKineticEnergy(extractVelocities(atoms), masses);
+}
+
+/**
+ * Updates the energy, maximum force and partial charges of a system that is not being simulated.
+ * At most one request is in flight. An outdated reply is discarded and the request repeated.
+ */
+export async function evaluateSystem(): Promise<void> {
+  const session = getEngineSession();
+  const { atoms, charge } = getSystem();
+  if (!session || session.isEvaluating || atoms.length === 0) {
+    return;
+  }
+
+  session.isEvaluating = true;
+  // A rejection means an unavailable engine or a non-finite result. The readout shows no energy.
+  const evaluation = await session.client
+    .evaluate(extractStructure(atoms), charge)
+    .catch(() => null);
+  session.isEvaluating = false;
+
+  const { system, run, recordedReadout } = useWorkspaceStore.getState();
+  if (isSimulating(run.status)) {
+    return;
+  }
+  if (system.atoms !== atoms || system.charge !== charge) {
+    return evaluateSystem();
+  }
+  if (!evaluation) {
+    updateRunState({ energyEv: null });
+    return;
+  }
+  updateRunState({
+    energyEv: evaluation.energyEv + computeAtomsKineticEnergy(atoms),
+    maxForce: evaluation.maxForce,
+  });
+  if (!recordedReadout) {
+    workspaceSceneStore.setState({ partialCharges: evaluation.partialCharges });
+  }
+}

@@ -1,0 +1,83 @@
+import { findBonds } from '@/src/chemistry/bonds';
+import { setBox } from '@/src/chemistry/editing';
+import type { Structure } from '@/src/chemistry/structure';
+import { updateAtoms } from '@/src/chemistry/system';
+import { convertStepsToPs } from '@/src/simulation/units';
+
+import { reportRefusal } from './edits';
+import { evaluateSystem } from './evaluation';
+import { launchDynamics, pauseRun, stopRun } from './run';
+import { recordingResetChannel, runFrameChannel } from './runEvents';
+import { workspaceSceneStore, type SceneTransition } from './scene';
+import { publishSystem, publishSystemScene } from './systemPublisher';
+import { getSystem, recordUndoEntry, useWorkspaceStore } from './workspace';
+
+export interface RecordedFrame extends Structure {
+  /** In Å/ps, 3N. */
+  velocities: ArrayLike<number> | null;
+  step: number;
+  energyEv: number | null;
+  temperatureK: number;
+}
+
+/** A recorded state of every atom of the current system. */
+export interface RestartFrame {
+  positions: ArrayLike<number>;
+  velocities: ArrayLike<number>;
+  step: number;
+}
+
+/** Calls the listener with every dynamics frame of the Workspace, in order. */
+export const subscribeToRunFrames = runFrameChannel.subscribe;
+
+/** Calls the listener when the frames so far no longer lead to the current atoms. */
+export const subscribeToRecordingReset = recordingResetChannel.subscribe;
+
+/**
+ * Pauses, and shows `frame` in the 3D view and the readout without changing the system. The frame
+ * may hold a subset of the atoms. Any edit or run start shows the system again.
+ */
+export function showRecordedFrame(
+  frame: RecordedFrame,
+  transition: SceneTransition = 'motion'
+): void {
+  pauseRun();
+  const { elements, positions, velocities, step, energyEv, temperatureK } = frame;
+  const structure = { elements, positions };
+  workspaceSceneStore.setState({
+    structure,
+    ...findBonds(structure),
+    velocities,
+    partialCharges: null,
+    transition,
+  });
+  useWorkspaceStore.setState({
+    recordedReadout: { energyEv, temperatureK, timePs: convertStepsToPs(step) },
+  });
+}
+
+/** Shows the current system again after `showRecordedFrame`. */
+export function showLiveSystem(): void {
+  if (useWorkspaceStore.getState().recordedReadout) {
+    publishSystemScene(getSystem(), 'edit');
+    useWorkspaceStore.setState({ recordedReadout: null });
+    void evaluateSystem();
+  }
+}
+
+/** Runs on from `frame`, as one undoable step. Returns false when the frame exceeds the box. */
+export function continueFromFrame({ positions, velocities, step }: RestartFrame): boolean {
+  const system = getSystem();
+  const atoms = updateAtoms(system.atoms, positions, velocities);
+  // The box may have been turned on or shrunk since the frame was recorded.
+  const result = setBox({ ...system, atoms }, system.boxEnabled, system.boxLength);
+  if (!result.ok) {
+    reportRefusal(result.refusal);
+    return false;
+  }
+  stopRun();
+  recordUndoEntry('Continue from here', 'motion');
+  publishSystem(result.system, step, 'motion');
+  launchDynamics();
+  return true;
+}

@@ -1,0 +1,73 @@
+import { findBonds } from '@/src/chemistry/bonds';
+import { findMolecules, type Molecule } from '@/src/chemistry/species';
+import { extractStructure, extractVelocities, type SystemState } from '@/src/chemistry/system';
+import { computeTemperature } from '@/src/simulation/kinetics';
+import { convertStepsToPs } from '@/src/simulation/units';
+
+import { getEngineState } from './engineSession';
+import { computeAtomsKineticEnergy, evaluateSystem } from './evaluation';
+import { recordingResetChannel } from './runEvents';
+import { workspaceSceneStore, type SceneTransition } from './scene';
+import { getRunState, IDLE_RUN, useWorkspaceStore, type RunState } from './workspace';
+
+export function getSceneBoxLength(system: SystemState): number | null {
+  return system.boxEnabled ? system.boxLength : null;
+}
+
+/** Shows `system` in the 3D view. */
+export function publishSystemScene(system: SystemState, transition: SceneTransition): void {
+  const structure = extractStructure(system.atoms);
+  const { partialCharges } = workspaceSceneStore.getState();
+  workspaceSceneStore.setState({
+    structure,
+    ...findBonds(structure),
+    velocities: extractVelocities(system.atoms),
+    // The previous charges stand until the evaluation, so that colours do not flicker in a drag.
+    partialCharges: partialCharges?.length === system.atoms.length ? partialCharges : null,
+    boxLength: getSceneBoxLength(system),
+    transition,
+  });
+}
+
+/**
+ * Makes `system` current at dynamics step `step`. The caller must have stopped the run. Pass the
+ * run's `molecules` when no bond changed, because one frame can show a vibration as a broken bond.
+ */
+export function publishSystem(
+  system: SystemState,
+  step: number,
+  transition: SceneTransition,
+  molecules?: Molecule[]
+): void {
+  publishSystemScene(system, transition);
+  const { structure, bonds } = workspaceSceneStore.getState();
+  useWorkspaceStore.setState({
+    system,
+    molecules: molecules ?? findMolecules(structure.elements, bonds),
+    run: createStoppedRunState(system, step),
+    recordedReadout: null,
+  });
+  void evaluateSystem();
+}
+
+/** Discards everything that refers to the previous trajectory or to its atom indices. */
+export function resetTrajectory(): void {
+  workspaceSceneStore.setState({ highlightedAtoms: [], followedAtoms: null });
+  recordingResetChannel.emit();
+}
+
+function createStoppedRunState({ atoms }: SystemState, step: number): RunState {
+  if (atoms.length === 0) {
+    return IDLE_RUN;
+  }
+  const previous = getRunState();
+  return {
+    ...IDLE_RUN,
+    status: previous.status === 'paused' || step > 0 ? 'paused' : 'idle',
+    step,
+    timePs: convertStepsToPs(step),
+    // A ready engine replies within a frame, so the previous energy stands until then.
+    energyEv: getEngineState() === 'ready' ? previous.energyEv : null,
+    temperatureK: computeTemperature(computeAtomsKineticEnergy(atoms), atoms.length),
+  };
+}

@@ -1,0 +1,113 @@
+import { create } from 'zustand';
+
+import type { Molecule } from '@/src/chemistry/species';
+import { EMPTY_SYSTEM, type SystemState } from '@/src/chemistry/system';
+
+import type { SceneTransition } from './scene';
+
+export const MAX_HISTORY_LENGTH = 100;
+
+export type RunStatus = 'idle' | 'relaxing' | 'running' | 'paused' | 'error';
+
+export type RelaxOutcome = 'converged' | 'stepLimit' | 'cancelled';
+
+export interface Readout {
+  /** Potential plus kinetic energy, or null until the engine has evaluated the system. */
+  energyEv: number | null;
+  timePs: number;
+  temperatureK: number;
+}
+
+export interface RunState extends Readout {
+  status: RunStatus;
+  /** The dynamics step. It continues over a pause and returns to 0 when the atoms are edited. */
+  step: number;
+  /** In eV/Å. */
+  maxForce: number;
+  errorMessage: string | null;
+  /** Simulated time per second of wall time, or null until a run has been measured. */
+  psPerSecond: number | null;
+  relaxStepCount: number;
+  /** How the last relaxation ended, or null when the system has changed since. */
+  relaxOutcome: RelaxOutcome | null;
+}
+
+export interface HistoryEntry {
+  system: SystemState;
+  /** Names the change for the user, such as "Add C". */
+  label: string;
+  /** The dynamics step of `system`. */
+  step: number;
+  /** How the 3D view animates when the change is undone or redone. */
+  transition: SceneTransition;
+}
+
+export interface WorkspaceState {
+  /** During a run it follows the engine at the readout's rate. It is exact at any other time. */
+  system: SystemState;
+  molecules: Molecule[];
+  run: RunState;
+  /** The newest entry is last in both stacks. */
+  undoStack: readonly HistoryEntry[];
+  redoStack: readonly HistoryEntry[];
+  /** The readout of the recorded frame on display, or null while `system` is on display. */
+  recordedReadout: Readout | null;
+  /** False until the first read of the stored system has finished. */
+  isRestored: boolean;
+}
+
+export const IDLE_RUN: RunState = {
+  status: 'idle',
+  step: 0,
+  timePs: 0,
+  energyEv: 0,
+  temperatureK: 0,
+  maxForce: 0,
+  errorMessage: null,
+  psPerSecond: null,
+  relaxStepCount: 0,
+  relaxOutcome: null,
+};
+
+/** Features read this store, and change it only through the actions in this directory. */
+export const useWorkspaceStore = create<WorkspaceState>()(() => ({
+  system: EMPTY_SYSTEM,
+  molecules: [],
+  run: IDLE_RUN,
+  undoStack: [],
+  redoStack: [],
+  recordedReadout: null,
+  isRestored: false,
+}));
+
+export function getSystem(): SystemState {
+  return useWorkspaceStore.getState().system;
+}
+
+export function getRunState(): RunState {
+  return useWorkspaceStore.getState().run;
+}
+
+export function updateRunState(changes: Partial<RunState>): void {
+  useWorkspaceStore.setState({ run: { ...getRunState(), ...changes } });
+}
+
+/** Returns whether the engine is moving the atoms in `status`. */
+export function isSimulating(status: RunStatus): boolean {
+  return status === 'running' || status === 'relaxing';
+}
+
+/** Records the current system as the state before the change named `label`. */
+export function recordUndoEntry(label: string, transition: SceneTransition): HistoryEntry {
+  const { system, run, undoStack } = useWorkspaceStore.getState();
+  const entry = { system, label, step: run.step, transition };
+  useWorkspaceStore.setState({
+    undoStack: [...undoStack, entry].slice(-MAX_HISTORY_LENGTH),
+    redoStack: [],
+  });
+  return entry;
+}
+
+export function getNewestEntry(stack: readonly HistoryEntry[]): HistoryEntry | undefined {
+  return stack[stack.length - 1];
+}

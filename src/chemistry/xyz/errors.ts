@@ -2,8 +2,8 @@ import { ELEMENT_SYMBOLS } from '../elements';
 import { formatAtomCount } from '../labels';
 import { CHARGE_RANGE, MAX_ATOM_COUNT, MIN_ATOM_DISTANCE } from '../limits';
 
-const MAX_TEXT_MEGABYTES = 5;
-export const MAX_XYZ_TEXT_LENGTH = MAX_TEXT_MEGABYTES * 1_000_000;
+export const MAX_XYZ_MEGABYTES = 5;
+export const MAX_XYZ_TEXT_LENGTH = MAX_XYZ_MEGABYTES * 1_000_000;
 export const MAX_XYZ_ERROR_COUNT = 20;
 
 /** Largest absolute coordinate in Å. */
@@ -46,7 +46,7 @@ function describeCause(error: XyzError): [cause: string, hint: string] {
   switch (error.code) {
     case 'textTooLarge':
       return [
-        `the text is larger than ${MAX_TEXT_MEGABYTES} MB`,
+        `the text is larger than ${MAX_XYZ_MEGABYTES} MB`,
         'Keep only the frame that you need.',
       ];
     case 'noAtoms':

@@ -1,4 +1,9 @@
-export { describeXyzError, MAX_XYZ_ERROR_COUNT, MAX_XYZ_TEXT_LENGTH } from './errors';
+export {
+  describeXyzError,
+  MAX_XYZ_ERROR_COUNT,
+  MAX_XYZ_MEGABYTES,
+  MAX_XYZ_TEXT_LENGTH,
+} from './errors';
 export type { XyzError, XyzErrorDescription } from './errors';
 export { formatXyz } from './format';
 export type { XyzFormatOptions } from './format';

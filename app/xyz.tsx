@@ -1,0 +1,1 @@
+export { XyzSheet as default } from '@/src/features/xyz/components/XyzSheet';

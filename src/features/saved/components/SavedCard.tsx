@@ -1,0 +1,66 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants/Layout';
+import { formatAtomCount } from '@/src/chemistry/labels';
+import { Card, CARD_PRESSED_SCALE } from '@/src/components/ui/Card';
+import { IconButton } from '@/src/components/ui/IconButton';
+import { SpringPressable } from '@/src/components/ui/SpringPressable';
+import { Text } from '@/src/components/ui/Text';
+import { TILE_SIZE } from '@/src/components/ui/Tile';
+import { readAtomCount, type SavedStructure } from '@/src/storage/savedStructures';
+
+import { formatSavedDate } from '../labels';
+import { loadSavedStructure } from '../loadSavedStructure';
+import { SavedTile } from './SavedTile';
+
+interface SavedCardProps {
+  saved: SavedStructure;
+  now: Date;
+  onOpenMenu: (saved: SavedStructure) => void;
+}
+
+export const SavedCard = memo(function SavedCard({ saved, now, onOpenMenu }: SavedCardProps) {
+  const atomCount = formatAtomCount(readAtomCount(saved.xyz));
+  const date = formatSavedDate(saved.createdAt, now);
+
+  return (
+    <Card style={styles.card}>
+      <SpringPressable
+        accessibilityLabel={`Load ${saved.name}, ${atomCount}, ${date}`}
+        pressedScale={CARD_PRESSED_SCALE}
+        onPress={() => loadSavedStructure(saved)}
+        style={styles.summary}
+      >
+        <SavedTile saved={saved} size={TILE_SIZE} />
+        <View style={styles.texts}>
+          <Text font="bold" numberOfLines={2}>
+            {saved.name}
+          </Text>
+          <Text variant="label" color="textMuted">
+            {atomCount} · {date}
+          </Text>
+        </View>
+      </SpringPressable>
+      <IconButton
+        icon="more-horizontal"
+        color="textMuted"
+        accessibilityLabel={`Options for ${saved.name}`}
+        onPress={() => onOpenMenu(saved)}
+      />
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', padding: 0, marginBottom: SPACING.md },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    paddingVertical: SPACING.md,
+    paddingLeft: SPACING.md,
+  },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,99 @@
+import { FlashList } from '@shopify/flash-list';
+import { setStringAsync } from 'expo-clipboard';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADII, SPACING } from '@/constants/Layout';
+import { formatFormula } from '@/src/chemistry/formula';
+import { formatAtomCount } from '@/src/chemistry/labels';
+import { extractStructure } from '@/src/chemistry/system';
+import { formatXyz } from '@/src/chemistry/xyz';
+import { Button } from '@/src/components/ui/Button';
+import { EmptyState } from '@/src/components/ui/EmptyState';
+import { Text } from '@/src/components/ui/Text';
+import { useServices } from '@/src/context/services';
+import { useTheme } from '@/src/context/theme';
+import { showToast } from '@/src/store/toast';
+import { useWorkspaceStore } from '@/src/store/workspace';
+
+import { xyzStyles } from './xyzStyles';
+
+/** A constant, so that no user text ever becomes part of a path. */
+const SHARED_FILE_NAME = 'bondfire-structure.xyz';
+
+export function ShowTab({ onPasteRequest }: { onPasteRequest: () => void }) {
+  const { colors } = useTheme();
+  const { files } = useServices();
+  const { atoms, charge } = useWorkspaceStore(state => state.system);
+  const text = useMemo(() => formatXyz(extractStructure(atoms), { charge }), [atoms, charge]);
+
+  async function copyText() {
+    const isCopied = await setStringAsync(text).catch(() => false);
+    if (isCopied) {
+      showToast('XYZ copied', { tone: 'success' });
+    } else {
+      showToast('Couldn’t copy. Try Share instead.', { tone: 'error' });
+    }
+  }
+
+  async function shareText() {
+    try {
+      await files.shareTextFile(SHARED_FILE_NAME, text);
+    } catch {
+      showToast('Couldn’t share the file. Try Copy instead.', { tone: 'error' });
+    }
+  }
+
+  if (atoms.length === 0) {
+    return (
+      <EmptyState
+        icon="file-text"
+        title="No atoms to show"
+        message="Build a structure in the Workspace, or paste one from another program."
+        action={{ label: 'Paste coordinates', onPress: onPasteRequest }}
+      />
+    );
+  }
+  return (
+    <>
+      <View
+        testID="xyz-output"
+        style={[styles.output, { backgroundColor: colors.raised, borderColor: colors.border }]}
+      >
+        <FlashList
+          data={text.trimEnd().split('\n')}
+          renderItem={renderLine}
+          contentContainerStyle={styles.lines}
+        />
+      </View>
+      <Text variant="label" color="textMuted" numberOfLines={2} style={styles.summary}>
+        {formatFormula(atoms.map(atom => atom.element))} · {formatAtomCount(atoms.length)} ·
+        coordinates in Å
+      </Text>
+      <View style={xyzStyles.buttonRow}>
+        <Button
+          label="Share"
+          icon="share"
+          variant="secondary"
+          onPress={shareText}
+          style={xyzStyles.button}
+        />
+        <Button label="Copy" icon="copy" onPress={copyText} style={xyzStyles.button} />
+      </View>
+    </>
+  );
+}
+
+function renderLine({ item }: { item: string }) {
+  return (
+    <Text variant="mono" style={xyzStyles.code}>
+      {item}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  output: { flex: 1, borderRadius: RADII.tile, borderWidth: 1, overflow: 'hidden' },
+  lines: { paddingHorizontal: 14, paddingVertical: SPACING.md },
+  summary: { textAlign: 'center' },
+});

@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { RouteSheet } from '@/src/components/ui/RouteSheet';
+import { SegmentedControl } from '@/src/components/ui/SegmentedControl';
+import { getSystem } from '@/src/store/workspace';
+
+import { PasteTab } from './PasteTab';
+import { ShowTab } from './ShowTab';
+
+const TABS = [
+  { value: 'show', label: 'Show' },
+  { value: 'paste', label: 'Paste' },
+] as const;
+
+type TabName = (typeof TABS)[number]['value'];
+
+export function XyzSheet() {
+  const [tab, setTab] = useState<TabName>(() => (getSystem().atoms.length > 0 ? 'show' : 'paste'));
+
+  return (
+    <RouteSheet title="XYZ coordinates" onClose={router.back}>
+      <SegmentedControl
+        accessibilityLabel="XYZ mode"
+        options={TABS}
+        value={tab}
+        onChange={setTab}
+      />
+      {tab === 'show' ? (
+        <ShowTab onPasteRequest={() => setTab('paste')} />
+      ) : (
+        <PasteTab onImported={router.back} />
+      )}
+    </RouteSheet>
+  );
+}

@@ -1,0 +1,67 @@
+// Checks that the production engine script gives the same results on JavaScriptCore, the engine
+// of the iOS WebView, as on V8.
+
+import assert from 'node:assert/strict';
+
+import { createStructure } from '@/src/chemistry/structure';
+import { decodeMessage, encodeMessage } from '@/src/engine/codec';
+import type { EngineReply, EngineRequest } from '@/src/engine/protocol';
+
+import type { main as exchangeMessages } from './shell/exchangeMessages';
+import { runInShell, type Shell } from './shell/runInShell';
+
+/** The kernel works in single precision, and engines differ in how they round `Math` functions. */
+const TOLERANCE_EV = 1e-3;
+
+/** Chloride beside bromomethane. */
+const structure = createStructure([
+  ['C', 0, 0, 0],
+  ['H', 1.03, 0, -0.33],
+  ['H', -0.52, 0.89, -0.33],
+  ['H', -0.52, -0.89, -0.33],
+  ['Br', 0, 0, 1.98],
+  ['Cl', 0.2, 0.1, -3.1],
+]);
+
+const settings = {
+  charge: -1,
+  boxEnabled: true,
+  boxLength: 10,
+  targetTemperature: 500,
+  thermostatEnabled: true,
+};
+
+const REQUESTS: EngineRequest[] = [
+  { type: 'evaluate', requestId: 0, structure, charge: settings.charge },
+  { type: 'start', revision: 0, config: { task: 'dynamics', structure, settings } },
+  { type: 'advance', maxStepCount: 100, timeBudgetMs: 60_000 },
+];
+
+function computeEnergies(shell: Shell) {
+  const modulePath = require.resolve('./shell/exchangeMessages');
+  const replies = runInShell<typeof exchangeMessages>(
+    shell,
+    modulePath,
+    REQUESTS.map(encodeMessage)
+  );
+  const [startup, singlePoint, dynamics] = replies.map(decodeMessage<EngineReply>);
+  assert.deepEqual(startup, { type: 'ready' });
+  assert.equal(singlePoint.type, 'evaluation');
+  assert.equal(dynamics.type, 'frame');
+  assert.equal(dynamics.frame.step, 100);
+  return {
+    singlePointEv: singlePoint.evaluation.energyEv,
+    afterDynamicsEv: dynamics.frame.potentialEnergyEv,
+  };
+}
+
+const expected = computeEnergies('v8');
+const actual = computeEnergies('jsc');
+console.table({ V8: expected, JavaScriptCore: actual });
+for (const key of ['singlePointEv', 'afterDynamicsEv'] as const) {
+  const differenceEv = Math.abs(actual[key] - expected[key]);
+  assert(
+    differenceEv < TOLERANCE_EV,
+    `${key} must agree within ${TOLERANCE_EV}, got ${differenceEv}`
+  );
+}

@@ -1,0 +1,76 @@
+import { createFakePotential } from '@/dev/potential.fake';
+import { computeDistance } from '@/src/chemistry/geometry';
+import { createStructure, type Structure } from '@/src/chemistry/structure';
+import { createPotentialResult, type Potential } from '@/src/simulation/potential';
+import { Simulation } from '@/src/simulation/Simulation';
+import {
+  advanceSteps,
+  createConfig,
+  HYDROGEN_ATOM,
+  METHANE,
+  type ConfigOverrides,
+} from '@/test/support/simulation';
+
+/** A constant force of 1 eV/Å along x on one atom, which has no minimum. */
+const SLOPE_POTENTIAL: Potential = {
+  evaluate(_elements, positions, _charge, output = createPotentialResult(1)) {
+    output.energy = -positions[0];
+    output.forces.set([1, 0, 0]);
+    return output;
+  },
+};
+
+function relaxStructure(potential: Potential, structure: Structure, overrides?: ConfigOverrides) {
+  const config = createConfig(structure, { ...overrides, task: 'relaxation' });
+  const simulation = new Simulation(potential, config);
+  advanceSteps(simulation, Infinity);
+  return simulation;
+}
+
+describe('relaxation', () => {
+  it('converges when the largest force is below 0.05 eV/Å', () => {
+    const { status, state } = relaxStructure(createFakePotential(), METHANE);
+
+    expect(status).toBe('converged');
+    expect(state.maxForce).toBeLessThan(0.05);
+  });
+
+  it.each([0.6, 2.5])('finds the bond length of a dimer that starts at %f Å', distance => {
+    const dimer = createStructure([
+      ['C', 0, 0, 0],
+      ['C', distance, 0, 0],
+    ]);
+
+    const { state } = relaxStructure(createFakePotential(), dimer);
+
+    expect(computeDistance(state.positions, 0, 1)).toBeCloseTo(1.54, 2);
+  });
+
+  it('takes no step from a minimum', () => {
+    const { status, state } = relaxStructure(createFakePotential(), HYDROGEN_ATOM);
+
+    expect([status, state.step]).toEqual(['converged', 0]);
+  });
+
+  it('stops after 1000 steps', () => {
+    const { status, state } = relaxStructure(SLOPE_POTENTIAL, HYDROGEN_ATOM);
+
+    expect([status, state.step]).toEqual(['stepLimit', 1000]);
+  });
+
+  it('zeroes the velocities', () => {
+    const velocities = new Float64Array(15).fill(3);
+
+    const { state } = relaxStructure(createFakePotential(), METHANE, { velocities });
+
+    expect(state.velocities).toEqual(new Float64Array(15));
+  });
+
+  it('converges on a wall of the box', () => {
+    const settings = { boxEnabled: true, boxLength: 6 };
+
+    const { status, state } = relaxStructure(SLOPE_POTENTIAL, HYDROGEN_ATOM, { settings });
+
+    expect([status, state.positions[0]]).toEqual(['converged', 3]);
+  });
+});

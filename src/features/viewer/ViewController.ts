@@ -1,0 +1,176 @@
+import { createStore } from 'zustand/vanilla';
+
+import { VIEWER_PALETTES, type ViewerPalette } from '@/constants/ViewerColors';
+import type { Vector3 } from '@/src/chemistry/vector';
+import { EMPTY_SCENE, type Scene, type SceneStore } from '@/src/store/scene';
+
+import type { ViewSize } from './camera/framing';
+import { OrbitCamera } from './camera/OrbitCamera';
+import { pickAtom } from './camera/picking';
+import { SceneFramer } from './camera/SceneFramer';
+import { DEFAULT_DISPLAY_OPTIONS } from './displayOptions';
+import type { RenderState } from './rendering/uniforms';
+import { SceneAnimations } from './scene/SceneAnimations';
+import { SceneBuffers } from './scene/SceneBuffers';
+import type { CameraHandle, DisplayOptions, DragMarker, ScreenPoint, ViewTap } from './types';
+
+export interface FrameRenderer {
+  drawFrame(state: RenderState): void;
+}
+
+export interface ViewEnvironment {
+  palette: ViewerPalette;
+  pixelRatio: number;
+  isFocused: boolean;
+  isMotionReduced: boolean;
+}
+
+/** The elapsed time assumed for the first frame after an idle period. */
+const FRAME_DURATION_MS = 1000 / 60;
+
+/** The GL surface is reallocated, and so cleared, a few frames after its view's layout. */
+const FRAME_COUNT_AFTER_RESIZE = 8;
+
+/** Holds the state that outlives a GL context, and draws a frame whenever that state changes. */
+export class ViewController implements CameraHandle {
+  readonly camera = new OrbitCamera();
+  readonly dragMarkerStore = createStore<DragMarker | null>()(() => null);
+  scene = EMPTY_SCENE;
+  environment: ViewEnvironment = {
+    palette: VIEWER_PALETTES.dark,
+    pixelRatio: 1,
+    isFocused: true,
+    isMotionReduced: false,
+  };
+
+  private readonly framer = new SceneFramer(this.camera);
+  private readonly animations = new SceneAnimations();
+  private readonly buffers = new SceneBuffers();
+  private sceneStore: SceneStore | null = null;
+  private options = DEFAULT_DISPLAY_OPTIONS;
+  private renderer: FrameRenderer | null = null;
+  private frameRequest: number | null = null;
+  private pendingFrameCount = 0;
+  private previousFrameTimeMs: number | null = null;
+
+  /** Subscribes to `sceneStore`. Returns a function that unsubscribes and stops drawing. */
+  connectStore(sceneStore: SceneStore): () => void {
+    this.sceneStore = sceneStore;
+    this.updateScene({ ...sceneStore.getState(), transition: 'load' });
+    this.camera.finishEasing();
+    const unsubscribe = sceneStore.subscribe(scene => this.updateScene(scene));
+    return () => {
+      unsubscribe();
+      this.cancelFrame();
+    };
+  }
+
+  /** Draws at once, even without focus: a renderer must compile while its context is alive. */
+  setRenderer(renderer: FrameRenderer): void {
+    this.renderer = renderer;
+    this.drawFrame(0);
+    this.requestFrames();
+  }
+
+  setSize(size: ViewSize): void {
+    if (size.width > 0 && size.height > 0) {
+      this.camera.size = size;
+      this.requestFrames(FRAME_COUNT_AFTER_RESIZE);
+    }
+  }
+
+  setOptions(options: DisplayOptions): void {
+    this.options = options;
+    this.camera.setTarget({ topInset: options.topInset, bottomInset: options.bottomInset });
+    this.requestFrames();
+  }
+
+  setEnvironment(environment: ViewEnvironment): void {
+    this.environment = environment;
+    this.cancelFrame();
+    this.requestFrames();
+  }
+
+  /** The camera stays still for as long as there is a marker. */
+  setDragMarker(dragMarker: DragMarker | null): void {
+    this.dragMarkerStore.setState(dragMarker, true);
+    this.camera.isLocked = dragMarker !== null;
+    if (!dragMarker && this.scene.transition === 'edit') {
+      this.framer.revealAtoms(this.scene);
+    }
+    this.requestFrames();
+  }
+
+  pickAtom(point: ScreenPoint): ViewTap {
+    const projection = this.camera.getProjection();
+    return pickAtom(this.scene.structure, projection, point, this.options.atomScale);
+  }
+
+  fitView(): void {
+    this.followAtoms(null);
+    this.framer.fitScene(this.scene);
+  }
+
+  followAtoms(atomIndices: readonly number[] | null): void {
+    this.sceneStore?.setState({ followedAtoms: atomIndices });
+  }
+
+  getViewCenter(): Vector3 {
+    return this.camera.getProjection().center;
+  }
+
+  requestFrames(frameCount = 1): void {
+    this.pendingFrameCount = Math.max(this.pendingFrameCount, frameCount);
+    if (this.frameRequest === null && this.renderer && this.environment.isFocused) {
+      this.frameRequest = requestAnimationFrame(timeMs => this.handleAnimationFrame(timeMs));
+    }
+  }
+
+  /** Advances the camera and the animations, draws, and returns whether either is still moving. */
+  drawFrame(elapsedMs: number): boolean {
+    const { camera, animations, buffers, options, scene } = this;
+    const { palette, pixelRatio, isMotionReduced } = this.environment;
+    const stepMs = isMotionReduced ? Infinity : elapsedMs;
+    const isCameraMoving = camera.advanceTime(stepMs);
+    const isAnimating = animations.advanceTime(stepMs);
+    buffers.writeScene(scene, options, animations.glows);
+    this.renderer?.drawFrame({
+      buffers,
+      animations,
+      options,
+      palette,
+      pixelRatio,
+      boxLength: scene.boxLength,
+      dragMarker: this.dragMarkerStore.getState(),
+      projection: camera.getProjection(),
+      size: camera.size,
+    });
+    return isCameraMoving || isAnimating;
+  }
+
+  private updateScene(scene: Scene): void {
+    this.framer.updateScene(scene, this.scene);
+    this.animations.updateScene(scene, this.scene);
+    this.scene = scene;
+    this.requestFrames();
+  }
+
+  private handleAnimationFrame(timeMs: number): void {
+    const elapsedMs = timeMs - (this.previousFrameTimeMs ?? timeMs - FRAME_DURATION_MS);
+    this.frameRequest = null;
+    this.pendingFrameCount--;
+    const needsNextFrame = this.drawFrame(elapsedMs) || this.pendingFrameCount > 0;
+    this.previousFrameTimeMs = needsNextFrame ? timeMs : null;
+    if (needsNextFrame) {
+      this.requestFrames();
+    }
+  }
+
+  private cancelFrame(): void {
+    if (this.frameRequest !== null) {
+      cancelAnimationFrame(this.frameRequest);
+    }
+    this.frameRequest = null;
+    this.previousFrameTimeMs = null;
+  }
+}

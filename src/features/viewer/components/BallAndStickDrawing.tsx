@@ -1,0 +1,66 @@
+import { Fragment, useId } from 'react';
+import { Circle, Defs, Line } from 'react-native-svg';
+
+import type { Structure } from '@/src/chemistry/structure';
+
+import type { ViewSize } from '../camera/framing';
+import { getElementShade } from '../thumbnail/elementShades';
+import { computeThumbnailLayout, listHalfSticks, type HalfStick } from '../thumbnail/layout';
+import { BallGradient } from './BallGradient';
+
+interface BallAndStickDrawingProps {
+  structure: Structure;
+  size: ViewSize;
+}
+
+const ATOM_SCALE = 1.15;
+
+/** In points: a narrower stick is one flat line. */
+const MIN_SHADED_STICK_WIDTH = 4;
+
+/** Nested strokes that approximate a lit cylinder. */
+const SHADED_STROKES = [
+  { widthFraction: 1, lightness: -0.34 },
+  { widthFraction: 0.7, lightness: -0.14 },
+  { widthFraction: 0.34, lightness: 0.06 },
+];
+const FLAT_STROKES = [{ widthFraction: 1, lightness: 0 }];
+
+function Stick({ element, start, end, width }: HalfStick & { width: number }) {
+  const strokes = width < MIN_SHADED_STICK_WIDTH ? FLAT_STROKES : SHADED_STROKES;
+  return strokes.map(({ widthFraction, lightness }) => (
+    <Line
+      key={widthFraction}
+      x1={start.x}
+      y1={start.y}
+      x2={end.x}
+      y2={end.y}
+      stroke={getElementShade(element, lightness)}
+      strokeWidth={widthFraction * width}
+    />
+  ));
+}
+
+/** SVG content for a small structure: a shaded circle per atom, painted back to front. */
+export function BallAndStickDrawing({ structure, size }: BallAndStickDrawingProps) {
+  const idPrefix = useId();
+  const { balls, stickWidth } = computeThumbnailLayout(structure, size, ATOM_SCALE);
+  const halfSticks = listHalfSticks(structure, balls);
+  return (
+    <>
+      <Defs>
+        {Array.from(new Set(structure.elements), element => (
+          <BallGradient key={element} id={idPrefix + element} element={element} />
+        ))}
+      </Defs>
+      {balls.map(({ atomIndex, element, x, y, radius }, ballIndex) => (
+        <Fragment key={atomIndex}>
+          {halfSticks[ballIndex].map((halfStick, stickIndex) => (
+            <Stick key={stickIndex} {...halfStick} width={stickWidth} />
+          ))}
+          <Circle cx={x} cy={y} r={radius} fill={`url(#${idPrefix}${element})`} />
+        </Fragment>
+      ))}
+    </>
+  );
+}

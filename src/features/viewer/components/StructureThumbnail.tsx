@@ -1,0 +1,31 @@
+import { memo } from 'react';
+import Svg from 'react-native-svg';
+
+import type { Structure } from '@/src/chemistry/structure';
+
+import { BallAndStickDrawing } from './BallAndStickDrawing';
+import { SpaceFillingDrawing } from './SpaceFillingDrawing';
+
+interface StructureThumbnailProps {
+  structure: Structure;
+  width: number;
+  height: number;
+}
+
+/** Above this, sticks are too thin to see, and a native view per atom slows a list down. */
+const MAX_BALL_AND_STICK_ATOM_COUNT = 48;
+
+/** A picture of `structure` on a transparent background, in its most open orientation. */
+export const StructureThumbnail = memo(function StructureThumbnail({
+  structure,
+  width,
+  height,
+}: StructureThumbnailProps) {
+  const isSmall = structure.elements.length <= MAX_BALL_AND_STICK_ATOM_COUNT;
+  const Drawing = isSmall ? BallAndStickDrawing : SpaceFillingDrawing;
+  return (
+    <Svg width={width} height={height} aria-hidden>
+      <Drawing structure={structure} size={{ width, height }} />
+    </Svg>
+  );
+});

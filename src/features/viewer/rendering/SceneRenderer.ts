@@ -1,0 +1,79 @@
+import type { ExpoWebGLRenderingContext } from 'expo-gl';
+// The package root installs browser polyfills and replaces `console.warn`.
+import Renderer from 'expo-three/build/Renderer';
+import { Camera, Scene, type IUniform } from 'three';
+
+import { LAYER_DEFINITIONS } from './layers';
+import { QuadLayer } from './QuadLayer';
+import {
+  getFrameUniforms,
+  getPaletteUniforms,
+  type RenderState,
+  type UniformValues,
+} from './uniforms';
+
+/** Every uniform block starts at this binding point. */
+const ATOM_BLOCK_BINDING = 0;
+
+/** The GL resources of one context. They are released with it; a new context gets a new renderer. */
+export class SceneRenderer {
+  private readonly renderer: Renderer;
+  private readonly scene = new Scene();
+  /** three requires one, but the shaders project from their own uniforms. */
+  private readonly camera = new Camera();
+  private readonly uniforms: Record<string, IUniform> = {};
+  private readonly layers: QuadLayer[];
+  private readonly atomBlock: WebGLBuffer | null;
+  private previousState: RenderState | null = null;
+
+  constructor(private readonly gl: ExpoWebGLRenderingContext) {
+    this.renderer = new Renderer({ gl });
+    this.renderer.sortObjects = false;
+    this.atomBlock = gl.createBuffer();
+    this.layers = LAYER_DEFINITIONS.map(
+      ({ material }) => new QuadLayer({ ...material, uniforms: this.uniforms })
+    );
+    this.scene.add(...this.layers.map(layer => layer.mesh));
+  }
+
+  drawFrame(state: RenderState): void {
+    const { size, pixelRatio, palette } = state;
+    const previous = this.previousState;
+    if (size !== previous?.size || pixelRatio !== previous.pixelRatio) {
+      // expo-gl never updates `drawingBufferWidth`, so the size comes from the layout.
+      const width = Math.round(size.width * pixelRatio);
+      this.renderer.setSize(width, Math.round(size.height * pixelRatio), false);
+    }
+    if (palette !== previous?.palette) {
+      this.setUniforms(getPaletteUniforms(palette));
+    }
+    this.setUniforms(getFrameUniforms(state));
+    this.uploadAtoms(state.buffers.atoms.data);
+
+    this.layers.forEach((layer, index) => {
+      layer.setInstances(LAYER_DEFINITIONS[index].getInstances(state));
+      // The first frame includes empty layers, so that no shader compiles during a run or a drag.
+      layer.mesh.visible ||= previous === null;
+    });
+    this.renderer.render(this.scene, this.camera);
+    this.gl.endFrameEXP();
+    this.previousState = state;
+  }
+
+  private setUniforms(values: UniformValues): void {
+    for (const name in values) {
+      this.uniforms[name] = { value: values[name] };
+    }
+  }
+
+  /**
+   * Bypasses three, whose `UniformsGroup` uploads each array element with its own call, and whose
+   * data textures set `pixelStorei` parameters that expo-gl does not support.
+   */
+  private uploadAtoms(data: Float32Array): void {
+    const { gl } = this;
+    gl.bindBuffer(gl.UNIFORM_BUFFER, this.atomBlock);
+    gl.bufferData(gl.UNIFORM_BUFFER, data, gl.DYNAMIC_DRAW);
+    gl.bindBufferBase(gl.UNIFORM_BUFFER, ATOM_BLOCK_BINDING, this.atomBlock);
+  }
+}

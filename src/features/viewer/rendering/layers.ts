@@ -1,0 +1,57 @@
+import type { ShaderMaterialParameters } from 'three';
+
+import type { InstanceList } from '../scene/InstanceList';
+import { BACKDROP_SHADER } from './shaders/backdrop';
+import { BALL_SHADER } from './shaders/ball';
+import { BOX_EDGE_COUNT, BOX_SHADER } from './shaders/box';
+import { DRAG_MARKER_SHADER } from './shaders/dragMarker';
+import { GLOW_SHADER } from './shaders/glow';
+import { LABEL_SHADER } from './shaders/label';
+import { RING_SHADER } from './shaders/ring';
+import { STICK_SHADER } from './shaders/stick';
+import type { RenderState } from './uniforms';
+
+interface LayerDefinition {
+  material: ShaderMaterialParameters;
+  getInstances: (state: RenderState) => InstanceList | number;
+}
+
+// three draws all opaque materials first, so every layer is transparent to keep the listed order.
+const WITHOUT_DEPTH = { transparent: true, depthTest: false, depthWrite: false };
+const WRITING_DEPTH = { transparent: true, depthTest: true, depthWrite: true };
+const TESTING_DEPTH = { transparent: true, depthTest: true, depthWrite: false };
+const EDGE_PASS = { ...TESTING_DEPTH, defines: { EDGE_PASS: true } };
+
+/** In drawing order. Each is at most one draw call, whatever the atom count. */
+export const LAYER_DEFINITIONS: readonly LayerDefinition[] = [
+  { material: { ...BACKDROP_SHADER, ...WITHOUT_DEPTH }, getInstances: () => 1 },
+  { material: { ...GLOW_SHADER, ...WITHOUT_DEPTH }, getInstances: ({ buffers }) => buffers.glows },
+  {
+    material: { ...BALL_SHADER, ...WRITING_DEPTH },
+    getInstances: ({ buffers }) => buffers.atoms.count,
+  },
+  {
+    material: { ...STICK_SHADER, ...WRITING_DEPTH },
+    getInstances: ({ buffers }) => buffers.sticks,
+  },
+  { material: { ...STICK_SHADER, ...EDGE_PASS }, getInstances: ({ buffers }) => buffers.sticks },
+  {
+    material: { ...LABEL_SHADER, ...TESTING_DEPTH },
+    getInstances: ({ buffers, options }) => (options.showLabels ? buffers.atoms.count : 0),
+  },
+  {
+    material: { ...BALL_SHADER, ...EDGE_PASS },
+    getInstances: ({ buffers }) => buffers.atoms.count,
+  },
+  {
+    material: { ...BOX_SHADER, ...TESTING_DEPTH },
+    getInstances: ({ boxLength, options }) =>
+      options.showBox && boxLength !== null ? BOX_EDGE_COUNT : 0,
+  },
+  { material: { ...RING_SHADER, ...WITHOUT_DEPTH }, getInstances: ({ buffers }) => buffers.rings },
+  {
+    material: { ...DRAG_MARKER_SHADER, ...WITHOUT_DEPTH },
+    getInstances: ({ buffers, dragMarker }) =>
+      dragMarker && dragMarker.atomIndex < buffers.atoms.count ? 1 : 0,
+  },
+];

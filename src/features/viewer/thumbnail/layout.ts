@@ -1,0 +1,106 @@
+import { BOND_FACTOR, findCovalentPairs, listNeighbors } from '@/src/chemistry/bonds';
+import type { ElementSymbol } from '@/src/chemistry/elements';
+import { getPosition, type Structure } from '@/src/chemistry/structure';
+import { computeDotProduct } from '@/src/chemistry/vector';
+
+import type { ViewSize } from '../camera/framing';
+import { computePrincipalOrientation, rotateOrientation } from '../camera/orientation';
+import { getBallRadius, STICK_RADIUS } from '../scene/radii';
+import type { ScreenPoint } from '../types';
+
+/** Lengths are in points. `z` grows toward the viewer. */
+export interface Ball extends ScreenPoint {
+  atomIndex: number;
+  element: ElementSymbol;
+  z: number;
+  radius: number;
+}
+
+export interface ThumbnailLayout {
+  /** Back to front. */
+  balls: Ball[];
+  stickWidth: number;
+}
+
+export interface HalfStick {
+  element: ElementSymbol;
+  start: ScreenPoint;
+  end: ScreenPoint;
+}
+
+const FILL_FRACTION = 0.8;
+
+/** In Å across the shorter side: keeps one or two atoms from filling the tile. */
+const MIN_SPAN = 2.7;
+
+function projectBalls(structure: Structure, size: ViewSize, atomScale: number): Ball[] {
+  // The long axis leans toward the tile's diagonal, where it has the most room.
+  const roll = -0.6 * (size.height / size.width) ** 2;
+  const { right, up, back } = rotateOrientation(computePrincipalOrientation(structure.positions), {
+    roll,
+  });
+  return structure.elements.map((element, atomIndex) => {
+    const position = getPosition(structure.positions, atomIndex);
+    return {
+      atomIndex,
+      element,
+      x: computeDotProduct(position, right),
+      y: -computeDotProduct(position, up),
+      z: computeDotProduct(position, back),
+      radius: atomScale * getBallRadius(element),
+    };
+  });
+}
+
+function measureSpan(balls: Ball[], axis: 'x' | 'y'): { center: number; length: number } {
+  const min = Math.min(...balls.map(ball => ball[axis] - ball.radius));
+  const max = Math.max(...balls.map(ball => ball[axis] + ball.radius));
+  return { center: (min + max) / 2, length: max - min };
+}
+
+/** Projects `structure` orthographically along its shortest principal axis, to fit `size`. */
+export function computeThumbnailLayout(
+  structure: Structure,
+  size: ViewSize,
+  atomScale: number
+): ThumbnailLayout {
+  const balls = projectBalls(structure, size, atomScale).sort((a, b) => a.z - b.z);
+  const spanX = measureSpan(balls, 'x');
+  const spanY = measureSpan(balls, 'y');
+  const scale = Math.min(
+    (FILL_FRACTION * size.width) / spanX.length,
+    (FILL_FRACTION * size.height) / spanY.length,
+    Math.min(size.width, size.height) / MIN_SPAN
+  );
+  for (const ball of balls) {
+    ball.x = size.width / 2 + scale * (ball.x - spanX.center);
+    ball.y = size.height / 2 + scale * (ball.y - spanY.center);
+    ball.z *= scale;
+    ball.radius *= scale;
+  }
+  return { balls, stickWidth: 2 * STICK_RADIUS * atomScale * scale };
+}
+
+function splitStick(far: Ball, near: Ball): HalfStick[] {
+  const length = Math.hypot(near.x - far.x, near.y - far.y, near.z - far.z);
+  const getPoint = (fraction: number) => ({
+    x: far.x + fraction * (near.x - far.x),
+    y: far.y + fraction * (near.y - far.y),
+  });
+  const surfacePoint = getPoint(Math.min(far.radius / length, 0.5));
+  return [
+    { element: far.element, start: surfacePoint, end: getPoint(0.5) },
+    { element: near.element, start: getPoint(0.5), end: near },
+  ];
+}
+
+/** Returns, for each of the back-to-front `balls`, the sticks that join it to balls behind it. */
+export function listHalfSticks(structure: Structure, balls: Ball[]): HalfStick[][] {
+  const neighbors = listNeighbors(balls.length, findCovalentPairs(structure, BOND_FACTOR));
+  return balls.map((near, index) =>
+    balls
+      .slice(0, index)
+      .filter(far => neighbors[near.atomIndex].includes(far.atomIndex))
+      .flatMap(far => splitStick(far, near))
+  );
+}

@@ -1,0 +1,92 @@
+import type { Ref } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import type { Vector3 } from '@/src/chemistry/vector';
+import type { ColorMode, SceneStore } from '@/src/store/scene';
+
+/** A position or displacement in the view, in points, with `y` pointing down. */
+export interface ScreenPoint {
+  x: number;
+  y: number;
+}
+
+export type AtomPair = readonly [number, number];
+
+export interface DisplayOptions {
+  /** Multiplies every atom's radius. Default 1; 0.6 to 3 (space filling) look right. */
+  atomScale: number;
+  /** Draws the element symbol on each atom. Default `false`. */
+  showLabels: boolean;
+  /** Draws the outline of the scene's box. Default `true`. */
+  showBox: boolean;
+  /** Default `element`. */
+  colorMode: ColorMode;
+  /** Atom indices that get a ring. */
+  ringedAtoms: readonly number[];
+  /** Forming or breaking bonds, drawn in amber at any length. */
+  markedBonds: readonly AtomPair[];
+  /** Height in points that controls cover at the top. The camera centres on the remainder. */
+  topInset: number;
+  /** Height in points that controls or a sheet cover at the bottom. A change is eased. */
+  bottomInset: number;
+}
+
+export interface ViewTap {
+  /** The atom under the finger, or `null` for empty space. */
+  atomIndex: number | null;
+  /** The atom nearest to the tap on screen, or `null` when there are no atoms. */
+  nearestAtomIndex: number | null;
+  /**
+   * The tap in Å: on the surface of the atom when it hits one, otherwise in the screen-parallel
+   * plane through the nearest atom (or through the view centre when there are no atoms).
+   */
+  position: Vector3;
+}
+
+export interface AtomDrag {
+  atomIndex: number;
+  /** The atom's position at the start of the drag plus `displacement`, in Å. */
+  position: Vector3;
+  /** `translation` in Å, in the screen-parallel plane through the atom. */
+  displacement: Vector3;
+  /** The finger's movement since it touched the view. */
+  translation: ScreenPoint;
+}
+
+/** `move` draws a marker at the finger, tied to the atom; `push` draws an arrow from the atom. */
+export type AtomDragMode = 'move' | 'push';
+
+export interface DragMarker extends AtomDrag {
+  mode: AtomDragMode;
+  /** Where the finger is. */
+  point: ScreenPoint;
+}
+
+export interface InputOptions {
+  /** Without it, a drag that starts on an atom rotates the view like any other. */
+  atomDragMode?: AtomDragMode;
+  /** Returns the speed in Å/ps to show beside the arrow of a `push` drag. */
+  getPushSpeed?: (drag: AtomDrag) => number;
+  onTap?: (tap: ViewTap) => void;
+  onAtomDragStart?: (drag: AtomDrag) => void;
+  onAtomDragMove?: (drag: AtomDrag) => void;
+  /** Follows every start. `isCancelled` is set when a second finger or the system ends the drag. */
+  onAtomDragEnd?: (drag: AtomDrag, isCancelled: boolean) => void;
+}
+
+export interface CameraHandle {
+  /** Eases to show the box, or all atoms when there is none. Resets the zoom and stops following. */
+  fitView(): void;
+  /** Keeps the camera on `atomIndices` as they move. `null` returns to the whole system. */
+  followAtoms(atomIndices: readonly number[] | null): void;
+  /** Returns the point in Å at the centre of the view. */
+  getViewCenter(): Vector3;
+}
+
+export interface MoleculeViewProps extends Partial<DisplayOptions>, InputOptions {
+  sceneStore: SceneStore;
+  accessibilityLabel: string;
+  ref?: Ref<CameraHandle>;
+  /** The view fills its parent by default. */
+  style?: StyleProp<ViewStyle>;
+}

@@ -1,0 +1,64 @@
+import type { Reaction } from '@/src/chemistry/reactionEvents';
+import type { Molecule } from '@/src/chemistry/species';
+
+/** A sample is taken at every step that is a multiple of this interval (5 fs). */
+export const SAMPLE_INTERVAL_STEPS = 10;
+
+/** The state of a run after `step` steps. The analyzer copies what it keeps. */
+export interface ObservedState {
+  step: number;
+  /** Å, 3N. */
+  positions: Float64Array;
+  /** Å/ps, 3N. */
+  velocities: Float64Array;
+  potentialEnergyEv: number;
+  kineticEnergyEv: number;
+}
+
+/** Consecutive samples, `SAMPLE_INTERVAL_STEPS` apart, concatenated in time order. */
+export interface SampleBlock {
+  firstStep: number;
+  /** Å, 3N per sample. */
+  positions: Float32Array;
+  /** Å/ps, 3N per sample. */
+  velocities: Float32Array;
+  potentialEnergiesEv: Float64Array;
+  kineticEnergiesEv: Float64Array;
+}
+
+/** A lasting regrouping of atoms into other molecules. */
+export interface ReactionEvent extends Reaction {
+  /** Unique within a trajectory. */
+  id: string;
+  /** For display, such as `OH + H₂ → H₂O + H`. */
+  equation: string;
+}
+
+/** The motion of an event's atoms from 100 fs before the event to 100 fs after it. */
+export interface EventClip {
+  eventId: string;
+  firstStep: number;
+  intervalSteps: number;
+  /** Å. Each frame holds the atoms of `listAtomIndices(event.reactants)`. */
+  positions: Float32Array;
+  /** Of the whole system, one per frame. */
+  potentialEnergiesEv: Float64Array;
+  kineticEnergiesEv: Float64Array;
+}
+
+/** What the analyzer found since the previous report. */
+export interface AnalysisReport {
+  /** The current molecules, or null when they are unchanged. */
+  molecules: Molecule[] | null;
+  events: ReactionEvent[];
+  /** A new event comes with its clip so far. The complete clip follows and replaces it. */
+  clips: EventClip[];
+  samples: SampleBlock | null;
+}
+
+export interface TrajectoryAnalyzer {
+  /** Call with the initial state and then after every step. */
+  observeState(state: ObservedState): void;
+  /** Returns everything found since the previous call. */
+  drainReport(): AnalysisReport;
+}

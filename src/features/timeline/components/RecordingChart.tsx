@@ -1,0 +1,100 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ColorName } from '@/constants/Colors';
+import { MIN_TOUCH_SIZE, SPACING } from '@/constants/Layout';
+import { LineChart } from '@/src/components/ui/LineChart';
+import { ControlText } from '@/src/components/ui/Text';
+import { useTheme } from '@/src/context/theme';
+import { convertStepsToPs } from '@/src/simulation/units';
+
+import { selectReadoutStep, usePlaybackStore } from '../playbackStore';
+import { computeCurvePoint, computeCurves, type CurvePoint } from '../recording/curves';
+import type { RecordingSnapshot } from '../recordingStore';
+
+export interface CurveDefinition {
+  label: string;
+  lineColor: ColorName;
+  labelColor: ColorName;
+  getValue: (point: CurvePoint) => number;
+}
+
+interface RecordingChartProps {
+  snapshot: RecordingSnapshot;
+  curves: readonly CurveDefinition[];
+  formatValue: (value: number) => string;
+  accessibilityLabel: string;
+  minYSpan: number;
+  baselineY?: number;
+  signed?: boolean;
+  /** A control at the end of the legend. */
+  children: ReactNode;
+}
+
+/** Curves over the scrubber's range, with a legend that gives their values at the cursor. */
+export function RecordingChart({
+  snapshot,
+  curves,
+  formatValue,
+  children,
+  ...chartProps
+}: RecordingChartProps) {
+  const { recording } = snapshot;
+  const { colors } = useTheme();
+  const [height, setHeight] = useState(0);
+  const cursorStep = usePlaybackStore(selectReadoutStep);
+  const cursorPoint = computeCurvePoint(recording, cursorStep ?? recording.samples.lastStep);
+
+  const { series, xRange } = useMemo(() => {
+    const { firstStep, lastStep } = snapshot.recording.samples;
+    const points = computeCurves(snapshot.recording);
+    return {
+      xRange: { min: convertStepsToPs(firstStep), max: convertStepsToPs(lastStep) },
+      series: curves.map(({ label, lineColor, getValue }) => ({
+        id: label,
+        color: colors[lineColor],
+        points: points.map(point => ({ x: point.timePs, y: getValue(point) })),
+      })),
+    };
+  }, [snapshot, curves, colors]);
+
+  return (
+    <>
+      <View onLayout={event => setHeight(event.nativeEvent.layout.height)} style={styles.chart}>
+        <LineChart
+          {...chartProps}
+          series={series}
+          height={height}
+          xRange={xRange}
+          xUnit="ps"
+          cursorX={cursorStep === null ? undefined : convertStepsToPs(cursorStep)}
+          style={StyleSheet.absoluteFill}
+        />
+      </View>
+      <View style={styles.legend}>
+        {curves.map(({ label, lineColor, labelColor, getValue }) => (
+          <View accessible key={label} style={styles.entry}>
+            <View style={[styles.dot, { backgroundColor: colors[lineColor] }]} />
+            <View style={styles.entryTexts}>
+              <ControlText variant="caption" color={labelColor}>
+                {label}
+              </ControlText>
+              <ControlText variant="monoSmall">
+                {cursorPoint ? formatValue(getValue(cursorPoint)) : '–'}
+              </ControlText>
+            </View>
+          </View>
+        ))}
+        {children}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { flex: 1 },
+  legend: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center' },
+  entry: { flex: 1, flexDirection: 'row', gap: SPACING.xs },
+  entryTexts: { flexShrink: 1 },
+  dot: { width: 6, height: 6, marginTop: 5, borderRadius: 3 },
+});

@@ -1,0 +1,93 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { SPACING } from '@/constants/Layout';
+import { MAX_FONT_SCALE } from '@/constants/Typography';
+import { BottomSheet } from '@/src/components/ui/BottomSheet';
+import { Chip } from '@/src/components/ui/Chip';
+import { ListRow } from '@/src/components/ui/ListRow';
+import { ControlText, Text } from '@/src/components/ui/Text';
+
+import { useDisplayedSpecies } from '../hooks/useDisplayedSpecies';
+import { useSpeciesHighlight } from '../hooks/useSpeciesHighlight';
+import { selectVisibleSpecies } from '../speciesList';
+
+/** The row's width in pt on a small phone, assumed until it has been measured. */
+const INITIAL_WIDTH = 280;
+
+/** A live count of the molecules in the 3D view by formula. `children` follow the chips. */
+export function SpeciesChips({ children }: { children?: ReactNode }) {
+  const speciesList = useDisplayedSpecies();
+  const { selectedSpecies, toggleSpecies } = useSpeciesHighlight(speciesList);
+  const [isListOpen, setIsListOpen] = useState(false);
+  const [width, setWidth] = useState(INITIAL_WIDTH);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.control);
+
+  const visibleSpecies = selectVisibleSpecies(speciesList, width / fontScale, selectedSpecies);
+  const hiddenCount = speciesList.length - visibleSpecies.length;
+
+  return (
+    <View onLayout={event => setWidth(event.nativeEvent.layout.width)} style={styles.row}>
+      {visibleSpecies.map(species => (
+        <Chip
+          key={species.formula}
+          variant="overlay"
+          label={species.label}
+          accessibilityLabel={species.isProduct ? `${species.label}, new` : species.label}
+          color={species.isProduct ? 'cyanText' : 'text'}
+          selected={species === selectedSpecies}
+          onPress={() => toggleSpecies(species)}
+        />
+      ))}
+      {hiddenCount > 0 && (
+        <Chip
+          variant="overlay"
+          label={`+${hiddenCount}`}
+          accessibilityLabel={`Show all ${speciesList.length} species`}
+          color="textMuted"
+          onPress={() => setIsListOpen(true)}
+        />
+      )}
+      {children}
+      <BottomSheet isOpen={isListOpen} onClose={() => setIsListOpen(false)} title="Species">
+        <View style={styles.list}>
+          <Text variant="label" color="textMuted">
+            Tap one to highlight its molecules.
+          </Text>
+          {speciesList.map(species => (
+            <ListRow
+              key={species.formula}
+              title={species.label}
+              isAccented={species === selectedSpecies}
+              trailing={
+                species.isProduct && (
+                  <ControlText variant="label" font="medium" color="cyanText">
+                    New
+                  </ControlText>
+                )
+              }
+              onPress={() => {
+                toggleSpecies(species);
+                setIsListOpen(false);
+              }}
+            />
+          ))}
+        </View>
+      </BottomSheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 6,
+    // A chip's enlarged touch area works only within its parent.
+    paddingVertical: SPACING.sm,
+    marginVertical: -SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  list: { gap: SPACING.sm },
+});

@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { InlineSheet } from '@/src/components/ui/InlineSheet';
+import { SegmentedControl } from '@/src/components/ui/SegmentedControl';
+
+import { useRecording } from '../hooks/useRecording';
+import { useRecordingStore } from '../recordingStore';
+import { NoRunState } from './NoRunState';
+import { TimelineContent, type TimelineTab } from './TimelineContent';
+
+/** The sheet takes this fraction of the window's height, up to MAX_HEIGHT. */
+const HEIGHT_FRACTION = 0.55;
+const MAX_HEIGHT = 520;
+
+/** In a lower sheet the events do not fit under the curves, and get a tab of their own. */
+const MIN_REGULAR_HEIGHT = 425;
+
+const REGULAR_TABS = [
+  { value: 'energy', label: 'Energy' },
+  { value: 'temperature', label: 'Temperature' },
+] as const;
+
+const COMPACT_TABS = [
+  { value: 'events', label: 'Events' },
+  { value: 'energy', label: 'Energy' },
+  { value: 'temperature', label: 'Temp.' },
+] as const;
+
+interface TimelineSheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  onHeightChange?: (height: number) => void;
+  /** Fills its parent, as the side panel in landscape and on tablets. */
+  isPanel?: boolean;
+}
+
+/** Keep it mounted while it is closed, because it records the runs. */
+export function TimelineSheet({ isPanel = false, ...sheetProps }: TimelineSheetProps) {
+  useRecording();
+  const snapshot = useRecordingStore(state => (sheetProps.isOpen ? state.snapshot : null));
+  const [selectedTab, setSelectedTab] = useState<TimelineTab>('events');
+  const insets = useSafeAreaInsets();
+  const height = Math.min(MAX_HEIGHT, HEIGHT_FRACTION * useWindowDimensions().height);
+
+  const isCompact = height < MIN_REGULAR_HEIGHT;
+  const tab = selectedTab === 'events' && !isCompact ? 'energy' : selectedTab;
+
+  return (
+    <InlineSheet
+      {...sheetProps}
+      title="Timeline"
+      style={isPanel ? [styles.panel, { paddingRight: insets.right }] : { height }}
+      headerAccessory={
+        snapshot && (
+          <SegmentedControl
+            accessibilityLabel="Timeline view"
+            options={isCompact ? COMPACT_TABS : REGULAR_TABS}
+            value={tab}
+            onChange={setSelectedTab}
+            style={isPanel ? styles.narrowTabs : styles.tabs}
+          />
+        )
+      }
+    >
+      {snapshot ? (
+        <TimelineContent snapshot={snapshot} tab={tab} isCompact={isCompact} />
+      ) : (
+        <NoRunState isCompact={isCompact} onClose={sheetProps.onClose} />
+      )}
+    </InlineSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { height: '100%', borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  tabs: { width: 204 },
+  narrowTabs: { width: 184 },
+});

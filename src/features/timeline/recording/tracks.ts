@@ -1,0 +1,105 @@
+import type { ElementSymbol } from '@/src/chemistry/elements';
+import { clampToRange } from '@/src/chemistry/limits';
+import { listAtomIndices, type Molecule } from '@/src/chemistry/species';
+import {
+  SAMPLE_INTERVAL_STEPS,
+  type EventClip,
+  type ReactionEvent,
+} from '@/src/engine/analysis/types';
+import { computeTemperature } from '@/src/simulation/kinetics';
+import type { RecordedFrame } from '@/src/store/recording';
+
+import type { Recording } from './Recording';
+
+/** What the scrubber plays: frames at a fixed interval, of the whole run or of one event. */
+export interface Track {
+  /** Null for the whole run. */
+  event: ReactionEvent | null;
+  firstStep: number;
+  lastStep: number;
+  intervalSteps: number;
+  /** `step` must be the step of a frame. */
+  getFrame(step: number): RecordedFrame;
+  /** The atom indices are those of the track's frames. */
+  getMolecules(step: number): Molecule[];
+}
+
+/** Returns the samples that `recording` holds now. Its frames are valid until the run goes on. */
+export function createRunTrack(recording: Recording): Track {
+  const { elements, samples } = recording;
+  return {
+    event: null,
+    firstStep: samples.firstStep,
+    lastStep: samples.lastStep,
+    intervalSteps: SAMPLE_INTERVAL_STEPS,
+    getFrame(step) {
+      const { positions, velocities, potentialEnergyEv, kineticEnergyEv } = samples.getSample(step);
+      return {
+        step,
+        elements,
+        positions,
+        velocities,
+        energyEv: potentialEnergyEv + kineticEnergyEv,
+        temperatureK: computeTemperature(kineticEnergyEv, elements.length),
+      };
+    },
+    getMolecules: step => recording.getMolecules(step),
+  };
+}
+
+/** Returns a track of the atoms of `event` only. `elements` are those of the whole system. */
+export function createEventTrack(
+  elements: readonly ElementSymbol[],
+  event: ReactionEvent,
+  clip: EventClip
+): Track {
+  const { firstStep, intervalSteps, potentialEnergiesEv, kineticEnergiesEv } = clip;
+  const eventAtoms = listAtomIndices(event.reactants);
+  const eventElements = eventAtoms.map(atomIndex => elements[atomIndex]);
+  const coordinateCount = 3 * eventElements.length;
+  return {
+    event,
+    firstStep,
+    lastStep: firstStep + (potentialEnergiesEv.length - 1) * intervalSteps,
+    intervalSteps,
+    getFrame(step) {
+      const frameIndex = (step - firstStep) / intervalSteps;
+      const start = frameIndex * coordinateCount;
+      return {
+        step,
+        elements: eventElements,
+        positions: new Float64Array(clip.positions.subarray(start, start + coordinateCount)),
+        velocities: null,
+        energyEv: potentialEnergiesEv[frameIndex] + kineticEnergiesEv[frameIndex],
+        temperatureK: computeTemperature(kineticEnergiesEv[frameIndex], elements.length),
+      };
+    },
+    getMolecules: step =>
+      (step < event.step ? event.reactants : event.products).map(({ formula, atomIndices }) => ({
+        formula,
+        atomIndices: atomIndices.map(atomIndex => eventAtoms.indexOf(atomIndex)),
+      })),
+  };
+}
+
+export function findNearestFrameStep(track: Track, step: number): number {
+  const { firstStep, lastStep, intervalSteps } = track;
+  const frameStep = firstStep + Math.round((step - firstStep) / intervalSteps) * intervalSteps;
+  return clampToRange(frameStep, { min: firstStep, max: lastStep });
+}
+
+/** Returns the frame before `step`, with its positions moved linearly toward the next frame. */
+export function interpolateFrame(track: Track, step: number): RecordedFrame {
+  const { firstStep, intervalSteps } = track;
+  const previousStep = firstStep + Math.floor((step - firstStep) / intervalSteps) * intervalSteps;
+  const previous = track.getFrame(previousStep);
+  if (step === previousStep) {
+    return previous;
+  }
+  const next = track.getFrame(previousStep + intervalSteps);
+  const fraction = (step - previousStep) / intervalSteps;
+  const positions = previous.positions.map(
+    (coordinate, index) => coordinate + fraction * (next.positions[index] - coordinate)
+  );
+  return { ...previous, positions };
+}

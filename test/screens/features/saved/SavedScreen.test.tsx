@@ -1,0 +1,265 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { SavedScreen } from '@/src/features/saved/components/SavedScreen';
+import { createSavedStructureList, SAVED_STRUCTURES_KEY } from '@/src/storage/savedStructures';
+import { MAX_VALUE_BYTES } from '@/src/storage/storedValue';
+import { loadSystem, undo } from '@/src/store/history';
+import { getSystem } from '@/src/store/workspace';
+import { buildSavedStructure, serializeSavedStructures } from '@/test/fixtures/savedStructures';
+import { buildSystem } from '@/test/support/chemistry';
+import { advanceTime, renderScreen } from '@/test/support/render';
+
+const SETTINGS = { charge: -1, boxEnabled: true, boxLength: 12, targetTemperature: 800 };
+const chloride = buildSystem([['Cl', 1, 2, 3]], SETTINGS);
+const lesson = buildSavedStructure('Lesson 1', SETTINGS);
+const storageError = new Error('database or disk is full');
+
+async function storeStructures(structures = [lesson]) {
+  await AsyncStorage.setItem(SAVED_STRUCTURES_KEY, serializeSavedStructures(structures));
+}
+
+async function readStoredNames() {
+  const { value } = await createSavedStructureList().read();
+  return value.map(saved => saved.name);
+}
+
+function openSaved(system = chloride) {
+  loadSystem(system, 'Set up');
+  return renderScreen(<SavedScreen />);
+}
+
+async function pressButton(label: string | RegExp) {
+  fireEvent.press(screen.getByLabelText(label));
+  await advanceTime(0);
+}
+
+async function saveCurrent(name: string) {
+  await pressButton('Save current');
+  fireEvent.changeText(screen.getByLabelText('Name'), name);
+  await pressButton('Save');
+}
+
+describe('the list', () => {
+  it('shows a skeleton until the storage has answered', async () => {
+    jest
+      .mocked(AsyncStorage.getItem)
+      .mockImplementationOnce(() => new Promise(resolve => setTimeout(() => resolve(null), 1000)));
+
+    await openSaved();
+    expect(screen.getByLabelText('Loading saved structures')).toBeOnTheScreen();
+
+    await advanceTime(1000);
+    expect(screen.getByText('No saved structures yet.')).toBeOnTheScreen();
+  });
+
+  it('shows name, atom count and date, newest first', async () => {
+    const newer = buildSavedStructure('Lesson 2', { createdAt: new Date().toISOString() });
+    await storeStructures([lesson, newer]);
+
+    await openSaved();
+
+    expect(screen.getAllByLabelText(/^Load /).map(card => card.props.accessibilityLabel)).toEqual([
+      'Load Lesson 2, 3 atoms, Today',
+      expect.stringMatching(/^Load Lesson 1, 3 atoms, \d Mar 2025$/),
+    ]);
+  });
+
+  it('filters a long list by name', async () => {
+    await storeStructures([...'ABCDEFGH'].map(letter => buildSavedStructure(`Class ${letter}`)));
+    await openSaved();
+
+    fireEvent.changeText(screen.getByLabelText('Search saved'), 'class g');
+
+    expect(screen.getByText(/^Class /)).toHaveTextContent('Class G');
+  });
+});
+
+describe('Save current', () => {
+  it('stores the atoms and settings under the trimmed name', async () => {
+    await openSaved();
+
+    await saveCurrent('  Chloride ');
+
+    expect(screen.getByText('1 atom · Today')).toBeOnTheScreen();
+    expect((await createSavedStructureList().read()).value).toMatchObject([
+      { name: 'Chloride', xyz: '1\nCl charge=-1\nCl 1.000000 2.000000 3.000000\n', ...SETTINGS },
+    ]);
+  });
+
+  it.each([
+    ['Enter a name.', ' '],
+    ['Use at most 40 characters.', 'a'.repeat(41)],
+  ])('refuses an invalid name with "%s"', async (message, name) => {
+    await openSaved();
+
+    await saveCurrent(name);
+
+    expect(screen.getByText(message)).toBeOnTheScreen();
+    expect(await readStoredNames()).toEqual([]);
+  });
+
+  it('saves once on a double tap', async () => {
+    await openSaved();
+    await pressButton('Save current');
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Chloride');
+
+    fireEvent.press(screen.getByLabelText('Save'));
+    await pressButton('Save');
+
+    expect(await readStoredNames()).toEqual(['Chloride']);
+  });
+
+  it('explains that an empty Workspace cannot be saved', async () => {
+    await openSaved(buildSystem([]));
+
+    await pressButton('Save current');
+
+    expect(screen.getByText(/Nothing to save yet/)).toBeOnTheScreen();
+  });
+});
+
+describe('a saved structure', () => {
+  beforeEach(() => storeStructures());
+
+  it('loads into the Workspace with its settings', async () => {
+    const { getPathname } = await openSaved(buildSystem([]));
+
+    await pressButton(/^Load Lesson 1/);
+
+    expect(getSystem()).toMatchObject({
+      atoms: [{ element: 'O' }, { y: 0.757 }, { y: -0.757 }],
+      ...SETTINGS,
+    });
+    expect(getPathname()).toBe('/');
+  });
+
+  it('loads as one undo step', async () => {
+    await openSaved();
+    await pressButton('Options for Lesson 1');
+    await pressButton('Load');
+
+    act(undo);
+
+    expect(getSystem()).toEqual(chloride);
+  });
+
+  it('leaves the Workspace unchanged when its atoms are malformed', async () => {
+    await storeStructures([{ ...lesson, xyz: '1\n\nH 0 0' }]);
+    await openSaved();
+
+    await pressButton(/^Load Lesson 1/);
+
+    expect(screen.getByText('“Lesson 1” is damaged and can’t be loaded')).toBeOnTheScreen();
+    expect(getSystem()).toEqual(chloride);
+  });
+
+  it('can be renamed', async () => {
+    await openSaved();
+    await pressButton('Options for Lesson 1');
+    await pressButton('Rename');
+
+    fireEvent.changeText(screen.getByDisplayValue('Lesson 1'), 'Water');
+    await pressButton('Rename');
+
+    expect(screen.getByText('Water')).toBeOnTheScreen();
+    expect(await readStoredNames()).toEqual(['Water']);
+  });
+
+  it.each([
+    ['Delete', []],
+    ['Cancel', ['Lesson 1']],
+  ])('follows the answer "%s" to the delete confirmation', async (answer, expectedNames) => {
+    await openSaved();
+    await pressButton('Options for Lesson 1');
+    await pressButton('Delete');
+
+    await pressButton(answer);
+
+    expect(await readStoredNames()).toEqual(expectedNames);
+  });
+});
+
+describe('a rejected read', () => {
+  beforeEach(async () => {
+    await storeStructures();
+    jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(storageError);
+  });
+
+  it('shows a toast and the empty state', async () => {
+    await openSaved();
+
+    expect(screen.getByText('Couldn’t read your saved structures')).toBeOnTheScreen();
+    expect(screen.getByText('No saved structures yet.')).toBeOnTheScreen();
+  });
+
+  it('can be retried', async () => {
+    await openSaved();
+
+    await pressButton('Retry');
+
+    expect(screen.getByText('Lesson 1')).toBeOnTheScreen();
+  });
+
+  it('is repeated before a save, which keeps the earlier structures', async () => {
+    await openSaved();
+
+    await saveCurrent('Chloride');
+
+    expect(await readStoredNames()).toEqual(['Chloride', 'Lesson 1']);
+  });
+
+  it('refuses a save while the read keeps failing', async () => {
+    await openSaved();
+    jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(storageError);
+
+    await saveCurrent('Chloride');
+
+    expect(screen.getByText(/so nothing was changed/)).toBeOnTheScreen();
+    expect(await readStoredNames()).toEqual(['Lesson 1']);
+  });
+});
+
+describe('a rejected write', () => {
+  async function saveWithRejectedWrite() {
+    await openSaved();
+    jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(storageError);
+    await saveCurrent('Chloride');
+  }
+
+  it('shows a toast and keeps the structure in the list', async () => {
+    await saveWithRejectedWrite();
+
+    expect(screen.getByText('Couldn’t write to this device’s storage')).toBeOnTheScreen();
+    expect(screen.getByText('Chloride')).toBeOnTheScreen();
+  });
+
+  it('can be retried', async () => {
+    await saveWithRejectedWrite();
+
+    await pressButton('Retry');
+
+    expect(await readStoredNames()).toEqual(['Chloride']);
+    expect(screen.queryByText('Retry')).toBeNull();
+  });
+});
+
+it('lists the valid records of a corrupt list, with a toast', async () => {
+  await storeStructures([lesson, buildSavedStructure('Invalid', { charge: 99 })]);
+
+  await openSaved();
+
+  expect(screen.getByText(/Some saved structures were damaged/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Load /)).toHaveTextContent(/Lesson 1/);
+});
+
+it('refuses a save that would exceed the size limit', async () => {
+  const freeBytes = MAX_VALUE_BYTES - serializeSavedStructures([lesson]).length;
+  await storeStructures([{ ...lesson, xyz: lesson.xyz + ' '.repeat(freeBytes) }]);
+  await openSaved();
+
+  await saveCurrent('Chloride');
+
+  expect(screen.getByText(/no room for more saved structures/)).toBeOnTheScreen();
+  expect(await readStoredNames()).toEqual(['Lesson 1']);
+});

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { NumericRange } from '@/src/chemistry/limits';
+import { ENERGY_UNITS } from '@/src/simulation/energyUnits';
 
 export const ATOM_SCALE_RANGE: NumericRange = { min: 0.6, max: 3 };
 
@@ -11,7 +12,7 @@ export const preferencesSchema = z.object({
   atomScale: z.number().min(ATOM_SCALE_RANGE.min).max(ATOM_SCALE_RANGE.max),
   colorMode: z.enum(['element', 'speed', 'charge']),
   speed: z.enum(['slow', 'normal', 'fast']),
-  energyUnit: z.enum(['eV', 'kJ/mol']),
+  energyUnit: z.enum(ENERGY_UNITS),
   /** Turns the thermostat off. */
   isInsulated: z.boolean(),
 });

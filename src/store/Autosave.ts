@@ -42,13 +42,7 @@ export class Autosave<T> {
     this.timer ??= setTimeout(() => void this.saveValue(), delayMs);
   }
 
-  /** Performs the scheduled save, if any, at once. */
-  async flushSave(): Promise<void> {
-    if (this.timer !== null) {
-      await this.saveValue();
-    }
-  }
-
+  /** Saves at once, in place of any scheduled save. */
   async saveValue(): Promise<void> {
     const { record, getValue, writeFailureMessage } = this.options;
     this.cancelTimer();
@@ -56,6 +50,9 @@ export class Autosave<T> {
     if (status === 'blocked') {
       // The record accepts no write until a read has succeeded.
       await this.restoreValue();
+      if (this.isStopped) {
+        return;
+      }
       status = await record.write(getValue());
     }
     if (status === 'ok') {

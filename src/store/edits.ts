@@ -45,17 +45,18 @@ export function clearAtoms(): void {
   }
 }
 
-export function reportRefusal(refusal: editing.EditRefusal): void {
-  showToast(editing.describeRefusal(refusal), {
-    tone: refusal === 'valencesFilled' ? 'info' : 'error',
-  });
+/** Shows the cause in a toast when `result` is a refusal. */
+export function reportRefusal(result: editing.EditResult): void {
+  if (!result.ok) {
+    const tone = result.refusal === 'valencesFilled' ? 'info' : 'error';
+    showToast(editing.describeRefusal(result.refusal), { tone });
+  }
 }
 
 function commitResult(result: editing.EditResult, label: string): void {
+  reportRefusal(result);
   if (result.ok) {
     commitSystem(result.system, label);
-  } else {
-    reportRefusal(result.refusal);
   }
 }
 

@@ -20,7 +20,7 @@ export const EDIT_SAVE_DELAY_MS = 250;
 export const RUN_SAVE_DELAY_MS = 2000;
 
 export interface Persistence {
-  /** Writes every unsaved change now. */
+  /** Writes the system and the preferences now. */
   flushSaves(): Promise<void>;
   stop(): void;
 }
@@ -61,7 +61,7 @@ export function startPersistence(): Persistence {
 
   return {
     async flushSaves() {
-      await Promise.all([systemAutosave.flushSave(), preferencesAutosave.flushSave()]);
+      await Promise.all([systemAutosave.saveValue(), preferencesAutosave.saveValue()]);
     },
     stop() {
       unsubscribeFromWorkspace();

@@ -1,5 +1,6 @@
 import { findBonds } from '@/src/chemistry/bonds';
 import { setBox } from '@/src/chemistry/editing';
+import type { Molecule } from '@/src/chemistry/species';
 import type { Structure } from '@/src/chemistry/structure';
 import { updateAtoms } from '@/src/chemistry/system';
 import { convertStepsToPs } from '@/src/simulation/units';
@@ -25,6 +26,7 @@ export interface RestartFrame {
   positions: ArrayLike<number>;
   velocities: ArrayLike<number>;
   step: number;
+  molecules: Molecule[];
 }
 
 /** Calls the listener with every dynamics frame of the Workspace, in order. */
@@ -66,18 +68,18 @@ export function showLiveSystem(): void {
 }
 
 /** Runs on from `frame`, as one undoable step. Returns false when the frame exceeds the box. */
-export function continueFromFrame({ positions, velocities, step }: RestartFrame): boolean {
+export function continueFromFrame(frame: RestartFrame): boolean {
   const system = getSystem();
-  const atoms = updateAtoms(system.atoms, positions, velocities);
+  const atoms = updateAtoms(system.atoms, frame.positions, frame.velocities);
   // The box may have been turned on or shrunk since the frame was recorded.
   const result = setBox({ ...system, atoms }, system.boxEnabled, system.boxLength);
   if (!result.ok) {
-    reportRefusal(result.refusal);
+    reportRefusal(result);
     return false;
   }
   stopRun();
   recordUndoEntry('Continue from here', 'motion');
-  publishSystem(result.system, step, 'motion');
+  publishSystem(result.system, frame.step, 'motion', frame.molecules);
   launchDynamics();
   return true;
 }

@@ -17,20 +17,21 @@ import {
 const TEMPERATURE_LABEL = 'Set temperature';
 
 export function setCharge(charge: number): void {
-  changeSettings('Set charge', system => editing.setCharge(system, charge));
+  reportRefusal(changeSettings('Set charge', system => editing.setCharge(system, charge)));
 }
 
 export function setBoxEnabled(boxEnabled: boolean): void {
-  changeSettings(boxEnabled ? 'Box on' : 'Box off', system =>
+  const result = changeSettings(boxEnabled ? 'Box on' : 'Box off', system =>
     editing.setBox(system, boxEnabled, system.boxLength)
   );
+  reportRefusal(result);
 }
 
-/** `boxLength` is in Å. */
-export function setBoxLength(boxLength: number): void {
-  if (boxLength !== getSystem().boxLength) {
-    changeSettings('Resize box', system => editing.setBox(system, system.boxEnabled, boxLength));
-  }
+/** `boxLength` is in Å. The caller shows a refusal, beside the length field. */
+export function setBoxLength(boxLength: number): editing.EditResult {
+  return changeSettings('Resize box', system =>
+    editing.setBox(system, system.boxEnabled, boxLength)
+  );
 }
 
 /**
@@ -53,13 +54,15 @@ export function setTargetTemperature(temperatureK: number): void {
 }
 
 /** Applies an undoable change that keeps the clock and the recording. Dynamics continues. */
-function changeSettings(label: string, edit: (system: SystemState) => editing.EditResult): void {
+function changeSettings(
+  label: string,
+  edit: (system: SystemState) => editing.EditResult
+): editing.EditResult {
   syncSystem();
   const { system, molecules } = useWorkspaceStore.getState();
   const result = edit(system);
   if (!result.ok) {
-    reportRefusal(result.refusal);
-    return;
+    return result;
   }
   const { status, step } = getRunState();
   const transition =
@@ -70,4 +73,5 @@ function changeSettings(label: string, edit: (system: SystemState) => editing.Ed
   if (status === 'running') {
     launchDynamics();
   }
+  return result;
 }

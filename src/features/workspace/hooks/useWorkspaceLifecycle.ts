@@ -23,6 +23,8 @@ export function useWorkspaceLifecycle(): void {
     });
     return () => {
       subscription.remove();
+      // The error boundary unmounts the root layout, possibly with an edit still unsaved.
+      void persistence.flushSaves();
       persistence.stop();
     };
   }, []);

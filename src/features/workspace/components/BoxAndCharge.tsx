@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/Layout';
+import { formatCharge } from '@/src/chemistry/labels';
+import { CHARGE_RANGE } from '@/src/chemistry/limits';
+import { SpringPressable } from '@/src/components/ui/SpringPressable';
+import { Stepper } from '@/src/components/ui/Stepper';
+import { Switch } from '@/src/components/ui/Switch';
+import { ControlText } from '@/src/components/ui/Text';
+import { useTheme } from '@/src/context/theme';
+import { setBoxEnabled, setCharge } from '@/src/store/settings';
+import { useWorkspaceStore } from '@/src/store/workspace';
+
+import { BoxLengthDialog } from './BoxLengthDialog';
+
+export function BoxAndCharge() {
+  const { colors } = useTheme();
+  const boxEnabled = useWorkspaceStore(state => state.system.boxEnabled);
+  const boxLength = useWorkspaceStore(state => state.system.boxLength);
+  const charge = useWorkspaceStore(state => state.system.charge);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const tileStyle = [styles.tile, { backgroundColor: colors.raised }];
+
+  return (
+    <View style={styles.row}>
+      <View style={tileStyle}>
+        <TileLabel>Box</TileLabel>
+        <Switch accessibilityLabel="Box" value={boxEnabled} onChange={setBoxEnabled} />
+        <SpringPressable
+          accessibilityLabel={`Box length, ${boxLength} Å`}
+          onPress={() => setIsDialogOpen(true)}
+          style={styles.lengthButton}
+        >
+          <View style={[styles.underline, { borderColor: colors.switchTrack }]}>
+            <ControlText variant="mono">{`${boxLength} Å`}</ControlText>
+          </View>
+        </SpringPressable>
+      </View>
+      <View style={tileStyle}>
+        <TileLabel>Charge</TileLabel>
+        <Stepper
+          label="Charge"
+          value={charge}
+          min={CHARGE_RANGE.min}
+          max={CHARGE_RANGE.max}
+          formatValue={formatCharge}
+          onChange={setCharge}
+        />
+      </View>
+      {isDialogOpen && (
+        <BoxLengthDialog boxLength={boxLength} onClose={() => setIsDialogOpen(false)} />
+      )}
+    </View>
+  );
+}
+
+function TileLabel({ children }: { children: string }) {
+  return (
+    <ControlText
+      aria-hidden
+      adjustsFontSizeToFit
+      variant="label"
+      font="medium"
+      style={styles.label}
+    >
+      {children}
+    </ControlText>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.sm, marginBottom: 6 },
+  tile: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: SPACING.md,
+    borderRadius: RADII.button,
+  },
+  label: { flexShrink: 1 },
+  lengthButton: {
+    minWidth: 52,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: SPACING.md,
+  },
+  underline: { borderBottomWidth: 1 },
+});

@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+
+import { RADII } from '@/constants/Layout';
+import { IconButton } from '@/src/components/ui/IconButton';
+import { useOverlayStyle } from '@/src/components/ui/useOverlayStyle';
+import { clearAtoms } from '@/src/store/edits';
+import { redo, undo } from '@/src/store/history';
+import { getNewestEntry, useWorkspaceStore } from '@/src/store/workspace';
+
+export function HistoryRail() {
+  const overlayStyle = useOverlayStyle();
+  const undoLabel = useWorkspaceStore(state => getNewestEntry(state.undoStack)?.label);
+  const redoLabel = useWorkspaceStore(state => getNewestEntry(state.redoStack)?.label);
+  const hasAtoms = useWorkspaceStore(state => state.system.atoms.length > 0);
+
+  return (
+    <View style={[styles.rail, overlayStyle]}>
+      <IconButton
+        icon="corner-up-left"
+        accessibilityLabel="Undo"
+        accessibilityHint={undoLabel}
+        disabled={undoLabel === undefined}
+        onPress={undo}
+      />
+      <IconButton
+        icon="corner-up-right"
+        accessibilityLabel="Redo"
+        accessibilityHint={redoLabel}
+        disabled={redoLabel === undefined}
+        onPress={redo}
+      />
+      <IconButton
+        icon="trash-2"
+        accessibilityLabel="Clear"
+        disabled={!hasAtoms}
+        onPress={clearAtoms}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rail: { borderRadius: RADII.sheet },
+});

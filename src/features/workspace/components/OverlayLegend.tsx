@@ -1,0 +1,20 @@
+import { StyleSheet } from 'react-native';
+
+import { ColorLegend } from '@/src/features/viewer/components/ColorLegend';
+import { usePreferencesStore } from '@/src/store/preferences';
+import { useWorkspaceStore } from '@/src/store/workspace';
+
+/** The scale of the speed or charge colours. The element bar explains the element colours. */
+export function OverlayLegend() {
+  const colorMode = usePreferencesStore(state => state.colorMode);
+  const hasAtoms = useWorkspaceStore(state => state.system.atoms.length > 0);
+
+  if (colorMode === 'element' || !hasAtoms) {
+    return null;
+  }
+  return <ColorLegend colorMode={colorMode} elements={[]} style={styles.legend} />;
+}
+
+const styles = StyleSheet.create({
+  legend: { width: 220 },
+});

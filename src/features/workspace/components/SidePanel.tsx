@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING } from '@/constants/Layout';
+import { useTheme } from '@/src/context/theme';
+
+import { useWorkspaceLayout } from '../hooks/useWorkspaceLayout';
+import { BoxAndCharge } from './BoxAndCharge';
+import { ElementBar, ElementGrid, type PaletteProps } from './ElementBar';
+import { RunActions } from './RunActions';
+import { SectionLabel } from './SectionLabel';
+import { TemperatureControl } from './TemperatureControl';
+
+/** The toolbar and the dock's controls beside the 3D view, in landscape and on tablets. */
+export function SidePanel({ toolbar, ...paletteProps }: PaletteProps & { toolbar: ReactNode }) {
+  const { colors } = useTheme();
+  const { isShort, sidePanelWidth } = useWorkspaceLayout();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View
+      testID="side-panel"
+      style={[
+        styles.panel,
+        { width: sidePanelWidth, paddingRight: insets.right, borderColor: colors.border },
+      ]}
+    >
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <View style={styles.toolbar}>{toolbar}</View>
+        {isShort ? (
+          <ElementBar {...paletteProps} />
+        ) : (
+          <>
+            <ElementGrid {...paletteProps} />
+            <SectionLabel>Conditions</SectionLabel>
+          </>
+        )}
+        <TemperatureControl />
+        <BoxAndCharge />
+      </ScrollView>
+      <View style={styles.actions}>
+        <RunActions />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flex: 1, borderLeftWidth: StyleSheet.hairlineWidth },
+  content: { paddingHorizontal: SPACING.md },
+  toolbar: { paddingVertical: SPACING.sm },
+  actions: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
+});

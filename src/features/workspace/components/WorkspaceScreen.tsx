@@ -1,0 +1,95 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTheme } from '@/src/context/theme';
+import { TimelineSheet } from '@/src/features/timeline/components/TimelineSheet';
+import type { CameraHandle } from '@/src/features/viewer/types';
+import { pauseRun } from '@/src/store/run';
+
+import { useSheets } from '../hooks/useSheets';
+import { useTools } from '../hooks/useTools';
+import { useWorkspaceLayout } from '../hooks/useWorkspaceLayout';
+import { Dock } from './Dock';
+import { KeepAwake } from './KeepAwake';
+import { SidePanel } from './SidePanel';
+import { Toolbar, TOOLBAR_INSET } from './Toolbar';
+import { ViewOptionsSheet } from './ViewOptionsSheet';
+import { ViewOverlay } from './ViewOverlay';
+import { WorkspaceHeader } from './WorkspaceHeader';
+import { WorkspaceView } from './WorkspaceView';
+
+export function WorkspaceScreen() {
+  const { colors } = useTheme();
+  const { hasSidePanel, sidePanelWidth } = useWorkspaceLayout();
+  const cameraRef = useRef<CameraHandle>(null);
+  const tools = useTools(cameraRef);
+  const sheets = useSheets(hasSidePanel);
+  const [dockHeight, setDockHeight] = useState(0);
+
+  // The returned function runs when another tab or screen takes the focus.
+  useFocusEffect(useCallback(() => pauseRun, []));
+
+  const sheetOverlap = sheets.sheetHeight - dockHeight - sheets.hiddenTabBarHeight;
+  const paletteProps = { selectedItem: tools.paletteItem, onSelectItem: tools.selectPaletteItem };
+  const toolbar = (
+    <Toolbar tool={tools.tool} onSelectTool={tools.selectTool} onOpenSheet={sheets.openSheet} />
+  );
+
+  // Both layouts share one tree, so that a rotation keeps the GL context and the recording.
+  return (
+    <View style={[styles.fill, { backgroundColor: colors.chrome }]}>
+      <KeepAwake />
+      <WorkspaceHeader />
+      <View style={[styles.fill, hasSidePanel && styles.row]}>
+        <View style={styles.fill}>
+          <WorkspaceView
+            ref={cameraRef}
+            bottomInset={hasSidePanel ? 0 : Math.max(TOOLBAR_INSET, sheetOverlap)}
+            {...(sheets.activeSheet !== 'timeline' && {
+              ...tools.viewInput,
+              ringedAtoms: tools.measuredAtoms,
+            })}
+          />
+          <ViewOverlay
+            tool={tools.tool}
+            measuredAtoms={tools.measuredAtoms}
+            activeSheet={sheets.activeSheet}
+            toolbar={hasSidePanel ? null : toolbar}
+          />
+        </View>
+        <View
+          aria-hidden={sheets.activeSheet !== null}
+          onLayout={event => setDockHeight(event.nativeEvent.layout.height)}
+          style={{ marginBottom: sheets.hiddenTabBarHeight }}
+        >
+          {hasSidePanel ? (
+            <SidePanel toolbar={toolbar} {...paletteProps} />
+          ) : (
+            <Dock {...paletteProps} />
+          )}
+        </View>
+        <View style={[styles.sheetHost, { width: hasSidePanel ? sidePanelWidth : '100%' }]}>
+          <TimelineSheet {...sheets.getSheetProps('timeline')} />
+          <ViewOptionsSheet
+            {...sheets.getSheetProps('viewOptions')}
+            onFitView={() => cameraRef.current?.fitView()}
+          />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+  sheetHost: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
+});

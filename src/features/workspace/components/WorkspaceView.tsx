@@ -1,0 +1,30 @@
+import { formatAtomCount } from '@/src/chemistry/labels';
+import { MoleculeView } from '@/src/features/viewer/components/MoleculeView';
+import type { MoleculeViewProps } from '@/src/features/viewer/types';
+import { usePreferencesStore } from '@/src/store/preferences';
+import { workspaceSceneStore } from '@/src/store/scene';
+import { useWorkspaceStore } from '@/src/store/workspace';
+
+/** The height in pt of the status line and the species chips. */
+const STATUS_INSET = 60;
+
+type WorkspaceViewProps = Omit<MoleculeViewProps, 'sceneStore' | 'accessibilityLabel'>;
+
+/** The 3D view of the Workspace's system, drawn as the preferences say. */
+export function WorkspaceView(props: WorkspaceViewProps) {
+  const { atomScale, showLabels, showBox, colorMode } = usePreferencesStore();
+  const atomCount = useWorkspaceStore(state => state.system.atoms.length);
+
+  return (
+    <MoleculeView
+      sceneStore={workspaceSceneStore}
+      accessibilityLabel={`3D view, ${formatAtomCount(atomCount)}`}
+      atomScale={atomScale}
+      showLabels={showLabels}
+      showBox={showBox}
+      colorMode={colorMode}
+      topInset={STATUS_INSET}
+      {...props}
+    />
+  );
+}

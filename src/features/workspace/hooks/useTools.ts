@@ -1,0 +1,98 @@
+import { selectionAsync } from 'expo-haptics';
+import { useRef, useState, type RefObject } from 'react';
+
+import type { CameraHandle, InputOptions, ViewTap } from '@/src/features/viewer/types';
+import { beginAtomMove, pushAtom, type AtomMove } from '@/src/store/atomDrag';
+import { addAtom, addTemplate, deleteAtom } from '@/src/store/edits';
+import { getSystem } from '@/src/store/workspace';
+
+import { computePushSpeed, computePushVelocity, type PaletteItem, type Tool } from '../tools';
+import { useMeasuredAtoms } from './useMeasuredAtoms';
+
+/** The view picks at touch-down, and a second finger can remove that atom before the touch ends. */
+function isExistingAtom(atomIndex: number | null): atomIndex is number {
+  return atomIndex !== null && atomIndex < getSystem().atoms.length;
+}
+
+/** Holds the selected tool, and maps the 3D view's taps and drags to that tool's edits. */
+export function useTools(cameraRef: RefObject<CameraHandle | null>) {
+  const [tool, setTool] = useState<Tool>('add');
+  const [paletteItem, setPaletteItem] = useState<PaletteItem>('C');
+  const measurement = useMeasuredAtoms();
+  const atomMoveRef = useRef<AtomMove | null>(null);
+
+  function selectTool(nextTool: Tool): void {
+    atomMoveRef.current?.releaseAtom();
+    setTool(nextTool);
+    // A measurement stays on while the user moves or pushes its atoms.
+    if (nextTool === 'add' || nextTool === 'delete') {
+      measurement.clearSelection();
+    }
+  }
+
+  function selectPaletteItem(item: PaletteItem): void {
+    setPaletteItem(item);
+    selectTool('add');
+  }
+
+  function handleAddTap(tap: ViewTap): void {
+    const viewCenter = cameraRef.current?.getViewCenter() ?? tap.position;
+    const target = isExistingAtom(tap.nearestAtomIndex)
+      ? tap
+      : { nearestAtomIndex: null, position: viewCenter };
+    void selectionAsync();
+    if (typeof paletteItem === 'string') {
+      addAtom(paletteItem, target);
+    } else {
+      addTemplate(paletteItem, target);
+    }
+  }
+
+  function handleDeleteTap({ atomIndex }: ViewTap): void {
+    if (isExistingAtom(atomIndex)) {
+      void selectionAsync();
+      deleteAtom(atomIndex);
+    }
+  }
+
+  function handleMeasureTap({ atomIndex }: ViewTap): void {
+    if (isExistingAtom(atomIndex)) {
+      void selectionAsync();
+      measurement.toggleAtom(atomIndex);
+    } else {
+      measurement.clearSelection();
+    }
+  }
+
+  const inputByTool: Record<Tool, InputOptions> = {
+    add: { onTap: handleAddTap },
+    delete: { onTap: handleDeleteTap },
+    move: {
+      atomDragMode: 'move',
+      onAtomDragStart: ({ atomIndex }) => {
+        atomMoveRef.current = isExistingAtom(atomIndex) ? beginAtomMove(atomIndex) : null;
+      },
+      onAtomDragMove: drag => atomMoveRef.current?.moveTo(drag.position),
+      onAtomDragEnd: () => atomMoveRef.current?.releaseAtom(),
+    },
+    push: {
+      atomDragMode: 'push',
+      getPushSpeed: computePushSpeed,
+      onAtomDragEnd: (drag, isCancelled) => {
+        if (!isCancelled && isExistingAtom(drag.atomIndex)) {
+          pushAtom(drag.atomIndex, computePushVelocity(drag));
+        }
+      },
+    },
+    rotate: { onTap: handleMeasureTap },
+  };
+
+  return {
+    tool,
+    selectTool,
+    paletteItem,
+    selectPaletteItem,
+    measuredAtoms: measurement.atomIndices,
+    viewInput: inputByTool[tool],
+  };
+}

@@ -1,0 +1,26 @@
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+const MIN_TABLET_WIDTH = 700;
+const SIDE_PANEL_WIDTH = 352;
+
+/** Below this height in pt between the safe areas, the full dock would crowd the 3D view. */
+const MIN_REGULAR_HEIGHT = 700;
+
+export interface WorkspaceLayout {
+  /** The controls are beside the 3D view, not under it. */
+  hasSidePanel: boolean;
+  /** In pt, including the safe area. */
+  sidePanelWidth: number;
+  isShort: boolean;
+}
+
+export function useWorkspaceLayout(): WorkspaceLayout {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  return {
+    hasSidePanel: width > height || width >= MIN_TABLET_WIDTH,
+    sidePanelWidth: SIDE_PANEL_WIDTH + insets.right,
+    isShort: height - insets.top - insets.bottom < MIN_REGULAR_HEIGHT,
+  };
+}

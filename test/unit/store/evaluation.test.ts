@@ -1,0 +1,84 @@
+import { extractStructure } from '@/src/chemistry/system';
+import { MAX_CONSECUTIVE_RESTARTS } from '@/src/engine/EngineClient';
+import { clearAtoms, deleteAtom } from '@/src/store/edits';
+import { startRun } from '@/src/store/run';
+import { getRunState, getSystem } from '@/src/store/workspace';
+import { getElements, loadWater, setUpStore } from '@/test/support/workspaceStore';
+
+const getEngine = setUpStore();
+
+function computeExpectedEnergy(): number {
+  const { elements, positions } = extractStructure(getSystem().atoms);
+  return getEngine().potential.evaluate(elements, positions, 0).energy;
+}
+
+function makeEngineUnavailable(): void {
+  for (let count = 0; count <= MAX_CONSECUTIVE_RESTARTS; count++) {
+    getEngine().transport.terminate();
+  }
+}
+
+it('shows the energy after an edit', async () => {
+  loadWater();
+
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(getRunState().energyEv).toBe(computeExpectedEnergy());
+});
+
+it('shows the energy of the last of several quick edits', async () => {
+  loadWater();
+  deleteAtom(2);
+
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(getRunState().energyEv).toBe(computeExpectedEnergy());
+});
+
+it('shows 0 eV when the system is cleared before the reply', async () => {
+  loadWater();
+  clearAtoms();
+
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(getRunState().energyEv).toBe(0);
+});
+
+it('shows no energy when the potential returns NaN', async () => {
+  getEngine().potential.returnsNaN = true;
+  loadWater();
+
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(getRunState().energyEv).toBeNull();
+});
+
+describe('an unavailable engine', () => {
+  it('leaves editing working', () => {
+    makeEngineUnavailable();
+    loadWater();
+
+    deleteAtom(2);
+
+    expect(getElements()).toEqual(['O', 'H']);
+  });
+
+  it('pauses the run', () => {
+    loadWater();
+    startRun();
+
+    makeEngineUnavailable();
+
+    expect(getRunState().status).toBe('paused');
+  });
+
+  it('evaluates the system after a successful retry', async () => {
+    makeEngineUnavailable();
+    loadWater();
+
+    getEngine().client.retry();
+    await jest.advanceTimersByTimeAsync(100);
+
+    expect(getRunState().energyEv).toBe(computeExpectedEnergy());
+  });
+});

@@ -1,0 +1,86 @@
+import { EMPTY_SYSTEM } from '@/src/chemistry/system';
+import { addAtom, clearAtoms } from '@/src/store/edits';
+import { redo, undo } from '@/src/store/history';
+import { pauseRun, startRun } from '@/src/store/run';
+import { workspaceSceneStore } from '@/src/store/scene';
+import { getRunState, getSystem, useWorkspaceStore } from '@/src/store/workspace';
+import { AT_ORIGIN, loadWater, setUpStore } from '@/test/support/workspaceStore';
+
+setUpStore();
+
+it('undoes a load together with its settings', () => {
+  loadWater({ charge: 1, boxEnabled: true, targetTemperature: 900 });
+
+  undo();
+
+  expect(getSystem()).toEqual(EMPTY_SYSTEM);
+});
+
+it('redoes an undone change', () => {
+  const water = loadWater();
+  undo();
+
+  redo();
+
+  expect(getSystem()).toEqual(water);
+});
+
+it('discards the redo entries at the next edit', () => {
+  loadWater();
+  undo();
+
+  addAtom('C', AT_ORIGIN);
+
+  expect(useWorkspaceStore.getState().redoStack).toEqual([]);
+});
+
+it('keeps the newest 100 entries', () => {
+  const systems = Array.from({ length: 105 }, () => loadWater());
+
+  systems.forEach(undo);
+
+  expect(getSystem()).toBe(systems[4]);
+});
+
+it('shows a loaded system with its bonds and fits the camera', () => {
+  loadWater();
+
+  const { bonds, transition } = workspaceSceneStore.getState();
+  expect({ bondCount: bonds.length / 2, transition }).toEqual({ bondCount: 2, transition: 'load' });
+});
+
+it('returns to the structure before a run in one step', async () => {
+  const water = loadWater();
+  startRun();
+  await jest.advanceTimersByTimeAsync(1000);
+
+  undo();
+
+  expect(getSystem()).toEqual(water);
+});
+
+it('restores the atoms of a paused run exactly after Clear', async () => {
+  loadWater();
+  startRun();
+  await jest.advanceTimersByTimeAsync(500);
+  pauseRun();
+  const pausedSystem = getSystem();
+  clearAtoms();
+
+  undo();
+
+  expect(getSystem()).toEqual(pausedSystem);
+});
+
+it('restores the simulated time with the atoms', async () => {
+  loadWater();
+  startRun();
+  await jest.advanceTimersByTimeAsync(500);
+  pauseRun();
+  const { timePs } = getRunState();
+  undo();
+
+  redo();
+
+  expect(getRunState().timePs).toBe(timePs);
+});

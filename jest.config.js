@@ -33,6 +33,7 @@ module.exports = {
       displayName: 'unit',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
+      setupFiles: ['<rootDir>/test/support/animationFrame.ts'],
       moduleNameMapper,
       transform: { '\\.tsx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
       // Global lookups are slow in Jest's sandbox, and numerical loops make many.

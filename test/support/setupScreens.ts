@@ -1,10 +1,37 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { setUpTests } from 'react-native-reanimated';
+
+import { resetStores } from './zustandMock';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock')
 );
+jest.mock('zustand/vanilla', () => jest.requireActual('./zustandMock'));
 
-setUpTests();
+// expo-router's test library substitutes Reanimated's own mock, which lacks these two functions.
+jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  clamp: (value: number, min: number, max: number) => Math.min(Math.max(value, min), max),
+  useReducedMotion: () => false,
+}));
 
-beforeEach(() => AsyncStorage.clear());
+// These two have no native module under Jest. Tests reach their props through the host element.
+jest.mock('expo-gl', () => ({ GLView: 'GLView' }));
+jest.mock('react-native-webview', () => ({
+  __esModule: true,
+  WebView: 'WebView',
+  default: 'WebView',
+}));
+
+// Jest has no layout, so FlashList gets a viewport that holds every row.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 5000 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 5000 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
+}));
+
+beforeEach(async () => {
+  resetStores();
+  await AsyncStorage.clear();
+});

@@ -1,0 +1,93 @@
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import type { ColorName } from '@/constants/Colors';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/Layout';
+import { useTheme } from '@/src/context/theme';
+
+import { Icon, type IconName } from './Icon';
+import { SpringPressable } from './SpringPressable';
+import { ControlText } from './Text';
+
+type ButtonVariant = 'primary' | 'secondary' | 'tinted' | 'destructive' | 'plain';
+
+const VARIANT_COLORS: Record<ButtonVariant, { fill?: ColorName; content: ColorName }> = {
+  primary: { fill: 'primary', content: 'textOnFill' },
+  secondary: { fill: 'raised', content: 'text' },
+  tinted: { fill: 'accentTint', content: 'accentText' },
+  destructive: { fill: 'error', content: 'textOnFill' },
+  plain: { content: 'accentText' },
+};
+
+const SMALL_HEIGHT = 36;
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  /** `secondary` belongs on the chrome colour, and `tinted` on cards and the background. */
+  variant?: ButtonVariant;
+  shape?: 'rounded' | 'pill';
+  size?: 'regular' | 'small';
+  icon?: IconName;
+  trailingIcon?: IconName;
+  disabled?: boolean;
+  /** Defaults to `label`. */
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  variant = 'primary',
+  shape = 'rounded',
+  size = 'regular',
+  icon,
+  trailingIcon,
+  accessibilityLabel = label,
+  style,
+  ...props
+}: ButtonProps) {
+  const { colors } = useTheme();
+  const { fill, content } = VARIANT_COLORS[variant];
+  const isSmall = size === 'small';
+
+  return (
+    <SpringPressable
+      accessibilityLabel={accessibilityLabel}
+      hitSlop={isSmall ? (MIN_TOUCH_SIZE - SMALL_HEIGHT) / 2 : 0}
+      style={[
+        styles.button,
+        styles[shape],
+        isSmall && styles.small,
+        fill && { backgroundColor: colors[fill] },
+        style,
+      ]}
+      {...props}
+    >
+      {icon && <Icon name={icon} size={16} color={content} />}
+      <ControlText
+        adjustsFontSizeToFit
+        variant={isSmall ? 'label' : 'body'}
+        font="medium"
+        color={content}
+        style={styles.label}
+      >
+        {label}
+      </ControlText>
+      {trailingIcon && <Icon name={trailingIcon} size={16} color={content} />}
+    </SpringPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 46,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+  },
+  rounded: { borderRadius: RADII.button, paddingHorizontal: SPACING.sm },
+  pill: { borderRadius: RADII.pill, paddingHorizontal: SPACING.xl },
+  small: { minHeight: SMALL_HEIGHT, paddingHorizontal: 14 },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { SHADOWS } from '@/constants/Colors';
+import { RADII, SPACING } from '@/constants/Layout';
+import { useTheme } from '@/src/context/theme';
+
+import { Button } from './Button';
+import { ModalLayer, ModalWindow } from './ModalLayer';
+import { Text } from './Text';
+
+interface ConfirmDialogProps {
+  isOpen: boolean;
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+  /** Shown above the buttons, such as a text field. */
+  children?: ReactNode;
+}
+
+export function ConfirmDialog({
+  isOpen,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive,
+  onConfirm,
+  onCancel,
+  children,
+}: ConfirmDialogProps) {
+  const { colors } = useTheme();
+
+  if (!isOpen) {
+    return null;
+  }
+  return (
+    <ModalWindow onDismiss={onCancel}>
+      <ModalLayer contentPosition="center" onDismiss={onCancel}>
+        <View
+          onAccessibilityEscape={onCancel}
+          style={[styles.dialog, { backgroundColor: colors.chrome, borderColor: colors.border }]}
+        >
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            <Text role="heading" variant="heading">
+              {title}
+            </Text>
+            {message !== undefined && <Text color="textMuted">{message}</Text>}
+            {children}
+            <View style={styles.actions}>
+              <Button
+                label={cancelLabel}
+                variant="secondary"
+                onPress={onCancel}
+                style={styles.action}
+              />
+              <Button
+                label={confirmLabel}
+                variant={isDestructive ? 'destructive' : 'primary'}
+                onPress={onConfirm}
+                style={styles.action}
+              />
+            </View>
+          </ScrollView>
+        </View>
+      </ModalLayer>
+    </ModalWindow>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    width: '88%',
+    maxWidth: 400,
+    flexShrink: 1,
+    alignSelf: 'center',
+    marginBottom: SPACING.md,
+    borderRadius: RADII.sheet,
+    borderWidth: StyleSheet.hairlineWidth,
+    boxShadow: SHADOWS.floating,
+  },
+  content: { gap: SPACING.sm, padding: 20 },
+  actions: { flexDirection: 'row', gap: SPACING.sm, marginTop: SPACING.md },
+  action: { flex: 1 },
+});

@@ -1,0 +1,53 @@
+import { StyleSheet } from 'react-native';
+
+import type { ColorName } from '@/constants/Colors';
+import { MIN_TOUCH_SIZE } from '@/constants/Layout';
+import { useTheme } from '@/src/context/theme';
+
+import { Icon, type IconName } from './Icon';
+import { SpringPressable, type SpringPressableProps } from './SpringPressable';
+import { useOverlayStyle } from './useOverlayStyle';
+
+interface IconButtonProps extends Omit<SpringPressableProps, 'children'> {
+  icon: IconName;
+  iconSize?: number;
+  variant?: 'plain' | 'overlay' | 'filled';
+  color?: ColorName;
+}
+
+export function IconButton({
+  icon,
+  iconSize = 20,
+  variant = 'plain',
+  color = variant === 'filled' ? 'textOnFill' : 'text',
+  style,
+  ...props
+}: IconButtonProps) {
+  const { colors } = useTheme();
+  const overlayStyle = useOverlayStyle();
+
+  return (
+    <SpringPressable
+      pressedScale={variant === 'plain' ? 0.85 : undefined}
+      style={[
+        styles.button,
+        variant === 'overlay' && overlayStyle,
+        variant === 'filled' && { backgroundColor: colors.primary },
+        style,
+      ]}
+      {...props}
+    >
+      <Icon name={icon} size={iconSize} color={color} />
+    </SpringPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    borderRadius: MIN_TOUCH_SIZE / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

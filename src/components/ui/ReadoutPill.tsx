@@ -1,0 +1,70 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, Text as NativeText, useWindowDimensions } from 'react-native';
+
+import { READOUT_GRADIENTS } from '@/constants/Colors';
+import { RADII } from '@/constants/Layout';
+import { FONT_FAMILIES } from '@/constants/Typography';
+import { useTheme } from '@/src/context/theme';
+
+import { ControlText } from './Text';
+
+/** Windows narrower than this, in pt, get a smaller font. */
+const NARROW_WINDOW_WIDTH = 390;
+
+interface ReadoutPillProps {
+  /** `null` while the energy is unknown. */
+  energyEv: number | null;
+  timePs: number;
+  temperatureK: number;
+}
+
+function formatEnergy(energyEv: number): string {
+  const magnitude = Math.abs(energyEv).toFixed(3);
+  return energyEv < 0 && Number(magnitude) > 0 ? `−${magnitude}` : magnitude;
+}
+
+/** The header's live readout: "E −123.456 eV · t 1.250 ps · T 302 K". */
+export function ReadoutPill({ energyEv, timePs, temperatureK }: ReadoutPillProps) {
+  const { colors, scheme } = useTheme();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const energy = energyEv === null ? '–' : formatEnergy(energyEv);
+  const time = timePs.toFixed(3);
+  const temperature = temperatureK.toFixed(0);
+
+  return (
+    <LinearGradient
+      colors={READOUT_GRADIENTS[scheme]}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 0 }}
+      style={styles.pill}
+    >
+      <ControlText
+        testID="readout"
+        accessibilityLabel={`Energy ${energy} electronvolts, time ${time} picoseconds, ${temperature} kelvin`}
+        adjustsFontSizeToFit
+        variant="monoSmall"
+        style={[styles.text, isNarrow && styles.narrowText]}
+      >
+        <NativeText style={[styles.symbol, { color: colors.accentText }]}>E</NativeText>
+        {` ${energy} eV · `}
+        <NativeText style={[styles.symbol, { color: colors.cyanText }]}>t</NativeText>
+        {` ${time} ps · `}
+        <NativeText style={[styles.symbol, { color: colors.orangeText }]}>T</NativeText>
+        {` ${temperature} K`}
+      </ControlText>
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    maxWidth: '100%',
+    height: 34,
+    justifyContent: 'center',
+    paddingHorizontal: 10,
+    borderRadius: RADII.sheet,
+  },
+  text: { letterSpacing: -0.6 },
+  narrowText: { fontSize: 10.5 },
+  symbol: { fontFamily: FONT_FAMILIES.monoBold },
+});

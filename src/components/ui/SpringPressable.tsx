@@ -1,0 +1,60 @@
+import { selectionAsync } from 'expo-haptics';
+import type { ReactNode } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+
+import { DISABLED_OPACITY } from '@/constants/Layout';
+
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+
+const PRESS_SPRING = { mass: 0.5, damping: 18, stiffness: 420 };
+
+export interface SpringPressableProps extends Omit<
+  PressableProps,
+  'style' | 'children' | 'onPress' | 'onPressIn' | 'onPressOut'
+> {
+  accessibilityLabel: string;
+  onPress: () => void;
+  pressedScale?: number;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** The base of every control: it springs to `pressedScale` and gives a selection haptic. */
+export function SpringPressable({
+  onPress,
+  pressedScale = 0.95,
+  disabled,
+  style,
+  ...props
+}: SpringPressableProps) {
+  const scale = useSharedValue(1);
+  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+
+  function handlePress() {
+    void selectionAsync();
+    onPress();
+  }
+
+  return (
+    <AnimatedPressable
+      accessibilityRole="button"
+      disabled={disabled}
+      onPress={handlePress}
+      onPressIn={() => scale.set(withSpring(pressedScale, PRESS_SPRING))}
+      onPressOut={() => scale.set(withSpring(1, PRESS_SPRING))}
+      style={[disabled && styles.disabled, style, scaleStyle]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  disabled: { opacity: DISABLED_OPACITY },
+});

@@ -1,0 +1,37 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import { EngineWebView } from '@/src/engine/webview/EngineWebView';
+import { WebViewTransport } from '@/src/engine/webview/WebViewTransport';
+
+import type { FileService, Services } from './services';
+
+const deviceFiles: FileService = {
+  async pickFile() {
+    const result = await getDocumentAsync({ copyToCacheDirectory: true });
+    if (result.canceled) {
+      return null;
+    }
+    const file = new File(result.assets[0].uri);
+    return { sizeBytes: file.size, readText: () => file.text() };
+  },
+
+  async shareTextFile(fileName, text) {
+    const file = new File(Paths.cache, fileName);
+    file.create({ overwrite: true });
+    file.write(text);
+    await shareAsync(file.uri, { mimeType: 'text/plain', UTI: 'public.plain-text' });
+  },
+};
+
+/** Creates the services of an iOS or Android device. */
+export function createDeviceServices(videoBaseUrl: string): Services {
+  const engineTransport = new WebViewTransport();
+  return {
+    engineTransport,
+    EngineHost: () => <EngineWebView transport={engineTransport} />,
+    videoBaseUrl,
+    files: deviceFiles,
+  };
+}

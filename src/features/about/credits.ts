@@ -1,0 +1,108 @@
+import type { Entry } from './content';
+
+export interface CreditGroup {
+  title: string;
+  entries: Entry[];
+  /** Shown under the entries. */
+  note?: string;
+}
+
+export const TRAINING_CREDITS: CreditGroup[] = [
+  {
+    title: 'Our own calculations',
+    entries: [
+      {
+        title: 'ωB97M-D3(BJ)',
+        description:
+          'Density functional theory (DFT), run with PySCF on molecules, radicals and ions of all 14 elements.',
+      },
+    ],
+  },
+  {
+    title: 'Public DFT data',
+    entries: [
+      {
+        title: 'Hydrogen combustion',
+        description: 'Guan and others, doi:10.1038/s41597-022-01330-5',
+        detail: 'CC BY 4.0',
+      },
+      {
+        title: 'PYSEQM reactive set',
+        description: '© 2020 Triad National Security, LLC',
+        detail: 'BSD-3',
+      },
+      {
+        title: 'SN2 reactions',
+        description: 'Unke and Meuwly, doi:10.1021/acs.jctc.9b00181',
+        detail: 'CC BY 4.0',
+      },
+      {
+        title: 'COLL',
+        description: 'Gasteiger, Giri, Margraf and Günnemann, arXiv:2011.14115',
+        detail: 'CC BY 4.0',
+      },
+      {
+        title: 'Transition1x',
+        description:
+          'Schreiner and others, doi:10.1038/s41597-022-01870-w, as prepared by Chenru Duan',
+        detail: 'MIT',
+      },
+      {
+        title: 'COMP6',
+        description: 'Smith, Isayev and Roitberg, doi:10.1063/1.5023802',
+        detail: 'MIT',
+      },
+      { title: 'Diatomic curves', description: 'Matbench Discovery', detail: 'MIT' },
+    ],
+    note: 'We converted the units of these sets, rounded them and used a selection of each.',
+  },
+  {
+    title: 'Model-labelled structures',
+    entries: [
+      { title: 'AIMNet2', description: 'Anstine, Zubatyuk and Isayev' },
+      { title: 'GFN2-xTB', description: 'Bannwarth, Ehlert and Grimme' },
+    ],
+    note: 'These faster models labelled structures where DFT data is scarce. Neither is part of the app.',
+  },
+];
+
+const MIT_LICENCE = [
+  'Permission is hereby granted, free of charge, to any person obtaining a copy of this software and associated documentation files (the “Software”), to deal in the Software without restriction, including without limitation the rights to use, copy, modify, merge, publish, distribute, sublicense, and/or sell copies of the Software, and to permit persons to whom the Software is furnished to do so, subject to the following conditions:',
+  'The above copyright notice and this permission notice shall be included in all copies or substantial portions of the Software.',
+  'THE SOFTWARE IS PROVIDED “AS IS”, WITHOUT WARRANTY OF ANY KIND, EXPRESS OR IMPLIED, INCLUDING BUT NOT LIMITED TO THE WARRANTIES OF MERCHANTABILITY, FITNESS FOR A PARTICULAR PURPOSE AND NONINFRINGEMENT. IN NO EVENT SHALL THE AUTHORS OR COPYRIGHT HOLDERS BE LIABLE FOR ANY CLAIM, DAMAGES OR OTHER LIABILITY, WHETHER IN AN ACTION OF CONTRACT, TORT OR OTHERWISE, ARISING FROM, OUT OF OR IN CONNECTION WITH THE SOFTWARE OR THE USE OR OTHER DEALINGS IN THE SOFTWARE.',
+].join('\n\n');
+
+export const LICENCE_CREDITS: CreditGroup[] = [
+  {
+    title: 'SIL Open Font License 1.1',
+    entries: [
+      {
+        title: 'Open Sauce One',
+        description:
+          '© 2020 The Open Sauce One Authors. We added subscripts, superscripts and an arrow.',
+      },
+      { title: 'Space Mono', description: '© 2016 The Space Mono Project Authors' },
+    ],
+    note: 'The full licence is at openfontlicense.org.',
+  },
+  {
+    title: 'MIT License',
+    entries: [
+      { title: 'React and React Native', description: '© Meta Platforms, Inc. and affiliates' },
+      { title: 'Expo', description: '© 650 Industries, Inc.' },
+      { title: 'three.js', description: '© three.js authors' },
+      { title: 'Reanimated, Gesture Handler and Screens', description: '© Software Mansion' },
+      { title: 'Async Storage and WebView', description: '© Facebook, Inc.' },
+      { title: 'React Native SVG', description: '© Horcrux' },
+      { title: 'React Native Slider', description: '© React Native Community' },
+      { title: 'Safe Area Context', description: '© Th3rd Wave' },
+      { title: 'FlashList', description: '© Shopify Inc.' },
+      { title: 'Feather icons', description: '© Cole Bemis' },
+      { title: 'Zustand', description: '© Paul Henschel' },
+      { title: 'Zod', description: '© Colin McDonnell' },
+      { title: 'date-fns', description: '© Sasha Koss and Lesha Koss' },
+      { title: 'base64-js', description: '© Jameson Little' },
+    ],
+    note: MIT_LICENCE,
+  },
+];

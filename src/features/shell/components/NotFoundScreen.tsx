@@ -1,0 +1,22 @@
+import { router } from 'expo-router';
+
+import { EmptyState } from '@/src/components/ui/EmptyState';
+import { ScreenHeader } from '@/src/components/ui/ScreenHeader';
+
+export function NotFoundScreen() {
+  return (
+    <>
+      <ScreenHeader title="Bondfire" />
+      <EmptyState
+        icon="map"
+        title="This page doesn’t exist"
+        message="The link may be mistyped or out of date."
+        action={{
+          label: 'Go to Workspace',
+          trailingIcon: 'arrow-right',
+          onPress: () => router.dismissTo('/'),
+        }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect } from 'react';
+
+import { THEME_COLORS } from '@/constants/Colors';
+import { ToastHost } from '@/src/components/ui/ToastHost';
+import { useTheme } from '@/src/context/theme';
+
+const NAVIGATION_THEMES = {
+  light: {
+    ...DefaultTheme,
+    colors: { ...DefaultTheme.colors, background: THEME_COLORS.light.background },
+  },
+  dark: {
+    ...DarkTheme,
+    colors: { ...DarkTheme.colors, background: THEME_COLORS.dark.background },
+  },
+};
+
+export function RootStack() {
+  const { scheme, colors } = useTheme();
+
+  // The native root view shows during a rotation and behind screen transitions.
+  useEffect(() => {
+    void setBackgroundColorAsync(colors.background);
+  }, [colors.background]);
+
+  return (
+    <ThemeProvider value={NAVIGATION_THEMES[scheme]}>
+      <StatusBar style="auto" />
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen
+          name="xyz"
+          options={{ presentation: 'transparentModal', animation: 'none' }}
+        />
+      </Stack>
+      <ToastHost />
+    </ThemeProvider>
+  );
+}

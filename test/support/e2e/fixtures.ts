@@ -1,0 +1,52 @@
+import path from 'node:path';
+
+import { test as base, expect, type Page } from '@playwright/test';
+
+import { TouchInput } from './touch';
+
+/** React Native Web logs this for expo-router and the slider. A phone never does. */
+const PREVIEW_ONLY_WARNING = 'props.pointerEvents is deprecated. Use style.pointerEvents';
+
+function collectProblems(page: Page): string[] {
+  const problems: string[] = [];
+  page.on('pageerror', error => problems.push(error.stack ?? error.message));
+  page.on('console', message => {
+    if (['error', 'warning'].includes(message.type()) && message.text() !== PREVIEW_ONLY_WARNING) {
+      problems.push(message.text());
+    }
+  });
+  return problems;
+}
+
+interface Fixtures {
+  /** Matches the console errors that a test provokes. Set it with `test.use`. */
+  expectedConsoleError: RegExp | null;
+  touch: TouchInput;
+}
+
+/** Fails on an uncaught error, a console error or warning, and a GL call that expo-gl lacks. */
+export const test = base.extend<Fixtures>({
+  expectedConsoleError: [null, { option: true }],
+
+  page: async ({ page, expectedConsoleError }, provide) => {
+    const problems = collectProblems(page);
+    await page.addInitScript({ path: path.join(__dirname, 'expoGlLimits.js') });
+    // Left unconnected, a dev server's sockets cannot refresh the page during a test.
+    await page.routeWebSocket(/\/(hot|message)\b/, () => {});
+
+    await provide(page);
+
+    const unexpectedProblems = problems.filter(problem => !expectedConsoleError?.test(problem));
+    expect(unexpectedProblems, 'console errors and warnings').toEqual([]);
+  },
+
+  touch: async ({ page, context }, provide) => {
+    await provide(new TouchInput(await context.newCDPSession(page)));
+  },
+});
+
+export { expect };
+
+export async function openTab(page: Page, name: string): Promise<void> {
+  await page.getByRole('tab', { name }).tap();
+}

@@ -1,0 +1,94 @@
+import type { CDPSession, Locator } from '@playwright/test';
+
+/** A position in the viewport, in CSS pixels. */
+export interface Point {
+  x: number;
+  y: number;
+}
+
+interface Stroke {
+  from: Point;
+  to: Point;
+}
+
+const MOVE_EVENT_COUNT = 10;
+
+export async function getCenter(locator: Locator): Promise<Point> {
+  const box = await locator.boundingBox();
+  if (box === null) {
+    throw new Error(`locator must be visible, got ${locator}`);
+  }
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
+
+export function offsetPoint({ x, y }: Point, deltaX: number, deltaY: number): Point {
+  return { x: x + deltaX, y: y + deltaY };
+}
+
+/** Multi-touch input through the DevTools protocol. Playwright's own touchscreen can only tap. */
+export class TouchInput {
+  private readonly session: CDPSession;
+
+  constructor(session: CDPSession) {
+    this.session = session;
+  }
+
+  async tap(point: Point): Promise<void> {
+    // Both events are queued at once, so that a slow frame cannot turn the tap into a long press.
+    await Promise.all([this.dispatchEvent('touchStart', [point]), this.release()]);
+  }
+
+  async drag(from: Point, to: Point): Promise<void> {
+    await this.dragAndHold(from, to);
+    await this.release();
+  }
+
+  /** Leaves the finger down at `to` until `release` is called. */
+  async dragAndHold(from: Point, to: Point): Promise<void> {
+    await this.moveFingers([{ from, to }]);
+  }
+
+  /** Moves two fingers in parallel. */
+  async dragTwoFingers(from: Point, to: Point): Promise<void> {
+    await this.moveFingers(
+      [-30, 30].map(deltaX => ({
+        from: offsetPoint(from, deltaX, 0),
+        to: offsetPoint(to, deltaX, 0),
+      }))
+    );
+    await this.release();
+  }
+
+  /** Changes the distance between two fingers from `startSpan` to `endSpan`. */
+  async pinch(center: Point, startSpan: number, endSpan: number): Promise<void> {
+    await this.moveFingers(
+      [-0.5, 0.5].map(side => ({
+        from: offsetPoint(center, side * startSpan, 0),
+        to: offsetPoint(center, side * endSpan, 0),
+      }))
+    );
+    await this.release();
+  }
+
+  async release(): Promise<void> {
+    await this.dispatchEvent('touchEnd', []);
+  }
+
+  private async moveFingers(strokes: Stroke[]): Promise<void> {
+    for (let index = 0; index <= MOVE_EVENT_COUNT; index++) {
+      const fraction = index / MOVE_EVENT_COUNT;
+      const points = strokes.map(({ from, to }) =>
+        offsetPoint(from, fraction * (to.x - from.x), fraction * (to.y - from.y))
+      );
+      await this.dispatchEvent(index === 0 ? 'touchStart' : 'touchMove', points);
+    }
+  }
+
+  private async dispatchEvent(
+    type: 'touchStart' | 'touchMove' | 'touchEnd',
+    points: Point[]
+  ): Promise<void> {
+    const touchPoints = points.map(({ x, y }, id) => ({ x, y, id }));
+    await this.session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  }
+}

@@ -1,0 +1,60 @@
+import { act } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import type { PropsWithChildren, ReactElement } from 'react';
+
+import { createFakePotential } from '@/dev/potential.fake';
+import { ToastHost } from '@/src/components/ui/ToastHost';
+import { AppProviders } from '@/src/context/AppProviders';
+import type { Services } from '@/src/context/services';
+import { InProcessTransport } from '@/src/engine/InProcessTransport';
+
+interface RenderOptions {
+  initialUrl?: string;
+  /** Overrides the defaults: the Morse potential in process, and mock file functions. */
+  services?: Partial<Services>;
+}
+
+/** Advances the fake timers, which rendering turns on, and flushes promises and React updates. */
+export async function advanceTime(durationMs: number): Promise<void> {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Renders `routes` under the app's providers. Returns the services and the router's state. */
+export async function renderRoutes(
+  routes: Parameters<typeof renderRouter>[0],
+  options: RenderOptions = {}
+) {
+  const services: Services = {
+    engineTransport: new InProcessTransport(createFakePotential()),
+    videoBaseUrl: 'https://videos.test',
+    files: { pickFile: jest.fn(async () => null), shareTextFile: jest.fn(async () => {}) },
+    ...options.services,
+  };
+  const { getPathname, unmount } = renderRouter(routes, {
+    initialUrl: options.initialUrl,
+    wrapper: ({ children }: PropsWithChildren) => (
+      <AppProviders services={services}>{children}</AppProviders>
+    ),
+  });
+  await advanceTime(100);
+  return { services, getPathname, unmount };
+}
+
+/** Renders the whole app from its route files. */
+export function renderApp(options?: RenderOptions) {
+  return renderRoutes('./app', options);
+}
+
+/** Renders `element` as the only screen, with toasts. Every other path is an empty route. */
+export function renderScreen(element: ReactElement, options?: RenderOptions) {
+  const Screen = () => (
+    <>
+      {element}
+      <ToastHost />
+    </>
+  );
+  return renderRoutes(
+    { screen: Screen, index: () => null, '[...path]': () => null },
+    { initialUrl: '/screen', ...options }
+  );
+}

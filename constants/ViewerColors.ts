@@ -4,7 +4,7 @@ const LIGHT_LABEL = '#FFFFFF';
 /** CPK-family ball colours, each with a label colour at 4.5:1 or more. Shared by both themes. */
 export const ELEMENT_COLORS = {
   H: { fill: '#F4F6FA', label: DARK_LABEL },
-  C: { fill: '#5D6573', label: LIGHT_LABEL },
+  C: { fill: '#626A78', label: LIGHT_LABEL },
   N: { fill: '#3A63F8', label: LIGHT_LABEL },
   O: { fill: '#E12D26', label: LIGHT_LABEL },
   F: { fill: '#9BE36A', label: DARK_LABEL },

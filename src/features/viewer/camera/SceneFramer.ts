@@ -6,12 +6,13 @@ import { hasSameElements, hasUnchangedAtom } from '../scene/structureDiff';
 import { computeBounds, findAtomsNear, findInlierAtoms, type Bounds } from './bounds';
 import { EMPTY_FRAMING } from './framing';
 import type { OrbitCamera } from './OrbitCamera';
-import { computePrincipalOrientation, DEFAULT_ORIENTATION } from './orientation';
+import { DEFAULT_ORIENTATION } from './orientation';
+import { computePrincipalOrientation } from './principalOrientation';
 import { projectPoint } from './projection';
 
 /** Lengths are in Å. */
-const ATOM_PADDING = 0.8;
-const MIN_RADIUS = 2.6;
+const ATOM_PADDING = 0.5;
+const MIN_RADIUS = 2.5;
 const MIN_FOLLOW_RADIUS = 3.2;
 
 /** Perspective makes a sphere's silhouette larger than its cross-section. */

@@ -68,6 +68,7 @@ export function MoleculeView({
             msaaSamples={0}
             onContextCreate={gl => controller.setRenderer(new SceneRenderer(gl))}
             style={styles.surface}
+            testID="molecule-surface"
           />
         </View>
       </GestureDetector>

@@ -16,7 +16,7 @@ interface LayerDefinition {
   getInstances: (state: RenderState) => InstanceList | number;
 }
 
-// three draws all opaque materials first, so every layer is transparent to keep the listed order.
+// three draws opaque materials first, so all but the backdrop are transparent to keep their order.
 const WITHOUT_DEPTH = { transparent: true, depthTest: false, depthWrite: false };
 const WRITING_DEPTH = { transparent: true, depthTest: true, depthWrite: true };
 const TESTING_DEPTH = { transparent: true, depthTest: true, depthWrite: false };
@@ -24,7 +24,7 @@ const EDGE_PASS = { ...TESTING_DEPTH, defines: { EDGE_PASS: true } };
 
 /** In drawing order. Each is at most one draw call, whatever the atom count. */
 export const LAYER_DEFINITIONS: readonly LayerDefinition[] = [
-  { material: { ...BACKDROP_SHADER, ...WITHOUT_DEPTH }, getInstances: () => 1 },
+  { material: { ...BACKDROP_SHADER, depthTest: false }, getInstances: () => 1 },
   { material: { ...GLOW_SHADER, ...WITHOUT_DEPTH }, getInstances: ({ buffers }) => buffers.glows },
   {
     material: { ...BALL_SHADER, ...WRITING_DEPTH },

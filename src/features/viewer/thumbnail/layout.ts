@@ -4,7 +4,8 @@ import { getPosition, type Structure } from '@/src/chemistry/structure';
 import { computeDotProduct } from '@/src/chemistry/vector';
 
 import type { ViewSize } from '../camera/framing';
-import { computePrincipalOrientation, rotateOrientation } from '../camera/orientation';
+import { rotateOrientation } from '../camera/orientation';
+import { computePrincipalOrientation } from '../camera/principalOrientation';
 import { getBallRadius, STICK_RADIUS } from '../scene/radii';
 import type { ScreenPoint } from '../types';
 

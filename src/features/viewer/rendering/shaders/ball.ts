@@ -69,7 +69,7 @@ void main() {
   float contact =
     measureContact(point, normal, vOccluder0) + measureContact(point, normal, vOccluder1) +
     measureContact(point, normal, vOccluder2) + measureContact(point, normal, vOccluder3);
-  float occlusion = evaluateCrowding(vCrowding, normal) + 1.5 * contact;
+  float occlusion = evaluateCrowding(vCrowding, normal) + 1.6 * contact;
   vec3 color = applyLighting(vAlbedo, normal, ray, occlusion);
 #endif
 

@@ -51,7 +51,9 @@ flat in vec4 vStyle;
 // Lengths are in angstrom.
 const float DASH_PERIOD = 0.26;
 const float DASH_HALF_LENGTH = 0.032;
-const float CONTACT_RANGE = 0.1;
+const float CONTACT_RANGE = 0.07;
+
+const float JUNCTION_BIAS_PIXELS = 4.0;
 
 void main() {
   float radius = vStyle.x;
@@ -81,25 +83,31 @@ void main() {
   vec3 point = intersectSphere(ray, sweepCenter, radius);
   float rayDistance = measureRayDistance(ray, midpoint + axis * clamp(closest, span.x, span.y));
 
-  // The junction with a ball counts as an edge, so that it is antialiased too.
+  // The junction with a ball is an antialiased edge too. It lies a pixel inside the ball, so that
+  // no backdrop shows between the two, and a depth bias keeps that overlap visible.
   float pixelsPerAngstrom = getPixelsPerAngstrom(point);
   float axialPixelsPerAngstrom = pixelsPerAngstrom * max(sine, 0.3);
   float ballGap = min(distance(point, vStart.xyz) - vStart.w, distance(point, vEnd.xyz) - vEnd.w);
   float silhouetteDistance = (radius - rayDistance) * pixelsPerAngstrom;
-  float edgeDistance = min(silhouetteDistance, ballGap * axialPixelsPerAngstrom - 0.5);
+  float junctionDistance = ballGap * axialPixelsPerAngstrom + 1.0;
+  float depthBias = junctionDistance < 1.5 ? JUNCTION_BIAS_PIXELS / pixelsPerAngstrom : 0.0;
+  float edgeDistance = min(silhouetteDistance, junctionDistance);
   if (!isInCurrentPass(edgeDistance)) {
     discard;
   }
 
-  float endFraction = clamp(entry * axialPixelsPerAngstrom + 0.5, 0.0, 1.0);
+  // The colours meet halfway along the part between the two balls.
+  float colorBoundary = 0.5 * (vStart.w - vEnd.w);
+  float endFraction = clamp((entry - colorBoundary) * axialPixelsPerAngstrom + 0.5, 0.0, 1.0);
   vec3 albedo = mix(vStartAlbedo, vEndAlbedo, endFraction);
   vec3 normal = normalize(point - sweepCenter);
-  float occlusion = evaluateCrowding(vCrowding, normal) + 1.1 * exp(-ballGap / CONTACT_RANGE);
+  float occlusion = evaluateCrowding(vCrowding, normal) + 0.9 * exp(-max(ballGap, 0.0) / CONTACT_RANGE);
   vec3 color = applyLighting(albedo, normal, ray, occlusion);
   color = applyOutline(color, albedo, silhouetteDistance, radius * pixelsPerAngstrom);
 
   // A marked stick is partly emissive.
-  writeSurface(mix(color, albedo, 0.5 * vStyle.z), point, edgeDistance, vStyle.w);
+  color = mix(color, albedo, 0.65 * vStyle.z);
+  writeSurface(color, point - ray * min(depthBias, 0.5 * radius), edgeDistance, vStyle.w);
 }
 `;
 

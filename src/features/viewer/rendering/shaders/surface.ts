@@ -44,10 +44,14 @@ Neighborhood scanNeighborhood(vec3 worldPoint, ivec2 excludedAtoms) {
 export const SURFACE_SHADING = /* glsl */ `
 uniform vec3 uRimLight;
 
-const vec3 KEY_LIGHT = vec3(-0.43, 0.62, 0.656);
+const vec3 KEY_DIRECTION = vec3(-0.43, 0.62, 0.656);
+const vec3 KEY_LIGHT = vec3(0.86, 0.83, 0.76);
+const vec3 SKY_LIGHT = vec3(0.42, 0.44, 0.5);
+const vec3 GROUND_LIGHT = vec3(0.28, 0.3, 0.37);
 const vec2 RIM_DIRECTION = vec2(0.75, -0.66);
 const float OUTLINE_WIDTH_POINTS = 0.55;
-const float CROWDING_STRENGTH = 3.4;
+const float FULL_CROWDING = 0.6;
+const float MAX_CROWDING_OCCLUSION = 1.0;
 const float MAX_FOG = 0.5;
 const float DIMMED_FOG = 0.8;
 
@@ -60,25 +64,35 @@ bool isInCurrentPass(float edgeDistance) {
 #endif
 }
 
+// Saturates, so that the inside of a dense cluster is dark but not black.
 float evaluateCrowding(vec4 crowding, vec3 normal) {
-  return CROWDING_STRENGTH * max(0.25 * crowding.w + 0.5 * dot(crowding.xyz, normal), 0.0);
+  float coverage = max(0.25 * crowding.w + 0.5 * dot(crowding.xyz, normal), 0.0);
+  return MAX_CROWDING_OCCLUSION * smoothstep(0.0, FULL_CROWDING, coverage);
+}
+
+// Approaches 1 smoothly, so that a white ball has no flat, clipped patch.
+vec3 compressHighlights(vec3 color) {
+  return min(color, 0.7) + 0.3 * (1.0 - exp(-max(color - 0.7, 0.0) / 0.3));
 }
 
 // Lights in linear colour, approximating sRGB with a gamma of 2.
 vec3 applyLighting(vec3 albedo, vec3 normal, vec3 ray, float occlusion) {
-  float visibility = exp(-occlusion);
-  float ambient = mix(0.26, 0.38, 0.5 + 0.5 * normal.y);
-  float key = max(0.8 * dot(normal, KEY_LIGHT) + 0.2, 0.0);
-  float diffuse = ambient * visibility + 0.78 * key * sqrt(key) * mix(visibility, 1.0, 0.3);
+  float ambientVisibility = exp(-occlusion);
+  float keyVisibility = mix(ambientVisibility, 1.0, 0.3);
+  vec3 ambient = mix(GROUND_LIGHT, SKY_LIGHT, 0.5 + 0.5 * normal.y);
+  float key = max(0.8 * dot(normal, KEY_DIRECTION) + 0.2, 0.0);
+  vec3 diffuse = ambient * ambientVisibility + KEY_LIGHT * key * sqrt(key) * keyVisibility;
 
-  float alignment = max(dot(normal, normalize(KEY_LIGHT - ray)), 1e-4);
-  float specular = 0.1 * pow(alignment, 14.0) + 0.5 * pow(alignment, 90.0);
+  // A broad sheen gives dark balls their shape, and a tight highlight gives all of them gloss.
+  float alignment = max(dot(normal, normalize(KEY_DIRECTION - ray)), 1e-4);
+  float specular = 0.11 * pow(alignment, 9.0) + 0.62 * pow(alignment, 80.0);
 
   float grazing = clamp(1.0 + dot(normal, ray), 0.0, 1.0);
-  float rim = grazing * grazing * smoothstep(-0.7, 1.0, dot(normal.xy, RIM_DIRECTION));
-  vec3 rimColor = uRimLight * uRimLight * (0.5 + albedo);
+  float rim = grazing * grazing * (0.6 + 0.4 * dot(normal.xy, RIM_DIRECTION));
+  vec3 rimColor = uRimLight * uRimLight * (0.25 + 1.2 * albedo);
 
-  return sqrt(albedo * albedo * diffuse + (specular + rim * rimColor) * visibility);
+  vec3 reflection = specular * keyVisibility + rim * rimColor * ambientVisibility;
+  return sqrt(compressHighlights(albedo * albedo * diffuse + reflection));
 }
 
 // The outline thins out on shapes that are only a few points wide.
@@ -89,9 +103,9 @@ vec3 applyOutline(vec3 color, vec3 albedo, float edgeDistance, float pixelRadius
 }
 
 void writeSurface(vec3 color, vec3 point, float edgeDistance, float dimming) {
-  float relativeDepth = (-point.z - uDistance) / max(getSystemRadius(), 5.0);
-  float fog = mix(MAX_FOG * smoothstep(-0.25, 0.9, relativeDepth), 1.0, DIMMED_FOG * dimming);
-  outColor = vec4(mix(min(color, 1.0), getBackdropColor(), fog), min(edgeDistance + 0.5, 1.0));
+  float relativeDepth = (-point.z - uDistance) / max(getSystemRadius(), 6.0);
+  float fog = mix(MAX_FOG * smoothstep(-0.15, 0.9, relativeDepth), 1.0, DIMMED_FOG * dimming);
+  outColor = vec4(mix(color, getBackdropColor(), fog), min(edgeDistance + 0.5, 1.0));
   gl_FragDepth = encodeDepth(point, dimming);
 }
 `;

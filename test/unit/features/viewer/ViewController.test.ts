@@ -1,0 +1,81 @@
+import type { RenderState } from '@/src/features/viewer/rendering/uniforms';
+import { createLatticeRows } from '@/test/support/chemistry';
+import { buildScene, createTestView, WATER_ROWS } from '@/test/support/viewer';
+
+function createRenderer() {
+  return { drawFrame: jest.fn<void, [RenderState]>() };
+}
+
+function createIdleView() {
+  const view = createTestView(buildScene(WATER_ROWS));
+  const renderer = createRenderer();
+  view.controller.setRenderer(renderer);
+  jest.runAllTimers();
+  renderer.drawFrame.mockClear();
+  return { ...view, drawFrame: renderer.drawFrame };
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+it('draws nothing while nothing changes', () => {
+  const { drawFrame } = createIdleView();
+
+  jest.advanceTimersByTime(5000);
+
+  expect(drawFrame).not.toHaveBeenCalled();
+});
+
+it('draws one frame for several scenes published at once', () => {
+  const { publishAtoms, drawFrame } = createIdleView();
+
+  publishAtoms(WATER_ROWS, 'motion');
+  publishAtoms(WATER_ROWS, 'motion');
+  jest.runAllTimers();
+
+  expect(drawFrame).toHaveBeenCalledTimes(1);
+});
+
+it('defers drawing until the screen has focus', () => {
+  const { controller, publishAtoms, drawFrame } = createIdleView();
+  controller.setEnvironment({ ...controller.environment, isFocused: false });
+  publishAtoms(WATER_ROWS, 'motion');
+  jest.runAllTimers();
+  expect(drawFrame).not.toHaveBeenCalled();
+
+  controller.setEnvironment({ ...controller.environment, isFocused: true });
+  jest.runAllTimers();
+
+  expect(drawFrame).toHaveBeenCalledTimes(1);
+});
+
+it('cancels the pending frame when disconnected', () => {
+  const { publishAtoms, disconnectStore, drawFrame } = createIdleView();
+
+  publishAtoms(WATER_ROWS, 'motion');
+  disconnectStore();
+  jest.runAllTimers();
+
+  expect(drawFrame).not.toHaveBeenCalled();
+});
+
+it('shows a load in a single frame with reduced motion', () => {
+  const { controller, publishAtoms, drawFrame } = createIdleView();
+  controller.setEnvironment({ ...controller.environment, isMotionReduced: true });
+
+  publishAtoms(createLatticeRows(64), 'load');
+  jest.runAllTimers();
+
+  expect(drawFrame).toHaveBeenCalledTimes(1);
+});
+
+it('gives the renderer of a recreated context the same camera', () => {
+  const { controller, camera } = createIdleView();
+  camera.rotateByDrag({ x: 50, y: 20 });
+  const projection = camera.getProjection();
+  const renderer = createRenderer();
+
+  controller.setRenderer(renderer);
+
+  expect(renderer.drawFrame.mock.lastCall?.[0].projection).toEqual(projection);
+});

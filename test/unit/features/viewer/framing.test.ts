@@ -1,0 +1,185 @@
+import type { AtomRow } from '@/src/chemistry/structure';
+import { DEFAULT_DISPLAY_OPTIONS } from '@/src/features/viewer/displayOptions';
+import { createLatticeRows } from '@/test/support/chemistry';
+import {
+  buildScene,
+  createTestView,
+  isInView,
+  VIEW_CENTER,
+  WATER_ROWS,
+} from '@/test/support/viewer';
+
+function shiftRows(rows: AtomRow[], offsetX: number): AtomRow[] {
+  return rows.map(([element, x, y, z]) => [element, x + offsetX, y, z]);
+}
+
+describe('after a load', () => {
+  it.each([1.5, 16])('shows all of 300 atoms spaced %s Å apart', spacing => {
+    const rows = createLatticeRows(300, spacing);
+    const view = createTestView(buildScene(rows));
+
+    expect(rows.every((_, atomIndex) => isInView(view.projectAtom(atomIndex)))).toBe(true);
+  });
+
+  it('shows every corner of the box', () => {
+    const view = createTestView(buildScene(WATER_ROWS, { boxLength: 20 }));
+    const walls = [-10, 10];
+
+    const corners = walls.flatMap(x => walls.flatMap(y => walls.map(z => [x, y, z] as const)));
+
+    expect(corners.map(view.projectPosition).every(isInView)).toBe(true);
+  });
+
+  it('ignores an atom far from the rest', () => {
+    const view = createTestView(buildScene([...WATER_ROWS, ['H', 500, 0, 0]]));
+
+    expect(view.getPointsPerAngstrom()).toBeGreaterThan(50);
+  });
+
+  it('eases to the new scale', () => {
+    const view = createTestView(buildScene(WATER_ROWS));
+    const initialScale = view.getPointsPerAngstrom();
+
+    view.publishAtoms(createLatticeRows(64), 'load');
+    view.controller.drawFrame(16);
+    const intermediateScale = view.getPointsPerAngstrom();
+    view.finishAnimations();
+
+    expect(intermediateScale).toBeLessThan(initialScale);
+    expect(intermediateScale).toBeGreaterThan(view.getPointsPerAngstrom());
+  });
+
+  it('keeps the orientation when atoms are appended', () => {
+    const view = createTestView(buildScene(WATER_ROWS));
+    const { orientation } = view.camera;
+
+    view.publishAtoms([...WATER_ROWS, ['C', 0, 0, 5]], 'load');
+
+    expect(view.camera.orientation).toEqual(orientation);
+  });
+});
+
+describe('after an edit', () => {
+  it('stays still while a molecule is built atom by atom', () => {
+    const view = createTestView(buildScene([]));
+    const initialProjection = view.camera.getProjection();
+
+    [1, 2, 3].forEach(atomCount => view.publishAtoms(WATER_ROWS.slice(0, atomCount), 'edit'));
+    view.finishAnimations();
+
+    expect(view.camera.getProjection()).toEqual(initialProjection);
+  });
+
+  it('reveals an atom added outside the view', () => {
+    const view = createTestView(buildScene(WATER_ROWS));
+
+    view.publishAtoms([...WATER_ROWS, ['C', 5, 0, 0]], 'edit');
+    view.finishAnimations();
+
+    expect(isInView(view.projectAtom(3))).toBe(true);
+  });
+
+  it("keeps the user's zoom although it hides atoms", () => {
+    const rows = createLatticeRows(64);
+    const view = createTestView(buildScene(rows));
+    view.camera.zoomByFactor(3, VIEW_CENTER);
+    const zoomedScale = view.getPointsPerAngstrom();
+
+    view.publishAtoms(rows.slice(0, -1), 'edit');
+    view.finishAnimations();
+
+    expect(view.getPointsPerAngstrom()).toBe(zoomedScale);
+  });
+});
+
+describe('during motion without a box', () => {
+  it.each([0.05, 3, 30])('keeps a molecule in view that moves %s Å a frame', stepLength => {
+    const view = createTestView(buildScene(WATER_ROWS));
+
+    for (let frame = 1; frame <= 100; frame++) {
+      view.publishAtoms(shiftRows(WATER_ROWS, frame * stepLength), 'motion');
+      view.controller.drawFrame(16);
+      expect(isInView(view.projectAtom(0))).toBe(true);
+    }
+  });
+
+  it('never shrinks the system to a dot for an atom that leaves', () => {
+    const view = createTestView(buildScene([...WATER_ROWS, ['H', 2, 0, 0]]));
+
+    for (let x = 2; x < 100; x += 0.25) {
+      view.publishAtoms([...WATER_ROWS, ['H', x, 0, 0]], 'motion');
+      view.controller.drawFrame(16);
+      expect(view.getPointsPerAngstrom()).toBeGreaterThan(20);
+    }
+  });
+
+  it('follows one of two molecules that fly apart', () => {
+    const createPair = (x: number) => [...shiftRows(WATER_ROWS, x), ...shiftRows(WATER_ROWS, -x)];
+    const view = createTestView(buildScene(createPair(2)));
+
+    for (let x = 2; x < 50; x += 0.25) {
+      view.publishAtoms(createPair(x), 'motion');
+      view.controller.drawFrame(16);
+    }
+
+    expect([0, 3].map(view.projectAtom).filter(isInView)).toHaveLength(1);
+  });
+
+  it('does not zoom with a vibration', () => {
+    const view = createTestView(buildScene(createLatticeRows(27, 2.1)));
+    const initialScale = view.getPointsPerAngstrom();
+
+    view.publishAtoms(createLatticeRows(27, 1.9), 'motion');
+    view.finishAnimations();
+
+    expect(view.getPointsPerAngstrom()).toBeCloseTo(initialScale);
+  });
+});
+
+it('stays on the box during motion', () => {
+  const view = createTestView(buildScene(WATER_ROWS, { boxLength: 20 }));
+
+  view.publishAtoms(shiftRows(WATER_ROWS, 8), 'motion');
+  view.finishAnimations();
+
+  expect(view.controller.getViewCenter()).toEqual([0, 0, 0]);
+});
+
+describe('followAtoms', () => {
+  it('centres on the atoms as they move', () => {
+    const view = createTestView(buildScene(WATER_ROWS, { boxLength: 20 }));
+
+    view.controller.followAtoms([0]);
+    view.publishAtoms(shiftRows(WATER_ROWS, 8), 'motion');
+    view.finishAnimations();
+
+    expect(view.controller.getViewCenter()).toEqual([8, 0, 0]);
+  });
+
+  it('ignores indices that the scene does not have', () => {
+    const view = createTestView(buildScene(WATER_ROWS, { boxLength: 20 }));
+
+    view.controller.followAtoms([7]);
+    view.finishAnimations();
+
+    expect(view.controller.getViewCenter()).toEqual([0, 0, 0]);
+  });
+
+  it('ends with fitView', () => {
+    const view = createTestView(buildScene(WATER_ROWS, { boxLength: 20, followedAtoms: [1] }));
+
+    view.controller.fitView();
+    view.finishAnimations();
+
+    expect(view.controller.getViewCenter()).toEqual([0, 0, 0]);
+  });
+});
+
+it('centres the system above the bottom inset', () => {
+  const view = createTestView(buildScene([['C', 0, 0, 0]]));
+
+  view.controller.setOptions({ ...DEFAULT_DISPLAY_OPTIONS, bottomInset: 200 });
+  view.finishAnimations();
+
+  expect(view.projectAtom(0)).toMatchObject({ x: 200, y: 150 });
+});

@@ -18,7 +18,10 @@ function createScreenProject(platform) {
     testMatch: ['<rootDir>/test/screens/**/*.test.ts?(x)'],
     moduleNameMapper,
     resolver: 'react-native-worklets/jest/resolver',
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/test/support/animationFrame.ts',
+    ],
     setupFilesAfterEnv: ['<rootDir>/test/support/setupScreens.ts'],
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
   };

@@ -4,14 +4,20 @@ import { test as base, expect, type Page } from '@playwright/test';
 
 import { TouchInput } from './touch';
 
-/** React Native Web logs this for expo-router and the slider. A phone never does. */
-const PREVIEW_ONLY_WARNING = 'props.pointerEvents is deprecated. Use style.pointerEvents';
+/**
+ * Warnings that a phone never logs: React Native Web's about expo-router and the slider, and the
+ * one that Chromium logs when its software compositor reads a WebGL canvas.
+ */
+const PREVIEW_ONLY_WARNING = /^props\.pointerEvents is deprecated|GPU stall due to ReadPixels/;
 
 function collectProblems(page: Page): string[] {
   const problems: string[] = [];
   page.on('pageerror', error => problems.push(error.stack ?? error.message));
   page.on('console', message => {
-    if (['error', 'warning'].includes(message.type()) && message.text() !== PREVIEW_ONLY_WARNING) {
+    if (
+      ['error', 'warning'].includes(message.type()) &&
+      !PREVIEW_ONLY_WARNING.test(message.text())
+    ) {
       problems.push(message.text());
     }
   });

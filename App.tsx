@@ -12,7 +12,7 @@ const FONT_ASSETS = {
   ...Feather.font,
   [FONT_FAMILIES.regular]: require('./assets/fonts/OpenSauceOne-Regular.ttf'),
   [FONT_FAMILIES.medium]: require('./assets/fonts/OpenSauceOne-Medium.ttf'),
-  [FONT_FAMILIES.bold]: require('./assets/fonts/OpenSauceOne-SemiBold.ttf'),
+  [FONT_FAMILIES.bold]: require('./assets/fonts/OpenSauceOne-Bold.ttf'),
   [FONT_FAMILIES.mono]: require('./assets/fonts/SpaceMono-Regular.ttf'),
   [FONT_FAMILIES.monoBold]: require('./assets/fonts/SpaceMono-Bold.ttf'),
 };

@@ -64,7 +64,7 @@ const DARK_COLORS: ThemeColors = {
   inset: '#2A2A2C',
   overlay: 'rgba(36, 39, 46, 0.88)',
   overlayBorder: 'rgba(255, 255, 255, 0.12)',
-  border: '#333336',
+  border: '#3A3B40',
   track: '#37373A',
   switchTrack: '#55555A',
   scrim: 'rgba(0, 0, 0, 0.6)',

@@ -1,7 +1,7 @@
 export const FONT_FAMILIES = {
   regular: 'OpenSauceOne-Regular',
   medium: 'OpenSauceOne-Medium',
-  bold: 'OpenSauceOne-SemiBold',
+  bold: 'OpenSauceOne-Bold',
   mono: 'SpaceMono-Regular',
   monoBold: 'SpaceMono-Bold',
 } as const;

@@ -18,7 +18,7 @@ const OUTPUT_DIRECTORY = path.join(__dirname, '../assets/fonts');
 const SANS_WEIGHTS = {
   [FONT_FAMILIES.regular]: 400,
   [FONT_FAMILIES.medium]: 500,
-  [FONT_FAMILIES.bold]: 600,
+  [FONT_FAMILIES.bold]: 700,
 };
 
 const COPIED_FILES = {

@@ -1,4 +1,5 @@
-/** Fails when a bundle that `expo export --source-maps` wrote to dist/ holds unshipped code. */
+/** Exports the iOS and Android bundles of the production entry, and checks what they contain. */
+import { execSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -15,19 +16,37 @@ const metadataSchema = z.object({
 });
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 
-function readJson(relativePath: string): unknown {
+function exportBundles(): void {
+  // The Hermes compiler has no build for Linux on Arm.
+  const hasHermesCompiler = process.platform !== 'linux' || process.arch === 'x64';
+  execSync(`npx expo export --source-maps ${hasHermesCompiler ? '' : '--no-bytecode'}`, {
+    stdio: 'inherit',
+    env: {
+      VIDEO_BASE_URL: 'https://videos.invalid',
+      ...process.env,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+    },
+  });
+}
+
+function readExportedJson(relativePath: string): unknown {
   return JSON.parse(readFileSync(path.join(EXPORT_DIRECTORY, relativePath), 'utf8'));
 }
 
-const { fileMetadata } = metadataSchema.parse(readJson('metadata.json'));
-for (const [platform, { bundle }] of Object.entries(fileMetadata)) {
-  const { sources } = sourceMapSchema.parse(readJson(`${bundle}.map`));
+function checkBundle(bundlePath: string): void {
+  const { sources } = sourceMapSchema.parse(readExportedJson(`${bundlePath}.map`));
   if (!sources.includes(ENTRY_SOURCE)) {
-    throw new Error(`the ${platform} bundle must contain ${ENTRY_SOURCE}`);
+    throw new Error(`${bundlePath} must contain ${ENTRY_SOURCE}`);
   }
   const forbiddenSources = sources.filter(source => FORBIDDEN_SOURCE.test(source));
   if (forbiddenSources.length > 0) {
-    throw new Error(`the ${platform} bundle must not contain ${forbiddenSources.join(', ')}`);
+    throw new Error(`${bundlePath} must not contain ${forbiddenSources.join(', ')}`);
   }
-  console.log(`${platform}: ${sources.length} modules, none matches ${FORBIDDEN_SOURCE}`);
+  console.log(`${bundlePath}: none of ${sources.length} modules matches ${FORBIDDEN_SOURCE}`);
 }
+
+exportBundles();
+const { fileMetadata } = metadataSchema.parse(readExportedJson('metadata.json'));
+checkBundle(fileMetadata.ios.bundle);
+checkBundle(fileMetadata.android.bundle);

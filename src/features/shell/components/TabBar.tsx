@@ -63,7 +63,7 @@ function TabButton({ tab, isSelected, onPress }: TabButtonProps) {
         adjustsFontSizeToFit
         variant="caption"
         color={isSelected ? 'text' : 'textMuted'}
-        style={styles.label}
+        style={!isLabelBesideIcon && styles.columnLabel}
       >
         {tab.title}
       </ControlText>
@@ -89,5 +89,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: SPACING.sm,
   },
-  label: { fontSize: 11 },
+  columnLabel: { fontSize: 11 },
 });

@@ -14,6 +14,7 @@ const MAX_QUOTED_LENGTH = 20;
 /** `line` is 1-based and counts blank lines. */
 export type XyzError = { line: number } & (
   | { code: 'textTooLarge' }
+  | { code: 'notText' }
   | { code: 'noAtoms' }
   | { code: 'missingHeader'; atomCount: number }
   | { code: 'missingComment' }
@@ -49,6 +50,8 @@ function describeCause(error: XyzError): [cause: string, hint: string] {
         `the text is larger than ${MAX_XYZ_MEGABYTES} MB`,
         'Keep only the frame that you need.',
       ];
+    case 'notText':
+      return ['this is not plain UTF-8 text', 'Save the file as plain text with UTF-8 encoding.'];
     case 'noAtoms':
       return ['there are no atoms', 'Give the atom count, a comment, then one line for each atom.'];
     case 'missingHeader':

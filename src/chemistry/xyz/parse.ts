@@ -31,6 +31,9 @@ export function parseXyz(text: string, { checkGeometry = true } = {}): XyzResult
   if (text.length > MAX_XYZ_TEXT_LENGTH) {
     return createFailure([{ code: 'textTooLarge', line: 1 }]);
   }
+  if (text.includes('\0')) {
+    return createFailure([{ code: 'notText', line: 1 }]);
+  }
   const frames = splitFrames(text);
   if (frames.length === 0) {
     return createFailure([{ code: 'noAtoms', line: 1 }]);

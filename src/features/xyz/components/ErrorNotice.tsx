@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/Layout';
 import {
@@ -8,56 +8,61 @@ import {
   repairHeader,
   type XyzError,
 } from '@/src/chemistry/xyz';
+import { Button, type ButtonProps } from '@/src/components/ui/Button';
 import { Notice } from '@/src/components/ui/Notice';
 import { Text } from '@/src/components/ui/Text';
 
-const COLLAPSED_ERROR_COUNT = 3;
+import { isEditableText } from '../draftText';
 
 interface ErrorNoticeProps {
   text: string;
   errors: XyzError[];
   onRepair: (repairedText: string) => void;
+  onFocusLine: (line: number) => void;
 }
 
-/** Shows the first error with its fix, then the other errors. */
-export function ErrorNotice({ text, errors, onRepair }: ErrorNoticeProps) {
+/** Shows the first error with its fix, and the other errors on request. */
+export function ErrorNotice({ text, errors, onRepair, onFocusLine }: ErrorNoticeProps) {
   const [isExpanded, setIsExpanded] = useState(false);
-  const visibleErrors = isExpanded ? errors : errors.slice(0, COLLAPSED_ERROR_COUNT);
-  const [firstError, ...otherErrors] = visibleErrors;
+  const [firstError, ...otherErrors] = errors;
   const { message, hint } = describeXyzError(firstError);
 
-  function getAction() {
-    if (canRepairHeader(firstError)) {
-      return {
-        label: firstError.code === 'missingHeader' ? 'Add header' : 'Add comment line',
-        onPress: () => onRepair(repairHeader(text, firstError)),
-      };
-    }
-    if (visibleErrors.length < errors.length) {
-      return {
-        label: `Show ${errors.length - visibleErrors.length} more`,
-        onPress: () => setIsExpanded(true),
-      };
-    }
-    return undefined;
+  const actions: ButtonProps[] = [];
+  if (canRepairHeader(firstError)) {
+    actions.push({
+      label: firstError.code === 'missingHeader' ? 'Add header' : 'Add comment line',
+      onPress: () => onRepair(repairHeader(text, firstError)),
+    });
+  } else if (isEditableText(text)) {
+    actions.push({
+      label: `Go to line ${firstError.line}`,
+      onPress: () => onFocusLine(firstError.line),
+    });
+  }
+  if (otherErrors.length > 0) {
+    actions.push({
+      label: isExpanded ? 'Show fewer' : `Show ${otherErrors.length} more`,
+      onPress: () => setIsExpanded(!isExpanded),
+    });
   }
 
   return (
-    <Notice
-      tone="error"
-      title={message}
-      message={`${hint} Your structure is unchanged.`}
-      action={getAction()}
-    >
-      {otherErrors.map(error => (
-        <Text key={error.line} variant="label" font="medium" color="errorText" style={styles.error}>
-          {describeXyzError(error).message}
-        </Text>
-      ))}
+    <Notice tone="error" title={message} message={`${hint} Your structure is unchanged.`}>
+      {isExpanded &&
+        otherErrors.map(error => (
+          <Text key={error.line} variant="label" font="medium" color="errorText">
+            {describeXyzError(error).message}
+          </Text>
+        ))}
+      <View style={styles.actions}>
+        {actions.map(action => (
+          <Button key={action.label} variant="secondary" size="small" {...action} />
+        ))}
+      </View>
     </Notice>
   );
 }
 
 const styles = StyleSheet.create({
-  error: { marginTop: SPACING.xxs },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.xs },
 });

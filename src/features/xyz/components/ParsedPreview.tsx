@@ -15,26 +15,32 @@ export function ParsedPreview({ parsed }: { parsed: ParsedXyz }) {
   const { colors } = useTheme();
   const { structure, charge, frameCount } = parsed;
 
+  const details = [formatAtomCount(structure.elements.length)];
+  if (frameCount > 1) {
+    details.push(`Loads the first of ${frameCount} frames`);
+  }
+  if (charge !== null) {
+    details.push(`Replace sets the charge to ${formatCharge(charge)}`);
+  }
+
   return (
     <View aria-live="polite" style={[styles.preview, { backgroundColor: colors.raised }]}>
       <Tile gradient="blue">
         <StructureThumbnail structure={structure} width={TILE_SIZE} height={TILE_SIZE} />
       </Tile>
       <View style={styles.texts}>
-        <Text font="bold" numberOfLines={2}>
-          {formatFormula(structure.elements)}
-        </Text>
-        <Text variant="label" color="textMuted">
-          {formatAtomCount(structure.elements.length)}
-          {charge !== null && ` · charge ${formatCharge(charge)} on Replace`}
-        </Text>
-        {frameCount > 1 && (
-          <Text variant="label" color="textMuted">
-            Loads the first of {frameCount} frames
+        <View style={styles.titleRow}>
+          <Text font="bold" numberOfLines={2} style={styles.texts}>
+            {formatFormula(structure.elements)}
           </Text>
-        )}
+          <Icon name="check-circle" size={18} color="successText" />
+        </View>
+        {details.map(detail => (
+          <Text key={detail} variant="label" color="textMuted">
+            {detail}
+          </Text>
+        ))}
       </View>
-      <Icon name="check-circle" color="successText" />
     </View>
   );
 }
@@ -47,5 +53,6 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
     borderRadius: RADII.tile,
   },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   texts: { flex: 1 },
 });

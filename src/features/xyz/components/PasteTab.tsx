@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/Layout';
@@ -6,19 +6,21 @@ import { parseXyz } from '@/src/chemistry/xyz';
 import { Button } from '@/src/components/ui/Button';
 
 import { setDraftText, useDraftStore } from '../draftStore';
-import { useTextSources } from '../hooks/useTextSources';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { useXyzImport, type ImportRequest } from '../hooks/useXyzImport';
+import { DraftButtons } from './DraftButtons';
 import { ErrorNotice } from './ErrorNotice';
 import { ParsedPreview } from './ParsedPreview';
 import { RefusalNotice } from './RefusalNotice';
-import { XyzEditor } from './XyzEditor';
+import { XyzEditor, type XyzEditorHandle } from './XyzEditor';
 import { xyzStyles } from './xyzStyles';
 
 export function PasteTab({ onImported }: { onImported: () => void }) {
   const text = useDraftStore(state => state.text);
   const result = useMemo(() => (text.trim() === '' ? null : parseXyz(text)), [text]);
   const { importXyz, refusedImport } = useXyzImport(result, onImported);
-  const { pasteFromClipboard, openFile } = useTextSources();
+  const isShortWindow = useIsShortWindow();
+  const editorRef = useRef<XyzEditorHandle>(null);
 
   function submitImport(request: ImportRequest) {
     // The keyboard would hide a refusal.
@@ -27,53 +29,56 @@ export function PasteTab({ onImported }: { onImported: () => void }) {
   }
 
   return (
-    <ScrollView
-      alwaysBounceVertical={false}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    >
-      <XyzEditor text={text} isInvalid={result?.ok === false} onChangeText={setDraftText} />
-      {result?.ok === false && (
-        <ErrorNotice text={text} errors={result.errors} onRepair={setDraftText} />
-      )}
-      {result?.ok && refusedImport === null && <ParsedPreview parsed={result} />}
-      {refusedImport !== null && <RefusalNotice refused={refusedImport} onRetry={submitImport} />}
-      <View style={xyzStyles.buttonRow}>
-        <Button
-          label="Paste"
-          accessibilityLabel="Paste from clipboard"
-          icon="clipboard"
-          variant="secondary"
-          onPress={pasteFromClipboard}
-          style={xyzStyles.button}
-        />
-        <Button
-          label="Open file"
-          icon="file"
-          variant="secondary"
-          onPress={openFile}
-          style={xyzStyles.button}
-        />
-      </View>
-      <View style={xyzStyles.buttonRow}>
-        <Button
-          label="Append"
-          variant="secondary"
-          disabled={!result?.ok}
-          onPress={() => submitImport({ mode: 'append' })}
-          style={xyzStyles.button}
-        />
-        <Button
-          label="Replace"
-          disabled={!result?.ok}
-          onPress={() => submitImport({ mode: 'replace' })}
-          style={xyzStyles.button}
-        />
-      </View>
-    </ScrollView>
+    <View style={[styles.tab, isShortWindow && styles.columns]}>
+      <XyzEditor
+        ref={editorRef}
+        text={text}
+        isInvalid={result?.ok === false}
+        onChangeText={setDraftText}
+        style={isShortWindow ? styles.column : styles.stackedEditor}
+      />
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        style={isShortWindow ? styles.column : styles.stackedControls}
+        contentContainerStyle={styles.controls}
+      >
+        {result?.ok === false && (
+          <ErrorNotice
+            text={text}
+            errors={result.errors}
+            onRepair={setDraftText}
+            onFocusLine={line => editorRef.current?.focusLine(line)}
+          />
+        )}
+        {result?.ok && refusedImport === null && <ParsedPreview parsed={result} />}
+        {refusedImport !== null && <RefusalNotice refused={refusedImport} onRetry={submitImport} />}
+        <DraftButtons />
+        <View style={xyzStyles.buttonRow}>
+          <Button
+            label="Append"
+            variant="secondary"
+            disabled={!result?.ok}
+            onPress={() => submitImport({ mode: 'append' })}
+            style={xyzStyles.button}
+          />
+          <Button
+            label="Replace"
+            disabled={!result?.ok}
+            onPress={() => submitImport({ mode: 'replace' })}
+            style={xyzStyles.button}
+          />
+        </View>
+      </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACING.md },
+  tab: { flex: 1, gap: SPACING.md },
+  columns: { flexDirection: 'row' },
+  column: { flex: 1 },
+  stackedEditor: { flexGrow: 1, minHeight: 112 },
+  stackedControls: { flexGrow: 0 },
+  controls: { flexGrow: 1, justifyContent: 'flex-end', gap: SPACING.md },
 });

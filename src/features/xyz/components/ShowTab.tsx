@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { setStringAsync } from 'expo-clipboard';
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/Layout';
 import { formatFormula } from '@/src/chemistry/formula';
@@ -46,12 +46,14 @@ export function ShowTab({ onPasteRequest }: { onPasteRequest: () => void }) {
 
   if (atoms.length === 0) {
     return (
-      <EmptyState
-        icon="file-text"
-        title="No atoms to show"
-        message="Build a structure in the Workspace, or paste one from another program."
-        action={{ label: 'Paste coordinates', onPress: onPasteRequest }}
-      />
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.empty}>
+        <EmptyState
+          icon="file-text"
+          title="No atoms to show"
+          message="Build a structure in the Workspace, or paste one from another program."
+          action={{ label: 'Paste coordinates', onPress: onPasteRequest }}
+        />
+      </ScrollView>
     );
   }
   return (
@@ -93,6 +95,7 @@ function renderLine({ item }: { item: string }) {
 }
 
 const styles = StyleSheet.create({
+  empty: { flexGrow: 1 },
   output: { flex: 1, borderRadius: RADII.tile, borderWidth: 1, overflow: 'hidden' },
   lines: { paddingHorizontal: 14, paddingVertical: SPACING.md },
   summary: { textAlign: 'center' },

@@ -1,28 +1,50 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { StyleSheet, View, type StyleProp, type TextInput, type ViewStyle } from 'react-native';
 
-import { IconButton } from '@/src/components/ui/IconButton';
 import { TextField } from '@/src/components/ui/TextField';
 
+import { findLineEnd, isEditableText } from '../draftText';
 import { xyzStyles } from './xyzStyles';
 
-/** A native text input stalls on longer text, so a trajectory gets a read-only preview. */
-const MAX_EDITABLE_LENGTH = 60_000;
 const PREVIEW_LENGTH = 3_000;
-
 const PLACEHOLDER = 'Atom count\nComment\nSymbol  x  y  z\nSymbol  x  y  z\n…';
 
+export interface XyzEditorHandle {
+  /** Focuses the field with the cursor at the end of the 1-based `line`. */
+  focusLine(line: number): void;
+}
+
 interface XyzEditorProps {
+  ref: Ref<XyzEditorHandle>;
   text: string;
   isInvalid: boolean;
   onChangeText: (text: string) => void;
+  style: StyleProp<ViewStyle>;
 }
 
-export function XyzEditor({ text, isInvalid, onChangeText }: XyzEditorProps) {
-  const isEditable = text.length <= MAX_EDITABLE_LENGTH;
+export function XyzEditor({ ref, text, isInvalid, onChangeText, style }: XyzEditorProps) {
+  const inputRef = useRef<TextInput>(null);
+  // Controlled only from `focusLine` until the input's next change, so typing moves the cursor.
+  const [selection, setSelection] = useState<{ start: number; end: number }>();
+  const isEditable = isEditableText(text);
+
+  useImperativeHandle(ref, () => ({
+    focusLine(line) {
+      const offset = findLineEnd(text, line);
+      setSelection({ start: offset, end: offset });
+    },
+  }));
+
+  useEffect(() => {
+    if (selection) {
+      inputRef.current?.focus();
+    }
+  }, [selection]);
 
   return (
-    <View style={styles.container}>
+    <View style={style}>
       <TextField
+        ref={inputRef}
         label="XYZ text"
         isLabelHidden
         isMonospace
@@ -30,6 +52,9 @@ export function XyzEditor({ text, isInvalid, onChangeText }: XyzEditorProps) {
         multiline
         value={isEditable ? text : `${text.slice(0, PREVIEW_LENGTH)}…\n\n(Too long to edit here)`}
         readOnly={!isEditable}
+        selection={selection}
+        onSelectionChange={() => setSelection(undefined)}
+        onChange={() => setSelection(undefined)}
         onChangeText={onChangeText}
         placeholder={PLACEHOLDER}
         keyboardType="ascii-capable"
@@ -41,21 +66,6 @@ export function XyzEditor({ text, isInvalid, onChangeText }: XyzEditorProps) {
         style={StyleSheet.absoluteFill}
         inputStyle={xyzStyles.code}
       />
-      {text !== '' && (
-        <IconButton
-          icon="x-circle"
-          iconSize={18}
-          color="textMuted"
-          accessibilityLabel="Clear text"
-          onPress={() => onChangeText('')}
-          style={styles.clearButton}
-        />
-      )}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { flexGrow: 1, minHeight: 112 },
-  clearButton: { alignSelf: 'flex-end' },
-});

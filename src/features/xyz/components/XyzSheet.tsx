@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { RouteSheet } from '@/src/components/ui/RouteSheet';
 import { SegmentedControl } from '@/src/components/ui/SegmentedControl';
 import { getSystem } from '@/src/store/workspace';
 
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { PasteTab } from './PasteTab';
 import { ShowTab } from './ShowTab';
 
@@ -17,15 +19,24 @@ type TabName = (typeof TABS)[number]['value'];
 
 export function XyzSheet() {
   const [tab, setTab] = useState<TabName>(() => (getSystem().atoms.length > 0 ? 'show' : 'paste'));
+  const isShortWindow = useIsShortWindow();
+  const tabControl = (
+    <SegmentedControl
+      accessibilityLabel="XYZ mode"
+      options={TABS}
+      value={tab}
+      onChange={setTab}
+      style={isShortWindow && styles.headerTabs}
+    />
+  );
 
   return (
-    <RouteSheet title="XYZ coordinates" onClose={router.back}>
-      <SegmentedControl
-        accessibilityLabel="XYZ mode"
-        options={TABS}
-        value={tab}
-        onChange={setTab}
-      />
+    <RouteSheet
+      title="XYZ coordinates"
+      onClose={router.back}
+      headerAccessory={isShortWindow && tabControl}
+    >
+      {!isShortWindow && tabControl}
       {tab === 'show' ? (
         <ShowTab onPasteRequest={() => setTab('paste')} />
       ) : (
@@ -34,3 +45,7 @@ export function XyzSheet() {
     </RouteSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  headerTabs: { width: 240 },
+});

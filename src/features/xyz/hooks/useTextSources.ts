@@ -5,6 +5,7 @@ import { useServices } from '@/src/context/services';
 import { showToast } from '@/src/store/toast';
 
 import { setDraftText } from '../draftStore';
+import { collapseColumnPadding, isEditableText } from '../draftText';
 
 /** Returns the actions that replace the draft. A source that fails leaves the draft unchanged. */
 export function useTextSources() {
@@ -41,6 +42,6 @@ function replaceDraft(text: string, emptyMessage: string): void {
   if (text.trim() === '') {
     showToast(emptyMessage);
   } else {
-    setDraftText(text);
+    setDraftText(isEditableText(text) ? collapseColumnPadding(text) : text);
   }
 }

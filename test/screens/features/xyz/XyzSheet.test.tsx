@@ -107,9 +107,17 @@ describe('validation', () => {
   it('lists further errors on request', async () => {
     await typeXyz(`5\n\n${'Xe 0 0 0\n'.repeat(5)}`);
 
-    await pressButton('Show 2 more');
+    await pressButton('Show 4 more');
 
     expect(screen.getAllByText(/unknown element/)).toHaveLength(5);
+  });
+
+  it('moves the cursor to the line of an error on request', async () => {
+    await typeXyz('1\n\nXe 0 0 0\n');
+
+    await pressButton('Go to line 3');
+
+    expect(screen.getByLabelText('XYZ text')).toHaveProp('selection', { start: 11, end: 11 });
   });
 
   it('adds a missing header on request', async () => {

@@ -38,6 +38,7 @@ it.each([
   ['Line 3: a coordinate is beyond ±10,000 Å', '1\n\nH 0 -10000.1 0'],
   ['Line 4: a coordinate is beyond ±10,000 Å', '2\n\nH 0 0 0\nH 1e999 0 0'],
   ['Line 5: closer than 0.5 Å to the atom on line 3', '3\n\nH 0 0 0\nH 2 0 0\nH 0 0.49 0'],
+  ['Line 1: this is not plain UTF-8 text', Buffer.from(WATER_XYZ, 'utf16le').toString()],
   ['Line 1: the text is larger than 5 MB', WATER_XYZ.padEnd(5_000_001)],
 ])('reports "%s"', (message, text) => {
   expect(getMessages(text)).toEqual([message]);

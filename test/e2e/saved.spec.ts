@@ -1,0 +1,71 @@
+import type { Page } from '@playwright/test';
+
+import { createSystem } from '@/src/chemistry/system';
+import { parseTrustedXyz } from '@/src/chemistry/xyz';
+import { HYDROXIDE_XYZ } from '@/test/fixtures/xyz';
+import { expect, openTab, test } from '@/test/support/e2e/fixtures';
+import {
+  expectAtomCount,
+  openWorkspace,
+  readStoredSystem,
+  tapButton,
+} from '@/test/support/e2e/workspace';
+
+const SETTINGS = { charge: -1, boxEnabled: true, boxLength: 12, targetTemperature: 800 };
+
+async function selectMenuAction(page: Page, action: string): Promise<void> {
+  await tapButton(page, 'Options for Lesson 1');
+  await tapButton(page, action);
+}
+
+test.beforeEach(async ({ page }) => {
+  await openWorkspace(page, createSystem(parseTrustedXyz(HYDROXIDE_XYZ), SETTINGS));
+  await openTab(page, 'Saved');
+  await tapButton(page, 'Save current');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Lesson 1');
+  await tapButton(page, 'Save');
+});
+
+test('Load restores the atoms, charge and box after Clear', async ({ page }) => {
+  await openTab(page, 'Workspace');
+  await tapButton(page, 'Clear');
+  await tapButton(page, 'Increase charge');
+  await page.getByRole('switch', { name: 'Box' }).tap();
+  await expect
+    .poll(() => readStoredSystem(page))
+    .toMatchObject({ atoms: [], charge: 0, boxEnabled: false });
+
+  await openTab(page, 'Saved');
+  await selectMenuAction(page, 'Load');
+
+  await expectAtomCount(page, 2);
+  await expect
+    .poll(() => readStoredSystem(page))
+    .toMatchObject({
+      atoms: [
+        { element: 'O', x: 0, y: 0, z: 0 },
+        { element: 'H', x: 0.97, y: 0, z: 0 },
+      ],
+      ...SETTINGS,
+    });
+});
+
+test('a new name survives a relaunch', async ({ page }) => {
+  await selectMenuAction(page, 'Rename');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Hydroxide');
+  await tapButton(page, 'Rename');
+  await expect(page.getByText('Hydroxide')).toBeVisible();
+
+  await page.reload();
+
+  await expect(page.getByRole('button', { name: /^Load Hydroxide, 2 atoms/ })).toBeVisible();
+});
+
+test('Delete empties the list after a confirmation', async ({ page }) => {
+  await selectMenuAction(page, 'Delete');
+  await expect(page.getByText('Delete “Lesson 1”?')).toBeVisible();
+
+  await tapButton(page, 'Delete');
+
+  await expect(page.getByText('No saved structures yet.')).toBeVisible();
+});

@@ -8,7 +8,6 @@ import { getSceneBoxLength, publishSystem } from './systemPublisher';
 import {
   getNewestEntry,
   getRunState,
-  getSystem,
   isSimulating,
   recordUndoEntry,
   useWorkspaceStore,

@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.md,
     borderRadius: RADII.button,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, marginRight: SPACING.xs },
   lengthButton: {
     minWidth: 52,
     height: MIN_TOUCH_SIZE,

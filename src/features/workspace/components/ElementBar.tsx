@@ -100,15 +100,15 @@ const styles = StyleSheet.create({
   // The row scrolls under its parent's gutters.
   bar: { flexGrow: 0, marginHorizontal: -SPACING.md },
   barContent: { alignItems: 'center', gap: 1, paddingHorizontal: SPACING.sm },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACING.xs },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 3, marginHorizontal: -SPACING.xs },
   divider: { width: 1, height: 28, marginHorizontal: 6 },
   button: { padding: 2, borderWidth: 2, borderRadius: ITEM_SIZE },
   template: {
-    minWidth: 52,
+    minWidth: 61,
     height: ITEM_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.sm,
     borderRadius: ITEM_SIZE / 2,
   },
 });

@@ -18,9 +18,16 @@ const DOT_COLORS: Partial<Record<RunStatus, ColorName>> = {
 export function StatusLine() {
   const { colors } = useTheme();
   const engineState = useEngineStatus().state;
-  const dotColor = useWorkspaceStore(state => DOT_COLORS[state.run.status]);
-  const text = useWorkspaceStore(({ run, system }) =>
-    describeStatus({ run, atomCount: system.atoms.length, engineState })
+  const dotColor = useWorkspaceStore(({ run, recordedReadout }) =>
+    recordedReadout ? 'accent' : DOT_COLORS[run.status]
+  );
+  const text = useWorkspaceStore(({ run, system, recordedReadout }) =>
+    describeStatus({
+      run,
+      atomCount: system.atoms.length,
+      engineState,
+      isReplaying: recordedReadout !== null,
+    })
   );
 
   if (text === null) {

@@ -22,7 +22,7 @@ interface ViewOptionsSheetProps {
 export function ViewOptionsSheet({ isPanel, onFitView, ...sheetProps }: ViewOptionsSheetProps) {
   const insets = useSafeAreaInsets();
   const maxHeight = MAX_HEIGHT_FRACTION * useWindowDimensions().height;
-  const paddingBottom = Math.max(isPanel ? 0 : insets.bottom, SPACING.lg);
+  const paddingBottom = Math.max(insets.bottom, SPACING.lg);
 
   return (
     <InlineSheet

@@ -24,7 +24,7 @@ export function WorkspaceScreen() {
   const { hasSidePanel, sidePanelWidth } = useWorkspaceLayout();
   const cameraRef = useRef<CameraHandle>(null);
   const tools = useTools(cameraRef);
-  const sheets = useSheets(hasSidePanel);
+  const sheets = useSheets();
   const [dockHeight, setDockHeight] = useState(0);
 
   // The returned function runs when another tab or screen takes the focus.

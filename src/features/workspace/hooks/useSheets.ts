@@ -2,15 +2,18 @@ import { useNavigation } from 'expo-router';
 import { useBottomTabBarHeight } from 'expo-router/js-tabs';
 import { useLayoutEffect, useState } from 'react';
 
+import { useWorkspaceLayout } from './useWorkspaceLayout';
+
 export type SheetName = 'timeline' | 'viewOptions';
 
-/** Tracks the one open sheet, which takes the place of the tab bar unless it is in a side panel. */
-export function useSheets(hasSidePanel: boolean) {
+/** Tracks the one open sheet, which replaces the tab bar except in a tall side panel. */
+export function useSheets() {
+  const { hasSidePanel, isShort } = useWorkspaceLayout();
   const navigation = useNavigation();
   const tabBarHeight = useBottomTabBarHeight();
   const [activeSheet, setActiveSheet] = useState<SheetName | null>(null);
   const [sheetHeight, setSheetHeight] = useState(0);
-  const isTabBarHidden = activeSheet !== null && !hasSidePanel;
+  const isTabBarHidden = activeSheet !== null && (isShort || !hasSidePanel);
 
   useLayoutEffect(() => {
     navigation.setOptions({ tabBarStyle: { display: isTabBarHidden ? 'none' : 'flex' } });

@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const MIN_TABLET_WIDTH = 700;
-const SIDE_PANEL_WIDTH = 352;
+const SIDE_PANEL_WIDTH = 376;
 
 /** Below this height in pt between the safe areas, the full dock would crowd the 3D view. */
 const MIN_REGULAR_HEIGHT = 700;

@@ -1,0 +1,53 @@
+import { expect, type Page } from '@playwright/test';
+
+import type { SystemState } from '@/src/chemistry/system';
+
+/** In a browser, AsyncStorage keeps its values in localStorage under the same keys. */
+const LAST_SYSTEM_KEY = 'lastSystem';
+
+/** Launches the app, with `system` as the autosaved one, and waits until the engine is ready. */
+export async function openWorkspace(page: Page, system?: SystemState): Promise<void> {
+  if (system) {
+    await page.addInitScript(
+      ([key, value]) => localStorage.setItem(key, localStorage.getItem(key) ?? value),
+      [LAST_SYSTEM_KEY, JSON.stringify({ version: 1, ...system })]
+    );
+  }
+  await page.goto('/');
+  await expectAtomCount(page, system?.atoms.length ?? 0);
+  await expect(page.getByText('Starting the simulation…')).toBeHidden();
+}
+
+export async function tapButton(page: Page, name: string | RegExp): Promise<void> {
+  await page.getByRole('button', { name, exact: true }).tap();
+}
+
+/** Selects a tool, an element, a template or a segment. */
+export async function selectOption(page: Page, name: string): Promise<void> {
+  await page.getByRole('radio', { name, exact: true }).tap();
+}
+
+export async function selectSpeed(page: Page, speed: 'Slow' | 'Normal' | 'Fast'): Promise<void> {
+  await tapButton(page, 'View options');
+  await selectOption(page, speed);
+  await tapButton(page, 'Close');
+}
+
+export async function expectAtomCount(page: Page, atomCount: number): Promise<void> {
+  await expect(page.getByLabel(`3D view, ${atomCount} atom`)).toBeVisible();
+}
+
+export async function readReadout(page: Page) {
+  const text = await page.getByTestId('readout').innerText();
+  const [energyEv, timePs, temperatureK] = text
+    .replace('−', '-')
+    .split(' · ')
+    .map(field => Number(field.split(' ')[1]));
+  return { energyEv, timePs, temperatureK };
+}
+
+/** Returns the autosaved system, which follows an edit within a moment. */
+export async function readStoredSystem(page: Page): Promise<SystemState> {
+  const text = await page.waitForFunction(key => localStorage.getItem(key), LAST_SYSTEM_KEY);
+  return JSON.parse(String(await text.jsonValue()));
+}

@@ -43,6 +43,7 @@ interface LineChartProps {
 
 const MARKER_RADIUS = 5;
 const LABEL_FONT_SIZE = 11;
+const CHARACTER_WIDTH = 0.62 * LABEL_FONT_SIZE;
 const LABEL_GAP = 6;
 const Y_AXIS_WIDTH = 48;
 const X_AXIS_HEIGHT = 20;
@@ -77,13 +78,16 @@ export function LineChart({
     const yDomain = computeRange(yValues, minYSpan);
     const scaleX = createScale(xDomain, Y_AXIS_WIDTH, right);
     const scaleY = createScale(yDomain, bottom, PLOT_PADDING);
-    const polylines = series.map(curve => (
-      <Polyline
-        key={curve.id}
-        points={curve.points.map(({ x, y }) => `${scaleX(x)},${scaleY(y)}`).join(' ')}
-        stroke={curve.color}
-      />
-    ));
+    // The first curve is drawn last, on top.
+    const polylines = [...series]
+      .reverse()
+      .map(curve => (
+        <Polyline
+          key={curve.id}
+          points={curve.points.map(({ x, y }) => `${scaleX(x)},${scaleY(y)}`).join(' ')}
+          stroke={curve.color}
+        />
+      ));
     return { xDomain, yDomain, scaleX, scaleY, polylines };
   }, [series, xRange, minYSpan, baselineY, right, bottom]);
 
@@ -111,16 +115,16 @@ export function LineChart({
                 </SvgText>
               </G>
             ))}
-            {xTicks.map(({ value, label }, index) => (
-              <SvgText
-                key={label}
-                x={scaleX(value)}
-                y={height - 3}
-                textAnchor={scaleX(value) > width - MIN_X_TICK_SPACING / 2 ? 'end' : 'middle'}
-              >
-                {index === xTicks.length - 1 ? `${label} ${xUnit}` : label}
-              </SvgText>
-            ))}
+            {xTicks.map(({ value, label }, index) => {
+              const text = index === xTicks.length - 1 ? `${label} ${xUnit}` : label;
+              const centeredX = scaleX(value) - (label.length * CHARACTER_WIDTH) / 2;
+              const x = Math.min(centeredX, width - text.length * CHARACTER_WIDTH);
+              return (
+                <SvgText key={label} x={x} y={height - 3}>
+                  {text}
+                </SvgText>
+              );
+            })}
           </G>
           {baselineY !== undefined && (
             <Line

@@ -18,11 +18,10 @@ import {
 } from './recording/tracks';
 
 /** Multiples of the pace of a run at Normal speed. */
-export const PLAYBACK_SPEEDS = [0.25, 0.5, 1, 4, 16] as const;
-export type PlaybackSpeed = (typeof PLAYBACK_SPEEDS)[number];
+const PLAYBACK_SPEEDS = [0.1, 0.25, 1, 4, 16];
 
 const NORMAL_STEPS_PER_MS = 0.36;
-const REPLAY_SPEED: PlaybackSpeed = 0.25;
+const REPLAY_SPEED = 0.25;
 
 export interface PlaybackState {
   /** Null while the view shows the live system. */
@@ -30,7 +29,7 @@ export interface PlaybackState {
   /** The position in `track`. It lies between frames only while playing. */
   step: number;
   isPlaying: boolean;
-  speed: PlaybackSpeed;
+  speed: number;
 }
 
 export const usePlaybackStore = create<PlaybackState>()(() => ({

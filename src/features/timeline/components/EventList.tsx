@@ -6,11 +6,11 @@ import { SPACING } from '@/constants/Layout';
 import { ListRow } from '@/src/components/ui/ListRow';
 import { Text } from '@/src/components/ui/Text';
 
-import { formatTime } from '../labels';
 import { replayEvent, usePlaybackStore } from '../playbackStore';
 import type { LoggedEvent } from '../recording/EventLog';
 import type { Recording } from '../recording/Recording';
 import type { RecordingSnapshot } from '../recordingStore';
+import { formatTime } from '../time';
 
 /** At the top the list shows each new event. Once scrolled, it holds its rows still. */
 const SCROLL_ANCHORING = { autoscrollToTopThreshold: 8 };

@@ -24,7 +24,7 @@ export function NoRunState({ isCompact, onClose }: NoRunStateProps) {
       <EmptyState
         icon={isCompact ? undefined : 'activity'}
         title="No run yet"
-        message="Each run is recorded here, so you can rewind it, replay its reactions and follow its energy."
+        message="Runs are recorded here. Rewind one, replay its reactions and follow its energy."
         action={action}
         style={styles.emptyState}
       />

@@ -9,7 +9,8 @@ import { useTheme } from '@/src/context/theme';
 import { convertStepsToPs } from '@/src/simulation/units';
 
 import { selectReadoutStep, usePlaybackStore } from '../playbackStore';
-import { computeCurvePoint, computeCurves, type CurvePoint } from '../recording/curves';
+import { computeCurves, createCurvePoint, type CurvePoint } from '../recording/curves';
+import { createRunTrack } from '../recording/tracks';
 import type { RecordingSnapshot } from '../recordingStore';
 
 export interface CurveDefinition {
@@ -43,7 +44,9 @@ export function RecordingChart({
   const { colors } = useTheme();
   const [height, setHeight] = useState(0);
   const cursorStep = usePlaybackStore(selectReadoutStep);
-  const cursorPoint = computeCurvePoint(recording, cursorStep ?? recording.samples.lastStep);
+  const track = usePlaybackStore(state => state.track) ?? createRunTrack(recording);
+  const frame = track.getFrame(cursorStep ?? track.lastStep);
+  const cursorPoint = createCurvePoint(recording, frame.step, frame);
 
   const { series, xRange } = useMemo(() => {
     const { firstStep, lastStep } = snapshot.recording.samples;
@@ -79,9 +82,7 @@ export function RecordingChart({
               <ControlText variant="caption" color={labelColor}>
                 {label}
               </ControlText>
-              <ControlText variant="monoSmall">
-                {cursorPoint ? formatValue(getValue(cursorPoint)) : '–'}
-              </ControlText>
+              <ControlText variant="monoSmall">{formatValue(getValue(cursorPoint))}</ControlText>
             </View>
           </View>
         ))}

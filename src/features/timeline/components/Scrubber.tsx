@@ -1,30 +1,22 @@
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE } from '@/constants/Layout';
+import { MIN_TOUCH_SIZE, SPACING } from '@/constants/Layout';
+import { formatChartValue } from '@/src/components/ui/chartScale';
 import { IconButton } from '@/src/components/ui/IconButton';
 import { Slider } from '@/src/components/ui/Slider';
 import { SpringPressable } from '@/src/components/ui/SpringPressable';
 import { ControlText } from '@/src/components/ui/Text';
 
-import { formatTime } from '../labels';
 import {
   cycleSpeed,
   pausePlayback,
   seekToStep,
   startPlayback,
   usePlaybackStore,
-  type PlaybackSpeed,
 } from '../playbackStore';
 import { findNearestFrameStep } from '../recording/tracks';
 import type { RecordingSnapshot } from '../recordingStore';
-
-const SPEED_LABELS: Record<PlaybackSpeed, string> = {
-  0.25: '¼×',
-  0.5: '½×',
-  1: '1×',
-  4: '4×',
-  16: '16×',
-};
+import { convertStepsToFs, formatTime } from '../time';
 
 /** Spans the recording, or an event's clip while that is on display. */
 export function Scrubber({ snapshot: { recording, runTrack } }: { snapshot: RecordingSnapshot }) {
@@ -34,7 +26,7 @@ export function Scrubber({ snapshot: { recording, runTrack } }: { snapshot: Reco
   const step = usePlaybackStore(state =>
     state.track ? findNearestFrameStep(state.track, state.step) : runTrack.lastStep
   );
-  const { firstStep, lastStep, intervalSteps } = track;
+  const { event, firstStep, lastStep, intervalSteps } = track;
 
   return (
     <View style={styles.row}>
@@ -43,6 +35,7 @@ export function Scrubber({ snapshot: { recording, runTrack } }: { snapshot: Reco
         accessibilityLabel={isPlaying ? 'Pause playback' : 'Play recording'}
         onPress={() => (isPlaying ? pausePlayback() : startPlayback(recording))}
       />
+      {event && <TimeOffset stepCount={firstStep - event.step} />}
       <Slider
         accessibilityLabel="Time"
         valueText={formatTime(step, 3)}
@@ -53,22 +46,36 @@ export function Scrubber({ snapshot: { recording, runTrack } }: { snapshot: Reco
         onChange={frameIndex => seekToStep(recording, firstStep + frameIndex * intervalSteps)}
         style={styles.slider}
       />
+      {event && <TimeOffset stepCount={lastStep - event.step} />}
       <SpringPressable
-        accessibilityLabel={`Playback speed ${SPEED_LABELS[speed]}`}
+        accessibilityLabel={`Playback speed ${speed}×`}
         onPress={cycleSpeed}
         style={styles.speedButton}
       >
-        <ControlText font="medium">{SPEED_LABELS[speed]}</ControlText>
+        <ControlText variant="label" font="medium">
+          {speed}×
+        </ControlText>
       </SpringPressable>
     </View>
+  );
+}
+
+/** The time from an event to one end of its clip. */
+function TimeOffset({ stepCount }: { stepCount: number }) {
+  return (
+    <ControlText variant="caption" font="regular" color="textMuted" style={styles.timeOffset}>
+      {formatChartValue(convertStepsToFs(stepCount), 0, true)} fs
+    </ControlText>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   slider: { flex: 1 },
+  timeOffset: { marginHorizontal: SPACING.xs },
   speedButton: {
     minWidth: MIN_TOUCH_SIZE,
+    marginLeft: SPACING.xs,
     height: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',

@@ -38,7 +38,11 @@ export function TimelineActions({ snapshot: { recording } }: { snapshot: Recordi
         onPress={() => moveByFrames(recording, 1)}
         style={squareStyle}
       />
-      <Button {...getMainAction(recording, track, runStatus)} style={styles.mainAction} />
+      <Button
+        {...getMainAction(recording, track, runStatus)}
+        size="small"
+        style={styles.mainAction}
+      />
       {isSharing ? (
         <ActivityIndicator
           accessibilityLabel="Preparing the trajectory"

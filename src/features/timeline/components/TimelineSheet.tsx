@@ -59,7 +59,7 @@ export function TimelineSheet({ isPanel = false, ...sheetProps }: TimelineSheetP
             options={isCompact ? COMPACT_TABS : REGULAR_TABS}
             value={tab}
             onChange={setSelectedTab}
-            style={isPanel ? styles.narrowTabs : styles.tabs}
+            style={styles.tabs}
           />
         )
       }
@@ -75,6 +75,6 @@ export function TimelineSheet({ isPanel = false, ...sheetProps }: TimelineSheetP
 
 const styles = StyleSheet.create({
   panel: { height: '100%', borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
-  tabs: { width: 204 },
-  narrowTabs: { width: 184 },
+  // The tabs take all the width that the title leaves.
+  tabs: { flexBasis: 0, flexGrow: 100, maxWidth: 222 },
 });

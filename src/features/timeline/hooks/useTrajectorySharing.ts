@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import { useServices } from '@/src/context/services';
-import { convertStepsToPs } from '@/src/simulation/units';
 import { pauseRun } from '@/src/store/run';
 import { showToast } from '@/src/store/toast';
 import { getSystem } from '@/src/store/workspace';
@@ -9,6 +8,7 @@ import { getSystem } from '@/src/store/workspace';
 import type { Recording } from '../recording/Recording';
 import type { Sample } from '../recording/SampleBuffer';
 import { formatTrajectoryFrame, selectExportSamples } from '../recording/trajectoryXyz';
+import { convertStepsToFs } from '../time';
 
 const FILE_NAME = 'bondfire-trajectory.xyz';
 
@@ -25,7 +25,7 @@ export function useTrajectorySharing(recording: Recording) {
     try {
       const samples = selectExportSamples(recording);
       if (samples.length < recording.samples.sampleCount) {
-        const intervalFs = Math.round(1000 * convertStepsToPs(samples[1].step - samples[0].step));
+        const intervalFs = convertStepsToFs(samples[1].step - samples[0].step);
         showToast(
           `Sharing ${samples.length} frames, ${intervalFs} fs apart, to keep the file small`
         );

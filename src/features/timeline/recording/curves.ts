@@ -3,6 +3,7 @@ import { computeTemperature } from '@/src/simulation/kinetics';
 import { convertStepsToPs } from '@/src/simulation/units';
 
 import type { Recording } from './Recording';
+import type { SampleEnergies } from './SampleBuffer';
 
 export const MAX_CURVE_POINT_COUNT = 160;
 
@@ -15,29 +16,19 @@ export interface CurvePoint {
   temperatureK: number;
 }
 
-/** Returns the sample nearest to `step`, or null when the recording no longer holds that time. */
-export function computeCurvePoint(recording: Recording, step: number): CurvePoint | null {
-  const { firstStep, lastStep } = recording.samples;
-  const nearestStep = Math.round(step / SAMPLE_INTERVAL_STEPS) * SAMPLE_INTERVAL_STEPS;
-  const sampleStep = Math.min(nearestStep, lastStep);
-  return sampleStep < firstStep ? null : averageSamples(recording, sampleStep, sampleStep);
-}
-
-/** Returns the mean of the samples from `firstStep` to `lastStep`, both included. */
-function averageSamples(
-  { samples, start, elements }: Recording,
-  firstStep: number,
-  lastStep: number
+export function createCurvePoint(
+  { start, elements }: Recording,
+  step: number,
+  energies: SampleEnergies
 ): CurvePoint {
-  const mean = samples.computeMeanEnergies(firstStep, lastStep);
-  const potentialEnergyEv = mean.potentialEnergyEv - start.potentialEnergyEv;
-  const kineticEnergyEv = mean.kineticEnergyEv - start.kineticEnergyEv;
+  const potentialEnergyEv = energies.potentialEnergyEv - start.potentialEnergyEv;
+  const kineticEnergyEv = energies.kineticEnergyEv - start.kineticEnergyEv;
   return {
-    timePs: convertStepsToPs((firstStep + lastStep) / 2),
+    timePs: convertStepsToPs(step),
     potentialEnergyEv,
     kineticEnergyEv,
     totalEnergyEv: potentialEnergyEv + kineticEnergyEv,
-    temperatureK: computeTemperature(mean.kineticEnergyEv, elements.length),
+    temperatureK: computeTemperature(energies.kineticEnergyEv, elements.length),
   };
 }
 
@@ -54,7 +45,8 @@ export function computeCurves(recording: Recording): CurvePoint[] {
   for (let step = firstStep - (firstStep % binSteps); step <= lastStep; step += binSteps) {
     const binFirstStep = Math.max(step, firstStep);
     const binLastStep = Math.min(step + binSteps - SAMPLE_INTERVAL_STEPS, lastStep);
-    points.push(averageSamples(recording, binFirstStep, binLastStep));
+    const energies = recording.samples.computeMeanEnergies(binFirstStep, binLastStep);
+    points.push(createCurvePoint(recording, (binFirstStep + binLastStep) / 2, energies));
   }
   return points;
 }

@@ -10,6 +10,10 @@ import { computeTemperature } from '@/src/simulation/kinetics';
 import type { RecordedFrame } from '@/src/store/recording';
 
 import type { Recording } from './Recording';
+import type { SampleEnergies } from './SampleBuffer';
+
+/** Its energies and temperature are always those of the whole system. */
+export type TrackFrame = RecordedFrame & SampleEnergies;
 
 /** What the scrubber plays: frames at a fixed interval, of the whole run or of one event. */
 export interface Track {
@@ -19,7 +23,7 @@ export interface Track {
   lastStep: number;
   intervalSteps: number;
   /** `step` must be the step of a frame. */
-  getFrame(step: number): RecordedFrame;
+  getFrame(step: number): TrackFrame;
   /** The atom indices are those of the track's frames. */
   getMolecules(step: number): Molecule[];
 }
@@ -33,15 +37,8 @@ export function createRunTrack(recording: Recording): Track {
     lastStep: samples.lastStep,
     intervalSteps: SAMPLE_INTERVAL_STEPS,
     getFrame(step) {
-      const { positions, velocities, potentialEnergyEv, kineticEnergyEv } = samples.getSample(step);
-      return {
-        step,
-        elements,
-        positions,
-        velocities,
-        energyEv: potentialEnergyEv + kineticEnergyEv,
-        temperatureK: computeTemperature(kineticEnergyEv, elements.length),
-      };
+      const sample = samples.getSample(step);
+      return { ...sample, elements, ...computeReadout(sample, elements.length) };
     },
     getMolecules: step => recording.getMolecules(step),
   };
@@ -65,13 +62,17 @@ export function createEventTrack(
     getFrame(step) {
       const frameIndex = (step - firstStep) / intervalSteps;
       const start = frameIndex * coordinateCount;
+      const energies = {
+        potentialEnergyEv: potentialEnergiesEv[frameIndex],
+        kineticEnergyEv: kineticEnergiesEv[frameIndex],
+      };
       return {
         step,
         elements: eventElements,
         positions: new Float64Array(clip.positions.subarray(start, start + coordinateCount)),
         velocities: null,
-        energyEv: potentialEnergiesEv[frameIndex] + kineticEnergiesEv[frameIndex],
-        temperatureK: computeTemperature(kineticEnergiesEv[frameIndex], elements.length),
+        ...energies,
+        ...computeReadout(energies, elements.length),
       };
     },
     getMolecules: step =>
@@ -89,7 +90,7 @@ export function findNearestFrameStep(track: Track, step: number): number {
 }
 
 /** Returns the frame before `step`, with its positions moved linearly toward the next frame. */
-export function interpolateFrame(track: Track, step: number): RecordedFrame {
+export function interpolateFrame(track: Track, step: number): TrackFrame {
   const { firstStep, intervalSteps } = track;
   const previousStep = firstStep + Math.floor((step - firstStep) / intervalSteps) * intervalSteps;
   const previous = track.getFrame(previousStep);
@@ -102,4 +103,11 @@ export function interpolateFrame(track: Track, step: number): RecordedFrame {
     (coordinate, index) => coordinate + fraction * (next.positions[index] - coordinate)
   );
   return { ...previous, positions };
+}
+
+function computeReadout({ potentialEnergyEv, kineticEnergyEv }: SampleEnergies, atomCount: number) {
+  return {
+    energyEv: potentialEnergyEv + kineticEnergyEv,
+    temperatureK: computeTemperature(kineticEnergyEv, atomCount),
+  };
 }

@@ -4,3 +4,7 @@ import { convertStepsToPs } from '@/src/simulation/units';
 export function formatTime(step: number, decimalCount = 2): string {
   return `${convertStepsToPs(step).toFixed(decimalCount)} ps`;
 }
+
+export function convertStepsToFs(stepCount: number): number {
+  return Math.round(1000 * convertStepsToPs(stepCount));
+}

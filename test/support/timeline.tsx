@@ -1,0 +1,73 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useEffect, useState } from 'react';
+import { Dimensions } from 'react-native';
+
+import { createStructure } from '@/src/chemistry/structure';
+import { createAtoms, EMPTY_SYSTEM, type SystemState } from '@/src/chemistry/system';
+import { useEngineClient } from '@/src/context/engine';
+import { SpeciesChips } from '@/src/features/timeline/components/SpeciesChips';
+import { TimelineSheet } from '@/src/features/timeline/components/TimelineSheet';
+import { connectEngine } from '@/src/store/connectEngine';
+import { loadSystem } from '@/src/store/history';
+import { setPreferences } from '@/src/store/preferences';
+import { pauseRun, startRun } from '@/src/store/run';
+
+import { advanceTime, renderScreen } from './render';
+
+/** A distant Cl₂ at rest, and an H₂ with 1.5 eV of kinetic energy in the Morse well of 1 eV. */
+export const DISSOCIATING_SYSTEM: SystemState = {
+  ...EMPTY_SYSTEM,
+  atoms: createAtoms(
+    createStructure([
+      ['Cl', -1, 20, 0],
+      ['Cl', 1, 20, 0],
+      ['H', -0.37, 0, 0],
+      ['H', 0.37, 0, 0],
+    ]),
+    [0, 0, 0, 0, 0, 0, -120, 0, 0, 120, 0, 0]
+  ),
+};
+
+function TimelineScreen() {
+  const client = useEngineClient();
+  const [isOpen, setIsOpen] = useState(true);
+  useEffect(() => connectEngine(client), [client]);
+  return (
+    <>
+      <SpeciesChips />
+      <TimelineSheet isOpen={isOpen} onClose={() => setIsOpen(false)} />
+    </>
+  );
+}
+
+/** Renders the chips and the open sheet, with `system` loaded and the thermostat off. */
+export async function renderTimeline(system = DISSOCIATING_SYSTEM, windowHeight = 844) {
+  Dimensions.set({ window: { width: 390, height: windowHeight, scale: 2, fontScale: 1 } });
+  const view = await renderScreen(<TimelineScreen />);
+  await performAction(() => {
+    setPreferences({ isInsulated: true });
+    loadSystem(system, 'Load');
+  });
+  return view;
+}
+
+/** Like `renderTimeline`, paused after a second of dynamics. */
+export async function renderRecordedRun(system?: SystemState, windowHeight?: number) {
+  const view = await renderTimeline(system, windowHeight);
+  await performAction(startRun);
+  await advanceTime(1000);
+  await performAction(pauseRun);
+  return view;
+}
+
+export async function performAction(action: () => void): Promise<void> {
+  await act(async () => action());
+}
+
+export function pressButton(name: string | RegExp): Promise<void> {
+  return performAction(() => fireEvent.press(screen.getByRole('button', { name })));
+}
+
+export function scrubToFrame(frameIndex: number): Promise<void> {
+  return performAction(() => fireEvent(screen.getByLabelText('Time'), 'valueChange', frameIndex));
+}

@@ -18,10 +18,7 @@ function createScreenProject(platform) {
     testMatch: ['<rootDir>/test/screens/**/*.test.ts?(x)'],
     moduleNameMapper,
     resolver: 'react-native-worklets/jest/resolver',
-    setupFiles: [
-      'react-native-gesture-handler/jestSetup',
-      '<rootDir>/test/support/animationFrame.ts',
-    ],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setupScreens.ts'],
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
   };

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { installAnimationFrame } from './animationFrame';
 import { resetStores } from './zustandMock';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -32,6 +33,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 beforeEach(async () => {
+  // Importing react-native-worklets replaces requestAnimationFrame with a 0 ms timer.
+  installAnimationFrame();
   resetStores();
   await AsyncStorage.clear();
 });

@@ -20,6 +20,7 @@ export class TouchHandler {
   private touchDownPick: ViewTap | null = null;
   private dragOrigin: DragOrigin | null = null;
   private activeDrag: AtomDrag | null = null;
+  private focalPoint?: ScreenPoint;
   private hadSecondFinger = false;
 
   constructor(private readonly view: ViewController) {}
@@ -76,9 +77,17 @@ export class TouchHandler {
     }
   }
 
-  updatePinch(scaleChange: number, focalPoint: ScreenPoint): void {
+  /** Touches are relative to the view on every platform, unlike a pinch event's `focalX`. */
+  updateFocalPoint(touches: readonly ScreenPoint[]): void {
+    if (touches.length > 1) {
+      const [first, second] = touches;
+      this.focalPoint = { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 };
+    }
+  }
+
+  updatePinch(scaleChange: number): void {
     this.handleSecondFinger();
-    this.view.camera.zoomByFactor(scaleChange, focalPoint);
+    this.view.camera.zoomByFactor(scaleChange, this.focalPoint);
     this.view.requestFrames();
   }
 

@@ -87,7 +87,7 @@ export class OrbitCamera {
   }
 
   /** Magnifies around `focalPoint`. Zooming back out returns to the framing's centre. */
-  zoomByFactor(factor: number, focalPoint: ScreenPoint): void {
+  zoomByFactor(factor: number, focalPoint = this.getProjection().origin): void {
     const projection = this.getProjection();
     const maxZoom = this.framing.radius / MIN_VISIBLE_RADIUS;
     const zoom = Math.min(Math.max(this.zoom * factor, MIN_ZOOM), maxZoom);

@@ -2,7 +2,7 @@ import { getPosition } from '@/src/chemistry/structure';
 import { ZERO_VECTOR } from '@/src/chemistry/vector';
 import type { Scene } from '@/src/store/scene';
 
-import { hasSameElements, hasUnchangedAtom } from '../scene/structureDiff';
+import { findLoadedAtoms, hasSameElements, hasUnchangedAtom } from '../scene/structureDiff';
 import { computeBounds, findAtomsNear, findInlierAtoms, type Bounds } from './bounds';
 import { EMPTY_FRAMING } from './framing';
 import type { OrbitCamera } from './OrbitCamera';
@@ -111,10 +111,9 @@ export class SceneFramer {
 
   /** An append, or a reload of the same atoms, keeps the user's orientation. */
   private orientCamera({ structure, boxLength }: Scene, previous: Scene): void {
-    if (
-      hasSameElements(previous.structure, structure) ||
-      hasUnchangedAtom(previous.structure, structure)
-    ) {
+    const keptAtomCount = findLoadedAtoms(previous.structure, structure).start;
+    const isAppend = keptAtomCount > 0 && keptAtomCount === previous.structure.elements.length;
+    if (isAppend || hasSameElements(previous.structure, structure)) {
       return;
     }
     const hasShape = boxLength === null && structure.elements.length > 1;

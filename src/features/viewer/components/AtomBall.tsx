@@ -6,6 +6,7 @@ import { ELEMENT_COLORS } from '@/constants/ViewerColors';
 import type { ElementSymbol } from '@/src/chemistry/elements';
 import { Text } from '@/src/components/ui/Text';
 
+import { getElementShade } from '../thumbnail/elementShades';
 import { BallGradient } from './BallGradient';
 
 interface AtomBallProps {
@@ -16,6 +17,7 @@ interface AtomBallProps {
 }
 
 const FONT_SIZE_PER_DIAMETER = 0.4;
+const OUTLINE_WIDTH = 0.75;
 
 export const AtomBall = memo(function AtomBall({
   element,
@@ -33,7 +35,14 @@ export const AtomBall = memo(function AtomBall({
         <Defs>
           <BallGradient id={gradientId} element={element} />
         </Defs>
-        <Circle cx={size / 2} cy={size / 2} r={size / 2} fill={`url(#${gradientId})`} />
+        <Circle
+          cx={size / 2}
+          cy={size / 2}
+          r={(size - OUTLINE_WIDTH) / 2}
+          fill={`url(#${gradientId})`}
+          stroke={getElementShade(element, -0.3)}
+          strokeWidth={OUTLINE_WIDTH}
+        />
       </Svg>
       {showSymbol && (
         <Text font="bold" allowFontScaling={false} style={symbolStyle}>

@@ -13,18 +13,21 @@ interface BallAndStickDrawingProps {
   size: ViewSize;
 }
 
-const ATOM_SCALE = 1.15;
+const ATOM_SCALE = 1.1;
+
+/** In points. The outline separates a ball from a tile of a similar colour. */
+const MAX_OUTLINE_WIDTH = 0.5;
 
 /** In points: a narrower stick is one flat line. */
 const MIN_SHADED_STICK_WIDTH = 4;
 
 /** Nested strokes that approximate a lit cylinder. */
 const SHADED_STROKES = [
-  { widthFraction: 1, lightness: -0.34 },
-  { widthFraction: 0.7, lightness: -0.14 },
-  { widthFraction: 0.34, lightness: 0.06 },
+  { widthFraction: 1, lightness: -0.4 },
+  { widthFraction: 0.78, lightness: -0.1 },
+  { widthFraction: 0.34, lightness: 0.14 },
 ];
-const FLAT_STROKES = [{ widthFraction: 1, lightness: 0 }];
+const FLAT_STROKES = [{ widthFraction: 1, lightness: 0.12 }];
 
 function Stick({ element, start, end, width }: HalfStick & { width: number }) {
   const strokes = width < MIN_SHADED_STICK_WIDTH ? FLAT_STROKES : SHADED_STROKES;
@@ -58,7 +61,14 @@ export function BallAndStickDrawing({ structure, size }: BallAndStickDrawingProp
           {halfSticks[ballIndex].map((halfStick, stickIndex) => (
             <Stick key={stickIndex} {...halfStick} width={stickWidth} />
           ))}
-          <Circle cx={x} cy={y} r={radius} fill={`url(#${idPrefix}${element})`} />
+          <Circle
+            cx={x}
+            cy={y}
+            r={radius}
+            fill={`url(#${idPrefix}${element})`}
+            stroke={getElementShade(element, -0.55)}
+            strokeWidth={Math.min(0.12 * radius, MAX_OUTLINE_WIDTH)}
+          />
         </Fragment>
       ))}
     </>

@@ -13,9 +13,9 @@ interface BallGradientProps {
 export function BallGradient({ id, element }: BallGradientProps) {
   return (
     <RadialGradient id={id} cx="42%" cy="38%" r="68%" fx="34%" fy="28%">
-      <Stop offset={0} stopColor={getElementShade(element, 0.6)} />
-      <Stop offset={0.22} stopColor={getElementShade(element, 0.16)} />
-      <Stop offset={0.55} stopColor={getElementShade(element, 0)} />
+      <Stop offset={0} stopColor={getElementShade(element, 0.7)} />
+      <Stop offset={0.2} stopColor={getElementShade(element, 0.22)} />
+      <Stop offset={0.5} stopColor={getElementShade(element, 0)} />
       <Stop offset={1} stopColor={getElementShade(element, -0.42)} />
     </RadialGradient>
   );

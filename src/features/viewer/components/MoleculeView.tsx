@@ -18,8 +18,8 @@ const ROTATION_STEP_POINTS = 60;
 
 /** The screen reader's alternatives to the camera gestures, by label. */
 const CAMERA_ACTIONS: Record<string, (controller: ViewController) => void> = {
-  'Zoom in': ({ camera }) => camera.zoomByFactor(ZOOM_STEP, camera.getProjection().origin),
-  'Zoom out': ({ camera }) => camera.zoomByFactor(1 / ZOOM_STEP, camera.getProjection().origin),
+  'Zoom in': ({ camera }) => camera.zoomByFactor(ZOOM_STEP),
+  'Zoom out': ({ camera }) => camera.zoomByFactor(1 / ZOOM_STEP),
   'Turn right': ({ camera }) => camera.rotateByDrag({ x: ROTATION_STEP_POINTS, y: 0 }),
   'Turn down': ({ camera }) => camera.rotateByDrag({ x: 0, y: ROTATION_STEP_POINTS }),
   'Fit view': controller => controller.fitView(),

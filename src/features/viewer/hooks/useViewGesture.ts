@@ -33,9 +33,8 @@ function createGesture(handler: TouchHandler): ComposedGesture {
   const pinch = Gesture.Pinch()
     .withTestId('view-pinch')
     .runOnJS(true)
-    .onChange(({ scaleChange, focalX, focalY }) =>
-      handler.updatePinch(scaleChange, { x: focalX, y: focalY })
-    );
+    .onTouchesMove(({ allTouches }) => handler.updateFocalPoint(allTouches))
+    .onChange(({ scaleChange }) => handler.updatePinch(scaleChange));
 
   const twist = Gesture.Rotation()
     .withTestId('view-twist')

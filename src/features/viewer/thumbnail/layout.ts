@@ -84,14 +84,18 @@ export function computeThumbnailLayout(
 
 function splitStick(far: Ball, near: Ball): HalfStick[] {
   const length = Math.hypot(near.x - far.x, near.y - far.y, near.z - far.z);
+  if (length <= far.radius + near.radius) {
+    return [];
+  }
   const getPoint = (fraction: number) => ({
     x: far.x + fraction * (near.x - far.x),
     y: far.y + fraction * (near.y - far.y),
   });
-  const surfacePoint = getPoint(Math.min(far.radius / length, 0.5));
+  // The colours meet halfway along the part between the two balls.
+  const boundary = getPoint(0.5 + (far.radius - near.radius) / (2 * length));
   return [
-    { element: far.element, start: surfacePoint, end: getPoint(0.5) },
-    { element: near.element, start: getPoint(0.5), end: near },
+    { element: far.element, start: getPoint(far.radius / length), end: boundary },
+    { element: near.element, start: boundary, end: near },
   ];
 }
 

@@ -1,0 +1,1 @@
+"""Sampling, labelling and training of the Bondfire neural potential."""

@@ -1,0 +1,51 @@
+"""Runs the shipped potential through the app's `simulate` and `evaluate` scripts."""
+
+import json
+import subprocess
+import tempfile
+from collections.abc import Sequence
+from dataclasses import dataclass
+from pathlib import Path
+from typing import Any
+
+import numpy as np
+from ase import Atoms
+
+from bondfire_training.geometry import FloatArray, replace_positions
+from bondfire_training.paths import REPOSITORY_DIRECTORY
+from bondfire_training.structure_io import format_frame
+
+
+@dataclass(frozen=True)
+class SimulationResult:
+    """The last frame of a run. An unstable run ends at its last stable frame."""
+
+    frame: Atoms
+    is_unstable: bool
+
+
+def run_script(name: str, frames: Sequence[Atoms], options: Sequence[str]) -> list[dict[str, Any]]:
+    """Run the npm script `name` on `frames` and return its JSON record for each."""
+    with tempfile.TemporaryDirectory() as input_directory:
+        paths = [Path(input_directory, f"{index}.xyz") for index in range(len(frames))]
+        for path, frame in zip(paths, frames, strict=True):
+            path.write_text(format_frame(frame))
+        command = ["npm", "run", "-s", name, "--", *map(str, paths), *options]
+        output = subprocess.check_output(command, cwd=REPOSITORY_DIRECTORY, text=True)
+    return [json.loads(line) for line in output.splitlines()]
+
+
+def simulate_frames(frames: Sequence[Atoms], options: Sequence[str]) -> list[SimulationResult]:
+    """Simulate each of `frames` with the command-line `options`."""
+    records = run_script("simulate", frames, options)
+    return [
+        SimulationResult(
+            replace_positions(frame, record["positions"]), record["status"] == "unstable"
+        )
+        for frame, record in zip(frames, records, strict=True)
+    ]
+
+
+def evaluate_forces(frames: Sequence[Atoms]) -> list[FloatArray]:
+    """Return the shipped potential's forces in eV/Å on each of `frames`."""
+    return [np.array(record["forces"]) for record in run_script("evaluate", frames, [])]

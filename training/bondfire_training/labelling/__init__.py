@@ -1,0 +1,1 @@
+"""Energy and force labels at each level of theory."""

@@ -1,0 +1,71 @@
+"""Model labels from AIMNet2 (Anstine, Zubatyuk and Isayev; MIT licence), closed shells only.
+
+A label is the mean of two ensemble members, and is dropped where they disagree.
+"""
+
+from collections import defaultdict
+from functools import cache
+
+import numpy as np
+import torch
+from ase import Atoms
+from pyaimnet2 import load_model
+
+from bondfire_training.geometry import FloatArray
+from bondfire_training.labelling.result import Label
+
+MEMBER_COUNT = 2
+BATCH_ATOM_COUNT = 400
+OUTPUT_NAMES = ("energy", "forces", "charges")
+ENERGY_DISAGREEMENT_LIMIT_EV = 0.2
+# Root mean square over the force components, in eV/Å.
+FORCE_DISAGREEMENT_LIMIT = 0.25
+
+
+@cache
+def load_members() -> list[torch.nn.Module]:
+    """Return the first members of the ωB97M-D3 ensemble."""
+    return list(load_model("wb97m-d3").models.children())[:MEMBER_COUNT]
+
+
+def evaluate_member(member: torch.nn.Module, frames: list[Atoms]) -> dict[str, FloatArray]:
+    """Return the energies, forces and charges of `frames`, which must have one atom count."""
+    inputs = {
+        "coord": torch.tensor(np.array([frame.positions for frame in frames]), dtype=torch.float32),
+        "numbers": torch.tensor(np.array([frame.numbers for frame in frames])),
+        "charge": torch.tensor([float(frame.info["charge"]) for frame in frames]),
+    }
+    # TorchScript would recompile for every new batch shape.
+    with torch.jit.optimized_execution(False):
+        outputs = member(inputs)
+    return {name: outputs[name].detach().numpy() for name in OUTPUT_NAMES}
+
+
+def label_batch(frames: list[Atoms]) -> list[Label | None]:
+    """Label `frames`, which must have one atom count."""
+    first, second = (evaluate_member(member, frames) for member in load_members())
+    energy_differences = np.abs(first["energy"] - second["energy"])
+    force_differences = np.sqrt(np.mean((first["forces"] - second["forces"]) ** 2, axis=(1, 2)))
+    is_reliable = (energy_differences < ENERGY_DISAGREEMENT_LIMIT_EV) & (
+        force_differences < FORCE_DISAGREEMENT_LIMIT
+    )
+    energies, forces, charges = ((first[name] + second[name]) / 2 for name in OUTPUT_NAMES)
+    return [
+        Label(energies[index], forces[index], 1, charges[index]) if is_reliable[index] else None
+        for index in range(len(frames))
+    ]
+
+
+def label_frames(frames: list[Atoms]) -> list[Label | None]:
+    """Return the label of each frame, or None where there is none."""
+    indices_by_atom_count = defaultdict(list)
+    for index, frame in enumerate(frames):
+        indices_by_atom_count[len(frame)].append(index)
+    labels_by_index: dict[int, Label | None] = {}
+    for atom_count, indices in indices_by_atom_count.items():
+        batch_size = BATCH_ATOM_COUNT // atom_count
+        for start in range(0, len(indices), batch_size):
+            batch_indices = indices[start : start + batch_size]
+            labels = label_batch([frames[index] for index in batch_indices])
+            labels_by_index.update(zip(batch_indices, labels, strict=True))
+    return [labels_by_index[index] for index in range(len(frames))]

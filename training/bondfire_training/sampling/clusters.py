@@ -1,0 +1,104 @@
+"""Dimers, solvated molecules and ions, dense gases and salts."""
+
+import numpy as np
+from ase import Atoms
+from numpy.random import Generator
+
+from bondfire_training.geometry import replace_positions
+from bondfire_training.sampling import compounds
+from bondfire_training.sampling.draws import draw_item
+from bondfire_training.sampling.edits import attach_molecule
+from bondfire_training.sampling.graphs import build_compound
+from bondfire_training.sampling.harmonic import displace_thermally
+from bondfire_training.sampling.relaxation import relax_frame
+
+# Gaps are in Å between covalent spheres: 0.9 is a hydrogen bond, 1.8 a van der Waals contact.
+CONTACT_GAP_RANGE = (0.9, 1.5)
+COLLISION_GAP_RANGE = (0.6, 2.0)
+IONIC_GAP_RANGE = (0.2, 0.8)
+DIMER_SEPARATIONS = (-0.4, 0.0, 0.4, 1.0, 2.0, 4.0)
+CLUSTER_TEMPERATURES_K = (50, 200, 400, 800)
+STAGE_STEP_COUNT = 8
+
+
+def pack_molecules(smiles_list: list[str], gap_range: tuple[float, float], rng: Generator) -> Atoms:
+    """Return the compounds in random orientations, each in contact with the preceding ones."""
+    cluster = build_compound(smiles_list[0])
+    for smiles in smiles_list[1:]:
+        cluster = attach_molecule(cluster, build_compound(smiles), rng.uniform(*gap_range), rng)
+    return cluster
+
+
+def draw_relaxing_frames(cluster: Atoms, stage_count: int, rng: Generator) -> list[Atoms]:
+    """Return thermal frames after each of `stage_count` partial relaxations."""
+    frames = []
+    for _ in range(stage_count):
+        cluster = relax_frame(cluster, STAGE_STEP_COUNT)
+        frames += [displace_thermally(cluster, kelvin, rng) for kelvin in CLUSTER_TEMPERATURES_K]
+    return frames
+
+
+def sample_dimer(_index: int, rng: Generator) -> list[Atoms]:
+    """Return a relaxed neutral dimer's separation scan, thermal frames and monomers."""
+    smiles_list = [draw_item(compounds.DIMER_PARTNERS, rng) for _ in range(2)]
+    packed_dimer = pack_molecules(smiles_list, CONTACT_GAP_RANGE, rng)
+    dimer = relax_frame(packed_dimer, 3 * STAGE_STEP_COUNT)
+    is_guest = np.arange(len(dimer)) >= len(build_compound(smiles_list[0]))
+    axis = dimer.positions[is_guest].mean(axis=0) - dimer.positions[~is_guest].mean(axis=0)
+    unit_shift = np.outer(is_guest, axis / np.linalg.norm(axis))
+    scan = [replace_positions(dimer, dimer.positions + s * unit_shift) for s in DIMER_SEPARATIONS]
+    thermal_frames = [displace_thermally(frame, 300, rng) for frame in (packed_dimer, dimer)]
+    return [*scan, *thermal_frames, dimer[is_guest], dimer[~is_guest]]
+
+
+def sample_water_cluster(_index: int, rng: Generator) -> list[Atoms]:
+    """Return a molecule or an ion with one to nine water molecules."""
+    water_count = int(rng.triangular(1, 1, 10))
+    smiles_list = [draw_item(compounds.SOLUTES, rng)] + ["O"] * water_count
+    return draw_relaxing_frames(pack_molecules(smiles_list, CONTACT_GAP_RANGE, rng), 3, rng)
+
+
+def sample_dense_gas(_index: int, rng: Generator) -> list[Atoms]:
+    """Return two to six hot closed-shell molecules in collision."""
+    gases = [draw_item(compounds.GASES, rng) for _ in range(2)]
+    smiles_list = [draw_item(gases, rng) for _ in range(rng.integers(2, 7))]
+    cluster = pack_molecules(smiles_list, COLLISION_GAP_RANGE, rng)
+    return [displace_thermally(cluster, rng.uniform(200, 1500), rng)]
+
+
+def pack_salt(ion_count: int, ligand_count: int, rng: Generator) -> Atoms:
+    """Return alternating alkali cations and anions, surrounded by neutral ligands."""
+    ion_kinds = (compounds.ALKALI_CATIONS, compounds.ANIONS)
+    ions = [draw_item(ion_kinds[index % 2], rng) for index in range(ion_count)]
+    ligands = [draw_item(compounds.LIGANDS, rng) for _ in range(ligand_count)]
+    return pack_molecules(ions + ligands, IONIC_GAP_RANGE, rng)
+
+
+def sample_salt(_index: int, rng: Generator) -> list[Atoms]:
+    """Return a dry salt cluster, or a solvated alkali ion or ion pair."""
+    if rng.random() < 0.4:
+        return draw_relaxing_frames(pack_salt(int(rng.integers(3, 11)), 0, rng), 2, rng)
+    cluster = pack_salt(int(rng.integers(1, 3)), int(rng.integers(1, 7)), rng)
+    if cluster.info["charge"] > 0 and rng.random() < 0.5:
+        anion = build_compound(draw_item(compounds.ANIONS, rng))
+        cluster = attach_molecule(cluster, anion, rng.uniform(*CONTACT_GAP_RANGE), rng)
+    return draw_relaxing_frames(cluster, 2, rng)
+
+
+def draw_warm_cluster(cluster: Atoms, rng: Generator) -> list[Atoms]:
+    """Return one warm frame of `cluster` after a relaxation of random length."""
+    relaxed_cluster = relax_frame(cluster, int(rng.integers(1, 5)) * STAGE_STEP_COUNT)
+    return [displace_thermally(relaxed_cluster, draw_item(CLUSTER_TEMPERATURES_K, rng), rng)]
+
+
+def sample_small_salt(index: int, rng: Generator) -> list[Atoms]:
+    """Return one frame of a salt cluster or solvated ion that is small enough for DFT."""
+    sizes = ((1, 1), (2, 1), (3, 0), (1, 2), (2, 2), (4, 0), (1, 1), (2, 1), (1, 3), (2, 3), (1, 4))
+    return draw_warm_cluster(pack_salt(*sizes[index % len(sizes)], rng), rng)
+
+
+def sample_small_water_cluster(index: int, rng: Generator) -> list[Atoms]:
+    """Return one frame of a molecule or an ion with one or two water molecules."""
+    solute = compounds.SOLUTES[index % len(compounds.SOLUTES)]
+    smiles_list = [solute] + ["O"] * draw_item((1, 1, 2), rng)
+    return draw_warm_cluster(pack_molecules(smiles_list, CONTACT_GAP_RANGE, rng), rng)

@@ -1,0 +1,63 @@
+"""Free atoms, their ions and the dissociation curves of all element pairs."""
+
+from functools import cache
+from itertools import combinations_with_replacement
+
+import numpy as np
+from ase import Atoms
+from numpy.random import Generator
+
+from bondfire_training.elements import ELEMENT_SYMBOLS, get_covalent_radius
+from bondfire_training.geometry import create_frame, rotate_randomly
+from bondfire_training.labelling.xtb import find_lowest_label
+
+ELEMENT_PAIRS = tuple(combinations_with_replacement(ELEMENT_SYMBOLS, 2))
+ATOM_STATES = tuple((symbol, charge) for charge in (0, 1, -1) for symbol in ELEMENT_SYMBOLS)
+# Multiples of the bond length, the most informative first.
+SPARSE_CURVE_FACTORS = (1.0, 1.17, 0.87, 1.45, 1.85, 0.74, 1.07, 1.3, 2.4, 1.63)
+DENSE_CURVE_POINT_COUNT = 40
+DENSE_CURVE_MINIMUM_FACTOR = 0.45
+DENSE_CURVE_MAXIMUM_DISTANCE = 6.0
+
+
+def create_diatomic(pair: tuple[str, str], distance: float) -> Atoms:
+    """Return a neutral diatomic with the given `distance` in Å."""
+    return create_frame(pair, [[0, 0, 0], [0, 0, distance]])
+
+
+@cache
+def estimate_bond_length(pair: tuple[str, str]) -> float:
+    """Return the position of the GFN2-xTB minimum in Å, to about 2%."""
+    radius_sum = sum(get_covalent_radius(symbol) for symbol in pair)
+    energies_and_distances = [
+        (label.energy, float(distance))
+        for distance in radius_sum * np.geomspace(0.72, 1.28, 17)
+        if (label := find_lowest_label(create_diatomic(pair, distance)))
+    ]
+    return min(energies_and_distances)[1]
+
+
+def sample_atom(index: int, _rng: Generator) -> list[Atoms]:
+    """Return one free atom or singly charged atomic ion."""
+    symbol, charge = ATOM_STATES[index % len(ATOM_STATES)]
+    return [create_frame([symbol], [[0, 0, 0]], charge)]
+
+
+def sample_curve_point(index: int, rng: Generator) -> list[Atoms]:
+    """Return one diatomic. Consecutive indices cover every pair before the next distance."""
+    factor_index, pair_index = divmod(index, len(ELEMENT_PAIRS))
+    pair = ELEMENT_PAIRS[pair_index]
+    factor = SPARSE_CURVE_FACTORS[factor_index % len(SPARSE_CURVE_FACTORS)]
+    distance = estimate_bond_length(pair) * factor * rng.uniform(0.99, 1.01)
+    return [rotate_randomly(create_diatomic(pair, distance), rng)]
+
+
+def sample_dense_curve(index: int, rng: Generator) -> list[Atoms]:
+    """Return one pair's curve from the repulsive wall to dissociation."""
+    pair = ELEMENT_PAIRS[index % len(ELEMENT_PAIRS)]
+    distances = rng.uniform(0.97, 1.03) * np.geomspace(
+        DENSE_CURVE_MINIMUM_FACTOR * estimate_bond_length(pair),
+        DENSE_CURVE_MAXIMUM_DISTANCE,
+        DENSE_CURVE_POINT_COUNT,
+    )
+    return [create_diatomic(pair, distance) for distance in distances]

@@ -1,0 +1,1 @@
+"""Fitting of the potential: data sources, batching, loss and optimiser."""

@@ -1,0 +1,31 @@
+"""Parameters on disk."""
+
+from pathlib import Path
+from typing import NamedTuple
+
+import jax.numpy as jnp
+import numpy as np
+
+from bondfire_training.model.parameters import Parameters
+
+
+class Checkpoint(NamedTuple):
+    """The parameters after `step` steps of a run."""
+
+    parameters: Parameters
+    step: int
+
+
+def save_checkpoint(path: Path, checkpoint: Checkpoint) -> None:
+    """Replace the file at `path` atomically."""
+    path.parent.mkdir(parents=True, exist_ok=True)
+    temporary_path = path.with_suffix(".temporary.npz")
+    np.savez(temporary_path, allow_pickle=False, step=checkpoint.step, **checkpoint.parameters)
+    temporary_path.replace(path)
+
+
+def load_checkpoint(path: Path) -> Checkpoint:
+    """Read a file that `save_checkpoint` wrote."""
+    with np.load(path) as arrays:
+        parameters = {name: jnp.asarray(arrays[name]) for name in arrays if name != "step"}
+        return Checkpoint(parameters, int(arrays["step"]))

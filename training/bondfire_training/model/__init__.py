@@ -1,0 +1,1 @@
+"""The potential in JAX. src/potential/kernel evaluates the same equations."""

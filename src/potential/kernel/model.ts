@@ -1,0 +1,73 @@
+// The order of the stages. Each backward stage is the derivative of the forward stage of that name.
+
+import { FEATURE_COUNT, LAYER_COUNT } from './architecture';
+import { atomCount, elements } from './atoms';
+import { ComponentMatrix, LayerActivations, features, tensorGradients } from './buffers';
+import { backpropagateCharge, distributeCharge } from './chargeSharing';
+import { backpropagatePartialCharges, computePartialCharges } from './chargeTransfer';
+import { backpropagateUpdate, updateFeatures } from './featureUpdate';
+import { backpropagateInvariants, computeInvariants } from './invariants';
+import { computeLongRange } from './longRange';
+import { backpropagateMoments } from './messageGradients';
+import { computeMoments } from './messages';
+import { findPairs, getPair, pairCount } from './neighborList';
+import { backpropagateNormalization, normalizeMoments } from './normalization';
+import { applyPairForces, computePairGeometry } from './pair';
+import { backpropagateReadout, computeReadout } from './readout';
+import { computeRepulsion } from './repulsion';
+import { copyScaled } from './simd';
+import { Weights } from './weights';
+
+const layerActivations = [new LayerActivations(new ComponentMatrix())];
+for (let layerIndex = 1; layerIndex < LAYER_COUNT; layerIndex++) {
+  layerActivations.push(new LayerActivations(layerActivations[layerIndex - 1].tensors));
+}
+
+/** Returns the energy in eV of the sorted atoms, and sets their partial charges. */
+export function computeEnergy(weights: Weights, totalCharge: f32): f64 {
+  let energy: f64 = 0;
+  findPairs(weights);
+  for (let pairIndex = 0; pairIndex < pairCount; pairIndex++) {
+    computePairGeometry(getPair(pairIndex), weights);
+    energy += computeRepulsion(getPair(pairIndex), weights);
+  }
+
+  for (let atom = 0; atom < atomCount; atom++) {
+    const embedding = weights.embedding.getAddress(elements[atom]);
+    copyScaled(features.getAddress(atom), embedding, 1, FEATURE_COUNT);
+  }
+  for (let layerIndex = 0; layerIndex < LAYER_COUNT; layerIndex++) {
+    const layer = weights.layers[layerIndex];
+    const activations = layerActivations[layerIndex];
+    computeMoments(layer, activations);
+    normalizeMoments(activations);
+    computeInvariants(layer, activations);
+    updateFeatures(layer, activations);
+    distributeCharge(layer, activations, totalCharge);
+  }
+
+  energy += computeReadout(weights);
+  computePartialCharges(layerActivations[LAYER_COUNT - 1].chargeShares);
+  return energy + computeLongRange(weights);
+}
+
+/** Completes the forces of the preceding `computeEnergy` call. */
+export function computeForces(weights: Weights, totalCharge: f32): void {
+  backpropagatePartialCharges();
+  backpropagateReadout(weights);
+
+  tensorGradients.values.clearRows(atomCount);
+  for (let layerIndex = LAYER_COUNT - 1; layerIndex >= 0; layerIndex--) {
+    const layer = weights.layers[layerIndex];
+    const activations = layerActivations[layerIndex];
+    backpropagateCharge(layer, activations, totalCharge);
+    backpropagateUpdate(layer, activations);
+    backpropagateInvariants(layer, activations);
+    backpropagateNormalization(activations);
+    backpropagateMoments(layer, activations);
+  }
+
+  for (let pairIndex = 0; pairIndex < pairCount; pairIndex++) {
+    applyPairForces(getPair(pairIndex));
+  }
+}

@@ -1,0 +1,48 @@
+// The unordered pairs with r < cutoffRadius[i] + cutoffRadius[j]. For at most 300 atoms a SIMD scan
+// of all pairs is a small part of an evaluation, so the list keeps no state between calls.
+
+import { MAX_ATOM_COUNT, MAX_PAIR_COUNT } from './architecture';
+import { atomCount, gatherPerAtom, positionsX, positionsY, positionsZ } from './atoms';
+import { Matrix } from './matrix';
+import { Pair } from './pair';
+import { LANE_COUNT, VECTOR_BYTES, computeSquaredLengths } from './simd';
+import { Weights } from './weights';
+
+/** The size of a Pair, rounded up so that its vector fields stay aligned. */
+const PAIR_BYTES = ((i32(offsetof<Pair>()) + VECTOR_BYTES - 1) / VECTOR_BYTES) * VECTOR_BYTES;
+
+const pairsAddress = heap.alloc(MAX_PAIR_COUNT * PAIR_BYTES);
+const cutoffRadii = Matrix.allocate(MAX_ATOM_COUNT, 1);
+
+export let pairCount = 0;
+
+export function getPair(pairIndex: i32): Pair {
+  return changetype<Pair>(pairsAddress + pairIndex * PAIR_BYTES);
+}
+
+export function findPairs(weights: Weights): void {
+  gatherPerAtom(cutoffRadii, weights.cutoffRadii, 0);
+  pairCount = 0;
+  for (let first = 1; first < atomCount; first++) {
+    const x = positionsX.loadSplat(first);
+    const y = positionsY.loadSplat(first);
+    const z = positionsZ.loadSplat(first);
+    const radius = cutoffRadii.loadSplat(first);
+
+    for (let block = 0; block < first; block += LANE_COUNT) {
+      const squaredDistances = computeSquaredLengths(
+        f32x4.sub(positionsX.loadVector(block), x),
+        f32x4.sub(positionsY.loadVector(block), y),
+        f32x4.sub(positionsZ.loadVector(block), z)
+      );
+      const cutoffs = f32x4.add(cutoffRadii.loadVector(block), radius);
+      let laneMask = i32x4.bitmask(f32x4.lt(squaredDistances, f32x4.mul(cutoffs, cutoffs)));
+      // Visits the set bits from the lowest, up to the lane of `first` itself.
+      for (; laneMask !== 0 && block + ctz(laneMask) < first; laneMask &= laneMask - 1) {
+        const pair = getPair(pairCount++);
+        pair.first = first;
+        pair.second = block + ctz(laneMask);
+      }
+    }
+  }
+}

@@ -1,0 +1,27 @@
+// moment ← s · moment for each atom, with s = (1 + |moment|² / FILTER_COUNT)^(−1/2).
+
+import { FILTER_COUNT, MOMENT_COUNT } from './architecture';
+import { atomCount } from './atoms';
+import { LayerActivations, momentGradients } from './buffers';
+import { addScaled, computeDotProduct, copyScaled } from './simd';
+
+export function normalizeMoments(activations: LayerActivations): void {
+  for (let atom = 0; atom < atomCount; atom++) {
+    const moments = activations.moments.values.getAddress(atom);
+    const meanSquare = computeDotProduct(moments, moments, MOMENT_COUNT) / f32(FILTER_COUNT);
+    const scale: f32 = 1 / sqrt<f32>(1 + meanSquare);
+    copyScaled(moments, moments, scale, MOMENT_COUNT);
+    activations.momentScales.setValue(atom, scale);
+  }
+}
+
+/** G ← s · (G − moment · (G · moment) / FILTER_COUNT), with the normalised moment. */
+export function backpropagateNormalization(activations: LayerActivations): void {
+  for (let atom = 0; atom < atomCount; atom++) {
+    const moments = activations.moments.values.getAddress(atom);
+    const gradients = momentGradients.values.getAddress(atom);
+    const projection = computeDotProduct(gradients, moments, MOMENT_COUNT) / f32(FILTER_COUNT);
+    addScaled(gradients, moments, -projection, MOMENT_COUNT);
+    copyScaled(gradients, gradients, activations.momentScales.getValue(atom), MOMENT_COUNT);
+  }
+}

@@ -1,0 +1,61 @@
+import { toByteArray } from 'base64-js';
+
+import {
+  RELAXED_SIMD_KERNEL_BASE64,
+  SIMD_KERNEL_BASE64,
+  WEIGHTS_BASE64,
+} from './generated/binaries';
+
+/** The exports of kernel/index.ts. */
+type KernelExports = {
+  memory: WebAssembly.Memory;
+  MAX_ATOM_COUNT: WebAssembly.Global;
+  inputElements: WebAssembly.Global;
+  inputPositions: WebAssembly.Global;
+  outputForces: WebAssembly.Global;
+  outputCharges: WebAssembly.Global;
+  allocateBytes(byteCount: number): number;
+  loadWeights(address: number, byteCount: number): number;
+  evaluate(atomCount: number, totalCharge: number): number;
+};
+
+/** The arrays are views of the kernel's memory, sized for the largest system. */
+export interface Kernel {
+  elementIndices: Int32Array;
+  positions: Float64Array;
+  forces: Float64Array;
+  partialCharges: Float64Array;
+  /** Reads `elementIndices` and `positions`, fills the other arrays and returns the energy in eV. */
+  evaluate(atomCount: number, totalCharge: number): number;
+}
+
+/** Compiles the kernel, with fused multiply-add where the engine has it, and loads the weights. */
+export function loadKernel(): Kernel {
+  const relaxedBinary = decodeBase64(RELAXED_SIMD_KERNEL_BASE64);
+  const binary = WebAssembly.validate(relaxedBinary)
+    ? relaxedBinary
+    : decodeBase64(SIMD_KERNEL_BASE64);
+  const kernel = new WebAssembly.Instance(new WebAssembly.Module(binary)).exports as KernelExports;
+
+  const weights = decodeBase64(WEIGHTS_BASE64);
+  const weightsAddress = kernel.allocateBytes(weights.length);
+  new Uint8Array(kernel.memory.buffer).set(weights, weightsAddress);
+  if (!kernel.loadWeights(weightsAddress, weights.length)) {
+    throw new Error(`weights.length (${weights.length}) does not match the kernel's architecture`);
+  }
+
+  // The memory no longer grows, so these views stay valid.
+  const { buffer } = kernel.memory;
+  const atomCapacity: number = kernel.MAX_ATOM_COUNT.value;
+  return {
+    elementIndices: new Int32Array(buffer, kernel.inputElements.value, atomCapacity),
+    positions: new Float64Array(buffer, kernel.inputPositions.value, 3 * atomCapacity),
+    forces: new Float64Array(buffer, kernel.outputForces.value, 3 * atomCapacity),
+    partialCharges: new Float64Array(buffer, kernel.outputCharges.value, atomCapacity),
+    evaluate: kernel.evaluate,
+  };
+}
+
+function decodeBase64(text: string): Uint8Array<ArrayBuffer> {
+  return toByteArray(text) as Uint8Array<ArrayBuffer>;
+}

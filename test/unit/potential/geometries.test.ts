@@ -1,0 +1,104 @@
+import { computeAngleDegrees, computeDistance } from '@/src/chemistry/geometry';
+import {
+  concatenateStructures,
+  createStructure,
+  getPosition,
+  type Structure,
+} from '@/src/chemistry/structure';
+import {
+  computeCrossProduct,
+  computeDotProduct,
+  normalizeVector,
+  subtractVectors,
+} from '@/src/chemistry/vector';
+import { getTemplate } from '@/test/support/chemistry';
+import { createPyramid, expectBetween, relaxStructure } from '@/test/support/potential';
+import { METHANE } from '@/test/support/simulation';
+
+const DISTORTED_WATER = createStructure([
+  ['O', 0, 0, 0],
+  ['H', 1.1, 0, 0],
+  ['H', 0, 1.1, 0],
+]);
+
+/** The three angles at atom 0 sum to 360° when it lies in the plane of its ligands. */
+function sumBondAngles({ positions }: Structure) {
+  return (
+    computeAngleDegrees(positions, 1, 0, 2) +
+    computeAngleDegrees(positions, 2, 0, 3) +
+    computeAngleDegrees(positions, 3, 0, 1)
+  );
+}
+
+describe('relaxation with the trained model', () => {
+  it('gives water bonds of 0.96 ± 0.02 Å', () => {
+    expectBetween(computeDistance(relaxStructure(DISTORTED_WATER).positions, 0, 1), 0.94, 0.98);
+  });
+
+  it('gives water an angle of 104.5 ± 3°', () => {
+    expectBetween(
+      computeAngleDegrees(relaxStructure(DISTORTED_WATER).positions, 1, 0, 2),
+      101.5,
+      107.5
+    );
+  });
+
+  it('gives methane bonds of 1.09 ± 0.02 Å', () => {
+    const stretched = { ...METHANE, positions: METHANE.positions.map(value => 1.15 * value) };
+
+    expectBetween(computeDistance(relaxStructure(stretched).positions, 0, 1), 1.07, 1.11);
+  });
+
+  it('makes CO₂ linear', () => {
+    const bent = createStructure([
+      ['C', 0, 0, 0],
+      ['O', 1.15, 0.3, 0],
+      ['O', -1.15, 0.3, 0],
+    ]);
+
+    expect(computeAngleDegrees(relaxStructure(bent).positions, 1, 0, 2)).toBeGreaterThan(178);
+  });
+
+  it('makes benzene planar', () => {
+    const { elements, positions } = getTemplate('benzene').structure;
+    const puckered = positions.map((value, index) => value + 0.15 * Math.sin(index * index));
+
+    const relaxed = relaxStructure({ elements, positions: puckered }).positions;
+
+    const offsets = elements.map((_, index) =>
+      subtractVectors(getPosition(relaxed, index), getPosition(relaxed, 0))
+    );
+    const normal = normalizeVector(computeCrossProduct(offsets[2], offsets[4]));
+    const heights = offsets.map(offset => Math.abs(computeDotProduct(offset, normal)));
+    expect(Math.max(...heights)).toBeLessThan(0.05);
+  });
+
+  it('makes BF₃ planar', () => {
+    expect(sumBondAngles(relaxStructure(createPyramid('B', 'F', 1.35)))).toBeGreaterThan(359);
+  });
+
+  it('keeps NH₃ pyramidal', () => {
+    expectBetween(sumBondAngles(relaxStructure(createPyramid('N', 'H', 1))), 310, 330);
+  });
+
+  it('makes NH₄⁺ tetrahedral', () => {
+    const ammonium = concatenateStructures(
+      createPyramid('N', 'H', 1),
+      createStructure([['H', 0.4, 0, 1]])
+    );
+
+    const { positions } = relaxStructure(ammonium, 1);
+
+    for (const hydrogenIndex of [1, 2, 3]) {
+      expectBetween(computeAngleDegrees(positions, hydrogenIndex, 0, 4), 108, 111);
+    }
+  });
+
+  it('makes CH₃⁺ planar', () => {
+    expect(sumBondAngles(relaxStructure(createPyramid('C', 'H', 1.1), 1))).toBeGreaterThan(359);
+  });
+
+  it('keeps CH₃⁻ pyramidal', () => {
+    expect(sumBondAngles(relaxStructure(createPyramid('C', 'H', 1.1), -1))).toBeLessThan(345);
+  });
+});

@@ -1,0 +1,5 @@
+import { ExamplesScreen } from '@/src/features/examples/components/ExamplesScreen';
+
+export default function ExamplesRoute() {
+  return <ExamplesScreen guidedStepCounts={{}} />;
+}

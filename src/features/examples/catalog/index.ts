@@ -1,0 +1,13 @@
+import type { Example } from '../example';
+import { REACTION_EXAMPLES } from './reactions';
+
+export const EXAMPLES: readonly Example[] = [...REACTION_EXAMPLES];
+
+export function getExample(id: string): Example {
+  const example = EXAMPLES.find(candidate => candidate.id === id);
+  if (!example) {
+    const ids = EXAMPLES.map(candidate => candidate.id).join(', ');
+    throw new RangeError(`The example id must be one of ${ids}, got ${id}`);
+  }
+  return example;
+}

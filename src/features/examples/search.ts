@@ -1,0 +1,51 @@
+import { ELEMENTS } from '@/src/chemistry/elements';
+import { findBonds } from '@/src/chemistry/bonds';
+import { findMolecules, formatMolecule } from '@/src/chemistry/species';
+import { parseTrustedXyz } from '@/src/chemistry/xyz';
+
+import type { Example, ExampleGroup } from './example';
+
+const searchTermCache = new WeakMap<Example, string[]>();
+
+/**
+ * Returns the examples of `group`, or of every group when it is null, in which each word of `query`
+ * starts a search term: a word of the card, a keyword, an element's name or a molecule's formula.
+ */
+export function searchExamples(
+  examples: readonly Example[],
+  query: string,
+  group: ExampleGroup | null
+): Example[] {
+  const words = splitIntoWords(query);
+  return examples.filter(
+    example =>
+      (group === null || example.group === group) &&
+      words.every(word => getSearchTerms(example).some(term => term.startsWith(word)))
+  );
+}
+
+/** NFKD turns subscripts into digits, so `h2o` matches `H₂O`. */
+function splitIntoWords(text: string): string[] {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .split(/[\s+,.:–−-]+/)
+    .filter(word => word !== '');
+}
+
+function getSearchTerms(example: Example): string[] {
+  const terms = searchTermCache.get(example) ?? listSearchTerms(example);
+  searchTermCache.set(example, terms);
+  return terms;
+}
+
+function listSearchTerms({ title, description, keywords, group, xyz }: Example): string[] {
+  const structure = parseTrustedXyz(xyz);
+  const { elements } = structure;
+  const elementNames = elements.map(element => ELEMENTS[element].name);
+  const formulas = findMolecules(elements, findBonds(structure).bonds).map(molecule =>
+    formatMolecule(molecule, elements)
+  );
+  const texts = new Set([title, description, keywords, group, ...elementNames, ...formulas]);
+  return splitIntoWords([...texts].join(' '));
+}

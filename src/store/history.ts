@@ -49,9 +49,12 @@ export function redo(): void {
 /** Makes the system of `entry` current, and returns the entry that reverses this. */
 function applyEntry(entry: HistoryEntry): HistoryEntry {
   stopRun();
-  const { system, run } = useWorkspaceStore.getState();
-  publishSystem(entry.system, entry.step, entry.transition);
-  if (entry.system.atoms !== system.atoms) {
+  const { system, molecules, run } = useWorkspaceStore.getState();
+  if (entry.system.atoms === system.atoms) {
+    // Only settings differ, so the trajectory continues.
+    publishSystem(entry.system, entry.step, entry.transition, molecules);
+  } else {
+    publishSystem(entry.system, entry.step, entry.transition);
     resetTrajectory();
   }
   return { ...entry, system, step: run.step };

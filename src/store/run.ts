@@ -4,6 +4,7 @@ import type { RunConfig, SimulationFrame } from '@/src/engine/protocol';
 import type { SimulationSettings, SimulationTask } from '@/src/simulation/types';
 
 import { getEngineSession, getEngineState } from './engineSession';
+import { evaluateSystem } from './evaluation';
 import { FramePublisher } from './FramePublisher';
 import { usePreferencesStore } from './preferences';
 import { publishSystem, publishSystemScene, resetTrajectory } from './systemPublisher';
@@ -16,7 +17,7 @@ import {
   useWorkspaceStore,
 } from './workspace';
 
-export const UNSTABLE_MESSAGE = 'Simulation became unstable — undo or lower temperature.';
+const UNSTABLE_MESSAGE = 'Simulation became unstable — undo or lower temperature.';
 
 interface ActiveRun {
   engineRun: EngineRun;
@@ -154,5 +155,6 @@ function handleFrame(frame: SimulationFrame): void {
   } else {
     // A Workspace run has no end step, so the only other final status is `unstable`.
     updateRunState({ status: 'error', errorMessage: UNSTABLE_MESSAGE });
+    void evaluateSystem();
   }
 }

@@ -11,11 +11,12 @@ import { ElementBar, ElementGrid, type PaletteProps } from './ElementBar';
 import { RunActions } from './RunActions';
 import { SectionLabel } from './SectionLabel';
 import { TemperatureControl } from './TemperatureControl';
+import { ViewOptions } from './ViewOptions';
 
 /** The toolbar and the dock's controls beside the 3D view, in landscape and on tablets. */
 export function SidePanel({ toolbar, ...paletteProps }: PaletteProps & { toolbar: ReactNode }) {
   const { colors } = useTheme();
-  const { isShort, sidePanelWidth } = useWorkspaceLayout();
+  const { isShort, isTall, sidePanelWidth } = useWorkspaceLayout();
   const insets = useSafeAreaInsets();
 
   return (
@@ -38,6 +39,12 @@ export function SidePanel({ toolbar, ...paletteProps }: PaletteProps & { toolbar
         )}
         <TemperatureControl />
         <BoxAndCharge />
+        {isTall && (
+          <>
+            <SectionLabel>View</SectionLabel>
+            <ViewOptions />
+          </>
+        )}
       </ScrollView>
       <View style={styles.actions}>
         <RunActions />

@@ -7,20 +7,26 @@ const SIDE_PANEL_WIDTH = 376;
 /** Below this height in pt between the safe areas, the full dock would crowd the 3D view. */
 const MIN_REGULAR_HEIGHT = 700;
 
+/** From this height in pt, the side panel also has room for the view options. */
+const MIN_TALL_HEIGHT = 1050;
+
 export interface WorkspaceLayout {
   /** The controls are beside the 3D view, not under it. */
   hasSidePanel: boolean;
   /** In pt, including the safe area. */
   sidePanelWidth: number;
   isShort: boolean;
+  isTall: boolean;
 }
 
 export function useWorkspaceLayout(): WorkspaceLayout {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  const safeHeight = height - insets.top - insets.bottom;
   return {
     hasSidePanel: width > height || width >= MIN_TABLET_WIDTH,
     sidePanelWidth: SIDE_PANEL_WIDTH + insets.right,
-    isShort: height - insets.top - insets.bottom < MIN_REGULAR_HEIGHT,
+    isShort: safeHeight < MIN_REGULAR_HEIGHT,
+    isTall: safeHeight >= MIN_TALL_HEIGHT,
   };
 }

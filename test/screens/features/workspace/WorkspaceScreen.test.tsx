@@ -146,6 +146,13 @@ describe('an unavailable engine', () => {
     expect(getButton('Run MD')).toBeDisabled();
   });
 
+  it('collapses its notice to a chip on Hide', () => {
+    pressButton('Hide');
+
+    expect(screen.queryByLabelText('Retry')).toBeNull();
+    expect(getButton('Simulation unavailable')).toBeVisible();
+  });
+
   it('starts again on Retry', () => {
     pressButton('Retry');
 

@@ -1,6 +1,6 @@
 import { ELEMENTS, isElementSymbol } from '@/src/chemistry/elements';
 import { computeDistance } from '@/src/chemistry/geometry';
-import { createPotentialResult, type Potential } from '@/src/simulation/potential';
+import { createPotentialResult, type Potential } from '@/src/potential/potential';
 
 const WELL_DEPTH_EV = 1;
 /** In 1/Å. */

@@ -1,11 +1,12 @@
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { transformSync } from '@swc/core';
 import { buildSync } from 'esbuild';
 import which from 'which';
+
+import { withTemporaryDirectory } from '../cli/temporaryDirectory';
 
 /** A command-line JavaScript engine. */
 export type Shell = 'v8' | 'jsc' | 'hermes';
@@ -19,7 +20,7 @@ const HERMES_EXECUTABLES: Record<string, string | undefined> = {
 
 const SHELL_ARGUMENTS: Record<Shell, string[]> = {
   v8: ['--expose-gc'],
-  jsc: [],
+  jsc: ['--useDollarVM=1'],
   hermes: ['-O', '-w'],
 };
 
@@ -85,12 +86,9 @@ function lowerForHermes(source: string): string {
 }
 
 function executeScript(executable: string, shellArguments: string[], script: string): string {
-  const directory = mkdtempSync(path.join(tmpdir(), 'bondfire-'));
-  const scriptPath = path.join(directory, 'script.js');
-  try {
+  return withTemporaryDirectory(directory => {
+    const scriptPath = path.join(directory, 'script.js');
     writeFileSync(scriptPath, script);
     return execFileSync(executable, [...shellArguments, scriptPath], { encoding: 'utf8' });
-  } finally {
-    rmSync(directory, { recursive: true });
-  }
+  });
 }

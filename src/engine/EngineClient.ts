@@ -135,6 +135,7 @@ export class EngineClient {
         }
         break;
       case 'crashed':
+        // eslint-disable-next-line no-console -- A developer cannot see the WebView's own console.
         console.error(`The engine threw an exception: ${reply.message}`);
         this.restartEngine();
         break;

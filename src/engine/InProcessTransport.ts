@@ -1,4 +1,4 @@
-import type { Potential } from '@/src/simulation/potential';
+import type { Potential } from '@/src/potential/potential';
 
 import { createEngine, type MessageHandler } from './engine';
 import type { EngineTransport, TransportListener } from './EngineTransport';

@@ -1,6 +1,6 @@
 import { findBonds } from '@/src/chemistry/bonds';
 import { computeTemperature } from '@/src/simulation/kinetics';
-import type { Potential } from '@/src/simulation/potential';
+import type { Potential } from '@/src/potential/potential';
 import { Simulation } from '@/src/simulation/Simulation';
 import { convertStepsToPs } from '@/src/simulation/units';
 

@@ -1,4 +1,4 @@
-import type { Potential } from '@/src/simulation/potential';
+import type { Potential } from '@/src/potential/potential';
 
 import { decodeMessage, encodeMessage } from './codec';
 import { evaluateStructure } from './evaluateStructure';

@@ -1,5 +1,5 @@
 import type { Structure } from '@/src/chemistry/structure';
-import type { Potential } from '@/src/simulation/potential';
+import type { Potential } from '@/src/potential/potential';
 import { isResultFinite } from '@/src/simulation/stability';
 import { computeMaxNorm } from '@/src/simulation/vectorArrays';
 

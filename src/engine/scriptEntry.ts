@@ -21,5 +21,7 @@ function classifyStartupError(error: unknown): UnavailableCause {
   if (typeof WebAssembly === 'undefined') {
     return 'noWebAssembly';
   }
-  return error instanceof WebAssembly.CompileError ? 'outdatedWebView' : 'loadFailed';
+  // Older Chromium throws a RangeError when a module over 4 KB is compiled synchronously.
+  const isOutdated = error instanceof WebAssembly.CompileError || error instanceof RangeError;
+  return isOutdated ? 'outdatedWebView' : 'loadFailed';
 }

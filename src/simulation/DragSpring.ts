@@ -6,9 +6,9 @@ import type { AtomDrag } from './types';
 
 /** In eV/Å². */
 const STIFFNESS = 4;
-/** In eV/Å. With MIN_FRICTION it limits a dragged atom to 140 Å/ps. */
-const MAX_FORCE = 14;
-/** Friction coefficient of the dragged atom in eV·ps/Å². */
+/** The largest steady bond tension in eV/Å, which is enough to break a single bond. */
+const MAX_TENSION = 8;
+/** Friction coefficient of the dragged atom in eV·ps/Å². It keeps that atom below 150 Å/ps. */
 const MIN_FRICTION = 0.1;
 /** Friction coefficient in eV·ps/Å² that the dragged atom's bonded neighbours share. */
 const NEIGHBOR_FRICTION = 0.12;
@@ -22,6 +22,7 @@ export class DragSpring {
   readonly atomIndex: number;
   target: Vector3;
   private readonly friction: number;
+  private readonly maxForce: number;
   private readonly neighborIndices: readonly number[];
 
   constructor(drag: AtomDrag, structure: Structure, masses: Float64Array) {
@@ -29,6 +30,7 @@ export class DragSpring {
     this.target = drag.target;
     const criticalFriction = 2 * Math.sqrt(STIFFNESS * masses[drag.atomIndex]);
     this.friction = Math.max(MIN_FRICTION, criticalFriction);
+    this.maxForce = MAX_TENSION * (1 + this.friction / NEIGHBOR_FRICTION);
     this.neighborIndices = listNeighbors(masses.length, findBonds(structure).bonds)[drag.atomIndex];
   }
 
@@ -39,7 +41,7 @@ export class DragSpring {
     for (let axis = 0; axis < 3; axis++) {
       squaredDistance += (target[axis] - positions[offset + axis]) ** 2;
     }
-    const cappedStiffness = Math.min(STIFFNESS, MAX_FORCE / Math.sqrt(squaredDistance));
+    const cappedStiffness = Math.min(STIFFNESS, this.maxForce / Math.sqrt(squaredDistance));
 
     for (let axis = 0; axis < 3; axis++) {
       forces[offset + axis] +=

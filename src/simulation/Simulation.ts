@@ -4,7 +4,11 @@ import type { Vector3 } from '@/src/chemistry/vector';
 import { DragSpring } from './DragSpring';
 import { FireMinimizer, RELAXATION_FORCE_TOLERANCE, RELAXATION_STEP_LIMIT } from './FireMinimizer';
 import { computeKineticEnergy, createMasses, drawThermalVelocities } from './kinetics';
-import { createPotentialResult, type Potential, type PotentialResult } from './potential';
+import {
+  createPotentialResult,
+  type Potential,
+  type PotentialResult,
+} from '@/src/potential/potential';
 import { RandomGenerator } from './random';
 import { addRestraintForces, type DistanceRestraint } from './restraints';
 import { isStateStable } from './stability';

@@ -1,4 +1,4 @@
-import type { PotentialResult } from './potential';
+import type { PotentialResult } from '@/src/potential/potential';
 import { computeMaxNorm } from './vectorArrays';
 
 /** In Å/ps. */

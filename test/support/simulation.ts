@@ -1,6 +1,6 @@
 import { createStructure, type Structure } from '@/src/chemistry/structure';
-import type { Potential } from '@/src/simulation/potential';
-import { createPotentialResult } from '@/src/simulation/potential';
+import type { Potential } from '@/src/potential/potential';
+import { createPotentialResult } from '@/src/potential/potential';
 import type { Simulation } from '@/src/simulation/Simulation';
 import type { SimulationConfig, SimulationSettings } from '@/src/simulation/types';
 

@@ -13,7 +13,7 @@ const mockPostMessage = jest.fn<void, [string]>();
 jest.mock('react-native-webview', () => {
   const { Component } = jest.requireActual<typeof import('react')>('react');
   return {
-    WebView: class extends Component {
+    WebView: class MockWebView extends Component {
       postMessage = mockPostMessage;
       override render() {
         return null;

@@ -1,7 +1,7 @@
 import { createFakePotential } from '@/dev/potential.fake';
 import { computeDistance } from '@/src/chemistry/geometry';
 import { createStructure, type Structure } from '@/src/chemistry/structure';
-import { createPotentialResult, type Potential } from '@/src/simulation/potential';
+import { createPotentialResult, type Potential } from '@/src/potential/potential';
 import { Simulation } from '@/src/simulation/Simulation';
 import {
   advanceSteps,

@@ -1,0 +1,11 @@
+import { getPosition } from '@/src/chemistry/structure';
+import type { Vector3 } from '@/src/chemistry/vector';
+
+/** Splits a flat 3N array into `[x, y, z]` rows. */
+export function splitIntoRows(vectors: Float64Array): Vector3[] {
+  return Array.from({ length: vectors.length / 3 }, (_, index) => getPosition(vectors, index));
+}
+
+export function printJsonLine(value: object): void {
+  console.log(JSON.stringify(value));
+}

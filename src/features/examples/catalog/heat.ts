@@ -1,0 +1,56 @@
+import { defineExamples } from './defineExamples';
+
+export const HEAT_EXAMPLES = defineExamples('Heat', [
+  {
+    id: 'evaporating-drop',
+    title: 'Evaporating drop',
+    description: 'Whole molecules boil away.',
+    keywords: 'water evaporation boiling steam liquid gas',
+    gradient: 'orange',
+    suggestedTemperature: 800,
+  },
+  {
+    id: 'melting-salt',
+    title: 'Melting salt',
+    description: 'Hot ions leave their places.',
+    keywords: 'NaCl chloride crystal lattice solid liquid',
+    gradient: 'blue',
+    suggestedTemperature: 2000,
+    suggestedSpeed: 'fast',
+  },
+  {
+    id: 'weak-bonds',
+    title: 'Weak and strong bonds',
+    description: 'Heat splits I₂ while N₂ holds.',
+    keywords: 'dissociation triple halogen',
+    gradient: 'cyan',
+    suggestedTemperature: 3000,
+    boxLength: 12,
+    suggestedSpeed: 'fast',
+  },
+  {
+    id: 'peroxide-splitting',
+    title: 'Peroxide splits',
+    description: 'Heat snaps the weak O–O bond.',
+    keywords: 'hydroxyl radical homolysis decomposition',
+    gradient: 'green',
+    suggestedTemperature: 3000,
+    boxLength: 9,
+  },
+  {
+    id: 'ammonia-inversion',
+    title: 'Ammonia flip',
+    description: 'It turns inside out when hot.',
+    keywords: 'inversion umbrella pyramid',
+    gradient: 'orange',
+    suggestedTemperature: 2000,
+  },
+  {
+    id: 'butane-twisting',
+    title: 'Twisting butane',
+    description: 'Single bonds can turn.',
+    keywords: 'conformation rotation gauche anti alkane',
+    gradient: 'purple',
+    suggestedTemperature: 1500,
+  },
+]);

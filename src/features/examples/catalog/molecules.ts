@@ -1,0 +1,60 @@
+import { defineExamples } from './defineExamples';
+
+export const MOLECULE_EXAMPLES = defineExamples('Molecules', [
+  {
+    id: 'caffeine',
+    title: 'Caffeine',
+    description: 'Flat rings, spinning methyl groups.',
+    keywords: 'coffee tea',
+    gradient: 'orange',
+    suggestedTemperature: 500,
+  },
+  {
+    id: 'benzene',
+    title: 'Benzene',
+    description: 'Six equal bonds in a flat ring.',
+    keywords: 'aromatic resonance',
+    gradient: 'green',
+    suggestedTemperature: 300,
+  },
+  {
+    id: 'water-drop',
+    title: 'Water drop',
+    description: '98 molecules cling together.',
+    keywords: 'liquid bond large',
+    gradient: 'blue',
+    suggestedTemperature: 300,
+  },
+  {
+    id: 'cysteine',
+    title: 'Cysteine',
+    description: 'A floppy amino acid from hair.',
+    keywords: 'protein thiol sulphur',
+    gradient: 'purple',
+    suggestedTemperature: 500,
+  },
+  {
+    id: 'silicone',
+    title: 'Silicone link',
+    description: 'Si–O–Si bends like a hinge.',
+    keywords: 'siloxane hexamethyldisiloxane rubber',
+    gradient: 'cyan',
+    suggestedTemperature: 300,
+  },
+  {
+    id: 'white-phosphorus',
+    title: 'White phosphorus',
+    description: 'A pyramid with 60° corners.',
+    keywords: 'tetrahedron allotrope',
+    gradient: 'blue',
+    suggestedTemperature: 300,
+  },
+  {
+    id: 'sulfur-hexafluoride',
+    title: 'Sulfur hexafluoride',
+    description: 'Six bonds at right angles.',
+    keywords: 'octahedral VSEPR shape sulphur',
+    gradient: 'purple',
+    suggestedTemperature: 300,
+  },
+]);

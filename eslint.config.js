@@ -65,7 +65,7 @@ module.exports = defineConfig([
   {
     settings: { 'import/ignore': ['node_modules', 'generated'] },
     rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',
         { basePath: __dirname, zones: [...layerZones, ...featureZones] },

@@ -1,5 +1,6 @@
+import accuracy from '@/assets/model/accuracy.json';
 import { AboutScreen } from '@/src/features/about/components/AboutScreen';
 
 export default function AboutRoute() {
-  return <AboutScreen />;
+  return <AboutScreen accuracy={accuracy} />;
 }

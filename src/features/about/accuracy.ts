@@ -32,5 +32,5 @@ export function listErrors(accuracy: ModelAccuracy): Entry[] {
 }
 
 export function summarizeAccuracy({ dftLabelCount }: ModelAccuracy): string {
-  return `After training on that data, ${dftLabelCount.toLocaleString('en')} DFT calculations of our own included, it differs from reference values on average by:`;
+  return `We ran ${dftLabelCount.toLocaleString('en')} DFT calculations of our own to train and test it. These are its average errors against reference values.`;
 }

@@ -18,7 +18,7 @@ import { AboutSection } from './AboutSection';
 import { CreditsButton } from './CreditsButton';
 import { EntryList } from './EntryList';
 
-export function AboutScreen({ accuracy }: { accuracy?: ModelAccuracy }) {
+export function AboutScreen({ accuracy }: { accuracy: ModelAccuracy }) {
   const listPadding = useListPadding();
 
   return (
@@ -40,16 +40,14 @@ export function AboutScreen({ accuracy }: { accuracy?: ModelAccuracy }) {
         >
           <CreditsButton title="Data credits" groups={TRAINING_CREDITS} />
         </AboutSection>
-        {accuracy && (
-          <AboutSection
-            title="How accurate it is"
-            icon="target"
-            gradient="green"
-            paragraphs={[summarizeAccuracy(accuracy)]}
-          >
-            <EntryList entries={listErrors(accuracy)} />
-          </AboutSection>
-        )}
+        <AboutSection
+          title="How accurate it is"
+          icon="target"
+          gradient="green"
+          paragraphs={[summarizeAccuracy(accuracy)]}
+        >
+          <EntryList entries={listErrors(accuracy)} />
+        </AboutSection>
         <AboutSection title="Its limits" icon="alert-triangle" gradient="orange">
           <EntryList entries={LIMITS} />
         </AboutSection>

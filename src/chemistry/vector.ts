@@ -30,6 +30,11 @@ export function computeCrossProduct(a: Vector3, b: Vector3): Vector3 {
   return [a[1] * b[2] - a[2] * b[1], a[2] * b[0] - a[0] * b[2], a[0] * b[1] - a[1] * b[0]];
 }
 
+/** Returns a · (b × c), the determinant of the matrix with these columns. */
+export function computeTripleProduct(a: Vector3, b: Vector3, c: Vector3): number {
+  return computeDotProduct(a, computeCrossProduct(b, c));
+}
+
 export function computeLength(vector: Vector3): number {
   return Math.sqrt(computeDotProduct(vector, vector));
 }

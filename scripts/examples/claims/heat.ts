@@ -1,0 +1,66 @@
+import { computeMean } from '@/src/simulation/statistics';
+
+import { requireEvent, requireSpecies, type Claim } from '../claim';
+import {
+  computeDihedralDegrees,
+  isPyramidInverted,
+  listAtoms,
+  listAtomsNear,
+} from '../measurements';
+import type { Snapshot } from '../snapshots';
+
+/** Returns the fraction of the Na–Cl contacts in `snapshot` that `initial` does not have. */
+function computeNewContactFraction(snapshot: Snapshot, initial: Snapshot): number {
+  const isContactNew = listAtoms(snapshot, 'Na').flatMap(sodium => {
+    const initialNeighbors = listAtomsNear(initial, sodium, 'Cl', 3.3);
+    return listAtomsNear(snapshot, sodium, 'Cl', 3.3).map(
+      index => !initialNeighbors.includes(index)
+    );
+  });
+  return computeMean(isContactNew.map(Number));
+}
+
+export const HEAT_CLAIMS: Record<string, Claim> = {
+  'evaporating-drop': {
+    statement: 'Two intact H₂O are over 6 Å from all others',
+    durationPs: 5,
+    isSatisfied: requireEvent(
+      (snapshot, initial) =>
+        snapshot.species.H2O === initial.species.H2O &&
+        listAtoms(snapshot, 'O').filter(
+          oxygen => listAtomsNear(snapshot, oxygen, 'O', 6).length === 0
+        ).length >= 2
+    ),
+  },
+  'melting-salt': {
+    statement: 'A quarter of the Na–Cl contacts are new',
+    durationPs: 10,
+    isSatisfied: requireEvent(
+      (snapshot, initial) => computeNewContactFraction(snapshot, initial) >= 0.25
+    ),
+  },
+  'weak-bonds': {
+    statement: 'Two free I atoms appear beside four intact N₂',
+    durationPs: 40,
+    isSatisfied: requireSpecies({ I: 2, N2: 4 }),
+  },
+  'peroxide-splitting': {
+    statement: 'Two OH radicals form',
+    durationPs: 5,
+    isSatisfied: requireSpecies({ HO: 2 }),
+  },
+  'ammonia-inversion': {
+    statement: 'The intact pyramid inverts',
+    durationPs: 5,
+    isSatisfied: requireEvent(
+      (snapshot, initial) => 'H3N' in snapshot.species && isPyramidInverted(snapshot, initial)
+    ),
+  },
+  'butane-twisting': {
+    statement: 'The intact chain turns from anti to gauche',
+    durationPs: 5,
+    isSatisfied: requireEvent(
+      snapshot => 'C4H10' in snapshot.species && computeDihedralDegrees(snapshot, [0, 1, 2, 3]) < 90
+    ),
+  },
+};

@@ -1,0 +1,110 @@
+import { computeAngleDegrees, computeDistance } from '@/src/chemistry/geometry';
+import { computeMean } from '@/src/simulation/statistics';
+
+import { requireIntactRun, type Claim } from '../claim';
+import { computeDihedralDegrees, listAtoms, listAtomsNear } from '../measurements';
+import type { Snapshot } from '../snapshots';
+
+// Each list of atom indices is a bond, an angle or a dihedral angle.
+const BENZENE_DIHEDRALS = [0, 1, 2, 3, 4, 5].map(start =>
+  [0, 1, 2, 3].map(offset => (start + offset) % 6)
+);
+const CAFFEINE_RING_DIHEDRALS = [
+  [1, 2, 3, 4],
+  [4, 5, 6, 8],
+  [8, 10, 12, 4],
+];
+const CAFFEINE_METHYL_DIHEDRALS = [
+  [14, 0, 1, 2],
+  [18, 9, 8, 6],
+  [21, 13, 12, 4],
+];
+const CYSTEINE_DIHEDRALS = [
+  [0, 1, 2, 3],
+  [0, 1, 4, 5],
+  [1, 2, 3, 12],
+];
+const PHOSPHORUS_ANGLES = [
+  [0, 1, 2],
+  [1, 2, 3],
+  [2, 3, 0],
+  [3, 0, 1],
+];
+/** Atom 0 is S, and F atom n + 3 is opposite F atom n. */
+const FLUORINE_INDICES = [1, 2, 3, 4, 5, 6];
+const SF6_RIGHT_ANGLES = FLUORINE_INDICES.flatMap(a =>
+  FLUORINE_INDICES.filter(b => b > a && b !== a + 3).map(b => [a, 0, b])
+);
+
+function listLengths(run: Snapshot[], [a, b]: number[]): number[] {
+  return run.map(({ positions }) => computeDistance(positions, a, b));
+}
+
+function listAngles(run: Snapshot[], [a, b, c]: number[]): number[] {
+  return run.map(({ positions }) => computeAngleDegrees(positions, a, b, c));
+}
+
+function listDihedrals(run: Snapshot[], atomIndices: number[]): number[] {
+  return run.map(snapshot => computeDihedralDegrees(snapshot, atomIndices));
+}
+
+function computeSpan(values: number[]): number {
+  return Math.max(...values) - Math.min(...values);
+}
+
+function hasMeanAngles(run: Snapshot[], angles: number[][], expectedDegrees: number): boolean {
+  return angles.every(angle => Math.abs(computeMean(listAngles(run, angle)) - expectedDegrees) < 3);
+}
+
+export const MOLECULE_CLAIMS: Record<string, Claim> = {
+  caffeine: {
+    statement: 'Ring dihedrals average under 15°, and a methyl group turns over 120°',
+    durationPs: 2,
+    isSatisfied: requireIntactRun(
+      run =>
+        CAFFEINE_RING_DIHEDRALS.every(dihedral => computeMean(listDihedrals(run, dihedral)) < 15) &&
+        CAFFEINE_METHYL_DIHEDRALS.some(dihedral => computeSpan(listDihedrals(run, dihedral)) > 120)
+    ),
+  },
+  benzene: {
+    statement: 'Mean C–C lengths agree within 0.02 Å, and ring dihedrals average under 10°',
+    durationPs: 1,
+    isSatisfied: requireIntactRun(
+      run =>
+        computeSpan(BENZENE_DIHEDRALS.map(([a, b]) => computeMean(listLengths(run, [a, b])))) <
+          0.02 &&
+        BENZENE_DIHEDRALS.every(dihedral => computeMean(listDihedrals(run, dihedral)) < 10)
+    ),
+  },
+  'water-drop': {
+    statement: 'Every H₂O keeps a neighbour within 4 Å',
+    durationPs: 0.5,
+    isSatisfied: requireIntactRun(run =>
+      run.every(snapshot =>
+        listAtoms(snapshot, 'O').every(oxygen => listAtomsNear(snapshot, oxygen, 'O', 4).length > 0)
+      )
+    ),
+  },
+  cysteine: {
+    statement: 'A single bond turns over 60°',
+    durationPs: 2,
+    isSatisfied: requireIntactRun(run =>
+      CYSTEINE_DIHEDRALS.some(dihedral => computeSpan(listDihedrals(run, dihedral)) > 60)
+    ),
+  },
+  silicone: {
+    statement: 'The Si–O–Si angle varies by over 15°',
+    durationPs: 1.5,
+    isSatisfied: requireIntactRun(run => computeSpan(listAngles(run, [1, 4, 5])) > 15),
+  },
+  'white-phosphorus': {
+    statement: 'P–P–P angles average 60 ± 3°',
+    durationPs: 2,
+    isSatisfied: requireIntactRun(run => hasMeanAngles(run, PHOSPHORUS_ANGLES, 60)),
+  },
+  'sulfur-hexafluoride': {
+    statement: 'The twelve angles between adjacent bonds average 90 ± 3°',
+    durationPs: 2,
+    isSatisfied: requireIntactRun(run => hasMeanAngles(run, SF6_RIGHT_ANGLES, 90)),
+  },
+};

@@ -1,0 +1,55 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { findBonds } from '@/src/chemistry/bonds';
+import { findSpecies } from '@/src/chemistry/species';
+import type { Structure } from '@/src/chemistry/structure';
+import type { SimulationFrame } from '@/src/engine/protocol';
+import type { GuidedReaction } from '@/src/features/reactions/guidedReaction';
+import {
+  advanceState,
+  createInitialState,
+  createStepConfig,
+  type ReactionState,
+} from '@/src/features/reactions/stepConfig';
+import { findBondMismatches, findStepFailure } from '@/src/features/reactions/stepOutcome';
+import type { Potential } from '@/src/potential/potential';
+
+import { generateFrames } from './generateFrames';
+
+export interface GuidedRun {
+  /** Where the last step, or the step that failed, ended. */
+  state: ReactionState;
+  /** Such as `step 2: sideReaction`, or null when the run ended in the products. */
+  failure: string | null;
+}
+
+/** Runs the steps of `reaction` in order, as its screen does, until one fails. */
+export function runGuidedReaction(
+  potential: Potential,
+  reaction: GuidedReaction,
+  seed: number,
+  onFrame?: (structure: Structure) => void
+): GuidedRun {
+  let state = createInitialState(reaction, seed);
+  for (const stepIndex of reaction.steps.keys()) {
+    const config = createStepConfig(reaction, stepIndex, state, seed);
+    for (const frame of generateFrames(potential, config)) {
+      state = advanceState(state, frame);
+      onFrame?.(state.structure);
+      const failure =
+        frame.status === 'running' ? null : findStepFailure(reaction, stepIndex, frame);
+      if (failure !== null) {
+        return { state, failure: `step ${stepIndex + 1}: ${failure}` };
+      }
+    }
+  }
+  return { state, failure: hasProducts(reaction, state.structure) ? null : 'wrong products' };
+}
+
+/** Returns whether `structure` has the reaction's product formulas, and exactly their bonds. */
+export function hasProducts(reaction: GuidedReaction, structure: Structure): boolean {
+  return (
+    isDeepStrictEqual(findSpecies(structure), reaction.products) &&
+    findBondMismatches(reaction, reaction.steps.length, findBonds(structure).bonds).length === 0
+  );
+}

@@ -1,0 +1,29 @@
+import type { GuidedReaction } from '../guidedReaction';
+import { DIELS_ALDER } from './dielsAlder';
+import { LACTIDE_FORMATION } from './lactideFormation';
+import { SN2 } from './sn2';
+import { WATER_FORMATION } from './waterFormation';
+
+export const GUIDED_REACTIONS: readonly GuidedReaction[] = [
+  WATER_FORMATION,
+  DIELS_ALDER,
+  LACTIDE_FORMATION,
+  SN2,
+];
+
+/** Maps an example id to the number of steps of its guided reaction. */
+export const GUIDED_STEP_COUNTS = Object.fromEntries(
+  GUIDED_REACTIONS.map(({ example, steps }) => [example.id, steps.length])
+);
+
+export function findGuidedReaction(exampleId: string): GuidedReaction | undefined {
+  return GUIDED_REACTIONS.find(reaction => reaction.example.id === exampleId);
+}
+
+export function getGuidedReaction(exampleId: string): GuidedReaction {
+  const reaction = findGuidedReaction(exampleId);
+  if (!reaction) {
+    throw new RangeError(`exampleId must have a guided reaction, got ${exampleId}`);
+  }
+  return reaction;
+}

@@ -1,0 +1,84 @@
+import { getExample } from '@/src/features/examples/catalog';
+import { XYZ_FILES } from '@/src/features/examples/generated/xyzFiles';
+import type { AtomPair } from '@/src/features/viewer/types';
+
+import type { GuidedReaction } from '../guidedReaction';
+import { breakBond, formBond } from './bondChanges';
+
+// Atoms 0 and 1 are O₂, atom 2 is the H radical, and atoms 3 to 6 are two H₂.
+const O_O: AtomPair = [0, 1];
+const RADICAL_O_H: AtomPair = [0, 2];
+const FIRST_O_H: AtomPair = [1, 3];
+const FIRST_H_H: AtomPair = [3, 4];
+const SECOND_O_H: AtomPair = [1, 5];
+const SECOND_H_H: AtomPair = [5, 6];
+
+const FIRST_H2_WAITING = { atomIndices: FIRST_O_H, targetLength: 4.2, maxForce: 1 };
+const SECOND_H2_WAITING = { atomIndices: SECOND_O_H, targetLength: 4.2, maxForce: 1 };
+const FIRST_OH_DEPARTED = { atomIndices: O_O, targetLength: 12, maxForce: 1 };
+
+export const WATER_FORMATION: GuidedReaction = {
+  example: getExample('water-formation'),
+  xyz: XYZ_FILES['water-formation-guided'],
+  temperatureK: 100,
+  equation: 'H + O₂ + 2 H₂ → H₂O + OH + 2 H',
+  products: { H2O: 1, HO: 1, H: 2 },
+  steps: [
+    {
+      title: 'A radical strikes',
+      caption:
+        'A spark has set a hydrogen atom free. Its unpaired electron makes it a radical, and it sticks to O₂.',
+      rampPs: 0.7,
+      durationPs: 0.8,
+      changes: [formBond(RADICAL_O_H, { targetLength: 0.98, completionLength: 1.2, maxForce: 6 })],
+      heldBonds: [FIRST_H2_WAITING, SECOND_H2_WAITING],
+    },
+    {
+      title: 'H + O₂ → OH + O',
+      caption:
+        'The oxygen atoms part, and one radical has become two. This costs energy, which is why a fire needs heat.',
+      rampPs: 0.8,
+      durationPs: 0.8,
+      changes: [
+        breakBond(O_O, { targetLength: 5, completionLength: 4, maxForce: 7, isOneSided: true }),
+      ],
+      heldBonds: [FIRST_H2_WAITING, SECOND_H2_WAITING],
+    },
+    {
+      title: 'O + H₂ → OH + H',
+      caption:
+        'The lone oxygen takes one atom from a hydrogen molecule. The other flies off as a new radical.',
+      rampPs: 0.6,
+      durationPs: 0.7,
+      changes: [
+        formBond(FIRST_O_H, { targetLength: 1, completionLength: 1.2, maxForce: 4 }),
+        breakBond(FIRST_H_H, {
+          targetLength: 3,
+          completionLength: 2,
+          maxForce: 0.5,
+          isOneSided: true,
+        }),
+      ],
+      heldBonds: [SECOND_H2_WAITING, FIRST_OH_DEPARTED],
+      departedAtoms: [0, 2, 4],
+    },
+    {
+      title: 'OH + H₂ → H₂O + H',
+      caption:
+        'OH takes a second hydrogen and becomes water. Two free H atoms are left to start two new chains.',
+      rampPs: 0.6,
+      durationPs: 0.9,
+      changes: [
+        formBond(SECOND_O_H, { targetLength: 1, completionLength: 1.2, maxForce: 4 }),
+        breakBond(SECOND_H_H, {
+          targetLength: 3,
+          completionLength: 2,
+          maxForce: 0.5,
+          isOneSided: true,
+        }),
+      ],
+      heldBonds: [FIRST_OH_DEPARTED],
+      departedAtoms: [0, 2, 4, 6],
+    },
+  ],
+};

@@ -19,9 +19,13 @@ export async function openEnginePage(page: Page, platform: WebViewPlatform = 'an
   const messages = on(bridge, 'message');
   await page.exposeFunction('postToApp', (message: string) => bridge.emit('message', message));
   await page.evaluate('window.ReactNativeWebView = { postMessage: message => postToApp(message) }');
+  const loadStartMs = performance.now();
   await page.setContent(ENGINE_HTML);
 
   return {
+    /** The value of `performance.now()` when the page was given its HTML. */
+    loadStartMs,
+
     async sendRequest(request: EngineRequest): Promise<void> {
       const event = `new MessageEvent('message', ${JSON.stringify({ data: encodeMessage(request) })})`;
       await page.evaluate(`${EVENT_TARGETS[platform]}.dispatchEvent(${event})`);

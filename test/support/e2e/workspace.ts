@@ -37,13 +37,27 @@ export async function expectAtomCount(page: Page, atomCount: number): Promise<vo
   await expect(page.getByLabel(`3D view, ${atomCount} atom`)).toBeVisible();
 }
 
-export async function readReadout(page: Page) {
-  const text = await page.getByTestId('readout').innerText();
+function parseReadout(text: string) {
   const [energyEv, timePs, temperatureK] = text
     .replace('−', '-')
     .split(' · ')
     .map(field => Number(field.split(' ')[1]));
   return { energyEv, timePs, temperatureK };
+}
+
+export async function readReadout(page: Page) {
+  return parseReadout(await page.getByTestId('readout').innerText());
+}
+
+/** Collects every refresh of the readout from now on. Returns a function that lists them. */
+export async function recordReadouts(page: Page) {
+  const textsHandle = await page.getByTestId('readout').evaluateHandle(element => {
+    const texts: string[] = [];
+    const observer = new MutationObserver(() => texts.push(element.textContent));
+    observer.observe(element, { subtree: true, characterData: true });
+    return texts;
+  });
+  return async () => (await textsHandle.jsonValue()).map(parseReadout);
 }
 
 /** Returns the autosaved system, which follows an edit within a moment. */

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/Layout';
 import { IconButton } from '@/src/components/ui/IconButton';
+import { useScreenLayout } from '@/src/components/ui/useScreenLayout';
 import { useTheme } from '@/src/context/theme';
 
-import { useWorkspaceLayout } from '../hooks/useWorkspaceLayout';
 import { BoxAndCharge } from './BoxAndCharge';
 import { ElementBar, type PaletteProps } from './ElementBar';
 import { RunActions } from './RunActions';
@@ -14,7 +14,7 @@ import { TemperatureControl } from './TemperatureControl';
 /** The controls under the 3D view. On a short phone, the Box and Charge row collapses. */
 export function Dock(paletteProps: PaletteProps) {
   const { colors } = useTheme();
-  const { isShort } = useWorkspaceLayout();
+  const { isShort } = useScreenLayout();
   const [isExpanded, setIsExpanded] = useState(false);
 
   return (

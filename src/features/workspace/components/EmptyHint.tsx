@@ -3,14 +3,14 @@ import { StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '@/constants/Layout';
 import { EmptyState } from '@/src/components/ui/EmptyState';
+import { useScreenLayout } from '@/src/components/ui/useScreenLayout';
 import { useWorkspaceStore } from '@/src/store/workspace';
 
-import { useWorkspaceLayout } from '../hooks/useWorkspaceLayout';
 import { TOOLBAR_INSET } from './Toolbar';
 
 export function EmptyHint() {
   const isEmpty = useWorkspaceStore(state => state.isRestored && state.system.atoms.length === 0);
-  const { hasSidePanel, isShort } = useWorkspaceLayout();
+  const { hasSidePanel, isShort } = useScreenLayout();
   const isBesideRail = hasSidePanel && isShort;
 
   if (!isEmpty) {

@@ -2,11 +2,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/Layout';
 import { Button } from '@/src/components/ui/Button';
+import { useEngineStatus } from '@/src/context/useEngineStatus';
 import { addHydrogens } from '@/src/store/edits';
 import { pauseRun, startRelax, startRun } from '@/src/store/run';
 import { useWorkspaceStore } from '@/src/store/workspace';
-
-import { useEngineStatus } from '../hooks/useEngineStatus';
 
 export function RunActions() {
   const status = useWorkspaceStore(state => state.run.status);

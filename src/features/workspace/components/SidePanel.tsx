@@ -3,9 +3,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/Layout';
+import { useScreenLayout } from '@/src/components/ui/useScreenLayout';
 import { useTheme } from '@/src/context/theme';
 
-import { useWorkspaceLayout } from '../hooks/useWorkspaceLayout';
 import { BoxAndCharge } from './BoxAndCharge';
 import { ElementBar, ElementGrid, type PaletteProps } from './ElementBar';
 import { RunActions } from './RunActions';
@@ -16,7 +16,7 @@ import { ViewOptions } from './ViewOptions';
 /** The toolbar and the dock's controls beside the 3D view, in landscape and on tablets. */
 export function SidePanel({ toolbar, ...paletteProps }: PaletteProps & { toolbar: ReactNode }) {
   const { colors } = useTheme();
-  const { isShort, isTall, sidePanelWidth } = useWorkspaceLayout();
+  const { isShort, isTall, sidePanelWidth } = useScreenLayout();
   const insets = useSafeAreaInsets();
 
   return (

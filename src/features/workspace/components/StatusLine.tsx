@@ -3,9 +3,9 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { ColorName } from '@/constants/Colors';
 import { ControlText } from '@/src/components/ui/Text';
 import { useTheme } from '@/src/context/theme';
+import { useEngineStatus } from '@/src/context/useEngineStatus';
 import { useWorkspaceStore, type RunStatus } from '@/src/store/workspace';
 
-import { useEngineStatus } from '../hooks/useEngineStatus';
 import { describeStatus } from '../statusText';
 
 const DOT_COLORS: Partial<Record<RunStatus, ColorName>> = {

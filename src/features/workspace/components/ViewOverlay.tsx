@@ -5,10 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/Layout';
 import { Chip } from '@/src/components/ui/Chip';
 import { Notice } from '@/src/components/ui/Notice';
+import { useEngineStatus } from '@/src/context/useEngineStatus';
 import { SpeciesChips } from '@/src/features/timeline/components/SpeciesChips';
 import { useWorkspaceStore } from '@/src/store/workspace';
 
-import { useEngineStatus } from '../hooks/useEngineStatus';
 import type { SheetName } from '../hooks/useSheets';
 import type { Tool } from '../tools';
 import { ChargeNotices } from './ChargeNotices';

@@ -2,6 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useScreenLayout } from '@/src/components/ui/useScreenLayout';
 import { useTheme } from '@/src/context/theme';
 import { TimelineSheet } from '@/src/features/timeline/components/TimelineSheet';
 import type { CameraHandle } from '@/src/features/viewer/types';
@@ -9,7 +10,6 @@ import { pauseRun } from '@/src/store/run';
 
 import { useSheets } from '../hooks/useSheets';
 import { useTools } from '../hooks/useTools';
-import { useWorkspaceLayout } from '../hooks/useWorkspaceLayout';
 import { Dock } from './Dock';
 import { KeepAwake } from './KeepAwake';
 import { SidePanel } from './SidePanel';
@@ -21,7 +21,7 @@ import { WorkspaceView } from './WorkspaceView';
 
 export function WorkspaceScreen() {
   const { colors } = useTheme();
-  const { hasSidePanel, sidePanelWidth } = useWorkspaceLayout();
+  const { hasSidePanel, sidePanelWidth } = useScreenLayout();
   const cameraRef = useRef<CameraHandle>(null);
   const tools = useTools(cameraRef);
   const sheets = useSheets();

@@ -2,13 +2,13 @@ import { useNavigation } from 'expo-router';
 import { useBottomTabBarHeight } from 'expo-router/js-tabs';
 import { useLayoutEffect, useState } from 'react';
 
-import { useWorkspaceLayout } from './useWorkspaceLayout';
+import { useScreenLayout } from '@/src/components/ui/useScreenLayout';
 
 export type SheetName = 'timeline' | 'viewOptions';
 
 /** Tracks the one open sheet, which replaces the tab bar except in a tall side panel. */
 export function useSheets() {
-  const { hasSidePanel, isShort } = useWorkspaceLayout();
+  const { hasSidePanel, isShort } = useScreenLayout();
   const navigation = useNavigation();
   const tabBarHeight = useBottomTabBarHeight();
   const [activeSheet, setActiveSheet] = useState<SheetName | null>(null);

@@ -1,7 +1,8 @@
 import { useStore } from 'zustand';
 
-import { useEngineClient } from '@/src/context/engine';
 import type { EngineStatus } from '@/src/engine/engineStatus';
+
+import { useEngineClient } from './engine';
 
 export function useEngineStatus(): EngineStatus {
   return useStore(useEngineClient().statusStore);

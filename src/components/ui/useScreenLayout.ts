@@ -4,13 +4,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 const MIN_TABLET_WIDTH = 700;
 const SIDE_PANEL_WIDTH = 376;
 
-/** Below this height in pt between the safe areas, the full dock would crowd the 3D view. */
+/** Below this height in pt between the safe areas, full-size controls would crowd the 3D view. */
 const MIN_REGULAR_HEIGHT = 700;
 
 /** From this height in pt, the side panel also has room for the view options. */
 const MIN_TALL_HEIGHT = 1050;
 
-export interface WorkspaceLayout {
+export interface ScreenLayout {
   /** The controls are beside the 3D view, not under it. */
   hasSidePanel: boolean;
   /** In pt, including the safe area. */
@@ -19,7 +19,7 @@ export interface WorkspaceLayout {
   isTall: boolean;
 }
 
-export function useWorkspaceLayout(): WorkspaceLayout {
+export function useScreenLayout(): ScreenLayout {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const safeHeight = height - insets.top - insets.bottom;

@@ -18,8 +18,8 @@ const AXES: Vector3[] = [
 ];
 
 /**
- * Returns velocities with which a structure at an energy minimum settles at `temperatureK`. They
- * have no angular momentum, so the reaction keeps its orientation to the camera.
+ * Returns thermal velocities without angular momentum, so that the reaction keeps its orientation
+ * to the camera. The structure must not be linear.
  */
 export function drawInitialVelocities(
   { elements, positions }: Structure,
@@ -28,8 +28,7 @@ export function drawInitialVelocities(
 ): Float64Array {
   const masses = createMasses(elements);
   const velocities = new Float64Array(positions.length);
-  // By equipartition, half of the kinetic energy becomes potential energy.
-  drawThermalVelocities(velocities, masses, 2 * temperatureK, new RandomGenerator(seed));
+  drawThermalVelocities(velocities, masses, temperatureK, new RandomGenerator(seed));
   removeAngularMomentum(velocities, positions, masses);
   return velocities;
 }

@@ -26,7 +26,8 @@ export interface ReactionState {
 
 export function createInitialState(reaction: GuidedReaction, seed: number): ReactionState {
   const structure = parseTrustedXyz(reaction.xyz);
-  const velocities = drawInitialVelocities(structure, reaction.temperatureK, seed);
+  // From an energy minimum, half of the kinetic energy becomes potential energy.
+  const velocities = drawInitialVelocities(structure, 2 * reaction.temperatureK, seed);
   return { structure, velocities, timestep: 0, energiesEv: [] };
 }
 

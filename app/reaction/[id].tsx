@@ -1,0 +1,1 @@
+export { ReactionScreen as default } from '@/src/features/reactions/components/ReactionScreen';

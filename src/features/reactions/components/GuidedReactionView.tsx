@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { IconButton } from '@/src/components/ui/IconButton';
+import { ProgressRing } from '@/src/components/ui/ProgressRing';
+import { ReadoutPill } from '@/src/components/ui/ReadoutPill';
+import { ScreenHeader } from '@/src/components/ui/ScreenHeader';
+import { useScreenLayout } from '@/src/components/ui/useScreenLayout';
+import { WakeLock } from '@/src/components/ui/WakeLock';
+import { useTheme } from '@/src/context/theme';
+import { ReplaceDialog } from '@/src/features/examples/components/ReplaceDialog';
+import { convertStepsToPs } from '@/src/simulation/units';
+import { getSystem } from '@/src/store/workspace';
+
+import { computeDurationPs, type GuidedReaction } from '../guidedReaction';
+import { useReactionPlayer } from '../hooks/useReactionPlayer';
+import { openInWorkspace } from '../openInWorkspace';
+import { ReactionScene } from './ReactionScene';
+import { StepControls } from './StepControls';
+import { StepPanel } from './StepPanel';
+
+interface GuidedReactionViewProps {
+  reaction: GuidedReaction;
+  onClose: () => void;
+}
+
+export function GuidedReactionView({ reaction, onClose }: GuidedReactionViewProps) {
+  const { colors } = useTheme();
+  const { hasSidePanel } = useScreenLayout();
+  const player = useReactionPlayer(reaction);
+  const { stepIndex, status, reactionState, totalEnergyEv, temperatureK } = useStore(player.store);
+  const [isReplaceDialogOpen, setIsReplaceDialogOpen] = useState(false);
+  const timePs = convertStepsToPs(reactionState.timestep);
+
+  function replaceWorkspace() {
+    setIsReplaceDialogOpen(false);
+    openInWorkspace(player);
+  }
+
+  function requestWorkspace() {
+    player.pauseStep();
+    if (getSystem().atoms.length === 0) {
+      replaceWorkspace();
+    } else {
+      setIsReplaceDialogOpen(true);
+    }
+  }
+
+  return (
+    <View style={[styles.fill, { backgroundColor: colors.chrome }]}>
+      {status === 'running' && <WakeLock />}
+      <ScreenHeader
+        left={<IconButton icon="x" iconSize={24} accessibilityLabel="Close" onPress={onClose} />}
+        center={
+          <ReadoutPill energyEv={totalEnergyEv} timePs={timePs} temperatureK={temperatureK} />
+        }
+        right={
+          <ProgressRing
+            progress={timePs / computeDurationPs(reaction.steps)}
+            label={`${stepIndex + 1}/${reaction.steps.length}`}
+            accessibilityLabel="Reaction progress"
+          />
+        }
+      />
+      <View style={[styles.fill, hasSidePanel && styles.row]}>
+        <ReactionScene player={player} onOpenInWorkspace={requestWorkspace} />
+        <StepPanel reaction={reaction} stepIndex={stepIndex} energiesEv={reactionState.energiesEv}>
+          <StepControls player={player} onDone={onClose} />
+        </StepPanel>
+      </View>
+      {isReplaceDialogOpen && (
+        <ReplaceDialog
+          title={reaction.example.title}
+          onConfirm={replaceWorkspace}
+          onCancel={() => setIsReplaceDialogOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+});

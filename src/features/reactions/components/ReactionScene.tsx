@@ -1,0 +1,93 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { SPACING } from '@/constants/Layout';
+import { Chip } from '@/src/components/ui/Chip';
+import { useScreenLayout } from '@/src/components/ui/useScreenLayout';
+import { MoleculeView } from '@/src/features/viewer/components/MoleculeView';
+import { usePreferencesStore } from '@/src/store/preferences';
+
+import { isBondMarked } from '../bondLabels';
+import type { ReactionPlayer } from '../ReactionPlayer';
+import { StepStatus } from './StepStatus';
+
+/** The heights in pt that the camera keeps free for the status and for the buttons. */
+const TOP_INSET = 56;
+const BOTTOM_INSET = 20;
+
+interface ReactionSceneProps {
+  player: ReactionPlayer;
+  onOpenInWorkspace: () => void;
+}
+
+/** The 3D view with the step's bonds marked, and what lies over it. */
+export function ReactionScene({ player, onOpenInWorkspace }: ReactionSceneProps) {
+  const { stepIndex, status, speed, reactionState } = useStore(player.store);
+  const showLabels = usePreferencesStore(state => state.showLabels);
+  const { hasSidePanel } = useScreenLayout();
+  const insets = useSafeAreaInsets();
+  const { example, steps } = player.reaction;
+  const markedBonds = steps[stepIndex].changes
+    .filter(
+      change => status !== 'reactionComplete' && isBondMarked(change, reactionState.structure)
+    )
+    .map(change => change.atomIndices);
+
+  return (
+    <View style={styles.scene}>
+      <MoleculeView
+        sceneStore={player.sceneStore}
+        accessibilityLabel={`3D view of ${example.title}`}
+        markedBonds={markedBonds}
+        showLabels={showLabels}
+        topInset={TOP_INSET}
+        bottomInset={BOTTOM_INSET}
+      />
+      <View
+        style={[
+          styles.overlay,
+          hasSidePanel && { marginLeft: insets.left, marginBottom: insets.bottom },
+        ]}
+      >
+        <StepStatus player={player} />
+        <View style={styles.actions}>
+          <Chip
+            variant="overlay"
+            icon="clock"
+            label="Slow motion"
+            selected={speed === 'slow'}
+            onPress={() => player.setSpeed(speed === 'slow' ? 'normal' : 'slow')}
+          />
+          <Chip
+            variant="overlay"
+            icon="hexagon"
+            label="Open in Workspace"
+            onPress={onOpenInWorkspace}
+            style={styles.longAction}
+          />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scene: { flex: 1 },
+  overlay: {
+    flex: 1,
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xxs,
+    pointerEvents: 'box-none',
+  },
+  // The padding keeps the chips' enlarged touch areas inside this row.
+  actions: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  longAction: { flexShrink: 1 },
+});

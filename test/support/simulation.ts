@@ -2,6 +2,7 @@ import { createStructure, type Structure } from '@/src/chemistry/structure';
 import type { Potential } from '@/src/potential/potential';
 import { createPotentialResult } from '@/src/potential/potential';
 import type { Simulation } from '@/src/simulation/Simulation';
+import { computeMean } from '@/src/simulation/statistics';
 import type { SimulationConfig, SimulationSettings } from '@/src/simulation/types';
 
 export const HYDROGEN_ATOM = createStructure([['H', 0, 0, 0]]);
@@ -70,10 +71,6 @@ export function sampleSteps<T>(simulation: Simulation, stepCount: number, measur
     samples.push(measure());
   }
   return samples;
-}
-
-export function computeMean(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
 export function computeVariance(values: readonly number[]): number {

@@ -1,5 +1,5 @@
-import { ELEMENTS } from '@/src/chemistry/elements';
 import { findBonds } from '@/src/chemistry/bonds';
+import { ELEMENTS } from '@/src/chemistry/elements';
 import { findMolecules, formatMolecule } from '@/src/chemistry/species';
 import { parseTrustedXyz } from '@/src/chemistry/xyz';
 

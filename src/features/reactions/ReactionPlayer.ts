@@ -64,6 +64,7 @@ export class ReactionPlayer {
       totalEnergyEv: null,
       temperatureK: reaction.temperatureK,
     }));
+    this.showStepStart(0);
   }
 
   playCurrentStep(): void {
@@ -119,9 +120,8 @@ export class ReactionPlayer {
     this.store.setState({ speed });
   }
 
-  private playStep(stepIndex: number): void {
-    const { start, seed } = this.stepInputs[stepIndex];
-    const { structure } = start;
+  private showStepStart(stepIndex: number): void {
+    const { structure } = this.stepInputs[stepIndex].start;
     const { departedAtoms = [] } = this.reaction.steps[stepIndex];
     this.sceneStore.setState({
       structure,
@@ -129,7 +129,12 @@ export class ReactionPlayer {
       transition: 'load',
       followedAtoms: [...structure.elements.keys()].filter(index => !departedAtoms.includes(index)),
     });
+  }
+
+  private playStep(stepIndex: number): void {
+    const { start, seed } = this.stepInputs[stepIndex];
     this.reactionState = start;
+    this.showStepStart(stepIndex);
     this.refreshStore({ stepIndex, status: 'running', failure: null });
     this.run = this.client.startRun(createStepConfig(this.reaction, stepIndex, start, seed), {
       speed: this.store.getState().speed,

@@ -38,7 +38,7 @@ export interface ReactionStep {
 export interface GuidedReaction {
   /** Gives the reaction its id, title and charge. */
   example: Example;
-  /** The reactants at an energy minimum. No other coordinates are given. */
+  /** The relaxed reactants, seen along z. No other coordinates are given. */
   xyz: string;
   /** The thermostat's target. It is low, so that thermal noise does not hide the energy curve. */
   temperatureK: number;

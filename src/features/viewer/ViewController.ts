@@ -6,6 +6,7 @@ import { EMPTY_SCENE, type Scene, type SceneStore } from '@/src/store/scene';
 
 import type { ViewSize } from './camera/framing';
 import { OrbitCamera } from './camera/OrbitCamera';
+import { WORLD_ORIENTATION } from './camera/orientation';
 import { pickAtom } from './camera/picking';
 import { SceneFramer } from './camera/SceneFramer';
 import { DEFAULT_DISPLAY_OPTIONS } from './displayOptions';
@@ -113,6 +114,11 @@ export class ViewController implements CameraHandle {
 
   followAtoms(atomIndices: readonly number[] | null): void {
     this.sceneStore?.setState({ followedAtoms: atomIndices });
+  }
+
+  alignWithAxes(): void {
+    this.camera.orientation = WORLD_ORIENTATION;
+    this.requestFrames();
   }
 
   getViewCenter(): Vector3 {

@@ -79,6 +79,8 @@ export interface CameraHandle {
   fitView(): void;
   /** Keeps the camera on `atomIndices` as they move. `null` returns to the whole system. */
   followAtoms(atomIndices: readonly number[] | null): void;
+  /** Turns the camera so that x points right and y up. */
+  alignWithAxes(): void;
   /** Returns the point in Å at the centre of the view. */
   getViewCenter(): Vector3;
 }

@@ -1,12 +1,7 @@
 import { createFakePotential } from '@/dev/potential.fake';
 import { SimulationDriver } from '@/src/engine/SimulationDriver';
-import {
-  computeMean,
-  createConfig,
-  HYDROGEN,
-  METHANE,
-  type ConfigOverrides,
-} from '@/test/support/simulation';
+import { computeMean } from '@/src/simulation/statistics';
+import { createConfig, HYDROGEN, METHANE, type ConfigOverrides } from '@/test/support/simulation';
 
 function createDriver(overrides?: ConfigOverrides, structure = METHANE): SimulationDriver {
   return new SimulationDriver(createFakePotential(), createConfig(structure, overrides));

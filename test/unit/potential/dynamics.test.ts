@@ -4,9 +4,10 @@ import {
   findUnstableSystems,
 } from '@/scripts/accuracy/stability';
 import { Simulation } from '@/src/simulation/Simulation';
+import { computeMean } from '@/src/simulation/statistics';
 import { convertPsToSteps } from '@/src/simulation/units';
 import { ETHANOL, NEURAL_POTENTIAL, relaxStructure } from '@/test/support/potential';
-import { computeMean, createConfig, sampleSteps } from '@/test/support/simulation';
+import { createConfig, sampleSteps } from '@/test/support/simulation';
 
 describe('dynamics with the trained model', () => {
   it('conserves the energy of ethanol within 0.05 meV per atom per ps over 20 ps', () => {

@@ -1,7 +1,7 @@
 import { createFakePotential } from '@/dev/potential.fake';
 import { simulateSystem, type SimulationPlan } from '@/scripts/simulate/simulateSystem';
+import { computeMean } from '@/src/simulation/statistics';
 import { buildSystem } from '@/test/support/chemistry';
-import { computeMean } from '@/test/support/simulation';
 
 const STRETCHED_HYDROGEN = buildSystem([
   ['H', 0, 0, 0],

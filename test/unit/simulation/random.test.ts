@@ -1,5 +1,6 @@
 import { RandomGenerator } from '@/src/simulation/random';
-import { computeMean, computeVariance } from '@/test/support/simulation';
+import { computeMean } from '@/src/simulation/statistics';
+import { computeVariance } from '@/test/support/simulation';
 
 function drawSamples(draw: () => number, sampleCount = 50_000): number[] {
   return Array.from({ length: sampleCount }, draw);

@@ -1,10 +1,10 @@
 import { createFakePotential } from '@/dev/potential.fake';
 import { computeTemperature } from '@/src/simulation/kinetics';
 import { Simulation } from '@/src/simulation/Simulation';
+import { computeMean } from '@/src/simulation/statistics';
 import { convertPsToSteps } from '@/src/simulation/units';
 import {
   advanceSteps,
-  computeMean,
   computeVariance,
   createConfig,
   HYDROGEN_ATOM,

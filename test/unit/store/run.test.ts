@@ -1,5 +1,6 @@
 import { extractStructure, extractVelocities } from '@/src/chemistry/system';
 import type { SimulationFrame } from '@/src/engine/protocol';
+import { computeMean } from '@/src/simulation/statistics';
 import { undo } from '@/src/store/history';
 import { setPreferences } from '@/src/store/preferences';
 import { subscribeToRunFrames } from '@/src/store/recording';
@@ -7,7 +8,6 @@ import { pauseRun, startRelax, startRun } from '@/src/store/run';
 import { workspaceSceneStore } from '@/src/store/scene';
 import { setTargetTemperature } from '@/src/store/settings';
 import { getRunState, getSystem, useWorkspaceStore } from '@/src/store/workspace';
-import { computeMean } from '@/test/support/simulation';
 import { loadWater, setUpStore } from '@/test/support/workspaceStore';
 
 const getEngine = setUpStore();

@@ -12,6 +12,7 @@ import { Text } from '@/src/components/ui/Text';
 import { Tile, TILE_SIZE } from '@/src/components/ui/Tile';
 import { StructureThumbnail } from '@/src/features/viewer/components/StructureThumbnail';
 
+import { arrangeSpecies } from '../arrangeSpecies';
 import type { Example } from '../example';
 import { FactsStrip, type Fact } from './FactsStrip';
 
@@ -23,8 +24,13 @@ interface ExampleCardProps {
 }
 
 export function ExampleCard({ example, guidedStepCount, onSelect }: ExampleCardProps) {
-  const { id, title, description } = example;
+  const { id, title, description, boxEnabled } = example;
   const structure = useMemo(() => parseTrustedXyz(example.xyz), [example.xyz]);
+  // A whole box of gas would be a scatter of dots at this size.
+  const thumbnailStructure = useMemo(
+    () => (boxEnabled ? arrangeSpecies(structure) : structure),
+    [structure, boxEnabled]
+  );
   const facts: Fact[] = [
     { icon: 'circle', label: formatAtomCount(structure.elements.length) },
     { icon: 'thermometer', label: `${example.suggestedTemperature} K` },
@@ -42,7 +48,11 @@ export function ExampleCard({ example, guidedStepCount, onSelect }: ExampleCardP
       >
         <View style={styles.summary}>
           <Tile gradient={example.gradient}>
-            <StructureThumbnail structure={structure} width={TILE_SIZE} height={TILE_SIZE} />
+            <StructureThumbnail
+              structure={thumbnailStructure}
+              width={TILE_SIZE}
+              height={TILE_SIZE}
+            />
           </Tile>
           <View style={styles.texts}>
             <Text variant="subheading" font="bold">

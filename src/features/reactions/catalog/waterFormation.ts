@@ -2,7 +2,7 @@ import { getExample } from '@/src/features/examples/catalog';
 import { XYZ_FILES } from '@/src/features/examples/generated/xyzFiles';
 import type { AtomPair } from '@/src/features/viewer/types';
 
-import type { GuidedReaction } from '../guidedReaction';
+import type { BondChange, GuidedReaction } from '../guidedReaction';
 import { breakBond, formBond } from './bondChanges';
 
 // Atoms 0 and 1 are O₂, atom 2 is the H radical, and atoms 3 to 6 are two H₂.
@@ -16,6 +16,24 @@ const SECOND_H_H: AtomPair = [5, 6];
 const FIRST_H2_WAITING = { atomIndices: FIRST_O_H, targetLength: 4.2, maxForce: 1 };
 const SECOND_H2_WAITING = { atomIndices: SECOND_O_H, targetLength: 4.2, maxForce: 1 };
 const FIRST_OH_DEPARTED = { atomIndices: O_O, targetLength: 12, maxForce: 1 };
+
+/** O takes one atom of H₂. The H–H spring is too weak to break that bond on its own. */
+function defineAbstraction(oxygenHydrogen: AtomPair, hydrogenHydrogen: AtomPair): BondChange[] {
+  return [
+    formBond(oxygenHydrogen, {
+      targetLength: 1,
+      completionLength: 1.2,
+      maxForce: 4,
+      isOneSided: true,
+    }),
+    breakBond(hydrogenHydrogen, {
+      targetLength: 3,
+      completionLength: 2,
+      maxForce: 1,
+      isOneSided: true,
+    }),
+  ];
+}
 
 export const WATER_FORMATION: GuidedReaction = {
   example: getExample('water-formation'),
@@ -50,15 +68,7 @@ export const WATER_FORMATION: GuidedReaction = {
         'The lone oxygen takes one atom from a hydrogen molecule. The other flies off as a new radical.',
       rampPs: 0.6,
       durationPs: 0.7,
-      changes: [
-        formBond(FIRST_O_H, { targetLength: 1, completionLength: 1.2, maxForce: 4 }),
-        breakBond(FIRST_H_H, {
-          targetLength: 3,
-          completionLength: 2,
-          maxForce: 0.5,
-          isOneSided: true,
-        }),
-      ],
+      changes: defineAbstraction(FIRST_O_H, FIRST_H_H),
       heldBonds: [SECOND_H2_WAITING, FIRST_OH_DEPARTED],
       departedAtoms: [0, 2, 4],
     },
@@ -68,15 +78,7 @@ export const WATER_FORMATION: GuidedReaction = {
         'OH takes a second hydrogen and becomes water. Two free H atoms are left to start two new chains.',
       rampPs: 0.6,
       durationPs: 0.9,
-      changes: [
-        formBond(SECOND_O_H, { targetLength: 1, completionLength: 1.2, maxForce: 4 }),
-        breakBond(SECOND_H_H, {
-          targetLength: 3,
-          completionLength: 2,
-          maxForce: 0.5,
-          isOneSided: true,
-        }),
-      ],
+      changes: defineAbstraction(SECOND_O_H, SECOND_H_H),
       heldBonds: [FIRST_OH_DEPARTED],
       departedAtoms: [0, 2, 4, 6],
     },

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { SPACING } from '@/constants/Layout';
 import { IconButton } from '@/src/components/ui/IconButton';
 import { ProgressRing } from '@/src/components/ui/ProgressRing';
 import { ReadoutPill } from '@/src/components/ui/ReadoutPill';
@@ -60,6 +61,7 @@ export function GuidedReactionView({ reaction, onClose }: GuidedReactionViewProp
             progress={timePs / computeDurationPs(reaction.steps)}
             label={`${stepIndex + 1}/${reaction.steps.length}`}
             accessibilityLabel="Reaction progress"
+            style={styles.ring}
           />
         }
       />
@@ -82,5 +84,6 @@ export function GuidedReactionView({ reaction, onClose }: GuidedReactionViewProp
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  ring: { marginHorizontal: SPACING.sm },
   row: { flexDirection: 'row' },
 });

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -6,6 +7,7 @@ import { SPACING } from '@/constants/Layout';
 import { Chip } from '@/src/components/ui/Chip';
 import { useScreenLayout } from '@/src/components/ui/useScreenLayout';
 import { MoleculeView } from '@/src/features/viewer/components/MoleculeView';
+import type { CameraHandle } from '@/src/features/viewer/types';
 import { usePreferencesStore } from '@/src/store/preferences';
 
 import { isBondMarked } from '../bondLabels';
@@ -14,7 +16,7 @@ import { StepStatus } from './StepStatus';
 
 /** The heights in pt that the camera keeps free for the status and for the buttons. */
 const TOP_INSET = 56;
-const BOTTOM_INSET = 20;
+const BOTTOM_INSET = 28;
 
 interface ReactionSceneProps {
   player: ReactionPlayer;
@@ -34,15 +36,20 @@ export function ReactionScene({ player, onOpenInWorkspace }: ReactionSceneProps)
     )
     .map(change => change.atomIndices);
 
+  // The reaction's XYZ file is oriented to show its changing bonds.
+  const cameraRef = useRef<CameraHandle>(null);
+  useEffect(() => cameraRef.current?.alignWithAxes(), []);
+
   return (
     <View style={styles.scene}>
       <MoleculeView
+        ref={cameraRef}
         sceneStore={player.sceneStore}
         accessibilityLabel={`3D view of ${example.title}`}
         markedBonds={markedBonds}
         showLabels={showLabels}
         topInset={TOP_INSET}
-        bottomInset={BOTTOM_INSET}
+        bottomInset={BOTTOM_INSET + (hasSidePanel ? insets.bottom : 0)}
       />
       <View
         style={[

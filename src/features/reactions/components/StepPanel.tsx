@@ -12,8 +12,9 @@ import { EnergyCard } from './EnergyCard';
 import { StepList } from './StepList';
 
 /** In pt. The height is fixed, so that a longer caption scrolls and never resizes the 3D view. */
-const PANEL_HEIGHTS = { regular: 288, short: 262 };
-const CHART_HEIGHTS = { regular: 70, short: 54, tablet: 160 };
+const PANEL_HEIGHTS = { regular: 294, short: 268 };
+const CHART_HEIGHTS = { regular: 70, short: 54 };
+const SIDE_PANEL_CHART_HEIGHTS = { regular: 160, short: 88 };
 
 interface StepPanelProps {
   reaction: GuidedReaction;
@@ -55,7 +56,7 @@ export function StepPanel({ reaction, stepIndex, energiesEv, children }: StepPan
         <EnergyCard
           energiesEv={energiesEv}
           durationPs={computeDurationPs(steps)}
-          chartHeight={CHART_HEIGHTS[isTablet ? 'tablet' : size]}
+          chartHeight={(hasSidePanel ? SIDE_PANEL_CHART_HEIGHTS : CHART_HEIGHTS)[size]}
         />
         {isTablet && <StepList steps={steps} currentIndex={stepIndex} />}
       </ScrollView>
@@ -67,7 +68,7 @@ export function StepPanel({ reaction, stepIndex, energiesEv, children }: StepPan
 const styles = StyleSheet.create({
   bottomPanel: { borderTopWidth: StyleSheet.hairlineWidth },
   sidePanel: { borderLeftWidth: StyleSheet.hairlineWidth },
-  content: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: 10 },
-  texts: { flexGrow: 1 },
+  content: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  texts: { flexGrow: 1, gap: SPACING.xxs },
   tabletTexts: { minHeight: 150, gap: SPACING.xs, paddingTop: SPACING.sm },
 });

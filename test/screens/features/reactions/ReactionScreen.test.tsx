@@ -1,0 +1,176 @@
+import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { createFakePotential } from '@/dev/potential.fake';
+import { findSpecies } from '@/src/chemistry/species';
+import { extractStructure } from '@/src/chemistry/system';
+import { MAX_CONSECUTIVE_RESTARTS } from '@/src/engine/EngineClient';
+import { InProcessTransport } from '@/src/engine/InProcessTransport';
+import { GuidedReactionView } from '@/src/features/reactions/components/GuidedReactionView';
+import { ReactionScreen } from '@/src/features/reactions/components/ReactionScreen';
+import { setPreferences } from '@/src/store/preferences';
+import { getSystem } from '@/src/store/workspace';
+import { EXCHANGE, STEP_TIMEOUT_MS, UNDERPOWERED_EXCHANGE } from '@/test/fixtures/guidedReaction';
+import { advanceTime, renderRoutes, renderScreen } from '@/test/support/render';
+import { pressButton } from '@/test/support/workspaceScreen';
+import { getElements, loadWater } from '@/test/support/workspaceStore';
+
+async function renderReaction(reaction = EXCHANGE) {
+  const potential = createFakePotential();
+  const engineTransport = new InProcessTransport(potential);
+  const onClose = jest.fn();
+  const { getPathname, unmount } = await renderScreen(
+    <GuidedReactionView reaction={reaction} onClose={onClose} />,
+    { services: { engineTransport } }
+  );
+  return { potential, engineTransport, onClose, getPathname, unmount };
+}
+
+async function completeReaction() {
+  await advanceTime(STEP_TIMEOUT_MS);
+  pressButton('Next step');
+  await advanceTime(STEP_TIMEOUT_MS);
+}
+
+describe('the route', () => {
+  const routes = { 'reaction/[id]': ReactionScreen };
+
+  it('opens the reaction of its id at the first step', async () => {
+    await renderRoutes(routes, { initialUrl: '/reaction/sn2' });
+
+    expect(screen.getByText('SN2 substitution · Step 1 of 4')).toBeOnTheScreen();
+  });
+
+  it('offers the examples for an id without a guided reaction', async () => {
+    await renderRoutes(routes, { initialUrl: '/reaction/caffeine' });
+
+    expect(screen.getByLabelText('Go to Examples')).toBeOnTheScreen();
+  });
+});
+
+describe('a running step', () => {
+  it('says that it is guided, and states the force cap', async () => {
+    await renderReaction();
+
+    expect(screen.getByText(/^Guided: springs of up to 4 eV\/Å/)).toBeOnTheScreen();
+  });
+
+  it('shows the length of the changing bond', async () => {
+    await renderReaction();
+    expect(screen.getByText('Breaking F–H 1.08 Å')).toBeOnTheScreen();
+
+    await advanceTime(STEP_TIMEOUT_MS);
+
+    expect(screen.getByText(/^Breaking F···H (2\.9|3\.0)\d Å$/)).toBeOnTheScreen();
+  });
+
+  it('shows the energy in the preferred unit', async () => {
+    setPreferences({ energyUnit: 'kJ/mol' });
+
+    await renderReaction();
+
+    expect(screen.getByTestId('reaction-energy')).toHaveTextContent('0 kJ/mol');
+  });
+
+  it('waits on Pause, and finishes on Resume', async () => {
+    await renderReaction();
+
+    pressButton('Pause');
+    await advanceTime(STEP_TIMEOUT_MS);
+    expect(screen.queryByLabelText('Next step')).toBeNull();
+
+    pressButton('Resume');
+    await advanceTime(STEP_TIMEOUT_MS);
+    expect(screen.getByLabelText('Next step')).toBeOnTheScreen();
+  });
+
+  it('pauses when the app goes to the background', async () => {
+    await renderReaction();
+
+    const { calls } = jest.mocked(AppState.addEventListener).mock;
+    act(() => calls.forEach(([, listener]) => listener('background')));
+
+    expect(screen.getByLabelText('Resume')).toBeOnTheScreen();
+  });
+
+  it('offers Retry when the engine is unavailable, and then continues', async () => {
+    const { engineTransport } = await renderReaction();
+    for (let count = 0; count <= MAX_CONSECUTIVE_RESTARTS; count++) {
+      act(() => engineTransport.terminate());
+    }
+    expect(screen.getByText('Simulation unavailable')).toBeOnTheScreen();
+
+    pressButton('Retry');
+    await advanceTime(STEP_TIMEOUT_MS);
+
+    expect(screen.getByLabelText('Next step')).toBeOnTheScreen();
+  });
+});
+
+describe('a failed step', () => {
+  it('says why it failed', async () => {
+    await renderReaction(UNDERPOWERED_EXCHANGE);
+
+    await advanceTime(STEP_TIMEOUT_MS);
+
+    expect(screen.getByText('This step didn’t finish')).toBeOnTheScreen();
+    expect(screen.getByText(/The marked bonds didn’t get there/)).toBeOnTheScreen();
+  });
+
+  it.each(['Retry', 'Start over'])('runs again on %s', async label => {
+    const { potential } = await renderReaction();
+    potential.returnsNaN = true;
+    await advanceTime(STEP_TIMEOUT_MS);
+    potential.returnsNaN = false;
+
+    pressButton(label);
+    await advanceTime(STEP_TIMEOUT_MS);
+
+    expect(screen.getByLabelText('Next step')).toBeOnTheScreen();
+  });
+});
+
+describe('a complete reaction', () => {
+  it('shows its equation, and closes on Done', async () => {
+    const { onClose } = await renderReaction();
+    await completeReaction();
+    expect(screen.getByText(EXCHANGE.equation)).toBeOnTheScreen();
+
+    pressButton('Done');
+
+    expect(onClose).toHaveBeenCalled();
+  });
+
+  it('returns to the previous step on Back', async () => {
+    await renderReaction();
+    await completeReaction();
+
+    pressButton('Back');
+
+    expect(screen.getByText('Exchange · Step 1 of 2')).toBeOnTheScreen();
+  });
+});
+
+describe('Open in Workspace', () => {
+  it('hands over the current atoms and their charge', async () => {
+    const { getPathname } = await renderReaction();
+    await completeReaction();
+
+    pressButton('Open in Workspace');
+
+    expect(getPathname()).toBe('/');
+    expect(findSpecies(extractStructure(getSystem().atoms))).toEqual(EXCHANGE.products);
+    expect(getSystem().charge).toBe(EXCHANGE.example.charge);
+  });
+
+  it('asks before it replaces atoms', async () => {
+    loadWater();
+    await renderReaction();
+
+    pressButton('Open in Workspace');
+    expect(getElements()).toEqual(['O', 'H', 'H']);
+
+    pressButton('Replace');
+    expect(getElements()).toEqual(['F', 'H', 'O']);
+  });
+});

@@ -1,0 +1,61 @@
+import { findOverlaps } from '@/src/chemistry/contacts';
+import { ELEMENT_SYMBOLS } from '@/src/chemistry/elements';
+import { findSpecies } from '@/src/chemistry/species';
+import { parseTrustedXyz, parseXyz } from '@/src/chemistry/xyz';
+import { arrangeSpecies } from '@/src/features/examples/arrangeSpecies';
+import { EXAMPLES, getExample } from '@/src/features/examples/catalog';
+import { createExampleSystem, EXAMPLE_GROUPS } from '@/src/features/examples/example';
+import { systemSchema } from '@/src/storage/systemSchema';
+
+it('has at least 20 examples, each with its own id', () => {
+  expect(EXAMPLES.length).toBeGreaterThanOrEqual(20);
+  expect(new Set(EXAMPLES.map(example => example.id)).size).toBe(EXAMPLES.length);
+});
+
+it('uses every element', () => {
+  const elements = EXAMPLES.flatMap(example => parseTrustedXyz(example.xyz).elements);
+
+  expect(new Set(elements)).toEqual(new Set(ELEMENT_SYMBOLS));
+});
+
+it('fills every group', () => {
+  expect(new Set(EXAMPLES.map(example => example.group))).toEqual(new Set(EXAMPLE_GROUPS));
+});
+
+it('starts water formation from H₂, O₂ and two O radicals', () => {
+  const structure = parseTrustedXyz(getExample('water-formation').xyz);
+
+  expect(findSpecies(structure)).toEqual({ H2: 12, O2: 5, O: 2 });
+});
+
+it('lists the valid ids in the error for an unknown one', () => {
+  expect(() => getExample('unobtainium')).toThrow(/water-formation.*got unobtainium/);
+});
+
+describe.each(EXAMPLES)('$id', example => {
+  it('is a valid system', () => {
+    expect(systemSchema.safeParse(createExampleSystem(example)).error).toBeUndefined();
+  });
+
+  it('has no overlapping atoms', () => {
+    expect(findOverlaps(parseTrustedXyz(example.xyz).positions)).toEqual([]);
+  });
+
+  it('has the charge that its XYZ file states', () => {
+    expect(parseXyz(example.xyz)).toMatchObject({ charge: example.charge || null });
+  });
+});
+
+describe.each(EXAMPLES.filter(example => example.boxEnabled))('$id, in its box', example => {
+  const structure = parseTrustedXyz(example.xyz);
+
+  it('has every atom inside the walls', () => {
+    expect(Math.max(...structure.positions.map(Math.abs))).toBeLessThan(example.boxLength / 2);
+  });
+
+  it('has a thumbnail with one molecule of each species', () => {
+    const expectedEntries = Object.keys(findSpecies(structure)).map(formula => [formula, 1]);
+
+    expect(findSpecies(arrangeSpecies(structure))).toEqual(Object.fromEntries(expectedEntries));
+  });
+});

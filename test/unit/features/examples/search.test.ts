@@ -1,0 +1,30 @@
+import { EXAMPLES } from '@/src/features/examples/catalog';
+import type { ExampleGroup } from '@/src/features/examples/example';
+import { searchExamples } from '@/src/features/examples/search';
+
+function searchIds(query: string, group: ExampleGroup | null = null): string[] {
+  return searchExamples(EXAMPLES, query, group).map(example => example.id);
+}
+
+it('returns every example for a blank query', () => {
+  expect(searchIds('  ')).toHaveLength(EXAMPLES.length);
+});
+
+it.each([
+  ['the start of a title, in any case', 'CAFF', 'caffeine'],
+  ['a hyphenated name typed with a space', 'diels alder', 'diels-alder'],
+  ['a keyword', 'coffee', 'caffeine'],
+  ['an element that only the structure has', 'iodine', 'weak-bonds'],
+  ['a formula typed without subscripts', 'sf6', 'sulfur-hexafluoride'],
+  ['all of several words', 'salt drop', 'salt-in-water'],
+])('matches %s', (_, query, expectedId) => {
+  expect(searchIds(query)).toEqual([expectedId]);
+});
+
+it('searches only the selected group', () => {
+  expect(searchIds('salt', 'Heat')).toEqual(['melting-salt']);
+});
+
+it('takes pattern characters literally', () => {
+  expect(searchIds('(.*')).toEqual([]);
+});

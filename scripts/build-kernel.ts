@@ -8,7 +8,7 @@ const ROOT_DIRECTORY = path.join(__dirname, '..');
 const WEIGHTS_PATH = path.join(ROOT_DIRECTORY, 'assets/model/weights.bin');
 const OUTPUT_PATH = path.join(ROOT_DIRECTORY, 'src/potential/generated/binaries.ts');
 
-const MAX_INLINED_INSTRUCTION_COUNT = 200;
+const MAX_INLINED_INSTRUCTION_COUNT = 2000;
 const COMPILER_ARGUMENTS = [
   'src/potential/kernel/index.ts',
   ...['--baseDir', ROOT_DIRECTORY],

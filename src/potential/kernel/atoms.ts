@@ -3,7 +3,7 @@
 
 import { ELEMENT_COUNT, MAX_ATOM_COUNT } from './architecture';
 import { Matrix } from './matrix';
-import { LANE_COUNT } from './simd';
+import { LANE_COUNT, accumulateVector } from './simd';
 
 export let atomCount = 0;
 export const elements = new StaticArray<i32>(MAX_ATOM_COUNT);
@@ -66,6 +66,5 @@ function padLastVector(atomValues: Matrix, padding: f32): void {
 }
 
 export function addForce(atom: i32, force: v128): void {
-  const address = forces.getAddress(atom);
-  v128.store(address, f32x4.add(v128.load(address), force));
+  accumulateVector(forces.getAddress(atom), force);
 }

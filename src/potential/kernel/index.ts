@@ -1,5 +1,5 @@
 // The exports of the WebAssembly module. This directory is AssemblyScript: scripts/build-kernel.ts
-// compiles it.
+// compiles it. The hottest loops are do-while loops, since V8 hoists invariant values only from those.
 
 import { MAX_ATOM_COUNT } from './architecture';
 import { forces, inputIndices, sortAtoms } from './atoms';

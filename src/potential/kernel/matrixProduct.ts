@@ -1,9 +1,6 @@
 import { UPDATE_HIDDEN_COUNT, UPDATE_INPUT_COUNT } from './architecture';
 import { Matrix } from './matrix';
-import { FLOAT_BYTES, VECTOR_BYTES, multiplyAdd } from './simd';
-
-/** A tile of 2 rows × 4 vectors and its operands fit the 16 registers of x86-64. */
-const TILE_BYTES = 4 * VECTOR_BYTES;
+import { BLOCK_BYTES, FLOAT_BYTES, VECTOR_BYTES, multiplyAdd } from './simd';
 
 /** The addend of a plain product, as wide as the widest one: the mixing of the experts. */
 export const ZEROS = Matrix.allocate(1, UPDATE_INPUT_COUNT * UPDATE_HIDDEN_COUNT).repeatRow(0);
@@ -24,11 +21,12 @@ export function multiplyRows(
   const outputBytes = weights.columnCount * FLOAT_BYTES;
   const weightRowBytes = weights.rowBytes;
 
+  // A tile of 2 rows × 4 vectors and its operands fit the 16 registers of x86-64.
   for (let upperRow = startRow; upperRow < endRow; upperRow += 2) {
     // The last of an odd number of rows fills both halves of its tile.
     const lowerRow = min(upperRow + 1, endRow - 1);
 
-    for (let tileOffset = 0; tileOffset < outputBytes; tileOffset += TILE_BYTES) {
+    for (let tileOffset = 0; tileOffset < outputBytes; tileOffset += BLOCK_BYTES) {
       const upperAddend = addend.getAddress(upperRow) + tileOffset;
       const lowerAddend = addend.getAddress(lowerRow) + tileOffset;
       let upper0 = v128.load(upperAddend);

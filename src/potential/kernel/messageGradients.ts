@@ -5,134 +5,152 @@
 //   ∂E/∂r            = Σ_l,c f′[l, c] P[i, l, c] source[j, c]
 //   ∂E/∂Y[l, m]      = Σ_c f[l, c] G[i, l, m, c] source[j, c]
 
-import { CHANNEL_COUNT, COMPONENT_COUNT, MAX_ATOM_COUNT } from './architecture';
+import { CHANNEL_COUNT, MAX_ATOM_COUNT } from './architecture';
 import { atomCount } from './atoms';
 import { LayerActivations, featureGradients, momentGradients } from './buffers';
-import { computeFilter, computeFilterSlope } from './filters';
+import { FILTER_SLOPES, FILTER_VALUES, computeFilters, loadFilter } from './filters';
 import { CHANNEL_BYTES, Component, Degree, loadComponent } from './harmonics';
 import { Matrix } from './matrix';
 import { multiplyRows } from './matrixProduct';
 import { getPair, pairCount } from './neighborList';
 import { Pair } from './pair';
-import { VECTOR_BYTES, accumulateProduct, multiplyAdd, sumLanes, sumLanesOfEach } from './simd';
+import { VECTOR_BYTES, accumulateVector, multiplyAdd, sumLanes, sumLanesOfEach } from './simd';
 import { LayerWeights } from './weights';
 
 const sourceGradients = Matrix.allocate(MAX_ATOM_COUNT, CHANNEL_COUNT);
 
-/** One vector per component, whose lanes sum to ∂E/∂Y of the current pair. */
-const HARMONIC_SUMS = memory.data(COMPONENT_COUNT * VECTOR_BYTES, VECTOR_BYTES);
-
 export function backpropagateMoments(layer: LayerWeights, activations: LayerActivations): void {
   sourceGradients.clearRows(atomCount);
   for (let pairIndex = 0; pairIndex < pairCount; pairIndex++) {
-    backpropagatePair(getPair(pairIndex), layer.filterSplines, activations.sources);
-    flushHarmonicSums(getPair(pairIndex));
+    const pair = getPair(pairIndex);
+    computeFilters(layer.filterSplines, pair, true);
+    addSourceAndDistanceGradients(pair, activations.sources);
+    addHarmonicGradients(pair, activations.sources);
   }
   const weights = layer.source.backward;
   multiplyRows(featureGradients, sourceGradients, weights, featureGradients, 0, atomCount);
 }
 
-function backpropagatePair(pair: Pair, filterSplines: Matrix, sources: Matrix): void {
-  const splines = filterSplines.getAddress(pair.splineRow);
+function addSourceAndDistanceGradients(pair: Pair, sources: Matrix): void {
+  let distanceGradient = f32x4.splat(0);
   const firstSources = sources.getAddress(pair.first);
   const secondSources = sources.getAddress(pair.second);
   const firstGradients = momentGradients.values.getAddress(pair.first);
   const secondGradients = momentGradients.values.getAddress(pair.second);
   const firstSourceGradients = sourceGradients.getAddress(pair.first);
   const secondSourceGradients = sourceGradients.getAddress(pair.second);
-
-  let distanceGradient = f32x4.splat(0);
   let offset = 0;
   do {
-    const spline = splines + offset;
-    const first = firstGradients + offset;
-    const second = secondGradients + offset;
-    const firstSource = v128.load(firstSources + offset);
-    const secondSource = v128.load(secondSources + offset);
-
-    let filter = computeFilter(spline, Degree.Scalar, pair);
-    let firstProjection = v128.load(first);
-    let secondProjection = v128.load(second);
-    accumulateProduct(secondSourceGradients + offset, filter, firstProjection);
-    accumulateProduct(firstSourceGradients + offset, filter, secondProjection);
-    let byFilter = addProducts(firstProjection, secondSource, secondProjection, firstSource);
-    let slope = computeFilterSlope(spline, Degree.Scalar, pair);
-    distanceGradient = multiplyAdd(byFilter, slope, distanceGradient);
-
-    filter = computeFilter(spline, Degree.Dipole, pair);
-    firstProjection = projectDipole(first, f32x4.mul(filter, secondSource), pair);
-    const reversedMessage = f32x4.neg(f32x4.mul(filter, firstSource));
-    secondProjection = f32x4.neg(projectDipole(second, reversedMessage, pair));
-    accumulateProduct(secondSourceGradients + offset, filter, firstProjection);
-    accumulateProduct(firstSourceGradients + offset, filter, secondProjection);
-    byFilter = addProducts(firstProjection, secondSource, secondProjection, firstSource);
-    slope = computeFilterSlope(spline, Degree.Dipole, pair);
-    distanceGradient = multiplyAdd(byFilter, slope, distanceGradient);
-
-    filter = computeFilter(spline, Degree.Quadrupole, pair);
-    firstProjection = projectQuadrupole(first, f32x4.mul(filter, secondSource), pair);
-    secondProjection = projectQuadrupole(second, f32x4.mul(filter, firstSource), pair);
-    accumulateProduct(secondSourceGradients + offset, filter, firstProjection);
-    accumulateProduct(firstSourceGradients + offset, filter, secondProjection);
-    byFilter = addProducts(firstProjection, secondSource, secondProjection, firstSource);
-    slope = computeFilterSlope(spline, Degree.Quadrupole, pair);
-    distanceGradient = multiplyAdd(byFilter, slope, distanceGradient);
+    const bySecond = backpropagateMessage(
+      pair,
+      firstGradients,
+      secondSourceGradients,
+      offset,
+      false
+    );
+    distanceGradient = multiplyAdd(bySecond, v128.load(secondSources + offset), distanceGradient);
+    const byFirst = backpropagateMessage(pair, secondGradients, firstSourceGradients, offset, true);
+    distanceGradient = multiplyAdd(byFirst, v128.load(firstSources + offset), distanceGradient);
     offset += VECTOR_BYTES;
   } while (offset < CHANNEL_BYTES);
   pair.distanceGradient += sumLanes(distanceGradient);
 }
 
-/** Returns a·b + c·d. */
-function addProducts(a: v128, b: v128, c: v128, d: v128): v128 {
-  return multiplyAdd(a, b, f32x4.mul(c, d));
-}
-
-// Each function below returns its part of P, and adds G · `message` to HARMONIC_SUMS.
-
-function projectDipole(gradients: usize, message: v128, pair: Pair): v128 {
-  let sum = projectComponent(gradients, message, pair, Component.X, f32x4.splat(0));
-  sum = projectComponent(gradients, message, pair, Component.Y, sum);
-  return projectComponent(gradients, message, pair, Component.Z, sum);
-}
-
-function projectQuadrupole(gradients: usize, message: v128, pair: Pair): v128 {
-  let sum = projectComponent(gradients, message, pair, Component.Xy, f32x4.splat(0));
-  sum = projectComponent(gradients, message, pair, Component.Yz, sum);
-  sum = projectComponent(gradients, message, pair, Component.Xz, sum);
-  sum = projectComponent(gradients, message, pair, Component.XxMinusYy, sum);
-  return projectComponent(gradients, message, pair, Component.Zz, sum);
-}
-
-function projectComponent(
-  gradients: usize,
-  message: v128,
+/** Adds Σ_l f P to the sender's gradient and returns Σ_l f′ P, for the four channels at `offset`. */
+function backpropagateMessage(
   pair: Pair,
-  component: Component,
-  sum: v128
+  receiverGradients: usize,
+  senderGradients: usize,
+  offset: i32,
+  isReversed: bool
 ): v128 {
-  const gradient = loadComponent(gradients, component);
-  accumulateProduct(HARMONIC_SUMS + component * VECTOR_BYTES, gradient, message);
-  return multiplyAdd(gradient, pair.loadHarmonic(component), sum);
-}
+  const gradients = receiverGradients + offset;
+  const scalar = loadComponent(gradients, Component.Scalar);
 
-/** Adds HARMONIC_SUMS to the gradients of `pair`, and zeroes them for the next pair. */
-function flushHarmonicSums(pair: Pair): void {
-  pair.lowHarmonicGradients = f32x4.add(pair.lowHarmonicGradients, flushFourSums(Component.X));
-  pair.highHarmonicGradients = f32x4.add(pair.highHarmonicGradients, flushFourSums(Component.Yz));
-}
+  let dipole = f32x4.mul(loadComponent(gradients, Component.X), pair.loadHarmonic(Component.X));
+  dipole = addProjection(dipole, gradients, pair, Component.Y);
+  dipole = addProjection(dipole, gradients, pair, Component.Z);
+  if (isReversed) {
+    dipole = f32x4.neg(dipole);
+  }
 
-function flushFourSums(first: Component): v128 {
-  return sumLanesOfEach(
-    flushSum(first),
-    flushSum(first + 1),
-    flushSum(first + 2),
-    flushSum(first + 3)
+  let quadrupole = f32x4.mul(
+    loadComponent(gradients, Component.Xy),
+    pair.loadHarmonic(Component.Xy)
   );
+  quadrupole = addProjection(quadrupole, gradients, pair, Component.Yz);
+  quadrupole = addProjection(quadrupole, gradients, pair, Component.Xz);
+  quadrupole = addProjection(quadrupole, gradients, pair, Component.XxMinusYy);
+  quadrupole = addProjection(quadrupole, gradients, pair, Component.Zz);
+
+  const bySource = applyFilters(FILTER_VALUES + offset, scalar, dipole, quadrupole);
+  accumulateVector(senderGradients + offset, bySource);
+  return applyFilters(FILTER_SLOPES + offset, scalar, dipole, quadrupole);
 }
 
-function flushSum(component: Component): v128 {
-  const address = HARMONIC_SUMS + component * VECTOR_BYTES;
-  const sum = v128.load(address);
-  v128.store(address, f32x4.splat(0));
-  return sum;
+function addProjection(sum: v128, gradients: usize, pair: Pair, component: Component): v128 {
+  return multiplyAdd(loadComponent(gradients, component), pair.loadHarmonic(component), sum);
+}
+
+function applyFilters(filters: usize, scalar: v128, dipole: v128, quadrupole: v128): v128 {
+  let sum = f32x4.mul(scalar, loadFilter(filters, Degree.Scalar));
+  sum = multiplyAdd(dipole, loadFilter(filters, Degree.Dipole), sum);
+  return multiplyAdd(quadrupole, loadFilter(filters, Degree.Quadrupole), sum);
+}
+
+function addHarmonicGradients(pair: Pair, sources: Matrix): void {
+  const firstSources = sources.getAddress(pair.first);
+  const secondSources = sources.getAddress(pair.second);
+  const firstGradients = momentGradients.values.getAddress(pair.first);
+  const secondGradients = momentGradients.values.getAddress(pair.second);
+  let x = f32x4.splat(0);
+  let y = f32x4.splat(0);
+  let z = f32x4.splat(0);
+  let xy = f32x4.splat(0);
+  let yz = f32x4.splat(0);
+  let xz = f32x4.splat(0);
+  let xxMinusYy = f32x4.splat(0);
+  let zz = f32x4.splat(0);
+
+  let offset = 0;
+  do {
+    const first = firstGradients + offset;
+    const second = secondGradients + offset;
+    const firstSource = v128.load(firstSources + offset);
+    const secondSource = v128.load(secondSources + offset);
+
+    const dipoleFilter = loadFilter(FILTER_VALUES + offset, Degree.Dipole);
+    let toFirst = f32x4.mul(dipoleFilter, secondSource);
+    let toSecond = f32x4.neg(f32x4.mul(dipoleFilter, firstSource));
+    x = addBothMessages(x, first, toFirst, second, toSecond, Component.X);
+    y = addBothMessages(y, first, toFirst, second, toSecond, Component.Y);
+    z = addBothMessages(z, first, toFirst, second, toSecond, Component.Z);
+
+    const quadrupoleFilter = loadFilter(FILTER_VALUES + offset, Degree.Quadrupole);
+    toFirst = f32x4.mul(quadrupoleFilter, secondSource);
+    toSecond = f32x4.mul(quadrupoleFilter, firstSource);
+    xy = addBothMessages(xy, first, toFirst, second, toSecond, Component.Xy);
+    yz = addBothMessages(yz, first, toFirst, second, toSecond, Component.Yz);
+    xz = addBothMessages(xz, first, toFirst, second, toSecond, Component.Xz);
+    xxMinusYy = addBothMessages(xxMinusYy, first, toFirst, second, toSecond, Component.XxMinusYy);
+    zz = addBothMessages(zz, first, toFirst, second, toSecond, Component.Zz);
+    offset += VECTOR_BYTES;
+  } while (offset < CHANNEL_BYTES);
+
+  const low = sumLanesOfEach(x, y, z, xy);
+  const high = sumLanesOfEach(yz, xz, xxMinusYy, zz);
+  pair.lowHarmonicGradients = f32x4.add(pair.lowHarmonicGradients, low);
+  pair.highHarmonicGradients = f32x4.add(pair.highHarmonicGradients, high);
+}
+
+function addBothMessages(
+  sum: v128,
+  firstGradients: usize,
+  toFirst: v128,
+  secondGradients: usize,
+  toSecond: v128,
+  component: Component
+): v128 {
+  const partialSum = multiplyAdd(toFirst, loadComponent(firstGradients, component), sum);
+  return multiplyAdd(toSecond, loadComponent(secondGradients, component), partialSum);
 }

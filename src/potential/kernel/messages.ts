@@ -5,7 +5,7 @@
 
 import { atomCount } from './atoms';
 import { LayerActivations, features } from './buffers';
-import { computeFilter } from './filters';
+import { FILTER_VALUES, computeFilters, loadFilter } from './filters';
 import { CHANNEL_BYTES, Component, Degree } from './harmonics';
 import { ZEROS, multiplyRows } from './matrixProduct';
 import { getPair, pairCount } from './neighborList';
@@ -21,7 +21,7 @@ export function computeMoments(layer: LayerWeights, activations: LayerActivation
 
   for (let pairIndex = 0; pairIndex < pairCount; pairIndex++) {
     const pair = getPair(pairIndex);
-    const splines = layer.filterSplines.getAddress(pair.splineRow);
+    computeFilters(layer.filterSplines, pair, false);
     const firstSources = sources.getAddress(pair.first);
     const secondSources = sources.getAddress(pair.second);
     const firstMoments = moments.getAddress(pair.first);
@@ -34,18 +34,18 @@ export function computeMoments(layer: LayerWeights, activations: LayerActivation
       const first = firstMoments + offset;
       const second = secondMoments + offset;
 
-      const scalarFilter = computeFilter(splines + offset, Degree.Scalar, pair);
+      const scalarFilter = loadFilter(FILTER_VALUES + offset, Degree.Scalar);
       accumulateProduct(first, scalarFilter, secondSource);
       accumulateProduct(second, scalarFilter, firstSource);
 
-      const dipoleFilter = computeFilter(splines + offset, Degree.Dipole, pair);
+      const dipoleFilter = loadFilter(FILTER_VALUES + offset, Degree.Dipole);
       let toFirst = f32x4.mul(dipoleFilter, secondSource);
       let toSecond = f32x4.neg(f32x4.mul(dipoleFilter, firstSource));
       addMessages(first, toFirst, second, toSecond, pair, Component.X);
       addMessages(first, toFirst, second, toSecond, pair, Component.Y);
       addMessages(first, toFirst, second, toSecond, pair, Component.Z);
 
-      const quadrupoleFilter = computeFilter(splines + offset, Degree.Quadrupole, pair);
+      const quadrupoleFilter = loadFilter(FILTER_VALUES + offset, Degree.Quadrupole);
       toFirst = f32x4.mul(quadrupoleFilter, secondSource);
       toSecond = f32x4.mul(quadrupoleFilter, firstSource);
       addMessages(first, toFirst, second, toSecond, pair, Component.Xy);

@@ -1,6 +1,8 @@
 export const LANE_COUNT = 4;
 export const FLOAT_BYTES = 4;
 export const VECTOR_BYTES = LANE_COUNT * FLOAT_BYTES;
+/** Loops over a row handle four vectors at a time. */
+export const BLOCK_BYTES = 4 * VECTOR_BYTES;
 
 /** Returns a·b + c, fused in the relaxed SIMD build. */
 export function multiplyAdd(a: v128, b: v128, c: v128): v128 {
@@ -16,6 +18,10 @@ export function multiplySubtract(a: v128, b: v128, c: v128): v128 {
     return f32x4.relaxed_nmadd(a, b, c);
   }
   return f32x4.sub(c, f32x4.mul(a, b));
+}
+
+export function accumulateVector(address: usize, vector: v128): void {
+  v128.store(address, f32x4.add(v128.load(address), vector));
 }
 
 /** Adds a·b to the vector at `address`. */
@@ -39,12 +45,18 @@ export function sumLanesOfEach(a: v128, b: v128, c: v128, d: v128): v128 {
   return f32x4.add(v128.shuffle<f32>(ab, cd, 0, 1, 4, 5), v128.shuffle<f32>(ab, cd, 2, 3, 6, 7));
 }
 
-// The functions below take addresses of `count` floats, where `count` is a multiple of LANE_COUNT.
+// The functions below take addresses of `count` floats, where `count` is a multiple of 16.
 
 export function computeDotProduct(left: usize, right: usize, count: i32): f32 {
   let sum = f32x4.splat(0);
-  for (let offset = 0; offset < count * FLOAT_BYTES; offset += VECTOR_BYTES) {
-    sum = multiplyAdd(v128.load(left + offset), v128.load(right + offset), sum);
+  for (let offset = 0; offset < count * FLOAT_BYTES; offset += BLOCK_BYTES) {
+    const a = left + offset;
+    const b = right + offset;
+    let block = f32x4.mul(v128.load(a), v128.load(b));
+    block = multiplyAdd(v128.load(a, VECTOR_BYTES), v128.load(b, VECTOR_BYTES), block);
+    block = multiplyAdd(v128.load(a, 2 * VECTOR_BYTES), v128.load(b, 2 * VECTOR_BYTES), block);
+    block = multiplyAdd(v128.load(a, 3 * VECTOR_BYTES), v128.load(b, 3 * VECTOR_BYTES), block);
+    sum = f32x4.add(sum, block);
   }
   return sumLanes(sum);
 }
@@ -52,15 +64,25 @@ export function computeDotProduct(left: usize, right: usize, count: i32): f32 {
 /** target = scale · source */
 export function copyScaled(target: usize, source: usize, scale: f32, count: i32): void {
   const scales = f32x4.splat(scale);
-  for (let offset = 0; offset < count * FLOAT_BYTES; offset += VECTOR_BYTES) {
-    v128.store(target + offset, f32x4.mul(scales, v128.load(source + offset)));
+  for (let offset = 0; offset < count * FLOAT_BYTES; offset += BLOCK_BYTES) {
+    const to = target + offset;
+    const from = source + offset;
+    v128.store(to, f32x4.mul(scales, v128.load(from)));
+    v128.store(to + VECTOR_BYTES, f32x4.mul(scales, v128.load(from + VECTOR_BYTES)));
+    v128.store(to + 2 * VECTOR_BYTES, f32x4.mul(scales, v128.load(from + 2 * VECTOR_BYTES)));
+    v128.store(to + 3 * VECTOR_BYTES, f32x4.mul(scales, v128.load(from + 3 * VECTOR_BYTES)));
   }
 }
 
 /** target += scale · source */
 export function addScaled(target: usize, source: usize, scale: f32, count: i32): void {
   const scales = f32x4.splat(scale);
-  for (let offset = 0; offset < count * FLOAT_BYTES; offset += VECTOR_BYTES) {
-    accumulateProduct(target + offset, scales, v128.load(source + offset));
+  for (let offset = 0; offset < count * FLOAT_BYTES; offset += BLOCK_BYTES) {
+    const to = target + offset;
+    const from = source + offset;
+    accumulateProduct(to, scales, v128.load(from));
+    accumulateProduct(to + VECTOR_BYTES, scales, v128.load(from + VECTOR_BYTES));
+    accumulateProduct(to + 2 * VECTOR_BYTES, scales, v128.load(from + 2 * VECTOR_BYTES));
+    accumulateProduct(to + 3 * VECTOR_BYTES, scales, v128.load(from + 3 * VECTOR_BYTES));
   }
 }

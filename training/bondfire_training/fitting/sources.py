@@ -22,7 +22,7 @@ class Source(NamedTuple):
 
 
 SOURCES = (
-    Source("dft", sampling_weight=14, loss_weight=1.5, head_penalty=0),
+    Source("dft", sampling_weight=10, loss_weight=1.5, head_penalty=0),
     Source("aimnet2", sampling_weight=28, loss_weight=1, head_penalty=3e-2),
     Source("xtb", sampling_weight=14, loss_weight=0.25, head_penalty=1e-4),
     Source("pyseqm-reactive", sampling_weight=18, loss_weight=1, head_penalty=1e-2),

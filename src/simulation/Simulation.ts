@@ -10,6 +10,7 @@ import {
   type PotentialResult,
 } from '@/src/potential/potential';
 import { RandomGenerator } from './random';
+import { ReflectionCorrector } from './ReflectionCorrector';
 import { addRestraintForces, type DistanceRestraint } from './restraints';
 import { isStateStable } from './stability';
 import { applyThermostat } from './thermostat';
@@ -46,6 +47,7 @@ export class Simulation {
   private readonly endStep: number;
   private readonly masses: Float64Array;
   private readonly random: RandomGenerator;
+  private readonly reflectionCorrector: ReflectionCorrector;
   /** Null in dynamics. */
   private readonly minimizer: FireMinimizer | null;
   private dragSpring: DragSpring | null = null;
@@ -67,6 +69,7 @@ export class Simulation {
     this.endStep = config.endStep ?? Infinity;
     this.masses = createMasses(elements);
     this.random = new RandomGenerator(config.seed ?? 0);
+    this.reflectionCorrector = new ReflectionCorrector(elements.length);
     this.minimizer = config.task === 'relaxation' ? new FireMinimizer(elements.length) : null;
     this.step = config.startStep ?? 0;
     this.positions = positions.slice();
@@ -130,9 +133,14 @@ export class Simulation {
   }
 
   private integrateMotion(): void {
-    const { positions, velocities, masses, result, settings, random } = this;
+    const { positions, velocities, masses, result, settings, random, reflectionCorrector } = this;
     if (settings.boxEnabled) {
-      reflectAtWalls(positions, velocities, settings.boxLength);
+      reflectAtWalls(
+        positions,
+        velocities,
+        settings.boxLength,
+        reflectionCorrector.incidentVelocities
+      );
     }
     advanceVelocitiesHalfStep(velocities, result.forces, masses);
     advancePositions(positions, velocities);
@@ -141,6 +149,8 @@ export class Simulation {
     if (settings.thermostatEnabled) {
       random.selectStream(this.step);
       applyThermostat(velocities, masses, settings.targetTemperature, random);
+    } else if (settings.boxEnabled) {
+      reflectionCorrector.correctVelocities(velocities, masses);
     }
   }
 
@@ -164,6 +174,7 @@ export class Simulation {
         result.forces
       );
       this.dragSpring?.addForces(positions, this.velocities, result.forces);
+      this.reflectionCorrector.recordForces(result.forces);
     } else if (settings.boxEnabled) {
       cancelForcesAtWalls(positions, result.forces, settings.boxLength);
     }

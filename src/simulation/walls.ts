@@ -9,16 +9,20 @@ const WALL_MARGIN = 0.05;
 /**
  * Reverses each outward velocity component that would take its atom through a wall in the next
  * step. Positions never change here, because moving an atom would change the potential energy.
+ * `incidentVelocities` receives the former value of each reversed component, and 0 elsewhere.
  */
 export function reflectAtWalls(
   positions: Float64Array,
   velocities: Float64Array,
-  boxLength: number
+  boxLength: number,
+  incidentVelocities: Float64Array
 ): void {
   const maxCoordinate = boxLength / 2 - WALL_MARGIN;
+  incidentVelocities.fill(0);
   for (let index = 0; index < positions.length; index++) {
     const nextCoordinate = positions[index] + velocities[index] * TIMESTEP_PS;
     if (Math.abs(nextCoordinate) > maxCoordinate && nextCoordinate * velocities[index] > 0) {
+      incidentVelocities[index] = velocities[index];
       velocities[index] = -velocities[index];
     }
   }

@@ -1,5 +1,6 @@
 import { createFakePotential } from '@/dev/potential.fake';
 import { Simulation } from '@/src/simulation/Simulation';
+import { computeMean } from '@/src/simulation/statistics';
 import {
   advanceSteps,
   createConfig,
@@ -91,6 +92,19 @@ describe('box walls', () => {
 
     expect(Math.max(...coordinates)).toBeGreaterThan(2.4);
     expect(Math.max(...coordinates)).toBeLessThanOrEqual(2.5);
+  });
+
+  it('keep the energy of a vibrating molecule through 20 ps of reflections', () => {
+    const config = createConfig(WATER, {
+      velocities: new Float64Array(WATER.elements.flatMap(() => [20, 15, 10])),
+      settings: { thermostatEnabled: false, boxEnabled: true, boxLength: 5 },
+    });
+    const simulation = new Simulation(createFakePotential(), config);
+
+    const energiesEv = sampleSteps(simulation, 40_000, () => getTotalEnergy(simulation));
+
+    const driftEv = computeMean(energiesEv.slice(-4000)) - computeMean(energiesEv.slice(0, 4000));
+    expect(Math.abs(driftEv)).toBeLessThan(0.02);
   });
 
   it('hold an atom that is dragged against them', () => {

@@ -69,5 +69,5 @@ export function pressButton(name: string | RegExp): Promise<void> {
 }
 
 export function scrubToFrame(frameIndex: number): Promise<void> {
-  return performAction(() => fireEvent(screen.getByLabelText('Time'), 'valueChange', frameIndex));
+  return performAction(() => fireEvent(screen.getByLabelText('Time'), 'change', frameIndex));
 }

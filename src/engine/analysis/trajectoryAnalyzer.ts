@@ -9,7 +9,7 @@ import { findMolecules, type Molecule } from '@/src/chemistry/species';
 import { convertPsToSteps } from '@/src/simulation/units';
 
 import { BondTracker } from './BondTracker';
-import { CLIP_INTERVAL_STEPS, ClipRecorder } from './ClipRecorder';
+import { CLIP_INTERVAL_STEPS, CLIP_MARGIN_STEPS, ClipRecorder } from './ClipRecorder';
 import { SampleCollector } from './SampleCollector';
 import {
   SAMPLE_INTERVAL_STEPS,
@@ -19,10 +19,13 @@ import {
   type TrajectoryAnalyzer,
 } from './types';
 
-/** 50 fs outlasts a collision and several vibrations of a bond to hydrogen. */
-export const REACTION_TIMING: ReactionTiming = {
-  minLifetimeSteps: convertPsToSteps(0.05),
-  maxPendingSteps: convertPsToSteps(0.2),
+/**
+ * 30 fs outlasts a collision and three vibrations of an O–H bond, yet separates the steps of a chain
+ * reaction in a dense gas. The limit on pending time keeps every bond change within the event's clip.
+ */
+const REACTION_TIMING: ReactionTiming = {
+  minLifetimeSteps: convertPsToSteps(0.03),
+  maxPendingSteps: CLIP_MARGIN_STEPS,
 };
 
 /**

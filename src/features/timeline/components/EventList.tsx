@@ -12,8 +12,8 @@ import type { Recording } from '../recording/Recording';
 import type { RecordingSnapshot } from '../recordingStore';
 import { formatTime } from '../time';
 
-/** At the top the list shows each new event. Once scrolled, it holds its rows still. */
-const SCROLL_ANCHORING = { autoscrollToTopThreshold: 8 };
+/** FlashList's default would hold the old rows still and insert new events out of view. */
+const SCROLL_ANCHORING = { disabled: true };
 
 interface EventListProps {
   snapshot: RecordingSnapshot;

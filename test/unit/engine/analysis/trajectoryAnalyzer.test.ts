@@ -25,12 +25,12 @@ describe('events', () => {
     expect(listEquations(step => (step < 100 ? 3 : 0.9))).toEqual([]);
   });
 
-  it('ignores a separation shorter than 50 fs', () => {
-    expect(listEquations(step => (step >= 100 && step < 196 ? 1.5 : 0.74))).toEqual([]);
+  it('ignores a separation shorter than 30 fs', () => {
+    expect(listEquations(step => (step >= 100 && step < 156 ? 1.5 : 0.74))).toEqual([]);
   });
 
-  it('logs both ends of a separation longer than 50 fs', () => {
-    const equations = listEquations(step => (step >= 100 && step < 204 ? 1.5 : 0.74));
+  it('logs both ends of a separation longer than 30 fs', () => {
+    const equations = listEquations(step => (step >= 100 && step < 164 ? 1.5 : 0.74));
 
     expect(equations).toEqual(['H₂ → 2 H', '2 H → H₂']);
   });
@@ -80,7 +80,7 @@ describe('clips', () => {
   it('are sent with the event and again when complete', () => {
     const clips = analyzeTrajectory(HYDROGEN_TRANSFER, 1000, 1).flatMap(report => report.clips);
 
-    expect(clips.map(clip => clip.potentialEnergiesEv.length)).toEqual([76, 101]);
+    expect(clips.map(clip => clip.potentialEnergiesEv.length)).toEqual([66, 101]);
   });
 
   it('start 100 fs before an event whose products never settle', () => {

@@ -1,0 +1,83 @@
+import { countSpecies, findSpecies } from '@/src/chemistry/species';
+import {
+  concatenateStructures,
+  createStructure,
+  translateStructure,
+} from '@/src/chemistry/structure';
+import { extractStructure } from '@/src/chemistry/system';
+import type { Vector3 } from '@/src/chemistry/vector';
+import { SimulationDriver } from '@/src/engine/SimulationDriver';
+import type { SimulationFrame } from '@/src/engine/protocol';
+import { getExample } from '@/src/features/examples/catalog';
+import { createExampleSystem } from '@/src/features/examples/example';
+import { computeCurves, type CurvePoint } from '@/src/features/timeline/recording/curves';
+import { computeMean } from '@/src/simulation/statistics';
+import { convertPsToSteps } from '@/src/simulation/units';
+import { ETHANOL, NEURAL_POTENTIAL, relaxStructure } from '@/test/support/potential';
+import { createConfig, WATER } from '@/test/support/simulation';
+import { recordReports } from '@/test/support/trajectories';
+
+const SHELL_POSITIONS: Vector3[] = [
+  [2.4, 0, 0],
+  [-2.4, 0, 0],
+  [0, 2.8, -1],
+  [0, -1.6, -2.2],
+];
+const SODIUM_IN_WATER = SHELL_POSITIONS.map(position => translateStructure(WATER, position)).reduce(
+  concatenateStructures,
+  createStructure([['Na', 0, 0, 0]])
+);
+
+describe('at 300 K', () => {
+  it.each([
+    { name: 'ethanol', structure: ETHANOL, charge: 0, durationPs: 10 },
+    { name: 'Na⁺ in water', structure: SODIUM_IN_WATER, charge: 1, durationPs: 3 },
+  ])('$name logs no event in $durationPs ps', ({ structure, charge, durationPs }) => {
+    const config = createConfig(relaxStructure(structure, charge), { settings: { charge } });
+    const driver = new SimulationDriver(NEURAL_POTENTIAL, config);
+
+    const frame = driver.advance(convertPsToSteps(durationPs));
+
+    expect(frame.timePs).toBe(durationPs);
+    expect(frame.analysis.events).toEqual([]);
+  });
+});
+
+describe('3 ps of the insulated H₂ + O₂ box', () => {
+  const { atoms, ...settings } = createExampleSystem(getExample('water-formation'));
+  const structure = extractStructure(atoms);
+  let frame: SimulationFrame;
+  let lastPoints: CurvePoint[];
+
+  beforeAll(() => {
+    const config = createConfig(structure, { settings: { ...settings, thermostatEnabled: false } });
+    frame = new SimulationDriver(NEURAL_POTENTIAL, config).advance(convertPsToSteps(3));
+    const points = computeCurves(recordReports(structure.elements, [frame.analysis]));
+    lastPoints = points.filter(point => point.timePs > 2.5);
+  });
+
+  it('logs events that add up to the final species', () => {
+    const { events, molecules } = frame.analysis;
+    const counts = findSpecies(structure);
+    for (const { reactants, products } of events) {
+      reactants.forEach(({ formula }) => counts[formula]--);
+      products.forEach(({ formula }) => (counts[formula] = (counts[formula] ?? 0) + 1));
+    }
+    const remainingCounts = Object.entries(counts).filter(([, count]) => count !== 0);
+
+    expect(events).not.toHaveLength(0);
+    expect(Object.fromEntries(remainingCounts)).toEqual(countSpecies(molecules ?? []));
+  });
+
+  it('drifts by less than 0.25 eV', () => {
+    const driftEv = computeMean(lastPoints.map(point => point.totalEnergyEv));
+
+    expect(Math.abs(driftEv)).toBeLessThan(0.25);
+  });
+
+  it('heats up', () => {
+    const meanTemperatureK = computeMean(lastPoints.map(point => point.temperatureK));
+
+    expect(meanTemperatureK).toBeGreaterThan(settings.targetTemperature);
+  });
+});

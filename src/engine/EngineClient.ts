@@ -16,9 +16,13 @@ import type {
 import { RunController } from './RunController';
 
 export const STARTUP_TIMEOUT_MS = 20_000;
+const STARTUP_TICK_MS = 1000;
 
-/** Restarts without a result in between, after which the engine counts as unavailable. */
+/** Restarts without a frame in between, after which the engine counts as unavailable. */
 export const MAX_CONSECUTIVE_RESTARTS = 3;
+
+/** The system also ends an idle engine to free memory. Restarts this far apart are unrelated. */
+export const RESTART_WINDOW_MS = 60_000;
 
 interface PendingEvaluation {
   request: EngineRequest;
@@ -37,7 +41,8 @@ export class EngineClient {
   /** Increases with every `start` request. A frame of an earlier revision is outdated. */
   private revision = 0;
   private restartCount = 0;
-  private startupTimer: ReturnType<typeof setTimeout> | undefined;
+  private lastRestartTimeMs = 0;
+  private startupTimer: ReturnType<typeof setInterval> | undefined;
 
   constructor(transport: EngineTransport) {
     this.transport = transport;
@@ -45,7 +50,7 @@ export class EngineClient {
 
   connect(): void {
     this.setStatus({ state: 'starting' });
-    this.startupTimer = setTimeout(() => this.markUnavailable('timeout'), STARTUP_TIMEOUT_MS);
+    this.scheduleStartupTimeout();
     this.transport.connect({
       onMessage: message => this.handleReply(decodeMessage<EngineReply>(message)),
       onTerminate: () => this.restartEngine(),
@@ -91,6 +96,20 @@ export class EngineClient {
     return run;
   }
 
+  /**
+   * Counts ticks, so that time in the background does not count. No WebView starts there, and a
+   * plain timeout would expire as soon as the app returns.
+   */
+  private scheduleStartupTimeout(): void {
+    let elapsedMs = 0;
+    this.startupTimer = setInterval(() => {
+      elapsedMs += STARTUP_TICK_MS;
+      if (elapsedMs >= STARTUP_TIMEOUT_MS) {
+        this.markUnavailable('timeout');
+      }
+    }, STARTUP_TICK_MS);
+  }
+
   private activateRun(run: RunController): void {
     if (this.activeRun !== run) {
       this.activeRun?.pause();
@@ -102,9 +121,12 @@ export class EngineClient {
     }
   }
 
+  /** A paused run is loaded only when it resumes, because its owner may have discarded it. */
   private loadActiveRun(): void {
-    this.revision++;
-    this.activeRun?.load(this.revision, request => this.sendRequest(request));
+    if (this.activeRun && !this.activeRun.isPaused()) {
+      this.revision++;
+      this.activeRun.load(this.revision, request => this.sendRequest(request));
+    }
   }
 
   private sendRequest(request: EngineRequest): void {
@@ -122,7 +144,6 @@ export class EngineClient {
         this.markUnavailable(reply.cause);
         break;
       case 'evaluation':
-        this.restartCount = 0;
         this.takeEvaluation(reply.requestId)?.resolve(reply.evaluation);
         break;
       case 'evaluationFailed':
@@ -149,6 +170,10 @@ export class EngineClient {
   }
 
   private restartEngine(): void {
+    if (Date.now() - this.lastRestartTimeMs >= RESTART_WINDOW_MS) {
+      this.restartCount = 0;
+    }
+    this.lastRestartTimeMs = Date.now();
     if (this.restartCount < MAX_CONSECUTIVE_RESTARTS) {
       this.restartCount++;
       this.connect();
@@ -165,7 +190,7 @@ export class EngineClient {
   }
 
   private setStatus(status: EngineStatus): void {
-    clearTimeout(this.startupTimer);
+    clearInterval(this.startupTimer);
     if (status.state !== 'ready') {
       this.activeRun?.unload();
     }

@@ -1,6 +1,5 @@
 import type { Vector3 } from '@/src/chemistry/vector';
-import type { DistanceRestraint } from '@/src/simulation/restraints';
-import type { AtomDrag, SimulationSettings } from '@/src/simulation/types';
+import type { AtomDrag, ThermostatSettings } from '@/src/simulation/types';
 
 import type { SimulationFrame } from './protocol';
 
@@ -25,11 +24,9 @@ export interface EngineRun {
   /** Continues from the last delivered frame, and pauses any other run. */
   resume(): void;
   setSpeed(speed: RunSpeed): void;
-  /** A change of box or charge applies from the last delivered frame on. */
-  updateSettings(settings: Partial<SimulationSettings>): void;
+  setThermostat(settings: ThermostatSettings): void;
   /** Replaces one atom's velocity (Å/ps). */
   pushAtom(atomIndex: number, velocity: Vector3): void;
   /** Attaches, moves or (with null) releases the drag spring. */
   setDrag(drag: AtomDrag | null): void;
-  setRestraints(restraints: readonly DistanceRestraint[]): void;
 }

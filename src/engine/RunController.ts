@@ -1,6 +1,5 @@
 import type { Vector3 } from '@/src/chemistry/vector';
-import type { DistanceRestraint } from '@/src/simulation/restraints';
-import type { AtomDrag, SimulationSettings } from '@/src/simulation/types';
+import type { AtomDrag, ThermostatSettings } from '@/src/simulation/types';
 
 import {
   FRAME_TIME_BUDGET_MS,
@@ -11,11 +10,14 @@ import {
 } from './EngineRun';
 import type { EngineRequest, RunConfig, SimulationFrame } from './protocol';
 
-/** Android holds each message until the next vsync, so one request would idle the engine. */
-const MAX_REQUESTS_IN_FLIGHT = 2;
+/**
+ * Android holds each message until the next vsync, so a round trip takes two display frames, or
+ * three when a reply just misses one. With fewer requests the engine would then be idle.
+ */
+const MAX_REQUESTS_IN_FLIGHT = 3;
 
-/** The engine is up to two frames ahead, and these settings must match the state on screen. */
-const SETTINGS_THAT_RELOAD = ['boxEnabled', 'boxLength', 'charge'] as const;
+/** Just under a 60 Hz frame, so that Slow and Normal keep their pace on a faster display. */
+const MIN_REQUEST_INTERVAL_MS = 16;
 
 type RequestSender = (request: EngineRequest) => void;
 
@@ -36,6 +38,7 @@ export class RunController implements EngineRun {
   /** Null while paused. */
   private animationFrameId: number | null = null;
   private isRequestDue = false;
+  private nextRequestTimeMs = 0;
   private hasEnded = false;
 
   /** `requestLoad` asks the client to call `load` as soon as the engine is ready. */
@@ -57,28 +60,19 @@ export class RunController implements EngineRun {
     if (this.hasEnded || !this.isPaused()) {
       return;
     }
+    this.scheduleTick();
     if (!this.sendRequest) {
       this.requestLoad(this);
     }
-    this.scheduleTick();
   }
 
   setSpeed(speed: RunSpeed): void {
     this.speed = speed;
   }
 
-  updateSettings(changes: Partial<SimulationSettings>): void {
-    const previousSettings = this.config.settings;
-    const settings = { ...previousSettings, ...changes };
-    this.config = { ...this.config, settings };
-    if (!this.sendRequest) {
-      return;
-    }
-    if (SETTINGS_THAT_RELOAD.some(key => settings[key] !== previousSettings[key])) {
-      this.requestLoad(this);
-    } else {
-      this.sendRequest({ type: 'updateSettings', settings: changes });
-    }
+  setThermostat(settings: ThermostatSettings): void {
+    this.config = { ...this.config, settings: { ...this.config.settings, ...settings } };
+    this.sendRequest?.({ type: 'setThermostat', settings });
   }
 
   pushAtom(atomIndex: number, velocity: Vector3): void {
@@ -88,11 +82,6 @@ export class RunController implements EngineRun {
   setDrag(drag: AtomDrag | null): void {
     this.drag = drag;
     this.sendRequest?.({ type: 'setDrag', drag });
-  }
-
-  setRestraints(restraints: readonly DistanceRestraint[]): void {
-    this.config = { ...this.config, restraints };
-    this.sendRequest?.({ type: 'setRestraints', restraints });
   }
 
   /** Starts the run in the engine, from its last delivered frame. */
@@ -120,20 +109,23 @@ export class RunController implements EngineRun {
     this.deliverFrames();
   }
 
-  private isPaused(): boolean {
+  isPaused(): boolean {
     return this.animationFrameId === null;
   }
 
   private scheduleTick(): void {
-    this.animationFrameId = requestAnimationFrame(() => {
+    this.animationFrameId = requestAnimationFrame(timeMs => {
       this.scheduleTick();
-      this.isRequestDue = true;
+      if (timeMs >= this.nextRequestTimeMs) {
+        this.isRequestDue = true;
+        this.nextRequestTimeMs = Math.max(this.nextRequestTimeMs + MIN_REQUEST_INTERVAL_MS, timeMs);
+      }
       this.requestFrames();
       this.deliverFrames();
     });
   }
 
-  /** Fast keeps the engine busy. The other speeds request one frame per display frame. */
+  /** Fast keeps the engine busy. The other speeds wait until a request is due. */
   private requestFrames(): void {
     while (
       this.sendRequest &&

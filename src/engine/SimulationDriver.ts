@@ -1,6 +1,6 @@
 import { findBonds } from '@/src/chemistry/bonds';
-import { computeTemperature } from '@/src/simulation/kinetics';
 import type { Potential } from '@/src/potential/potential';
+import { computeTemperature } from '@/src/simulation/kinetics';
 import { Simulation } from '@/src/simulation/Simulation';
 import { convertStepsToPs } from '@/src/simulation/units';
 
@@ -54,11 +54,8 @@ export class SimulationDriver {
   applyCommand(command: RunCommand): void {
     const { simulation } = this;
     switch (command.type) {
-      case 'updateSettings':
+      case 'setThermostat':
         simulation.settings = { ...simulation.settings, ...command.settings };
-        break;
-      case 'setRestraints':
-        simulation.restraints = command.restraints;
         break;
       case 'pushAtom':
         simulation.pushAtom(command.atomIndex, command.velocity);

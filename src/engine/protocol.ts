@@ -1,12 +1,11 @@
 import type { Molecule } from '@/src/chemistry/species';
 import type { Structure } from '@/src/chemistry/structure';
 import type { Vector3 } from '@/src/chemistry/vector';
-import type { DistanceRestraint } from '@/src/simulation/restraints';
 import type {
   AtomDrag,
   SimulationConfig,
-  SimulationSettings,
   SimulationStatus,
+  ThermostatSettings,
 } from '@/src/simulation/types';
 
 import type { AnalysisReport } from './analysis/types';
@@ -58,10 +57,9 @@ export interface Evaluation {
 
 /** A change to the run that the engine holds. */
 export type RunCommand =
-  | { type: 'updateSettings'; settings: Partial<SimulationSettings> }
+  | { type: 'setThermostat'; settings: ThermostatSettings }
   | { type: 'pushAtom'; atomIndex: number; velocity: Vector3 }
-  | { type: 'setDrag'; drag: AtomDrag | null }
-  | { type: 'setRestraints'; restraints: readonly DistanceRestraint[] };
+  | { type: 'setDrag'; drag: AtomDrag | null };
 
 /** Client to engine. The engine handles requests in order. */
 export type EngineRequest =

@@ -1,8 +1,9 @@
 import type { PotentialResult } from '@/src/potential/potential';
+
 import { computeMaxNorm } from './vectorArrays';
 
 /** In Å/ps. */
-export const MAX_STABLE_SPEED = 500;
+const MAX_STABLE_SPEED = 500;
 
 export function isResultFinite(result: PotentialResult): boolean {
   return Number.isFinite(result.energy) && Number.isFinite(computeMaxNorm(result.forces));

@@ -7,7 +7,7 @@ import {
 import type { RandomGenerator } from './random';
 import { TIMESTEP_PS } from './units';
 
-export const COUPLING_TIME_PS = 0.1;
+const COUPLING_TIME_PS = 0.1;
 
 const DECAY_PER_STEP = Math.exp(-TIMESTEP_PS / COUPLING_TIME_PS);
 

@@ -4,11 +4,16 @@ import type { Vector3 } from '@/src/chemistry/vector';
 
 import type { DistanceRestraint } from './restraints';
 
-/** Settings that can change during a run. */
 export interface SimulationSettings extends SystemSettings {
   /** When false, the total energy is conserved. */
   thermostatEnabled: boolean;
 }
+
+/** The settings that can change during a run. */
+export type ThermostatSettings = Pick<
+  SimulationSettings,
+  'targetTemperature' | 'thermostatEnabled'
+>;
 
 /** `dynamics` is velocity Verlet; `relaxation` is FIRE minimisation. */
 export type SimulationTask = 'dynamics' | 'relaxation';

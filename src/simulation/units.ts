@@ -1,6 +1,6 @@
 // Lengths are in Å, times in ps, energies in eV, masses in u and temperatures in K.
 
-export const STEPS_PER_PS = 2000;
+const STEPS_PER_PS = 2000;
 export const TIMESTEP_PS = 1 / STEPS_PER_PS;
 export const BOLTZMANN_EV_PER_K = 8.617e-5;
 

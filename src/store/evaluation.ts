@@ -1,14 +1,19 @@
 import { extractStructure, extractVelocities, type Atom } from '@/src/chemistry/system';
-import { computeKineticEnergy, createMasses } from '@/src/simulation/kinetics';
+import { computeKineticEnergy, computeTemperature, createMasses } from '@/src/simulation/kinetics';
 
 import { getEngineSession } from './engineSession';
 import { workspaceSceneStore } from './scene';
 import { getSystem, isSimulating, updateRunState, useWorkspaceStore } from './workspace';
 
 /** Returns the kinetic energy in eV. */
-export function computeAtomsKineticEnergy(atoms: readonly Atom[]): number {
+function computeAtomsKineticEnergy(atoms: readonly Atom[]): number {
   const masses = createMasses(atoms.map(atom => atom.element));
   return computeKineticEnergy(extractVelocities(atoms), masses);
+}
+
+/** Returns the instantaneous temperature in K. */
+export function computeAtomsTemperature(atoms: readonly Atom[]): number {
+  return computeTemperature(computeAtomsKineticEnergy(atoms), atoms.length);
 }
 
 /**
@@ -38,6 +43,7 @@ export async function evaluateSystem(): Promise<void> {
   }
   if (!evaluation) {
     updateRunState({ energyEv: null });
+    workspaceSceneStore.setState({ partialCharges: null });
     return;
   }
   updateRunState({

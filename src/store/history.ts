@@ -50,12 +50,10 @@ export function redo(): void {
 function applyEntry(entry: HistoryEntry): HistoryEntry {
   stopRun();
   const { system, molecules, run } = useWorkspaceStore.getState();
-  if (entry.system.atoms === system.atoms) {
-    // Only settings differ, so the trajectory continues.
-    publishSystem(entry.system, entry.step, entry.transition, molecules);
-  } else {
-    publishSystem(entry.system, entry.step, entry.transition);
+  publishSystem(entry.system, entry.step, entry.transition, entry.molecules);
+  // When only settings differ, the trajectory continues.
+  if (entry.system.atoms !== system.atoms) {
     resetTrajectory();
   }
-  return { ...entry, system, step: run.step };
+  return { ...entry, system, molecules, step: run.step };
 }

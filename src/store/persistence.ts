@@ -74,7 +74,13 @@ export function startPersistence(): Persistence {
 
 /** A read can succeed after the user has begun to edit. Undo then leads to the stored system. */
 function restoreSystem(system: SystemState): void {
-  const { undoStack, redoStack } = useWorkspaceStore.getState();
+  const { undoStack, redoStack, hasReadStoredSystem } = useWorkspaceStore.getState();
+  // Persistence starts again after a render error, which the store survives.
+  if (hasReadStoredSystem) {
+    return;
+  }
+  useWorkspaceStore.setState({ hasReadStoredSystem: true });
+
   const entryCount = undoStack.length + redoStack.length;
   const hasAtoms = system.atoms.length > 0;
   if (entryCount === 0) {

@@ -1,10 +1,10 @@
 import { extractStructure, extractVelocities, updateAtoms } from '@/src/chemistry/system';
 import type { EngineRun } from '@/src/engine/EngineRun';
 import type { RunConfig, SimulationFrame } from '@/src/engine/protocol';
-import type { SimulationSettings, SimulationTask } from '@/src/simulation/types';
+import type { SimulationTask, ThermostatSettings } from '@/src/simulation/types';
 
 import { getEngineSession, getEngineState } from './engineSession';
-import { evaluateSystem } from './evaluation';
+import { computeAtomsTemperature, evaluateSystem } from './evaluation';
 import { FramePublisher } from './FramePublisher';
 import { usePreferencesStore } from './preferences';
 import { publishSystem, publishSystemScene, resetTrajectory } from './systemPublisher';
@@ -68,7 +68,7 @@ export function pauseRun(): void {
     activeRun = null;
     updateRunState({ status: 'idle', relaxOutcome: 'cancelled' });
   } else {
-    updateRunState({ status: 'paused' });
+    updateRunState({ status: 'paused', temperatureK: computeAtomsTemperature(getSystem().atoms) });
   }
 }
 
@@ -106,9 +106,9 @@ export function launchDynamics(): void {
   });
 }
 
-/** Sends the current settings and speed to the run, whether it is running or paused. */
+/** Sends the thermostat settings and the speed to the run, whether it is running or paused. */
 export function applyRunSettings(): void {
-  activeRun?.engineRun.updateSettings(getSimulationSettings());
+  activeRun?.engineRun.setThermostat(getThermostatSettings());
   activeRun?.engineRun.setSpeed(usePreferencesStore.getState().speed);
 }
 
@@ -120,10 +120,11 @@ function canStartSimulation(): boolean {
   );
 }
 
-function getSimulationSettings(): SimulationSettings {
-  const { charge, boxEnabled, boxLength, targetTemperature } = getSystem();
-  const thermostatEnabled = !usePreferencesStore.getState().isInsulated;
-  return { charge, boxEnabled, boxLength, targetTemperature, thermostatEnabled };
+function getThermostatSettings(): ThermostatSettings {
+  return {
+    targetTemperature: getSystem().targetTemperature,
+    thermostatEnabled: !usePreferencesStore.getState().isInsulated,
+  };
 }
 
 function createActiveRun(
@@ -134,8 +135,9 @@ function createActiveRun(
   if (!session) {
     throw new Error(`a "${task}" run needs an engine session; call connectEngine first`);
   }
-  const structure = extractStructure(getSystem().atoms);
-  const settings = getSimulationSettings();
+  const { atoms, ...systemSettings } = getSystem();
+  const structure = extractStructure(atoms);
+  const settings = { ...systemSettings, ...getThermostatSettings() };
   const engineRun = session.client.startRun(
     { task, structure, settings, seed: session.nextSeed++, ...initialState },
     { speed: usePreferencesStore.getState().speed, onFrame: handleFrame }

@@ -1,11 +1,10 @@
 import { findBonds } from '@/src/chemistry/bonds';
 import { findMolecules, type Molecule } from '@/src/chemistry/species';
 import { extractStructure, extractVelocities, type SystemState } from '@/src/chemistry/system';
-import { computeTemperature } from '@/src/simulation/kinetics';
 import { convertStepsToPs } from '@/src/simulation/units';
 
 import { getEngineState } from './engineSession';
-import { computeAtomsKineticEnergy, evaluateSystem } from './evaluation';
+import { computeAtomsTemperature, evaluateSystem } from './evaluation';
 import { recordingResetChannel } from './runEvents';
 import { workspaceSceneStore, type SceneTransition } from './scene';
 import { getRunState, IDLE_RUN, useWorkspaceStore, type RunState } from './workspace';
@@ -68,6 +67,6 @@ function createStoppedRunState({ atoms }: SystemState, step: number): RunState {
     timePs: convertStepsToPs(step),
     // A ready engine replies within a frame, so the previous energy stands until then.
     energyEv: getEngineState() === 'ready' ? previous.energyEv : null,
-    temperatureK: computeTemperature(computeAtomsKineticEnergy(atoms), atoms.length),
+    temperatureK: computeAtomsTemperature(atoms),
   };
 }

@@ -38,6 +38,8 @@ export interface HistoryEntry {
   label: string;
   /** The dynamics step of `system`. */
   step: number;
+  /** Absent when they follow from the positions. A run also knows which long bonds are intact. */
+  molecules?: Molecule[];
   /** How the 3D view animates when the change is undone or redone. */
   transition: SceneTransition;
 }
@@ -54,6 +56,8 @@ export interface WorkspaceState {
   recordedReadout: Readout | null;
   /** False until the first read of the stored system has finished. */
   isRestored: boolean;
+  /** False until a read of the stored system has succeeded. */
+  hasReadStoredSystem: boolean;
 }
 
 export const IDLE_RUN: RunState = {
@@ -78,6 +82,7 @@ export const useWorkspaceStore = create<WorkspaceState>()(() => ({
   redoStack: [],
   recordedReadout: null,
   isRestored: false,
+  hasReadStoredSystem: false,
 }));
 
 export function getSystem(): SystemState {
@@ -98,14 +103,13 @@ export function isSimulating(status: RunStatus): boolean {
 }
 
 /** Records the current system as the state before the change named `label`. */
-export function recordUndoEntry(label: string, transition: SceneTransition): HistoryEntry {
-  const { system, run, undoStack } = useWorkspaceStore.getState();
-  const entry = { system, label, step: run.step, transition };
+export function recordUndoEntry(label: string, transition: SceneTransition): void {
+  const { system, molecules, run, undoStack } = useWorkspaceStore.getState();
+  const entry = { system, label, step: run.step, molecules, transition };
   useWorkspaceStore.setState({
     undoStack: [...undoStack, entry].slice(-MAX_HISTORY_LENGTH),
     redoStack: [],
   });
-  return entry;
 }
 
 export function getNewestEntry(stack: readonly HistoryEntry[]): HistoryEntry | undefined {

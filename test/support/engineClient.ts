@@ -1,9 +1,9 @@
 import { createFakePotential } from '@/dev/potential.fake';
 import { EngineClient } from '@/src/engine/EngineClient';
 import type { RunSpeed } from '@/src/engine/EngineRun';
-import { InProcessTransport } from '@/src/engine/InProcessTransport';
 import type { RunConfig, SimulationFrame } from '@/src/engine/protocol';
 
+import { InProcessTransport } from './InProcessTransport';
 import { createConfig, METHANE } from './simulation';
 
 /** Advances Jest's fake timers. */
@@ -11,10 +11,10 @@ export function advanceDisplayFrames(frameCount: number): void {
   jest.advanceTimersByTime(16 * frameCount);
 }
 
-/** Returns a client whose engine, with the fake potential, is ready after one display frame. */
-export function connectClient() {
+/** Returns a client whose engine has the fake potential. By default it replies a frame later. */
+export function connectClient({ latencyMs }: { latencyMs?: number } = {}) {
   const potential = createFakePotential();
-  const transport = new InProcessTransport(potential);
+  const transport = new InProcessTransport(potential, latencyMs);
   const client = new EngineClient(transport);
   client.connect();
   return { client, transport, potential };

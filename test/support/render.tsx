@@ -6,7 +6,8 @@ import { createFakePotential } from '@/dev/potential.fake';
 import { ToastHost } from '@/src/components/ui/ToastHost';
 import { AppProviders } from '@/src/context/AppProviders';
 import type { Services } from '@/src/context/services';
-import { InProcessTransport } from '@/src/engine/InProcessTransport';
+
+import { InProcessTransport } from './InProcessTransport';
 
 interface RenderOptions {
   initialUrl?: string;

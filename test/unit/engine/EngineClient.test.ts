@@ -2,11 +2,13 @@ import { encodeMessage } from '@/src/engine/codec';
 import {
   EngineClient,
   MAX_CONSECUTIVE_RESTARTS,
+  RESTART_WINDOW_MS,
   STARTUP_TIMEOUT_MS,
 } from '@/src/engine/EngineClient';
+import type { EngineRun } from '@/src/engine/EngineRun';
 import type { TransportListener } from '@/src/engine/EngineTransport';
-import type { InProcessTransport } from '@/src/engine/InProcessTransport';
 import { advanceDisplayFrames, connectClient, recordRun } from '@/test/support/engineClient';
+import type { InProcessTransport } from '@/test/support/InProcessTransport';
 import { createConfig, HYDROGEN } from '@/test/support/simulation';
 
 beforeEach(() => jest.useFakeTimers());
@@ -51,7 +53,26 @@ describe('engine status', () => {
     expect(client.statusStore.getState()).toEqual({ state: 'unavailable', cause: 'timeout' });
   });
 
-  it('is unavailable after repeated terminations without a result', () => {
+  it('keeps starting when overdue timers fire as the app returns from the background', () => {
+    const { client } = connectSilentEngine();
+
+    jest.runOnlyPendingTimers();
+
+    expect(client.statusStore.getState()).toEqual({ state: 'starting' });
+  });
+
+  it('stays available when an idle engine is terminated at long intervals', () => {
+    const { client, transport } = connectClient();
+
+    for (let index = 0; index <= MAX_CONSECUTIVE_RESTARTS; index++) {
+      transport.terminate();
+      jest.advanceTimersByTime(RESTART_WINDOW_MS);
+    }
+
+    expect(client.statusStore.getState()).toEqual({ state: 'ready' });
+  });
+
+  it('is unavailable after repeated terminations without a frame', () => {
     const { client, transport } = connectClient();
 
     exhaustRestarts(transport);
@@ -80,16 +101,43 @@ describe('engine status', () => {
 
     expect(client.statusStore.getState()).toEqual({ state: 'ready' });
   });
+});
 
-  it('logs an exception that the engine throws', () => {
-    const logError = jest.spyOn(console, 'error').mockImplementation();
-    const { client } = connectClient();
+describe('a run that makes the engine throw', () => {
+  let client: EngineClient;
+  let run: EngineRun;
 
-    recordRun(client, 'normal', createConfig(HYDROGEN, { velocities: Float64Array.of(1) }));
+  beforeEach(() => {
+    jest.spyOn(console, 'error').mockImplementation();
+    client = connectClient().client;
+    const config = createConfig(HYDROGEN, { velocities: Float64Array.of(1) });
+    run = recordRun(client, 'normal', config).run;
+  });
+  afterEach(() => jest.restoreAllMocks());
+
+  it('has its exception logged', () => {
     advanceDisplayFrames(3);
 
-    expect(logError).toHaveBeenCalledWith(expect.stringContaining('velocities.length must be'));
-    logError.mockRestore();
+    expect(console.error).toHaveBeenCalledWith(expect.stringContaining('velocities.length must'));
+  });
+
+  it('ends the restarts even when evaluations succeed in between', () => {
+    for (let index = 0; index < 20; index++) {
+      client.evaluate(HYDROGEN, 0).catch(() => null);
+      advanceDisplayFrames(1);
+    }
+
+    expect(client.statusStore.getState()).toEqual({ state: 'unavailable', cause: 'terminated' });
+  });
+
+  it('does not affect the next engine once it is paused', () => {
+    advanceDisplayFrames(20);
+    run.pause();
+
+    client.retry();
+    advanceDisplayFrames(20);
+
+    expect(client.statusStore.getState()).toEqual({ state: 'ready' });
   });
 });
 

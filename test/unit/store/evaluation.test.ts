@@ -2,6 +2,7 @@ import { extractStructure } from '@/src/chemistry/system';
 import { MAX_CONSECUTIVE_RESTARTS } from '@/src/engine/EngineClient';
 import { clearAtoms, deleteAtom } from '@/src/store/edits';
 import { startRun } from '@/src/store/run';
+import { workspaceSceneStore } from '@/src/store/scene';
 import { getRunState, getSystem } from '@/src/store/workspace';
 import { getElements, loadWater, setUpStore } from '@/test/support/workspaceStore';
 
@@ -61,6 +62,17 @@ describe('an unavailable engine', () => {
     deleteAtom(2);
 
     expect(getElements()).toEqual(['O', 'H']);
+  });
+
+  it('leaves no partial charges of the previous system in the scene', async () => {
+    loadWater({ charge: 1 });
+    await jest.advanceTimersByTimeAsync(100);
+    makeEngineUnavailable();
+
+    loadWater({ charge: -1 });
+    await jest.advanceTimersByTimeAsync(100);
+
+    expect(workspaceSceneStore.getState().partialCharges).toBeNull();
   });
 
   it('pauses the run', () => {

@@ -1,6 +1,7 @@
-import { EMPTY_SYSTEM } from '@/src/chemistry/system';
+import { EMPTY_SYSTEM, extractStructure, extractVelocities } from '@/src/chemistry/system';
 import { addAtom, clearAtoms } from '@/src/store/edits';
 import { redo, undo } from '@/src/store/history';
+import { continueFromFrame } from '@/src/store/recording';
 import { pauseRun, startRun } from '@/src/store/run';
 import { workspaceSceneStore } from '@/src/store/scene';
 import { getRunState, getSystem, useWorkspaceStore } from '@/src/store/workspace';
@@ -83,4 +84,16 @@ it('restores the simulated time with the atoms', async () => {
   redo();
 
   expect(getRunState().timePs).toBe(timePs);
+});
+
+it('restores a molecule whose bond a vibration has stretched', () => {
+  const { atoms } = loadWater();
+  const molecules = [{ formula: 'H2O', atomIndices: [0, 1, 2] }];
+  const positions = extractStructure(atoms).positions.map(coordinate => 1.5 * coordinate);
+  continueFromFrame({ positions, velocities: extractVelocities(atoms), step: 10, molecules });
+  clearAtoms();
+
+  undo();
+
+  expect(useWorkspaceStore.getState().molecules).toEqual(molecules);
 });

@@ -4,14 +4,20 @@ import { EMPTY_SYSTEM, type SystemState } from '@/src/chemistry/system';
 import { LAST_SYSTEM_KEY } from '@/src/storage/lastSystem';
 import { addAtom, deleteAtom } from '@/src/store/edits';
 import { undo } from '@/src/store/history';
-import { EDIT_SAVE_DELAY_MS, RUN_SAVE_DELAY_MS } from '@/src/store/persistence';
+import { EDIT_SAVE_DELAY_MS, RUN_SAVE_DELAY_MS, startPersistence } from '@/src/store/persistence';
 import { setPreferences, usePreferencesStore } from '@/src/store/preferences';
 import { pauseRun, startRun } from '@/src/store/run';
 import { dismissToast } from '@/src/store/toast';
 import { getRunState, getSystem } from '@/src/store/workspace';
 import { resetFaultyStorage, storageFaults } from '@/test/support/faultyStorage';
 import { HeadlessApp } from '@/test/support/HeadlessApp';
-import { AT_ORIGIN, getElements, getToastMessage, loadWater } from '@/test/support/workspaceStore';
+import {
+  AT_ORIGIN,
+  getElements,
+  getToastMessage,
+  getUndoLabels,
+  loadWater,
+} from '@/test/support/workspaceStore';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock')
@@ -101,6 +107,17 @@ it('keeps an edit that precedes the restore', async () => {
   await waitForAutosave();
 
   expect(getElements()).toEqual(['C']);
+});
+
+it('leaves the history unchanged when it starts again after a render error', async () => {
+  loadWater();
+  await waitForAutosave();
+  app.persistence.stop();
+
+  app.persistence = startPersistence();
+  await waitForAutosave();
+
+  expect(getUndoLabels()).toEqual(['Load water']);
 });
 
 it('starts empty with a toast after a corrupt read', async () => {

@@ -1,5 +1,6 @@
 import { extractStructure, extractVelocities } from '@/src/chemistry/system';
 import type { SimulationFrame } from '@/src/engine/protocol';
+import { computeTemperature } from '@/src/simulation/kinetics';
 import { computeMean } from '@/src/simulation/statistics';
 import { undo } from '@/src/store/history';
 import { setPreferences } from '@/src/store/preferences';
@@ -63,6 +64,17 @@ describe('dynamics', () => {
     await jest.advanceTimersByTimeAsync(100);
 
     expect(extractStructure(getSystem().atoms)).toEqual(workspaceSceneStore.getState().structure);
+  });
+
+  it('reports the temperature of the frame on display when paused', async () => {
+    let kineticEnergyEv = NaN;
+    const unsubscribe = subscribeToRunFrames(frame => (kineticEnergyEv = frame.kineticEnergyEv));
+    await jest.advanceTimersByTimeAsync(330);
+
+    pauseRun();
+
+    unsubscribe();
+    expect(getRunState().temperatureK).toBeCloseTo(computeTemperature(kineticEnergyEv, 3));
   });
 
   it('continues the clock after a pause', async () => {

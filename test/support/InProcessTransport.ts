@@ -1,7 +1,6 @@
+import { createEngine, type MessageHandler } from '@/src/engine/engine';
+import type { EngineTransport, TransportListener } from '@/src/engine/EngineTransport';
 import type { Potential } from '@/src/potential/potential';
-
-import { createEngine, type MessageHandler } from './engine';
-import type { EngineTransport, TransportListener } from './EngineTransport';
 
 /** One display frame. */
 const DEFAULT_LATENCY_MS = 16;
@@ -11,7 +10,7 @@ interface Connection {
   handleRequest: MessageHandler;
 }
 
-/** Runs the engine on the caller's thread, for tests. Each reply arrives after `latencyMs`. */
+/** Runs the engine on the caller's thread. Each reply arrives after `latencyMs`. */
 export class InProcessTransport implements EngineTransport {
   private readonly potential: Potential;
   private readonly latencyMs: number;

@@ -1,6 +1,9 @@
 import { computeExtent } from './geometry';
 import { MIN_ATOM_DISTANCE } from './limits';
 
+/** In Å. In floating point, 0.7 − 0.2 is less than 0.5. */
+const ROUNDING_TOLERANCE = 1e-9;
+
 /**
  * Returns every pair of atoms closer than the sum of their `radii` (Å), as a flat list
  * `[a0, b0, a1, b1, …]` with `a < b` in each pair.
@@ -45,6 +48,6 @@ export function findContacts(positions: Float64Array, radii: readonly number[]):
 
 /** Returns the pairs of atoms closer than MIN_ATOM_DISTANCE, in the format of `findContacts`. */
 export function findOverlaps(positions: Float64Array): number[] {
-  const radii = new Array<number>(positions.length / 3).fill(MIN_ATOM_DISTANCE / 2);
-  return findContacts(positions, radii);
+  const radius = (MIN_ATOM_DISTANCE - ROUNDING_TOLERANCE) / 2;
+  return findContacts(positions, new Array<number>(positions.length / 3).fill(radius));
 }

@@ -11,7 +11,7 @@ export const MAX_COORDINATE = 10_000;
 
 const MAX_QUOTED_LENGTH = 20;
 
-/** `line` is 1-based and counts blank lines. */
+/** `line` is 1-based and counts blank lines. `declaredCount` is null for text without a header. */
 export type XyzError = { line: number } & (
   | { code: 'textTooLarge' }
   | { code: 'notText' }
@@ -19,7 +19,7 @@ export type XyzError = { line: number } & (
   | { code: 'missingHeader'; atomCount: number }
   | { code: 'missingComment' }
   | { code: 'invalidCount'; text: string }
-  | { code: 'tooManyAtoms'; declaredCount: number }
+  | { code: 'tooManyAtoms'; declaredCount: number | null }
   | { code: 'countMismatch'; declaredCount: number; actualCount: number }
   | { code: 'trailingText'; text: string }
   | { code: 'invalidCharge'; token: string }
@@ -68,12 +68,12 @@ function describeCause(error: XyzError): [cause: string, hint: string] {
       ];
     case 'tooManyAtoms':
       return [
-        `more than ${MAX_ATOM_COUNT} atoms (${error.declaredCount})`,
+        `more than ${MAX_ATOM_COUNT} atoms${error.declaredCount ? ` (${error.declaredCount})` : ''}`,
         `A structure can have at most ${MAX_ATOM_COUNT} atoms.`,
       ];
     case 'countMismatch':
       return [
-        `count mismatch, says ${formatAtomCount(error.declaredCount)} but lists ${error.actualCount}`,
+        `count mismatch, says ${formatAtomCount(error.declaredCount)} but lists ${formatListedCount(error.actualCount)}`,
         'Make the count equal to the number of atom lines.',
       ];
     case 'trailingText':
@@ -114,6 +114,11 @@ function describeCause(error: XyzError): [cause: string, hint: string] {
         `They are ${error.distance.toFixed(3)} Å apart. Check for a repeated line, and that the coordinates are in ångström.`,
       ];
   }
+}
+
+/** The parser stops counting just above MAX_ATOM_COUNT. */
+function formatListedCount(atomCount: number): string {
+  return atomCount > MAX_ATOM_COUNT ? `more than ${MAX_ATOM_COUNT}` : String(atomCount);
 }
 
 function quoteText(text: string): string {

@@ -1,6 +1,6 @@
 import { MAX_ATOM_COUNT } from '../limits';
 import type { XyzError } from './errors';
-import { parseCountLine, splitLines, type FrameLines } from './frames';
+import { parseCountLine, type FrameLines } from './frames';
 import { isAtomLine } from './tokens';
 
 type RepairableError = Extract<XyzError, { code: 'missingHeader' | 'missingComment' }>;
@@ -10,7 +10,9 @@ export function validateHeader({ countLine, commentLine, atomLines }: FrameLines
   const { line, text } = countLine;
   if (isAtomLine(text)) {
     const atomCount = atomLines.length + (commentLine.text === '' ? 1 : 2);
-    return { code: 'missingHeader', line: 1, atomCount };
+    return atomCount > MAX_ATOM_COUNT
+      ? { code: 'tooManyAtoms', line: 1, declaredCount: null }
+      : { code: 'missingHeader', line: 1, atomCount };
   }
   const declaredCount = parseCountLine(text);
   if (declaredCount === null) {
@@ -42,7 +44,7 @@ export function repairHeader(text: string, error: RepairableError): string {
   if (error.code === 'missingHeader') {
     return `${error.atomCount}\n\n${text.trim()}\n`;
   }
-  const lines = splitLines(text);
+  const lines = text.split(/\r\n|\r|\n/);
   lines.splice(error.line - 1, 0, '');
   return lines.join('\n');
 }

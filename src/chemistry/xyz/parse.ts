@@ -9,7 +9,7 @@ import {
   MAX_XYZ_TEXT_LENGTH,
   type XyzError,
 } from './errors';
-import { splitFrames, type NumberedLine } from './frames';
+import { countFrames, readFirstFrame, type NumberedLine } from './frames';
 import { validateHeader } from './header';
 import { parseElement, parseNumber, splitTokens } from './tokens';
 
@@ -17,7 +17,6 @@ export interface ParsedXyz {
   ok: true;
   /** The first frame. */
   structure: Structure;
-  comment: string;
   /** From `charge=N` in the comment; `null` when the comment has none. */
   charge: number | null;
   frameCount: number;
@@ -34,16 +33,16 @@ export function parseXyz(text: string, { checkGeometry = true } = {}): XyzResult
   if (text.includes('\0')) {
     return createFailure([{ code: 'notText', line: 1 }]);
   }
-  const frames = splitFrames(text);
-  if (frames.length === 0) {
+  const frame = readFirstFrame(text);
+  if (frame === null) {
     return createFailure([{ code: 'noAtoms', line: 1 }]);
   }
-  const headerError = validateHeader(frames[0]);
+  const headerError = validateHeader(frame);
   if (headerError !== null) {
     return createFailure([headerError]);
   }
 
-  const { commentLine, atomLines } = frames[0];
+  const { commentLine, atomLines } = frame;
   const layout = parseColumnLayout(commentLine.text);
   const rows = atomLines.map(atomLine => parseAtomLine(atomLine, layout));
   if (!rows.every(isAtomRow)) {
@@ -57,8 +56,7 @@ export function parseXyz(text: string, { checkGeometry = true } = {}): XyzResult
   if (errors.length > 0) {
     return createFailure(errors);
   }
-  const frameCount = frames.filter(frame => frame.atomLines.length > 0).length;
-  return { ok: true, structure, comment: commentLine.text, charge, frameCount };
+  return { ok: true, structure, charge, frameCount: countFrames(text) };
 }
 
 /**

@@ -48,6 +48,14 @@ it('loads the first of several frames and counts them', () => {
 });
 
 it.each([
+  ['CRLF', PLAIN.repeat(2).replaceAll('\n', '\r\n')],
+  ['comments that are step numbers', `2\n0\n${ATOM_LINES}2\n100\n${ATOM_LINES}`],
+  ['a last frame that ends after its header', `${PLAIN.repeat(2)}2\ncomment\n`],
+])('counts two frames in a trajectory with %s', (_dialect, text) => {
+  expect(parseXyz(text)).toMatchObject({ structure, frameCount: 2 });
+});
+
+it.each([
   ['charge=-1', -1],
   ['charge=-1=', -1],
   ['energy=-3.5 Charge = +2, spin=1', 2],

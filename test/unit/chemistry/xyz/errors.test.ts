@@ -30,6 +30,11 @@ it.each([
   ['Line 1: count mismatch, says 4 atoms but lists 3', COUNT_MISMATCH_XYZ],
   ['Line 1: count mismatch, says 1 atom but lists 3', `1\n\n${HEADERLESS_XYZ}`],
   ['Line 1: more than 300 atoms (301)', formatXyz(createStructure(createLatticeRows(301)))],
+  ['Line 1: more than 300 atoms', 'H 0 0 0\n'.repeat(400)],
+  [
+    'Line 1: count mismatch, says 3 atoms but lists more than 300',
+    `3\n\n${'H 0 0 0\n'.repeat(400)}`,
+  ],
   ['Line 6: unexpected text “END”', `${WATER_XYZ}END`],
   ['Line 2: unsupported charge “6”', '1\ncharge=6\nI 0 0 0'],
   ['Line 2: unsupported charge “1-”', '1\ncharge=1-\nI 0 0 0'],
@@ -65,8 +70,14 @@ it('does not take atoms from the second frame to complete the first', () => {
   expect(getErrors(COUNT_MISMATCH_XYZ + WATER_XYZ)).toMatchObject([{ code: 'countMismatch' }]);
 });
 
-it('counts leading blank lines in line numbers', () => {
-  expect(getErrors('\n\n1\n\nXe 0 0 0')).toMatchObject([{ line: 5 }]);
+it('accepts two atoms exactly 0.5 Å apart', () => {
+  expect(getErrors('2\n\nH 0.2 0 0\nH 0.7 0 0')).toEqual([]);
+});
+
+it.each(['\n', '\r\n', '\r'])('counts blank lines that end in %j in line numbers', lineBreak => {
+  const text = ['', ' ', '1', '', 'Xe 0 0 0'].join(lineBreak);
+
+  expect(getErrors(text)).toMatchObject([{ line: 5 }]);
 });
 
 it('lists at most 20 errors', () => {

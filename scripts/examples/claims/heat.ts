@@ -9,6 +9,8 @@ import {
 } from '../measurements';
 import type { Snapshot } from '../snapshots';
 
+const HEXANE_DIHEDRALS = [0, 1, 2].map(start => [start, start + 1, start + 2, start + 3]);
+
 /** Returns the fraction of the Na–Cl contacts in `snapshot` that `initial` does not have. */
 function computeNewContactFraction(snapshot: Snapshot, initial: Snapshot): number {
   const isContactNew = listAtoms(snapshot, 'Na').flatMap(sodium => {
@@ -45,9 +47,9 @@ export const HEAT_CLAIMS: Record<string, Claim> = {
     isSatisfied: requireSpecies({ I: 2, N2: 4 }),
   },
   'peroxide-splitting': {
-    statement: 'Two OH radicals form',
-    durationPs: 5,
-    isSatisfied: requireSpecies({ HO: 2 }),
+    statement: 'Two H₂O and one O₂ form',
+    durationPs: 40,
+    isSatisfied: requireSpecies({ H2O: 2, O2: 1 }),
   },
   'ammonia-inversion': {
     statement: 'The intact pyramid inverts',
@@ -56,11 +58,13 @@ export const HEAT_CLAIMS: Record<string, Claim> = {
       (snapshot, initial) => 'H3N' in snapshot.species && isPyramidInverted(snapshot, initial)
     ),
   },
-  'butane-twisting': {
-    statement: 'The intact chain turns from anti to gauche',
+  'hexane-twisting': {
+    statement: 'A bond of the intact chain turns from anti to gauche',
     durationPs: 5,
     isSatisfied: requireEvent(
-      snapshot => 'C4H10' in snapshot.species && computeDihedralDegrees(snapshot, [0, 1, 2, 3]) < 90
+      snapshot =>
+        'C6H14' in snapshot.species &&
+        HEXANE_DIHEDRALS.some(dihedral => computeDihedralDegrees(snapshot, dihedral) < 90)
     ),
   },
 };

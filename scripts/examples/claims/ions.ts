@@ -53,12 +53,12 @@ export const ION_CLAIMS: Record<string, Claim> = {
   },
   ammonium: {
     statement: 'NH₄⁺ and H₂O form',
-    durationPs: 2,
+    durationPs: 5,
     isSatisfied: requireSpecies({ H4N: 1, H2O: 1 }),
   },
   'lithium-hydration': {
     statement: 'Four intact H₂O have their O within 2.4 Å of Li⁺',
-    durationPs: 3,
+    durationPs: 5,
     isSatisfied: requireEvent(
       snapshot => snapshot.species.H2O === 4 && listAtomsNear(snapshot, 0, 'O', 2.4).length === 4
     ),

@@ -16,9 +16,9 @@ export const REACTION_CLAIMS: Record<string, Claim> = {
     ),
   },
   'hydrogen-chloride': {
-    statement: 'Two radicals make at least three HCl',
+    statement: 'Three radicals make at least four HCl',
     durationPs: 5,
-    isSatisfied: requireSpecies({ ClH: 3 }),
+    isSatisfied: requireSpecies({ ClH: 4 }),
   },
   'sodium-chlorine': {
     statement: 'Every Cl leaves its partner and binds Na',

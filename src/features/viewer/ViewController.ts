@@ -30,7 +30,7 @@ export interface ViewEnvironment {
 const FRAME_DURATION_MS = 1000 / 60;
 
 /** The GL surface is reallocated, and so cleared, a few frames after its view's layout. */
-const FRAME_COUNT_AFTER_RESIZE = 8;
+const SURFACE_REDRAW_FRAME_COUNT = 8;
 
 /** Holds the state that outlives a GL context, and draws a frame whenever that state changes. */
 export class ViewController implements CameraHandle {
@@ -67,7 +67,7 @@ export class ViewController implements CameraHandle {
   }
 
   /** Draws at once, even without focus: a renderer must compile while its context is alive. */
-  setRenderer(renderer: FrameRenderer): void {
+  setRenderer(renderer: FrameRenderer | null): void {
     this.renderer = renderer;
     this.drawFrame(0);
     this.requestFrames();
@@ -76,8 +76,13 @@ export class ViewController implements CameraHandle {
   setSize(size: ViewSize): void {
     if (size.width > 0 && size.height > 0) {
       this.camera.size = size;
-      this.requestFrames(FRAME_COUNT_AFTER_RESIZE);
+      this.redrawSurface();
     }
+  }
+
+  /** Draws until a surface that the system has resized or restored holds a frame again. */
+  redrawSurface(): void {
+    this.requestFrames(SURFACE_REDRAW_FRAME_COUNT);
   }
 
   setOptions(options: DisplayOptions): void {

@@ -7,7 +7,7 @@ export const HEAT_EXAMPLES = defineExamples('Heat', [
     description: 'Whole molecules boil away.',
     keywords: 'water evaporation boiling steam liquid gas',
     gradient: 'orange',
-    suggestedTemperature: 800,
+    suggestedTemperature: 1000,
   },
   {
     id: 'melting-salt',
@@ -30,12 +30,13 @@ export const HEAT_EXAMPLES = defineExamples('Heat', [
   },
   {
     id: 'peroxide-splitting',
-    title: 'Peroxide splits',
-    description: 'Heat snaps the weak O–O bond.',
+    title: 'Peroxide breaks down',
+    description: 'Heat makes water and oxygen.',
     keywords: 'hydroxyl radical homolysis decomposition',
     gradient: 'green',
     suggestedTemperature: 3000,
     boxLength: 9,
+    suggestedSpeed: 'fast',
   },
   {
     id: 'ammonia-inversion',
@@ -46,11 +47,11 @@ export const HEAT_EXAMPLES = defineExamples('Heat', [
     suggestedTemperature: 2000,
   },
   {
-    id: 'butane-twisting',
-    title: 'Twisting butane',
+    id: 'hexane-twisting',
+    title: 'Twisting hexane',
     description: 'Single bonds can turn.',
     keywords: 'conformation rotation gauche anti alkane',
     gradient: 'purple',
-    suggestedTemperature: 1500,
+    suggestedTemperature: 1200,
   },
 ]);

@@ -7,7 +7,7 @@ export const ION_EXAMPLES = defineExamples('Ions', [
     description: 'H⁺ jumps from water to water.',
     keywords: 'hydronium Grotthuss acid',
     gradient: 'blue',
-    suggestedTemperature: 500,
+    suggestedTemperature: 600,
     charge: 1,
   },
   {
@@ -32,7 +32,7 @@ export const ION_EXAMPLES = defineExamples('Ions', [
     description: 'Ammonia takes H⁺ from an acid.',
     keywords: 'NH₄ hydronium base proton',
     gradient: 'green',
-    boxLength: 7,
+    boxLength: 6,
     suggestedTemperature: 300,
     charge: 1,
   },

@@ -41,7 +41,7 @@ export const REACTION_EXAMPLES = defineExamples('Reactions', [
   {
     id: 'methane-burning',
     title: 'Methane burning',
-    description: 'O radicals set natural gas alight.',
+    description: 'Radicals set natural gas alight.',
     keywords: 'combustion fire flame oxidation',
     gradient: 'orange',
     suggestedTemperature: 3000,
@@ -50,10 +50,10 @@ export const REACTION_EXAMPLES = defineExamples('Reactions', [
   {
     id: 'hydrogen-chloride',
     title: 'HCl from H₂ + Cl₂',
-    description: 'Two Cl radicals start a chain.',
+    description: 'Cl radicals start a chain reaction.',
     keywords: 'hydrochloric acid chloride halogen',
     gradient: 'blue',
-    suggestedTemperature: 2000,
+    suggestedTemperature: 2500,
     boxLength: 9,
   },
   {
@@ -62,7 +62,7 @@ export const REACTION_EXAMPLES = defineExamples('Reactions', [
     description: 'A metal and a gas make salt.',
     keywords: 'NaCl chloride ionic redox halogen',
     gradient: 'cyan',
-    suggestedTemperature: 500,
+    suggestedTemperature: 1000,
     boxLength: 9,
   },
   {
@@ -81,7 +81,7 @@ export const REACTION_EXAMPLES = defineExamples('Reactions', [
     keywords: 'Lewis acid base dative adduct',
     gradient: 'green',
     suggestedTemperature: 300,
-    boxLength: 7,
+    boxLength: 6,
   },
   {
     id: 'radical-pairing',

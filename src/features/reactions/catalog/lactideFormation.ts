@@ -1,6 +1,6 @@
 import { getExample } from '@/src/features/examples/catalog';
 
-import type { GuidedReaction } from '../guidedReaction';
+import type { GuidedReaction, ReactionStep } from '../guidedReaction';
 import { breakBond, formBond } from './bondChanges';
 
 const example = getExample('lactide-formation');
@@ -51,14 +51,9 @@ function defineEsterification({ acidC, acidO, alcoholO, alcoholH }: EsterAtoms) 
           maxForce: 6,
           isOneSided: true,
         }),
-        breakBond([acidC, acidO], {
-          targetLength: 5,
-          completionLength: 3,
-          maxForce: 6,
-          isOneSided: true,
-        }),
+        breakBond([acidC, acidO], { targetLength: 4.2, completionLength: 3.5, maxForce: 6 }),
         breakBond([alcoholO, alcoholH], {
-          targetLength: 4.5,
+          targetLength: 3.3,
           completionLength: 2.5,
           maxForce: 6,
           isOneSided: true,
@@ -70,8 +65,11 @@ function defineEsterification({ acidC, acidO, alcoholO, alcoholH }: EsterAtoms) 
 
 const FIRST_ESTER = defineEsterification({ acidC: 0, acidO: 2, alcoholO: 16, alcoholH: 20 });
 const SECOND_ESTER = defineEsterification({ acidC: 12, acidO: 14, alcoholO: 4, alcoholH: 8 });
-const FIRST_WATER = [2, 6, 20];
-const SECOND_WATER = [8, 14, 18];
+
+const FIRST_WATER_DEPARTED: Pick<ReactionStep, 'heldBonds' | 'departedAtoms'> = {
+  heldBonds: [{ atomIndices: [0, 2], targetLength: 12, maxForce: 1 }],
+  departedAtoms: [2, 6, 20],
+};
 
 export const LACTIDE_FORMATION: GuidedReaction = {
   example,
@@ -97,28 +95,27 @@ export const LACTIDE_FORMATION: GuidedReaction = {
       caption:
         'That OH and hydrogen leave as water. An ester link now joins the two molecules into one chain.',
       ...FIRST_ESTER.departure,
-      departedAtoms: FIRST_WATER,
     },
     {
       title: 'The chain curls up',
       caption:
         'The chain still has an alcohol at one end and an acid at the other. It twists until the two meet.',
       ...SECOND_ESTER.approach,
-      departedAtoms: FIRST_WATER,
+      ...FIRST_WATER_DEPARTED,
     },
     {
       title: 'The same swap again',
       caption:
         'Oxygen reaches for carbon, and hydrogen crosses over. Factories use a catalyst to lower this high barrier.',
       ...SECOND_ESTER.transfer,
-      departedAtoms: FIRST_WATER,
+      ...FIRST_WATER_DEPARTED,
     },
     {
       title: 'The ring closes',
       caption:
         'A second water leaves. The ring is lactide, the building block of the compostable plastic PLA.',
       ...SECOND_ESTER.departure,
-      departedAtoms: [...FIRST_WATER, ...SECOND_WATER],
+      ...FIRST_WATER_DEPARTED,
     },
   ],
 };

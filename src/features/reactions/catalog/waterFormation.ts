@@ -15,7 +15,7 @@ const SECOND_H_H: AtomPair = [5, 6];
 
 const FIRST_H2_WAITING = { atomIndices: FIRST_O_H, targetLength: 4.2, maxForce: 1 };
 const SECOND_H2_WAITING = { atomIndices: SECOND_O_H, targetLength: 4.2, maxForce: 1 };
-const FIRST_OH_DEPARTED = { atomIndices: O_O, targetLength: 12, maxForce: 1 };
+const FIRST_OH_DEPARTED = { atomIndices: O_O, targetLength: 16, maxForce: 1 };
 
 /** O takes one atom of H₂. The H–H spring is too weak to break that bond on its own. */
 function defineAbstraction(oxygenHydrogen: AtomPair, hydrogenHydrogen: AtomPair): BondChange[] {

@@ -27,7 +27,7 @@ export function listAtomsNear(
   );
 }
 
-/** Returns the magnitude of the dihedral angle a–b–c–d, from 0 to 180 degrees. */
+/** Returns the dihedral angle a–b–c–d, from −180 to 180 degrees. */
 export function computeDihedralDegrees(structure: Structure, [a, b, c, d]: number[]): number {
   const first = computeOffset(structure, a, b);
   const axis = computeOffset(structure, b, c);
@@ -36,7 +36,7 @@ export function computeDihedralDegrees(structure: Structure, [a, b, c, d]: numbe
     computeLength(axis) * computeTripleProduct(first, axis, last),
     computeDotProduct(computeCrossProduct(first, axis), computeCrossProduct(axis, last))
   );
-  return (Math.abs(radians) * 180) / Math.PI;
+  return (radians * 180) / Math.PI;
 }
 
 /** Returns whether atom 0 has passed through the plane of the structure's three H atoms. */

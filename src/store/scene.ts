@@ -32,6 +32,8 @@ export interface Scene {
   highlightedAtoms: readonly number[];
   /** Atom indices that the camera tracks, or `null` for the whole system. */
   followedAtoms: readonly number[] | null;
+  /** Atom indices whose plane the camera turns to face during motion, until the user rotates it. */
+  facedAtoms: readonly number[] | null;
 }
 
 export type SceneStore = StoreApi<Scene>;
@@ -46,6 +48,7 @@ export const EMPTY_SCENE: Scene = {
   transition: 'load',
   highlightedAtoms: [],
   followedAtoms: null,
+  facedAtoms: null,
 };
 
 export function createSceneStore(initialScene: Scene = EMPTY_SCENE): SceneStore {

@@ -64,7 +64,7 @@ export const HEAT_CLAIMS: Record<string, Claim> = {
     isSatisfied: requireEvent(
       snapshot =>
         'C6H14' in snapshot.species &&
-        HEXANE_DIHEDRALS.some(dihedral => computeDihedralDegrees(snapshot, dihedral) < 90)
+        HEXANE_DIHEDRALS.some(dihedral => Math.abs(computeDihedralDegrees(snapshot, dihedral)) < 90)
     ),
   },
 };

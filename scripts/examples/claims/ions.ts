@@ -48,12 +48,12 @@ export const ION_CLAIMS: Record<string, Claim> = {
   },
   neutralisation: {
     statement: 'Only H₂O is left',
-    durationPs: 2,
+    durationPs: 0.85,
     isSatisfied: requireSpecies({ H2O: 4 }),
   },
   ammonium: {
     statement: 'NH₄⁺ and H₂O form',
-    durationPs: 5,
+    durationPs: 0.85,
     isSatisfied: requireSpecies({ H4N: 1, H2O: 1 }),
   },
   'lithium-hydration': {

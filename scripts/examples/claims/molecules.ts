@@ -56,24 +56,34 @@ function hasMeanAngles(run: Snapshot[], angles: number[][], expectedDegrees: num
   return angles.every(angle => Math.abs(computeMean(listAngles(run, angle)) - expectedDegrees) < 3);
 }
 
+function isPlanarOnAverage(run: Snapshot[], dihedrals: number[][]): boolean {
+  return dihedrals.every(dihedral => Math.abs(computeMean(listDihedrals(run, dihedral))) < 3);
+}
+
+/** Magnitudes have no jump at ±180°, and never overstate a rotation. */
+function hasBondTurned(run: Snapshot[], dihedrals: number[][], minDegrees: number): boolean {
+  return dihedrals.some(
+    dihedral => computeSpan(listDihedrals(run, dihedral).map(Math.abs)) > minDegrees
+  );
+}
+
 export const MOLECULE_CLAIMS: Record<string, Claim> = {
   caffeine: {
-    statement: 'Ring dihedrals average under 15°, and a methyl group turns over 120°',
+    statement: 'Ring dihedrals average 0 ± 3°, and a methyl group turns over 120°',
     durationPs: 2,
     isSatisfied: requireIntactRun(
       run =>
-        CAFFEINE_RING_DIHEDRALS.every(dihedral => computeMean(listDihedrals(run, dihedral)) < 15) &&
-        CAFFEINE_METHYL_DIHEDRALS.some(dihedral => computeSpan(listDihedrals(run, dihedral)) > 120)
+        isPlanarOnAverage(run, CAFFEINE_RING_DIHEDRALS) &&
+        hasBondTurned(run, CAFFEINE_METHYL_DIHEDRALS, 120)
     ),
   },
   benzene: {
-    statement: 'Mean C–C lengths agree within 0.02 Å, and ring dihedrals average under 10°',
+    statement: 'Mean C–C lengths agree within 0.02 Å, and ring dihedrals average 0 ± 3°',
     durationPs: 1,
     isSatisfied: requireIntactRun(
       run =>
         computeSpan(BENZENE_DIHEDRALS.map(([a, b]) => computeMean(listLengths(run, [a, b])))) <
-          0.02 &&
-        BENZENE_DIHEDRALS.every(dihedral => computeMean(listDihedrals(run, dihedral)) < 10)
+          0.02 && isPlanarOnAverage(run, BENZENE_DIHEDRALS)
     ),
   },
   'water-drop': {
@@ -88,9 +98,7 @@ export const MOLECULE_CLAIMS: Record<string, Claim> = {
   cysteine: {
     statement: 'A single bond turns over 60°',
     durationPs: 2,
-    isSatisfied: requireIntactRun(run =>
-      CYSTEINE_DIHEDRALS.some(dihedral => computeSpan(listDihedrals(run, dihedral)) > 60)
-    ),
+    isSatisfied: requireIntactRun(run => hasBondTurned(run, CYSTEINE_DIHEDRALS, 60)),
   },
   silicone: {
     statement: 'The Si–O–Si angle varies by over 15°',

@@ -10,13 +10,17 @@ import {
 import { computeDotProduct, scaleVector } from '@/src/chemistry/vector';
 import { computePrincipalOrientation } from '@/src/features/viewer/camera/principalOrientation';
 
+const MAX_SPECIES_COUNT = 2;
+
 /** In Å. */
 const OFFSET_INCREMENT = 0.25;
 
-/** Returns one molecule of each species in `structure`, side by side in the xy plane. */
+/** Returns one molecule of each of the largest species, side by side in the xy plane. */
 export function arrangeSpecies(structure: Structure): Structure {
   return groupBySpecies(findMolecules(structure.elements, findBonds(structure).bonds))
     .map(([molecule]) => extractAlignedMolecule(structure, molecule))
+    .sort((a, b) => b.elements.length - a.elements.length)
+    .slice(0, MAX_SPECIES_COUNT)
     .reduce(appendWithoutBonding);
 }
 

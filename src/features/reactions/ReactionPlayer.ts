@@ -122,12 +122,13 @@ export class ReactionPlayer {
 
   private showStepStart(stepIndex: number): void {
     const { structure } = this.stepInputs[stepIndex].start;
-    const { departedAtoms = [] } = this.reaction.steps[stepIndex];
+    const { departedAtoms = [], facedAtoms = null } = this.reaction.steps[stepIndex];
     this.sceneStore.setState({
       structure,
       ...findBonds(structure),
       transition: 'load',
       followedAtoms: [...structure.elements.keys()].filter(index => !departedAtoms.includes(index)),
+      facedAtoms,
     });
   }
 

@@ -33,6 +33,8 @@ export interface ReactionStep {
   heldBonds?: readonly BondRestraint[];
   /** Atoms that have left or leave in this step. The camera follows the others. */
   departedAtoms?: readonly number[];
+  /** Two or more atoms whose plane the camera turns to face. By default it does not turn. */
+  facedAtoms?: readonly number[];
 }
 
 export interface GuidedReaction {

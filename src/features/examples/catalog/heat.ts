@@ -52,6 +52,6 @@ export const HEAT_EXAMPLES = defineExamples('Heat', [
     description: 'Single bonds can turn.',
     keywords: 'conformation rotation gauche anti alkane',
     gradient: 'purple',
-    suggestedTemperature: 1200,
+    suggestedTemperature: 1800,
   },
 ]);

@@ -25,6 +25,7 @@ export const ION_EXAMPLES = defineExamples('Ions', [
     keywords: 'neutralisation neutralization hydronium hydroxide proton',
     gradient: 'purple',
     suggestedTemperature: 300,
+    suggestedSpeed: 'slow',
   },
   {
     id: 'ammonium',
@@ -34,6 +35,7 @@ export const ION_EXAMPLES = defineExamples('Ions', [
     gradient: 'green',
     boxLength: 6,
     suggestedTemperature: 300,
+    suggestedSpeed: 'slow',
     charge: 1,
   },
   {

@@ -34,6 +34,7 @@ function defineEsterification({ acidC, acidO, alcoholO, alcoholH }: EsterAtoms) 
         breakBond([acidC, acidO], { targetLength: 1.7, completionLength: 1.5, maxForce: 6 }),
         breakBond([alcoholO, alcoholH], { targetLength: 1.2, completionLength: 1.05, maxForce: 6 }),
       ],
+      facedAtoms: [acidC, acidO, alcoholO],
     },
     departure: {
       rampPs: 0.7,
@@ -65,6 +66,7 @@ function defineEsterification({ acidC, acidO, alcoholO, alcoholH }: EsterAtoms) 
 
 const FIRST_ESTER = defineEsterification({ acidC: 0, acidO: 2, alcoholO: 16, alcoholH: 20 });
 const SECOND_ESTER = defineEsterification({ acidC: 12, acidO: 14, alcoholO: 4, alcoholH: 8 });
+const RING_ATOMS = [0, 3, 4, 12, 15, 16];
 
 const FIRST_WATER_DEPARTED: Pick<ReactionStep, 'heldBonds' | 'departedAtoms'> = {
   heldBonds: [{ atomIndices: [0, 2], targetLength: 12, maxForce: 1 }],
@@ -101,6 +103,7 @@ export const LACTIDE_FORMATION: GuidedReaction = {
       caption:
         'The chain still has an alcohol at one end and an acid at the other. It twists until the two meet.',
       ...SECOND_ESTER.approach,
+      facedAtoms: RING_ATOMS,
       ...FIRST_WATER_DEPARTED,
     },
     {
@@ -115,6 +118,7 @@ export const LACTIDE_FORMATION: GuidedReaction = {
       caption:
         'A second water leaves. The ring is lactide, the building block of the compostable plastic PLA.',
       ...SECOND_ESTER.departure,
+      facedAtoms: RING_ATOMS,
       ...FIRST_WATER_DEPARTED,
     },
   ],

@@ -50,6 +50,7 @@ export const WATER_FORMATION: GuidedReaction = {
       durationPs: 0.8,
       changes: [formBond(RADICAL_O_H, { targetLength: 0.98, completionLength: 1.2, maxForce: 6 })],
       heldBonds: [FIRST_H2_WAITING, SECOND_H2_WAITING],
+      facedAtoms: [0, 1, 2],
     },
     {
       title: 'H + O₂ → OH + O',
@@ -57,10 +58,9 @@ export const WATER_FORMATION: GuidedReaction = {
         'The oxygen atoms part, and one radical has become two. This costs energy, which is why a fire needs heat.',
       rampPs: 0.8,
       durationPs: 0.8,
-      changes: [
-        breakBond(O_O, { targetLength: 5, completionLength: 4, maxForce: 7, isOneSided: true }),
-      ],
+      changes: [breakBond(O_O, { targetLength: 4.8, completionLength: 4, maxForce: 7 })],
       heldBonds: [FIRST_H2_WAITING, SECOND_H2_WAITING],
+      facedAtoms: O_O,
     },
     {
       title: 'O + H₂ → OH + H',
@@ -71,6 +71,7 @@ export const WATER_FORMATION: GuidedReaction = {
       changes: defineAbstraction(FIRST_O_H, FIRST_H_H),
       heldBonds: [SECOND_H2_WAITING, FIRST_OH_DEPARTED],
       departedAtoms: [0, 2, 4],
+      facedAtoms: [1, 3, 4],
     },
     {
       title: 'OH + H₂ → H₂O + H',
@@ -81,6 +82,7 @@ export const WATER_FORMATION: GuidedReaction = {
       changes: defineAbstraction(SECOND_O_H, SECOND_H_H),
       heldBonds: [FIRST_OH_DEPARTED],
       departedAtoms: [0, 2, 4, 6],
+      facedAtoms: [1, 3, 5],
     },
   ],
 };

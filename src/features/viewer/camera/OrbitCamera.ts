@@ -18,6 +18,7 @@ import {
 } from './framing';
 import { DEFAULT_ORIENTATION, rotateOrientation } from './orientation';
 import { unprojectPoint, type Projection } from './projection';
+import { turnTowardPlane } from './turnTowardPlane';
 
 const RADIANS_PER_POINT = 0.009;
 const EASING_TIME_MS = 140;
@@ -44,6 +45,7 @@ export class OrbitCamera {
   /** From the framing's centre to the point that the user zoomed in on, in Å. */
   private zoomOffset = ZERO_VECTOR;
   private inertia: ScreenPoint | null = null;
+  private hasUserRotated = false;
 
   getProjection(): Projection {
     return createProjection(this.getZoomedFraming(), this.orientation, this.size);
@@ -79,6 +81,14 @@ export class OrbitCamera {
   rotateByDrag({ x, y }: ScreenPoint): void {
     const rotation = { yaw: x * RADIANS_PER_POINT, pitch: y * RADIANS_PER_POINT };
     this.orientation = rotateOrientation(this.orientation, rotation);
+    this.hasUserRotated = true;
+  }
+
+  /** Turns a little toward the plane of `atomIndices`, unless the user has chosen an orientation. */
+  turnTowardAtoms(positions: Float64Array, atomIndices: readonly number[]): void {
+    if (!this.hasUserRotated) {
+      this.orientation = turnTowardPlane(this.orientation, positions, atomIndices);
+    }
   }
 
   /** Keeps rotating at a decaying `velocity` in points per second. `null` stops. */

@@ -123,6 +123,9 @@ export class SceneFramer {
   }
 
   private trackMotion(scene: Scene): void {
+    if (scene.facedAtoms) {
+      this.camera.turnTowardAtoms(scene.structure.positions, scene.facedAtoms);
+    }
     const followedBounds = computeFollowedBounds(scene);
     if (followedBounds) {
       this.camera.trackTarget(this.applyHysteresis(followedBounds));

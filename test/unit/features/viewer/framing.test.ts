@@ -145,11 +145,11 @@ it('stays on the box during motion', () => {
   expect(view.controller.getViewCenter()).toEqual([0, 0, 0]);
 });
 
-describe('followAtoms', () => {
+describe('followedAtoms', () => {
   it('centres on the atoms as they move', () => {
     const view = createTestView(buildScene(WATER_ROWS, { boxLength: 20 }));
 
-    view.controller.followAtoms([0]);
+    view.store.setState({ followedAtoms: [0] });
     view.publishAtoms(shiftRows(WATER_ROWS, 8), 'motion');
     view.finishAnimations();
 
@@ -159,7 +159,7 @@ describe('followAtoms', () => {
   it('ignores indices that the scene does not have', () => {
     const view = createTestView(buildScene(WATER_ROWS, { boxLength: 20 }));
 
-    view.controller.followAtoms([7]);
+    view.store.setState({ followedAtoms: [7] });
     view.finishAnimations();
 
     expect(view.controller.getViewCenter()).toEqual([0, 0, 0]);
@@ -172,6 +172,40 @@ describe('followAtoms', () => {
     view.finishAnimations();
 
     expect(view.controller.getViewCenter()).toEqual([0, 0, 0]);
+  });
+});
+
+describe('facedAtoms', () => {
+  const rows: AtomRow[] = [
+    ['C', 0, 0, 0],
+    ['C', 2, 0, 2],
+    ['C', 0, 2, 2],
+  ];
+
+  function publishMotion(view: ReturnType<typeof createTestView>) {
+    for (let frameIndex = 0; frameIndex < 500; frameIndex++) {
+      view.publishAtoms(rows, 'motion');
+    }
+  }
+
+  it('turns the camera to the normal of their plane', () => {
+    const view = createTestView(buildScene(rows, { facedAtoms: [0, 1, 2] }));
+    view.controller.alignWithAxes();
+
+    publishMotion(view);
+
+    const expectedNormal = [-1, -1, 1].map(value => expect.closeTo(value / Math.sqrt(3), 1));
+    expect(view.camera.orientation.back).toEqual(expectedNormal);
+  });
+
+  it('keeps an orientation that the user chose', () => {
+    const view = createTestView(buildScene(rows, { facedAtoms: [0, 1, 2] }));
+    view.camera.rotateByDrag({ x: 50, y: 0 });
+    const { orientation } = view.camera;
+
+    publishMotion(view);
+
+    expect(view.camera.orientation).toBe(orientation);
   });
 });
 

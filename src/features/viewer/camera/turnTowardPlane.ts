@@ -1,0 +1,30 @@
+import { getPosition } from '@/src/chemistry/structure';
+import { computeDotProduct, subtractVectors } from '@/src/chemistry/vector';
+
+import { computeBounds } from './bounds';
+import { rotateOrientation, type Orientation } from './orientation';
+
+/** Per call, a small tilt of a line of atoms shrinks by this fraction. */
+const TURN_FRACTION = 0.06;
+
+/**
+ * Returns `orientation` after one step of gradient descent on the variance in depth of two or more
+ * atoms. Repeated calls show their plane face on, by the shortest rotation.
+ */
+export function turnTowardPlane(
+  orientation: Orientation,
+  positions: Float64Array,
+  atomIndices: readonly number[]
+): Orientation {
+  const { center } = computeBounds(positions, atomIndices);
+  let [sumXZ, sumYZ, sumSquaredDistance] = [0, 0, 0];
+  for (const atomIndex of atomIndices) {
+    const offset = subtractVectors(getPosition(positions, atomIndex), center);
+    const depth = computeDotProduct(offset, orientation.back);
+    sumXZ += computeDotProduct(offset, orientation.right) * depth;
+    sumYZ += computeDotProduct(offset, orientation.up) * depth;
+    sumSquaredDistance += computeDotProduct(offset, offset);
+  }
+  const factor = TURN_FRACTION / sumSquaredDistance;
+  return rotateOrientation(orientation, { yaw: factor * sumXZ, pitch: -factor * sumYZ });
+}

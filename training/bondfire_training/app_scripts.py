@@ -26,6 +26,8 @@ class SimulationResult:
 
 def run_script(name: str, frames: Sequence[Atoms], options: Sequence[str]) -> list[dict[str, Any]]:
     """Run the npm script `name` on `frames` and return its JSON record for each."""
+    if not frames:
+        return []
     with tempfile.TemporaryDirectory() as input_directory:
         paths = [Path(input_directory, f"{index}.xyz") for index in range(len(frames))]
         for path, frame in zip(paths, frames, strict=True):
@@ -35,17 +37,21 @@ def run_script(name: str, frames: Sequence[Atoms], options: Sequence[str]) -> li
     return [json.loads(line) for line in output.splitlines()]
 
 
+def parse_simulation(frame: Atoms, record: dict[str, Any]) -> SimulationResult:
+    """Convert the record of a run from `frame`. The app rejects a frame whose atoms overlap."""
+    if "errors" in record:
+        return SimulationResult(frame, is_unstable=True)
+    final_frame = replace_positions(frame, record["positions"])
+    return SimulationResult(final_frame, is_unstable=record["status"] == "unstable")
+
+
 def simulate_frames(frames: Sequence[Atoms], options: Sequence[str]) -> list[SimulationResult]:
     """Simulate each of `frames` with the command-line `options`."""
     records = run_script("simulate", frames, options)
-    return [
-        SimulationResult(
-            replace_positions(frame, record["positions"]), record["status"] == "unstable"
-        )
-        for frame, record in zip(frames, records, strict=True)
-    ]
+    return [parse_simulation(*item) for item in zip(frames, records, strict=True)]
 
 
-def evaluate_forces(frames: Sequence[Atoms]) -> list[FloatArray]:
-    """Return the shipped potential's forces in eV/Å on each of `frames`."""
-    return [np.array(record["forces"]) for record in run_script("evaluate", frames, [])]
+def evaluate_forces(frames: Sequence[Atoms]) -> list[FloatArray | None]:
+    """Return the shipped potential's forces in eV/Å, or None where the app rejects a frame."""
+    records = run_script("evaluate", frames, [])
+    return [None if "errors" in record else np.array(record["forces"]) for record in records]

@@ -11,6 +11,8 @@ from bondfire_training.structure_io import format_frames, parse_frames
 
 # A job whose worker was killed becomes available again after this time.
 CLAIM_TIMEOUT_SECONDS = 1800
+# Precedes every sampled job, whose rank is not negative.
+FIRST_RANK = -1.0
 
 SCHEMA = """
 PRAGMA journal_mode = WAL;

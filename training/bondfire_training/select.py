@@ -5,7 +5,7 @@ minima. The small fragments on which the two models disagree most are queued for
 """
 
 import argparse
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 
 import numpy as np
@@ -13,21 +13,21 @@ from ase import Atoms
 from numpy.random import Generator
 
 from bondfire_training.app_scripts import SimulationResult, evaluate_forces, simulate_frames
+from bondfire_training.elements import ELEMENT_SYMBOLS
 from bondfire_training.geometry import find_fragment_indices
-from bondfire_training.job_queue import Job, JobQueue
+from bondfire_training.job_queue import FIRST_RANK, Job, JobQueue
 from bondfire_training.labelling.xtb import find_lowest_label
 from bondfire_training.paths import QUEUE_PATH
 from bondfire_training.sampling.mixtures import draw_edited_structure, draw_mixture
 
 CONFIG_TYPE = "active-learning"
-# Selected frames are labelled before the sampled ones, whose ranks are not negative.
-QUEUE_RANK = -1.0
 DYNAMICS_OPTIONS = ("--duration", "0.1", "--temperature", "3000")
 MIXTURE_ATOM_COUNT_RANGE = (3, 13)
 # Wider than the bond limit, so that a fragment includes its half-broken bonds.
 FRAGMENT_STRETCH_LIMIT = 1.7
 DFT_ATOM_COUNTS = range(3, 7)
-DFT_ELECTRON_LIMIT = 75
+DFT_ELECTRON_LIMIT = 70
+DFT_HEAVY_ATOM_LIMIT = 3
 
 
 @dataclass(frozen=True)
@@ -38,23 +38,35 @@ class Candidate:
     disagreement: float
 
 
-def draw_start_frame(rng: Generator) -> Atoms:
+def draw_start_frame(elements: Sequence[str], rng: Generator) -> Atoms:
     """Return a random mixture or a structure from the editing tools."""
     if rng.random() < 0.4:
-        return draw_edited_structure(rng)
-    return draw_mixture(int(rng.integers(*MIXTURE_ATOM_COUNT_RANGE)), rng)
+        return draw_edited_structure(elements, rng)
+    return draw_mixture(elements, int(rng.integers(*MIXTURE_ATOM_COUNT_RANGE)), rng)
 
 
-def explore_structures(start_count: int, seed: int) -> list[SimulationResult]:
+def explore_structures(
+    elements: Sequence[str], start_count: int, seed: int
+) -> list[SimulationResult]:
     """Relax `start_count` random structures with the shipped model, then heat them."""
     rng = np.random.default_rng(seed)
-    relaxations = simulate_frames([draw_start_frame(rng) for _ in range(start_count)], ["--relax"])
+    start_frames = [draw_start_frame(elements, rng) for _ in range(start_count)]
+    relaxations = simulate_frames(start_frames, ["--relax"])
     relaxed_frames = [result.frame for result in relaxations]
     return relaxations + simulate_frames(relaxed_frames, [*DYNAMICS_OPTIONS, "--seed", str(seed)])
 
 
+def is_small_enough_for_dft(frame: Atoms) -> bool:
+    """Return whether a DFT label of `frame` with a full spin search takes only seconds."""
+    return bool(
+        len(frame) in DFT_ATOM_COUNTS
+        and np.count_nonzero(frame.numbers > 1) <= DFT_HEAVY_ATOM_LIMIT
+        and frame.numbers.sum() <= DFT_ELECTRON_LIMIT
+    )
+
+
 def extract_small_fragments(frame: Atoms) -> Iterator[Atoms]:
-    """Yield the fragments of `frame` that DFT can afford and whose charge is known."""
+    """Yield the fragments of `frame` that are small enough for DFT and whose charge is known."""
     fragment_indices = find_fragment_indices(frame, FRAGMENT_STRETCH_LIMIT)
     fragment_count = int(fragment_indices.max()) + 1
     charge_limit = 1 if fragment_count == 1 else 0
@@ -62,7 +74,7 @@ def extract_small_fragments(frame: Atoms) -> Iterator[Atoms]:
         return
     for index in range(fragment_count):
         fragment = frame[fragment_indices == index]
-        if len(fragment) in DFT_ATOM_COUNTS and fragment.numbers.sum() <= DFT_ELECTRON_LIMIT:
+        if is_small_enough_for_dft(fragment):
             yield fragment
 
 
@@ -71,7 +83,9 @@ def score_fragments(fragments: list[Atoms]) -> list[Candidate]:
     return [
         Candidate(fragment, float(np.sqrt(np.mean((forces - label.forces) ** 2))))
         for fragment, forces in zip(fragments, evaluate_forces(fragments), strict=True)
-        if (label := find_lowest_label(fragment)) and label.has_usable_forces()
+        if forces is not None
+        and (label := find_lowest_label(fragment))
+        and label.has_usable_forces()
     ]
 
 
@@ -88,7 +102,7 @@ def queue_frames(level: str, frames: list[Atoms], seed: int) -> None:
     queue = JobQueue(QUEUE_PATH, level)
     for index, frame in enumerate(frames):
         frame.info["config_type"] = CONFIG_TYPE
-        queue.add_job(Job(f"{CONFIG_TYPE}/{seed}/{index}", [frame]), QUEUE_RANK)
+        queue.add_job(Job(f"{CONFIG_TYPE}/{seed}/{index}", [frame]), FIRST_RANK)
 
 
 def main() -> None:
@@ -97,10 +111,11 @@ def main() -> None:
     parser.add_argument("--seed", type=int, required=True, help="a new value for each round")
     parser.add_argument("--start-count", type=int, default=1000)
     parser.add_argument("--dft-count", type=int, default=100)
+    parser.add_argument("--elements", nargs="+", choices=ELEMENT_SYMBOLS, default=ELEMENT_SYMBOLS)
     arguments = parser.parse_args()
 
     print(f"Simulating {arguments.start_count} structures", flush=True)
-    results = explore_structures(arguments.start_count, arguments.seed)
+    results = explore_structures(arguments.elements, arguments.start_count, arguments.seed)
     frames = [result.frame for result in results if len(result.frame) > 1]
     queue_frames("xtb", frames, arguments.seed)
     unstable_count = sum(result.is_unstable for result in results)
@@ -109,11 +124,9 @@ def main() -> None:
     candidates = score_fragments([part for f in frames for part in extract_small_fragments(f)])
     selection = select_candidates(candidates, arguments.dft_count)
     queue_frames("dft", [candidate.frame for candidate in selection], arguments.seed)
-    median_disagreement = np.median([candidate.disagreement for candidate in candidates])
-    print(
-        f"Queued {len(selection)} of {len(candidates)} fragments for dft. Disagreement in eV/Å: "
-        f"median {median_disagreement:.2f}, selected above {selection[-1].disagreement:.2f}"
-    )
+    print(f"Queued {len(selection)} of {len(candidates)} fragments for dft")
+    for candidate in selection:
+        print(f"  {candidate.frame.get_chemical_formula()}: {candidate.disagreement:.2f} eV/Å")
 
 
 if __name__ == "__main__":

@@ -1,6 +1,7 @@
 """Model labels from AIMNet2 (Anstine, Zubatyuk and Isayev; MIT licence), closed shells only.
 
-A label is the mean of two ensemble members, and is dropped where they disagree.
+Ordinary organic molecules take one ensemble member. Any other label is the mean of two, and is
+dropped where they disagree.
 """
 
 from collections import defaultdict
@@ -14,7 +15,7 @@ from pyaimnet2 import load_model
 from bondfire_training.geometry import FloatArray
 from bondfire_training.labelling.result import Label
 
-MEMBER_COUNT = 2
+IN_DOMAIN_CONFIG_TYPES = ("organics", "dimers")
 BATCH_ATOM_COUNT = 400
 OUTPUT_NAMES = ("energy", "forces", "charges")
 ENERGY_DISAGREEMENT_LIMIT_EV = 0.2
@@ -24,8 +25,8 @@ FORCE_DISAGREEMENT_LIMIT = 0.25
 
 @cache
 def load_members() -> list[torch.nn.Module]:
-    """Return the first members of the ωB97M-D3 ensemble."""
-    return list(load_model("wb97m-d3").models.children())[:MEMBER_COUNT]
+    """Return the members of the ωB97M-D3 ensemble."""
+    return list(load_model("wb97m-d3").models.children())
 
 
 def evaluate_member(member: torch.nn.Module, frames: list[Atoms]) -> dict[str, FloatArray]:
@@ -41,15 +42,16 @@ def evaluate_member(member: torch.nn.Module, frames: list[Atoms]) -> dict[str, F
     return {name: outputs[name].detach().numpy() for name in OUTPUT_NAMES}
 
 
-def label_batch(frames: list[Atoms]) -> list[Label | None]:
+def label_batch(frames: list[Atoms], member_count: int) -> list[Label | None]:
     """Label `frames`, which must have one atom count."""
-    first, second = (evaluate_member(member, frames) for member in load_members())
-    energy_differences = np.abs(first["energy"] - second["energy"])
-    force_differences = np.sqrt(np.mean((first["forces"] - second["forces"]) ** 2, axis=(1, 2)))
-    is_reliable = (energy_differences < ENERGY_DISAGREEMENT_LIMIT_EV) & (
-        force_differences < FORCE_DISAGREEMENT_LIMIT
+    outputs = [evaluate_member(member, frames) for member in load_members()[:member_count]]
+    energies, forces, charges = (
+        np.stack([output[name] for output in outputs], axis=-1) for name in OUTPUT_NAMES
     )
-    energies, forces, charges = ((first[name] + second[name]) / 2 for name in OUTPUT_NAMES)
+    has_reliable_energy = np.ptp(energies, axis=-1) < ENERGY_DISAGREEMENT_LIMIT_EV
+    force_disagreements = np.sqrt(np.mean(np.ptp(forces, axis=-1) ** 2, axis=(1, 2)))
+    is_reliable = has_reliable_energy & (force_disagreements < FORCE_DISAGREEMENT_LIMIT)
+    energies, forces, charges = (values.mean(axis=-1) for values in (energies, forces, charges))
     return [
         Label(energies[index], forces[index], 1, charges[index]) if is_reliable[index] else None
         for index in range(len(frames))
@@ -58,14 +60,15 @@ def label_batch(frames: list[Atoms]) -> list[Label | None]:
 
 def label_frames(frames: list[Atoms]) -> list[Label | None]:
     """Return the label of each frame, or None where there is none."""
-    indices_by_atom_count = defaultdict(list)
+    index_groups = defaultdict(list)
     for index, frame in enumerate(frames):
-        indices_by_atom_count[len(frame)].append(index)
+        member_count = 1 if frame.info["config_type"] in IN_DOMAIN_CONFIG_TYPES else 2
+        index_groups[len(frame), member_count].append(index)
     labels_by_index: dict[int, Label | None] = {}
-    for atom_count, indices in indices_by_atom_count.items():
+    for (atom_count, member_count), indices in index_groups.items():
         batch_size = BATCH_ATOM_COUNT // atom_count
         for start in range(0, len(indices), batch_size):
             batch_indices = indices[start : start + batch_size]
-            labels = label_batch([frames[index] for index in batch_indices])
+            labels = label_batch([frames[index] for index in batch_indices], member_count)
             labels_by_index.update(zip(batch_indices, labels, strict=True))
     return [labels_by_index[index] for index in range(len(frames))]

@@ -33,7 +33,7 @@ STRETCHED_BOND_RATIO = 1.2
 FRAGMENT_POLARISATION = 0.3
 # Further guesses and instabilities rarely gain more than this, so higher states skip them.
 GUESS_WINDOW_EV = 1.5
-STABILITY_WINDOW_EV = 0.8
+STABILITY_WINDOW_EV = 0.6
 CLOSED_SHELL_DENSITY_TOLERANCE = 0.02
 
 
@@ -149,10 +149,14 @@ def create_search_solver(frame: Atoms) -> dft.uks.UKS:
 
 
 def find_doublet_state(frame: Atoms) -> SpinState:
-    """Return the stable state of a frame with exactly one unpaired electron."""
+    """Return the lowest state of a frame with exactly one unpaired electron."""
     solver = create_search_solver(frame)
     guess = next(generate_initial_densities(frame, solver.mol))
-    return follow_instability(solver, converge_state(solver, guess))
+    state = converge_state(solver, guess)
+    # The singly occupied orbital has close competitors only in diatomics and stretched frames.
+    if len(frame) == 2 or compute_maximum_stretch(frame) > STRETCHED_BOND_RATIO:
+        return follow_instability(solver, state)
+    return state
 
 
 def find_lowest_state(frame: Atoms) -> SpinState:

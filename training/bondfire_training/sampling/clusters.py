@@ -38,9 +38,8 @@ def draw_relaxing_frames(cluster: Atoms, stage_count: int, rng: Generator) -> li
     return frames
 
 
-def sample_dimer(_index: int, rng: Generator) -> list[Atoms]:
-    """Return a relaxed neutral dimer's separation scan, thermal frames and monomers."""
-    smiles_list = [draw_item(compounds.DIMER_PARTNERS, rng) for _ in range(2)]
+def scan_dimer(smiles_list: list[str], rng: Generator) -> list[Atoms]:
+    """Return a relaxed dimer at `DIMER_SEPARATIONS`, then two thermal frames."""
     packed_dimer = pack_molecules(smiles_list, CONTACT_GAP_RANGE, rng)
     dimer = relax_frame(packed_dimer, 3 * STAGE_STEP_COUNT)
     is_guest = np.arange(len(dimer)) >= len(build_compound(smiles_list[0]))
@@ -48,7 +47,21 @@ def sample_dimer(_index: int, rng: Generator) -> list[Atoms]:
     unit_shift = np.outer(is_guest, axis / np.linalg.norm(axis))
     scan = [replace_positions(dimer, dimer.positions + s * unit_shift) for s in DIMER_SEPARATIONS]
     thermal_frames = [displace_thermally(frame, 300, rng) for frame in (packed_dimer, dimer)]
-    return [*scan, *thermal_frames, dimer[is_guest], dimer[~is_guest]]
+    return scan + thermal_frames
+
+
+def sample_dimer(_index: int, rng: Generator) -> list[Atoms]:
+    """Return the scan of two neutral molecules, and each monomer."""
+    smiles_list = [draw_item(compounds.DIMER_PARTNERS, rng) for _ in range(2)]
+    frames = scan_dimer(smiles_list, rng)
+    host_atom_count = len(build_compound(smiles_list[0]))
+    return [*frames, frames[0][:host_atom_count], frames[0][host_atom_count:]]
+
+
+def sample_complex(_index: int, rng: Generator) -> list[Atoms]:
+    """Return the scan of an ionic, halogen-bonded or donor-acceptor complex."""
+    partner_lists = (compounds.COMPLEX_PARTNERS, compounds.SMALL_BASES)
+    return scan_dimer([draw_item(partners, rng) for partners in partner_lists], rng)
 
 
 def sample_water_cluster(_index: int, rng: Generator) -> list[Atoms]:

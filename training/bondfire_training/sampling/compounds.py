@@ -37,10 +37,18 @@ DIMER_PARTNERS = """
     CCl CBr CI FC(F)F [SiH4] FB(F)F CC(O)C(=O)O CC1OC(=O)C(C)OC1=O
 """.split()
 
+# Ions, halogen-bond donors and Lewis acids, each paired with one of `SMALL_BASES`.
+COMPLEX_PARTNERS = """
+    [NH4+] [OH3+] [OH3+] [OH-] [F-] [Cl-] [Br-] [I-] [O-]C=O ClCl BrBr II FCl ClI FF B B FB(F)F
+""".split()
+SMALL_BASES = "N N O CO C=O C=C S P F Cl C#N [H][H] C [Cl-] [F-]".split()
+
 SOLUTES = """
     O O O O O [OH3+] [OH3+] [OH3+] [OH-] [OH-] [F-] [Cl-] [Cl-] [Br-] [I-] Cl Cl F N N [NH4+] O=C=O
 """.split()
 
+# The bond between the first two atoms is the one that breaks.
+DISSOCIATING_COMPOUNDS = "O [BH3-][NH3+] CC C OO N CO CCl S [SiH4]".split()
 GASES = "[H][H] [H][H] O O C N#N O=C=O Cl N ClCl [C-]#[O+]".split()
 ALKALI_CATIONS = "[Li+] [Na+]".split()
 ANIONS = "[F-] [Cl-] [Cl-] [Cl-] [Br-] [I-] [OH-] [OH-] [H-]".split()

@@ -86,11 +86,18 @@ def remove_terminal_atom(
     return remainder
 
 
-def stretch_random_bond(frame: Atoms, factor: float, rng: Generator) -> Atoms:
-    """Multiply one bond's length by `factor`, moving the atoms on one side together."""
+def draw_bond(frame: Atoms, rng: Generator) -> tuple[int, int]:
+    """Return the atom indices of a random bond."""
     tree = minimum_spanning_tree(compute_stretch_ratios(frame)).toarray()
     first, second = draw_item(np.argwhere(tree).tolist(), rng)
-    tree[first, second] = 0
+    return first, second
+
+
+def stretch_bond(frame: Atoms, bond: tuple[int, int], factor: float) -> Atoms:
+    """Multiply the length of `bond` by `factor`, moving the atoms on one side together."""
+    first, second = bond
+    tree = minimum_spanning_tree(compute_stretch_ratios(frame)).toarray()
+    tree[first, second] = tree[second, first] = 0
     sides = connected_components(tree, directed=False)[1]
     positions = frame.get_positions()
     positions[sides == sides[second]] += (factor - 1) * (positions[second] - positions[first])

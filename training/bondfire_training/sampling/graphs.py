@@ -7,9 +7,9 @@ import numpy as np
 from ase import Atoms
 from numpy.random import Generator
 from rdkit import Chem, rdBase
-from rdkit.Chem import rdDistGeom
+from rdkit.Chem import rdDistGeom, rdForceFieldHelpers
 
-from bondfire_training.geometry import create_frame
+from bondfire_training.geometry import create_frame, replace_positions
 from bondfire_training.sampling.draws import draw_item, draw_weighted
 from bondfire_training.sampling.errors import SamplingError
 from bondfire_training.sampling.relaxation import relax_frame
@@ -35,6 +35,8 @@ BUILDING_BLOCKS = {
 }
 RING_CLOSURE_PROBABILITY = 0.3
 COMPOUND_RELAXATION_STEP_COUNT = 40
+CONFORMER_RELAXATION_STEP_COUNT = 2
+FORCE_FIELD_STEP_COUNT = 50
 
 
 @cache
@@ -108,6 +110,19 @@ def embed_graph(
     noise = rng.normal(scale=0.02, size=(len(symbols), 3))
     positions = conformer_graph.GetConformer().GetPositions() + noise
     return create_frame(symbols, positions, Chem.GetFormalCharge(graph))
+
+
+def build_conformer(graph: Chem.Mol, rng: Generator) -> Atoms:
+    """Return a roughly relaxed conformer: by MMFF94 where it has parameters, else by GFN2-xTB."""
+    frame = embed_graph(graph, rng)
+    conformer_graph = Chem.Mol(graph)
+    if not rdForceFieldHelpers.MMFFHasAllMoleculeParams(conformer_graph):
+        return relax_frame(frame, CONFORMER_RELAXATION_STEP_COUNT)
+    conformer = Chem.Conformer(len(frame))
+    conformer.SetPositions(frame.positions)
+    conformer_graph.AddConformer(conformer)
+    rdForceFieldHelpers.MMFFOptimizeMolecule(conformer_graph, maxIters=FORCE_FIELD_STEP_COUNT)
+    return replace_positions(frame, conformer_graph.GetConformer().GetPositions())
 
 
 @cache

@@ -15,6 +15,9 @@ ELEMENT_PAIRS = tuple(combinations_with_replacement(ELEMENT_SYMBOLS, 2))
 ATOM_STATES = tuple((symbol, charge) for charge in (0, 1, -1) for symbol in ELEMENT_SYMBOLS)
 # Multiples of the bond length, the most informative first.
 SPARSE_CURVE_FACTORS = (1.0, 1.17, 0.87, 1.45, 1.85, 0.74, 1.07, 1.3, 2.4, 1.63)
+# The diatomics of the app's examples, which collide at thousands of kelvin.
+COMMON_PAIRS = (("H", "H"), ("H", "O"), ("O", "O"), ("H", "Cl"), ("H", "F"))
+COMMON_CURVE_FACTORS = (0.55, 0.62, 0.7, 0.76, 0.82, 0.93, 1.07, 1.3, 1.63, 2.1, 2.5, 3.0)
 DENSE_CURVE_POINT_COUNT = 40
 DENSE_CURVE_MINIMUM_FACTOR = 0.45
 DENSE_CURVE_MAXIMUM_DISTANCE = 6.0
@@ -50,6 +53,12 @@ def sample_curve_point(index: int, rng: Generator) -> list[Atoms]:
     factor = SPARSE_CURVE_FACTORS[factor_index % len(SPARSE_CURVE_FACTORS)]
     distance = estimate_bond_length(pair) * factor * rng.uniform(0.99, 1.01)
     return [rotate_randomly(create_diatomic(pair, distance), rng)]
+
+
+def sample_common_curve(index: int, _rng: Generator) -> list[Atoms]:
+    """Return further points on the curve of one of `COMMON_PAIRS`."""
+    pair = COMMON_PAIRS[index % len(COMMON_PAIRS)]
+    return [create_diatomic(pair, estimate_bond_length(pair) * f) for f in COMMON_CURVE_FACTORS]
 
 
 def sample_dense_curve(index: int, rng: Generator) -> list[Atoms]:

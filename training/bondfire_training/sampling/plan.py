@@ -7,7 +7,7 @@ from functools import partial
 from ase import Atoms
 from numpy.random import Generator
 
-from bondfire_training.sampling import clusters, mixtures, molecules, pairs, reactions
+from bondfire_training.sampling import clusters, mixtures, molecules, pairs, reactions, scans
 from bondfire_training.sampling import reaction_templates as templates
 
 
@@ -30,15 +30,20 @@ SAMPLERS_BY_LEVEL = {
     "dft": (
         Sampler("atoms", pairs.sample_atom, len(pairs.ATOM_STATES), priority=100),
         Sampler("pairs", pairs.sample_curve_point, 6 * len(pairs.ELEMENT_PAIRS)),
+        Sampler("common-pairs", pairs.sample_common_curve, len(pairs.COMMON_PAIRS), priority=4),
+        Sampler("combustion", mixtures.sample_combustion_mixture, 80, priority=2),
         Sampler("hydrogen-exchange", reactions.sample_hydrogen_exchange, 80, priority=4),
         Sampler("chain-branching", reactions.sample_chain_branching, 80, priority=2),
         Sampler("abstraction", reactions.sample_abstraction, 48, priority=1.2),
         Sampler("compounds", molecules.sample_small_compound, 274, priority=2),
         Sampler("molecules", molecules.sample_small_molecule, 280),
+        Sampler("test-molecules", molecules.sample_test_molecule, 70, priority=2),
         Sampler("radicals", molecules.sample_radical, 240),
+        Sampler("carbon-radicals", molecules.sample_carbon_radical, 20, priority=2.5),
         Sampler("hypovalent", molecules.sample_hypovalent_molecule, 300),
         Sampler("ions", molecules.sample_small_ion, 100),
         Sampler("stretched", molecules.sample_stretched_molecule, 60),
+        Sampler("dissociation", molecules.sample_dissociation, 10, priority=2),
         Sampler("salts", clusters.sample_small_salt, 66),
         Sampler("water-clusters", clusters.sample_small_water_cluster, 33),
         Sampler("proton-transfer", partial(sample_sparse_path, templates.PROTON_TRANSFERS), 6),
@@ -47,16 +52,20 @@ SAMPLERS_BY_LEVEL = {
         Sampler("pericyclic", partial(sample_sparse_path, templates.SMALL_PERICYCLIC_REACTIONS), 9),
     ),
     "aimnet2": (
-        Sampler("compounds", molecules.sample_closed_shell_compound, 800),
+        Sampler("compounds", molecules.sample_closed_shell_compound, 552),
         Sampler("molecules", molecules.sample_molecule, 9000),
-        Sampler("ions", molecules.sample_ion, 3000),
-        Sampler("dimers", clusters.sample_dimer, 600),
-        Sampler("water-clusters", clusters.sample_water_cluster, 400),
+        Sampler("organics", molecules.sample_organic_molecule, 6000),
+        Sampler("ions", molecules.sample_ion, 2000),
+        Sampler("torsions", scans.sample_torsion_scan, 700),
+        Sampler("inversions", scans.sample_inversion_scan, 60),
+        Sampler("dimers", clusters.sample_dimer, 800),
+        Sampler("complexes", clusters.sample_complex, 300),
+        Sampler("water-clusters", clusters.sample_water_cluster, 260),
         Sampler("dense-gases", clusters.sample_dense_gas, 3000),
-        Sampler("proton-transfer", partial(sample_thermal_path, templates.PROTON_TRANSFERS), 30),
-        Sampler("diels-alder", partial(sample_thermal_path, [templates.DIELS_ALDER]), 10),
-        Sampler("esterification", partial(sample_thermal_path, templates.ESTERIFICATIONS), 36),
-        Sampler("pericyclic", partial(sample_thermal_path, templates.PERICYCLIC_REACTIONS), 30),
+        Sampler("proton-transfer", partial(sample_thermal_path, templates.PROTON_TRANSFERS), 20),
+        Sampler("diels-alder", partial(sample_thermal_path, [templates.DIELS_ALDER]), 6),
+        Sampler("esterification", partial(sample_thermal_path, templates.ESTERIFICATIONS), 24),
+        Sampler("pericyclic", partial(sample_thermal_path, templates.PERICYCLIC_REACTIONS), 50),
     ),
     "xtb": (
         Sampler("atoms", pairs.sample_atom, len(pairs.ATOM_STATES), priority=100),

@@ -40,6 +40,14 @@ def create_association(reactants: str) -> Reaction:
 ETHENE = "[CH2:3]=[CH2:4]"
 ETHYNE = "[CH:3]#[CH:4]"
 DIELS_ALDER = create_cycloaddition("[CH2:1]=CC=[CH2:2]", ETHENE)
+DIENES_AND_DIPOLES = (
+    *(f"[CH:1]1=CC=[CH:2]{bridge}1" for bridge in ("C", "N", "O", "[SiH2]", "P", "S", "CC")),
+    *(
+        f"{cationic_part}[{anionic_end}-:2]"
+        for cationic_part in ("[N:1]#[N+]", "[CH:1]#[N+]", "[CH2:1]=[NH+]")
+        for anionic_end in ("CH2", "NH", "O")
+    ),
+)
 
 SMALL_PERICYCLIC_REACTIONS = (
     create_cycloaddition("[NH-:1][N+]#[N:2]", ETHENE),
@@ -61,6 +69,13 @@ PERICYCLIC_REACTIONS = (
     create_cycloaddition("[CH2:1]=CC=[CH2:2]", "[CH2:3]=[O:4]"),
     Reaction("[CH2:1]=C[O:3][CH2:4]C=[CH2:2]", ((1, 2),), ((3, 4),), 0.55),
     *SMALL_PERICYCLIC_REACTIONS,
+    Reaction("[CH2:1]=C[CH2:3][CH2:4]C=[CH2:2]", ((1, 2),), ((3, 4),), 0.42),
+    create_transfer("[CH2:1]=C/C=C\\[CH2:3][H:2]"),
+    create_association("[CH2:1]=C/C=C\\C=[CH2:2]"),
+    *(
+        create_cycloaddition(first, second)
+        for second, first in product((ETHENE, ETHYNE), DIENES_AND_DIPOLES)
+    ),
 )
 
 SMALL_ESTERIFICATIONS = (

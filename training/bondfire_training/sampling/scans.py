@@ -1,0 +1,52 @@
+"""Scans of the large-amplitude motions that thermal displacements do not reach."""
+
+import numpy as np
+from ase import Atoms
+from numpy.random import Generator
+from rdkit import Chem
+from scipy.spatial.transform import Rotation
+
+from bondfire_training.geometry import replace_positions
+from bondfire_training.sampling.draws import draw_item
+from bondfire_training.sampling.errors import SamplingError
+from bondfire_training.sampling.graphs import build_compound, build_conformer
+from bondfire_training.sampling.harmonic import displace_thermally
+from bondfire_training.sampling.molecules import COLD_TEMPERATURE_K, draw_graph
+
+ROTATABLE_BOND_PATTERN = Chem.MolFromSmarts("[!D1]-!@[!D1]")
+TORSION_ANGLES_DEGREES = (0, 35, 70, 120, 180)
+# The first atom of each is bonded to the other three.
+INVERTING_COMPOUNDS = "N N [OH3+] [CH3-] [CH3+] P B FB(F)F FN(F)F [SH3+]".split()
+INVERSION_ANGLES_DEGREES = (0, 7, 14, 21, 28, 36)
+
+
+def sample_torsion_scan(_index: int, rng: Generator) -> list[Atoms]:
+    """Return a random molecule with one side rotated rigidly about a single bond."""
+    graph = draw_graph(rng)
+    bonds = graph.GetSubstructMatches(ROTATABLE_BOND_PATTERN)
+    if not bonds:
+        raise SamplingError(f"{Chem.MolToSmiles(graph)} has no rotatable bond")
+    first, second = draw_item(bonds, rng)
+    path_lengths = Chem.GetDistanceMatrix(graph)
+    is_rotating = path_lengths[second] < path_lengths[first]
+    frame = build_conformer(graph, rng)
+    positions = frame.positions - frame.positions[first]
+    axis = positions[second] / np.linalg.norm(positions[second])
+    rotations = Rotation.from_rotvec(np.outer(TORSION_ANGLES_DEGREES, axis), degrees=True)
+    return [
+        replace_positions(frame, np.where(is_rotating[:, None], rotated_positions, positions))
+        for rotated_positions in (rotation.apply(positions) for rotation in rotations)
+    ]
+
+
+def sample_inversion_scan(index: int, rng: Generator) -> list[Atoms]:
+    """Return an AX₃ molecule from planar to strongly pyramidal."""
+    compound = build_compound(INVERTING_COMPOUNDS[index % len(INVERTING_COMPOUNDS)])
+    bond_vector = [compound.get_distance(0, 1), 0, 0]
+    frames = []
+    for elevation in INVERSION_ANGLES_DEGREES:
+        angles = [(elevation, azimuth) for azimuth in (0, 120, 240)]
+        ligand_positions = Rotation.from_euler("yz", angles, degrees=True).apply(bond_vector)
+        frame = replace_positions(compound, np.vstack([np.zeros(3), ligand_positions]))
+        frames.append(displace_thermally(frame, COLD_TEMPERATURE_K, rng))
+    return frames

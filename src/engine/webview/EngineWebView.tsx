@@ -38,6 +38,8 @@ export const EngineWebView = memo(function EngineWebView({ transport }: EngineWe
         ref={setWebView}
         source={SOURCE}
         originWhitelist={ORIGIN_WHITELIST}
+        // Otherwise iOS restores the launch's status bar style whenever a system window appears.
+        autoManageStatusBarEnabled={false}
         onShouldStartLoadWithRequest={isEnginePage}
         onMessage={event => listener.onMessage(event.nativeEvent.data)}
         onError={listener.onLoadError}

@@ -84,6 +84,12 @@ describe('EngineWebView', () => {
     expect(client.statusStore.getState()).toEqual({ state: 'unavailable', cause: 'loadFailed' });
   });
 
+  it('does not manage the status bar', () => {
+    renderEngine();
+
+    expect(getWebView().props.autoManageStatusBarEnabled).toBe(false);
+  });
+
   it.each([
     ['about:blank', true],
     ['https://example.com/', false],

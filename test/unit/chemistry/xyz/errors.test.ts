@@ -71,7 +71,7 @@ it('does not take atoms from the second frame to complete the first', () => {
 });
 
 it('accepts two atoms exactly 0.5 Å apart', () => {
-  expect(getErrors('2\n\nH 0.2 0 0\nH 0.7 0 0')).toEqual([]);
+  expect(getErrors('3\n\nH 0 0.2 0\nH 0 0.7 0\nH 5 0 0')).toEqual([]);
 });
 
 it.each(['\n', '\r\n', '\r'])('counts blank lines that end in %j in line numbers', lineBreak => {

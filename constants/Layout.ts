@@ -1,4 +1,4 @@
-export const SPACING = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const SPACING = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
 export const RADII = { button: 10, tile: 12, card: 16, chip: 16, sheet: 20, pill: 25 } as const;
 

@@ -19,5 +19,5 @@ export const TEXT_STYLES = {
 } as const;
 export type TextVariant = keyof typeof TEXT_STYLES;
 
-/** Upper bounds for the system's text size setting: running text, and text inside a control. */
-export const MAX_FONT_SCALE = { content: 2, control: 1.3 } as const;
+/** Upper bounds for the system's text size setting. A fixed area has little room to grow. */
+export const MAX_FONT_SCALE = { content: 2, fixedArea: 1.3, control: 1.15 } as const;

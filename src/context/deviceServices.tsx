@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { EngineWebView } from '@/src/engine/webview/EngineWebView';
 import { WebViewTransport } from '@/src/engine/webview/WebViewTransport';
@@ -9,7 +10,8 @@ import type { FileService, Services } from './services';
 
 const deviceFiles: FileService = {
   async pickFile() {
-    const result = await getDocumentAsync({ copyToCacheDirectory: true });
+    // Android reads the content URI in place, so an oversized file is refused without a copy.
+    const result = await getDocumentAsync({ copyToCacheDirectory: Platform.OS === 'ios' });
     if (result.canceled) {
       return null;
     }

@@ -1,6 +1,7 @@
 import { act } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import type { PropsWithChildren, ReactElement } from 'react';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import { createFakePotential } from '@/dev/potential.fake';
 import { ToastHost } from '@/src/components/ui/ToastHost';
@@ -18,6 +19,12 @@ interface RenderOptions {
 /** Advances the fake timers, which rendering turns on, and flushes promises and React updates. */
 export async function advanceTime(durationMs: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Reports `appState` to every `AppState` listener. */
+export function emitAppState(appState: AppStateStatus): void {
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  act(() => calls.forEach(([, listener]) => listener(appState)));
 }
 
 /** Renders `routes` under the app's providers. Returns the services and the router's state. */

@@ -3,7 +3,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/Layout';
 
-import { ModalLayer, ModalWindow } from './ModalLayer';
+import { ModalLayer } from './ModalLayer';
+import { ModalWindow } from './ModalWindow';
 import { SheetPanel, type SheetProps } from './SheetPanel';
 import { useSheetMotion } from './useSheetMotion';
 

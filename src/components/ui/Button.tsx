@@ -8,14 +8,13 @@ import { Icon, type IconName } from './Icon';
 import { SpringPressable } from './SpringPressable';
 import { ControlText } from './Text';
 
-type ButtonVariant = 'primary' | 'secondary' | 'tinted' | 'destructive' | 'plain';
+type ButtonVariant = 'primary' | 'secondary' | 'tinted' | 'destructive';
 
-const VARIANT_COLORS: Record<ButtonVariant, { fill?: ColorName; content: ColorName }> = {
+const VARIANT_COLORS: Record<ButtonVariant, { fill: ColorName; content: ColorName }> = {
   primary: { fill: 'primary', content: 'textOnFill' },
   secondary: { fill: 'raised', content: 'text' },
   tinted: { fill: 'accentTint', content: 'accentText' },
   destructive: { fill: 'error', content: 'textOnFill' },
-  plain: { content: 'accentText' },
 };
 
 const SMALL_HEIGHT = 36;
@@ -58,7 +57,7 @@ export function Button({
         styles.button,
         styles[shape],
         isSmall && styles.small,
-        fill && { backgroundColor: colors[fill] },
+        { backgroundColor: colors[fill] },
         style,
       ]}
       {...props}

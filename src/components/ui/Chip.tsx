@@ -54,7 +54,13 @@ export function Chip({
   const content = (
     <>
       {icon && <Icon name={icon} size={14} color={contentColor} />}
-      <ControlText variant="label" font="medium" color={contentColor} style={styles.label}>
+      <ControlText
+        adjustsFontSizeToFit
+        variant="label"
+        font="medium"
+        color={contentColor}
+        style={styles.label}
+      >
         {label}
       </ControlText>
     </>

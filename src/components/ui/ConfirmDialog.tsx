@@ -6,15 +6,15 @@ import { RADII, SPACING } from '@/constants/Layout';
 import { useTheme } from '@/src/context/theme';
 
 import { Button } from './Button';
-import { ModalLayer, ModalWindow } from './ModalLayer';
-import { Text } from './Text';
+import { ModalLayer } from './ModalLayer';
+import { ModalWindow } from './ModalWindow';
+import { FixedTextArea, Text } from './Text';
 
 interface ConfirmDialogProps {
   isOpen: boolean;
   title: string;
   message?: string;
   confirmLabel: string;
-  cancelLabel?: string;
   isDestructive?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
@@ -27,7 +27,6 @@ export function ConfirmDialog({
   title,
   message,
   confirmLabel,
-  cancelLabel = 'Cancel',
   isDestructive,
   onConfirm,
   onCancel,
@@ -50,18 +49,15 @@ export function ConfirmDialog({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
-            <Text role="heading" variant="heading">
-              {title}
-            </Text>
-            {message !== undefined && <Text color="textMuted">{message}</Text>}
-            {children}
+            <FixedTextArea>
+              <Text role="heading" variant="heading">
+                {title}
+              </Text>
+              {message !== undefined && <Text color="textMuted">{message}</Text>}
+              {children}
+            </FixedTextArea>
             <View style={styles.actions}>
-              <Button
-                label={cancelLabel}
-                variant="secondary"
-                onPress={onCancel}
-                style={styles.action}
-              />
+              <Button label="Cancel" variant="secondary" onPress={onCancel} style={styles.action} />
               <Button
                 label={confirmLabel}
                 variant={isDestructive ? 'destructive' : 'primary'}

@@ -1,4 +1,4 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Circle, G } from 'react-native-svg';
 
 import { SPACING } from '@/constants/Layout';
@@ -39,6 +39,15 @@ export function EmptyState({ icon, title, message, action, style }: EmptyStatePr
   );
 }
 
+/** An `EmptyState` that fills its parent, and scrolls when it does not fit. */
+export function ScrollingEmptyState(props: EmptyStateProps) {
+  return (
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.scrollContent}>
+      <EmptyState {...props} />
+    </ScrollView>
+  );
+}
+
 function Emblem({ icon }: { icon: IconName }) {
   const { accent } = useTheme().colors;
 
@@ -65,6 +74,7 @@ const styles = StyleSheet.create({
     padding: SPACING.xl,
     pointerEvents: 'box-none',
   },
+  scrollContent: { flexGrow: 1 },
   description: { maxWidth: 300, alignItems: 'center', gap: SPACING.sm, pointerEvents: 'none' },
   emblem: {
     width: EMBLEM_SIZE,

@@ -26,7 +26,7 @@ interface LineChartProps {
   accessibilityLabel: string;
   /** Defaults to the range of the points. */
   xRange?: NumericRange;
-  /** Labels the x axis, with this unit after the last tick. */
+  /** Labels the x axis, with this unit after the first tick. */
   xUnit?: string;
   /** The y axis spans at least this much, so that a flat curve stays flat. */
   minYSpan?: number;
@@ -116,8 +116,8 @@ export function LineChart({
               </G>
             ))}
             {xTicks.map(({ value, label }, index) => {
-              const text = index === xTicks.length - 1 ? `${label} ${xUnit}` : label;
-              const centeredX = scaleX(value) - (label.length * CHARACTER_WIDTH) / 2;
+              const text = index === 0 ? `${label} ${xUnit}` : label;
+              const centeredX = scaleX(value) - (text.length * CHARACTER_WIDTH) / 2;
               const x = Math.min(centeredX, width - text.length * CHARACTER_WIDTH);
               return (
                 <SvgText key={label} x={x} y={height - 3}>

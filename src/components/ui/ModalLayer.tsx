@@ -1,40 +1,18 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/Layout';
 import { useTheme } from '@/src/context/theme';
 
-import { ModalToastHost } from './ToastHost';
+import { LocalToastHost } from './ToastHost';
 
-interface ModalWindowProps {
+interface ModalLayerProps {
   onDismiss: () => void;
-  children: ReactNode;
-}
-
-/**
- * A transparent native window above the app. Android's back button calls `onDismiss`.
- * It has no native transition, because iOS cannot present one modal while another animates out.
- */
-export function ModalWindow({ onDismiss, children }: ModalWindowProps) {
-  return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={onDismiss}
-    >
-      <GestureHandlerRootView>{children}</GestureHandlerRootView>
-    </Modal>
-  );
-}
-
-interface ModalLayerProps extends ModalWindowProps {
   contentPosition: 'center' | 'flex-end';
   scrimStyle?: ComponentProps<typeof Animated.View>['style'];
+  children: ReactNode;
 }
 
 /** Dims the screen and keeps `children` clear of the keyboard, the status bar and a notch. */
@@ -43,20 +21,36 @@ export function ModalLayer({ onDismiss, contentPosition, scrimStyle, children }:
   const insets = useSafeAreaInsets();
   const contentLayout = {
     justifyContent: contentPosition,
-    paddingTop: insets.top + SPACING.md,
+    paddingTop: insets.top + SPACING.sm,
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
+
+  // A tap that is meant to close the keyboard must not discard the typed text.
+  function handleScrimPress() {
+    if (Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    } else {
+      onDismiss();
+    }
+  }
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <Animated.View
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimStyle]}
       >
-        <Pressable aria-hidden testID="scrim" onPress={onDismiss} style={styles.scrimButton} />
+        <Pressable
+          aria-hidden
+          testID="scrim"
+          onPress={handleScrimPress}
+          style={styles.scrimButton}
+        />
       </Animated.View>
-      <View style={[styles.content, contentLayout]}>{children}</View>
-      <ModalToastHost />
+      <View style={[styles.content, contentLayout]}>
+        {children}
+        <LocalToastHost />
+      </View>
     </KeyboardAvoidingView>
   );
 }

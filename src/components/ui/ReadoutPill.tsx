@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, Text as NativeText, useWindowDimensions } from 'react-native';
 
 import { READOUT_GRADIENTS } from '@/constants/Colors';
-import { RADII } from '@/constants/Layout';
+import { MAX_CONTENT_WIDTH, RADII } from '@/constants/Layout';
 import { FONT_FAMILIES } from '@/constants/Typography';
 import { useTheme } from '@/src/context/theme';
 
@@ -18,6 +18,13 @@ interface ReadoutPillProps {
   temperatureK: number;
 }
 
+function selectFontSize(windowWidth: number): number {
+  if (windowWidth < NARROW_WINDOW_WIDTH) {
+    return 11;
+  }
+  return windowWidth < MAX_CONTENT_WIDTH ? 12 : 16;
+}
+
 function formatEnergy(energyEv: number): string {
   const magnitude = Math.abs(energyEv).toFixed(3);
   return energyEv < 0 && Number(magnitude) > 0 ? `−${magnitude}` : magnitude;
@@ -26,7 +33,7 @@ function formatEnergy(energyEv: number): string {
 /** The header's live readout: "E −123.456 eV · t 1.250 ps · T 302 K". */
 export function ReadoutPill({ energyEv, timePs, temperatureK }: ReadoutPillProps) {
   const { colors, scheme } = useTheme();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const fontSize = selectFontSize(useWindowDimensions().width);
   const energy = energyEv === null ? '–' : formatEnergy(energyEv);
   const time = timePs.toFixed(3);
   const temperature = temperatureK.toFixed(0);
@@ -43,7 +50,7 @@ export function ReadoutPill({ energyEv, timePs, temperatureK }: ReadoutPillProps
         accessibilityLabel={`Energy ${energy} electronvolts, time ${time} picoseconds, ${temperature} kelvin`}
         adjustsFontSizeToFit
         variant="monoSmall"
-        style={[styles.text, isNarrow && styles.narrowText]}
+        style={[styles.text, { fontSize }]}
       >
         <NativeText style={[styles.symbol, { color: colors.accentText }]}>E</NativeText>
         {` ${energy} eV · `}
@@ -65,6 +72,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.sheet,
   },
   text: { letterSpacing: -0.6 },
-  narrowText: { fontSize: 10.5 },
   symbol: { fontFamily: FONT_FAMILIES.monoBold },
 });

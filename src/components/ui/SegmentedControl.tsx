@@ -43,7 +43,11 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && { backgroundColor: colors.card }]}
           >
-            <ControlText variant="label" font={isSelected ? 'bold' : 'regular'}>
+            <ControlText
+              adjustsFontSizeToFit
+              variant="label"
+              font={isSelected ? 'bold' : 'regular'}
+            >
               {option.label}
             </ControlText>
           </SpringPressable>

@@ -1,15 +1,30 @@
 import NativeSlider from '@react-native-community/slider';
 import { LinearGradient } from 'expo-linear-gradient';
-import { useState } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { clamp } from 'react-native-reanimated';
+import {
+  StyleSheet,
+  View,
+  type AccessibilityActionEvent,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { SHADOWS, type Gradient } from '@/constants/Colors';
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE } from '@/constants/Layout';
+import { clampToRange } from '@/src/chemistry/limits';
 import { useTheme } from '@/src/context/theme';
 
 const TRACK_HEIGHT = 6;
 const THUMB_SIZE = 22;
+
+/**
+ * The native slider always runs from 0 to this position. iOS clamps a new value to the previous
+ * maximum, so its thumb would go astray whenever `max` grows.
+ */
+const MAX_POSITION = 300;
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+/** A screen reader crosses the range in this many actions. */
+const ACCESSIBILITY_ACTION_COUNT = 30;
 
 interface SliderProps {
   value: number;
@@ -18,7 +33,7 @@ interface SliderProps {
   step?: number;
   onChange: (value: number) => void;
   onSlidingStart?: () => void;
-  onSlidingComplete?: (value: number) => void;
+  onSlidingComplete?: () => void;
   /** Spans the whole track and shows up to the thumb. Defaults to the accent colour. */
   gradient?: Gradient;
   disabled?: boolean;
@@ -30,62 +45,83 @@ interface SliderProps {
 
 /**
  * A controlled slider. Android ignores the native slider's track images, so the track and thumb
- * are drawn behind a transparent native slider, which handles touch and accessibility.
+ * are drawn behind a transparent native slider, which handles touch.
  */
 export function Slider({
   value,
   min,
   max,
+  step,
   onChange,
   gradient,
   disabled,
+  accessibilityLabel,
   valueText,
   style,
   ...props
 }: SliderProps) {
   const { colors } = useTheme();
-  const [width, setWidth] = useState(THUMB_SIZE);
-  const fraction = max > min ? clamp((value - min) / (max - min), 0, 1) : 0;
-  const thumbOffset = fraction * (width - THUMB_SIZE);
+  const fraction = max > min ? (clampToRange(value, { min, max }) - min) / (max - min) : 0;
+  const position = Math.round(fraction * MAX_POSITION);
+  const thumbOffset = `${100 * fraction}%` as const;
 
-  // The library can echo a change of the `value` prop as an event.
-  function handleValueChange(nextValue: number) {
+  function reportValue(rawValue: number) {
+    const steppedValue = step ? min + step * Math.round((rawValue - min) / step) : rawValue;
+    const nextValue = clampToRange(steppedValue, { min, max });
     if (nextValue !== value) {
       onChange(nextValue);
     }
   }
 
+  // The library can echo a change of its `value` prop as an event.
+  function handlePositionChange(nextPosition: number) {
+    if (nextPosition !== position) {
+      reportValue(min + ((max - min) * nextPosition) / MAX_POSITION);
+    }
+  }
+
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
+    const increment = Math.max(step ?? 0, (max - min) / ACCESSIBILITY_ACTION_COUNT);
+    reportValue(nativeEvent.actionName === 'increment' ? value + increment : value - increment);
+  }
+
   return (
     <View
-      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      accessible
+      accessibilityRole="adjustable"
+      accessibilityLabel={accessibilityLabel}
+      aria-valuetext={valueText}
+      aria-disabled={disabled}
+      accessibilityActions={disabled ? [] : ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={handleAccessibilityAction}
       style={[styles.container, disabled && styles.disabled, style]}
     >
-      <View style={[styles.track, { backgroundColor: colors.track }]}>
-        <View style={[styles.fill, { width: thumbOffset + THUMB_SIZE / 2 }]}>
-          <LinearGradient
-            colors={gradient ?? [colors.accent, colors.accent]}
-            start={{ x: 0, y: 0 }}
-            end={{ x: 1, y: 0 }}
-            style={{ width, height: TRACK_HEIGHT }}
-          />
-        </View>
-      </View>
-      <View style={[styles.thumb, { left: thumbOffset, backgroundColor: colors.thumb }]} />
-      <NativeSlider
-        tapToSeek
-        value={value}
-        minimumValue={min}
-        maximumValue={max}
-        onValueChange={handleValueChange}
-        disabled={disabled}
-        accessibilityValue={{ text: valueText }}
-        minimumTrackTintColor="transparent"
-        maximumTrackTintColor="transparent"
-        thumbTintColor="transparent"
-        thumbSize={THUMB_SIZE}
-        style={styles.input}
-        {...props}
+      <LinearGradient
+        colors={gradient ?? [colors.accent, colors.accent]}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 0 }}
+        style={styles.fill}
       />
+      <View style={styles.thumbRange}>
+        <View style={[styles.remainder, { left: thumbOffset, backgroundColor: colors.track }]} />
+        <View style={[styles.thumb, { left: thumbOffset, backgroundColor: colors.thumb }]} />
+      </View>
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        <NativeSlider
+          tapToSeek
+          value={position}
+          maximumValue={MAX_POSITION}
+          step={1}
+          onValueChange={handlePositionChange}
+          disabled={disabled}
+          minimumTrackTintColor="transparent"
+          maximumTrackTintColor="transparent"
+          thumbTintColor="transparent"
+          thumbSize={THUMB_SIZE}
+          style={styles.input}
+          {...props}
+        />
+      </View>
     </View>
   );
 }
@@ -93,8 +129,21 @@ export function Slider({
 const styles = StyleSheet.create({
   container: { height: MIN_TOUCH_SIZE, justifyContent: 'center' },
   disabled: { opacity: DISABLED_OPACITY },
-  track: { height: TRACK_HEIGHT, borderRadius: TRACK_HEIGHT / 2, overflow: 'hidden' },
-  fill: { position: 'absolute', overflow: 'hidden' },
+  fill: { height: TRACK_HEIGHT, marginRight: THUMB_SIZE / 2, borderRadius: TRACK_HEIGHT / 2 },
+  thumbRange: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    right: THUMB_SIZE,
+    justifyContent: 'center',
+  },
+  remainder: {
+    position: 'absolute',
+    right: -THUMB_SIZE,
+    height: TRACK_HEIGHT,
+    borderRadius: TRACK_HEIGHT / 2,
+  },
   thumb: {
     position: 'absolute',
     width: THUMB_SIZE,
@@ -102,5 +151,5 @@ const styles = StyleSheet.create({
     borderRadius: THUMB_SIZE / 2,
     boxShadow: SHADOWS.thumb,
   },
-  input: { position: 'absolute', left: 0, right: 0, height: MIN_TOUCH_SIZE },
+  input: { height: MIN_TOUCH_SIZE },
 });

@@ -1,3 +1,4 @@
+import { createContext, use, type PropsWithChildren } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorName } from '@/constants/Colors';
@@ -17,13 +18,24 @@ export interface TextProps extends NativeTextProps {
   font?: FontName;
 }
 
+const MaxFontScaleContext = createContext<number>(MAX_FONT_SCALE.content);
+
+/** Limits large text inside it, for an area with little room to grow. */
+export function FixedTextArea({ children }: PropsWithChildren) {
+  return <MaxFontScaleContext value={MAX_FONT_SCALE.fixedArea}>{children}</MaxFontScaleContext>;
+}
+
 export function Text({ variant = 'body', color = 'text', font, style, ...props }: TextProps) {
   const { colors } = useTheme();
+  const maxFontScale = use(MaxFontScaleContext);
+  const { lineHeight, ...fontStyle } = TEXT_STYLES[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE.content}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
-        TEXT_STYLES[variant],
+        fontStyle,
+        // iOS shrinks text to 4 pt when rounding leaves its frame lower than a fixed line height.
+        props.adjustsFontSizeToFit ? { includeFontPadding: false } : { lineHeight },
         { color: colors[color] },
         font && { fontFamily: FONT_FAMILIES[font] },
         style,

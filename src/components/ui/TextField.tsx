@@ -7,7 +7,7 @@ import { useTheme } from '@/src/context/theme';
 import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
 
-interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
   /** Leaves `label` to screen readers only. */
   isLabelHidden?: boolean;

@@ -16,7 +16,7 @@ export function TextInput({ isMonospace, style, ...props }: TextInputProps) {
   return (
     <NativeTextInput
       keyboardAppearance={scheme}
-      maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+      maxFontSizeMultiplier={MAX_FONT_SCALE.fixedArea}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.accent}
       style={[styles.input, { fontFamily, fontSize, color: colors.text }, style]}

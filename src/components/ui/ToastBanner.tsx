@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
-import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
+import Animated, { FadeInDown, FadeOutDown } from 'react-native-reanimated';
 
 import { SHADOWS, type ColorName } from '@/constants/Colors';
 import { RADII, SPACING } from '@/constants/Layout';
@@ -38,9 +38,9 @@ export function ToastBanner({ toast }: { toast: Toast }) {
   return (
     <Animated.View
       testID="toast"
-      entering={FadeInUp.duration(200)}
-      exiting={FadeOutUp.duration(150)}
-      style={[styles.banner, { backgroundColor: colors.toast }]}
+      entering={FadeInDown.duration(200)}
+      exiting={FadeOutDown.duration(150)}
+      style={[styles.banner, { backgroundColor: colors.toast, borderColor: colors.overlayBorder }]}
     >
       <Pressable role="alert" onPress={dismissToast} style={styles.body}>
         <Icon size={18} {...TONE_ICONS[tone]} />
@@ -70,6 +70,7 @@ const styles = StyleSheet.create({
     minHeight: 48,
     flexDirection: 'row',
     borderRadius: RADII.card,
+    borderWidth: 1,
     boxShadow: SHADOWS.floating,
   },
   body: {

@@ -1,5 +1,6 @@
-import { useEffect, useId } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useId } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
@@ -8,44 +9,56 @@ import { useToastStore } from '@/src/store/toast';
 
 import { ToastBanner } from './ToastBanner';
 
-/** The open modals, topmost last. */
-const useModalStore = create<{ modalIds: string[] }>(() => ({ modalIds: [] }));
+/** In pt above the safe area: clears the tab bar or a row of footer buttons. */
+const BOTTOM_OFFSET = 72;
 
-/** Shows the current toast, unless another modal covers this host. The root's has no `modalId`. */
-export function ToastHost({ modalId }: { modalId?: string }) {
+/** The local hosts on the focused screen, topmost last. */
+const useHostStore = create<{ hostIds: string[] }>(() => ({ hostIds: [] }));
+
+interface ToastHostProps {
+  /** The root's host has none. */
+  hostId?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Shows the current toast near the bottom of its parent, unless a later host has taken over. */
+export function ToastHost({ hostId, style }: ToastHostProps) {
   const toast = useToastStore(state => state.toast);
-  const isTopmost = useModalStore(({ modalIds }) => modalIds.at(-1) === modalId);
-  const insets = useSafeAreaInsets();
-
+  const isTopmost = useHostStore(({ hostIds }) => hostIds.at(-1) === hostId);
+  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
   return (
-    <View style={[styles.host, { top: insets.top + SPACING.xxs }]}>
+    <View style={[styles.host, { bottom }, style]}>
       {isTopmost && toast && <ToastBanner toast={toast} />}
     </View>
   );
 }
 
-/** A native modal covers the root's host, so each modal mounts one of these. */
-export function ModalToastHost() {
-  const modalId = useId();
+/**
+ * Replaces the root's host while its screen has the focus: in a native modal, which covers the
+ * root, or on a screen whose controls lie under the root's host.
+ */
+export function LocalToastHost({ style }: Pick<ToastHostProps, 'style'>) {
+  const hostId = useId();
 
-  useEffect(() => {
-    useModalStore.setState(({ modalIds }) => ({ modalIds: [...modalIds, modalId] }));
-    return () => {
-      useModalStore.setState(({ modalIds }) => ({
-        modalIds: modalIds.filter(id => id !== modalId),
-      }));
-    };
-  }, [modalId]);
+  useFocusEffect(
+    useCallback(() => {
+      useHostStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
+      return () => {
+        useHostStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter(id => id !== hostId) }));
+      };
+    }, [hostId])
+  );
 
-  return <ToastHost modalId={modalId} />;
+  return <ToastHost hostId={hostId} style={style} />;
 }
 
 const styles = StyleSheet.create({
   host: {
     position: 'absolute',
-    left: SPACING.sm,
-    right: SPACING.sm,
+    left: 0,
+    right: 0,
     alignItems: 'center',
+    paddingHorizontal: SPACING.lg,
     pointerEvents: 'box-none',
   },
 });

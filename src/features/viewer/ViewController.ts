@@ -113,12 +113,8 @@ export class ViewController implements CameraHandle {
   }
 
   fitView(): void {
-    this.followAtoms(null);
+    this.sceneStore?.setState({ followedAtoms: null });
     this.framer.fitScene(this.scene);
-  }
-
-  followAtoms(atomIndices: readonly number[] | null): void {
-    this.sceneStore?.setState({ followedAtoms: atomIndices });
   }
 
   alignWithAxes(): void {

@@ -77,8 +77,6 @@ export interface InputOptions {
 export interface CameraHandle {
   /** Eases to show the box, or all atoms when there is none. Resets the zoom and stops following. */
   fitView(): void;
-  /** Keeps the camera on `atomIndices` as they move. `null` returns to the whole system. */
-  followAtoms(atomIndices: readonly number[] | null): void;
   /** Turns the camera so that x points right and y up. */
   alignWithAxes(): void;
   /** Returns the point in Å at the centre of the view. */

@@ -89,16 +89,58 @@ describe('SegmentedControl', () => {
 });
 
 describe('Slider', () => {
-  it('reports the value of the native slider', async () => {
+  async function renderSlider(value: number) {
     const onChange = jest.fn();
     await renderScreen(
-      <Slider accessibilityLabel="Temperature" value={300} min={0} max={3000} onChange={onChange} />
+      <Slider
+        accessibilityLabel="Time"
+        value={value}
+        min={0}
+        max={900}
+        step={2}
+        onChange={onChange}
+      />
     );
+    return onChange;
+  }
 
-    fireEvent(screen.UNSAFE_getByType(NativeSlider), 'valueChange', 2500);
+  function moveNativeThumb(fraction: number) {
+    const nativeSlider = screen.UNSAFE_getByType(NativeSlider);
+    fireEvent(nativeSlider, 'valueChange', Math.round(fraction * nativeSlider.props.maximumValue));
+  }
 
-    expect(onChange).toHaveBeenCalledWith(2500);
+  it('reports the step nearest to the native thumb', async () => {
+    const onChange = await renderSlider(0);
+
+    moveNativeThumb(0.5);
+
+    expect(onChange).toHaveBeenCalledWith(450);
   });
+
+  it('ignores an echo of its own position', async () => {
+    const onChange = await renderSlider(446);
+
+    moveNativeThumb(446 / 900);
+
+    expect(onChange).not.toHaveBeenCalled();
+  });
+
+  it.each([
+    ['increment', 300, 330],
+    ['decrement', 300, 270],
+    ['increment', 890, 900],
+  ])(
+    'answers the screen reader action %s at %d with %d',
+    async (actionName, value, expectedValue) => {
+      const onChange = await renderSlider(value);
+
+      fireEvent(screen.getByLabelText('Time'), 'accessibilityAction', {
+        nativeEvent: { actionName },
+      });
+
+      expect(onChange).toHaveBeenCalledWith(expectedValue);
+    }
+  );
 });
 
 describe('TextField', () => {

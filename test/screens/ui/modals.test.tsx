@@ -1,10 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { Keyboard, Modal } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { BottomSheet } from '@/src/components/ui/BottomSheet';
 import { ConfirmDialog } from '@/src/components/ui/ConfirmDialog';
 import { InlineSheet } from '@/src/components/ui/InlineSheet';
+import { ModalWindow } from '@/src/components/ui/ModalWindow';
 import { Text } from '@/src/components/ui/Text';
 import { advanceTime, renderScreen } from '@/test/support/render';
 
@@ -47,6 +48,16 @@ describe('BottomSheet', () => {
     expect(onClose).toHaveBeenCalledTimes(1);
   });
 
+  it('stays open when a tap on the scrim closes the keyboard', async () => {
+    const onClose = await renderSheet();
+    jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
+
+    fireEvent.press(screen.getByTestId('scrim', { hidden: true }));
+    await advanceTime(SLIDE_DURATION_MS);
+
+    expect(onClose).not.toHaveBeenCalled();
+  });
+
   it('stays open after a short, slow drag', async () => {
     const onClose = await renderSheet();
 
@@ -54,6 +65,24 @@ describe('BottomSheet', () => {
     await advanceTime(SLIDE_DURATION_MS);
 
     expect(onClose).not.toHaveBeenCalled();
+  });
+});
+
+describe('ModalWindow', () => {
+  it('shares its native window with a dialog inside it', async () => {
+    await renderScreen(
+      <ModalWindow onDismiss={jest.fn()}>
+        <ConfirmDialog
+          isOpen
+          title="Rename"
+          confirmLabel="Rename"
+          onConfirm={jest.fn()}
+          onCancel={jest.fn()}
+        />
+      </ModalWindow>
+    );
+
+    expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
   });
 });
 

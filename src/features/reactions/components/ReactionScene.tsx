@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import { SPACING } from '@/constants/Layout';
 import { Chip } from '@/src/components/ui/Chip';
+import { FixedTextArea } from '@/src/components/ui/Text';
 import { useScreenLayout } from '@/src/components/ui/useScreenLayout';
 import { MoleculeView } from '@/src/features/viewer/components/MoleculeView';
 import type { CameraHandle } from '@/src/features/viewer/types';
@@ -57,7 +58,9 @@ export function ReactionScene({ player, onOpenInWorkspace }: ReactionSceneProps)
           hasSidePanel && { marginLeft: insets.left, marginBottom: insets.bottom },
         ]}
       >
-        <StepStatus player={player} />
+        <FixedTextArea>
+          <StepStatus player={player} />
+        </FixedTextArea>
         <View style={styles.actions}>
           <Chip
             variant="overlay"

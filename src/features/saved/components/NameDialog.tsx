@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/Layout';
 import { ConfirmDialog } from '@/src/components/ui/ConfirmDialog';
+import { DialogTextField } from '@/src/components/ui/DialogTextField';
 import { Text } from '@/src/components/ui/Text';
-import { TextField } from '@/src/components/ui/TextField';
 import {
   countNameCharacters,
   MAX_NAME_LENGTH,
@@ -56,15 +56,13 @@ export function NameDialog({ initialName = '', onSubmit, onClose, ...texts }: Na
   return (
     <ConfirmDialog isOpen onConfirm={submitName} onCancel={onClose} {...texts}>
       <View style={styles.field}>
-        <TextField
+        <DialogTextField
           label="Name"
           value={name}
           error={error}
           onChangeText={changeName}
           onSubmitEditing={submitName}
-          autoFocus
           autoComplete="off"
-          selectTextOnFocus
           returnKeyType="done"
           submitBehavior="submit"
         />

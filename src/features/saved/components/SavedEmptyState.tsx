@@ -1,32 +1,25 @@
 import { router } from 'expo-router';
-import { ScrollView, StyleSheet } from 'react-native';
 
-import { EmptyState } from '@/src/components/ui/EmptyState';
+import { ScrollingEmptyState } from '@/src/components/ui/EmptyState';
 import { useWorkspaceStore } from '@/src/store/workspace';
 
 export function SavedEmptyState({ onSave }: { onSave: () => void }) {
   const hasAtoms = useWorkspaceStore(state => state.system.atoms.length > 0);
 
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-      <EmptyState
-        icon="bookmark"
-        title="No saved structures yet."
-        message="Keep a set-up here with its charge, box and temperature, ready for your next lesson."
-        action={
-          hasAtoms
-            ? { label: 'Save your structure', icon: 'plus', onPress: onSave }
-            : {
-                label: 'Build a structure',
-                trailingIcon: 'arrow-right',
-                onPress: () => router.navigate('/'),
-              }
-        }
-      />
-    </ScrollView>
+    <ScrollingEmptyState
+      icon="bookmark"
+      title="No saved structures yet."
+      message="Keep a set-up here with its charge, box and temperature, ready for your next lesson."
+      action={
+        hasAtoms
+          ? { label: 'Save your structure', icon: 'plus', onPress: onSave }
+          : {
+              label: 'Build a structure',
+              trailingIcon: 'arrow-right',
+              onPress: () => router.navigate('/'),
+            }
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
-});

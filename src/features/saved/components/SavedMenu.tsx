@@ -7,6 +7,7 @@ import { formatAtomCount } from '@/src/chemistry/labels';
 import { BottomSheet } from '@/src/components/ui/BottomSheet';
 import { ConfirmDialog } from '@/src/components/ui/ConfirmDialog';
 import { ListRow } from '@/src/components/ui/ListRow';
+import { ModalWindow } from '@/src/components/ui/ModalWindow';
 import { Text } from '@/src/components/ui/Text';
 import { readAtomCount, type SavedStructure } from '@/src/storage/savedStructures';
 import { showToast } from '@/src/store/toast';
@@ -19,8 +20,21 @@ import { SavedTile } from './SavedTile';
 
 const PREVIEW_SIZE = 96;
 
+interface SavedMenuProps {
+  saved: SavedStructure;
+  onClose: () => void;
+}
+
 /** The sheet of actions for one saved structure, and the dialogs that they lead to. */
-export function SavedMenu({ saved, onClose }: { saved: SavedStructure; onClose: () => void }) {
+export function SavedMenu(props: SavedMenuProps) {
+  return (
+    <ModalWindow onDismiss={props.onClose}>
+      <MenuContent {...props} />
+    </ModalWindow>
+  );
+}
+
+function MenuContent({ saved, onClose }: SavedMenuProps) {
   const [dialog, setDialog] = useState<'rename' | 'delete' | null>(null);
 
   function handleLoad() {

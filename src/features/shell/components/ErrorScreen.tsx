@@ -1,6 +1,6 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 
-import { EmptyState } from '@/src/components/ui/EmptyState';
+import { ScrollingEmptyState } from '@/src/components/ui/EmptyState';
 import { useTheme } from '@/src/context/theme';
 
 /** Replaces the routes after a render error. The stores live outside React, so they survive it. */
@@ -8,7 +8,7 @@ export function ErrorScreen({ retry }: ErrorBoundaryProps) {
   const { colors } = useTheme();
 
   return (
-    <EmptyState
+    <ScrollingEmptyState
       icon="alert-triangle"
       title="Something went wrong"
       message="This screen could not be shown. Your atoms and saved structures are safe."

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 
-import { EmptyState } from '@/src/components/ui/EmptyState';
+import { ScrollingEmptyState } from '@/src/components/ui/EmptyState';
 import { ScreenHeader } from '@/src/components/ui/ScreenHeader';
 
 export function NotFoundScreen() {
   return (
     <>
       <ScreenHeader title="Bondfire" />
-      <EmptyState
+      <ScrollingEmptyState
         icon="map"
         title="This page doesn’t exist"
         message="The link may be mistyped or out of date."

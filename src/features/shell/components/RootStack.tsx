@@ -18,6 +18,9 @@ const NAVIGATION_THEMES = {
   },
 };
 
+// From iOS 26, a swipe anywhere goes back by default, as would a drag on a 3D view or a scrubber.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function RootStack() {
   const { scheme, colors } = useTheme();
 
@@ -29,7 +32,7 @@ export function RootStack() {
   return (
     <ThemeProvider value={NAVIGATION_THEMES[scheme]}>
       <StatusBar style="auto" />
-      <Stack screenOptions={{ headerShown: false }}>
+      <Stack screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen
           name="xyz"

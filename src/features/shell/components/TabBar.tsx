@@ -1,6 +1,12 @@
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { use } from 'react';
-import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  Animated,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, SPACING } from '@/constants/Layout';
 import { Icon } from '@/src/components/ui/Icon';
@@ -15,10 +21,17 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   const focusedRoute = state.routes[state.index];
 
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    // A hidden bar measures 0, but the screen that hides it still reserves its height.
+    if (layout.height > 0) {
+      reportHeight?.(layout.height);
+    }
+  }
+
   return (
     <Animated.View
       role="tablist"
-      onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
+      onLayout={handleLayout}
       style={[
         styles.bar,
         { backgroundColor: colors.chrome, borderColor: colors.border },
@@ -80,7 +93,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  columnButton: { paddingTop: 5, paddingBottom: 3, gap: 1 },
+  columnButton: { paddingTop: 5, paddingBottom: 4, gap: 2 },
   rowButton: { flexDirection: 'row', gap: 6 },
   icon: {
     width: 44,

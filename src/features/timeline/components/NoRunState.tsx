@@ -1,8 +1,9 @@
-import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SPACING } from '@/constants/Layout';
 import type { ButtonProps } from '@/src/components/ui/Button';
-import { EmptyState } from '@/src/components/ui/EmptyState';
+import { ScrollingEmptyState } from '@/src/components/ui/EmptyState';
+import { useEngineStatus } from '@/src/context/useEngineStatus';
 import { startRun } from '@/src/store/run';
 import { isSimulating, useWorkspaceStore } from '@/src/store/workspace';
 
@@ -14,25 +15,19 @@ interface NoRunStateProps {
 export function NoRunState({ isCompact, onClose }: NoRunStateProps) {
   const hasAtoms = useWorkspaceStore(state => state.system.atoms.length > 0);
   const isBusy = useWorkspaceStore(state => isSimulating(state.run.status));
-  const paddingBottom = useSafeAreaInsets().bottom;
+  const canRun = useEngineStatus().state !== 'unavailable' && !isBusy;
+  const paddingBottom = useSafeAreaInsets().bottom + SPACING.xl;
   const action: ButtonProps = hasAtoms
-    ? { label: 'Start a run', icon: 'play', disabled: isBusy, onPress: () => startRun() }
+    ? { label: 'Start a run', icon: 'play', disabled: !canRun, onPress: () => startRun() }
     : { label: 'Add atoms', icon: 'plus', onPress: onClose };
 
   return (
-    <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
-      <EmptyState
-        icon={isCompact ? undefined : 'activity'}
-        title="No run yet"
-        message="Runs are recorded here. Rewind one, replay its reactions and follow its energy."
-        action={action}
-        style={styles.emptyState}
-      />
-    </ScrollView>
+    <ScrollingEmptyState
+      icon={isCompact ? undefined : 'activity'}
+      title="No run yet"
+      message="Runs are recorded here. Rewind one, replay its reactions and follow its energy."
+      action={action}
+      style={{ paddingTop: 0, paddingBottom }}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
-  emptyState: { paddingTop: 0 },
-});

@@ -79,7 +79,7 @@ export function RecordingChart({
           <View accessible key={label} style={styles.entry}>
             <View style={[styles.dot, { backgroundColor: colors[lineColor] }]} />
             <View style={styles.entryTexts}>
-              <ControlText variant="caption" color={labelColor}>
+              <ControlText adjustsFontSizeToFit variant="caption" color={labelColor}>
                 {label}
               </ControlText>
               <ControlText variant="monoSmall">{formatValue(getValue(cursorPoint))}</ControlText>

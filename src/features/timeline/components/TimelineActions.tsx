@@ -4,6 +4,7 @@ import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/Layout';
 import { Button, type ButtonProps } from '@/src/components/ui/Button';
 import { IconButton } from '@/src/components/ui/IconButton';
 import { useTheme } from '@/src/context/theme';
+import { useEngineStatus } from '@/src/context/useEngineStatus';
 import { pauseRun, startRun } from '@/src/store/run';
 import { useWorkspaceStore, type RunStatus } from '@/src/store/workspace';
 
@@ -16,6 +17,7 @@ import type { RecordingSnapshot } from '../recordingStore';
 export function TimelineActions({ snapshot: { recording } }: { snapshot: RecordingSnapshot }) {
   const { colors } = useTheme();
   const runStatus = useWorkspaceStore(state => state.run.status);
+  const isEngineUnavailable = useEngineStatus().state === 'unavailable';
   const track = usePlaybackStore(state => state.track);
   const isAtStart = usePlaybackStore(state => state.step === state.track?.firstStep);
   const isAtEnd = usePlaybackStore(state => !state.track || state.step === state.track.lastStep);
@@ -40,6 +42,7 @@ export function TimelineActions({ snapshot: { recording } }: { snapshot: Recordi
       />
       <Button
         {...getMainAction(recording, track, runStatus)}
+        disabled={isEngineUnavailable && !track?.event}
         size="small"
         style={styles.mainAction}
       />

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { InlineSheet } from '@/src/components/ui/InlineSheet';
+import { InlineSheet, type SheetHostProps } from '@/src/components/ui/InlineSheet';
 import { SegmentedControl } from '@/src/components/ui/SegmentedControl';
 
 import { useRecording } from '../hooks/useRecording';
@@ -28,20 +27,11 @@ const COMPACT_TABS = [
   { value: 'temperature', label: 'Temp.' },
 ] as const;
 
-interface TimelineSheetProps {
-  isOpen: boolean;
-  onClose: () => void;
-  onHeightChange?: (height: number) => void;
-  /** Fills its parent, as the side panel in landscape and on tablets. */
-  isPanel?: boolean;
-}
-
 /** Keep it mounted while it is closed, because it records the runs. */
-export function TimelineSheet({ isPanel = false, ...sheetProps }: TimelineSheetProps) {
+export function TimelineSheet(sheetProps: SheetHostProps) {
   useRecording();
   const snapshot = useRecordingStore(state => (sheetProps.isOpen ? state.snapshot : null));
   const [selectedTab, setSelectedTab] = useState<TimelineTab>('events');
-  const insets = useSafeAreaInsets();
   const height = Math.min(MAX_HEIGHT, HEIGHT_FRACTION * useWindowDimensions().height);
 
   const isCompact = height < MIN_REGULAR_HEIGHT;
@@ -51,7 +41,7 @@ export function TimelineSheet({ isPanel = false, ...sheetProps }: TimelineSheetP
     <InlineSheet
       {...sheetProps}
       title="Timeline"
-      style={isPanel ? [styles.panel, { paddingRight: insets.right }] : { height }}
+      style={{ height }}
       headerAccessory={
         snapshot && (
           <SegmentedControl
@@ -74,7 +64,6 @@ export function TimelineSheet({ isPanel = false, ...sheetProps }: TimelineSheetP
 }
 
 const styles = StyleSheet.create({
-  panel: { height: '100%', borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
   // The tabs take all the width that the title leaves.
   tabs: { flexBasis: 0, flexGrow: 100, maxWidth: 222 },
 });

@@ -1,4 +1,4 @@
-import { GLView } from 'expo-gl';
+import { GLView, type ExpoWebGLRenderingContext } from 'expo-gl';
 import { useImperativeHandle } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -26,6 +26,20 @@ const CAMERA_ACTIONS: Record<string, (controller: ViewController) => void> = {
 };
 
 const ACCESSIBILITY_ACTIONS = Object.keys(CAMERA_ACTIONS).map(name => ({ name, label: name }));
+
+function attachContext(controller: ViewController, gl: ExpoWebGLRenderingContext): void {
+  try {
+    controller.setRenderer(new SceneRenderer(gl));
+  } catch (error) {
+    controller.setRenderer(null);
+    // A quick tab switch on Android destroys the context while its shaders compile. Every call then
+    // returns undefined, and a new context follows when the view is back on screen.
+    const isContextDestroyed = gl.getError() === undefined;
+    if (!isContextDestroyed) {
+      throw error;
+    }
+  }
+}
 
 /** Draws `sceneStore` in 3D, moves the camera, and reports taps and atom drags in world terms. */
 export function MoleculeView({
@@ -66,7 +80,7 @@ export function MoleculeView({
           <GLView
             collapsable={false}
             msaaSamples={0}
-            onContextCreate={gl => controller.setRenderer(new SceneRenderer(gl))}
+            onContextCreate={gl => attachContext(controller, gl)}
             style={styles.surface}
             testID="molecule-surface"
           />

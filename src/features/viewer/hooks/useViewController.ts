@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { AppState, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { ViewerPalette } from '@/constants/ViewerColors';
@@ -59,6 +59,16 @@ export function useViewController(
 
   // After the options, so that the camera starts at the initial insets without easing.
   useEffect(() => controller.connectStore(sceneStore), [controller, sceneStore]);
+
+  // Android can discard the surface's last frame while the app is in the background.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', appState => {
+      if (appState === 'active') {
+        controller.redrawSurface();
+      }
+    });
+    return () => subscription.remove();
+  }, [controller]);
 
   return controller;
 }

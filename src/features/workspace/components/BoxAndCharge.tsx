@@ -70,7 +70,7 @@ function TileLabel({ children }: { children: string }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm, marginBottom: 6 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginBottom: 6 },
   tile: {
     flexGrow: 1,
     flexShrink: 1,
@@ -86,6 +86,7 @@ const styles = StyleSheet.create({
     height: MIN_TOUCH_SIZE,
     alignItems: 'flex-end',
     justifyContent: 'center',
+    paddingLeft: SPACING.xs,
     paddingRight: SPACING.md,
   },
   underline: { borderBottomWidth: 1 },

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { describeRefusal } from '@/src/chemistry/editing';
 import { BOX_LENGTH_RANGE } from '@/src/chemistry/limits';
 import { ConfirmDialog } from '@/src/components/ui/ConfirmDialog';
-import { TextField } from '@/src/components/ui/TextField';
+import { DialogTextField } from '@/src/components/ui/DialogTextField';
 import { setBoxLength } from '@/src/store/settings';
 
 interface BoxLengthDialogProps {
@@ -42,9 +42,7 @@ export function BoxLengthDialog({ boxLength, onClose }: BoxLengthDialogProps) {
       onConfirm={submitLength}
       onCancel={onClose}
     >
-      <TextField
-        autoFocus
-        selectTextOnFocus
+      <DialogTextField
         isMonospace
         label="Length in Å"
         inputMode="decimal"

@@ -1,35 +1,44 @@
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '@/constants/Layout';
+import { MAX_FONT_SCALE } from '@/constants/Typography';
 import { EmptyState } from '@/src/components/ui/EmptyState';
-import { useScreenLayout } from '@/src/components/ui/useScreenLayout';
 import { useWorkspaceStore } from '@/src/store/workspace';
 
-import { TOOLBAR_INSET } from './Toolbar';
+/** Below this height in pt, the hint drops its icon and moves beside the history rail. */
+const MIN_REGULAR_HEIGHT = 280;
 
-export function EmptyHint() {
+export function EmptyHint({ bottomInset }: { bottomInset: number }) {
   const isEmpty = useWorkspaceStore(state => state.isRestored && state.system.atoms.length === 0);
-  const { hasSidePanel, isShort } = useScreenLayout();
-  const isBesideRail = hasSidePanel && isShort;
-
+  const [height, setHeight] = useState(Infinity);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.fixedArea);
+  const isCompact = height < MIN_REGULAR_HEIGHT * fontScale;
   if (!isEmpty) {
     return null;
   }
   return (
-    <EmptyState
-      icon={isBesideRail ? undefined : 'plus'}
-      title="Pick an element and tap to add an atom, or open Examples"
-      action={{
-        label: 'Examples',
-        accessibilityLabel: 'Open Examples',
-        trailingIcon: 'arrow-right',
-        onPress: () => router.navigate('/examples'),
-      }}
-      style={[
-        StyleSheet.absoluteFill,
-        { right: isBesideRail ? MIN_TOUCH_SIZE : 0, bottom: hasSidePanel ? 0 : TOOLBAR_INSET },
-      ]}
-    />
+    <View
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+      style={[styles.area, { bottom: bottomInset }]}
+    >
+      <EmptyState
+        icon={isCompact ? undefined : 'plus'}
+        title="Pick an element and tap to add an atom, or open Examples"
+        action={{
+          label: 'Examples',
+          accessibilityLabel: 'Open Examples',
+          trailingIcon: 'arrow-right',
+          onPress: () => router.navigate('/examples'),
+        }}
+        style={isCompact && styles.besideRail}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  area: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
+  besideRail: { marginRight: MIN_TOUCH_SIZE },
+});

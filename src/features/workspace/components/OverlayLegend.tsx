@@ -4,12 +4,20 @@ import { ColorLegend } from '@/src/features/viewer/components/ColorLegend';
 import { usePreferencesStore } from '@/src/store/preferences';
 import { useWorkspaceStore } from '@/src/store/workspace';
 
-/** The scale of the speed or charge colours. The element bar explains the element colours. */
+/** In pt, with its gap. */
+const LEGEND_INSET = 56;
+
+/** Returns the height that the legend covers. The element bar explains the element colours. */
+export function useLegendInset(): number {
+  const hasRamp = usePreferencesStore(state => state.colorMode !== 'element');
+  const hasAtoms = useWorkspaceStore(state => state.system.atoms.length > 0);
+  return hasRamp && hasAtoms ? LEGEND_INSET : 0;
+}
+
+/** The scale of the speed or charge colours. */
 export function OverlayLegend() {
   const colorMode = usePreferencesStore(state => state.colorMode);
-  const hasAtoms = useWorkspaceStore(state => state.system.atoms.length > 0);
-
-  if (colorMode === 'element' || !hasAtoms) {
+  if (useLegendInset() === 0) {
     return null;
   }
   return <ColorLegend colorMode={colorMode} elements={[]} style={styles.legend} />;

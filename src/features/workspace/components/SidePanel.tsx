@@ -27,7 +27,12 @@ export function SidePanel({ toolbar, ...paletteProps }: PaletteProps & { toolbar
         { width: sidePanelWidth, paddingRight: insets.right, borderColor: colors.border },
       ]}
     >
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        // Otherwise this view captures the first tap inside the box length dialog.
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
         <View style={styles.toolbar}>{toolbar}</View>
         {isShort ? (
           <ElementBar {...paletteProps} />

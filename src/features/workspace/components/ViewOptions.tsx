@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/Layout';
-import { clampToRange } from '@/src/chemistry/limits';
 import { SegmentedControl } from '@/src/components/ui/SegmentedControl';
 import { Slider } from '@/src/components/ui/Slider';
 import { Switch } from '@/src/components/ui/Switch';
@@ -60,8 +59,7 @@ export function ViewOptions() {
           min={ATOM_SCALE_RANGE.min}
           max={ATOM_SCALE_RANGE.max}
           step={0.1}
-          // The native slider works in single precision, and can round past its bounds.
-          onChange={value => setPreferences({ atomScale: clampToRange(value, ATOM_SCALE_RANGE) })}
+          onChange={value => setPreferences({ atomScale: value })}
         />
       </OptionRow>
       <View style={[styles.switches, { backgroundColor: colors.raised }]}>

@@ -1,34 +1,28 @@
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/Layout';
 import { Button } from '@/src/components/ui/Button';
-import { InlineSheet } from '@/src/components/ui/InlineSheet';
+import { InlineSheet, type SheetHostProps } from '@/src/components/ui/InlineSheet';
 
 import { ViewOptions } from './ViewOptions';
 
 /** The rest of the window shows the effect of each option. */
 const MAX_HEIGHT_FRACTION = 0.58;
 
-interface ViewOptionsSheetProps {
-  isOpen: boolean;
-  /** Fills its parent, as the side panel. */
-  isPanel: boolean;
-  onClose: () => void;
-  onHeightChange: (height: number) => void;
+interface ViewOptionsSheetProps extends SheetHostProps {
   onFitView: () => void;
 }
 
-export function ViewOptionsSheet({ isPanel, onFitView, ...sheetProps }: ViewOptionsSheetProps) {
-  const insets = useSafeAreaInsets();
+export function ViewOptionsSheet({ onFitView, ...sheetProps }: ViewOptionsSheetProps) {
   const maxHeight = MAX_HEIGHT_FRACTION * useWindowDimensions().height;
-  const paddingBottom = Math.max(insets.bottom, SPACING.lg);
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.lg);
 
   return (
     <InlineSheet
       {...sheetProps}
       title="View options"
-      style={isPanel ? [styles.panel, { paddingRight: insets.right }] : { maxHeight }}
+      style={{ maxHeight }}
       headerAccessory={
         <Button
           label="Fit view"
@@ -46,7 +40,3 @@ export function ViewOptionsSheet({ isPanel, onFitView, ...sheetProps }: ViewOpti
     </InlineSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  panel: { height: '100%', borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
-});

@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/Layout';
 import { Chip } from '@/src/components/ui/Chip';
 import { Notice } from '@/src/components/ui/Notice';
+import { FixedTextArea } from '@/src/components/ui/Text';
+import { LocalToastHost } from '@/src/components/ui/ToastHost';
 import { useEngineStatus } from '@/src/context/useEngineStatus';
 import { SpeciesChips } from '@/src/features/timeline/components/SpeciesChips';
 import { useWorkspaceStore } from '@/src/store/workspace';
@@ -24,11 +26,19 @@ interface ViewOverlayProps {
   tool: Tool;
   measuredAtoms: readonly number[];
   activeSheet: SheetName | null;
+  /** The height in pt that the toolbar, the legend or a sheet covers. */
+  bottomInset: number;
   toolbar: ReactNode;
 }
 
 /** Everything that lies over the 3D view. Touches between its controls reach the view. */
-export function ViewOverlay({ tool, measuredAtoms, activeSheet, toolbar }: ViewOverlayProps) {
+export function ViewOverlay({
+  tool,
+  measuredAtoms,
+  activeSheet,
+  bottomInset,
+  toolbar,
+}: ViewOverlayProps) {
   const insets = useSafeAreaInsets();
   const engineStatus = useEngineStatus();
   const errorMessage = useWorkspaceStore(state => state.run.errorMessage);
@@ -68,16 +78,19 @@ export function ViewOverlay({ tool, measuredAtoms, activeSheet, toolbar }: ViewO
 
   return (
     <View style={[styles.overlay, { left: insets.left }]}>
-      {!isSheetOpen && !hasUnavailableNotice && <EmptyHint />}
-      <View style={styles.top}>
-        <View style={styles.summary}>{renderSummary()}</View>
-        <HistoryRail />
-      </View>
-      <View aria-hidden={isSheetOpen} style={styles.bottom}>
-        <ToolHint tool={tool} />
-        <OverlayLegend />
-        {toolbar}
-      </View>
+      <FixedTextArea>
+        {!isSheetOpen && !hasUnavailableNotice && <EmptyHint bottomInset={bottomInset} />}
+        <View style={styles.top}>
+          <View style={styles.summary}>{renderSummary()}</View>
+          <HistoryRail />
+        </View>
+        <View aria-hidden={isSheetOpen} style={styles.bottom}>
+          <ToolHint tool={tool} />
+          <OverlayLegend />
+          {toolbar}
+        </View>
+        <LocalToastHost style={{ bottom: bottomInset + SPACING.sm }} />
+      </FixedTextArea>
     </View>
   );
 }

@@ -12,6 +12,7 @@ import { useSheets } from '../hooks/useSheets';
 import { useTools } from '../hooks/useTools';
 import { Dock } from './Dock';
 import { KeepAwake } from './KeepAwake';
+import { useLegendInset } from './OverlayLegend';
 import { SidePanel } from './SidePanel';
 import { Toolbar, TOOLBAR_INSET } from './Toolbar';
 import { ViewOptionsSheet } from './ViewOptionsSheet';
@@ -25,12 +26,16 @@ export function WorkspaceScreen() {
   const cameraRef = useRef<CameraHandle>(null);
   const tools = useTools(cameraRef);
   const sheets = useSheets();
+  const legendInset = useLegendInset();
   const [dockHeight, setDockHeight] = useState(0);
 
   // The returned function runs when another tab or screen takes the focus.
   useFocusEffect(useCallback(() => pauseRun, []));
 
   const sheetOverlap = sheets.sheetHeight - dockHeight - sheets.hiddenTabBarHeight;
+  const bottomInset = hasSidePanel
+    ? legendInset
+    : Math.max(TOOLBAR_INSET + legendInset, sheetOverlap);
   const paletteProps = { selectedItem: tools.paletteItem, onSelectItem: tools.selectPaletteItem };
   const toolbar = (
     <Toolbar tool={tools.tool} onSelectTool={tools.selectTool} onOpenSheet={sheets.openSheet} />
@@ -45,7 +50,7 @@ export function WorkspaceScreen() {
         <View style={styles.fill}>
           <WorkspaceView
             ref={cameraRef}
-            bottomInset={hasSidePanel ? 0 : Math.max(TOOLBAR_INSET, sheetOverlap)}
+            bottomInset={bottomInset}
             {...(sheets.activeSheet !== 'timeline' && {
               ...tools.viewInput,
               ringedAtoms: tools.measuredAtoms,
@@ -55,6 +60,7 @@ export function WorkspaceScreen() {
             tool={tools.tool}
             measuredAtoms={tools.measuredAtoms}
             activeSheet={sheets.activeSheet}
+            bottomInset={bottomInset}
             toolbar={hasSidePanel ? null : toolbar}
           />
         </View>

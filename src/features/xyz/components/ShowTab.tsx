@@ -1,16 +1,17 @@
 import { FlashList } from '@shopify/flash-list';
 import { setStringAsync } from 'expo-clipboard';
 import { useMemo } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/Layout';
+import { MAX_FONT_SCALE } from '@/constants/Typography';
 import { formatFormula } from '@/src/chemistry/formula';
 import { formatAtomCount } from '@/src/chemistry/labels';
 import { extractStructure } from '@/src/chemistry/system';
 import { formatXyz } from '@/src/chemistry/xyz';
 import { Button } from '@/src/components/ui/Button';
-import { EmptyState } from '@/src/components/ui/EmptyState';
-import { Text } from '@/src/components/ui/Text';
+import { ScrollingEmptyState } from '@/src/components/ui/EmptyState';
+import { ControlText, Text } from '@/src/components/ui/Text';
 import { useServices } from '@/src/context/services';
 import { useTheme } from '@/src/context/theme';
 import { showToast } from '@/src/store/toast';
@@ -46,14 +47,12 @@ export function ShowTab({ onPasteRequest }: { onPasteRequest: () => void }) {
 
   if (atoms.length === 0) {
     return (
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.empty}>
-        <EmptyState
-          icon="file-text"
-          title="No atoms to show"
-          message="Build a structure in the Workspace, or paste one from another program."
-          action={{ label: 'Paste coordinates', onPress: onPasteRequest }}
-        />
-      </ScrollView>
+      <ScrollingEmptyState
+        icon="file-text"
+        title="No atoms to show"
+        message="Build a structure in the Workspace, or paste one from another program."
+        action={{ label: 'Paste coordinates', onPress: onPasteRequest }}
+      />
     );
   }
   return (
@@ -68,10 +67,10 @@ export function ShowTab({ onPasteRequest }: { onPasteRequest: () => void }) {
           contentContainerStyle={styles.lines}
         />
       </View>
-      <Text variant="label" color="textMuted" numberOfLines={2} style={styles.summary}>
+      <ControlText variant="label" color="textMuted" numberOfLines={2} style={styles.summary}>
         {formatFormula(atoms.map(atom => atom.element))} · {formatAtomCount(atoms.length)} ·
         coordinates in Å
-      </Text>
+      </ControlText>
       <View style={xyzStyles.buttonRow}>
         <Button
           label="Share"
@@ -88,14 +87,13 @@ export function ShowTab({ onPasteRequest }: { onPasteRequest: () => void }) {
 
 function renderLine({ item }: { item: string }) {
   return (
-    <Text variant="mono" style={xyzStyles.code}>
+    <Text variant="mono" maxFontSizeMultiplier={MAX_FONT_SCALE.control} style={xyzStyles.code}>
       {item}
     </Text>
   );
 }
 
 const styles = StyleSheet.create({
-  empty: { flexGrow: 1 },
   output: { flex: 1, borderRadius: RADII.tile, borderWidth: 1, overflow: 'hidden' },
   lines: { paddingHorizontal: 14, paddingVertical: SPACING.md },
   summary: { textAlign: 'center' },

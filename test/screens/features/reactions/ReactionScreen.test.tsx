@@ -1,5 +1,4 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 
 import { createFakePotential } from '@/dev/potential.fake';
 import { findSpecies } from '@/src/chemistry/species';
@@ -11,7 +10,7 @@ import { setPreferences } from '@/src/store/preferences';
 import { getSystem } from '@/src/store/workspace';
 import { EXCHANGE, STEP_TIMEOUT_MS, UNDERPOWERED_EXCHANGE } from '@/test/fixtures/guidedReaction';
 import { InProcessTransport } from '@/test/support/InProcessTransport';
-import { advanceTime, renderRoutes, renderScreen } from '@/test/support/render';
+import { advanceTime, emitAppState, renderRoutes, renderScreen } from '@/test/support/render';
 import { pressButton } from '@/test/support/workspaceScreen';
 import { getElements, loadWater } from '@/test/support/workspaceStore';
 
@@ -87,8 +86,7 @@ describe('a running step', () => {
   it('pauses when the app goes to the background', async () => {
     await renderReaction();
 
-    const { calls } = jest.mocked(AppState.addEventListener).mock;
-    act(() => calls.forEach(([, listener]) => listener('background')));
+    emitAppState('background');
 
     expect(screen.getByLabelText('Resume')).toBeOnTheScreen();
   });

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { State, type PanGesture } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -7,7 +8,7 @@ import { MoleculeView } from '@/src/features/viewer/components/MoleculeView';
 import type { RenderState } from '@/src/features/viewer/rendering/uniforms';
 import type { InputOptions } from '@/src/features/viewer/types';
 import { createSceneStore } from '@/src/store/scene';
-import { advanceTime, renderScreen } from '@/test/support/render';
+import { advanceTime, emitAppState, renderScreen } from '@/test/support/render';
 import { buildScene, VIEW_CENTER, VIEW_SIZE } from '@/test/support/viewer';
 
 const mockDrawFrame = jest.fn<void, [RenderState]>();
@@ -145,6 +146,38 @@ it('zooms in through a screen reader action', async () => {
   });
 
   expect((await getDrawnProjection()).focalLength).toBeGreaterThan(focalLength);
+});
+
+it('draws again when the app returns to the foreground', async () => {
+  jest.mocked(AppState.addEventListener).mockClear();
+  await renderView();
+  mockDrawFrame.mockClear();
+
+  emitAppState('active');
+  await advanceTime(100);
+
+  expect(mockDrawFrame).toHaveBeenCalled();
+});
+
+describe('an error in the first frame', () => {
+  function createFailingContext(gl: { getError: () => number | undefined }) {
+    mockDrawFrame.mockImplementationOnce(() => {
+      throw new TypeError('programLog is undefined');
+    });
+    fireEvent(screen.getByTestId('molecule-surface'), 'contextCreate', gl);
+  }
+
+  it('is ignored when the context has been destroyed', async () => {
+    await renderView();
+
+    expect(() => createFailingContext({ getError: () => undefined })).not.toThrow();
+  });
+
+  it('is rethrown when the context is alive', async () => {
+    await renderView();
+
+    expect(() => createFailingContext({ getError: () => 0 })).toThrow('programLog is undefined');
+  });
 });
 
 it('runs every gesture on the JavaScript thread', async () => {

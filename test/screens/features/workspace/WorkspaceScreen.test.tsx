@@ -1,16 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
-import { AppState } from 'react-native';
 
 import { createFakePotential } from '@/dev/potential.fake';
 import type { SystemSettings } from '@/src/chemistry/system';
 import { MAX_CONSECUTIVE_RESTARTS } from '@/src/engine/EngineClient';
-import { InProcessTransport } from '@/src/engine/InProcessTransport';
 import { LAST_SYSTEM_KEY } from '@/src/storage/lastSystem';
 import { usePreferencesStore } from '@/src/store/preferences';
 import { getSystem } from '@/src/store/workspace';
-import { advanceTime } from '@/test/support/render';
+import { InProcessTransport } from '@/test/support/InProcessTransport';
+import { advanceTime, emitAppState } from '@/test/support/render';
 import { pressButton, renderWorkspace, setWindowSize } from '@/test/support/workspaceScreen';
 import { getElements, loadWater } from '@/test/support/workspaceStore';
 
@@ -90,8 +89,7 @@ describe('a run', () => {
     pressButton('Run MD');
     await advanceTime(100);
 
-    const { calls } = jest.mocked(AppState.addEventListener).mock;
-    act(() => calls.forEach(([, listener]) => listener('background')));
+    emitAppState('background');
     await advanceTime(50);
 
     expect(screen.getByText('Paused · 3 atoms')).toBeVisible();
@@ -164,7 +162,7 @@ describe('the dock', () => {
   beforeEach(() => renderWater());
 
   it('sets the target temperature', () => {
-    fireEvent(screen.getByLabelText('Temperature'), 'valueChange', 2500);
+    fireEvent(screen.getByLabelText('Temperature'), 'change', 2500);
 
     expect(screen.getByText('2500 K')).toBeVisible();
   });

@@ -1,7 +1,5 @@
 import { readFile } from 'node:fs/promises';
 
-import type { Page } from '@playwright/test';
-
 import { parseXyz } from '@/src/chemistry/xyz';
 import { getExample } from '@/src/features/examples/catalog';
 import { createExampleSystem } from '@/src/features/examples/example';
@@ -9,21 +7,20 @@ import { expect, test } from '@/test/support/e2e/fixtures';
 import { getCenter, offsetPoint } from '@/test/support/e2e/touch';
 import { openWorkspace, readReadout, selectSpeed, tapButton } from '@/test/support/e2e/workspace';
 
-function getNewestEventRow(page: Page) {
-  return page.getByRole('button', { name: /→/ }).first();
-}
-
 test.beforeEach('record H₂ + O₂ until it has reacted', async ({ page }) => {
   await openWorkspace(page, createExampleSystem(getExample('water-formation')));
   await selectSpeed(page, 'Fast');
+  await tapButton(page, 'Run MD');
+  await page
+    .getByLabel(/, new$/)
+    .first()
+    .waitFor({ timeout: 60_000 });
+  await tapButton(page, 'Pause');
   await tapButton(page, 'Timeline');
-  await tapButton(page, 'Start a run');
-  await getNewestEventRow(page).waitFor({ timeout: 60_000 });
-  await tapButton(page, 'Pause run');
 });
 
 test('an event replays to the end of its clip', async ({ page }) => {
-  const row = getNewestEventRow(page);
+  const row = page.getByRole('button', { name: /→/ }).first();
   const eventTimePs = parseFloat(await row.getByText(/ps$/).innerText());
 
   await row.tap();

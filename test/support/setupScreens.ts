@@ -7,6 +7,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock')
 );
 jest.mock('zustand/vanilla', () => jest.requireActual('./zustandMock'));
+jest.mock('expo-video', () => jest.requireActual('./expoVideoMock'));
 
 // expo-router's test library substitutes Reanimated's own mock, which lacks these two functions.
 jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));

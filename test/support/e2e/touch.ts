@@ -6,7 +6,7 @@ export interface Point {
   y: number;
 }
 
-interface Stroke {
+export interface Stroke {
   from: Point;
   to: Point;
 }
@@ -23,6 +23,10 @@ export async function getCenter(locator: Locator): Promise<Point> {
 
 export function offsetPoint({ x, y }: Point, deltaX: number, deltaY: number): Point {
   return { x: x + deltaX, y: y + deltaY };
+}
+
+export function interpolateStroke({ from, to }: Stroke, fraction: number): Point {
+  return offsetPoint(from, fraction * (to.x - from.x), fraction * (to.y - from.y));
 }
 
 /** Multi-touch input through the DevTools protocol. Playwright's own touchscreen can only tap. */
@@ -76,15 +80,12 @@ export class TouchInput {
 
   private async moveFingers(strokes: Stroke[]): Promise<void> {
     for (let index = 0; index <= MOVE_EVENT_COUNT; index++) {
-      const fraction = index / MOVE_EVENT_COUNT;
-      const points = strokes.map(({ from, to }) =>
-        offsetPoint(from, fraction * (to.x - from.x), fraction * (to.y - from.y))
-      );
+      const points = strokes.map(stroke => interpolateStroke(stroke, index / MOVE_EVENT_COUNT));
       await this.dispatchEvent(index === 0 ? 'touchStart' : 'touchMove', points);
     }
   }
 
-  private async dispatchEvent(
+  async dispatchEvent(
     type: 'touchStart' | 'touchMove' | 'touchEnd',
     points: Point[]
   ): Promise<void> {

@@ -5,13 +5,18 @@ import type { SystemState } from '@/src/chemistry/system';
 /** In a browser, AsyncStorage keeps its values in localStorage under the same keys. */
 const LAST_SYSTEM_KEY = 'lastSystem';
 
+/** Makes `system` the autosaved one at the app's first launch. */
+export async function seedLastSystem(page: Page, system: SystemState): Promise<void> {
+  await page.addInitScript(
+    ([key, value]) => localStorage.setItem(key, localStorage.getItem(key) ?? value),
+    [LAST_SYSTEM_KEY, JSON.stringify({ version: 1, ...system })]
+  );
+}
+
 /** Launches the app, with `system` as the autosaved one, and waits until the engine is ready. */
 export async function openWorkspace(page: Page, system?: SystemState): Promise<void> {
   if (system) {
-    await page.addInitScript(
-      ([key, value]) => localStorage.setItem(key, localStorage.getItem(key) ?? value),
-      [LAST_SYSTEM_KEY, JSON.stringify({ version: 1, ...system })]
-    );
+    await seedLastSystem(page, system);
   }
   await page.goto('/');
   await expectAtomCount(page, system?.atoms.length ?? 0);

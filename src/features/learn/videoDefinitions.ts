@@ -1,0 +1,97 @@
+import type { TileGradientName } from '@/constants/Colors';
+import { MOLECULE_TEMPLATES } from '@/src/chemistry/editing';
+import type { Structure } from '@/src/chemistry/structure';
+import { createSystem, EMPTY_SYSTEM, type SystemState } from '@/src/chemistry/system';
+import { getExample } from '@/src/features/examples/catalog';
+import { createExampleSystem } from '@/src/features/examples/example';
+
+import {
+  CHLOROMETHANE,
+  CYCLOHEXENE,
+  ETHANOL,
+  HYDROGEN_AND_CHLORINE,
+  LACTIDE,
+  WATER_PAIR,
+} from './structures';
+
+/** What is known about a video before it is recorded. The recording script also reads this. */
+export interface VideoDefinition {
+  /** Also the name of the MP4 file. */
+  id: string;
+  title: string;
+  poster: { gradient: TileGradientName; structure: Structure };
+  /** The system on the video's first frame, which "Try it" loads. */
+  createStartingSystem(): SystemState;
+}
+
+function getTemplateStructure(templateId: string): Structure {
+  const template = MOLECULE_TEMPLATES.find(({ id }) => id === templateId);
+  if (!template) {
+    throw new RangeError(`templateId must be an id of MOLECULE_TEMPLATES, got ${templateId}`);
+  }
+  return template.structure;
+}
+
+/** Bundled from assets/videos. */
+export const TUTORIAL_DEFINITIONS = [
+  {
+    id: 'first-molecule',
+    title: 'Build your first molecule',
+    poster: { gradient: 'blue', structure: ETHANOL },
+    createStartingSystem: () => EMPTY_SYSTEM,
+  },
+  {
+    id: 'heat-is-motion',
+    title: 'Heat is motion',
+    poster: { gradient: 'orange', structure: WATER_PAIR },
+    createStartingSystem: () => ({
+      ...createExampleSystem(getExample('evaporating-drop')),
+      boxEnabled: true,
+      boxLength: 12,
+      targetTemperature: 30,
+    }),
+  },
+  {
+    id: 'break-a-bond',
+    title: 'Break a bond',
+    poster: { gradient: 'cyan', structure: CHLOROMETHANE },
+    createStartingSystem: () => createSystem(CHLOROMETHANE),
+  },
+  {
+    id: 'follow-a-reaction',
+    title: 'Follow a reaction',
+    poster: { gradient: 'purple', structure: HYDROGEN_AND_CHLORINE },
+    createStartingSystem: () => createExampleSystem(getExample('hydrogen-chloride')),
+  },
+  {
+    id: 'prepare-a-lesson',
+    title: 'Prepare a lesson',
+    poster: { gradient: 'green', structure: getTemplateStructure('benzene') },
+    createStartingSystem: () => createExampleSystem(getExample('benzene')),
+  },
+] as const satisfies readonly VideoDefinition[];
+
+/** Streamed from static/videos. Each `id` is also that of an example and its guided reaction. */
+export const WALKTHROUGH_DEFINITIONS = [
+  {
+    id: 'water-formation',
+    title: 'How water forms',
+    poster: { gradient: 'cyan', structure: getTemplateStructure('water') },
+    createStartingSystem: () => createExampleSystem(getExample('water-formation')),
+  },
+  {
+    id: 'diels-alder',
+    title: 'Diels-Alder reaction',
+    poster: { gradient: 'purple', structure: CYCLOHEXENE },
+    createStartingSystem: () => createExampleSystem(getExample('diels-alder')),
+  },
+  {
+    id: 'lactide-formation',
+    title: 'Lactic acid to lactide',
+    poster: { gradient: 'green', structure: LACTIDE },
+    createStartingSystem: () => createExampleSystem(getExample('lactide-formation')),
+  },
+] as const satisfies readonly VideoDefinition[];
+
+export type TutorialId = (typeof TUTORIAL_DEFINITIONS)[number]['id'];
+export type WalkthroughId = (typeof WALKTHROUGH_DEFINITIONS)[number]['id'];

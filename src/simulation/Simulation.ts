@@ -1,14 +1,14 @@
 import type { ElementSymbol } from '@/src/chemistry/elements';
 import type { Vector3 } from '@/src/chemistry/vector';
-
-import { DragSpring } from './DragSpring';
-import { FireMinimizer, RELAXATION_FORCE_TOLERANCE, RELAXATION_STEP_LIMIT } from './FireMinimizer';
-import { computeKineticEnergy, createMasses, drawThermalVelocities } from './kinetics';
 import {
   createPotentialResult,
   type Potential,
   type PotentialResult,
 } from '@/src/potential/potential';
+
+import { DragSpring } from './DragSpring';
+import { FireMinimizer, RELAXATION_FORCE_TOLERANCE, RELAXATION_STEP_LIMIT } from './FireMinimizer';
+import { computeKineticEnergy, createMasses, drawThermalVelocities } from './kinetics';
 import { RandomGenerator } from './random';
 import { ReflectionCorrector } from './ReflectionCorrector';
 import { addRestraintForces, type DistanceRestraint } from './restraints';
@@ -41,9 +41,9 @@ export class Simulation {
   status: SimulationStatus = 'running';
   /** A change takes effect at the next step. */
   settings: SimulationSettings;
-  restraints: readonly DistanceRestraint[];
 
   private readonly potential: Potential;
+  private readonly restraints: readonly DistanceRestraint[];
   private readonly endStep: number;
   private readonly masses: Float64Array;
   private readonly random: RandomGenerator;
@@ -144,6 +144,7 @@ export class Simulation {
     }
     advanceVelocitiesHalfStep(velocities, result.forces, masses);
     advancePositions(positions, velocities);
+    this.clampToBox();
     this.updateForces();
     advanceVelocitiesHalfStep(velocities, result.forces, masses);
     if (settings.thermostatEnabled) {
@@ -156,10 +157,14 @@ export class Simulation {
 
   private minimizeEnergy(minimizer: FireMinimizer): void {
     minimizer.advancePositions(this.positions, this.result.forces);
+    this.clampToBox();
+    this.updateForces();
+  }
+
+  private clampToBox(): void {
     if (this.settings.boxEnabled) {
       clampToWalls(this.positions, this.settings.boxLength);
     }
-    this.updateForces();
   }
 
   private updateForces(): void {

@@ -28,7 +28,10 @@ export function reflectAtWalls(
   }
 }
 
-/** For minimisation: moves each coordinate outside the box onto its wall. */
+/**
+ * Moves each coordinate outside the box onto its wall. In dynamics this affects only an atom that a
+ * steady force presses outward, which gains a little distance at every reflection while it is cooled.
+ */
 export function clampToWalls(positions: Float64Array, boxLength: number): void {
   for (let index = 0; index < positions.length; index++) {
     positions[index] = Math.min(boxLength / 2, Math.max(-boxLength / 2, positions[index]));

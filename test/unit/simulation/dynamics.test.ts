@@ -107,8 +107,8 @@ describe('box walls', () => {
     expect(Math.abs(driftEv)).toBeLessThan(0.02);
   });
 
-  it('hold an atom that is dragged against them', () => {
-    const settings = { boxEnabled: true, boxLength: 5, targetTemperature: 3000 };
+  it.each([0, 3000])('hold an atom that is dragged against them at %i K', targetTemperature => {
+    const settings = { boxEnabled: true, boxLength: 5, targetTemperature };
     const simulation = new Simulation(createFakePotential(), createConfig(METHANE, { settings }));
     simulation.setDrag({ atomIndex: 1, target: [50, 0, 0] });
 

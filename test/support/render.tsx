@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { AppState, type AppStateStatus } from 'react-native';
@@ -19,6 +19,12 @@ interface RenderOptions {
 /** Advances the fake timers, which rendering turns on, and flushes promises and React updates. */
 export async function advanceTime(durationMs: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Presses the control with `label`, and flushes the promises that its handler starts. */
+export async function pressAndFlush(label: string | RegExp): Promise<void> {
+  fireEvent.press(screen.getByLabelText(label));
+  await advanceTime(0);
 }
 
 /** Reports `appState` to every `AppState` listener. */

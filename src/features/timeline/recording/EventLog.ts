@@ -2,7 +2,7 @@ import { listAtomIndices } from '@/src/chemistry/species';
 import type { EventClip, ReactionEvent } from '@/src/engine/analysis/types';
 
 export const MAX_EVENT_COUNT = 500;
-export const MAX_CLIP_COUNT = 100;
+const MAX_CLIP_COUNT = 100;
 
 /** Estimated heap sizes. */
 const ATOM_INDEX_BYTES = 8;

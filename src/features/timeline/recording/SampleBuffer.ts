@@ -19,7 +19,7 @@ export interface Sample extends SampleEnergies {
   velocities: Float64Array;
 }
 
-export function computeSampleCapacity(atomCount: number): number {
+function computeSampleCapacity(atomCount: number): number {
   const sampleByteLength =
     6 * atomCount * Float32Array.BYTES_PER_ELEMENT + 2 * Float64Array.BYTES_PER_ELEMENT;
   return Math.min(MAX_SAMPLE_COUNT, Math.floor(MAX_BYTE_LENGTH / sampleByteLength));

@@ -129,10 +129,17 @@ describe('a failed step', () => {
 });
 
 describe('a complete reaction', () => {
-  it('shows its equation, and closes on Done', async () => {
+  it('shows its equation', async () => {
+    await renderReaction();
+
+    await completeReaction();
+
+    expect(screen.getByText(EXCHANGE.equation)).toBeOnTheScreen();
+  });
+
+  it('closes on Done', async () => {
     const { onClose } = await renderReaction();
     await completeReaction();
-    expect(screen.getByText(EXCHANGE.equation)).toBeOnTheScreen();
 
     pressButton('Done');
 

@@ -8,7 +8,7 @@ import { loadSystem, undo } from '@/src/store/history';
 import { getSystem } from '@/src/store/workspace';
 import { buildSavedStructure, serializeSavedStructures } from '@/test/fixtures/savedStructures';
 import { buildSystem } from '@/test/support/chemistry';
-import { advanceTime, renderScreen } from '@/test/support/render';
+import { advanceTime, pressAndFlush, renderScreen } from '@/test/support/render';
 
 const SETTINGS = { charge: -1, boxEnabled: true, boxLength: 12, targetTemperature: 800 };
 const chloride = buildSystem([['Cl', 1, 2, 3]], SETTINGS);
@@ -29,15 +29,10 @@ function openSaved(system = chloride) {
   return renderScreen(<SavedScreen />);
 }
 
-async function pressButton(label: string | RegExp) {
-  fireEvent.press(screen.getByLabelText(label));
-  await advanceTime(0);
-}
-
 async function saveCurrent(name: string) {
-  await pressButton('Save current');
+  await pressAndFlush('Save current');
   fireEvent.changeText(screen.getByLabelText('Name'), name);
-  await pressButton('Save');
+  await pressAndFlush('Save');
 }
 
 describe('the list', () => {
@@ -101,11 +96,11 @@ describe('Save current', () => {
 
   it('saves once on a double tap', async () => {
     await openSaved();
-    await pressButton('Save current');
+    await pressAndFlush('Save current');
     fireEvent.changeText(screen.getByLabelText('Name'), 'Chloride');
 
     fireEvent.press(screen.getByLabelText('Save'));
-    await pressButton('Save');
+    await pressAndFlush('Save');
 
     expect(await readStoredNames()).toEqual(['Chloride']);
   });
@@ -113,7 +108,7 @@ describe('Save current', () => {
   it('explains that an empty Workspace cannot be saved', async () => {
     await openSaved(buildSystem([]));
 
-    await pressButton('Save current');
+    await pressAndFlush('Save current');
 
     expect(screen.getByText(/Nothing to save yet/)).toBeOnTheScreen();
   });
@@ -125,7 +120,7 @@ describe('a saved structure', () => {
   it('loads into the Workspace with its settings', async () => {
     const { getPathname } = await openSaved(buildSystem([]));
 
-    await pressButton(/^Load Lesson 1/);
+    await pressAndFlush(/^Load Lesson 1/);
 
     expect(getSystem()).toMatchObject({
       atoms: [{ element: 'O' }, { y: 0.757 }, { y: -0.757 }],
@@ -136,8 +131,8 @@ describe('a saved structure', () => {
 
   it('loads as one undo step', async () => {
     await openSaved();
-    await pressButton('Options for Lesson 1');
-    await pressButton('Load');
+    await pressAndFlush('Options for Lesson 1');
+    await pressAndFlush('Load');
 
     act(undo);
 
@@ -148,7 +143,7 @@ describe('a saved structure', () => {
     await storeStructures([{ ...lesson, xyz: '1\n\nH 0 0' }]);
     await openSaved();
 
-    await pressButton(/^Load Lesson 1/);
+    await pressAndFlush(/^Load Lesson 1/);
 
     expect(screen.getByText('“Lesson 1” is damaged and can’t be loaded')).toBeOnTheScreen();
     expect(getSystem()).toEqual(chloride);
@@ -156,11 +151,11 @@ describe('a saved structure', () => {
 
   it('can be renamed', async () => {
     await openSaved();
-    await pressButton('Options for Lesson 1');
-    await pressButton('Rename');
+    await pressAndFlush('Options for Lesson 1');
+    await pressAndFlush('Rename');
 
     fireEvent.changeText(screen.getByDisplayValue('Lesson 1'), 'Water');
-    await pressButton('Rename');
+    await pressAndFlush('Rename');
 
     expect(screen.getByText('Water')).toBeOnTheScreen();
     expect(await readStoredNames()).toEqual(['Water']);
@@ -171,10 +166,10 @@ describe('a saved structure', () => {
     ['Cancel', ['Lesson 1']],
   ])('follows the answer "%s" to the delete confirmation', async (answer, expectedNames) => {
     await openSaved();
-    await pressButton('Options for Lesson 1');
-    await pressButton('Delete');
+    await pressAndFlush('Options for Lesson 1');
+    await pressAndFlush('Delete');
 
-    await pressButton(answer);
+    await pressAndFlush(answer);
 
     expect(await readStoredNames()).toEqual(expectedNames);
   });
@@ -196,7 +191,7 @@ describe('a rejected read', () => {
   it('can be retried', async () => {
     await openSaved();
 
-    await pressButton('Retry');
+    await pressAndFlush('Retry');
 
     expect(screen.getByText('Lesson 1')).toBeOnTheScreen();
   });
@@ -237,7 +232,7 @@ describe('a rejected write', () => {
   it('can be retried', async () => {
     await saveWithRejectedWrite();
 
-    await pressButton('Retry');
+    await pressAndFlush('Retry');
 
     expect(await readStoredNames()).toEqual(['Chloride']);
     expect(screen.queryByText('Retry')).toBeNull();

@@ -144,6 +144,12 @@ describe('an unavailable engine', () => {
     expect(getButton('Run MD')).toBeDisabled();
   });
 
+  it('disables starting a run from the Timeline', () => {
+    pressButton('Timeline');
+
+    expect(getButton('Start a run')).toBeDisabled();
+  });
+
   it('collapses its notice to a chip on Hide', () => {
     pressButton('Hide');
 

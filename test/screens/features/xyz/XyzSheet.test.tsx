@@ -17,7 +17,7 @@ import {
   XENON_XYZ,
 } from '@/test/fixtures/xyz';
 import { buildSystem, createLatticeRows } from '@/test/support/chemistry';
-import { advanceTime, renderRoutes } from '@/test/support/render';
+import { pressAndFlush, renderRoutes } from '@/test/support/render';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn(), setStringAsync: jest.fn() }));
 
@@ -38,11 +38,6 @@ async function typeXyz(text: string, system?: SystemState) {
   return rendered;
 }
 
-async function pressButton(label: string) {
-  fireEvent.press(screen.getByLabelText(label));
-  await advanceTime(0);
-}
-
 describe('Show', () => {
   it('lists the current structure', async () => {
     await openSheet(water);
@@ -54,7 +49,7 @@ describe('Show', () => {
     jest.mocked(setStringAsync).mockResolvedValueOnce(true);
     await openSheet(water);
 
-    await pressButton('Copy');
+    await pressAndFlush('Copy');
 
     expect(setStringAsync).toHaveBeenLastCalledWith(WATER_OUTPUT);
     expect(screen.getByText('XYZ copied')).toBeOnTheScreen();
@@ -64,17 +59,17 @@ describe('Show', () => {
     jest.mocked(setStringAsync).mockRejectedValueOnce(new Error('clipboard is unavailable'));
     await openSheet(water);
 
-    await pressButton('Copy');
+    await pressAndFlush('Copy');
 
     expect(screen.getByText(/Couldn’t copy/)).toBeOnTheScreen();
   });
 
   it('shares a file whose name does not depend on a pasted comment', async () => {
     const { services } = await typeXyz(WATER_XYZ.replace('water', '../../notes'));
-    await pressButton('Replace');
+    await pressAndFlush('Replace');
     act(() => router.push('/xyz'));
 
-    await pressButton('Share');
+    await pressAndFlush('Share');
 
     expect(services.files.shareTextFile).toHaveBeenCalledWith(
       'bondfire-structure.xyz',
@@ -84,9 +79,9 @@ describe('Show', () => {
 
   it('leads to Paste when there are no atoms', async () => {
     await openSheet();
-    await pressButton('Show');
+    await pressAndFlush('Show');
 
-    await pressButton('Paste coordinates');
+    await pressAndFlush('Paste coordinates');
 
     expect(screen.getByLabelText('XYZ text')).toBeOnTheScreen();
   });
@@ -107,7 +102,7 @@ describe('validation', () => {
   it('lists further errors on request', async () => {
     await typeXyz(`5\n\n${'Xe 0 0 0\n'.repeat(5)}`);
 
-    await pressButton('Show 4 more');
+    await pressAndFlush('Show 4 more');
 
     expect(screen.getAllByText(/unknown element/)).toHaveLength(5);
   });
@@ -115,7 +110,7 @@ describe('validation', () => {
   it('moves the cursor to the line of an error on request', async () => {
     await typeXyz('1\n\nXe 0 0 0\n');
 
-    await pressButton('Go to line 3');
+    await pressAndFlush('Go to line 3');
 
     expect(screen.getByLabelText('XYZ text')).toHaveProp('selection', { start: 11, end: 11 });
   });
@@ -123,7 +118,7 @@ describe('validation', () => {
   it('adds a missing header on request', async () => {
     await typeXyz(HEADERLESS_XYZ);
 
-    await pressButton('Add header');
+    await pressAndFlush('Add header');
 
     expect(screen.getByText('H₂O')).toBeOnTheScreen();
   });
@@ -148,7 +143,7 @@ describe('Replace', () => {
   it('applies the atoms and the charge, and returns to the Workspace', async () => {
     const { getPathname } = await typeXyz(HYDROXIDE_XYZ, water);
 
-    await pressButton('Replace');
+    await pressAndFlush('Replace');
 
     expect(getSystem()).toMatchObject({ atoms: [{ element: 'O' }, { x: 0.97 }], charge: -1 });
     expect(getPathname()).toBe('/');
@@ -156,7 +151,7 @@ describe('Replace', () => {
 
   it('is one undo step', async () => {
     await typeXyz(HYDROXIDE_XYZ, water);
-    await pressButton('Replace');
+    await pressAndFlush('Replace');
 
     act(undo);
 
@@ -167,11 +162,11 @@ describe('Replace', () => {
     const boxed = { ...water, boxEnabled: true, boxLength: 5 };
     await typeXyz(formatXyz(createStructure(createLatticeRows(2, 6))), boxed);
 
-    await pressButton('Replace');
+    await pressAndFlush('Replace');
     expect(screen.getByText('Structure larger than box')).toBeOnTheScreen();
     expect(getSystem()).toEqual(boxed);
 
-    await pressButton('Continue without the box');
+    await pressAndFlush('Continue without the box');
     expect(getSystem()).toMatchObject({ atoms: [{ x: 0 }, { x: 6 }], boxEnabled: false });
   });
 });
@@ -180,7 +175,7 @@ describe('Append', () => {
   it('keeps the existing atoms and charge', async () => {
     await typeXyz(HYDROXIDE_XYZ, buildSystem([['Na', 4, 0, 0]]));
 
-    await pressButton('Append');
+    await pressAndFlush('Append');
 
     expect(getSystem()).toMatchObject({
       atoms: [{ element: 'Na' }, { element: 'O' }, { element: 'H' }],
@@ -191,19 +186,19 @@ describe('Append', () => {
   it('places overlapping atoms beside the structure only on request', async () => {
     await typeXyz(WATER_XYZ, water);
 
-    await pressButton('Append');
+    await pressAndFlush('Append');
     expect(screen.getByText('Atoms cannot be closer than 0.5 Å')).toBeOnTheScreen();
     expect(getSystem()).toEqual(water);
 
-    await pressButton('Place beside');
+    await pressAndFlush('Place beside');
     expect(getSystem().atoms).toHaveLength(6);
   });
 
   it('withdraws a refusal when the text changes', async () => {
     await typeXyz(WATER_XYZ, water);
-    await pressButton('Append');
+    await pressAndFlush('Append');
 
-    await pressButton('Clear text');
+    await pressAndFlush('Clear text');
 
     expect(screen.queryByText('Place beside')).toBeNull();
   });
@@ -211,7 +206,7 @@ describe('Append', () => {
   it('refuses to exceed 300 atoms', async () => {
     await typeXyz(formatXyz(createStructure(createLatticeRows(298))), water);
 
-    await pressButton('Append');
+    await pressAndFlush('Append');
 
     expect(screen.getByText(/This would add 298 to your 3 atoms/)).toBeOnTheScreen();
   });
@@ -221,7 +216,7 @@ describe('text sources', () => {
   async function openFile(file: PickedFile | null) {
     const { services } = await typeXyz('draft');
     jest.mocked(services.files.pickFile).mockResolvedValueOnce(file);
-    await pressButton('Open file');
+    await pressAndFlush('Open file');
   }
 
   it.each([
@@ -231,7 +226,7 @@ describe('text sources', () => {
     jest.mocked(getStringAsync).mockResolvedValueOnce(clipboardText);
     await openSheet();
 
-    await pressButton('Paste from clipboard');
+    await pressAndFlush('Paste from clipboard');
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });

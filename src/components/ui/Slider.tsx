@@ -63,7 +63,9 @@ export function Slider({
   const { colors } = useTheme();
   const fraction = max > min ? (clampToRange(value, { min, max }) - min) / (max - min) : 0;
   const position = Math.round(fraction * MAX_POSITION);
-  const thumbOffset = `${100 * fraction}%` as const;
+  const percentage = `${100 * fraction}%` as const;
+  // The width of the track, relative to its filled part.
+  const gradientWidth = `${fraction > 0 ? 100 / fraction : 0}%` as const;
 
   function reportValue(rawValue: number) {
     const steppedValue = step ? min + step * Math.round((rawValue - min) / step) : rawValue;
@@ -96,15 +98,18 @@ export function Slider({
       onAccessibilityAction={handleAccessibilityAction}
       style={[styles.container, disabled && styles.disabled, style]}
     >
-      <LinearGradient
-        colors={gradient ?? [colors.accent, colors.accent]}
-        start={{ x: 0, y: 0 }}
-        end={{ x: 1, y: 0 }}
-        style={styles.fill}
-      />
+      <View style={[styles.track, { backgroundColor: colors.track }]}>
+        <View style={[styles.fill, { width: percentage }]}>
+          <LinearGradient
+            colors={gradient ?? [colors.accent, colors.accent]}
+            start={{ x: 0, y: 0 }}
+            end={{ x: 1, y: 0 }}
+            style={{ width: gradientWidth, height: TRACK_HEIGHT }}
+          />
+        </View>
+      </View>
       <View style={styles.thumbRange}>
-        <View style={[styles.remainder, { left: thumbOffset, backgroundColor: colors.track }]} />
-        <View style={[styles.thumb, { left: thumbOffset, backgroundColor: colors.thumb }]} />
+        <View style={[styles.thumb, { left: percentage, backgroundColor: colors.thumb }]} />
       </View>
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <NativeSlider
@@ -129,7 +134,8 @@ export function Slider({
 const styles = StyleSheet.create({
   container: { height: MIN_TOUCH_SIZE, justifyContent: 'center' },
   disabled: { opacity: DISABLED_OPACITY },
-  fill: { height: TRACK_HEIGHT, marginRight: THUMB_SIZE / 2, borderRadius: TRACK_HEIGHT / 2 },
+  track: { borderRadius: TRACK_HEIGHT / 2, overflow: 'hidden' },
+  fill: { overflow: 'hidden' },
   thumbRange: {
     position: 'absolute',
     top: 0,
@@ -137,12 +143,6 @@ const styles = StyleSheet.create({
     left: 0,
     right: THUMB_SIZE,
     justifyContent: 'center',
-  },
-  remainder: {
-    position: 'absolute',
-    right: -THUMB_SIZE,
-    height: TRACK_HEIGHT,
-    borderRadius: TRACK_HEIGHT / 2,
   },
   thumb: {
     position: 'absolute',

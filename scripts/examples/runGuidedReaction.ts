@@ -3,7 +3,6 @@ import { isDeepStrictEqual } from 'node:util';
 import { findBonds } from '@/src/chemistry/bonds';
 import { findSpecies } from '@/src/chemistry/species';
 import type { Structure } from '@/src/chemistry/structure';
-import type { SimulationFrame } from '@/src/engine/protocol';
 import type { GuidedReaction } from '@/src/features/reactions/guidedReaction';
 import {
   advanceState,

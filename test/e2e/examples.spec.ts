@@ -4,6 +4,8 @@ import { expect, openTab, test } from '@/test/support/e2e/fixtures';
 import { readCanvasPixels } from '@/test/support/e2e/pixels';
 import { expectAtomCount, openWorkspace, tapButton } from '@/test/support/e2e/workspace';
 
+const STEP_TIMEOUT_MS = 90_000;
+
 async function countAmberPixels(page: Page): Promise<number> {
   const pixels = await readCanvasPixels(page.getByLabel('3D view of SN2 substitution'));
   return pixels.filter(({ red, green, blue }) => red > 200 && green > 140 && blue < 80).length;
@@ -30,18 +32,24 @@ test('a guided step marks its forming bond in the 3D view', async ({ page }) => 
   await expect.poll(() => countAmberPixels(page)).toBeGreaterThan(20);
 });
 
-test('the guided SN2 reaction ends in products that open in the Workspace', async ({ page }) => {
-  // Software WebGL paces the steps, and draws a smaller view faster.
-  await page.setViewportSize({ width: 360, height: 560 });
-  await page.getByLabel('Search examples').fill('sn2');
-  await tapButton(page, 'Step by step: SN2 substitution');
+test.describe('a whole reaction', () => {
+  // It lasts 900 display frames, which software WebGL draws faster at a low resolution.
+  test.use({ deviceScaleFactor: 0.5, actionTimeout: STEP_TIMEOUT_MS });
+  test.slow();
 
-  for (const stepNumber of [2, 3, 4]) {
-    await tapButton(page, 'Next step');
-    await expect(page.getByText(`Step ${stepNumber} of 4`)).toBeVisible();
-  }
-  await expect(page.getByText('Guided reaction complete')).toBeVisible();
-  await tapButton(page, 'Open in Workspace');
+  test('the guided SN2 reaction ends in products that open in the Workspace', async ({ page }) => {
+    await page.getByLabel('Search examples').fill('sn2');
+    await tapButton(page, 'Step by step: SN2 substitution');
 
-  await expect(page.getByRole('button', { name: 'CH₃Cl' })).toBeVisible();
+    for (const stepNumber of [2, 3, 4]) {
+      await tapButton(page, 'Next step');
+      await expect(page.getByText(`Step ${stepNumber} of 4`)).toBeVisible();
+    }
+    await expect(page.getByText('Guided reaction complete')).toBeVisible({
+      timeout: STEP_TIMEOUT_MS,
+    });
+    await tapButton(page, 'Open in Workspace');
+
+    await expect(page.getByRole('button', { name: 'CH₃Cl' })).toBeVisible();
+  });
 });

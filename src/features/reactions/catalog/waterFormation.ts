@@ -67,7 +67,7 @@ export const WATER_FORMATION: GuidedReaction = {
       caption:
         'The lone oxygen takes one atom from a hydrogen molecule. The other flies off as a new radical.',
       rampPs: 0.6,
-      durationPs: 0.7,
+      durationPs: 0.85,
       changes: defineAbstraction(FIRST_O_H, FIRST_H_H),
       heldBonds: [SECOND_H2_WAITING, FIRST_OH_DEPARTED],
       departedAtoms: [0, 2, 4],
@@ -78,7 +78,7 @@ export const WATER_FORMATION: GuidedReaction = {
       caption:
         'OH takes a second hydrogen and becomes water. Two free H atoms are left to start two new chains.',
       rampPs: 0.6,
-      durationPs: 0.9,
+      durationPs: 1.2,
       changes: defineAbstraction(SECOND_O_H, SECOND_H_H),
       heldBonds: [FIRST_OH_DEPARTED],
       departedAtoms: [0, 2, 4, 6],

@@ -10,12 +10,21 @@ function showExamples() {
   router.dismissTo('/examples');
 }
 
+/** Returns to the card or video that opened the reaction. A deep link has neither. */
+function closeReaction() {
+  if (router.canGoBack()) {
+    router.back();
+  } else {
+    showExamples();
+  }
+}
+
 export function ReactionScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const reaction = findGuidedReaction(id);
 
   if (reaction) {
-    return <GuidedReactionView key={id} reaction={reaction} onClose={showExamples} />;
+    return <GuidedReactionView key={id} reaction={reaction} onClose={closeReaction} />;
   }
   return (
     <>

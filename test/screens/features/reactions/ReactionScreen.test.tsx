@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { createFakePotential } from '@/dev/potential.fake';
 import { findSpecies } from '@/src/chemistry/species';
@@ -32,12 +33,21 @@ async function completeReaction() {
 }
 
 describe('the route', () => {
-  const routes = { 'reaction/[id]': ReactionScreen };
+  const routes = { 'reaction/[id]': ReactionScreen, examples: () => null, learn: () => null };
 
   it('opens the reaction of its id at the first step', async () => {
     await renderRoutes(routes, { initialUrl: '/reaction/sn2' });
 
     expect(screen.getByText('SN2 substitution · Step 1 of 4')).toBeOnTheScreen();
+  });
+
+  it('closes to the screen that opened it', async () => {
+    const { getPathname } = await renderRoutes(routes, { initialUrl: '/learn' });
+    act(() => router.navigate('/reaction/sn2'));
+
+    pressButton('Close');
+
+    expect(getPathname()).toBe('/learn');
   });
 
   it('offers the examples for an id without a guided reaction', async () => {

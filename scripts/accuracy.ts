@@ -24,7 +24,7 @@ function loadBenchmark(directory: string, fileName: string) {
 
 program
   .name('accuracy')
-  .description("Prints the accuracy tables of the shipped model, and updates About's figures.")
+  .description('Prints the accuracy tables of the shipped model.')
   .argument('<directory>', 'directory that holds gmtkn55.json and geometries.json')
   .option(
     '--mixtures <count>',
@@ -32,7 +32,8 @@ program
     createNumberParser({ min: 0, max: 1000 }, { isInteger: true }),
     0
   )
-  .action((directory: string, options: { mixtures: number }) => {
+  .option('--update-summary', 'write the figures that the About screen shows')
+  .action((directory: string, options: { mixtures: number; updateSummary?: boolean }) => {
     const potential = createNeuralPotential();
     const labels = readDftLabels();
     const reactions = scoreReactions(potential, loadBenchmark(directory, 'gmtkn55.json'));
@@ -44,12 +45,14 @@ program
     console.log(`${scorePairCurves(potential, labels)}\n`);
     console.log(scoreStability(potential, options.mixtures));
 
-    const summary: ModelAccuracy = {
-      reactionErrorKcalPerMol: Number(reactions.error.toFixed(1)),
-      forceErrorEvPerAngstrom: Number(forces.error.toFixed(2)),
-      bondLengthErrorAngstrom: Number(bondLengths.error.toFixed(3)),
-      dftLabelCount: labels.length,
-    };
-    writeFileSync(SUMMARY_PATH, `${JSON.stringify(summary, null, 2)}\n`);
+    if (options.updateSummary) {
+      const summary: ModelAccuracy = {
+        reactionErrorKcalPerMol: Number(reactions.error.toFixed(1)),
+        forceErrorEvPerAngstrom: Number(forces.error.toFixed(2)),
+        bondLengthErrorAngstrom: Number(bondLengths.error.toFixed(3)),
+        dftLabelCount: labels.length,
+      };
+      writeFileSync(SUMMARY_PATH, `${JSON.stringify(summary, null, 2)}\n`);
+    }
   })
   .parse();

@@ -33,6 +33,10 @@ export function scoreReactions(potential: Potential, { species, reactions }: Ben
     (errorsBySubset[subset] ??= []).push(energyEv * KCAL_PER_MOL_PER_EV - referenceKcalPerMol);
   }
 
+  const missingSubset = REACTION_SUBSETS.find(subset => errorsBySubset[subset].length === 0);
+  if (missingSubset) {
+    throw new Error(`reactions must include the subset ${missingSubset}`);
+  }
   const error = computeMeanAbsolute(
     REACTION_SUBSETS.map(subset => computeMeanAbsolute(errorsBySubset[subset]))
   );

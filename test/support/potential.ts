@@ -1,8 +1,10 @@
-import { relaxSystem } from '@/scripts/accuracy/relaxSystem';
 import type { ElementSymbol } from '@/src/chemistry/elements';
 import { createStructure, type AtomRow, type Structure } from '@/src/chemistry/structure';
-import { createSystem } from '@/src/chemistry/system';
 import { createNeuralPotential } from '@/src/potential/neuralPotential';
+import { FireMinimizer, RELAXATION_STEP_LIMIT } from '@/src/simulation/FireMinimizer';
+import { computeMaxNorm } from '@/src/simulation/vectorArrays';
+
+const FORCE_TOLERANCE = 0.002;
 
 export const NEURAL_POTENTIAL = createNeuralPotential();
 
@@ -22,9 +24,18 @@ export function computeEnergy({ elements, positions }: Structure, charge = 0): n
   return NEURAL_POTENTIAL.evaluate(elements, positions, charge).energy;
 }
 
-export function relaxStructure(structure: Structure, charge = 0): Structure {
-  const { positions } = relaxSystem(NEURAL_POTENTIAL, createSystem(structure, { charge }));
-  return { elements: structure.elements, positions };
+/** Finds the model's own minimum. The app's Relax stops earlier, with soft modes still displaced. */
+export function relaxStructure({ elements, positions }: Structure, charge = 0): Structure {
+  const minimizer = new FireMinimizer(elements.length);
+  const relaxedPositions = positions.slice();
+  for (let step = 0; step < RELAXATION_STEP_LIMIT; step++) {
+    const { forces } = NEURAL_POTENTIAL.evaluate(elements, relaxedPositions, charge);
+    if (computeMaxNorm(forces) < FORCE_TOLERANCE) {
+      return { elements, positions: relaxedPositions };
+    }
+    minimizer.advancePositions(relaxedPositions, forces);
+  }
+  throw new Error(`the forces on ${elements.join('')} stay above ${FORCE_TOLERANCE} eV/Å`);
 }
 
 /** Returns `center` above three ligands, with bond angles of about 112°. */

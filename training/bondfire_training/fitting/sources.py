@@ -22,8 +22,8 @@ class Source(NamedTuple):
 
 
 SOURCES = (
-    Source("dft", sampling_weight=10, loss_weight=1.5, head_penalty=0),
-    Source("aimnet2", sampling_weight=28, loss_weight=1, head_penalty=3e-2),
+    Source("dft", sampling_weight=14, loss_weight=1.5, head_penalty=0),
+    Source("aimnet2", sampling_weight=34, loss_weight=1, head_penalty=3e-2),
     Source("xtb", sampling_weight=14, loss_weight=0.25, head_penalty=1e-4),
     Source("pyseqm-reactive", sampling_weight=18, loss_weight=1, head_penalty=1e-2),
     Source("h2-combustion", sampling_weight=6, loss_weight=1, head_penalty=1e-2),
@@ -33,6 +33,13 @@ SOURCES = (
     Source("comp6-gdb07to09", sampling_weight=2, loss_weight=1, head_penalty=1e-3),
     Source("homonuclear-diatomics", sampling_weight=1, loss_weight=0.5, head_penalty=1e-3),
 )
+
+# Kinds of model label that are few but central to the app are drawn this many times as often.
+REPEAT_COUNT = 3
+REPEATED_CONFIG_TYPES = {
+    "aimnet2": {"diels-alder", "esterification", "inversions", "pericyclic", "proton-transfer"},
+    "xtb": {"active-learning", "pairs"},
+}
 
 # Channels of h2-combustion whose spin state is not the lowest.
 EXCITED_STATE_PREFIXES = ("rxn01_", "rxn06a_", "rxn11_", "rxn12a_irc_q")
@@ -96,8 +103,10 @@ def load_data(data_directory: Path) -> SplitData:
     data = SplitData(training=[[] for _ in SOURCES], test=[[] for _ in SOURCES])
     for level, source in enumerate(SOURCES):
         references = own_references.get(source.name, dft_references)
+        repeated_types = REPEATED_CONFIG_TYPES.get(source.name, set())
         for structure in structures[source.name]:
             split = data.test if is_test_formula(structure.get_symbols()) else data.training
             energy = structure.energy - float(references[structure.elements].sum())
-            split[level].append(structure._replace(energy=energy))
+            repeat_count = REPEAT_COUNT if structure.config_type in repeated_types else 1
+            split[level] += [structure._replace(energy=energy)] * repeat_count
     return data

@@ -35,9 +35,9 @@ class Batch(NamedTuple):
 
 def build_batch(structures: Sequence[LabelledStructure], topologies: Sequence[Topology]) -> Batch:
     """Concatenate the free atoms and `structures`."""
-    free_atom_zeros = np.zeros(ELEMENT_COUNT)
+    free_atom_zeros = np.zeros(ELEMENT_COUNT, np.float32)
     positions = [FREE_ATOM_POSITIONS, *(structure.positions for structure in structures)]
-    forces = [np.zeros((ELEMENT_COUNT, 3)), *(structure.forces for structure in structures)]
+    forces = [np.zeros_like(FREE_ATOM_POSITIONS), *(structure.forces for structure in structures)]
     partial_charges = [free_atom_zeros, *(structure.partial_charges for structure in structures)]
     energies = [*free_atom_zeros, *(structure.energy for structure in structures)]
     weights = [*free_atom_zeros, *(SOURCES[topology.level].loss_weight for topology in topologies)]
@@ -78,4 +78,4 @@ def sample_structures(
     while True:
         for level in generator.choice(len(SOURCES), size=1024, p=weights / weights.sum()).tolist():
             structures = structures_by_level[level]
-            yield level, structures[generator.integers(len(structures))]
+            yield level, structures[int(generator.integers(len(structures)))]

@@ -5,6 +5,7 @@ import { getGuidedReaction } from '@/src/features/reactions/catalog';
 import { computeDurationPs } from '@/src/features/reactions/guidedReaction';
 import { convertPsToSteps } from '@/src/simulation/units';
 
+import { formatNumber } from '../bench/table';
 import { createRunConfig } from '../cli/runConfig';
 import type { CheckContext, CheckResult } from './checkCommand';
 import type { Claim } from './claim';
@@ -29,7 +30,7 @@ export function checkExample(example: Example, context: CheckContext): CheckResu
     row: {
       Example: example.id,
       Predicate: statement,
-      ps: durationPs.toFixed(1),
+      ps: formatNumber(durationPs),
       'Watching, s': Math.ceil(computeWatchingTimeS(example, durationPs)),
       Seeds: `${successCount} of ${context.seeds.length}`,
     },

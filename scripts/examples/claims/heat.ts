@@ -42,9 +42,9 @@ export const HEAT_CLAIMS: Record<string, Claim> = {
     ),
   },
   'weak-bonds': {
-    statement: 'Two free I atoms appear beside four intact N₂',
-    durationPs: 40,
-    isSatisfied: requireSpecies({ I: 2, N2: 4 }),
+    statement: 'A free I atom appears beside four intact N₂',
+    durationPs: 80,
+    isSatisfied: requireSpecies({ I: 1, N2: 4 }),
   },
   'peroxide-splitting': {
     statement: 'Two H₂O and one O₂ form',

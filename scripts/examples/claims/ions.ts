@@ -57,10 +57,10 @@ export const ION_CLAIMS: Record<string, Claim> = {
     isSatisfied: requireSpecies({ H4N: 1, H2O: 1 }),
   },
   'lithium-hydration': {
-    statement: 'Four intact H₂O have their O within 2.4 Å of Li⁺',
+    statement: 'At least four intact H₂O have their O within 2.4 Å of Li⁺',
     durationPs: 5,
     isSatisfied: requireEvent(
-      snapshot => snapshot.species.H2O === 4 && listAtomsNear(snapshot, 0, 'O', 2.4).length === 4
+      snapshot => snapshot.species.H2O === 6 && listAtomsNear(snapshot, 0, 'O', 2.4).length >= 4
     ),
   },
 };

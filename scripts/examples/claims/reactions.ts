@@ -38,7 +38,7 @@ export const REACTION_CLAIMS: Record<string, Claim> = {
   },
   'ammonia-borane': {
     statement: 'H₃N–BH₃ forms',
-    durationPs: 5,
+    durationPs: 0.85,
     isSatisfied: requireSpecies({ BH6N: 1 }),
   },
   'radical-pairing': {

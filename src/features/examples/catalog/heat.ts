@@ -44,7 +44,7 @@ export const HEAT_EXAMPLES = defineExamples('Heat', [
     description: 'It turns inside out when hot.',
     keywords: 'inversion umbrella pyramid',
     gradient: 'orange',
-    suggestedTemperature: 2000,
+    suggestedTemperature: 2500,
   },
   {
     id: 'hexane-twisting',
@@ -52,6 +52,7 @@ export const HEAT_EXAMPLES = defineExamples('Heat', [
     description: 'Single bonds can turn.',
     keywords: 'conformation rotation gauche anti alkane',
     gradient: 'purple',
-    suggestedTemperature: 1800,
+    suggestedTemperature: 1500,
+    boxLength: 9,
   },
 ]);

@@ -41,7 +41,7 @@ export const ION_EXAMPLES = defineExamples('Ions', [
   {
     id: 'lithium-hydration',
     title: 'Thirsty lithium',
-    description: 'Li⁺ pulls four waters close.',
+    description: 'Li⁺ wraps itself in water.',
     keywords: 'hydration shell solvation',
     gradient: 'orange',
     boxLength: 8,

@@ -82,6 +82,7 @@ export const REACTION_EXAMPLES = defineExamples('Reactions', [
     gradient: 'green',
     suggestedTemperature: 300,
     boxLength: 6,
+    suggestedSpeed: 'slow',
   },
   {
     id: 'radical-pairing',

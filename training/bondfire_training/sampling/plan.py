@@ -43,6 +43,7 @@ SAMPLERS_BY_LEVEL = {
         Sampler("hypovalent", molecules.sample_hypovalent_molecule, 300),
         Sampler("ions", molecules.sample_small_ion, 100),
         Sampler("stretched", molecules.sample_stretched_molecule, 60),
+        Sampler("inversions", scans.sample_inversion_scan, 5, priority=6),
         Sampler("dissociation", molecules.sample_dissociation, 10, priority=2),
         Sampler("salts", clusters.sample_small_salt, 66),
         Sampler("water-clusters", clusters.sample_small_water_cluster, 33),

@@ -7,15 +7,14 @@ import { EmptyState } from '@/src/components/ui/EmptyState';
 import { ScreenHeader } from '@/src/components/ui/ScreenHeader';
 import { SearchField } from '@/src/components/ui/SearchField';
 import { useListPadding } from '@/src/components/ui/useListPadding';
-import { getSystem } from '@/src/store/workspace';
 
 import { EXAMPLES } from '../catalog';
 import type { Example, ExampleGroup } from '../example';
+import { useReplaceConfirmation } from '../hooks/useReplaceConfirmation';
 import { loadExample } from '../loadExample';
 import { searchExamples } from '../search';
 import { ExampleCard } from './ExampleCard';
 import { GroupFilter } from './GroupFilter';
-import { ReplaceDialog } from './ReplaceDialog';
 
 interface ExamplesScreenProps {
   /** Maps the id of each example that has a guided reaction to its number of steps. */
@@ -25,22 +24,17 @@ interface ExamplesScreenProps {
 export function ExamplesScreen({ guidedStepCounts }: ExamplesScreenProps) {
   const [query, setQuery] = useState('');
   const [group, setGroup] = useState<ExampleGroup | null>(null);
-  const [unconfirmedExample, setUnconfirmedExample] = useState<Example | null>(null);
+  const { requestReplace, replaceDialog } = useReplaceConfirmation();
   const padding = useListPadding();
 
   function openExample(example: Example) {
-    setUnconfirmedExample(null);
     loadExample(example);
     router.navigate('/');
   }
 
   function selectExample(example: Example) {
     Keyboard.dismiss();
-    if (getSystem().atoms.length === 0) {
-      openExample(example);
-    } else {
-      setUnconfirmedExample(example);
-    }
+    requestReplace({ title: example.title, onReplace: () => openExample(example) });
   }
 
   function clearFilters() {
@@ -81,13 +75,7 @@ export function ExamplesScreen({ guidedStepCounts }: ExamplesScreenProps) {
           />
         }
       />
-      {unconfirmedExample && (
-        <ReplaceDialog
-          title={unconfirmedExample.title}
-          onConfirm={() => openExample(unconfirmedExample)}
-          onCancel={() => setUnconfirmedExample(null)}
-        />
-      )}
+      {replaceDialog}
     </View>
   );
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -10,9 +9,8 @@ import { ScreenHeader } from '@/src/components/ui/ScreenHeader';
 import { useScreenLayout } from '@/src/components/ui/useScreenLayout';
 import { WakeLock } from '@/src/components/ui/WakeLock';
 import { useTheme } from '@/src/context/theme';
-import { ReplaceDialog } from '@/src/features/examples/components/ReplaceDialog';
+import { useReplaceConfirmation } from '@/src/features/examples/hooks/useReplaceConfirmation';
 import { convertStepsToPs } from '@/src/simulation/units';
-import { getSystem } from '@/src/store/workspace';
 
 import { computeDurationPs, type GuidedReaction } from '../guidedReaction';
 import { useReactionPlayer } from '../hooks/useReactionPlayer';
@@ -31,21 +29,12 @@ export function GuidedReactionView({ reaction, onClose }: GuidedReactionViewProp
   const { hasSidePanel } = useScreenLayout();
   const player = useReactionPlayer(reaction);
   const { stepIndex, status, reactionState, totalEnergyEv, temperatureK } = useStore(player.store);
-  const [isReplaceDialogOpen, setIsReplaceDialogOpen] = useState(false);
+  const { requestReplace, replaceDialog } = useReplaceConfirmation();
   const timePs = convertStepsToPs(reactionState.timestep);
-
-  function replaceWorkspace() {
-    setIsReplaceDialogOpen(false);
-    openInWorkspace(player);
-  }
 
   function requestWorkspace() {
     player.pauseStep();
-    if (getSystem().atoms.length === 0) {
-      replaceWorkspace();
-    } else {
-      setIsReplaceDialogOpen(true);
-    }
+    requestReplace({ title: reaction.example.title, onReplace: () => openInWorkspace(player) });
   }
 
   return (
@@ -71,13 +60,7 @@ export function GuidedReactionView({ reaction, onClose }: GuidedReactionViewProp
           <StepControls player={player} onDone={onClose} />
         </StepPanel>
       </View>
-      {isReplaceDialogOpen && (
-        <ReplaceDialog
-          title={reaction.example.title}
-          onConfirm={replaceWorkspace}
-          onCancel={() => setIsReplaceDialogOpen(false)}
-        />
-      )}
+      {replaceDialog}
     </View>
   );
 }

@@ -71,7 +71,6 @@ async function openApp(browser: Browser, { appUrl, system, frameRate }: Recordin
     isMobile: true,
     hasTouch: true,
     colorScheme: 'dark',
-    permissions: ['clipboard-write'],
   });
   await page.clock.install();
   await page.addInitScript(buildPageScript(frameRate));

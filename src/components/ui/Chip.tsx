@@ -81,6 +81,7 @@ export function Chip({
       onPress={onPress}
       {...containerProps}
     >
+      {variant === 'overlay' && <View collapsable={false} style={styles.touchTarget} />}
       {content}
     </SpringPressable>
   );
@@ -97,4 +98,15 @@ const styles = StyleSheet.create({
     borderRadius: RADII.chip,
   },
   label: { flexShrink: 1 },
+  // On Android, gesture-handler ignores `hitSlop` and passes a touch to the 3D view unless it hits
+  // a view with a background drawable. `borderRadius` creates one; a transparent colour does not.
+  touchTarget: {
+    position: 'absolute',
+    top: '50%',
+    left: 0,
+    right: 0,
+    height: MIN_TOUCH_SIZE,
+    marginTop: -MIN_TOUCH_SIZE / 2,
+    borderRadius: RADII.chip,
+  },
 });

@@ -31,7 +31,7 @@ export function checkExample(example: Example, context: CheckContext): CheckResu
       Example: example.id,
       Predicate: statement,
       ps: formatNumber(durationPs),
-      'Watching, s': Math.ceil(computeWatchingTimeS(example, durationPs)),
+      'Watching, s': Math.ceil(computePlaybackDurationSec(example, durationPs)),
       Seeds: `${successCount} of ${context.seeds.length}`,
     },
     hasPassed: successCount >= MIN_EXAMPLE_SUCCESS_RATE * context.seeds.length,
@@ -39,7 +39,7 @@ export function checkExample(example: Example, context: CheckContext): CheckResu
 }
 
 /** Returns how long `durationPs` of `example` takes at its suggested speed. */
-export function computeWatchingTimeS(example: Example, durationPs: number): number {
+export function computePlaybackDurationSec(example: Example, durationPs: number): number {
   const atomCount = parseTrustedXyz(example.xyz).elements.length;
   const pacedSecondsPerStep = 1 / (FRAMES_PER_SECOND * MAX_STEPS_PER_FRAME[example.suggestedSpeed]);
   return (

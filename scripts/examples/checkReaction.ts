@@ -32,7 +32,7 @@ export function checkReaction(reaction: GuidedReaction, context: CheckContext): 
   }
   const completedRuns = runs.filter(run => run.failure === null);
   const stableRuns = completedRuns.filter(run =>
-    doProductsSurvive(potential, reaction, run.state.structure, run.seed)
+    areProductsStable(potential, reaction, run.state.structure, run.seed)
   );
   const curves = completedRuns.map(run =>
     computeEnergyCurve(run.state.energiesEv).map(point => point.energyEv)
@@ -72,7 +72,7 @@ export function checkReaction(reaction: GuidedReaction, context: CheckContext): 
   return results.map(result => ({ ...result, row: { Reaction: id, ...result.row } }));
 }
 
-function doProductsSurvive(
+function areProductsStable(
   potential: Potential,
   reaction: GuidedReaction,
   products: Structure,
@@ -111,14 +111,17 @@ function reportCount(
 
 /** Reports the median and the range over the seeds, and compares the median with `target`. */
 function reportEnergy(label: string, energiesEv: number[], target?: NumericRange): CheckResult {
-  const Target = target ? formatRange(target) : '';
+  const targetText = target ? formatRange(target) : '';
   if (energiesEv.length === 0) {
-    return { row: { Figure: label, Measured: 'no run completed', Target }, hasPassed: false };
+    return {
+      row: { Figure: label, Measured: 'no run completed', Target: targetText },
+      hasPassed: false,
+    };
   }
   const medianEv = computeMedian(energiesEv);
   const range = formatRange({ min: Math.min(...energiesEv), max: Math.max(...energiesEv) });
   return {
-    row: { Figure: label, Measured: `${medianEv.toFixed(2)} (${range})`, Target },
+    row: { Figure: label, Measured: `${medianEv.toFixed(2)} (${range})`, Target: targetText },
     hasPassed: target === undefined || isInRange(medianEv, target),
   };
 }

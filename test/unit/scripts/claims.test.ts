@@ -1,5 +1,5 @@
 import { createFakePotential } from '@/dev/potential.fake';
-import { computeWatchingTimeS, countSuccessfulRuns } from '@/scripts/examples/checkExample';
+import { computePlaybackDurationSec, countSuccessfulRuns } from '@/scripts/examples/checkExample';
 import { requireEvent, requireIntactRun, requireSpecies } from '@/scripts/examples/claim';
 import { CLAIMS } from '@/scripts/examples/claims';
 import { computeDihedralDegrees } from '@/scripts/examples/measurements';
@@ -23,7 +23,7 @@ it.each(EXAMPLES)('shows the claim of $id within 30 s', example => {
   const durationPs =
     CLAIMS[example.id]?.durationPs ?? computeDurationPs(getGuidedReaction(example.id).steps);
 
-  expect(computeWatchingTimeS(example, durationPs)).toBeLessThanOrEqual(30);
+  expect(computePlaybackDurationSec(example, durationPs)).toBeLessThanOrEqual(30);
 });
 
 it.each(Object.keys(CLAIMS))('accepts a motionless %s only if it claims no change', id => {

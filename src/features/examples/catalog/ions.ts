@@ -13,7 +13,7 @@ export const ION_EXAMPLES = defineExamples('Ions', [
   {
     id: 'salt-in-water',
     title: 'Salt in a water drop',
-    description: 'Water turns O to Na⁺ and H to Cl⁻.',
+    description: 'O faces Na⁺, and H faces Cl⁻.',
     keywords: 'NaCl chloride solution dissolved hydration',
     gradient: 'cyan',
     suggestedTemperature: 300,

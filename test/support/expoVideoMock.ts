@@ -54,8 +54,17 @@ export function useVideoPlayer(source: VideoSource): FakeVideoPlayer {
   return useMemo(() => new FakeVideoPlayer(source), [source]);
 }
 
+interface VideoViewProps {
+  ref: Ref<unknown>;
+  onFullscreenEnter: () => void;
+  onFullscreenExit: () => void;
+}
+
 /** Tests reach the props, among them the player, through the host element. */
-export function VideoView({ ref, ...props }: { ref: Ref<unknown>; onFullscreenEnter: () => void }) {
-  useImperativeHandle(ref, () => ({ enterFullscreen: async () => props.onFullscreenEnter() }));
+export function VideoView({ ref, ...props }: VideoViewProps) {
+  useImperativeHandle(ref, () => ({
+    enterFullscreen: async () => props.onFullscreenEnter(),
+    exitFullscreen: async () => props.onFullscreenExit(),
+  }));
   return createElement('VideoView', { testID: 'video-view', ...props });
 }

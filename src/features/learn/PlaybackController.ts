@@ -65,6 +65,8 @@ export class PlaybackController {
     }
     this.store.setState({ isPlaying: true });
     if (this.hasLoaded) {
+      // Catches up with a status that was ignored after the end.
+      this.handleStatus(this.player.status);
       this.player.play();
     }
   }
@@ -148,16 +150,17 @@ export class PlaybackController {
       this.seekTo(positionSec);
     }
     if (isPlaying) {
-      this.play();
+      this.player.play();
     }
   }
 
   /** Follows the system's full-screen controls. A player also stops playing while it buffers. */
   private handlePlayingChange(isPlaying: boolean): void {
-    if (this.getStatus() === 'ready') {
-      this.store.setState({ isPlaying });
-    } else if (this.getStatus() === 'ended' && isPlaying) {
+    if (isPlaying) {
+      clearTimeout(this.stallTimer);
       this.store.setState({ isPlaying, status: 'ready' });
+    } else if (this.getStatus() === 'ready') {
+      this.store.setState({ isPlaying });
     }
   }
 

@@ -1,5 +1,5 @@
 import type { VideoView } from 'expo-video';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -18,12 +18,14 @@ import { VideoSurface } from './VideoSurface';
 interface PlayerProps {
   video: TutorialVideo;
   startSec: number;
+  /** Pauses the video, because a dialog or another screen lies over it. */
+  isCovered: boolean;
   onRetry: (positionSec: number) => void;
   onTry: () => void;
 }
 
 /** The video above its controls and steps, or beside them in landscape. */
-export function Player({ video, startSec, onRetry, onTry }: PlayerProps) {
+export function Player({ video, startSec, isCovered, onRetry, onTry }: PlayerProps) {
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
@@ -31,6 +33,12 @@ export function Player({ video, startSec, onRetry, onTry }: PlayerProps) {
   const playback = usePlayback(video, startSec);
   const status = useStore(playback.store, state => state.status);
   const isLandscape = width > height;
+
+  useEffect(() => {
+    if (isCovered) {
+      playback.pause();
+    }
+  }, [playback, isCovered]);
 
   return (
     <View style={[styles.player, isLandscape && styles.landscapePlayer]}>

@@ -64,7 +64,7 @@ export function PlayerControls({ playback, durationSec, onEnterFullScreen }: Pla
       <IconButton
         icon="maximize"
         accessibilityLabel="Full screen"
-        disabled={isDisabled}
+        disabled={isDisabled || status === 'ended'}
         onPress={onEnterFullScreen}
       />
     </View>

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,6 +18,7 @@ export function VideoScreen({ video }: { video: TutorialVideo }) {
   // A failed AVPlayer cannot be reused, so each retry mounts a new player.
   const [attempt, setAttempt] = useState({ index: 0, startSec: 0 });
   const { requestReplace, replaceDialog } = useReplaceConfirmation();
+  const isFocused = useIsFocused();
 
   function openStartingSystem() {
     loadSystem(video.createStartingSystem(), `Try ${video.title}`);
@@ -58,6 +59,7 @@ export function VideoScreen({ video }: { video: TutorialVideo }) {
         key={attempt.index}
         video={video}
         startSec={attempt.startSec}
+        isCovered={!isFocused || replaceDialog !== null}
         onRetry={startSec => setAttempt({ index: attempt.index + 1, startSec })}
         onTry={handleTry}
       />

@@ -1,5 +1,5 @@
 import { VideoView } from 'expo-video';
-import { useState, type Ref } from 'react';
+import { useEffect, useState, type RefObject } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useStore } from 'zustand';
@@ -20,13 +20,20 @@ const SPINNER_DELAY_MS = 400;
 interface VideoSurfaceProps {
   video: TutorialVideo;
   playback: PlaybackController;
-  viewRef: Ref<VideoView>;
+  viewRef: RefObject<VideoView | null>;
 }
 
 /** The picture, on its poster's gradient. A tap plays or pauses. */
 export function VideoSurface({ video, playback, viewRef }: VideoSurfaceProps) {
   const status = useStore(playback.store, state => state.status);
   const [isFullScreen, setIsFullScreen] = useState(false);
+
+  // The ended and failed states are drawn on this screen, which full screen covers.
+  useEffect(() => {
+    if (isFullScreen && (status === 'ended' || status === 'failed')) {
+      void viewRef.current?.exitFullscreen();
+    }
+  }, [isFullScreen, status, viewRef]);
 
   return (
     <Tile gradient={video.poster.gradient} width="100%" height="100%" style={styles.backdrop}>

@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { useVideoPlayer } from 'expo-video';
 import { useEffect, useMemo } from 'react';
 import { AppState } from 'react-native';
@@ -8,22 +7,15 @@ import { useServices } from '@/src/context/services';
 import type { TutorialVideo } from '../catalog';
 import { PlaybackController } from '../PlaybackController';
 
-/** Plays `video` from `startSec`, and pauses when its screen or the app goes out of view. */
+/** Plays `video` from `startSec`, and pauses when the app goes to the background. */
 export function usePlayback(video: TutorialVideo, startSec: number): PlaybackController {
   const { videoBaseUrl } = useServices();
   const player = useVideoPlayer(
     video.isStreamed ? `${videoBaseUrl}/${video.source}` : video.source
   );
   const playback = useMemo(() => new PlaybackController(player, startSec), [player, startSec]);
-  const isFocused = useIsFocused();
 
   useEffect(() => playback.connectPlayer(), [playback]);
-
-  useEffect(() => {
-    if (!isFocused) {
-      playback.pause();
-    }
-  }, [playback, isFocused]);
 
   // expo-video pauses a playing video by itself, but one that is still loading would start later.
   // Pausing in every state would be wrong: Android's full screen also backgrounds this activity.

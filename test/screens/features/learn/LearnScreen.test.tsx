@@ -205,6 +205,15 @@ describe('a failure', () => {
     expect(screen.getByText('Video could not be played')).toBeOnTheScreen();
   });
 
+  it('leaves full screen', async () => {
+    await playVideo(WATER_FORMATION);
+    pressButton('Full screen');
+
+    act(() => getPlayer().emitStatus('error'));
+
+    expect(screen.getByTestId('video-view')).toHaveProp('nativeControls', false);
+  });
+
   it('reloads the source on Retry', async () => {
     await openVideo(WATER_FORMATION);
     act(() => getPlayer().emitStatus('error'));
@@ -241,6 +250,16 @@ describe('Try it', () => {
 
     expect(getWorkspaceFormula()).toBe('CH3Cl');
     expect(getPathname()).toBe('/');
+  });
+
+  it('pauses the video under the confirmation', async () => {
+    loadNitrogenAtom();
+    await playVideo(BREAK_A_BOND);
+    const player = getPlayer();
+
+    pressButton('Try it');
+
+    expect(player.playing).toBe(false);
   });
 
   it('keeps the current atoms when the confirmation is cancelled', async () => {

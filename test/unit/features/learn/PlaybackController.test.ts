@@ -158,6 +158,17 @@ describe('the end', () => {
     expect(getState().status).toBe('ended');
   });
 
+  it('leads to a failure when a replay gets no data', () => {
+    const { player, playback, getState } = startPlayback();
+    player.emitEvent('playToEnd');
+    player.emitStatus('loading');
+
+    playback.play();
+    jest.advanceTimersByTime(STALL_TIMEOUT_MS);
+
+    expect(getState().status).toBe('failed');
+  });
+
   it('is left when the system controls play again', () => {
     const { player, getState } = startPlayback();
 

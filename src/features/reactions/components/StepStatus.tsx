@@ -64,7 +64,7 @@ export function StepStatus({ player }: { player: ReactionPlayer }) {
       <ControlText adjustsFontSizeToFit variant="caption" color="textMuted">
         {engineStatus.state === 'starting'
           ? 'Starting the simulation…'
-          : `Guided: springs of up to ${maxForce} eV/Å steer the marked bonds`}
+          : `Guided: springs of up to ${maxForce} eV/Å steer reacting bonds`}
       </ControlText>
       {formatBondLabels(changes, reactionState.structure).map((label, index) => (
         <Chip key={index} variant="overlay" color="warningText" label={label} />

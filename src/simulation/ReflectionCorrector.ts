@@ -1,12 +1,11 @@
 import { computeKineticEnergy, scaleVelocities } from './kinetics';
-import { TIMESTEP_PS } from './units';
 
 /**
  * Removes the integration error that wall reflections add to the total energy.
  *
  * Velocity Verlet conserves E + (Δt²/12)·v·H·v − (Δt²/24)·F·F/m, where H is the Hessian. Reversing
- * the component vᵢ at step n changes that sum by (Δt/6)·vᵢ·(Fᵢ(n + 1) − Fᵢ(n − 1)). This is about
- * 0.01 eV for an atom of hot H₂, and thousands of reflections add up as a random walk.
+ * the component vᵢ at step n changes that sum by (Δt/6)·vᵢ·(Fᵢ(n + 1) − Fᵢ(n − 1)). This is a few
+ * meV for an atom of hot H₂, and thousands of reflections add up as a random walk.
  */
 export class ReflectionCorrector {
   /** Å/ps, 3N. `reflectAtWalls` writes it at the start of a step. */
@@ -27,7 +26,7 @@ export class ReflectionCorrector {
   }
 
   /** Call at the end of a step. Takes the error of its reflections out of the kinetic energy. */
-  correctVelocities(velocities: Float64Array, masses: Float64Array): void {
+  correctVelocities(velocities: Float64Array, masses: Float64Array, timestepPs: number): void {
     if (this.recordCount < this.forceHistory.length) {
       return;
     }
@@ -36,7 +35,7 @@ export class ReflectionCorrector {
     let errorEv = 0;
     for (let index = 0; index < velocities.length; index++) {
       const forceChange = forcesAfter[index] - forcesBefore[index];
-      errorEv += (TIMESTEP_PS / 6) * this.incidentVelocities[index] * forceChange;
+      errorEv += (timestepPs / 6) * this.incidentVelocities[index] * forceChange;
     }
     const kineticEnergyEv = computeKineticEnergy(velocities, masses);
     if (Math.abs(errorEv) < kineticEnergyEv) {

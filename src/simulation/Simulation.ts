@@ -15,10 +15,16 @@ import { addRestraintForces, type DistanceRestraint } from './restraints';
 import { isStateStable } from './stability';
 import { applyThermostat } from './thermostat';
 import type { AtomDrag, SimulationConfig, SimulationSettings, SimulationStatus } from './types';
-import { convertStepsToPs } from './units';
+import { convertStepsToPs, TIMESTEP_PS } from './units';
 import { computeMaxNorm } from './vectorArrays';
 import { advancePositions, advanceVelocitiesHalfStep } from './velocityVerlet';
 import { cancelForcesAtWalls, clampToWalls, reflectAtWalls } from './walls';
+
+/**
+ * A reaction can heat an insulated box to 7000 K. At that temperature a whole step is too long for
+ * H₂, and no thermostat removes the error.
+ */
+const INSULATED_BOX_SUBSTEP_COUNT = 2;
 
 /** The last stable state of a simulation. Every step overwrites it, so observers copy from it. */
 export interface SimulationState {
@@ -133,26 +139,33 @@ export class Simulation {
   }
 
   private integrateMotion(): void {
-    const { positions, velocities, masses, result, settings, random, reflectionCorrector } = this;
-    if (settings.boxEnabled) {
-      reflectAtWalls(
-        positions,
-        velocities,
-        settings.boxLength,
-        reflectionCorrector.incidentVelocities
-      );
-    }
-    advanceVelocitiesHalfStep(velocities, result.forces, masses);
-    advancePositions(positions, velocities);
-    this.clampToBox();
-    this.updateForces();
-    advanceVelocitiesHalfStep(velocities, result.forces, masses);
+    const { velocities, masses, settings, random } = this;
     if (settings.thermostatEnabled) {
+      this.advanceVerlet(TIMESTEP_PS);
       random.selectStream(this.step);
       applyThermostat(velocities, masses, settings.targetTemperature, random);
     } else if (settings.boxEnabled) {
-      reflectionCorrector.correctVelocities(velocities, masses);
+      const substepPs = TIMESTEP_PS / INSULATED_BOX_SUBSTEP_COUNT;
+      for (let substep = 0; substep < INSULATED_BOX_SUBSTEP_COUNT; substep++) {
+        this.advanceVerlet(substepPs);
+        this.reflectionCorrector.correctVelocities(velocities, masses, substepPs);
+      }
+    } else {
+      this.advanceVerlet(TIMESTEP_PS);
     }
+  }
+
+  private advanceVerlet(timestepPs: number): void {
+    const { positions, velocities, masses, result, settings } = this;
+    if (settings.boxEnabled) {
+      const { incidentVelocities } = this.reflectionCorrector;
+      reflectAtWalls(positions, velocities, settings.boxLength, timestepPs, incidentVelocities);
+    }
+    advanceVelocitiesHalfStep(velocities, result.forces, masses, timestepPs);
+    advancePositions(positions, velocities, timestepPs);
+    this.clampToBox();
+    this.updateForces();
+    advanceVelocitiesHalfStep(velocities, result.forces, masses, timestepPs);
   }
 
   private minimizeEnergy(minimizer: FireMinimizer): void {

@@ -1,5 +1,3 @@
-import { TIMESTEP_PS } from './units';
-
 /**
  * Atoms turn around this far (Å) before a wall. A force that presses a slow atom outward still
  * moves it by ½·a·Δt² in a step, which is about 0.01 Å for H at 8 eV/Å.
@@ -15,12 +13,13 @@ export function reflectAtWalls(
   positions: Float64Array,
   velocities: Float64Array,
   boxLength: number,
+  timestepPs: number,
   incidentVelocities: Float64Array
 ): void {
   const maxCoordinate = boxLength / 2 - WALL_MARGIN;
   incidentVelocities.fill(0);
   for (let index = 0; index < positions.length; index++) {
-    const nextCoordinate = positions[index] + velocities[index] * TIMESTEP_PS;
+    const nextCoordinate = positions[index] + velocities[index] * timestepPs;
     if (Math.abs(nextCoordinate) > maxCoordinate && nextCoordinate * velocities[index] > 0) {
       incidentVelocities[index] = velocities[index];
       velocities[index] = -velocities[index];

@@ -4,7 +4,8 @@ export const REACTION_EXAMPLES = defineExamples('Reactions', [
   {
     id: 'water-formation',
     title: 'Water from H₂ + O₂',
-    description: 'Two O radicals spark the fire.',
+    // With an odd number of electrons, one radical always remains to carry the chain.
+    description: 'O and OH radicals spark the fire.',
     keywords: 'burning combustion chain H₂O',
     gradient: 'cyan',
     suggestedTemperature: 2500,

@@ -22,10 +22,10 @@ it('fills every group', () => {
   expect(new Set(EXAMPLES.map(example => example.group))).toEqual(new Set(EXAMPLE_GROUPS));
 });
 
-it('starts water formation from H₂, O₂ and two O radicals', () => {
+it('starts water formation from H₂, O₂ and three radicals', () => {
   const structure = parseTrustedXyz(getExample('water-formation').xyz);
 
-  expect(findSpecies(structure)).toEqual({ H2: 12, O2: 5, O: 2 });
+  expect(findSpecies(structure)).toEqual({ H2: 11, O2: 5, O: 2, HO: 1 });
 });
 
 it('lists the valid ids in the error for an unknown one', () => {

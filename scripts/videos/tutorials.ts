@@ -71,7 +71,7 @@ const FIRST_MOLECULE: Scenario = [
 
 const HEAT_IS_MOTION: Scenario = [
   {
-    text: 'Press Run MD. This cold, water barely moves.',
+    text: 'Press Run MD. Water this cold barely moves.',
     async perform(app) {
       await app.waitSeconds(1.5);
       await app.tapControl('button', 'Run MD');

@@ -65,7 +65,7 @@ const OPEN_IN_WORKSPACE: ScenarioStep = {
 };
 
 const WATER_FORMATION: Scenario = [
-  { text: 'Here are H₂ and O₂ in a hot box. Press Run MD.', perform: startRun },
+  { text: 'This hot box holds H₂, O₂ and three radicals. Press Run MD.', perform: startRun },
   {
     text: 'Water appears, but too fast to see how.',
     async perform(app) {

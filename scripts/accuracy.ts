@@ -28,7 +28,7 @@ program
   .argument('<directory>', 'directory that holds gmtkn55.json and geometries.json')
   .option(
     '--mixtures <count>',
-    'random mixtures to run for 5 ps at 3000 K, about 5 s each',
+    'random mixtures to run for 5 ps at 3000 K, about 10 s each',
     createNumberParser({ min: 0, max: 1000 }, { isInteger: true }),
     0
   )

@@ -15,12 +15,15 @@ const MAX_SPECIES_COUNT = 2;
 /** In Å. */
 const OFFSET_INCREMENT = 0.25;
 
-/** Returns one molecule of each of the largest species, side by side in the xy plane. */
+/**
+ * Returns one molecule of each of the largest species, side by side in the xy plane. Between species
+ * of equal size, the more abundant one comes first.
+ */
 export function arrangeSpecies(structure: Structure): Structure {
   return groupBySpecies(findMolecules(structure.elements, findBonds(structure).bonds))
-    .map(([molecule]) => extractAlignedMolecule(structure, molecule))
-    .sort((a, b) => b.elements.length - a.elements.length)
+    .sort((a, b) => b[0].atomIndices.length - a[0].atomIndices.length || b.length - a.length)
     .slice(0, MAX_SPECIES_COUNT)
+    .map(([molecule]) => extractAlignedMolecule(structure, molecule))
     .reduce(appendWithoutBonding);
 }
 

@@ -1,3 +1,5 @@
+import { computeMean } from '@/src/simulation/statistics';
+
 /** A mean absolute error, and the Markdown that explains it. */
 export interface Score {
   error: number;
@@ -5,7 +7,7 @@ export interface Score {
 }
 
 export function computeMeanAbsolute(errors: readonly number[]): number {
-  return errors.reduce((sum, error) => sum + Math.abs(error), 0) / errors.length;
+  return computeMean(errors.map(Math.abs));
 }
 
 /** Formats a line such as "Converged: 9 of 10 (failed: HLi)." */

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { AppState, type AppStateStatus } from 'react-native';
+import { AppState, Dimensions, type AppStateStatus } from 'react-native';
 
 import { createFakePotential } from '@/dev/potential.fake';
 import { ToastHost } from '@/src/components/ui/ToastHost';
@@ -21,10 +21,18 @@ export async function advanceTime(durationMs: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-/** Presses the control with `label`, and flushes the promises that its handler starts. */
-export async function pressAndFlush(label: string | RegExp): Promise<void> {
+export function pressButton(label: string | RegExp): void {
   fireEvent.press(screen.getByLabelText(label));
+}
+
+/** Like `pressButton`, and flushes the promises that the handler starts. */
+export async function pressAndFlush(label: string | RegExp): Promise<void> {
+  pressButton(label);
   await advanceTime(0);
+}
+
+export function setWindowSize(width: number, height: number): void {
+  Dimensions.set({ window: { width, height, scale: 3, fontScale: 1 } });
 }
 
 /** Reports `appState` to every `AppState` listener. */

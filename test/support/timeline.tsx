@@ -1,6 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useEffect, useState } from 'react';
-import { Dimensions } from 'react-native';
 
 import { createStructure } from '@/src/chemistry/structure';
 import { createAtoms, EMPTY_SYSTEM, type SystemState } from '@/src/chemistry/system';
@@ -12,7 +11,7 @@ import { loadSystem } from '@/src/store/history';
 import { setPreferences } from '@/src/store/preferences';
 import { pauseRun, startRun } from '@/src/store/run';
 
-import { advanceTime, renderScreen } from './render';
+import { advanceTime, renderScreen, setWindowSize } from './render';
 
 /** A distant Cl₂ at rest, and an H₂ with 1.5 eV of kinetic energy in the Morse well of 1 eV. */
 export const DISSOCIATING_SYSTEM: SystemState = {
@@ -42,7 +41,7 @@ function TimelineScreen() {
 
 /** Renders the chips and the open sheet, with `system` loaded and the thermostat off. */
 export async function renderTimeline(system = DISSOCIATING_SYSTEM, windowHeight = 844) {
-  Dimensions.set({ window: { width: 390, height: windowHeight, scale: 2, fontScale: 1 } });
+  setWindowSize(390, windowHeight);
   const view = await renderScreen(<TimelineScreen />);
   await performAction(() => {
     setPreferences({ isInsulated: true });
@@ -62,10 +61,6 @@ export async function renderRecordedRun(system?: SystemState, windowHeight?: num
 
 export async function performAction(action: () => void): Promise<void> {
   await act(async () => action());
-}
-
-export function pressButton(name: string | RegExp): Promise<void> {
-  return performAction(() => fireEvent.press(screen.getByRole('button', { name })));
 }
 
 export function scrubToFrame(frameIndex: number): Promise<void> {

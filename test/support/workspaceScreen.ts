@@ -1,6 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
-
 import TabsLayout from '@/app/(tabs)/_layout';
 import WorkspaceRoute from '@/app/(tabs)/index';
 import RootLayout from '@/app/_layout';
@@ -8,14 +5,6 @@ import type { Services } from '@/src/context/services';
 import { TABS } from '@/src/features/shell/tabs';
 
 import { renderRoutes } from './render';
-
-export function setWindowSize(width: number, height: number): void {
-  Dimensions.set({ window: { width, height, scale: 3, fontScale: 1 } });
-}
-
-export function pressButton(name: string | RegExp): void {
-  fireEvent.press(screen.getByLabelText(name));
-}
 
 /** Renders the Workspace in the app's layouts. The other tabs are empty. */
 export function renderWorkspace(services?: Partial<Services>) {

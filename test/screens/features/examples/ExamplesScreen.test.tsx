@@ -4,8 +4,7 @@ import ExamplesRoute from '@/app/(tabs)/examples';
 import { undo } from '@/src/store/history';
 import { setPreferences, usePreferencesStore } from '@/src/store/preferences';
 import { getSystem } from '@/src/store/workspace';
-import { advanceTime, renderScreen } from '@/test/support/render';
-import { pressButton } from '@/test/support/workspaceScreen';
+import { advanceTime, pressButton, renderScreen } from '@/test/support/render';
 import { getElements, loadWater } from '@/test/support/workspaceStore';
 
 // The thumbnails have their own tests, and drawing all of them takes most of a render.

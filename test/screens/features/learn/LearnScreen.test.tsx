@@ -12,7 +12,7 @@ import { formatClockTime } from '@/src/features/learn/time';
 import { loadSystem, undo } from '@/src/store/history';
 import { getSystem } from '@/src/store/workspace';
 import type { FakeVideoPlayer } from '@/test/support/expoVideoMock';
-import { advanceTime, renderRoutes } from '@/test/support/render';
+import { advanceTime, pressButton, renderRoutes } from '@/test/support/render';
 
 const [FIRST_MOLECULE, HEAT_IS_MOTION, BREAK_A_BOND] = TUTORIALS;
 const [WATER_FORMATION] = WALKTHROUGHS;
@@ -28,10 +28,6 @@ function renderLearn(initialUrl = '/learn') {
     },
     { initialUrl }
   );
-}
-
-function pressButton(label: string | RegExp): void {
-  fireEvent.press(screen.getByLabelText(label));
 }
 
 function getPlayer(): FakeVideoPlayer {

@@ -11,8 +11,13 @@ import { setPreferences } from '@/src/store/preferences';
 import { getSystem } from '@/src/store/workspace';
 import { EXCHANGE, STEP_TIMEOUT_MS, UNDERPOWERED_EXCHANGE } from '@/test/fixtures/guidedReaction';
 import { InProcessTransport } from '@/test/support/InProcessTransport';
-import { advanceTime, emitAppState, renderRoutes, renderScreen } from '@/test/support/render';
-import { pressButton } from '@/test/support/workspaceScreen';
+import {
+  advanceTime,
+  emitAppState,
+  pressButton,
+  renderRoutes,
+  renderScreen,
+} from '@/test/support/render';
 import { getElements, loadWater } from '@/test/support/workspaceStore';
 
 async function renderReaction(reaction = EXCHANGE) {

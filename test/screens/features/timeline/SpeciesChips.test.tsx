@@ -4,10 +4,9 @@ import { ELEMENT_SYMBOLS } from '@/src/chemistry/elements';
 import { startRun } from '@/src/store/run';
 import { workspaceSceneStore } from '@/src/store/scene';
 import { buildSystem } from '@/test/support/chemistry';
-import { advanceTime } from '@/test/support/render';
+import { advanceTime, pressAndFlush } from '@/test/support/render';
 import {
   performAction,
-  pressButton,
   renderRecordedRun,
   renderTimeline,
   scrubToFrame,
@@ -35,23 +34,23 @@ describe('SpeciesChips', () => {
   it('highlights the molecules of a tapped chip', async () => {
     await renderTimeline();
 
-    await pressButton('1 H₂');
+    await pressAndFlush('1 H₂');
 
     expect(getHighlightedAtoms()).toEqual([2, 3]);
   });
 
   it('clears the highlight on a second tap', async () => {
     await renderTimeline();
-    await pressButton('1 H₂');
+    await pressAndFlush('1 H₂');
 
-    await pressButton('1 H₂');
+    await pressAndFlush('1 H₂');
 
     expect(getHighlightedAtoms()).toEqual([]);
   });
 
   it('clears the highlight when the species is used up', async () => {
     await renderTimeline();
-    await pressButton('1 H₂');
+    await pressAndFlush('1 H₂');
 
     await performAction(startRun);
     await advanceTime(1000);
@@ -64,8 +63,8 @@ describe('SpeciesChips', () => {
       buildSystem(ELEMENT_SYMBOLS.map((element, index) => [element, 9 * index, 0, 0]))
     );
 
-    await pressButton('Show all 14 species');
-    await pressButton('1 Si');
+    await pressAndFlush('Show all 14 species');
+    await pressAndFlush('1 Si');
 
     expect(getHighlightedAtoms()).toEqual([ELEMENT_SYMBOLS.indexOf('Si')]);
   });

@@ -6,11 +6,10 @@ import { loadSystem, undo } from '@/src/store/history';
 import { setPreferences, usePreferencesStore } from '@/src/store/preferences';
 import { workspaceSceneStore } from '@/src/store/scene';
 import { getRunState, getSystem, useWorkspaceStore } from '@/src/store/workspace';
-import { advanceTime } from '@/test/support/render';
+import { advanceTime, pressAndFlush } from '@/test/support/render';
 import { HYDROGEN } from '@/test/support/simulation';
 import {
   performAction,
-  pressButton,
   renderRecordedRun,
   renderTimeline,
   scrubToFrame,
@@ -36,7 +35,7 @@ describe('states', () => {
   it('starts a run from the empty state', async () => {
     await renderTimeline();
 
-    await pressButton('Start a run');
+    await pressAndFlush('Start a run');
     await advanceTime(500);
 
     expect(screen.getByRole('button', { name: 'Pause run' })).toBeOnTheScreen();
@@ -52,7 +51,7 @@ describe('states', () => {
     await renderRecordedRun(createSystem(HYDROGEN));
     await performAction(() => setPreferences({ speed: 'fast' }));
 
-    await pressButton('Resume run');
+    await pressAndFlush('Resume run');
     while (getRunState().timePs < 41) {
       await advanceTime(20);
     }
@@ -82,7 +81,7 @@ describe('event replay', () => {
   it('puts the camera on the atoms of the event', async () => {
     await renderRecordedRun();
 
-    await pressButton(EVENT_ROW);
+    await pressAndFlush(EVENT_ROW);
 
     expect(workspaceSceneStore.getState()).toMatchObject({
       structure: { elements: ['H', 'H'] },
@@ -93,7 +92,7 @@ describe('event replay', () => {
   it('plays 45 fs per second', async () => {
     await renderRecordedRun();
 
-    await pressButton(EVENT_ROW);
+    await pressAndFlush(EVENT_ROW);
     await advanceTime(1000);
 
     expect(getDisplayedTimePs()).toBeCloseTo(0.045, 2);
@@ -101,10 +100,10 @@ describe('event replay', () => {
 
   it('returns to all atoms at the same time', async () => {
     await renderRecordedRun();
-    await pressButton(EVENT_ROW);
+    await pressAndFlush(EVENT_ROW);
     await scrubToFrame(10);
 
-    await pressButton('Show all atoms');
+    await pressAndFlush('Show all atoms');
 
     expect(getDisplayedTimePs()).toBe(0.02);
     expect(workspaceSceneStore.getState().structure.elements).toHaveLength(4);
@@ -112,9 +111,9 @@ describe('event replay', () => {
 
   it('ends when the sheet closes', async () => {
     await renderRecordedRun();
-    await pressButton(EVENT_ROW);
+    await pressAndFlush(EVENT_ROW);
 
-    await pressButton('Close');
+    await pressAndFlush('Close');
     await advanceTime(500);
 
     expect(workspaceSceneStore.getState()).toMatchObject({
@@ -137,7 +136,7 @@ describe('scrubber', () => {
 
   it('pauses a run', async () => {
     await renderRecordedRun();
-    await pressButton('Resume run');
+    await pressAndFlush('Resume run');
 
     await scrubToFrame(4);
 
@@ -151,16 +150,16 @@ describe('scrubber', () => {
     await renderRecordedRun();
     await scrubToFrame(4);
 
-    await pressButton(name);
+    await pressAndFlush(name);
 
     expect(getDisplayedTimePs()).toBe(expectedTimePs);
   });
 
   it('plays from the start at the selected speed', async () => {
     await renderRecordedRun();
-    await pressButton('Playback speed 1×');
+    await pressAndFlush('Playback speed 1×');
 
-    await pressButton('Play recording');
+    await pressAndFlush('Play recording');
     await advanceTime(176);
 
     expect(getDisplayedTimePs()).toBeCloseTo(0.12, 1);
@@ -168,9 +167,9 @@ describe('scrubber', () => {
 
   it('returns to the live system at the end of playback', async () => {
     await renderRecordedRun();
-    await pressButton('Previous frame');
+    await pressAndFlush('Previous frame');
 
-    await pressButton('Play recording');
+    await pressAndFlush('Play recording');
     await advanceTime(100);
 
     expect(screen.getByRole('button', { name: 'Resume run' })).toBeOnTheScreen();
@@ -182,7 +181,7 @@ describe('Continue from here', () => {
     await renderRecordedRun();
     await scrubToFrame(4);
 
-    await pressButton('Continue from here');
+    await pressAndFlush('Continue from here');
 
     expect(getRunState()).toMatchObject({ status: 'running', timePs: 0.02 });
   });
@@ -191,7 +190,7 @@ describe('Continue from here', () => {
     await renderRecordedRun();
     await scrubToFrame(frameIndex);
 
-    await pressButton('Continue from here');
+    await pressAndFlush('Continue from here');
     await advanceTime(1000);
 
     expect(screen.getAllByText(EVENT_ROW)).toHaveLength(1);
@@ -201,7 +200,7 @@ describe('Continue from here', () => {
     await renderRecordedRun();
     const system = getSystem();
     await scrubToFrame(4);
-    await pressButton('Continue from here');
+    await pressAndFlush('Continue from here');
 
     await performAction(undo);
 
@@ -213,7 +212,7 @@ describe('curves', () => {
   it('give the bond energy in kJ/mol after a unit switch', async () => {
     await renderRecordedRun();
 
-    await pressButton('Show energy in kJ/mol');
+    await pressAndFlush('Show energy in kJ/mol');
 
     expect(screen.getByText('+96')).toBeOnTheScreen();
   });
@@ -240,7 +239,7 @@ describe('sharing', () => {
   it('hands every sample to the share sheet', async () => {
     const { services } = await renderRecordedRun();
 
-    await pressButton('Share trajectory');
+    await pressAndFlush('Share trajectory');
 
     const [[, text]] = jest.mocked(services.files.shareTextFile).mock.calls;
     const expectedFrameCount = Math.floor(getRunState().step / 10) + 1;
@@ -251,7 +250,7 @@ describe('sharing', () => {
     const { services } = await renderRecordedRun();
     jest.mocked(services.files.shareTextFile).mockRejectedValue(new Error('disk full'));
 
-    await pressButton('Share trajectory');
+    await pressAndFlush('Share trajectory');
 
     expect(screen.getByText('Couldn’t share the trajectory')).toBeOnTheScreen();
   });

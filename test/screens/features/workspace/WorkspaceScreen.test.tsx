@@ -9,8 +9,8 @@ import { LAST_SYSTEM_KEY } from '@/src/storage/lastSystem';
 import { usePreferencesStore } from '@/src/store/preferences';
 import { getSystem } from '@/src/store/workspace';
 import { InProcessTransport } from '@/test/support/InProcessTransport';
-import { advanceTime, emitAppState } from '@/test/support/render';
-import { pressButton, renderWorkspace, setWindowSize } from '@/test/support/workspaceScreen';
+import { advanceTime, emitAppState, pressButton, setWindowSize } from '@/test/support/render';
+import { renderWorkspace } from '@/test/support/workspaceScreen';
 import { getElements, loadWater } from '@/test/support/workspaceStore';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));

@@ -6,8 +6,8 @@ import { computeDistance } from '@/src/chemistry/geometry';
 import { extractStructure } from '@/src/chemistry/system';
 import type { ScreenPoint } from '@/src/features/viewer/types';
 import { getSystem } from '@/src/store/workspace';
-import { advanceTime } from '@/test/support/render';
-import { pressButton, renderWorkspace, setWindowSize } from '@/test/support/workspaceScreen';
+import { advanceTime, pressButton, setWindowSize } from '@/test/support/render';
+import { renderWorkspace } from '@/test/support/workspaceScreen';
 import { getElements, getUndoLabels } from '@/test/support/workspaceStore';
 
 const VIEW_SIZE = { width: 390, height: 460 };

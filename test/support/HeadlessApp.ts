@@ -1,17 +1,22 @@
 import { useSavedStore } from '@/src/features/saved/savedStore';
+import { subscribeToLiveSystem, usePlaybackStore } from '@/src/features/timeline/playbackStore';
+import { startRecording } from '@/src/features/timeline/recordingStore';
 import { startPersistence } from '@/src/store/persistence';
 
 import { launchStore } from './workspaceStore';
 
-/** The store with its engine and storage, but no screens. Needs fake timers and mocked storage. */
+/** The stores with their engine and storage, but no screens. Needs fake timers and mocked storage. */
 export class HeadlessApp {
   engine = launchStore();
   persistence = startPersistence();
+  private timelineSubscriptions = [startRecording(), subscribeToLiveSystem()];
 
   /** Ends the app without a chance to save. */
   forceQuit(): void {
     this.persistence.stop();
     this.engine.disconnect();
+    this.timelineSubscriptions.forEach(unsubscribe => unsubscribe());
+    usePlaybackStore.setState(usePlaybackStore.getInitialState(), true);
     useSavedStore.setState(useSavedStore.getInitialState(), true);
   }
 
@@ -21,6 +26,7 @@ export class HeadlessApp {
     this.forceQuit();
     this.engine = launchStore();
     this.persistence = startPersistence();
+    this.timelineSubscriptions = [startRecording(), subscribeToLiveSystem()];
     await jest.advanceTimersByTimeAsync(20);
   }
 }

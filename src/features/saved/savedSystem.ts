@@ -1,6 +1,6 @@
 import { createId } from '@/src/chemistry/identifier';
 import type { Structure } from '@/src/chemistry/structure';
-import { extractStructure, type SystemState } from '@/src/chemistry/system';
+import { createSystem, extractStructure, type SystemState } from '@/src/chemistry/system';
 import { formatXyz, parseXyz } from '@/src/chemistry/xyz';
 import type { SavedStructure } from '@/src/storage/savedStructures';
 
@@ -16,4 +16,10 @@ export function createSavedStructure(name: string, system: SystemState): SavedSt
 export function parseSavedXyz(xyz: string): Structure | null {
   const result = parseXyz(xyz, { checkGeometry: false });
   return result.ok ? result.structure : null;
+}
+
+/** Returns the system of `saved` at rest, or `null` when its XYZ text is malformed. */
+export function parseSavedSystem(saved: SavedStructure): SystemState | null {
+  const structure = parseSavedXyz(saved.xyz);
+  return structure && createSystem(structure, saved);
 }

@@ -12,33 +12,62 @@ import {
 } from '@/src/store/workspace';
 import type { HeadlessApp } from '@/test/support/HeadlessApp';
 
+interface ModelEntry {
+  system: SystemState;
+  isTemperatureChange: boolean;
+}
+
+export interface SavedSystem {
+  name: string;
+  system: SystemState;
+}
+
 /** What the user has seen and been promised, kept independently of the store. */
 export interface Model {
   system: SystemState;
-  undoStack: SystemState[];
-  redoStack: SystemState[];
-  /** The names of the saved structures whose write succeeded. */
-  savedNames: string[];
+  undoStack: ModelEntry[];
+  redoStack: ModelEntry[];
+  /** Newest first. */
+  savedSystems: SavedSystem[];
+  /** `savedSystems` as of its last successful write, which is what a relaunch must restore. */
+  writtenSystems: SavedSystem[];
+  executedCommandCount: number;
 }
 
 export type Command = fc.AsyncCommand<Model, HeadlessApp>;
 
 export function createModel(): Model {
-  return { system: EMPTY_SYSTEM, undoStack: [], redoStack: [], savedNames: [] };
+  return {
+    system: EMPTY_SYSTEM,
+    undoStack: [],
+    redoStack: [],
+    savedSystems: [],
+    writtenSystems: [],
+    executedCommandCount: 0,
+  };
 }
 
-export function recordChange(model: Model): void {
-  model.undoStack = [...model.undoStack, model.system].slice(-MAX_HISTORY_LENGTH);
+export function hasAtoms(model: Readonly<Model>): boolean {
+  return model.system.atoms.length > 0;
+}
+
+export function recordChange(model: Model, { isTemperatureChange = false } = {}): void {
+  const entry = { system: model.system, isTemperatureChange };
+  model.undoStack = [...model.undoStack, entry].slice(-MAX_HISTORY_LENGTH);
   model.redoStack = [];
 }
 
-/** Returns the system as the 3D view shows it, which during a run is ahead of the store. */
+/** Returns the live system as the 3D view shows it, which during a run is ahead of the store. */
 export function getDisplayedSystem(): SystemState {
-  const system = getSystem();
+  const { system, recordedReadout } = useWorkspaceStore.getState();
+  if (recordedReadout) {
+    return system;
+  }
   const { structure, velocities } = workspaceSceneStore.getState();
   return { ...system, atoms: updateAtoms(system.atoms, structure.positions, velocities ?? []) };
 }
 
+/** A stale frame or an inexact undo makes the app's system differ from the model's. */
 function assertInvariants(model: Model): void {
   expect(getDisplayedSystem()).toEqual(model.system);
   if (!isSimulating(getRunState().status)) {
@@ -59,6 +88,7 @@ export function defineCommand(
     async run(model, app) {
       await execute(model, app);
       assertInvariants(model);
+      model.executedCommandCount++;
     },
     toString: () => description,
   };

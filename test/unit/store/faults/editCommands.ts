@@ -5,20 +5,15 @@ import { acceptEdit } from '@/src/chemistry/editing/result';
 import { ELEMENT_SYMBOLS } from '@/src/chemistry/elements';
 import { createSystem, type SystemState } from '@/src/chemistry/system';
 import { beginAtomMove, pushAtom } from '@/src/store/atomDrag';
-import { addAtom, addHydrogens, clearAtoms, deleteAtom } from '@/src/store/edits';
-import { loadSystem, redo, undo } from '@/src/store/history';
-import { pauseRun, startRelax, startRun } from '@/src/store/run';
+import { addAtom, addHydrogens, addTemplate, clearAtoms, deleteAtom } from '@/src/store/edits';
+import { loadSystem } from '@/src/store/history';
 import { setBoxEnabled, setBoxLength, setCharge } from '@/src/store/settings';
-import { getRunState, getSystem, isSimulating } from '@/src/store/workspace';
+import { getRunState, getSystem } from '@/src/store/workspace';
 
-import { defineCommand, recordChange, type Command, type Model } from './model';
+import { defineCommand, hasAtoms, recordChange, type Command, type Model } from './model';
 
 const coordinate = fc.integer({ min: -60, max: 60 }).map(value => value / 10);
 const vector = fc.tuple(coordinate, coordinate, coordinate);
-
-function hasAtoms(model: Readonly<Model>): boolean {
-  return model.system.atoms.length > 0;
-}
 
 function omitIds(system: SystemState): SystemState {
   return { ...system, atoms: system.atoms.map(atom => ({ ...atom, id: '' })) };
@@ -59,38 +54,19 @@ function defineDrag(
   return defineCommand(description, executeDrag, hasAtoms);
 }
 
-function zeroVelocities(system: SystemState): SystemState {
-  return { ...system, atoms: system.atoms.map(atom => ({ ...atom, vx: 0, vy: 0, vz: 0 })) };
-}
-
-function defineStart(start: () => void, predict = (system: SystemState) => system): Command {
-  return defineCommand(start.name, (model, app) => {
-    const isAvailable = app.engine.client.statusStore.getState().state !== 'unavailable';
-    if (hasAtoms(model) && isAvailable && !isSimulating(getRunState().status)) {
-      recordChange(model);
-      model.system = predict(model.system);
-    }
-    start();
-  });
-}
-
-type StackName = 'undoStack' | 'redoStack';
-
-function defineHistoryStep(step: () => void, source: StackName, target: StackName): Command {
-  function executeStep(model: Model): void {
-    step();
-    model[target].push(model.system);
-    [model.system] = model[source].splice(-1);
-  }
-  return defineCommand(step.name, executeStep, model => model[source].length > 0);
-}
-
-export const USER_COMMANDS: fc.Arbitrary<Command>[] = [
+export const EDIT_COMMANDS: fc.Arbitrary<Command>[] = [
   fc.tuple(fc.constantFrom(...ELEMENT_SYMBOLS), vector).map(([element, position]) =>
     defineEdit(
       `addAtom(${element}, [${position}])`,
       system => editing.addAtom(system, element, { nearestAtomIndex: null, position }),
       () => addAtom(element, { nearestAtomIndex: null, position })
+    )
+  ),
+  fc.tuple(fc.constantFrom(...editing.MOLECULE_TEMPLATES), vector).map(([template, position]) =>
+    defineEdit(
+      `addTemplate(${template.id}, [${position}])`,
+      system => editing.addTemplate(system, template, { nearestAtomIndex: null, position }),
+      () => addTemplate(template, { nearestAtomIndex: null, position })
     )
   ),
   fc.constantFrom(...editing.MOLECULE_TEMPLATES).map(({ id, structure }) => {
@@ -149,9 +125,4 @@ export const USER_COMMANDS: fc.Arbitrary<Command>[] = [
       () => pushAtom(0, [vx, vy, vz])
     )
   ),
-  // Listed three times, so that the other commands often meet a run in progress.
-  ...Array.from({ length: 3 }, () => fc.constant(defineStart(startRun))),
-  fc.constantFrom(defineStart(startRelax, zeroVelocities), defineCommand('pauseRun', pauseRun)),
-  fc.constant(defineHistoryStep(undo, 'undoStack', 'redoStack')),
-  fc.constant(defineHistoryStep(redo, 'redoStack', 'undoStack')),
 ];

@@ -1,0 +1,69 @@
+// The fixtures are what released versions left on users' devices. Never edit them: add a directory
+// for a new version.
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { restoreSavedStructures, useSavedStore } from '@/src/features/saved/savedStore';
+import { parseSavedSystem } from '@/src/features/saved/savedSystem';
+import { usePreferencesStore } from '@/src/store/preferences';
+import { getSystem } from '@/src/store/workspace';
+import lastSystem from '@/test/fixtures/storage/v1/lastSystem.json';
+import preferences from '@/test/fixtures/storage/v1/preferences.json';
+import savedStructures from '@/test/fixtures/storage/v1/savedStructures.json';
+import { HeadlessApp } from '@/test/support/HeadlessApp';
+import { getToastMessage } from '@/test/support/workspaceStore';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock')
+);
+
+function omitVersion({ version, ...record }: { version: number }): object {
+  return record;
+}
+
+describe('a launch with the records of version 1', () => {
+  let app: HeadlessApp;
+
+  beforeEach(async () => {
+    jest.useFakeTimers();
+    await AsyncStorage.multiSet([
+      ['lastSystem', JSON.stringify(lastSystem)],
+      ['preferences', JSON.stringify(preferences)],
+      ['savedStructures', JSON.stringify(savedStructures)],
+    ]);
+    app = new HeadlessApp();
+    await restoreSavedStructures();
+    await jest.advanceTimersByTimeAsync(0);
+  });
+
+  afterEach(() => app.forceQuit());
+
+  it('restores every field of the system', () => {
+    expect(getSystem()).toMatchObject(omitVersion(lastSystem));
+  });
+
+  it('restores every preference', () => {
+    expect(usePreferencesStore.getState()).toMatchObject(omitVersion(preferences));
+  });
+
+  it('lists every field of every saved structure', () => {
+    expect(useSavedStore.getState().structures).toMatchObject(savedStructures.map(omitVersion));
+  });
+
+  it('loads the atoms and settings of a saved structure', () => {
+    expect(parseSavedSystem(useSavedStore.getState().structures[0])).toMatchObject({
+      atoms: [
+        { element: 'O', x: 0.012346, y: -0.25, z: 0 },
+        { element: 'H', x: 0.976543, y: -0.25, z: 0.1 },
+      ],
+      charge: -1,
+      boxEnabled: true,
+      boxLength: 12.5,
+      targetTemperature: 1200,
+    });
+  });
+
+  it('reports no damage', () => {
+    expect(getToastMessage()).toBeUndefined();
+  });
+});

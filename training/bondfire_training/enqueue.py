@@ -4,19 +4,17 @@ import argparse
 import hashlib
 from pathlib import Path
 
-from bondfire_training.geometry import create_frame
 from bondfire_training.job_queue import FIRST_RANK, Job, JobQueue
 from bondfire_training.paths import LABEL_DIRECTORIES, QUEUE_PATH
-from bondfire_training.structure_io import format_frame, parse_frames
+from bondfire_training.structure_io import format_frame, read_trajectory
 
 CONFIG_TYPE = "trajectories"
 
 
 def queue_file(queue: JobQueue, path: Path, frame_limit: int | None) -> int:
     """Queue the first `frame_limit` frames of `path` and return their count."""
-    frames = parse_frames(path.read_text())[:frame_limit]
-    for source in frames:
-        frame = create_frame(source.symbols, source.positions, source.info.get("charge", 0))
+    frames = read_trajectory(path)[:frame_limit]
+    for frame in frames:
         frame.info["config_type"] = CONFIG_TYPE
         content_hash = hashlib.sha256(format_frame(frame).encode()).hexdigest()[:16]
         queue.add_job(Job(f"{CONFIG_TYPE}/{path.stem}/{content_hash}", [frame]), FIRST_RANK)

@@ -55,10 +55,14 @@ def find_fragment_indices(frame: Atoms, stretch_limit: float) -> NDArray[np.inte
     return np.asarray(connected_components(compute_stretch_ratios(frame) < stretch_limit)[1])
 
 
+def normalise_vector(vector: FloatArray) -> FloatArray:
+    """Return the unit vector along `vector`."""
+    return vector / np.linalg.norm(vector)
+
+
 def draw_direction(rng: Generator) -> FloatArray:
     """Return a uniformly distributed unit vector."""
-    vector = rng.normal(size=3)
-    return vector / np.linalg.norm(vector)
+    return normalise_vector(rng.normal(size=3))
 
 
 def rotate_randomly(frame: Atoms, rng: Generator) -> Atoms:

@@ -1,24 +1,27 @@
 """Active learning: explore with the shipped weights and queue what they get wrong.
 
 Every frame that the model relaxes or heats into is queued for GFN2-xTB, which exposes false
-minima. The small fragments on which the two models disagree most are queued for DFT.
+minima. The small fragments that `candidate_ranking` prefers are queued for DFT.
 """
 
 import argparse
 from collections.abc import Iterator, Sequence
-from dataclasses import dataclass
+from pathlib import Path
 
 import numpy as np
 from ase import Atoms
 from numpy.random import Generator
 
 from bondfire_training.app_scripts import SimulationResult, evaluate_forces, simulate_frames
+from bondfire_training.candidate_ranking import Candidate, select_candidates
 from bondfire_training.elements import ELEMENT_SYMBOLS
 from bondfire_training.geometry import find_fragment_indices
 from bondfire_training.job_queue import FIRST_RANK, Job, JobQueue
 from bondfire_training.labelling.xtb import find_lowest_label
-from bondfire_training.paths import QUEUE_PATH
+from bondfire_training.paths import LABEL_DIRECTORIES, QUEUE_PATH
 from bondfire_training.sampling.mixtures import draw_edited_structure, draw_mixture
+from bondfire_training.split import is_test_formula
+from bondfire_training.structure_io import read_directory, read_trajectory
 
 CONFIG_TYPE = "active-learning"
 DYNAMICS_OPTIONS = ("--duration", "0.1", "--temperature", "3000")
@@ -28,14 +31,6 @@ FRAGMENT_STRETCH_LIMIT = 1.7
 DFT_ATOM_COUNTS = range(3, 7)
 DFT_ELECTRON_LIMIT = 70
 DFT_HEAVY_ATOM_LIMIT = 3
-
-
-@dataclass(frozen=True)
-class Candidate:
-    """A fragment with the RMS force difference between the two models, in eV/Å."""
-
-    frame: Atoms
-    disagreement: float
 
 
 def draw_start_frame(elements: Sequence[str], rng: Generator) -> Atoms:
@@ -66,7 +61,7 @@ def is_small_enough_for_dft(frame: Atoms) -> bool:
 
 
 def extract_small_fragments(frame: Atoms) -> Iterator[Atoms]:
-    """Yield the fragments of `frame` that are small enough for DFT and whose charge is known."""
+    """Yield the fragments of `frame` that can be trained on, suit DFT and have a known charge."""
     fragment_indices = find_fragment_indices(frame, FRAGMENT_STRETCH_LIMIT)
     fragment_count = int(fragment_indices.max()) + 1
     charge_limit = 1 if fragment_count == 1 else 0
@@ -74,7 +69,7 @@ def extract_small_fragments(frame: Atoms) -> Iterator[Atoms]:
         return
     for index in range(fragment_count):
         fragment = frame[fragment_indices == index]
-        if is_small_enough_for_dft(fragment):
+        if is_small_enough_for_dft(fragment) and not is_test_formula(fragment.symbols):
             yield fragment
 
 
@@ -87,14 +82,6 @@ def score_fragments(fragments: list[Atoms]) -> list[Candidate]:
         and (label := find_lowest_label(fragment))
         and label.has_usable_forces()
     ]
-
-
-def select_candidates(candidates: list[Candidate], count: int) -> list[Candidate]:
-    """Return the `count` largest disagreements, with at most one for each formula."""
-    candidates_by_formula: dict[str, Candidate] = {}
-    for candidate in sorted(candidates, key=lambda item: item.disagreement, reverse=True):
-        candidates_by_formula.setdefault(candidate.frame.get_chemical_formula(), candidate)
-    return list(candidates_by_formula.values())[:count]
 
 
 def queue_frames(level: str, frames: list[Atoms], seed: int) -> None:
@@ -112,6 +99,9 @@ def main() -> None:
     parser.add_argument("--start-count", type=int, default=1000)
     parser.add_argument("--dft-count", type=int, default=100)
     parser.add_argument("--elements", nargs="+", choices=ELEMENT_SYMBOLS, default=ELEMENT_SYMBOLS)
+    parser.add_argument(
+        "--trajectories", nargs="+", type=Path, default=[], help="XYZ files with further fragments"
+    )
     arguments = parser.parse_args()
 
     print(f"Simulating {arguments.start_count} structures", flush=True)
@@ -121,8 +111,10 @@ def main() -> None:
     unstable_count = sum(result.is_unstable for result in results)
     print(f"Queued {len(frames)} frames for xtb, {unstable_count} from unstable runs", flush=True)
 
+    frames += [frame for path in arguments.trajectories for frame in read_trajectory(path)]
     candidates = score_fragments([part for f in frames for part in extract_small_fragments(f)])
-    selection = select_candidates(candidates, arguments.dft_count)
+    labelled_frames = read_directory(LABEL_DIRECTORIES["dft"])
+    selection = select_candidates(candidates, labelled_frames, arguments.dft_count)
     queue_frames("dft", [candidate.frame for candidate in selection], arguments.seed)
     print(f"Queued {len(selection)} of {len(candidates)} fragments for dft")
     for candidate in selection:

@@ -10,6 +10,8 @@ import ase.io
 import numpy as np
 from ase import Atoms
 
+from bondfire_training.geometry import create_frame
+
 ARRAY_DECIMALS = 4
 ENERGY_DECIMALS = 5
 LABEL_COLUMN_COUNTS = {"forces": 3, "partial_charges": 1}
@@ -51,6 +53,19 @@ def parse_frames(text: str) -> list[Atoms]:
 def read_frames(path: Path) -> list[Atoms]:
     """Read a gzipped extended XYZ file."""
     return parse_frames(gzip.decompress(path.read_bytes()).decode())
+
+
+def read_directory(directory: Path) -> list[Atoms]:
+    """Read every gzipped extended XYZ file in `directory`."""
+    return [frame for path in sorted(directory.glob("*.extxyz.gz")) for frame in read_frames(path)]
+
+
+def read_trajectory(path: Path) -> list[Atoms]:
+    """Read only the atoms and the charge of each frame of a plain XYZ file."""
+    return [
+        create_frame(frame.symbols, frame.positions, frame.info.get("charge", 0))
+        for frame in parse_frames(path.read_text())
+    ]
 
 
 def append_frames(path: Path, frames: Iterable[Atoms]) -> None:

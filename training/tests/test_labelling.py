@@ -1,23 +1,40 @@
 import numpy as np
 import pytest
+from ase import Atoms
 from ase.units import Bohr, Hartree
 from pyscf import dft
 
 from bondfire_training.geometry import create_frame
-from bondfire_training.labelling.dft import BASIS, GRID_LEVEL, compute_dispersion, compute_label
-from bondfire_training.labelling.kohn_sham import AUXILIARY_BASIS, FUNCTIONAL, create_molecule
+from bondfire_training.labelling import xtb
+from bondfire_training.labelling.basis import create_molecule
+from bondfire_training.labelling.dft import BASIS, compute_dispersion, compute_label
+from bondfire_training.labelling.kohn_sham import AUXILIARY_BASIS, FINE_GRID_LEVEL, KohnSham, State
+from bondfire_training.labelling.orbital_rotation import follow_instability
+from bondfire_training.labelling.quadrature import FUNCTIONAL
 from bondfire_training.labelling.result import Label
-from bondfire_training.labelling.spin_search import find_lowest_state
-from bondfire_training.labelling.xtb import find_lowest_label
+from bondfire_training.labelling.scf import converge_state
+from bondfire_training.labelling.spin_search import (
+    count_unpaired,
+    find_lowest_state,
+    guess_fock_matrices,
+    is_closed_shell,
+)
 from bondfire_training.sampling.pairs import create_diatomic
 
+HYDROGEN_FLUORIDE = create_frame("HF", [[0, 0, 0], [0.5, 0.6, 0.6]])
+BENT_TRIHYDROGEN = create_frame("HHH", [[0, 0, 0], [0.9, 0.1, 0], [1.6, 0.8, 0.3]])
+STRETCHED_HYDROGEN = create_diatomic(("H", "H"), 2.0)
 
-@pytest.mark.parametrize(("pair", "unpaired_count"), [(("H", "F"), 0), (("H", "N"), 2)])
-def test_dft_label_matches_unmodified_pyscf(pair: tuple[str, str], unpaired_count: int) -> None:
-    frame = create_frame(pair, [[0, 0, 0], [0.5, 0.6, 0.8]])
-    solver = dft.KS(create_molecule(frame, BASIS, unpaired_count), xc=FUNCTIONAL)
-    solver = solver.density_fit(auxbasis=AUXILIARY_BASIS).set(nlc=False)
-    solver.grids.level = GRID_LEVEL
+
+def search_small_basis(frame: Atoms) -> State:
+    return find_lowest_state(frame, KohnSham(frame, "def2-svp"))
+
+
+@pytest.mark.parametrize("frame", [HYDROGEN_FLUORIDE, BENT_TRIHYDROGEN], ids=["singlet", "doublet"])
+def test_dft_label_matches_the_pyscf_solver(frame: Atoms) -> None:
+    solver = dft.KS(create_molecule(frame, BASIS), xc=FUNCTIONAL)
+    solver = solver.density_fit(auxbasis=AUXILIARY_BASIS).set(nlc=False, conv_tol=1e-7)
+    solver.grids.level = FINE_GRID_LEVEL
     dispersion_energy, dispersion_gradient = compute_dispersion(frame)
     expected_energy = (solver.kernel() + dispersion_energy) * Hartree
     expected_forces = -(solver.nuc_grad_method().kernel() + dispersion_gradient) * Hartree / Bohr
@@ -29,24 +46,39 @@ def test_dft_label_matches_unmodified_pyscf(pair: tuple[str, str], unpaired_coun
 
 
 def test_spin_search_finds_triplet_oxygen() -> None:
-    assert find_lowest_state(create_diatomic(("O", "O"), 1.21)).count_unpaired() == 2
+    assert count_unpaired(search_small_basis(create_diatomic(("O", "O"), 1.21))) == 2
 
 
 def test_spin_search_breaks_the_symmetry_of_stretched_hydrogen() -> None:
-    state = find_lowest_state(create_diatomic(("H", "H"), 2.0))
+    state = search_small_basis(STRETCHED_HYDROGEN)
 
-    assert (state.count_unpaired(), state.is_closed_shell()) == (0, False)
+    assert (count_unpaired(state), is_closed_shell(state)) == (0, False)
+
+
+def test_an_instability_leads_from_the_closed_shell_to_the_lowest_state() -> None:
+    system = KohnSham(STRETCHED_HYDROGEN, "def2-svp")
+    symmetric_guess = guess_fock_matrices(STRETCHED_HYDROGEN, system)[0]
+    closed_shell = converge_state(system, symmetric_guess, (1, 1), gradient_tolerance=1e-3)
+
+    state = follow_instability(system, closed_shell, gradient_tolerance=1e-3)
+
+    assert is_closed_shell(closed_shell)
+    assert state.energy == pytest.approx(search_small_basis(STRETCHED_HYDROGEN).energy, abs=1e-4)
+
+
+def test_xtb_gives_no_label_for_a_small_common_radical() -> None:
+    assert xtb.label_frames([BENT_TRIHYDROGEN]) == [None]
 
 
 def test_xtb_labels_the_nitrogen_atom_as_a_quartet() -> None:
-    label = find_lowest_label(create_frame(["N"], [[0, 0, 0]]))
+    label = xtb.find_lowest_label(create_frame(["N"], [[0, 0, 0]]))
 
     assert label is not None
     assert label.multiplicity == 4
 
 
 def test_xtb_gives_no_label_for_a_core_ionised_atom() -> None:
-    assert find_lowest_label(create_frame(["Na"], [[0, 0, 0]], charge=2)) is None
+    assert xtb.find_lowest_label(create_frame(["Na"], [[0, 0, 0]], charge=2)) is None
 
 
 @pytest.mark.parametrize("force", [51.0, float("nan")])

@@ -20,7 +20,7 @@ BATCH_ATOM_COUNT = 400
 OUTPUT_NAMES = ("energy", "forces", "charges")
 ENERGY_DISAGREEMENT_LIMIT_EV = 0.2
 # Root mean square over the force components, in eV/Å.
-FORCE_DISAGREEMENT_LIMIT = 0.25
+FORCE_DISAGREEMENT_LIMIT = 0.35
 
 
 @cache

@@ -9,32 +9,30 @@ import numpy as np
 from ase import Atoms
 from ase.units import Bohr, Hartree
 from dftd3.interface import DispersionModel, RationalDampingParam
-from pyscf import dft, scf
 
+from bondfire_training.elements import ALKALI_SYMBOLS
 from bondfire_training.geometry import FloatArray, compute_maximum_stretch, count_electrons
-from bondfire_training.labelling.kohn_sham import (
-    converge_with_newton,
-    create_density_fitted_solver,
-    create_molecule,
-    set_grid_level,
-)
+from bondfire_training.labelling.kohn_sham import KohnSham, State
 from bondfire_training.labelling.result import Label, LabellingError
+from bondfire_training.labelling.scf import compute_gradient_norm, converge_state, count_occupied
 from bondfire_training.labelling.spin_search import (
     STRETCHED_BOND_RATIO,
-    find_doublet_state,
+    count_unpaired,
     find_lowest_state,
+    is_closed_shell,
 )
 from bondfire_training.labelling.xtb import compute_low_spin_gap
 
 BASIS = "ma-def2-tzvp"
-GRID_LEVEL = 2
-GRADIENT_TOLERANCE = 4e-4
-# The exact-exchange part of ωB97M: ω = 0.3, 100% at long range and 15% at short range.
-EXACT_EXCHANGE = "RSH(0.3, 1.0, -0.85)"
+# Norms of the orbital gradient in hartree.
+UNCORRECTED_GRADIENT_TOLERANCE = 2e-2
+CORRECTED_GRADIENT_TOLERANCE = 4e-4
+FINE_GRADIENT_TOLERANCE = 2e-3
+MAXIMUM_GRID_CORRECTION_COUNT = 8
 # GFN2-xTB spin-flip gaps above which no other multiplicity or broken symmetry is tried.
 COMPACT_LOW_SPIN_GAP_EV = 2.5
 STRETCHED_LOW_SPIN_GAP_EV = 4.5
-TIMEOUT_SECONDS_PER_ATOM = 10
+TIMEOUT_SECONDS_PER_ATOM = 8
 
 logger = logging.getLogger(__name__)
 
@@ -61,32 +59,40 @@ def is_known_low_spin(frame: Atoms) -> bool:
     if len(frame) == 1:
         return False
     is_stretched = compute_maximum_stretch(frame) > STRETCHED_BOND_RATIO
+    # A singly occupied orbital has close competitors in diatomics and stretched frames.
+    if count_electrons(frame) % 2 == 1 and (is_stretched or len(frame) == 2):
+        return False
     gap_limit_ev = STRETCHED_LOW_SPIN_GAP_EV if is_stretched else COMPACT_LOW_SPIN_GAP_EV
     return compute_low_spin_gap(frame) > gap_limit_ev
 
 
-def prepare_solver(frame: Atoms) -> tuple[dft.rks.KohnShamDFT, FloatArray]:
-    """Return a large-basis solver for the lowest state of `frame`, and its initial density."""
-    is_low_spin = is_known_low_spin(frame)
-    if is_low_spin and count_electrons(frame) % 2 == 0:
-        solver = create_density_fitted_solver(create_molecule(frame, BASIS, 0), is_restricted=True)
-        coarse_solver = solver.copy().run(conv_tol=1e-3, conv_tol_grad=2e-2)
-        return solver, coarse_solver.make_rdm1()
-    state = find_doublet_state(frame) if is_low_spin else find_lowest_state(frame)
-    molecule = create_molecule(frame, BASIS, state.count_unpaired())
-    solver = create_density_fitted_solver(molecule, is_restricted=state.is_closed_shell())
-    orbitals = scf.addons.project_mo_nr2nr(state.molecule, list(state.orbitals), molecule)
-    if state.is_closed_shell():
-        return solver, solver.make_rdm1(orbitals[0], 2 * state.occupations[0])
-    return solver, solver.make_rdm1(orbitals, state.occupations)
+def guess_occupied_orbitals(frame: Atoms, system: KohnSham) -> tuple[list[FloatArray], list[int]]:
+    """Return orbitals from which `system` converges to its lowest state, and their counts."""
+    if is_known_low_spin(frame):
+        pair_count, unpaired_count = divmod(system.electron_count, 2)
+        counts = [pair_count + 1, pair_count] if unpaired_count else [pair_count]
+        return [system.guess_orbitals(np.ones(len(frame)))] * len(counts), counts
+    needs_diffuse_basis = frame.info["charge"] < 0 or bool({*ALKALI_SYMBOLS} & {*frame.symbols})
+    small_system = KohnSham(frame, "ma-def2-svp" if needs_diffuse_basis else "def2-svp")
+    state = find_lowest_state(frame, small_system)
+    spin_count = 1 if is_closed_shell(state) else 2
+    occupied = [system.project_orbitals(small_system, orbitals) for orbitals in state.occupied]
+    return occupied[:spin_count], count_occupied(state)[:spin_count]
 
 
-def compute_electronic_gradient(solver: dft.rks.KohnShamDFT) -> FloatArray:
-    """Return ∂E/∂R in hartree/bohr, with the semilocal part from the tabulated quadrature."""
-    semilocal_gradient = solver._numint.compute_nuclear_gradient(np.asarray(solver.make_rdm1()))
-    exchange_solver = solver.copy()
-    exchange_solver.xc = EXACT_EXCHANGE
-    return np.asarray(exchange_solver.nuc_grad_method().kernel() + semilocal_gradient)
+def converge_on_fine_grid(frame: Atoms, system: KohnSham) -> State:
+    """Alternate grid corrections and coarse-grid SCFs until the fine-grid gradient is small."""
+    guess, counts = guess_occupied_orbitals(frame, system)
+    state = system.evaluate_orbitals(guess)
+    tolerance = UNCORRECTED_GRADIENT_TOLERANCE
+    for _ in range(MAXIMUM_GRID_CORRECTION_COUNT):
+        occupied = converge_state(system, state.fock, counts, tolerance).occupied
+        system.correct_grid_error(occupied)
+        state = system.evaluate_orbitals(occupied)
+        if compute_gradient_norm(state) < FINE_GRADIENT_TOLERANCE:
+            return state
+        tolerance = CORRECTED_GRADIENT_TOLERANCE
+    raise LabellingError(f"SCF did not converge in {MAXIMUM_GRID_CORRECTION_COUNT} corrections")
 
 
 def compute_dispersion(frame: Atoms) -> tuple[float, FloatArray]:
@@ -100,20 +106,14 @@ def compute_label(frame: Atoms) -> Label:
     """Return the label of `frame`, or raise `LabellingError`."""
     if count_electrons(frame) == 0 and len(frame) == 1:
         return Label(energy=0.0, forces=np.zeros((1, 3)), multiplicity=1)
-    solver, initial_density = prepare_solver(frame)
-    set_grid_level(solver, GRID_LEVEL)
-    solver.conv_tol_grad = GRADIENT_TOLERANCE
-    solver.kernel(initial_density)
-    if not solver.converged:
-        converge_with_newton(solver, solver.mo_coeff, solver.mo_occ)
-    if not solver.converged:
-        raise LabellingError("SCF did not converge")
+    system = KohnSham(frame, BASIS)
+    state = converge_on_fine_grid(frame, system)
     dispersion_energy, dispersion_gradient = compute_dispersion(frame)
-    gradient = compute_electronic_gradient(solver) + dispersion_gradient
+    gradient = system.compute_nuclear_gradient(state) + dispersion_gradient
     return Label(
-        energy=float(solver.e_tot + dispersion_energy) * Hartree,
+        energy=(state.energy + dispersion_energy) * Hartree,
         forces=-gradient * Hartree / Bohr,
-        multiplicity=solver.mol.spin + 1,
+        multiplicity=count_unpaired(state) + 1,
     )
 
 

@@ -1,126 +1,107 @@
-"""Meta-GGA quadrature for small molecules, several times faster than PySCF's general one.
+"""The semilocal part of ωB97M on an integration grid.
 
-Basis functions χ are tabulated once per grid in single precision, and densities and nuclear
-gradients are contracted through the occupied orbitals φ instead of the density matrix.
+Basis functions χ are tabulated once in single precision, and densities and nuclear gradients are
+contracted through the occupied orbitals φ instead of the density matrix.
 """
 
-from collections.abc import Iterator
+from collections.abc import Sequence
 
 import numpy as np
 from pyscf import dft, gto
 
 from bondfire_training.geometry import FloatArray
+from bondfire_training.labelling.precision import convert_to_single
 
-BLOCK_POINT_COUNT = 512
-NEGLIGIBLE_AMPLITUDE = 1e-9
-NEGLIGIBLE_POTENTIAL = 1e-18
+# ωB97M-D3(BJ) is ωB97M-V with D3(BJ) in place of the non-local correlation term.
+FUNCTIONAL = "wb97m-v"
+# The basis values of one block fit in the processor's cache.
+BLOCK_POINT_COUNT = 504
+NEGLIGIBLE_POTENTIAL = 1e-15
 # Indices of ∂j∂k χ among PySCF's ten components: 1, x, y, z, xx, xy, xz, yy, yz, zz.
 SECOND_DERIVATIVE_INDICES = ((4, 5, 6), (5, 7, 8), (6, 8, 9))
 
 
-def iterate_blocks(grids: dft.Grids) -> Iterator[slice]:
-    """Yield ranges of grid points whose basis values fit in the processor's cache."""
-    for start in range(0, len(grids.weights), BLOCK_POINT_COUNT):
-        yield slice(start, start + BLOCK_POINT_COUNT)
+def compute_response(potential: FloatArray, orbitals: FloatArray) -> FloatArray:
+    """Return u = ½ ∂E/∂(φ, ∇φ) = (v_ρ φ + v_∇ρ · ∇φ, v_∇ρ φ + ½ v_τ ∇φ) for one electron."""
+    response = potential[:4, None] * orbitals[0]
+    response[0] += np.einsum("kp,kip->ip", potential[1:4], orbitals[1:])
+    response[1:] += 0.5 * potential[4] * orbitals[1:]
+    return np.asarray(response)
 
 
-def convert_to_single(values: FloatArray, threshold: float) -> FloatArray:
-    """Zero magnitudes below `threshold`, whose products would be slow subnormal numbers."""
-    single_values = np.ascontiguousarray(values, dtype=np.float32)
-    single_values *= np.abs(single_values) >= threshold
-    return single_values
+class Quadrature:
+    """One molecule's basis on one of PySCF's grids."""
 
-
-def tabulate_basis(molecule: gto.Mole, points: FloatArray, derivative_order: int) -> FloatArray:
-    """Return χ and its derivatives with shape (component, basis function, point)."""
-    values = dft.numint.eval_ao(molecule, points, deriv=derivative_order)
-    return convert_to_single(values.transpose(0, 2, 1), NEGLIGIBLE_AMPLITUDE)
-
-
-def factorise_density(density_matrix: FloatArray) -> FloatArray:
-    """Return C with shape (orbital, basis function) such that CᵀC is `density_matrix`."""
-    eigenvalues, eigenvectors = np.linalg.eigh(density_matrix)
-    is_occupied = eigenvalues > 1e-10
-    factor = eigenvectors[:, is_occupied] * np.sqrt(eigenvalues[is_occupied])
-    return convert_to_single(factor.T, NEGLIGIBLE_AMPLITUDE)
-
-
-class TabulatedQuadrature(dft.numint.NumInt):  # type: ignore[misc]
-    """PySCF's numerical integrator, specialised to one molecule, grid and meta-GGA."""
-
-    def __init__(self, molecule: gto.Mole, grids: dft.Grids, functional: str) -> None:
-        super().__init__()
+    def __init__(self, molecule: gto.Mole, grid_level: int) -> None:
         self._molecule = molecule
-        self._grids = grids
-        self._functional = functional
+        self._grid = dft.Grids(molecule).set(level=grid_level).build(sort_grids=False)
+        starts = range(0, len(self._grid.weights), BLOCK_POINT_COUNT)
+        blocks = [slice(start, start + BLOCK_POINT_COUNT) for start in starts]
         self._tables = [
-            (block, tabulate_basis(molecule, grids.coords[block], derivative_order=1))
-            for block in iterate_blocks(grids)
+            (block, self._tabulate_basis(block, derivative_order=1)) for block in blocks
         ]
 
-    def nr_uks(
-        self, _molecule: object, _grids: object, _xc: str, densities: FloatArray, **_: object
-    ) -> tuple[None, float, FloatArray]:
-        """Return the energy and the potential matrix of each spin, as PySCF's UKS expects."""
-        energy, potentials = self._evaluate_functional([factorise_density(d) for d in densities])
-        return None, energy, np.array([self._integrate_potential(v) for v in potentials])
-
-    def nr_rks(
-        self, _molecule: object, _grids: object, _xc: str, density: FloatArray, **_: object
-    ) -> tuple[None, float, FloatArray]:
-        """Return the energy and the potential matrix, as PySCF's RKS expects."""
-        energy, potentials = self._evaluate_functional([factorise_density(density)])
-        return None, energy, self._integrate_potential(potentials[0])
-
-    def compute_nuclear_gradient(self, densities: FloatArray) -> FloatArray:
-        """Return ∂E_xc/∂R in hartree/bohr for one total or two spin density matrices."""
-        basis_count = self._molecule.nao
-        factors = [factorise_density(d) for d in densities.reshape(-1, basis_count, basis_count)]
-        _, potentials = self._evaluate_functional(factors)
-        basis_gradient = np.zeros((basis_count, 3))
-        for block in iterate_blocks(self._grids):
-            basis = tabulate_basis(self._molecule, self._grids.coords[block], derivative_order=2)
-            for factor, potential in zip(factors, potentials[:, :, block], strict=True):
-                # u = ½ ∂E/∂(φ, ∇φ) = (v_ρ φ + v_∇ρ · ∇φ, v_∇ρ φ + ½ v_τ ∇φ)
-                orbitals = factor @ basis[:4]
-                response = potential[:4, None] * orbitals[0]
-                response[0] += np.einsum("kp,kip->ip", potential[1:4], orbitals[1:])
-                response[1:] += 0.5 * potential[4] * orbitals[1:]
-                basis_response = factor.T @ response
-                # ∂E/∂R_j = -2 Σ (∂j χ, ∂j ∇χ) · Cᵀu over the basis functions of the atom
-                for axis, second_indices in enumerate(SECOND_DERIVATIVE_INDICES):
-                    derivatives = basis[[1 + axis, *second_indices]]
-                    basis_gradient[:, axis] -= 2 * np.vecdot(derivatives, basis_response).sum(0)
-        basis_ranges = self._molecule.aoslice_by_atom()[:, 2:]
-        return np.array([basis_gradient[start:stop].sum(axis=0) for start, stop in basis_ranges])
-
-    def _compute_density(self, factor: FloatArray) -> FloatArray:
-        """Return ρ = Σφ², ∇ρ = 2Σφ∇φ and τ = ½Σ|∇φ|² with shape (5, point)."""
-        density = np.empty((5, len(self._grids.weights)))
-        for block, basis in self._tables:
-            orbitals = factor @ basis
-            density[:4, block] = np.einsum("ip,kip->kp", orbitals[0], orbitals)
-            density[4, block] = 0.5 * np.einsum("kip,kip->p", orbitals[1:], orbitals[1:])
-        density[1:4] *= 2
-        return density
-
-    def _evaluate_functional(self, factors: list[FloatArray]) -> tuple[float, FloatArray]:
-        """Return E_xc and v = ∂E_xc/∂(ρ, ∇ρ, τ) with shape (spin, 5, point)."""
-        densities = np.array([self._compute_density(factor) for factor in factors])
-        energy_per_electron, potentials, *_ = self.eval_xc_eff(
-            self._functional, densities.squeeze(), deriv=1, xctype="MGGA"
+    def evaluate_functional(self, occupied: Sequence[FloatArray]) -> tuple[float, FloatArray]:
+        """Return E_xc and the potentials v = ∂E_xc/∂(ρ, ∇ρ, τ) with shape (spin, 5, point)."""
+        densities = np.array([self._compute_density(orbitals) for orbitals in occupied])
+        densities *= 2 / len(occupied)
+        energy_per_electron, potentials, *_ = dft.numint.NumInt().eval_xc_eff(
+            FUNCTIONAL, densities.squeeze(), deriv=1, xctype="MGGA"
         )
-        weights = self._grids.weights
+        weights = self._grid.weights
         energy = float(np.dot(densities[:, 0].sum(axis=0) * weights, energy_per_electron))
         weighted_potentials = (potentials * weights).reshape(densities.shape)
         return energy, convert_to_single(weighted_potentials, NEGLIGIBLE_POTENTIAL)
 
-    def _integrate_potential(self, potential: FloatArray) -> FloatArray:
-        """Return V = H + Hᵀ, where H = χ (½ v_ρ χ + v_∇ρ · ∇χ)ᵀ + ¼ ∇χ · v_τ ∇χᵀ."""
+    def integrate_potential(self, potential: FloatArray) -> FloatArray:
+        """Return one spin's V = H + Hᵀ, where H = χ (½ v_ρ χ + v_∇ρ · ∇χ)ᵀ + ¼ ∇χ · v_τ ∇χᵀ."""
         half_matrix = np.zeros((self._molecule.nao, self._molecule.nao))
         scaled_potential = potential * np.array([0.5, 1, 1, 1, 0.25], dtype=np.float32)[:, None]
         for block, basis in self._tables:
             weighted_basis = scaled_potential[4, block] * basis
             weighted_basis[0] = np.einsum("kp,kmp->mp", scaled_potential[:4, block], basis)
-            half_matrix += (basis @ weighted_basis.transpose(0, 2, 1)).sum(axis=0)
+            half_matrix += (basis @ weighted_basis.mT).sum(axis=0)
         return half_matrix + half_matrix.T
+
+    def apply_potential(self, potential: FloatArray, orbitals: FloatArray) -> FloatArray:
+        """Return V times `orbitals`, at a fraction of the cost of V."""
+        coefficients = convert_to_single(orbitals.T)
+        product = np.zeros_like(orbitals)
+        for block, basis in self._tables:
+            response = compute_response(potential[:, block], coefficients @ basis)
+            product += (basis @ response.mT).sum(axis=0)
+        return product
+
+    def compute_nuclear_gradient(
+        self, occupied: Sequence[FloatArray], potentials: FloatArray
+    ) -> FloatArray:
+        """Return ∂E_xc/∂R_j = −2 Σ (∂j χ, ∂j ∇χ) · Cu over each atom's χ, in hartree/bohr."""
+        coefficients = convert_to_single(np.hstack(occupied).T)
+        alpha_count = occupied[0].shape[1]
+        basis_gradient = np.zeros((self._molecule.nao, 3))
+        for block, _ in self._tables:
+            basis = self._tabulate_basis(block, derivative_order=2)
+            orbitals_by_spin = np.split(coefficients @ basis[:4], [alpha_count], axis=1)
+            responses = list(map(compute_response, potentials[:, :, block], orbitals_by_spin))
+            basis_response = coefficients.T @ np.concatenate(responses, axis=1)
+            for axis, second_indices in enumerate(SECOND_DERIVATIVE_INDICES):
+                for index, values in zip((1 + axis, *second_indices), basis_response, strict=True):
+                    basis_gradient[:, axis] -= 2 * np.vecdot(basis[index], values)
+        basis_starts = self._molecule.aoslice_by_atom()[:, 2]
+        return np.asarray(2 / len(occupied) * np.add.reduceat(basis_gradient, basis_starts))
+
+    def _tabulate_basis(self, block: slice, derivative_order: int) -> FloatArray:
+        """Return χ and its derivatives with shape (component, basis function, point)."""
+        values = dft.numint.eval_ao(self._molecule, self._grid.coords[block], derivative_order)
+        return convert_to_single(values.mT)
+
+    def _compute_density(self, orbitals: FloatArray) -> FloatArray:
+        """Return ρ = Σφ², ∇ρ = 2Σφ∇φ and τ = ½Σ|∇φ|² with shape (5, point)."""
+        coefficients = convert_to_single(orbitals.T)
+        density = np.empty((5, len(self._grid.weights)))
+        for block, basis in self._tables:
+            values = coefficients @ basis
+            density[:4, block] = np.einsum("ip,kip->kp", values[0], values)
+            density[4, block] = 0.5 * np.einsum("kip,kip->p", values[1:], values[1:])
+        density[1:4] *= 2
+        return density

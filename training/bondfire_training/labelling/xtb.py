@@ -18,6 +18,9 @@ SCF_THRESHOLD_SCALE = 200.0
 ELECTRONIC_TEMPERATURE_K = 2500.0
 # No higher multiplicity is tried when flipping a spin costs more orbital energy than this.
 SPIN_FLIP_GAP_LIMIT_EV = 2.2
+# GFN2-xTB is far too repulsive for compact radicals such as H₃, H₃O and F₃.
+SMALL_RADICAL_ATOM_COUNTS = range(3, 7)
+COMMON_RADICAL_SYMBOLS = {"H", "C", "N", "O", "F", "Cl"}
 
 VALENCE_ELECTRON_COUNTS = {
     "H": 1, "Li": 1, "Na": 1, "B": 3, "C": 4, "Si": 4, "N": 5,
@@ -118,6 +121,19 @@ def find_lowest_label(frame: Atoms) -> Label | None:
     return lowest_label
 
 
+def is_small_common_radical(frame: Atoms, label: Label) -> bool:
+    """Return whether `frame` is of a kind that GFN2-xTB gets badly wrong and DFT labels cover."""
+    return (
+        label.multiplicity > 1
+        and frame.info["charge"] == 0
+        and len(frame) in SMALL_RADICAL_ATOM_COUNTS
+        and set(frame.symbols) <= COMMON_RADICAL_SYMBOLS
+    )
+
+
 def label_frames(frames: list[Atoms]) -> list[Label | None]:
     """Return the label of each frame, or None where there is none."""
-    return [find_lowest_label(frame) for frame in frames]
+    return [
+        None if label is None or is_small_common_radical(frame, label) else label
+        for frame, label in zip(frames, map(find_lowest_label, frames), strict=True)
+    ]

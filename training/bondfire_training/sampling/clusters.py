@@ -6,10 +6,10 @@ from numpy.random import Generator
 
 from bondfire_training.geometry import replace_positions
 from bondfire_training.sampling import compounds
-from bondfire_training.sampling.draws import draw_item
+from bondfire_training.sampling.draws import draw_item, get_cyclic_item
 from bondfire_training.sampling.edits import attach_molecule
 from bondfire_training.sampling.graphs import build_compound
-from bondfire_training.sampling.harmonic import displace_thermally
+from bondfire_training.sampling.harmonic import displace_thermally, draw_thermal_frames
 from bondfire_training.sampling.relaxation import relax_frame
 
 # Gaps are in Å between covalent spheres: 0.9 is a hydrogen bond, 1.8 a van der Waals contact.
@@ -19,6 +19,7 @@ IONIC_GAP_RANGE = (0.2, 0.8)
 DIMER_SEPARATIONS = (-0.4, 0.0, 0.4, 1.0, 2.0, 4.0)
 CLUSTER_TEMPERATURES_K = (50, 200, 400, 800)
 STAGE_STEP_COUNT = 8
+SMALL_CLUSTER_ATOM_COUNTS = range(3, 11)
 
 
 def pack_molecules(smiles_list: list[str], gap_range: tuple[float, float], rng: Generator) -> Atoms:
@@ -34,34 +35,37 @@ def draw_relaxing_frames(cluster: Atoms, stage_count: int, rng: Generator) -> li
     frames = []
     for _ in range(stage_count):
         cluster = relax_frame(cluster, STAGE_STEP_COUNT)
-        frames += [displace_thermally(cluster, kelvin, rng) for kelvin in CLUSTER_TEMPERATURES_K]
+        frames += draw_thermal_frames(cluster, CLUSTER_TEMPERATURES_K, rng)
     return frames
 
 
-def scan_dimer(smiles_list: list[str], rng: Generator) -> list[Atoms]:
-    """Return a relaxed dimer at `DIMER_SEPARATIONS`, then two thermal frames."""
-    packed_dimer = pack_molecules(smiles_list, CONTACT_GAP_RANGE, rng)
+def scan_dimer(packed_dimer: Atoms, host_atom_count: int, rng: Generator) -> list[Atoms]:
+    """Return the relaxed dimer at `DIMER_SEPARATIONS`, two thermal frames and the monomers."""
     dimer = relax_frame(packed_dimer, 3 * STAGE_STEP_COUNT)
-    is_guest = np.arange(len(dimer)) >= len(build_compound(smiles_list[0]))
+    is_guest = np.arange(len(dimer)) >= host_atom_count
     axis = dimer.positions[is_guest].mean(axis=0) - dimer.positions[~is_guest].mean(axis=0)
     unit_shift = np.outer(is_guest, axis / np.linalg.norm(axis))
     scan = [replace_positions(dimer, dimer.positions + s * unit_shift) for s in DIMER_SEPARATIONS]
     thermal_frames = [displace_thermally(frame, 300, rng) for frame in (packed_dimer, dimer)]
-    return scan + thermal_frames
+    monomers = [monomer for monomer in (dimer[~is_guest], dimer[is_guest]) if len(monomer) > 1]
+    return scan + thermal_frames + monomers
+
+
+def scan_random_contact(smiles_list: list[str], rng: Generator) -> list[Atoms]:
+    """Return the scan of two compounds that start in random orientations."""
+    packed_dimer = pack_molecules(smiles_list, CONTACT_GAP_RANGE, rng)
+    return scan_dimer(packed_dimer, len(build_compound(smiles_list[0])), rng)
 
 
 def sample_dimer(_index: int, rng: Generator) -> list[Atoms]:
-    """Return the scan of two neutral molecules, and each monomer."""
-    smiles_list = [draw_item(compounds.DIMER_PARTNERS, rng) for _ in range(2)]
-    frames = scan_dimer(smiles_list, rng)
-    host_atom_count = len(build_compound(smiles_list[0]))
-    return [*frames, frames[0][:host_atom_count], frames[0][host_atom_count:]]
+    """Return the scan of two neutral molecules."""
+    return scan_random_contact([draw_item(compounds.DIMER_PARTNERS, rng) for _ in range(2)], rng)
 
 
 def sample_complex(_index: int, rng: Generator) -> list[Atoms]:
     """Return the scan of an ionic, halogen-bonded or donor-acceptor complex."""
     partner_lists = (compounds.COMPLEX_PARTNERS, compounds.SMALL_BASES)
-    return scan_dimer([draw_item(partners, rng) for partners in partner_lists], rng)
+    return scan_random_contact([draw_item(partners, rng) for partners in partner_lists], rng)
 
 
 def sample_water_cluster(_index: int, rng: Generator) -> list[Atoms]:
@@ -107,11 +111,33 @@ def draw_warm_cluster(cluster: Atoms, rng: Generator) -> list[Atoms]:
 def sample_small_salt(index: int, rng: Generator) -> list[Atoms]:
     """Return one frame of a salt cluster or solvated ion that is small enough for DFT."""
     sizes = ((1, 1), (2, 1), (3, 0), (1, 2), (2, 2), (4, 0), (1, 1), (2, 1), (1, 3), (2, 3), (1, 4))
-    return draw_warm_cluster(pack_salt(*sizes[index % len(sizes)], rng), rng)
+    return draw_warm_cluster(pack_salt(*get_cyclic_item(sizes, index), rng), rng)
 
 
 def sample_small_water_cluster(index: int, rng: Generator) -> list[Atoms]:
     """Return one frame of a molecule or an ion with one or two water molecules."""
-    solute = compounds.SOLUTES[index % len(compounds.SOLUTES)]
+    solute = get_cyclic_item(compounds.SOLUTES, index)
     smiles_list = [solute] + ["O"] * draw_item((1, 1, 2), rng)
     return draw_warm_cluster(pack_molecules(smiles_list, CONTACT_GAP_RANGE, rng), rng)
+
+
+def build_alkali_cluster(unit_limit: int, rng: Generator) -> Atoms:
+    """Return alkali atoms or compounds in contact: mostly of one kind, sometimes with a ligand."""
+    unit = draw_item(compounds.ALKALI_CLUSTER_UNITS, rng)
+    last_units = ([unit], [unit], compounds.ALKALI_CLUSTER_UNITS, compounds.CATION_LIGANDS)
+    smiles_list = [unit] * int(rng.integers(1, unit_limit))
+    smiles_list.append(draw_item(draw_item(last_units, rng), rng))
+    return pack_molecules(smiles_list, IONIC_GAP_RANGE, rng)
+
+
+def sample_alkali_cluster(_index: int, rng: Generator) -> list[Atoms]:
+    """Return thermal frames of a cluster of up to six units."""
+    return draw_relaxing_frames(build_alkali_cluster(6, rng), 2, rng)
+
+
+def sample_small_alkali_cluster(_index: int, rng: Generator) -> list[Atoms]:
+    """Return one frame of a cluster that is small enough for DFT."""
+    while True:
+        cluster = build_alkali_cluster(4, rng)
+        if len(cluster) in SMALL_CLUSTER_ATOM_COUNTS:
+            return draw_warm_cluster(cluster, rng)

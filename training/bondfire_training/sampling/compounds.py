@@ -18,6 +18,15 @@ OPEN_SHELL_AND_ALKALI_COMPOUNDS = """
     [Na]S [Na]C#N [Na]OC=O [Li]OO[Li] [Na]O[O] [Na]OCl
 """.split()
 
+TEXTBOOK_COMPOUNDS = SMALL_CLOSED_SHELL_COMPOUNDS + OPEN_SHELL_AND_ALKALI_COMPOUNDS
+
+# Dipoles, dienes and rings, which pericyclic reactions start from or end in.
+UNSATURATED_COMPOUNDS = """
+    C=[N+]=[N-] C#[N+][O-] C#[N+][NH-] C#[N+][CH2-] C=[NH+][O-] C=[NH+][NH-] C=[NH+][CH2-] C=CC=C
+    C1=CCC1 C1=CCC=C1 c1ccoc1 c1cc[nH]c1 c1ccsc1 c1ccccc1 C=CC=O C=CO BN C1CC1 C1CO1 C=C=C
+    C1=CPC=C1 C1=C[SiH2]C=C1 C1=CCCC=C1 C=CC=CC=C B1C=CC=CN1
+""".split()
+
 LARGE_COMPOUNDS = """
     CC(O)C(=O)O CC(O)C(=O)OC(C)C(=O)O CC1OC(=O)C(C)OC1=O Cn1cnc2c1c(=O)n(C)c(=O)n2C C=CC=C
     C1=CCCCC1 c1ccccc1 C1CCCCC1 CCO CC(=O)O CC(C)=O CC(=O)OC NCC(=O)O NC(N)=O CCCC CC(C)(C)C
@@ -43,6 +52,22 @@ COMPLEX_PARTNERS = """
 """.split()
 SMALL_BASES = "N N O CO C=O C=C S P F Cl C#N [H][H] C [Cl-] [F-]".split()
 
+MOLECULAR_CATIONS = """
+    [NH4+] [NH4+] C[NH3+] CC[NH3+] C[NH2+]C C[NH+](C)C C[N+](C)(C)C OCC[NH3+] NC(N)=[NH2+] [OH3+]
+    c1cc[nH+]cc1 c1c[nH+]c[nH]1 Cn1cc[nH+]c1 C1CC[NH2+]C1 [PH4+] C[PH3+] C[SH+]C C=[NH2+]
+""".split()
+HYDROGEN_BOND_DONORS = "O O N F Cl Br S CO C#N C#C OC=O NC=O CN FC(F)F c1cc[nH]c1".split()
+HALOGEN_BOND_DONORS = """
+    FCl FBr FI ClCl ClBr ClI BrBr BrI II CBr CI FC(F)(F)Cl FC(F)(F)Br FC(F)(F)I N#CBr N#CI C#CI
+    C=CBr C=CI OCl OBr OI NBr O=CNBr O=CNI O=CN(I)C=O Brc1ccccc1 Ic1ccccc1
+""".split()
+# The first atom of each of these donates its lone pair.
+COUNTER_ANIONS = """
+    [F-] [Cl-] [Cl-] [Cl-] [Br-] [Br-] [I-] [OH-] [SH-] [O-]C=O [O-]C(C)=O [O-][N+](=O)[O-] N#[C-]
+    [O-]S(C)(=O)=O [O-]S(O)(=O)=O [O-]P(O)(O)=O [O-]C(=O)C(F)(F)F F[B-](F)(F)F [O-]C
+""".split()
+LEWIS_BASES = "N N NC N(C)(C)C N#C n1ccccc1 O O OC O=C O=CN O=[PH3] S S=C P F".split()
+
 SOLUTES = """
     O O O O O [OH3+] [OH3+] [OH3+] [OH-] [OH-] [F-] [Cl-] [Cl-] [Br-] [I-] Cl Cl F N N [NH4+] O=C=O
 """.split()
@@ -52,4 +77,10 @@ DISSOCIATING_COMPOUNDS = "O [BH3-][NH3+] CC C OO N CO CCl S [SiH4]".split()
 GASES = "[H][H] [H][H] O O C N#N O=C=O Cl N ClCl [C-]#[O+]".split()
 ALKALI_CATIONS = "[Li+] [Na+]".split()
 ANIONS = "[F-] [Cl-] [Cl-] [Cl-] [Br-] [I-] [OH-] [OH-] [H-]".split()
+ALKALI_CLUSTER_UNITS = """
+    [Li] [Li] [Na] [Na] [Li][Li] [Li][Li] [Na][Na] [Na][Na] [LiH] [NaH] [Li]C [Li]N [Li]F [Li]O
+""".split()
+CATION_LIGANDS = """
+    O O N N F Cl S P C [H][H] N#N [C-]#[O+] O=C N#C OC O=C=O C=C C#C O=CN [LiH] [Na][Na] c1ccccc1
+""".split()
 LIGANDS = "O O O O O O O O N F C=O".split()

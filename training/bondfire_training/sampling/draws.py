@@ -1,4 +1,4 @@
-"""Typed random choices."""
+"""Typed choices from collections."""
 
 from collections.abc import Mapping, Sequence
 from typing import TypeVar
@@ -7,6 +7,11 @@ import numpy as np
 from numpy.random import Generator
 
 Item = TypeVar("Item")
+
+
+def get_cyclic_item(items: Sequence[Item], index: int) -> Item:
+    """Return the item at `index` of the endless repetition of `items`."""
+    return items[index % len(items)]
 
 
 def draw_item(items: Sequence[Item], rng: Generator) -> Item:

@@ -7,6 +7,7 @@ from ase import Atoms
 from numpy.random import Generator
 from scipy.sparse.csgraph import connected_components, minimum_spanning_tree
 from scipy.spatial.distance import cdist
+from scipy.spatial.transform import Rotation
 
 from bondfire_training.elements import get_covalent_radius
 from bondfire_training.geometry import (
@@ -42,12 +43,18 @@ def join_frames(first: Atoms, second: Atoms) -> Atoms:
     )
 
 
-def find_open_position(frame: Atoms, index: int, distance: float, rng: Generator) -> FloatArray:
-    """Return a point at `distance` from atom `index` that is far from the other atoms."""
+def find_open_direction(frame: Atoms, index: int, distance: float, rng: Generator) -> FloatArray:
+    """Return the unit vector from atom `index` that is least crowded at `distance`."""
     directions = np.array([draw_direction(rng) for _ in range(TRIAL_DIRECTION_COUNT)])
     points = frame.positions[index] + distance * directions
     crowding = (cdist(points, frame.positions) ** -4).sum(axis=1)
-    return np.asarray(points[crowding.argmin()])
+    return np.asarray(directions[crowding.argmin()])
+
+
+def find_open_position(frame: Atoms, index: int, distance: float, rng: Generator) -> FloatArray:
+    """Return a point at `distance` from atom `index` that is far from the other atoms."""
+    direction = find_open_direction(frame, index, distance, rng)
+    return np.asarray(frame.positions[index] + distance * direction)
 
 
 def add_atom(frame: Atoms, index: int, symbol: str, charge: int, rng: Generator) -> Atoms:
@@ -120,3 +127,28 @@ def attach_molecule(host: Atoms, guest: Atoms, gap: float, rng: Generator) -> At
         np.sqrt(discriminants[can_touch]) - projections[can_touch]
     ).max() * direction
     return join_frames(host, guest)
+
+
+def dock_molecule(
+    host: Atoms, guest: Atoms, contact: tuple[int, int], gap: float, rng: Generator
+) -> Atoms:
+    """Turn the open sides of the host atom and the guest atom in `contact` towards each other.
+
+    Their covalent spheres end `gap` Å apart.
+    """
+    host_index, guest_index = contact
+    distance = get_covalent_radii(host)[host_index] + get_covalent_radii(guest)[guest_index] + gap
+    guest = rotate_randomly(guest, rng)
+    host_direction = find_open_direction(host, host_index, distance, rng)
+    guest_direction = find_open_direction(guest, guest_index, distance, rng)
+    rotation, _ = Rotation.align_vectors(-host_direction, guest_direction)
+    positions = rotation.apply(guest.positions - guest.positions[guest_index])
+    positions += host.positions[host_index] + distance * host_direction
+    return join_frames(host, replace_positions(guest, positions))
+
+
+def mark_closed_shells(frames: list[Atoms]) -> list[Atoms]:
+    """Tell the DFT labeller that `frames` need no spin search, and return them."""
+    for frame in frames:
+        frame.info["multiplicity"] = 1
+    return frames

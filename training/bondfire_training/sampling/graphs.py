@@ -48,8 +48,9 @@ def parse_smiles(smiles: str) -> Chem.Mol:
 
 
 def list_hydrogens(graph: Chem.Mol) -> list[int]:
-    """Return the indices of the hydrogen atoms."""
-    return [atom.GetIdx() for atom in graph.GetAtoms() if atom.GetSymbol() == "H"]
+    """Return the indices of the hydrogen atoms that no reaction template has mapped."""
+    hydrogens = (atom for atom in graph.GetAtoms() if atom.GetSymbol() == "H")
+    return [atom.GetIdx() for atom in hydrogens if atom.GetAtomMapNum() == 0]
 
 
 def replace_hydrogens_with_bond(graph: Chem.Mol, hydrogen_indices: tuple[int, int]) -> Chem.Mol:

@@ -1,5 +1,7 @@
 """A spring model of any structure, for thermal displacements and for starting a relaxation."""
 
+from collections.abc import Sequence
+
 import numpy as np
 from ase import Atoms
 from ase.units import kB
@@ -21,6 +23,8 @@ LENGTH_EXPONENT = 1.7
 TRANSVERSE_FRACTION = 0.04
 # Limits the Cartesian amplitude of torsions and of motion between molecules.
 THERMAL_TETHER_STIFFNESS = 0.8
+# Enough to give informative forces while staying near a stationary point.
+COLD_TEMPERATURE_K = 150
 
 
 def estimate_stiffnesses(frame: Atoms) -> FloatArray:
@@ -48,9 +52,16 @@ def build_hessian(
     return np.asarray(hessian + tether_stiffness * np.eye(positions.size))
 
 
-def displace_thermally(frame: Atoms, temperature_k: float, rng: Generator) -> Atoms:
-    """Draw from the Boltzmann distribution of the spring model around `frame`."""
+def draw_thermal_frames(
+    frame: Atoms, temperatures_k: Sequence[float], rng: Generator
+) -> list[Atoms]:
+    """Draw from the spring model's Boltzmann distribution around `frame` at each temperature."""
     hessian = build_hessian(frame.positions, estimate_stiffnesses(frame), THERMAL_TETHER_STIFFNESS)
-    noise = np.sqrt(kB * temperature_k) * rng.normal(size=len(hessian))
-    displacements = np.linalg.solve(np.linalg.cholesky(hessian).T, noise)
-    return replace_positions(frame, frame.positions + displacements.reshape(-1, 3))
+    noise = rng.normal(size=(len(hessian), len(temperatures_k))) * np.sqrt(temperatures_k)
+    displacements = np.linalg.solve(np.linalg.cholesky(hessian).T, np.sqrt(kB) * noise).T
+    return [replace_positions(frame, frame.positions + row.reshape(-1, 3)) for row in displacements]
+
+
+def displace_thermally(frame: Atoms, temperature_k: float, rng: Generator) -> Atoms:
+    """Return one thermal frame around `frame`."""
+    return draw_thermal_frames(frame, [temperature_k], rng)[0]

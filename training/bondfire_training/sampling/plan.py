@@ -7,7 +7,18 @@ from functools import partial
 from ase import Atoms
 from numpy.random import Generator
 
-from bondfire_training.sampling import clusters, mixtures, molecules, pairs, reactions, scans
+from bondfire_training.sampling import (
+    clusters,
+    collisions,
+    complexes,
+    compounds,
+    mixtures,
+    molecules,
+    pairs,
+    reactions,
+    scans,
+    small_molecules,
+)
 from bondfire_training.sampling import reaction_templates as templates
 
 
@@ -22,60 +33,87 @@ class Sampler:
     priority: float = 1.0
 
 
-sample_full_path = partial(reactions.sample_closed_shell_path, 1)
-sample_sparse_path = partial(reactions.sample_closed_shell_path, 2)
+sample_compound = small_molecules.sample_compound
+sample_midpoint = reactions.sample_midpoint
+sample_concerted_midpoint = reactions.sample_concerted_midpoint
+sample_concerted_path = reactions.sample_concerted_path
 sample_thermal_path = reactions.sample_thermal_path
 
-SAMPLERS_BY_LEVEL = {
-    "dft": (
-        Sampler("atoms", pairs.sample_atom, len(pairs.ATOM_STATES), priority=100),
-        Sampler("pairs", pairs.sample_curve_point, 6 * len(pairs.ELEMENT_PAIRS)),
-        Sampler("common-pairs", pairs.sample_common_curve, len(pairs.COMMON_PAIRS), priority=4),
-        Sampler("combustion", mixtures.sample_combustion_mixture, 80, priority=2),
-        Sampler("hydrogen-exchange", reactions.sample_hydrogen_exchange, 80, priority=4),
-        Sampler("chain-branching", reactions.sample_chain_branching, 80, priority=2),
-        Sampler("abstraction", reactions.sample_abstraction, 48, priority=1.2),
-        Sampler("compounds", molecules.sample_small_compound, 274, priority=2),
-        Sampler("molecules", molecules.sample_small_molecule, 280),
-        Sampler("test-molecules", molecules.sample_test_molecule, 70, priority=2),
-        Sampler("radicals", molecules.sample_radical, 240),
-        Sampler("carbon-radicals", molecules.sample_carbon_radical, 20, priority=2.5),
-        Sampler("hypovalent", molecules.sample_hypovalent_molecule, 300),
-        Sampler("ions", molecules.sample_small_ion, 100),
-        Sampler("stretched", molecules.sample_stretched_molecule, 60),
-        Sampler("inversions", scans.sample_inversion_scan, 5, priority=6),
-        Sampler("dissociation", molecules.sample_dissociation, 10, priority=2),
-        Sampler("salts", clusters.sample_small_salt, 66),
-        Sampler("water-clusters", clusters.sample_small_water_cluster, 33),
-        Sampler("proton-transfer", partial(sample_sparse_path, templates.PROTON_TRANSFERS), 6),
-        Sampler("diels-alder", partial(sample_full_path, [templates.DIELS_ALDER]), 2),
-        Sampler("esterification", partial(sample_full_path, templates.SMALL_ESTERIFICATIONS), 3),
-        Sampler("pericyclic", partial(sample_sparse_path, templates.SMALL_PERICYCLIC_REACTIONS), 9),
-    ),
-    "aimnet2": (
-        Sampler("compounds", molecules.sample_closed_shell_compound, 552),
-        Sampler("molecules", molecules.sample_molecule, 9000),
-        Sampler("organics", molecules.sample_organic_molecule, 6000),
-        Sampler("ions", molecules.sample_ion, 2000),
-        Sampler("torsions", scans.sample_torsion_scan, 700),
-        Sampler("inversions", scans.sample_inversion_scan, 60),
-        Sampler("dimers", clusters.sample_dimer, 800),
-        Sampler("complexes", clusters.sample_complex, 300),
-        Sampler("water-clusters", clusters.sample_water_cluster, 260),
-        Sampler("dense-gases", clusters.sample_dense_gas, 3000),
-        Sampler("proton-transfer", partial(sample_thermal_path, templates.PROTON_TRANSFERS), 20),
-        Sampler("diels-alder", partial(sample_thermal_path, [templates.DIELS_ALDER]), 6),
-        Sampler("esterification", partial(sample_thermal_path, templates.ESTERIFICATIONS), 24),
-        Sampler("pericyclic", partial(sample_thermal_path, templates.PERICYCLIC_REACTIONS), 50),
-    ),
-    "xtb": (
-        Sampler("atoms", pairs.sample_atom, len(pairs.ATOM_STATES), priority=100),
-        Sampler("pairs", pairs.sample_dense_curve, len(pairs.ELEMENT_PAIRS), priority=100),
-        Sampler("raw-mixtures", mixtures.sample_raw_mixture, 10000),
-        Sampler("relaxed-mixtures", mixtures.sample_relaxed_mixture, 4000),
-        Sampler("edited", mixtures.sample_edited_structure, 4000),
-        Sampler("radicals", molecules.sample_radical, 3000),
-        Sampler("stretched", molecules.sample_stretched_molecule, 3000),
-        Sampler("salts", clusters.sample_salt, 800),
-    ),
-}
+DFT_SAMPLERS = (
+    Sampler("atoms", pairs.sample_atom, len(pairs.ATOM_STATES), priority=100),
+    Sampler("pairs", pairs.sample_curve_point, pairs.CURVE_POINT_COUNT, priority=3),
+    Sampler("common-pairs", pairs.sample_common_curve, len(pairs.COMMON_PAIRS), priority=3),
+    Sampler("compounds", partial(sample_compound, compounds.TEXTBOOK_COMPOUNDS), 274),
+    Sampler("unsaturated", partial(sample_compound, compounds.UNSATURATED_COMPOUNDS), 25),
+    Sampler("molecules", small_molecules.sample_molecule, 45),
+    Sampler("hot-molecules", small_molecules.sample_hot_molecule, 700),
+    Sampler("test-molecules", partial(small_molecules.sample_hot_molecule, is_test=True), 150),
+    Sampler("radicals", small_molecules.sample_radical, 240),
+    Sampler("carbon-radicals", small_molecules.sample_carbon_radical, 20),
+    Sampler("hypovalent", small_molecules.sample_hypovalent_molecule, 220),
+    Sampler("ions", small_molecules.sample_ion, 120),
+    Sampler("stretched", small_molecules.sample_stretched_molecule, 40),
+    Sampler("dissociation", small_molecules.sample_dissociation, 10),
+    Sampler("inversions", scans.sample_inversion_scan, 7),
+    Sampler("combustion", mixtures.sample_combustion_mixture, 80),
+    Sampler("hydrogen-exchange", collisions.sample_hydrogen_exchange, 80),
+    Sampler("chain-branching", collisions.sample_chain_branching, 60),
+    Sampler("example-collisions", collisions.sample_example_collision, 324),
+    Sampler("atom-collisions", collisions.sample_atom_collision, 150),
+    Sampler("recombination", collisions.sample_recombination, 90),
+    Sampler("salts", clusters.sample_small_salt, 55),
+    Sampler("water-clusters", clusters.sample_small_water_cluster, 33),
+    Sampler("alkali-clusters", clusters.sample_small_alkali_cluster, 60),
+    Sampler("cation-complexes", complexes.sample_cation_complex, 84),
+    Sampler("complexes", complexes.sample_small_complex, 30),
+    Sampler("abstraction", reactions.sample_abstraction, 48),
+    Sampler("proton-transfer", partial(sample_concerted_path, templates.PROTON_TRANSFERS), 7),
+    Sampler("dative-bonds", partial(sample_concerted_path, templates.DATIVE_BONDS), 1),
+    Sampler("diels-alder", partial(sample_concerted_path, [templates.DIELS_ALDER]), 1),
+    Sampler("esterification", partial(sample_concerted_path, templates.SMALL_ESTERIFICATIONS), 2),
+    Sampler("pericyclic", partial(sample_concerted_midpoint, templates.PERICYCLIC_REACTIONS), 34),
+    Sampler("proton-relays", partial(sample_concerted_midpoint, templates.SMALL_PROTON_RELAYS), 24),
+    Sampler("rearrangements", partial(sample_midpoint, templates.REARRANGEMENTS), 28),
+    Sampler("additions", partial(sample_midpoint, templates.ADDITIONS[::3]), 62),
+)
+
+AIMNET2_SAMPLERS = (
+    Sampler("compounds", molecules.sample_closed_shell_compound, 552),
+    Sampler("molecules", molecules.sample_molecule, 9000),
+    Sampler("organics", molecules.sample_organic_molecule, 6000),
+    Sampler("ions", molecules.sample_ion, 2000),
+    Sampler("torsions", scans.sample_torsion_scan, 700),
+    Sampler("inversions", scans.sample_inversion_scan, 60),
+    Sampler("dimers", clusters.sample_dimer, 800),
+    Sampler("complexes", clusters.sample_complex, 300),
+    Sampler("water-clusters", clusters.sample_water_cluster, 260),
+    Sampler("dense-gases", clusters.sample_dense_gas, 3000),
+    Sampler("proton-transfer", partial(sample_thermal_path, templates.PROTON_TRANSFERS), 20),
+    Sampler("diels-alder", partial(sample_thermal_path, [templates.DIELS_ALDER]), 6),
+    Sampler("esterification", partial(sample_thermal_path, templates.ESTERIFICATIONS), 24),
+    Sampler("pericyclic", partial(sample_thermal_path, templates.PERICYCLIC_REACTIONS), 200),
+    Sampler("proton-relays", partial(sample_thermal_path, templates.PROTON_RELAYS), 117),
+    Sampler("rearrangements", partial(sample_thermal_path, templates.REARRANGEMENTS), 140),
+    Sampler("additions", partial(sample_thermal_path, templates.ADDITIONS), 276),
+    Sampler("dative-bonds", partial(sample_thermal_path, templates.DATIVE_BONDS), 60),
+    Sampler("hot-molecules", molecules.sample_hot_molecule, 7000),
+    Sampler("bends", scans.sample_bending_scan, 1500),
+    Sampler("ion-pairs", complexes.sample_ion_pair, 300),
+    Sampler("hydrogen-bonds", complexes.sample_hydrogen_bond, 300),
+    Sampler("halogen-bonds", complexes.sample_halogen_bond, 300),
+)
+
+XTB_SAMPLERS = (
+    Sampler("atoms", pairs.sample_atom, len(pairs.ATOM_STATES), priority=100),
+    Sampler("pairs", pairs.sample_dense_curve, len(pairs.ELEMENT_PAIRS), priority=100),
+    Sampler("raw-mixtures", mixtures.sample_raw_mixture, 10000),
+    Sampler("relaxed-mixtures", mixtures.sample_relaxed_mixture, 4000),
+    Sampler("edited", mixtures.sample_edited_structure, 4000),
+    Sampler("radicals", small_molecules.sample_radical, 3000),
+    Sampler("stretched", small_molecules.sample_stretched_molecule, 3000),
+    Sampler("salts", clusters.sample_salt, 800),
+    Sampler("alkali-molecules", small_molecules.sample_alkali_molecule, 1000),
+    Sampler("alkali-clusters", clusters.sample_alkali_cluster, 200),
+)
+
+SAMPLERS_BY_LEVEL = {"dft": DFT_SAMPLERS, "aimnet2": AIMNET2_SAMPLERS, "xtb": XTB_SAMPLERS}

@@ -1,41 +1,17 @@
-"""Reactions as mapped SMILES with the bonds that form and break."""
+"""The reactions whose paths are sampled, by class."""
 
-from dataclasses import dataclass
 from itertools import product
 
-MapNumberPairs = tuple[tuple[int, int], ...]
-
-
-@dataclass(frozen=True)
-class Reaction:
-    """Bonds are pairs of the atom map numbers in `reactants`."""
-
-    reactants: str
-    forming_bonds: MapNumberPairs
-    breaking_bonds: MapNumberPairs
-    # How much longer than a single bond, in Å, a half-formed bond between heavy atoms is.
-    elongation: float
-
-
-def create_cycloaddition(first: str, second: str) -> Reaction:
-    """Atoms 1 and 2 of `first` bond to atoms 3 and 4 of `second`."""
-    return Reaction(f"{first}.{second}", ((1, 3), (2, 4)), (), 0.72)
-
-
-def create_exchange(reactants: str, elongation: float = 0.42) -> Reaction:
-    """Bonds 1-2 and 3-4 become 1-3 and 2-4."""
-    return Reaction(reactants, ((1, 3), (2, 4)), ((1, 2), (3, 4)), elongation)
-
-
-def create_transfer(reactants: str) -> Reaction:
-    """Atom 2 moves from atom 3 to atom 1."""
-    return Reaction(reactants, ((1, 2),), ((2, 3),), 0.42)
-
-
-def create_association(reactants: str) -> Reaction:
-    """Atoms 1 and 2 bond."""
-    return Reaction(reactants, ((1, 2),), (), 0.68)
-
+from bondfire_training.sampling.mechanisms import (
+    Reaction,
+    create_addition,
+    create_association,
+    create_cycloaddition,
+    create_exchange,
+    create_insertion,
+    create_proton_relay,
+    create_transfer,
+)
 
 ETHENE = "[CH2:3]=[CH2:4]"
 ETHYNE = "[CH:3]#[CH:4]"
@@ -81,7 +57,7 @@ PERICYCLIC_REACTIONS = (
 SMALL_ESTERIFICATIONS = (
     create_exchange("O=[CH:1][OH:2].C[O:3][H:4]"),
     create_exchange("O=[CH:1][OH:2].[OH:3][H:4]"),
-    Reaction("O[CH:1]=[O:2].[OH:3][H:4]", ((1, 3), (2, 4)), ((3, 4),), 0.3),
+    create_addition("O[CH:1]=[O:2].[OH:3][H:4]"),
 )
 
 ESTERIFICATIONS = (
@@ -98,6 +74,80 @@ PROTON_TRANSFERS = tuple(
         [NH3:1].[H:2][Cl:3] [F-:1].[H:2][F:3] [Cl-:1].[H:2][Cl:3] [OH-:1].[H:2][O:3]C=O
         [OH-:1].[H:2][F:3] [OH-:1].[H:2][SH:3]
     """.split()
+)
+
+TAUTOMERS = """
+    [O:1]=C[CH2:3][H:2] [O:1]=C[NH:3][H:2] [O:1]=C[O:3][H:2] [NH:1]=C[NH:3][H:2] [S:1]=C[O:3][H:2]
+    [NH:1]=C[CH2:3][H:2] [O:1]=N[CH2:3][H:2] [O:1]=N[NH:3][H:2] [S:1]=C[NH:3][H:2]
+""".split()
+PROTON_CARRIERS = ("F", "OH", "NH2")
+
+SMALL_PROTON_RELAYS = (
+    *(
+        create_proton_relay(f"[H:2][{carrier}:3]", [carrier] * count)
+        for count, carrier in product((1, 2, 3), PROTON_CARRIERS)
+    ),
+    *(
+        create_proton_relay(tautomer, ["OH"] * count)
+        for count, tautomer in product((0, 1), TAUTOMERS)
+    ),
+)
+
+PROTON_RELAYS = (
+    *SMALL_PROTON_RELAYS,
+    *(
+        create_proton_relay(f"[H:2][{carrier}:3]", [carrier] * count)
+        for count, carrier in product((4, 5), PROTON_CARRIERS)
+    ),
+    *(
+        create_proton_relay(f"[H:2][{donor}:3]", ["OH"] * count)
+        for count, donor in product((1, 2), ("F", "Cl", "NH2"))
+    ),
+)
+
+MULTIPLE_BONDS = """
+    [CH2:1]=[CH2:2] [CH:1]#[CH:2] [CH2:1]=[O:2] [O:1]=[CH2:2] O=[C:1]=[O:2] [O:1]=[C:2]=O
+    [CH2:1]=[NH:2] [CH:1]#[N:2] [BH2:1][NH2:2] [SiH2:1]=[CH2:2] [SiH2:1]=[O:2] [PH:1]=[CH2:2]
+    O=[S:1]=[O:2]
+""".split()
+ADDENDS = "[H:3] [OH:3] [NH2:3] [F:3] [Cl:3] [BH2:3] [SiH3:3] [SH:3]".split()
+POLAR_BONDS = """
+    [SiH3:1][Cl:2] [SiH3:1][H:2] [BH2:1][Cl:2] [BH2:1][H:2] [PH2:1][Cl:2] O=[CH:1][Cl:2]
+""".split()
+DIVALENT_CENTRES = "[SiH2:1] F[C:1]F Cl[Si:1]Cl [C-:1]#[O+]".split()
+MIGRATIONS = """
+    [N:1]#[C:3][H:2] [N:1]#[C:3][CH3:2] [O:1]=[CH:3][H:2] [CH:1]#[C:3][H:2] [O:1]=[PH2:3][H:2]
+    [O:1]=[SH:3][H:2] [CH2:1]=[SiH:3][H:2] [NH:1]=[N:3][H:2] [O:1]=C[CH2:3][SiH3:2]
+    [CH2:1]=C[CH2:3][BH2:2] [CH2:1]=C[CH2:3][Cl:2] [CH:1]1=CC=C[CH:3]1[H:2] [N:1]#[C:3][SiH3:2]
+    [O-:1][N+:3](=O)[CH3:2] [CH2:1]=C[CH2:3][H:2]
+""".split()
+RING_CLOSURES = """
+    [CH2:1]=CC=[O:2] [CH2:1]=CC=[NH:2] [CH2:1]=CC=[S:2] [CH2:1]=CN=[CH2:2] [CH2:1]=CC=[PH:2]
+    [CH2:1]=[O+][CH2-:2] [CH2:1]=[NH+][CH2-:2] [CH2:1]=[NH+][O-:2] [CH2:1]=[O+][O-:2]
+    [CH:1]1=CC=[CH:2]CC1 [CH:1]1=CC=[CH:2]OC1=O [CH:1]1=CC=[CH:2]NB1 [CH2:1]=C/C=C\\C=[O:2]
+""".split()
+
+REARRANGEMENTS = (
+    *(create_transfer(reactant) for reactant in MIGRATIONS),
+    *(create_association(reactant) for reactant in RING_CLOSURES),
+)
+
+ADDITIONS = tuple(
+    create_reaction(f"{substrate}.{addend}[H:4]")
+    for create_reaction, substrates in (
+        (create_addition, MULTIPLE_BONDS),
+        (create_exchange, POLAR_BONDS),
+        (create_insertion, DIVALENT_CENTRES),
+    )
+    for substrate, addend in product(substrates, ADDENDS)
+)
+
+DATIVE_BONDS = tuple(
+    create_association(f"{acid}.{base}")
+    for base, acid in product(
+        "[NH3:2] [OH2:2] [PH3:2] [C-:2]#[O+] [SH2:2] [NH3:2]".split(),
+        "[BH3:1] F[B:1](F)F O=[S:1](=O)=O [BH3:1] Cl[BH2:1]".split(),
+    )
 )
 
 ABSTRACTING_RADICALS = "[H:1] [OH:1] [Cl:1] [O:1] [F:1]".split()

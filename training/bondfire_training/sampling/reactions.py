@@ -1,169 +1,67 @@
-"""Reaction paths, traced by relaxing with restraints on the bonds that form and break."""
+"""Frames on and around reaction paths."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 
-import numpy as np
 from ase import Atoms
 from numpy.random import Generator
-from rdkit import Chem, DistanceGeometry
-from rdkit.Chem import rdDistGeom
+from rdkit import Chem
 
-from bondfire_training.elements import get_covalent_radius
-from bondfire_training.geometry import BONDED_STRETCH_LIMIT, compute_stretch_ratios, create_frame
-from bondfire_training.sampling.draws import draw_item
-from bondfire_training.sampling.errors import SamplingError
-from bondfire_training.sampling.graphs import embed_graph, parse_smiles
-from bondfire_training.sampling.harmonic import displace_thermally
-from bondfire_training.sampling.reaction_templates import RADICAL_REACTIONS, Reaction
-from bondfire_training.sampling.relaxation import Restraints, relax_restrained
+from bondfire_training.sampling.draws import draw_item, get_cyclic_item
+from bondfire_training.sampling.edits import mark_closed_shells
+from bondfire_training.sampling.graphs import grow_graph, parse_smiles
+from bondfire_training.sampling.harmonic import (
+    COLD_TEMPERATURE_K,
+    displace_thermally,
+    draw_thermal_frames,
+)
+from bondfire_training.sampling.mechanisms import Reaction
+from bondfire_training.sampling.molecules import NONMETAL_WEIGHTS
+from bondfire_training.sampling.reaction_paths import find_midpoint, trace_reaction
+from bondfire_training.sampling.reaction_templates import RADICAL_REACTIONS
 
-# Progress is the order of the forming bonds. Both branches start at the transition state.
-TRANSITION_PROGRESS = 0.5
-PROGRESS_BRANCHES = ((0.4, 0.3, 0.18, 0.0), (0.6, 0.72, 0.88, 1.0))
-HYDROGEN_ELONGATION = 0.25
-HYDROGEN_BOND_LENGTH = 0.74
-BROKEN_BOND_ORDER = 0.02
-MAXIMUM_TARGET_LENGTH = 3.6
-TARGET_NOISE = 0.05
-EMBEDDING_COUNT = 5
-HYDROGEN_CONTACT_RADIUS = 0.85
-HEAVY_CONTACT_RADIUS = 1.4
-TRANSITION_STEP_COUNT = 20
-BRANCH_STEP_COUNT = 12
+SUBSTITUTED_ATOM_LIMIT = 20
+SUBSTITUTION_PROBABILITY = 0.6
+PATH_TEMPERATURES_K = (30, 300, 700, 1200)
 
 
-def compute_bond_length(single_bond_length: float, elongation: float, order: float) -> float:
-    """Return Pauling's length for a fractional bond `order`; order ½ adds `elongation`."""
-    return float(single_bond_length - elongation * np.log2(order))
-
-
-def draw_restraints(reaction: Reaction, progress: float, rng: Generator) -> Restraints:
-    """Return noisy target lengths of the changing bonds that are not fully formed."""
-    atoms = {atom.GetAtomMapNum(): atom for atom in parse_smiles(reaction.reactants).GetAtoms()}
-    orders = dict.fromkeys(reaction.forming_bonds, progress)
-    orders |= dict.fromkeys(reaction.breaking_bonds, 1 - progress)
-    restraints = {}
-    for (first, second), order in orders.items():
-        if order == 1:
-            continue
-        symbols = (atoms[first].GetSymbol(), atoms[second].GetSymbol())
-        single_bond_length = max(sum(map(get_covalent_radius, symbols)), HYDROGEN_BOND_LENGTH)
-        elongation = HYDROGEN_ELONGATION if "H" in symbols else reaction.elongation
-        length = compute_bond_length(single_bond_length, elongation, max(order, BROKEN_BOND_ORDER))
-        length = min(length, MAXIMUM_TARGET_LENGTH)
-        restraints[atoms[first].GetIdx(), atoms[second].GetIdx()] = rng.normal(length, TARGET_NOISE)
-    return restraints
-
-
-def embed_reactants(graph: Chem.Mol, restraints: Restraints, rng: Generator) -> Atoms:
-    """Return a conformer in which the atoms of each forming bond are close."""
-    # Upper bounds are above the diagonal and lower bounds below it.
-    bounds = rdDistGeom.GetMoleculeBoundsMatrix(graph, doTriangleSmoothing=False)
-    is_remote = np.tril(Chem.GetDistanceMatrix(graph) >= 3)
-    is_hydrogen = [atom.GetSymbol() == "H" for atom in graph.GetAtoms()]
-    radii = np.where(is_hydrogen, HYDROGEN_CONTACT_RADIUS, HEAVY_CONTACT_RADIUS)
-    bounds[is_remote] = np.minimum(bounds, np.add.outer(radii, radii))[is_remote]
-    for pair, length in restraints.items():
-        if graph.GetBondBetweenAtoms(*pair) is None:
-            bounds[min(pair), max(pair)] = length + 0.8
-            bounds[max(pair), min(pair)] = length
-    if not DistanceGeometry.DoTriangleSmoothing(bounds):
-        raise SamplingError(f"restraints {restraints} are inconsistent")
-    parameters = rdDistGeom.EmbedParameters()
-    parameters.SetBoundsMat(bounds)
-    parameters.embedFragmentsSeparately = False
-    parameters.useRandomCoords = True
-    return embed_graph(graph, rng, parameters)
-
-
-def has_side_reaction(frame: Atoms, graph: Chem.Mol, restraints: Restraints) -> bool:
-    """Return whether any bond outside `restraints` differs between `frame` and `graph`."""
-    is_bonded = compute_stretch_ratios(frame) < BONDED_STRETCH_LIMIT
-    changed_pairs = np.argwhere(is_bonded != (Chem.GetDistanceMatrix(graph) <= 1)).tolist()
-    return any((i, j) not in restraints and (j, i) not in restraints for i, j in changed_pairs)
-
-
-def find_midpoint(reaction: Reaction, unpaired_count: int, rng: Generator) -> Atoms:
-    """Return the lowest of several conformers in which the changing bonds are half formed."""
+def add_substituent(reaction: Reaction, rng: Generator) -> Reaction:
+    """Replace a hydrogen that does not react with a random group."""
     graph = parse_smiles(reaction.reactants)
-    restraints = draw_restraints(reaction, TRANSITION_PROGRESS, rng)
-    candidates = []
-    for _ in range(EMBEDDING_COUNT):
-        conformer = embed_reactants(graph, restraints, rng)
-        relaxation = relax_restrained(conformer, TRANSITION_STEP_COUNT, restraints, unpaired_count)
-        if not has_side_reaction(relaxation.frame, graph, restraints):
-            candidates.append(relaxation)
-    if not candidates:
-        raise SamplingError(f"every conformer of {reaction.reactants} had a side reaction")
-    lowest_frame = min(candidates, key=lambda relaxation: relaxation.energy).frame
-    return relax_restrained(lowest_frame, TRANSITION_STEP_COUNT, restraints, unpaired_count).frame
-
-
-def trace_reaction(reaction: Reaction, rng: Generator) -> list[Atoms]:
-    """Return nine frames from the reactants through the transition state to the products."""
-    graph = parse_smiles(reaction.reactants)
-    unpaired_count = sum(atom.GetNumRadicalElectrons() for atom in graph.GetAtoms())
-    frames = {TRANSITION_PROGRESS: find_midpoint(reaction, unpaired_count, rng)}
-    for branch in PROGRESS_BRANCHES:
-        frame = frames[TRANSITION_PROGRESS]
-        for progress in branch:
-            restraints = draw_restraints(reaction, progress, rng)
-            frame = relax_restrained(frame, BRANCH_STEP_COUNT, restraints, unpaired_count).frame
-            frames[progress] = frame
-    return [frames[progress] for progress in sorted(frames)]
+    graph = grow_graph(graph, 1, SUBSTITUTED_ATOM_LIMIT, NONMETAL_WEIGHTS, rng)
+    return replace(reaction, reactants=Chem.MolToSmiles(graph))
 
 
 def sample_thermal_path(reactions: Sequence[Reaction], index: int, rng: Generator) -> list[Atoms]:
-    """Return one reaction's path at three temperatures."""
-    path = trace_reaction(reactions[index % len(reactions)], rng)
-    return [displace_thermally(frame, kelvin, rng) for frame in path for kelvin in (30, 300, 700)]
+    """Return one path at several temperatures, often with a substituent after the first pass."""
+    reaction = get_cyclic_item(reactions, index)
+    if index >= len(reactions) and rng.random() < SUBSTITUTION_PROBABILITY:
+        reaction = add_substituent(reaction, rng)
+    path = trace_reaction(reaction, rng)
+    return [frame for item in path for frame in draw_thermal_frames(item, PATH_TEMPERATURES_K, rng)]
 
 
-def sample_closed_shell_path(
-    stride: int, reactions: Sequence[Reaction], index: int, rng: Generator
+def sample_concerted_path(reactions: Sequence[Reaction], index: int, rng: Generator) -> list[Atoms]:
+    """Return every second frame of a path that keeps its closed shell."""
+    path = trace_reaction(get_cyclic_item(reactions, index), rng)[::2]
+    return mark_closed_shells([displace_thermally(item, COLD_TEMPERATURE_K, rng) for item in path])
+
+
+def sample_midpoint(reactions: Sequence[Reaction], index: int, rng: Generator) -> list[Atoms]:
+    """Return one frame near a transition state."""
+    midpoint = find_midpoint(get_cyclic_item(reactions, index), rng)
+    return [displace_thermally(midpoint, COLD_TEMPERATURE_K, rng)]
+
+
+def sample_concerted_midpoint(
+    reactions: Sequence[Reaction], index: int, rng: Generator
 ) -> list[Atoms]:
-    """Return every `stride`-th frame of one concerted path, marked as needing no spin search."""
-    path = trace_reaction(reactions[index % len(reactions)], rng)
-    temperature_k = 50 if index < len(reactions) else 300
-    frames = [displace_thermally(frame, temperature_k, rng) for frame in path[::stride]]
-    for frame in frames:
-        frame.info["multiplicity"] = 1
-    return frames
+    """Return one frame near a closed-shell transition state."""
+    return mark_closed_shells(sample_midpoint(reactions, index, rng))
 
 
 def sample_abstraction(index: int, rng: Generator) -> list[Atoms]:
     """Return a frame before, near and after the midpoint of an atom transfer to a radical."""
-    path = trace_reaction(RADICAL_REACTIONS[index % len(RADICAL_REACTIONS)], rng)
-    sections = (path[1:3], path[3:6], path[6:8])
-    return [displace_thermally(draw_item(section, rng), 100, rng) for section in sections]
-
-
-def create_triatomic(
-    symbols: Sequence[str], first_length: float, second_length: float, angle_degrees: float
-) -> Atoms:
-    """Return three atoms, of which the second is at the vertex."""
-    angle = np.radians(angle_degrees)
-    last_position = [second_length * np.cos(angle), second_length * np.sin(angle), 0]
-    return create_frame(symbols, [[first_length, 0, 0], [0, 0, 0], last_position])
-
-
-def sample_hydrogen_exchange(index: int, rng: Generator) -> list[Atoms]:
-    """Return H + H₂ near the exchange path, alternately near-collinear and bent."""
-    order = 0.5 * 2 ** -rng.triangular(0, 0, 7)
-    lengths = [compute_bond_length(HYDROGEN_BOND_LENGTH, 0.19, n) for n in (order, 1 - order)]
-    angle_degrees = rng.uniform(160, 180) if index % 2 == 0 else rng.uniform(55, 160)
-    first_length, second_length = rng.normal(lengths, 0.05, size=2)
-    return [create_triatomic("HHH", first_length, second_length, angle_degrees)]
-
-
-def sample_chain_branching(index: int, rng: Generator) -> list[Atoms]:
-    """Return HO₂, alternately on its way to H + O₂ and to OH + O."""
-    if index % 2 == 0:
-        hydrogen_distance = rng.triangular(0.85, 1.2, 2.8)
-        oxygen_distance = float(np.interp(hydrogen_distance, (1.0, 1.8), (1.33, 1.21)))
-        oxygen_distance += rng.normal(0, 0.05)
-    else:
-        hydrogen_distance = rng.normal(0.98, 0.06)
-        oxygen_distance = rng.triangular(1.25, 1.7, 3.2)
-    angle_degrees = rng.triangular(40, 108, 180)
-    return [create_triatomic("HOO", hydrogen_distance, oxygen_distance, angle_degrees)]
+    path = trace_reaction(get_cyclic_item(RADICAL_REACTIONS, index), rng)
+    frames = [draw_item(section, rng) for section in (path[1:3], path[3:6], path[6:8])]
+    return [displace_thermally(frame, COLD_TEMPERATURE_K, rng) for frame in frames]

@@ -6,15 +6,17 @@ from numpy.random import Generator
 from rdkit import Chem
 from scipy.spatial.transform import Rotation
 
-from bondfire_training.geometry import replace_positions
-from bondfire_training.sampling.draws import draw_item
+from bondfire_training.geometry import normalise_vector, replace_positions
+from bondfire_training.sampling.draws import draw_item, get_cyclic_item
 from bondfire_training.sampling.errors import SamplingError
 from bondfire_training.sampling.graphs import build_compound, build_conformer
-from bondfire_training.sampling.harmonic import displace_thermally
-from bondfire_training.sampling.molecules import COLD_TEMPERATURE_K, draw_graph
+from bondfire_training.sampling.harmonic import COLD_TEMPERATURE_K, displace_thermally
+from bondfire_training.sampling.molecules import draw_graph
 
 ROTATABLE_BOND_PATTERN = Chem.MolFromSmarts("[!D1]-!@[!D1]")
 TORSION_ANGLES_DEGREES = (0, 35, 70, 120, 180)
+INVERTING_CENTRE_PATTERN = Chem.MolFromSmarts("[R0;$([#7,#15,#16;X3;+0]),$([#7,#8,#16;X2;+0])]")
+BENDING_FACTORS = (0.0, 0.0, 0.3, 0.6, 1.0, 1.25)
 # The first atom of each is bonded to the other three.
 INVERTING_COMPOUNDS = "N N [OH3+] [CH3-] [CH3+] P B FB(F)F FN(F)F [SH3+]".split()
 INVERSION_ANGLES_DEGREES = (0, 7, 14, 21, 28, 36)
@@ -39,9 +41,36 @@ def sample_torsion_scan(_index: int, rng: Generator) -> list[Atoms]:
     ]
 
 
+def bend_substituents(frame: Atoms, graph: Chem.Mol, centre: int, factor: float) -> Atoms:
+    """Scale the elevation of each substituent of atom `centre`; `factor` 0 is planar or linear."""
+    neighbours = [atom.GetIdx() for atom in graph.GetAtomWithIdx(centre).GetNeighbors()]
+    path_lengths = Chem.GetDistanceMatrix(graph)
+    positions = frame.positions - frame.positions[centre]
+    directions = [normalise_vector(positions[neighbour]) for neighbour in neighbours]
+    axis = normalise_vector(np.linalg.pinv(directions).sum(axis=1))
+    for neighbour, direction in zip(neighbours, directions, strict=True):
+        angle = (1 - factor) * np.arcsin(direction @ axis)
+        rotation = Rotation.from_rotvec(angle * normalise_vector(np.cross(axis, direction)))
+        is_moving = path_lengths[neighbour] < path_lengths[centre]
+        positions[is_moving] = rotation.apply(positions[is_moving])
+    return replace_positions(frame, positions)
+
+
+def sample_bending_scan(_index: int, rng: Generator) -> list[Atoms]:
+    """Return a random molecule on its way through a planar or linear centre."""
+    graph = draw_graph(rng)
+    centres = graph.GetSubstructMatches(INVERTING_CENTRE_PATTERN)
+    if not centres:
+        raise SamplingError(f"{Chem.MolToSmiles(graph)} has no pyramidal or bent centre")
+    [centre] = draw_item(centres, rng)
+    conformer = build_conformer(graph, rng)
+    frames = [bend_substituents(conformer, graph, centre, factor) for factor in BENDING_FACTORS]
+    return [displace_thermally(frame, COLD_TEMPERATURE_K, rng) for frame in frames]
+
+
 def sample_inversion_scan(index: int, rng: Generator) -> list[Atoms]:
     """Return an AX₃ molecule from planar to strongly pyramidal."""
-    compound = build_compound(INVERTING_COMPOUNDS[index % len(INVERTING_COMPOUNDS)])
+    compound = build_compound(get_cyclic_item(INVERTING_COMPOUNDS, index))
     bond_vector = [compound.get_distance(0, 1), 0, 0]
     frames = []
     for elevation in INVERSION_ANGLES_DEGREES:

@@ -23,6 +23,18 @@ function withPrivateWebView(config) {
   });
 }
 
+/** Hides the app in Google Play from devices without OpenGL ES 3.0, on which three throws. */
+function withOpenGlRequirement(config) {
+  return withAndroidManifest(config, manifestConfig => {
+    manifestConfig.modResults.manifest['uses-feature'] = [
+      { $: { 'android:glEsVersion': '0x00030000', 'android:required': 'true' } },
+    ];
+    return manifestConfig;
+  });
+}
+
 /** Completes app.json for a release build. */
-module.exports = ({ config }) =>
-  withPrivateWebView({ ...config, extra: { ...config.extra, videoBaseUrl: getVideoBaseUrl() } });
+module.exports = ({ config }) => {
+  const extra = { ...config.extra, videoBaseUrl: getVideoBaseUrl() };
+  return withOpenGlRequirement(withPrivateWebView({ ...config, extra }));
+};

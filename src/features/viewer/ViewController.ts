@@ -22,15 +22,19 @@ export interface FrameRenderer {
 export interface ViewEnvironment {
   palette: ViewerPalette;
   pixelRatio: number;
-  isFocused: boolean;
+  /** The screen has the focus and the app is active. */
+  isVisible: boolean;
   isMotionReduced: boolean;
 }
 
 /** The elapsed time assumed for the first frame after an idle period. */
 const FRAME_DURATION_MS = 1000 / 60;
 
-/** The GL surface is reallocated, and so cleared, a few frames after its view's layout. */
-const SURFACE_REDRAW_FRAME_COUNT = 8;
+/** The native UI thread reallocates the GL surface, and so clears it, within this time of a layout. */
+const SURFACE_REDRAW_DURATION_MS = 500;
+
+/** A slower frame counts for only this much of that duration, so that several frames are drawn. */
+const MAX_REDRAW_FRAME_DURATION_MS = 60;
 
 /** Holds the state that outlives a GL context, and draws a frame whenever that state changes. */
 export class ViewController implements CameraHandle {
@@ -40,7 +44,7 @@ export class ViewController implements CameraHandle {
   environment: ViewEnvironment = {
     palette: VIEWER_PALETTES.dark,
     pixelRatio: 1,
-    isFocused: true,
+    isVisible: true,
     isMotionReduced: false,
   };
 
@@ -51,7 +55,7 @@ export class ViewController implements CameraHandle {
   private options = DEFAULT_DISPLAY_OPTIONS;
   private renderer: FrameRenderer | null = null;
   private frameRequest: number | null = null;
-  private pendingFrameCount = 0;
+  private remainingRedrawMs = 0;
   private previousFrameTimeMs: number | null = null;
 
   /** Subscribes to `sceneStore`. Returns a function that unsubscribes and stops drawing. */
@@ -66,7 +70,7 @@ export class ViewController implements CameraHandle {
     };
   }
 
-  /** Draws at once, even without focus: a renderer must compile while its context is alive. */
+  /** Draws at once, even when not visible: a renderer must compile while its context is alive. */
   setRenderer(renderer: FrameRenderer | null): void {
     this.renderer = renderer;
     this.drawFrame(0);
@@ -76,13 +80,9 @@ export class ViewController implements CameraHandle {
   setSize(size: ViewSize): void {
     if (size.width > 0 && size.height > 0) {
       this.camera.size = size;
-      this.redrawSurface();
+      this.remainingRedrawMs = SURFACE_REDRAW_DURATION_MS;
+      this.requestFrames();
     }
-  }
-
-  /** Draws until a surface that the system has resized or restored holds a frame again. */
-  redrawSurface(): void {
-    this.requestFrames(SURFACE_REDRAW_FRAME_COUNT);
   }
 
   setOptions(options: DisplayOptions): void {
@@ -92,6 +92,10 @@ export class ViewController implements CameraHandle {
   }
 
   setEnvironment(environment: ViewEnvironment): void {
+    // The system can resize or discard the surface of a view that is not visible.
+    if (!this.environment.isVisible) {
+      this.remainingRedrawMs = SURFACE_REDRAW_DURATION_MS;
+    }
     this.environment = environment;
     this.cancelFrame();
     this.requestFrames();
@@ -126,9 +130,9 @@ export class ViewController implements CameraHandle {
     return this.camera.getProjection().center;
   }
 
-  requestFrames(frameCount = 1): void {
-    this.pendingFrameCount = Math.max(this.pendingFrameCount, frameCount);
-    if (this.frameRequest === null && this.renderer && this.environment.isFocused) {
+  /** Draws on the next display frame, and on later ones while anything moves. */
+  requestFrames(): void {
+    if (this.frameRequest === null && this.renderer && this.environment.isVisible) {
       this.frameRequest = requestAnimationFrame(timeMs => this.handleAnimationFrame(timeMs));
     }
   }
@@ -165,8 +169,8 @@ export class ViewController implements CameraHandle {
   private handleAnimationFrame(timeMs: number): void {
     const elapsedMs = timeMs - (this.previousFrameTimeMs ?? timeMs - FRAME_DURATION_MS);
     this.frameRequest = null;
-    this.pendingFrameCount--;
-    const needsNextFrame = this.drawFrame(elapsedMs) || this.pendingFrameCount > 0;
+    this.remainingRedrawMs -= Math.min(elapsedMs, MAX_REDRAW_FRAME_DURATION_MS);
+    const needsNextFrame = this.drawFrame(elapsedMs) || this.remainingRedrawMs > 0;
     this.previousFrameTimeMs = needsNextFrame ? timeMs : null;
     if (needsNextFrame) {
       this.requestFrames();

@@ -1,6 +1,5 @@
-import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { AppState, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { ViewerPalette } from '@/constants/ViewerColors';
@@ -9,6 +8,7 @@ import type { SceneStore } from '@/src/store/scene';
 import { DEFAULT_DISPLAY_OPTIONS as DEFAULTS } from '../displayOptions';
 import type { DisplayOptions } from '../types';
 import { ViewController } from '../ViewController';
+import { useIsVisible } from './useIsVisible';
 
 /** Returns a controller for `sceneStore`, kept in step with the props and the device's settings. */
 export function useViewController(
@@ -27,12 +27,12 @@ export function useViewController(
 ): ViewController {
   const [controller] = useState(() => new ViewController());
   const pixelRatio = useWindowDimensions().scale;
-  const isFocused = useIsFocused();
+  const isVisible = useIsVisible();
   const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
-    controller.setEnvironment({ palette, pixelRatio, isFocused, isMotionReduced });
-  }, [controller, palette, pixelRatio, isFocused, isMotionReduced]);
+    controller.setEnvironment({ palette, pixelRatio, isVisible, isMotionReduced });
+  }, [controller, palette, pixelRatio, isVisible, isMotionReduced]);
 
   useEffect(() => {
     controller.setOptions({
@@ -59,16 +59,6 @@ export function useViewController(
 
   // After the options, so that the camera starts at the initial insets without easing.
   useEffect(() => controller.connectStore(sceneStore), [controller, sceneStore]);
-
-  // Android can discard the surface's last frame while the app is in the background.
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', appState => {
-      if (appState === 'active') {
-        controller.redrawSurface();
-      }
-    });
-    return () => subscription.remove();
-  }, [controller]);
 
   return controller;
 }

@@ -1,6 +1,7 @@
 import type { ExpoWebGLRenderingContext } from 'expo-gl';
 // The package root installs browser polyfills and replaces `console.warn`.
 import Renderer from 'expo-three/build/Renderer';
+import { Platform } from 'react-native';
 import { Camera, Scene, type IUniform } from 'three';
 
 import { LAYER_DEFINITIONS } from './layers';
@@ -39,6 +40,7 @@ export class SceneRenderer {
   drawFrame(state: RenderState): void {
     const { size, pixelRatio, palette } = state;
     const previous = this.previousState;
+    this.beginFrame();
     if (size !== previous?.size || pixelRatio !== previous.pixelRatio) {
       // expo-gl never updates `drawingBufferWidth`, so the size comes from the layout.
       const width = Math.round(size.width * pixelRatio);
@@ -58,6 +60,17 @@ export class SceneRenderer {
     this.renderer.render(this.scene, this.camera);
     this.gl.endFrameEXP();
     this.previousState = state;
+  }
+
+  private beginFrame(): void {
+    const { gl } = this;
+    // expo-gl's call queue has no limit, so a slow GPU would fall ever further behind. On iOS this
+    // wait would block the JavaScript thread for as long as the app is inactive.
+    if (Platform.OS === 'android') {
+      gl.flushEXP();
+    }
+    // A resize on iOS replaces the default framebuffer, but binds the deleted one's id again.
+    gl.bindFramebuffer(gl.FRAMEBUFFER, null);
   }
 
   private setUniforms(values: UniformValues): void {

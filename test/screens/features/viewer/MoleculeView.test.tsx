@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import { State, type PanGesture } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -148,15 +147,26 @@ it('zooms in through a screen reader action', async () => {
   expect((await getDrawnProjection()).focalLength).toBeGreaterThan(focalLength);
 });
 
-it('draws again when the app returns to the foreground', async () => {
-  jest.mocked(AppState.addEventListener).mockClear();
-  await renderView();
-  mockDrawFrame.mockClear();
+describe('while the app is inactive', () => {
+  beforeEach(async () => {
+    await renderView();
+    emitAppState('inactive');
+    mockDrawFrame.mockClear();
+  });
 
-  emitAppState('active');
-  await advanceTime(100);
+  it('draws nothing', async () => {
+    firePan(EMPTY_SPACE, DRAG_END);
+    await advanceTime(100);
 
-  expect(mockDrawFrame).toHaveBeenCalled();
+    expect(mockDrawFrame).not.toHaveBeenCalled();
+  });
+
+  it('draws again once the app is active', async () => {
+    emitAppState('active');
+    await advanceTime(100);
+
+    expect(mockDrawFrame).toHaveBeenCalled();
+  });
 });
 
 describe('an error in the first frame', () => {

@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { THEME_COLORS, type ColorScheme, type ThemeColors } from '@/constants/Colors';
@@ -10,7 +11,13 @@ export interface Theme {
 const LIGHT_THEME: Theme = { scheme: 'light', colors: THEME_COLORS.light };
 const DARK_THEME: Theme = { scheme: 'dark', colors: THEME_COLORS.dark };
 
-/** Returns the theme that matches the system's appearance setting. */
+export const ThemeContext = createContext(LIGHT_THEME);
+
 export function useTheme(): Theme {
+  return use(ThemeContext);
+}
+
+/** Follows the system's appearance. Only the provider calls it, so all components switch at once. */
+export function useSystemTheme(): Theme {
   return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
 }

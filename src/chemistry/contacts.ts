@@ -14,12 +14,11 @@ const ROUNDING_TOLERANCE = 1e-9;
 export function findContacts(positions: Float64Array, radii: readonly number[]): number[] {
   const { size } = computeExtent(positions);
   const sweepAxis = Math.max(0, size.indexOf(Math.max(...size)));
-  const order = radii
-    .map((_, atomIndex) => atomIndex)
-    .sort((a, b) => positions[3 * a + sweepAxis] - positions[3 * b + sweepAxis]);
+  const sortKeys = radii.map((_, atomIndex) => positions[3 * atomIndex + sweepAxis]);
+  const order = radii.map((_, atomIndex) => atomIndex).sort((a, b) => sortKeys[a] - sortKeys[b]);
 
   // Coordinates and radii in sweep order; u is the sweep axis.
-  const u = order.map(atomIndex => positions[3 * atomIndex + sweepAxis]);
+  const u = order.map(atomIndex => sortKeys[atomIndex]);
   const v = order.map(atomIndex => positions[3 * atomIndex + ((sweepAxis + 1) % 3)]);
   const w = order.map(atomIndex => positions[3 * atomIndex + ((sweepAxis + 2) % 3)]);
   const sortedRadii = order.map(atomIndex => radii[atomIndex]);
@@ -29,14 +28,20 @@ export function findContacts(positions: Float64Array, radii: readonly number[]):
   const pairs: number[] = [];
   for (let i = 0; i < atomCount; i++) {
     const cutoff = sortedRadii[i] + maxRadius;
-    const sweepEnd = u[i] + cutoff;
-    for (let j = i + 1; j < atomCount && u[j] < sweepEnd; j++) {
-      const dv = v[j] - v[i];
-      if (dv > cutoff || dv < -cutoff) {
+    const maxU = u[i] + cutoff;
+    const minV = v[i] - cutoff;
+    const maxV = v[i] + cutoff;
+    for (let j = i + 1; j < atomCount && u[j] < maxU; j++) {
+      const otherV = v[j];
+      if (otherV < minV || otherV > maxV) {
+        continue;
+      }
+      const dw = w[j] - w[i];
+      if (dw < -cutoff || dw > cutoff) {
         continue;
       }
       const du = u[j] - u[i];
-      const dw = w[j] - w[i];
+      const dv = otherV - v[i];
       const radiusSum = sortedRadii[i] + sortedRadii[j];
       if (du * du + dv * dv + dw * dw < radiusSum * radiusSum) {
         pairs.push(Math.min(order[i], order[j]), Math.max(order[i], order[j]));

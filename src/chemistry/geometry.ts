@@ -1,3 +1,4 @@
+import type { NumericRange } from './limits';
 import { getPosition } from './structure';
 import {
   computeCrossProduct,
@@ -24,10 +25,18 @@ export function computeDistance(
   firstIndex: number,
   secondIndex: number
 ): number {
+  return Math.sqrt(computeSquaredAtomDistance(positions, firstIndex, secondIndex));
+}
+
+export function computeSquaredAtomDistance(
+  positions: ArrayLike<number>,
+  firstIndex: number,
+  secondIndex: number
+): number {
   const dx = positions[3 * firstIndex] - positions[3 * secondIndex];
   const dy = positions[3 * firstIndex + 1] - positions[3 * secondIndex + 1];
   const dz = positions[3 * firstIndex + 2] - positions[3 * secondIndex + 2];
-  return Math.sqrt(dx * dx + dy * dy + dz * dz);
+  return dx * dx + dy * dy + dz * dz;
 }
 
 /** Returns the angle first–vertex–last, from 0 to 180 degrees. */
@@ -64,13 +73,21 @@ export function computeExtent(positions: ArrayLike<number>): Extent {
   if (positions.length === 0) {
     return { min: ZERO_VECTOR, max: ZERO_VECTOR, center: ZERO_VECTOR, size: ZERO_VECTOR };
   }
-  const min: [number, number, number] = [Infinity, Infinity, Infinity];
-  const max: [number, number, number] = [-Infinity, -Infinity, -Infinity];
-  for (let index = 0; index < positions.length; index++) {
-    const axis = index % 3;
-    min[axis] = Math.min(min[axis], positions[index]);
-    max[axis] = Math.max(max[axis], positions[index]);
-  }
+  const [x, y, z] = [0, 1, 2].map(axis => computeCoordinateRange(positions, axis));
+  const min: Vector3 = [x.min, y.min, z.min];
+  const max: Vector3 = [x.max, y.max, z.max];
   const size = subtractVectors(max, min);
   return { min, max, center: addScaledVector(min, size, 0.5), size };
+}
+
+function computeCoordinateRange(positions: ArrayLike<number>, axis: number): NumericRange {
+  const coordinateCount = positions.length;
+  let min = Infinity;
+  let max = -Infinity;
+  for (let index = axis; index < coordinateCount; index += 3) {
+    const coordinate = positions[index];
+    min = coordinate < min ? coordinate : min;
+    max = coordinate > max ? coordinate : max;
+  }
+  return { min, max };
 }

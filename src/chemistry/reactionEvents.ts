@@ -1,7 +1,6 @@
 import { listNeighbors } from './bonds';
 import { findConnectedComponents } from './connectedComponents';
-import type { ElementSymbol } from './elements';
-import { formatMolecule, groupBySpecies, type Molecule } from './species';
+import type { Molecule } from './species';
 
 /** `reactants` and `products` hold the same atoms. */
 export interface Reaction {
@@ -22,6 +21,8 @@ interface PendingReaction {
   reaction: Reaction;
   confirmationStep: number;
 }
+
+const NO_REACTIONS: readonly Reaction[] = [];
 
 /**
  * Turns the instantaneous molecules of a trajectory into reactions. It compares them with the last
@@ -75,7 +76,12 @@ export class ReactionDetector {
   }
 
   /** Returns the reactions that are confirmed at `step`, and applies them to `molecules`. */
-  confirmReactions(step: number): Reaction[] {
+  confirmReactions(step: number): readonly Reaction[] {
+    // Most steps have nothing pending, and allocate nothing.
+    return this.pendingReactions.length === 0 ? NO_REACTIONS : this.applyDueReactions(step);
+  }
+
+  private applyDueReactions(step: number): Reaction[] {
     const reactions = this.pendingReactions
       .filter(pending => pending.confirmationStep <= step)
       .map(pending => pending.reaction);
@@ -101,29 +107,6 @@ export function revertReactions(
     }
   }
   return [...new Set(moleculeByAtom)];
-}
-
-/** Returns an equation such as `OH + H₂ → H₂O + H` or `2 H → H₂`. */
-export function formatEquation(
-  { reactants, products }: Omit<Reaction, 'step'>,
-  elements: readonly ElementSymbol[]
-): string {
-  return `${formatEquationSide(reactants, elements)} → ${formatEquationSide(products, elements)}`;
-}
-
-/** Species with more heavy atoms come first, then those with more atoms. */
-function formatEquationSide(molecules: Molecule[], elements: readonly ElementSymbol[]): string {
-  const countHeavyAtoms = ({ atomIndices }: Molecule) =>
-    atomIndices.filter(atomIndex => elements[atomIndex] !== 'H').length;
-  const sortedMolecules = [...molecules].sort(
-    (a, b) => countHeavyAtoms(b) - countHeavyAtoms(a) || b.atomIndices.length - a.atomIndices.length
-  );
-  return groupBySpecies(sortedMolecules)
-    .map(group => {
-      const formula = formatMolecule(group[0], elements);
-      return group.length === 1 ? formula : `${group.length} ${formula}`;
-    })
-    .join(' + ');
 }
 
 function getMoleculeKey(molecule: Molecule): string {

@@ -1,4 +1,5 @@
 import { findConnectedComponents } from './connectedComponents';
+import { sumAtomicNumbers } from './electrons';
 import { ELEMENTS, isMetal, type ElementSymbol } from './elements';
 
 type AdjacencyList = readonly (readonly number[])[];
@@ -46,7 +47,7 @@ function findBindingSites(
 
 /** A neutral fragment has unpaired electrons when their count is odd, or it is an atom or O₂. */
 function isReactiveFragment(fragment: readonly ElementSymbol[]): boolean {
-  const electronCount = fragment.reduce((sum, symbol) => sum + ELEMENTS[symbol].atomicNumber, 0);
+  const electronCount = sumAtomicNumbers(fragment);
   const isOxygen = fragment.every(symbol => symbol === 'O');
   return electronCount % 2 === 1 || fragment.length === 1 || isOxygen;
 }

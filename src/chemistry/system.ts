@@ -16,11 +16,15 @@ export interface Atom {
   vz: number;
 }
 
-export interface SystemSettings {
-  charge: number;
+/** A cube that is centred on the origin. */
+export interface Box {
   boxEnabled: boolean;
   /** Edge length in Å. */
   boxLength: number;
+}
+
+export interface SystemSettings extends Box {
+  charge: number;
   /** Thermostat target in K. */
   targetTemperature: number;
 }

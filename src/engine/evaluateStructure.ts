@@ -1,6 +1,5 @@
 import type { Structure } from '@/src/chemistry/structure';
 import type { Potential } from '@/src/potential/potential';
-import { isResultFinite } from '@/src/simulation/stability';
 import { computeMaxNorm } from '@/src/simulation/vectorArrays';
 
 import type { Evaluation } from './protocol';
@@ -14,7 +13,7 @@ export function evaluateStructure(
   const result = potential.evaluate(structure.elements, structure.positions, charge);
   const { energy, forces, partialCharges } = result;
   const maxForce = computeMaxNorm(forces);
-  if (!isResultFinite(result)) {
+  if (!Number.isFinite(energy + maxForce)) {
     throw new RangeError(`energy and maxForce must be finite, got ${energy} and ${maxForce}`);
   }
   return { energyEv: energy, forces, maxForce, partialCharges };

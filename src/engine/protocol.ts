@@ -4,6 +4,7 @@ import type { Vector3 } from '@/src/chemistry/vector';
 import type {
   AtomDrag,
   SimulationConfig,
+  SimulationState,
   SimulationStatus,
   ThermostatSettings,
 } from '@/src/simulation/types';
@@ -16,32 +17,18 @@ export interface RunConfig extends SimulationConfig {
 }
 
 /** The state of a run after a batch of steps. Each frame owns its arrays. */
-export interface SimulationFrame {
+export interface SimulationFrame extends SimulationState {
   /** An `unstable` frame holds the last stable state, so every number in a frame is finite. */
   status: SimulationStatus;
-  /** Counts iterations in a relaxation. */
-  step: number;
   /** Stays 0 in a relaxation. */
   timePs: number;
   /** Number of steps since the previous frame. */
   stepCount: number;
-  /** In Å, 3N. */
-  positions: Float64Array;
-  /** In Å/ps, 3N. Zero in a relaxation. */
-  velocities: Float64Array;
-  /** In units of e, N. */
-  partialCharges: Float64Array;
   /** Flat pairs of atom indices. */
   bonds: Uint16Array;
   stretchedBonds: Uint16Array;
-  /** The model's energy, without restraints and the drag spring. */
-  potentialEnergyEv: number;
-  kineticEnergyEv: number;
-  restraintEnergyEv: number;
   /** Mean over the `stepCount` steps of this frame. */
   meanTemperatureK: number;
-  /** The largest net force on one atom, in eV/Å. */
-  maxForce: number;
   /** Molecules, events, clips and samples since the previous frame. Empty in a relaxation. */
   analysis: AnalysisReport;
 }

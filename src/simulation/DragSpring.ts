@@ -1,7 +1,7 @@
 import { findBonds, listNeighbors } from '@/src/chemistry/bonds';
-import type { Structure } from '@/src/chemistry/structure';
 import type { Vector3 } from '@/src/chemistry/vector';
 
+import type { Particles } from './Particles';
 import type { AtomDrag } from './types';
 
 /** In eV/Å². */
@@ -25,16 +25,17 @@ export class DragSpring {
   private readonly maxForce: number;
   private readonly neighborIndices: readonly number[];
 
-  constructor(drag: AtomDrag, structure: Structure, masses: Float64Array) {
+  constructor(drag: AtomDrag, particles: Particles) {
+    const { masses } = particles;
     this.atomIndex = drag.atomIndex;
     this.target = drag.target;
     const criticalFriction = 2 * Math.sqrt(STIFFNESS * masses[drag.atomIndex]);
     this.friction = Math.max(MIN_FRICTION, criticalFriction);
     this.maxForce = MAX_TENSION * (1 + this.friction / NEIGHBOR_FRICTION);
-    this.neighborIndices = listNeighbors(masses.length, findBonds(structure).bonds)[drag.atomIndex];
+    this.neighborIndices = listNeighbors(masses.length, findBonds(particles).bonds)[drag.atomIndex];
   }
 
-  addForces(positions: Float64Array, velocities: Float64Array, forces: Float64Array): void {
+  addForces({ positions, velocities, result: { forces } }: Particles): void {
     const { target, neighborIndices } = this;
     const offset = 3 * this.atomIndex;
     let squaredDistance = 0;

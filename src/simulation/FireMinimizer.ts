@@ -1,70 +1,82 @@
-import { computeInnerProduct, computeMaxNorm } from './vectorArrays';
+import type { ElementSymbol } from '@/src/chemistry/elements';
 
-/** A relaxation has converged when the largest force is below this value in eV/Å. */
-export const RELAXATION_FORCE_TOLERANCE = 0.05;
-export const RELAXATION_STEP_LIMIT = 1000;
+import { ConjugateGradientSolver } from './ConjugateGradientSolver';
+import { ModelHessian } from './ModelHessian';
+import {
+  addScaledArray,
+  computeInnerProduct,
+  computeMaxNorm,
+  scaleArray,
+  zeroComponents,
+} from './vectorArrays';
 
-// Every atom has unit mass, so the timesteps are in Å/√eV and have no physical meaning.
-const INITIAL_TIMESTEP = 0.05;
-const MAX_TIMESTEP = 0.5;
-const TIMESTEP_GROWTH = 1.1;
-const TIMESTEP_REDUCTION = 0.5;
-const INITIAL_MIXING = 0.1;
+// The timesteps have no unit. From rest, a timestep of 1 is a Newton step on the model Hessian.
+const INITIAL_TIMESTEP = 0.7;
+const MAX_TIMESTEP = 1.2;
+const TIMESTEP_GROWTH = 1.06;
+const TIMESTEP_REDUCTION = 0.85;
+const INITIAL_MIXING = 0.4;
 const MIXING_DECAY = 0.99;
-const DOWNHILL_STEPS_BEFORE_GROWTH = 5;
 /** In Å, per atom and step. */
-const MAX_DISPLACEMENT = 0.1;
+const MAX_DISPLACEMENT = 0.2;
 
-/** The fast inertial relaxation engine (Bitzek, Koskinen, Gähler, Moseler and Gumbsch, 2006). */
+/**
+ * The fast inertial relaxation engine (Bitzek, Koskinen, Gähler, Moseler and Gumbsch, 2006). Its
+ * mass matrix is a model Hessian, so stiff bonds and soft contacts settle at a similar rate.
+ */
 export class FireMinimizer {
   private readonly velocities: Float64Array;
+  private readonly solver: ConjugateGradientSolver;
   private timestep = INITIAL_TIMESTEP;
   private mixing = INITIAL_MIXING;
-  private downhillStepCount = 0;
 
-  constructor(atomCount: number) {
-    this.velocities = new Float64Array(3 * atomCount);
+  constructor(private readonly elements: readonly ElementSymbol[]) {
+    this.velocities = new Float64Array(3 * elements.length);
+    this.solver = new ConjugateGradientSolver(3 * elements.length);
   }
 
-  /** Moves `positions` one step, given the nonzero `forces` at those positions. */
-  advancePositions(positions: Float64Array, forces: Float64Array): void {
-    const { velocities } = this;
+  /**
+   * Moves `positions` one step, given the nonzero `forces` at those positions. The coordinates at
+   * `fixedIndices` do not move, and their forces must be zero.
+   */
+  advancePositions(
+    positions: Float64Array,
+    forces: Float64Array,
+    fixedIndices: readonly number[] = []
+  ): void {
+    const { elements, velocities } = this;
+    const massMatrix = new ModelHessian({ elements, positions });
+    const accelerations = this.solver.solveSystem((vectors, product) => {
+      massMatrix.multiplyVectors(vectors, product);
+      zeroComponents(product, fixedIndices);
+    }, forces);
+
+    zeroComponents(velocities, fixedIndices);
     if (computeInnerProduct(forces, velocities) >= 0) {
-      this.steerVelocities(forces);
+      this.steerVelocities(accelerations);
     } else {
       this.resetVelocities();
     }
-
-    for (let index = 0; index < velocities.length; index++) {
-      velocities[index] += this.timestep * forces[index];
-    }
-    const cappedTimestep = Math.min(this.timestep, MAX_DISPLACEMENT / computeMaxNorm(velocities));
-    for (let index = 0; index < positions.length; index++) {
-      positions[index] += cappedTimestep * velocities[index];
-    }
+    addScaledArray(velocities, accelerations, this.timestep);
+    const displacement = this.timestep * computeMaxNorm(velocities);
+    scaleArray(velocities, Math.min(1, MAX_DISPLACEMENT / displacement));
+    addScaledArray(positions, velocities, this.timestep);
   }
 
-  /** v = (1 − α)·v + α·|v|·F/|F| */
-  private steerVelocities(forces: Float64Array): void {
+  /** v = (1 − α)·v + α·|v|·a/|a| */
+  private steerVelocities(accelerations: Float64Array): void {
     const { velocities, mixing } = this;
-    const speedPerForce = Math.sqrt(
-      computeInnerProduct(velocities, velocities) / computeInnerProduct(forces, forces)
-    );
-    for (let index = 0; index < velocities.length; index++) {
-      velocities[index] = (1 - mixing) * velocities[index] + mixing * speedPerForce * forces[index];
-    }
-
-    this.downhillStepCount++;
-    if (this.downhillStepCount > DOWNHILL_STEPS_BEFORE_GROWTH) {
-      this.timestep = Math.min(MAX_TIMESTEP, this.timestep * TIMESTEP_GROWTH);
-      this.mixing *= MIXING_DECAY;
-    }
+    const speed = Math.sqrt(computeInnerProduct(velocities, velocities));
+    const acceleration = Math.sqrt(computeInnerProduct(accelerations, accelerations));
+    scaleArray(velocities, 1 - mixing);
+    addScaledArray(velocities, accelerations, (mixing * speed) / acceleration);
+    this.timestep = Math.min(MAX_TIMESTEP, this.timestep * TIMESTEP_GROWTH);
+    this.mixing *= MIXING_DECAY;
   }
 
   private resetVelocities(): void {
     this.velocities.fill(0);
     this.timestep *= TIMESTEP_REDUCTION;
     this.mixing = INITIAL_MIXING;
-    this.downhillStepCount = 0;
   }
 }

@@ -1,4 +1,5 @@
-import { computeKineticEnergy, scaleVelocities } from './kinetics';
+import type { Particles } from './Particles';
+import { scaleArray } from './vectorArrays';
 
 /**
  * Removes the integration error that wall reflections add to the total energy.
@@ -26,10 +27,11 @@ export class ReflectionCorrector {
   }
 
   /** Call at the end of a step. Takes the error of its reflections out of the kinetic energy. */
-  correctVelocities(velocities: Float64Array, masses: Float64Array, timestepPs: number): void {
+  correctVelocities(particles: Particles, timestepPs: number): void {
     if (this.recordCount < this.forceHistory.length) {
       return;
     }
+    const { velocities } = particles;
     const forcesAfter = this.getForces(0);
     const forcesBefore = this.getForces(2);
     let errorEv = 0;
@@ -37,9 +39,13 @@ export class ReflectionCorrector {
       const forceChange = forcesAfter[index] - forcesBefore[index];
       errorEv += (timestepPs / 6) * this.incidentVelocities[index] * forceChange;
     }
-    const kineticEnergyEv = computeKineticEnergy(velocities, masses);
+    if (errorEv === 0) {
+      return;
+    }
+    particles.updateObservables();
+    const { kineticEnergyEv } = particles.observables;
     if (Math.abs(errorEv) < kineticEnergyEv) {
-      scaleVelocities(velocities, Math.sqrt(1 - errorEv / kineticEnergyEv));
+      scaleArray(velocities, Math.sqrt(1 - errorEv / kineticEnergyEv));
     }
   }
 

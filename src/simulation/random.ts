@@ -9,11 +9,15 @@ function mixBits(value: number): number {
 
 /**
  * A seeded SplitMix generator with numbered streams. The simulation uses one stream per step, so
- * a run that restarts from any frame draws the numbers that it would have drawn anyway.
+ * a run that restarts from any frame draws the numbers that it would have drawn anyway. The
+ * `fill` methods write to an array, so that they allocate nothing.
  */
 export class RandomGenerator {
   private readonly seed: number;
   private readonly state = new Int32Array(1);
+  private readonly uniform = new Float64Array(1);
+  private readonly uniformPair = new Float64Array(2);
+  private readonly normal = new Float64Array(1);
 
   constructor(seed: number) {
     this.seed = seed;
@@ -25,29 +29,46 @@ export class RandomGenerator {
     this.state[0] = mixBits(mixBits(this.seed + GOLDEN_RATIO_INCREMENT) + mixBits(streamIndex));
   }
 
-  /** Draws from the uniform distribution on the open interval (0, 1). */
   drawUniform(): number {
-    this.state[0] += GOLDEN_RATIO_INCREMENT;
-    return ((mixBits(this.state[0]) >>> 0) + 0.5) / 2 ** 32;
+    this.fillUniform(this.uniform);
+    return this.uniform[0];
+  }
+
+  drawNormal(): number {
+    this.fillNormal(this.normal);
+    return this.normal[0];
+  }
+
+  /** Draws from the uniform distribution on the open interval (0, 1). */
+  fillUniform(target: Float64Array): void {
+    for (let index = 0; index < target.length; index++) {
+      this.state[0] += GOLDEN_RATIO_INCREMENT;
+      target[index] = ((mixBits(this.state[0]) >>> 0) + 0.5) / 2 ** 32;
+    }
   }
 
   /** Draws from the standard normal distribution (Box–Muller). */
-  drawNormal(): number {
-    const radius = Math.sqrt(-2 * Math.log(this.drawUniform()));
-    return radius * Math.cos(2 * Math.PI * this.drawUniform());
+  fillNormal(target: Float64Array): void {
+    const { uniformPair } = this;
+    for (let index = 0; index < target.length; index++) {
+      this.fillUniform(uniformPair);
+      const radius = Math.sqrt(-2 * Math.log(uniformPair[0]));
+      target[index] = radius * Math.cos(2 * Math.PI * uniformPair[1]);
+    }
   }
 
-  /** Draws from the χ² distribution, for `degreesOfFreedom` ≥ 2 (Marsaglia–Tsang). */
-  drawChiSquared(degreesOfFreedom: number): number {
+  /** Draws from the χ² distribution, for `degreesOfFreedom` ≥ 2 (Marsaglia–Tsang rejection). */
+  fillChiSquared(target: Float64Array, degreesOfFreedom: number): void {
+    const { normal, uniform } = this;
     const shiftedShape = degreesOfFreedom / 2 - 1 / 3;
-    for (;;) {
-      const normal = this.drawNormal();
-      const cube = (1 + normal / Math.sqrt(9 * shiftedShape)) ** 3;
-      if (cube > 0) {
-        const logAcceptance = (normal * normal) / 2 + shiftedShape * (1 - cube + Math.log(cube));
-        if (Math.log(this.drawUniform()) < logAcceptance) {
-          return 2 * shiftedShape * cube;
-        }
+    let acceptedCount = 0;
+    while (acceptedCount < target.length) {
+      this.fillNormal(normal);
+      this.fillUniform(uniform);
+      const cube = (1 + normal[0] / Math.sqrt(9 * shiftedShape)) ** 3;
+      const logAcceptance = normal[0] ** 2 / 2 + shiftedShape * (1 - cube + Math.log(cube));
+      if (cube > 0 && Math.log(uniform[0]) < logAcceptance) {
+        target[acceptedCount++] = 2 * shiftedShape * cube;
       }
     }
   }

@@ -1,3 +1,6 @@
+import type { Particles } from './Particles';
+import { convertStepsToPs } from './units';
+
 /**
  * A spring on the distance between two atoms. Its rest length moves linearly from `startDistance`
  * to `endDistance` and then stays there. Times are on the simulation's clock, so a restraint acts
@@ -32,28 +35,23 @@ export function computeRestLength(restraint: DistanceRestraint, timePs: number):
   return startDistance + progress * (endDistance - startDistance);
 }
 
-/** Adds the forces of the restraints active at `timePs` to `forces`. Returns their energy in eV. */
+/** Adds the forces of the restraints that are active at this step, and sets their energy. */
 export function addRestraintForces(
-  restraints: readonly DistanceRestraint[],
-  timePs: number,
-  positions: Float64Array,
-  forces: Float64Array
-): number {
-  let energyEv = 0;
+  particles: Particles,
+  restraints: readonly DistanceRestraint[]
+): void {
+  const timePs = convertStepsToPs(particles.step);
+  particles.observables.restraintEnergyEv = 0;
   for (const restraint of restraints) {
     if (timePs >= restraint.startTimePs && timePs < (restraint.releaseTimePs ?? Infinity)) {
-      energyEv += addRestraintForce(restraint, timePs, positions, forces);
+      addRestraintForce(particles, restraint);
     }
   }
-  return energyEv;
 }
 
-function addRestraintForce(
-  restraint: DistanceRestraint,
-  timePs: number,
-  positions: Float64Array,
-  forces: Float64Array
-): number {
+function addRestraintForce(particles: Particles, restraint: DistanceRestraint): void {
+  const { step, positions, observables } = particles;
+  const { forces } = particles.result;
   const { atomIndices, kind, stiffness, maxForce } = restraint;
   const firstOffset = 3 * atomIndices[0];
   const secondOffset = 3 * atomIndices[1];
@@ -62,7 +60,7 @@ function addRestraintForce(
   const dz = positions[secondOffset + 2] - positions[firstOffset + 2];
   const distance = Math.sqrt(dx * dx + dy * dy + dz * dz);
 
-  const extension = distance - computeRestLength(restraint, timePs);
+  const extension = distance - computeRestLength(restraint, convertStepsToPs(step));
   const minTension = kind === 'upperBound' ? 0 : -maxForce;
   const maxTension = kind === 'lowerBound' ? 0 : maxForce;
   const tension = Math.min(maxTension, Math.max(minTension, stiffness * extension));
@@ -74,5 +72,5 @@ function addRestraintForce(
     forces[secondOffset + axis] -= force;
   }
   // E = ½·k·x² below the cap, continued linearly above it.
-  return tension * (extension - tension / (2 * stiffness));
+  observables.restraintEnergyEv += tension * (extension - tension / (2 * stiffness));
 }

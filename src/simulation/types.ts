@@ -41,6 +41,23 @@ export interface SimulationConfig {
   restraints?: readonly DistanceRestraint[];
 }
 
+export interface SimulationState {
+  /** Counts iterations in a relaxation. */
+  step: number;
+  /** In Å, 3N. */
+  positions: Float64Array;
+  /** In Å/ps, 3N. Zero in a relaxation. */
+  velocities: Float64Array;
+  /** In units of e, N. */
+  partialCharges: Float64Array;
+  /** The model's energy, without restraints and the drag spring. */
+  potentialEnergyEv: number;
+  kineticEnergyEv: number;
+  restraintEnergyEv: number;
+  /** The largest net force on one atom, in eV/Å. */
+  maxForce: number;
+}
+
 /** A spring from one atom to a point in Å. */
 export interface AtomDrag {
   atomIndex: number;

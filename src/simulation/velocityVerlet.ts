@@ -1,24 +1,20 @@
+import type { Particles } from './Particles';
+
 /** v += (F/m)·Δt/2 */
-export function advanceVelocitiesHalfStep(
-  velocities: Float64Array,
-  forces: Float64Array,
-  masses: Float64Array,
-  timestepPs: number
-): void {
+export function advanceVelocitiesHalfStep(particles: Particles, timestepPs: number): void {
+  const { velocities, masses } = particles;
+  const { forces } = particles.result;
   for (let atomIndex = 0; atomIndex < masses.length; atomIndex++) {
     const factor = timestepPs / (2 * masses[atomIndex]);
-    for (let index = 3 * atomIndex; index < 3 * atomIndex + 3; index++) {
-      velocities[index] += factor * forces[index];
-    }
+    const offset = 3 * atomIndex;
+    velocities[offset] += factor * forces[offset];
+    velocities[offset + 1] += factor * forces[offset + 1];
+    velocities[offset + 2] += factor * forces[offset + 2];
   }
 }
 
 /** x += v·Δt */
-export function advancePositions(
-  positions: Float64Array,
-  velocities: Float64Array,
-  timestepPs: number
-): void {
+export function advancePositions({ positions, velocities }: Particles, timestepPs: number): void {
   for (let index = 0; index < positions.length; index++) {
     positions[index] += velocities[index] * timestepPs;
   }

@@ -1,3 +1,7 @@
+import type { Box } from '@/src/chemistry/system';
+
+import type { Particles } from './Particles';
+
 /**
  * Atoms turn around this far (Å) before a wall. A force that presses a slow atom outward still
  * moves it by ½·a·Δt² in a step, which is about 0.01 Å for H at 8 eV/Å.
@@ -10,19 +14,22 @@ const WALL_MARGIN = 0.05;
  * `incidentVelocities` receives the former value of each reversed component, and 0 elsewhere.
  */
 export function reflectAtWalls(
-  positions: Float64Array,
-  velocities: Float64Array,
-  boxLength: number,
+  { positions, velocities }: Particles,
+  box: Box,
   timestepPs: number,
   incidentVelocities: Float64Array
 ): void {
-  const maxCoordinate = boxLength / 2 - WALL_MARGIN;
-  incidentVelocities.fill(0);
+  if (!box.boxEnabled) {
+    return;
+  }
+  const maxCoordinate = box.boxLength / 2 - WALL_MARGIN;
   for (let index = 0; index < positions.length; index++) {
-    const nextCoordinate = positions[index] + velocities[index] * timestepPs;
-    if (Math.abs(nextCoordinate) > maxCoordinate && nextCoordinate * velocities[index] > 0) {
-      incidentVelocities[index] = velocities[index];
-      velocities[index] = -velocities[index];
+    const velocity = velocities[index];
+    const nextCoordinate = positions[index] + velocity * timestepPs;
+    incidentVelocities[index] = 0;
+    if (Math.abs(nextCoordinate) > maxCoordinate && nextCoordinate * velocity > 0) {
+      incidentVelocities[index] = velocity;
+      velocities[index] = -velocity;
     }
   }
 }
@@ -31,21 +38,27 @@ export function reflectAtWalls(
  * Moves each coordinate outside the box onto its wall. In dynamics this affects only an atom that a
  * steady force presses outward, which gains a little distance at every reflection while it is cooled.
  */
-export function clampToWalls(positions: Float64Array, boxLength: number): void {
+export function clampToWalls({ positions }: Particles, box: Box): void {
+  if (!box.boxEnabled) {
+    return;
+  }
+  const maxCoordinate = box.boxLength / 2;
   for (let index = 0; index < positions.length; index++) {
-    positions[index] = Math.min(boxLength / 2, Math.max(-boxLength / 2, positions[index]));
+    if (Math.abs(positions[index]) > maxCoordinate) {
+      positions[index] = Math.sign(positions[index]) * maxCoordinate;
+    }
   }
 }
 
-/** For minimisation: zeroes each force component that a wall balances. */
-export function cancelForcesAtWalls(
-  positions: Float64Array,
-  forces: Float64Array,
-  boxLength: number
-): void {
+/** Returns the index of each coordinate that its force presses against a wall. */
+export function findBlockedCoordinates({ positions, result }: Particles, box: Box): number[] {
+  const maxCoordinate = box.boxEnabled ? box.boxLength / 2 : Infinity;
+  const indices: number[] = [];
   for (let index = 0; index < positions.length; index++) {
-    if (Math.abs(positions[index]) >= boxLength / 2 && positions[index] * forces[index] > 0) {
-      forces[index] = 0;
+    const coordinate = positions[index];
+    if (Math.abs(coordinate) >= maxCoordinate && coordinate * result.forces[index] > 0) {
+      indices.push(index);
     }
   }
+  return indices;
 }

@@ -1,8 +1,9 @@
 import type { ElementSymbol } from '@/src/chemistry/elements';
 import { createStructure, type AtomRow, type Structure } from '@/src/chemistry/structure';
 import { createNeuralPotential } from '@/src/potential/neuralPotential';
-import { FireMinimizer, RELAXATION_STEP_LIMIT } from '@/src/simulation/FireMinimizer';
-import { computeMaxNorm } from '@/src/simulation/vectorArrays';
+import { FireMinimizer } from '@/src/simulation/FireMinimizer';
+import { RELAXATION_STEP_LIMIT } from '@/src/simulation/Relaxation';
+import { computeMaxNorm, zeroComponents } from '@/src/simulation/vectorArrays';
 
 const FORCE_TOLERANCE = 0.002;
 
@@ -24,16 +25,24 @@ export function computeEnergy({ elements, positions }: Structure, charge = 0): n
   return NEURAL_POTENTIAL.evaluate(elements, positions, charge).energy;
 }
 
-/** Converges further than the app's Relax, which stops with soft modes still displaced. */
-export function relaxStructure({ elements, positions }: Structure, charge = 0): Structure {
-  const minimizer = new FireMinimizer(elements.length);
+/**
+ * Converges further than the app's Relax, which stops with soft modes still displaced. The
+ * coordinates at `fixedIndices` do not move.
+ */
+export function relaxStructure(
+  { elements, positions }: Structure,
+  charge = 0,
+  fixedIndices: readonly number[] = []
+): Structure {
+  const minimizer = new FireMinimizer(elements);
   const relaxedPositions = positions.slice();
   for (let step = 0; step < RELAXATION_STEP_LIMIT; step++) {
     const { forces } = NEURAL_POTENTIAL.evaluate(elements, relaxedPositions, charge);
+    zeroComponents(forces, fixedIndices);
     if (computeMaxNorm(forces) < FORCE_TOLERANCE) {
       break;
     }
-    minimizer.advancePositions(relaxedPositions, forces);
+    minimizer.advancePositions(relaxedPositions, forces, fixedIndices);
   }
   return { elements, positions: relaxedPositions };
 }

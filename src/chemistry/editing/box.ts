@@ -1,15 +1,8 @@
 import { computeExtent } from '../geometry';
 import { BOX_LENGTH_RANGE, clampToRange, isInRange } from '../limits';
-import {
-  extractStructure,
-  getAtomPosition,
-  type SystemSettings,
-  type SystemState,
-} from '../system';
+import { extractStructure, getAtomPosition, type Box, type SystemState } from '../system';
 import { subtractVectors, ZERO_VECTOR, type Vector3 } from '../vector';
 import { acceptEdit, refuseEdit, type EditResult } from './result';
-
-type Box = Pick<SystemSettings, 'boxEnabled' | 'boxLength'>;
 
 /** Every position is inside a box that is off. */
 export function isInsideBox(position: Vector3, box: Box): boolean {

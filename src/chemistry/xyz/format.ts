@@ -1,4 +1,5 @@
 import { formatHillFormula } from '../formula';
+import { computeExtent } from '../geometry';
 import type { Structure } from '../structure';
 
 const DECIMAL_COUNT = 6;
@@ -20,18 +21,20 @@ export function formatXyz(structure: Structure, options: XyzFormatOptions = {}):
   const commentFields = charge === undefined ? [comment] : [comment, `charge=${charge}`];
   const commentLine = commentFields.join(' ').replace(/\s+/g, ' ').trim();
 
-  const vectorCells = [positions, ...extraVectors].map(formatAlignedNumbers);
-  const atomLines = elements.map((element, atomIndex) => {
-    const cells = vectorCells.flatMap(values => values.slice(3 * atomIndex, 3 * atomIndex + 3));
-    return `${element.padEnd(SYMBOL_WIDTH)} ${cells.join(' ')}\n`;
-  });
-  return `${elements.length}\n${commentLine}\n${atomLines.join('')}`;
+  const atomLines = elements.map(element => element.padEnd(SYMBOL_WIDTH));
+  [positions, ...extraVectors].forEach(vectors => appendColumns(atomLines, vectors));
+  return [elements.length, commentLine, ...atomLines, ''].join('\n');
 }
 
-function formatAlignedNumbers(values: ArrayLike<number>): string[] {
-  const cells = Array.from(values, formatNumber);
-  const width = cells.reduce((maxLength, cell) => Math.max(maxLength, cell.length), 0);
-  return cells.map(cell => cell.padStart(width));
+/** Appends the three components of each atom's vector to its line, right-aligned. */
+function appendColumns(lines: string[], vectors: ArrayLike<number>): void {
+  const { min, max } = computeExtent(vectors);
+  const width = 1 + Math.max(...[...min, ...max].map(value => formatNumber(value).length));
+  const formatCell = (index: number) => formatNumber(vectors[index]).padStart(width);
+  for (let atomIndex = 0; atomIndex < lines.length; atomIndex++) {
+    const offset = 3 * atomIndex;
+    lines[atomIndex] += formatCell(offset) + formatCell(offset + 1) + formatCell(offset + 2);
+  }
 }
 
 /** A value that rounds to zero is written without a sign. */

@@ -1,40 +1,60 @@
 import type { ObservedState, SampleBlock } from './types';
 
-/** Concatenates the samples taken between two reports. */
+/** Concatenates the samples taken between two reports. It reuses its buffers for the next report. */
 export class SampleCollector {
-  private firstStep: number | null = null;
-  private positions: number[] = [];
-  private velocities: number[] = [];
-  private potentialEnergiesEv: number[] = [];
-  private kineticEnergiesEv: number[] = [];
+  private buffers: Omit<SampleBlock, 'firstStep'>;
+  private firstStep = 0;
+  private sampleCount = 0;
+
+  constructor(private readonly atomCount: number) {
+    this.buffers = this.createBuffers(1);
+  }
 
   addSample(state: ObservedState): void {
-    this.firstStep ??= state.step;
-    for (let index = 0; index < state.positions.length; index++) {
-      this.positions.push(state.positions[index]);
-      this.velocities.push(state.velocities[index]);
+    if (this.sampleCount === 0) {
+      this.firstStep = state.step;
+    } else if (this.sampleCount === this.buffers.kineticEnergiesEv.length) {
+      this.growBuffers();
     }
-    this.potentialEnergiesEv.push(state.potentialEnergyEv);
-    this.kineticEnergiesEv.push(state.kineticEnergyEv);
+    const { buffers, atomCount } = this;
+    const sampleIndex = this.sampleCount++;
+    buffers.positions.set(state.positions, 3 * atomCount * sampleIndex);
+    buffers.velocities.set(state.velocities, 3 * atomCount * sampleIndex);
+    buffers.potentialEnergiesEv[sampleIndex] = state.potentialEnergyEv;
+    buffers.kineticEnergiesEv[sampleIndex] = state.kineticEnergyEv;
   }
 
   /** Returns null when no sample was added since the previous call. */
   drainSamples(): SampleBlock | null {
-    if (this.firstStep === null) {
+    const { buffers, atomCount, firstStep, sampleCount } = this;
+    if (sampleCount === 0) {
       return null;
     }
-    const block = {
-      firstStep: this.firstStep,
-      positions: new Float32Array(this.positions),
-      velocities: new Float32Array(this.velocities),
-      potentialEnergiesEv: new Float64Array(this.potentialEnergiesEv),
-      kineticEnergiesEv: new Float64Array(this.kineticEnergiesEv),
+    this.sampleCount = 0;
+    return {
+      firstStep,
+      positions: buffers.positions.slice(0, 3 * atomCount * sampleCount),
+      velocities: buffers.velocities.slice(0, 3 * atomCount * sampleCount),
+      potentialEnergiesEv: buffers.potentialEnergiesEv.slice(0, sampleCount),
+      kineticEnergiesEv: buffers.kineticEnergiesEv.slice(0, sampleCount),
     };
-    this.firstStep = null;
-    this.positions = [];
-    this.velocities = [];
-    this.potentialEnergiesEv = [];
-    this.kineticEnergiesEv = [];
-    return block;
+  }
+
+  private createBuffers(sampleCapacity: number) {
+    return {
+      positions: new Float32Array(3 * this.atomCount * sampleCapacity),
+      velocities: new Float32Array(3 * this.atomCount * sampleCapacity),
+      potentialEnergiesEv: new Float64Array(sampleCapacity),
+      kineticEnergiesEv: new Float64Array(sampleCapacity),
+    };
+  }
+
+  private growBuffers(): void {
+    const previous = this.buffers;
+    this.buffers = this.createBuffers(2 * this.sampleCount);
+    this.buffers.positions.set(previous.positions);
+    this.buffers.velocities.set(previous.velocities);
+    this.buffers.potentialEnergiesEv.set(previous.potentialEnergiesEv);
+    this.buffers.kineticEnergiesEv.set(previous.kineticEnergiesEv);
   }
 }

@@ -1,6 +1,6 @@
 import type { ElementSymbol } from '@/src/chemistry/elements';
+import { formatEquation } from '@/src/chemistry/equation';
 import {
-  formatEquation,
   ReactionDetector,
   type Reaction,
   type ReactionTiming,
@@ -40,7 +40,7 @@ export function createTrajectoryAnalyzer(
 ): TrajectoryAnalyzer {
   const bondTracker = new BondTracker(elements);
   const clipRecorder = new ClipRecorder(elements.length, REACTION_TIMING.maxPendingSteps);
-  const sampleCollector = new SampleCollector();
+  const sampleCollector = new SampleCollector(elements.length);
   let reactionDetector: ReactionDetector | null = null;
   let hasUnobservedBonds = true;
   let reportedMolecules: Molecule[] | null = null;

@@ -45,9 +45,11 @@ describe('RandomGenerator', () => {
   });
 
   it.each([2, 8, 899])('draws χ² numbers with mean k and variance 2k for k = %i', degrees => {
-    const random = new RandomGenerator(1);
+    const buffer = new Float64Array(50_000);
 
-    const samples = drawSamples(() => random.drawChiSquared(degrees));
+    new RandomGenerator(1).fillChiSquared(buffer, degrees);
+
+    const samples = [...buffer];
 
     expect(computeMean(samples) / degrees).toBeCloseTo(1, 1);
     expect(computeVariance(samples) / (2 * degrees)).toBeCloseTo(1, 1);

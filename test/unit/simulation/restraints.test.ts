@@ -1,11 +1,13 @@
 import { createFakePotential } from '@/dev/potential.fake';
 import { computeDistance } from '@/src/chemistry/geometry';
+import { Particles } from '@/src/simulation/Particles';
 import {
   addRestraintForces,
   computeRestLength,
   type DistanceRestraint,
 } from '@/src/simulation/restraints';
 import { Simulation } from '@/src/simulation/Simulation';
+import { convertPsToSteps } from '@/src/simulation/units';
 import { advanceSteps, createConfig, HYDROGEN } from '@/test/support/simulation';
 
 const RESTRAINT: DistanceRestraint = {
@@ -22,10 +24,10 @@ const RESTRAINT: DistanceRestraint = {
 
 /** Returns the energy, and the force that separates two atoms `distance` apart. */
 function evaluateRestraint(restraint: DistanceRestraint, distance: number, timePs = 2) {
-  const forces = new Float64Array(6);
-  const positions = Float64Array.of(0, 0, 0, distance, 0, 0);
-  const energyEv = addRestraintForces([restraint], timePs, positions, forces);
-  return { energyEv, force: forces[3] };
+  const structure = { ...HYDROGEN, positions: Float64Array.of(0, 0, 0, distance, 0, 0) };
+  const particles = new Particles(createConfig(structure, { startStep: convertPsToSteps(timePs) }));
+  addRestraintForces(particles, [restraint]);
+  return { energyEv: particles.observables.restraintEnergyEv, force: particles.result.forces[3] };
 }
 
 describe('distance restraint', () => {

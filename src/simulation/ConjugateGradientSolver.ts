@@ -1,0 +1,45 @@
+import { addScaledArray, computeInnerProduct, scaleArray } from './vectorArrays';
+
+/** The residual's norm relative to that of the right-hand side. */
+const RELATIVE_TOLERANCE = 0.1;
+const MAX_ITERATION_COUNT = 30;
+
+/** Writes A·`vector` to `product`, for a symmetric positive definite matrix A. */
+type MatrixProduct = (vector: Float64Array, product: Float64Array) => void;
+
+/** Solves A·x = b roughly, which is enough for a preconditioner. */
+export class ConjugateGradientSolver {
+  private readonly solution: Float64Array;
+  private readonly residual: Float64Array;
+  private readonly direction: Float64Array;
+  private readonly product: Float64Array;
+
+  constructor(dimension: number) {
+    this.solution = new Float64Array(dimension);
+    this.residual = new Float64Array(dimension);
+    this.direction = new Float64Array(dimension);
+    this.product = new Float64Array(dimension);
+  }
+
+  /** Returns x, which the next call overwrites. */
+  solveSystem(multiplyMatrix: MatrixProduct, rightHandSide: Float64Array): Float64Array {
+    const { solution, residual, direction, product } = this;
+    solution.fill(0);
+    residual.set(rightHandSide);
+    direction.set(rightHandSide);
+    let squaredResidual = computeInnerProduct(residual, residual);
+    const threshold = RELATIVE_TOLERANCE ** 2 * squaredResidual;
+    for (let count = 0; count < MAX_ITERATION_COUNT && squaredResidual > threshold; count++) {
+      multiplyMatrix(direction, product);
+      const stepLength = squaredResidual / computeInnerProduct(direction, product);
+      addScaledArray(solution, direction, stepLength);
+      addScaledArray(residual, product, -stepLength);
+
+      const previousSquaredResidual = squaredResidual;
+      squaredResidual = computeInnerProduct(residual, residual);
+      scaleArray(direction, squaredResidual / previousSquaredResidual);
+      addScaledArray(direction, residual, 1);
+    }
+    return solution;
+  }
+}

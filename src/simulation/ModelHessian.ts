@@ -1,0 +1,111 @@
+import { BOND_FACTOR, findCovalentPairs, sumCovalentRadii } from '@/src/chemistry/bonds';
+import { computeDistance } from '@/src/chemistry/geometry';
+import { getPosition, type Structure } from '@/src/chemistry/structure';
+import { normalizeVector, subtractVectors, type Vector3 } from '@/src/chemistry/vector';
+
+/** Pairs get a spring within this multiple of their covalent radii, as in a hydrogen bond. */
+const CONTACT_FACTOR = 2;
+/** A pair at distance r has the stiffness (STIFFNESS_SCALE / r₀)·(r₀/r)⁶, for a radius sum r₀. */
+const STIFFNESS_SCALE = 42;
+/** The upper limit of r₀/r, which keeps overlapping atoms mobile. */
+const MAX_COMPRESSION = 1.6;
+/** The stiffness across a pair's axis, relative to that along it. */
+const TRANSVERSE_FRACTION = 0.03;
+/** The stiffness between the ends of a bond angle, relative to the mean of its two bonds. */
+const ANGLE_FRACTION = 0.17;
+/** In eV/Å². It ties each atom to its position, which makes the matrix positive definite. */
+const DIAGONAL_STIFFNESS = 0.4;
+
+/** Stiffnesses are in eV/Å². */
+interface Spring {
+  firstIndex: number;
+  secondIndex: number;
+  /** A unit vector. */
+  axis: Vector3;
+  axialStiffness: number;
+  transverseStiffness: number;
+}
+
+interface Bond {
+  neighborIndex: number;
+  stiffness: number;
+}
+
+/**
+ * A sparse estimate of the energy's second derivatives from the geometry alone: springs on bonds,
+ * close contacts and bond angles.
+ */
+export class ModelHessian {
+  private readonly springs: Spring[] = [];
+
+  constructor(private readonly structure: Structure) {
+    const bondsByAtom = this.addPairSprings();
+    bondsByAtom.forEach(bonds => this.addAngleSprings(bonds));
+  }
+
+  /** product = H·vectors */
+  multiplyVectors(vectors: Float64Array, product: Float64Array): void {
+    for (let index = 0; index < vectors.length; index++) {
+      product[index] = DIAGONAL_STIFFNESS * vectors[index];
+    }
+    for (const spring of this.springs) {
+      const { axis, axialStiffness, transverseStiffness } = spring;
+      const first = 3 * spring.firstIndex;
+      const second = 3 * spring.secondIndex;
+      const extension =
+        axis[0] * (vectors[first] - vectors[second]) +
+        axis[1] * (vectors[first + 1] - vectors[second + 1]) +
+        axis[2] * (vectors[first + 2] - vectors[second + 2]);
+      for (let component = 0; component < 3; component++) {
+        const displacement = vectors[first + component] - vectors[second + component];
+        const axialPart = extension * axis[component];
+        const force = axialStiffness * axialPart + transverseStiffness * (displacement - axialPart);
+        product[first + component] += force;
+        product[second + component] -= force;
+      }
+    }
+  }
+
+  /** Returns the bonds of each atom. */
+  private addPairSprings(): Bond[][] {
+    const { elements, positions } = this.structure;
+    const bondsByAtom = elements.map((): Bond[] => []);
+    const pairs = findCovalentPairs(this.structure, CONTACT_FACTOR);
+    for (let index = 0; index < pairs.length; index += 2) {
+      const a = pairs[index];
+      const b = pairs[index + 1];
+      const radiusSum = sumCovalentRadii(elements[a], elements[b]);
+      const distance = computeDistance(positions, a, b);
+      const compression = Math.min(MAX_COMPRESSION, radiusSum / distance);
+      const stiffness = (STIFFNESS_SCALE / radiusSum) * compression ** 6;
+      this.addSpring(a, b, stiffness, TRANSVERSE_FRACTION * stiffness);
+      if (distance < BOND_FACTOR * radiusSum) {
+        bondsByAtom[a].push({ neighborIndex: b, stiffness });
+        bondsByAtom[b].push({ neighborIndex: a, stiffness });
+      }
+    }
+    return bondsByAtom;
+  }
+
+  private addAngleSprings(bonds: readonly Bond[]): void {
+    for (let a = 0; a < bonds.length; a++) {
+      for (let b = 0; b < a; b++) {
+        const stiffness = ANGLE_FRACTION * Math.sqrt(bonds[a].stiffness * bonds[b].stiffness);
+        this.addSpring(bonds[a].neighborIndex, bonds[b].neighborIndex, stiffness, 0);
+      }
+    }
+  }
+
+  private addSpring(
+    firstIndex: number,
+    secondIndex: number,
+    axialStiffness: number,
+    transverseStiffness: number
+  ): void {
+    const { positions } = this.structure;
+    const axis = normalizeVector(
+      subtractVectors(getPosition(positions, firstIndex), getPosition(positions, secondIndex))
+    );
+    this.springs.push({ firstIndex, secondIndex, axis, axialStiffness, transverseStiffness });
+  }
+}

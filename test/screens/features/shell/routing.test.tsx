@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createStructure } from '@/src/chemistry/structure';
 import { createSystem } from '@/src/chemistry/system';
+import { createLastSystemRecord } from '@/src/storage/lastSystem';
 import { loadSystem } from '@/src/store/history';
 import { getSystem } from '@/src/store/workspace';
 import { advanceTime, renderApp, renderRoutes } from '@/test/support/render';
@@ -68,5 +69,11 @@ describe('error boundary', () => {
     await advanceTime(100);
 
     expect(getSystem()).toEqual(system);
+  });
+
+  it('stores that edit, for a user who quits instead', async () => {
+    const { value } = await createLastSystemRecord().read();
+
+    expect(value).toEqual(system);
   });
 });

@@ -1,58 +1,113 @@
-import { writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { program } from 'commander';
+import { Option, program } from 'commander';
 
 import type { ModelAccuracy } from '@/src/features/about/accuracy';
 import { createNeuralPotential } from '@/src/potential/neuralPotential';
 
-import { findBenchmarkFile, readBenchmark } from './accuracy/benchmarkFiles';
+import { readBenchmark } from './accuracy/benchmarkFiles';
 import { scoreBondLengths } from './accuracy/bondLengths';
 import { readDftLabels } from './accuracy/dftLabels';
 import { scoreForces } from './accuracy/forces';
 import { scorePairCurves } from './accuracy/pairCurves';
+import { evaluatePeers, SCORED_PEERS } from './accuracy/peers';
 import { scoreReactions } from './accuracy/reactions';
-import { scoreStability } from './accuracy/stability';
+import type { Score } from './accuracy/score';
+import { scoreEditedSystems, scoreLongRuns, scoreMixtures } from './accuracy/stability';
+import type { PeerInterpreters } from './bench/peers';
+import { printCheckResults, type CheckResult } from './cli/checkResults';
 import { createNumberParser } from './cli/numberOptions';
+import { createWorkerCountOption } from './cli/workerPool';
 
 const SUMMARY_PATH = path.join(__dirname, '../assets/model/accuracy.json');
+const SECTION_IDS = [
+  'reactions',
+  'bonds',
+  'forces',
+  'pairs',
+  'edits',
+  'long-runs',
+  'mixtures',
+] as const;
 
-function loadBenchmark(directory: string, fileName: string) {
-  const filePath = findBenchmarkFile(directory, fileName);
-  return filePath ? readBenchmark(filePath) : program.error(`${directory} has no ${fileName}`);
+type SectionId = (typeof SECTION_IDS)[number];
+
+interface Options extends PeerInterpreters {
+  only: readonly SectionId[];
+  mixtures: number;
+  workers: number;
+  updateSummary?: boolean;
+}
+
+async function scoreSection(
+  id: SectionId,
+  directory: string | undefined,
+  options: Options
+): Promise<Score> {
+  const potential = createNeuralPotential();
+  switch (id) {
+    case 'reactions': {
+      const benchmark = readBenchmark(directory, 'gmtkn55.json');
+      return scoreReactions(potential, benchmark, evaluatePeers(benchmark.filePath, options));
+    }
+    case 'bonds':
+      return scoreBondLengths(potential, readBenchmark(directory, 'geometries.json'));
+    case 'forces':
+      return scoreForces(potential, readDftLabels());
+    case 'pairs':
+      return scorePairCurves(potential, readDftLabels());
+    case 'edits':
+      return scoreEditedSystems(options.workers);
+    case 'long-runs':
+      return scoreLongRuns(options.workers);
+    case 'mixtures':
+      return scoreMixtures(options.mixtures, options.workers);
+  }
+}
+
+function updateSummary(figures: Partial<ModelAccuracy>): void {
+  const summary: ModelAccuracy = JSON.parse(readFileSync(SUMMARY_PATH, 'utf8'));
+  writeFileSync(SUMMARY_PATH, `${JSON.stringify({ ...summary, ...figures }, null, 2)}\n`);
+}
+
+async function printScores(directory: string | undefined, options: Options): Promise<void> {
+  const results: CheckResult[] = [];
+  for (const id of options.only) {
+    console.error(`Scoring ${id}`);
+    const score = await scoreSection(id, directory, options);
+    results.push(...score.results);
+    for (const paragraph of score.details) {
+      console.log(`${paragraph}\n`);
+    }
+    if (options.updateSummary && score.summary) {
+      updateSummary(score.summary);
+    }
+  }
+  printCheckResults(results);
 }
 
 program
   .name('accuracy')
-  .description('Prints the accuracy tables of the shipped model.')
-  .argument('<directory>', 'directory that holds gmtkn55.json and geometries.json')
+  .description('Scores the shipped model in Markdown, and exits with 1 if it misses a target.')
+  .argument('[directory]', 'holds gmtkn55.json (for reactions) and geometries.json (for bonds)')
+  .addOption(
+    new Option('--only <sections...>', 'the sections to score')
+      .choices(SECTION_IDS)
+      .default(SECTION_IDS, 'all')
+  )
   .option(
     '--mixtures <count>',
-    'random mixtures to run for 5 ps at 3000 K, about 10 s each',
-    createNumberParser({ min: 0, max: 1000 }, { isInteger: true }),
-    0
+    'the number of random mixtures',
+    createNumberParser({ min: 1, max: 1000 }, { isInteger: true }),
+    100
   )
-  .option('--update-summary', 'write the figures that the About screen shows')
-  .action((directory: string, options: { mixtures: number; updateSummary?: boolean }) => {
-    const potential = createNeuralPotential();
-    const labels = readDftLabels();
-    const reactions = scoreReactions(potential, loadBenchmark(directory, 'gmtkn55.json'));
-    const bondLengths = scoreBondLengths(potential, loadBenchmark(directory, 'geometries.json'));
-    const forces = scoreForces(potential, labels);
-    for (const { report } of [reactions, bondLengths, forces]) {
-      console.log(`${report}\n`);
-    }
-    console.log(`${scorePairCurves(potential, labels)}\n`);
-    console.log(scoreStability(potential, options.mixtures));
-
-    if (options.updateSummary) {
-      const summary: ModelAccuracy = {
-        reactionErrorKcalPerMol: Number(reactions.error.toFixed(1)),
-        forceErrorEvPerAngstrom: Number(forces.error.toFixed(2)),
-        bondLengthErrorAngstrom: Number(bondLengths.error.toFixed(3)),
-        dftLabelCount: labels.length,
-      };
-      writeFileSync(SUMMARY_PATH, `${JSON.stringify(summary, null, 2)}\n`);
-    }
-  })
-  .parse();
+  .addOption(createWorkerCountOption())
+  .option('--update-summary', 'write the figures that the About screen shows');
+for (const { id, label } of SCORED_PEERS) {
+  program.option(`--${id} <python>`, `also score ${label}, with this Python interpreter`);
+}
+program
+  .action(printScores)
+  .parseAsync()
+  .catch(error => program.error(String(error)));

@@ -6,7 +6,9 @@ import type { Potential } from '@/src/potential/potential';
 
 import { createRunConfig } from '../cli/runConfig';
 import type { Benchmark } from './benchmarkFiles';
-import { computeMeanAbsolute, type Score } from './score';
+import { checkErrorLimit, computeMeanAbsolute, type Score } from './score';
+
+const MAX_ERROR_ANGSTROM = 0.015;
 
 /** Relaxes each reference geometry as the app does, and compares the lengths of its bonds. */
 export function scoreBondLengths(potential: Potential, { species }: Benchmark): Score {
@@ -24,5 +26,10 @@ export function scoreBondLengths(potential: Potential, { species }: Benchmark): 
     }
   }
   const error = computeMeanAbsolute(errors);
-  return { error, report: `Bond length error: ${error.toFixed(3)} Å over ${errors.length} bonds.` };
+  const figure = `Error of ${errors.length} relaxed bond lengths, Å`;
+  return {
+    results: [checkErrorLimit(figure, error, MAX_ERROR_ANGSTROM)],
+    details: [],
+    summary: { bondLengthErrorAngstrom: Number(error.toFixed(3)) },
+  };
 }

@@ -16,6 +16,8 @@ export interface DftLabel extends Structure {
   forces: number[];
   /** Total energy in eV. */
   energy: number;
+  /** The name of the sampler that generated the structure. */
+  configType: string;
   /** True for a formula that no source trained on. */
   isTest: boolean;
 }
@@ -48,5 +50,6 @@ function parseFrame(text: string): Omit<DftLabel, 'isTest'> {
     forces: rows.flatMap(row => row.slice(4, 7).map(Number)),
     charge: Number(fields.charge),
     energy: Number(fields.energy),
+    configType: fields.config_type,
   };
 }

@@ -1,27 +1,94 @@
-import { ELEMENT_SYMBOLS } from '@/src/chemistry/elements';
+import { ELEMENT_SYMBOLS, type ElementSymbol } from '@/src/chemistry/elements';
 import type { Potential } from '@/src/potential/potential';
 
 import { formatTable } from '../bench/table';
+import { checkSuccessRate } from '../cli/checkResults';
 import type { DftLabel } from './dftLabels';
-import { computeMeanAbsolute, type Score } from './score';
+import { checkErrorLimit, computeMeanAbsolute, formatError, type Score } from './score';
 
-/** Compares force components on the test split of our DFT labels. */
+// In eV/Å.
+const MAX_ERROR = 0.14;
+const MAX_ELEMENT_ERROR = 0.25;
+
+/** The sampler that displaces test molecules at 1500 K or more. */
+const HOTTEST_CONFIG_TYPE = 'test-molecules';
+/** The other samplers of single molecules, radicals and ions mix cold and hot frames. */
+const HOT_MOLECULE_CONFIG_TYPES = [
+  HOTTEST_CONFIG_TYPE,
+  'molecules',
+  'compounds',
+  'radicals',
+  'hypovalent',
+  'ions',
+];
+
+interface ComponentError {
+  element: ElementSymbol;
+  error: number;
+}
+
+/** Compares force components on the test split's hot molecules, and on the whole test split. */
 export function scoreForces(potential: Potential, labels: readonly DftLabel[]): Score {
   const testLabels = labels.filter(label => label.isTest);
-  const components = testLabels.flatMap(({ elements, positions, charge, forces }) => {
+  const hotLabels = testLabels.filter(label =>
+    HOT_MOLECULE_CONFIG_TYPES.includes(label.configType)
+  );
+  const hottestLabels = testLabels.filter(label => label.configType === HOTTEST_CONFIG_TYPE);
+  const hotErrors = listComponentErrors(potential, hotLabels);
+  const table = formatElementTable({
+    [`${hotLabels.length} hot molecules`]: hotErrors,
+    [`The ${hottestLabels.length} \`${HOTTEST_CONFIG_TYPE}\``]: listComponentErrors(
+      potential,
+      hottestLabels
+    ),
+    [`All ${testLabels.length} test structures`]: listComponentErrors(potential, testLabels),
+  });
+
+  const { error } = summarizeErrors(hotErrors, ELEMENT_SYMBOLS);
+  const accurateSymbols = ELEMENT_SYMBOLS.filter(
+    symbol => summarizeErrors(hotErrors, [symbol]).error <= MAX_ELEMENT_ERROR
+  );
+  return {
+    results: [
+      checkErrorLimit('Force error on hot molecules, eV/Å', error, MAX_ERROR),
+      checkSuccessRate(
+        `Elements for which it is at most ${MAX_ELEMENT_ERROR} eV/Å`,
+        accurateSymbols.length,
+        ELEMENT_SYMBOLS.length
+      ),
+    ],
+    details: [table],
+    summary: { forceErrorEvPerAngstrom: Number(error.toFixed(2)), dftLabelCount: labels.length },
+  };
+}
+
+function listComponentErrors(potential: Potential, labels: DftLabel[]): ComponentError[] {
+  return labels.flatMap(({ elements, positions, charge, forces }) => {
     const predicted = potential.evaluate(elements, positions, charge).forces;
     return forces.map((force, index) => ({
       element: elements[Math.floor(index / 3)],
       error: predicted[index] - force,
     }));
   });
+}
 
-  const rows = ELEMENT_SYMBOLS.map(symbol => {
-    const errors = components.filter(({ element }) => element === symbol).map(({ error }) => error);
-    const meanError = errors.length > 0 ? computeMeanAbsolute(errors).toFixed(2) : 'none';
-    return { Element: symbol, Atoms: errors.length / 3, 'Error, eV/Å': meanError };
-  });
-  const error = computeMeanAbsolute(components.map(component => component.error));
-  const headline = `Force error: ${error.toFixed(2)} eV/Å over ${testLabels.length} structures.`;
-  return { error, report: `${headline}\n\n${formatTable(rows)}` };
+function summarizeErrors(components: ComponentError[], symbols: readonly ElementSymbol[]) {
+  const errors = components
+    .filter(({ element }) => symbols.includes(element))
+    .map(({ error }) => error);
+  return { error: computeMeanAbsolute(errors), atomCount: errors.length / 3 };
+}
+
+function formatElementTable(errorsByColumn: Record<string, ComponentError[]>): string {
+  const createRow = (name: string, symbols: readonly ElementSymbol[]) => {
+    const cells = Object.entries(errorsByColumn).map(([column, errors]) => {
+      const { error, atomCount } = summarizeErrors(errors, symbols);
+      return [column, `${formatError(error, 3)} (${atomCount})`];
+    });
+    return { 'Force error, eV/Å (atoms)': name, ...Object.fromEntries(cells) };
+  };
+  return formatTable([
+    createRow('**All elements**', ELEMENT_SYMBOLS),
+    ...ELEMENT_SYMBOLS.map(symbol => createRow(symbol, [symbol])),
+  ]);
 }

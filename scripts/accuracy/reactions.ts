@@ -2,7 +2,7 @@ import type { Potential } from '@/src/potential/potential';
 
 import { formatTable } from '../bench/table';
 import type { Benchmark } from './benchmarkFiles';
-import { computeMeanAbsolute, type Score } from './score';
+import { checkErrorLimit, computeMeanAbsolute, formatError, type Score } from './score';
 
 const KCAL_PER_MOL_PER_EV = 23.060548;
 
@@ -20,32 +20,113 @@ const REACTION_SUBSETS = [
   'RSE43',
 ];
 
-export function scoreReactions(potential: Potential, { species, reactions }: Benchmark): Score {
-  const errorsBySubset: Record<string, number[]> = Object.fromEntries(
-    REACTION_SUBSETS.map(subset => [subset, []])
-  );
-  for (const { subset, terms, referenceKcalPerMol } of reactions) {
-    let energyEv = 0;
-    for (const term of terms) {
-      const { elements, positions, charge } = species[term.species];
-      energyEv += term.coefficient * potential.evaluate(elements, positions, charge).energy;
-    }
-    (errorsBySubset[subset] ??= []).push(energyEv * KCAL_PER_MOL_PER_EV - referenceKcalPerMol);
-  }
+// In kcal/mol.
+const MAX_REACTION_ERROR = 4;
+const MAX_REACTION_SUBSET_ERROR = 7;
+const MAX_OTHER_SUBSET_ERRORS = { ALKBDE10: 8, PA26: 8, S66: 1.2 };
 
-  const missingSubset = REACTION_SUBSETS.find(subset => errorsBySubset[subset].length === 0);
+export interface MethodEnergies {
+  label: string;
+  /** By species name. A species that the method cannot evaluate is absent. */
+  energiesEv: Partial<Record<string, number>>;
+}
+
+type Reactions = Benchmark['reactions'];
+
+/** Scores `potential` on each subset, beside `peers`. */
+export function scoreReactions(
+  potential: Potential,
+  { species, reactions }: Benchmark,
+  peers: readonly MethodEnergies[]
+): Score {
+  const missingSubset = REACTION_SUBSETS.find(subset => countReactions(reactions, [subset]) === 0);
   if (missingSubset) {
     throw new Error(`reactions must include the subset ${missingSubset}`);
   }
-  const error = computeMeanAbsolute(
-    REACTION_SUBSETS.map(subset => computeMeanAbsolute(errorsBySubset[subset]))
+
+  const model = evaluateSpecies(potential, species);
+  const computeModelError = (subset: string) => computeError(model, reactions, [subset]);
+  const reactionError = computeError(model, reactions, REACTION_SUBSETS);
+  const [worstSubset] = [...REACTION_SUBSETS].sort(
+    (a, b) => computeModelError(b) - computeModelError(a)
   );
-  const table = formatTable(
-    Object.entries(errorsBySubset).map(([subset, errors]) => ({
-      Subset: subset,
-      Reactions: errors.length,
-      'Error, kcal/mol': computeMeanAbsolute(errors).toFixed(1),
-    }))
+  return {
+    results: [
+      checkErrorLimit('Reaction error, kcal/mol', reactionError, MAX_REACTION_ERROR),
+      checkErrorLimit(
+        `Worst of its ten subsets (${worstSubset}), kcal/mol`,
+        computeModelError(worstSubset),
+        MAX_REACTION_SUBSET_ERROR
+      ),
+      ...Object.entries(MAX_OTHER_SUBSET_ERRORS).map(([subset, limit]) =>
+        checkErrorLimit(`${subset}, kcal/mol`, computeModelError(subset), limit)
+      ),
+    ],
+    details: [formatSubsetTable([model, ...peers], reactions)],
+    summary: { reactionErrorKcalPerMol: Number(reactionError.toFixed(1)) },
+  };
+}
+
+function evaluateSpecies(potential: Potential, species: Benchmark['species']): MethodEnergies {
+  const entries = Object.entries(species).map(([name, { elements, positions, charge }]) => [
+    name,
+    potential.evaluate(elements, positions, charge).energy,
+  ]);
+  return { label: 'Bondfire', energiesEv: Object.fromEntries(entries) };
+}
+
+/** Returns the mean of the errors of `subsets` in kcal/mol. */
+function computeError(method: MethodEnergies, reactions: Reactions, subsets: string[]): number {
+  const subsetErrors = subsets.map(subset => {
+    const errors = reactions
+      .filter(reaction => reaction.subset === subset)
+      .map(reaction => computeReactionEnergy(method, reaction) - reaction.referenceKcalPerMol);
+    return computeMeanAbsolute(errors);
+  });
+  return computeMeanAbsolute(subsetErrors);
+}
+
+/** In kcal/mol. */
+function computeReactionEnergy(
+  { energiesEv }: MethodEnergies,
+  { terms }: Reactions[number]
+): number {
+  let energyEv = 0;
+  for (const { species, coefficient } of terms) {
+    energyEv += coefficient * (energiesEv[species] ?? NaN);
+  }
+  return energyEv * KCAL_PER_MOL_PER_EV;
+}
+
+function countReactions(reactions: Reactions, subsets: string[]): number {
+  return reactions.filter(({ subset }) => subsets.includes(subset)).length;
+}
+
+/** Scores the reactions that `method` can evaluate, and gives their count if that is not all. */
+function formatCell(method: MethodEnergies, reactions: Reactions, subsets: string[]): string {
+  const evaluatedReactions = reactions.filter(({ terms }) =>
+    terms.every(({ species }) => species in method.energiesEv)
   );
-  return { error, report: `Reaction error: ${error.toFixed(1)} kcal/mol.\n\n${table}` };
+  const evaluatedCount = countReactions(evaluatedReactions, subsets);
+  const isPartial = evaluatedCount > 0 && evaluatedCount < countReactions(reactions, subsets);
+  const errorText = formatError(computeError(method, evaluatedReactions, subsets), 1);
+  return isPartial ? `${errorText} (on ${evaluatedCount})` : errorText;
+}
+
+function formatSubsetTable(methods: MethodEnergies[], reactions: Reactions): string {
+  const createRow = (name: string, subsets = [name]) => ({
+    'Error, kcal/mol': name,
+    Reactions: countReactions(reactions, subsets),
+    ...Object.fromEntries(
+      methods.map(method => [method.label, formatCell(method, reactions, subsets)])
+    ),
+  });
+  const otherSubsets = [...new Set(reactions.map(({ subset }) => subset))].filter(
+    subset => !REACTION_SUBSETS.includes(subset)
+  );
+  return formatTable([
+    ...REACTION_SUBSETS.map(subset => createRow(subset)),
+    createRow('**Reaction error**', REACTION_SUBSETS),
+    ...otherSubsets.map(subset => createRow(subset)),
+  ]);
 }

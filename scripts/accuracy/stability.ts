@@ -1,110 +1,115 @@
-import { findContacts, findOverlaps } from '@/src/chemistry/contacts';
-import { addHydrogens, setCharge, type EditResult } from '@/src/chemistry/editing';
-import { ELEMENT_SYMBOLS } from '@/src/chemistry/elements';
-import { formatHillFormula } from '@/src/chemistry/formula';
+import type { JestWorkerFarm } from 'jest-worker';
+
+import { MIN_ATOM_DISTANCE } from '@/src/chemistry/limits';
+import type { SystemState } from '@/src/chemistry/system';
+
+import { checkSuccessRate } from '../cli/checkResults';
+import { withWorkerPool } from '../cli/workerPool';
+import type { RunOutcome, RunPlan } from './observeRun';
+import type { Score } from './score';
 import {
-  BOX_LENGTH_RANGE,
-  CHARGE_RANGE,
-  clampToRange,
-  MAX_ATOM_COUNT,
-} from '@/src/chemistry/limits';
-import { createStructure, type AtomRow } from '@/src/chemistry/structure';
-import { createSystem, type SystemState } from '@/src/chemistry/system';
-import type { Potential } from '@/src/potential/potential';
-import { RandomGenerator } from '@/src/simulation/random';
+  createHydrides,
+  createLongRunSystems,
+  createMixture,
+  createPairSystems,
+} from './stabilitySystems';
+import type * as StabilityWorker from './stabilityWorker';
 
-import { simulateSystem, type SimulationPlan } from '../simulate/simulateSystem';
-import { createDiatomic, ELEMENT_PAIRS } from './diatomics';
-import { formatPassCount } from './score';
+const WORKER_PATH = require.resolve('./stabilityWorker');
+const MIN_MIXTURE_SUCCESS_RATE = 0.99;
 
-/** The distance in Å at which the Add tool places an atom. */
-const ADDED_ATOM_DISTANCE = 1.5;
-const MIXTURE_VOLUME_PER_ATOM = 30;
+type StabilityPool = JestWorkerFarm<typeof StabilityWorker>;
 
-type StabilityPlan = Pick<SimulationPlan, 'relax' | 'durationPs'>;
+interface StabilityCheck {
+  figure: string;
+  systems: SystemState[];
+  plan: RunPlan;
+  /** Returns null for a run that passes. */
+  describeFailure(outcome: RunOutcome): string | null;
+  /** By default every run must pass. */
+  minSuccessRate?: number;
+}
 
-/** Runs what users build first, and `mixtureCount` random mixtures. */
-export function scoreStability(potential: Potential, mixtureCount: number): string {
-  const mixtures = Array.from({ length: mixtureCount }, (_, seed) => createMixture(seed));
-  const checks = [
-    { name: 'Pairs, Relax and 1 ps at 300 K', systems: createPairSystems(), durationPs: 1 },
-    { name: 'Add H products, Relax and 1 ps at 300 K', systems: createHydrides(), durationPs: 1 },
-    { name: 'Mixtures, Relax and 5 ps at 3000 K', systems: mixtures, durationPs: 5 },
+/** Runs what the Add and Add H tools make, with and without Relax. */
+export function scoreEditedSystems(workerCount: number): Promise<Score> {
+  const groups = [
+    { name: 'Pairs placed 1.5 Å apart', systems: createPairSystems() },
+    { name: 'Add H products', systems: createHydrides() },
   ];
-  return checks
-    .filter(({ systems }) => systems.length > 0)
-    .map(({ name, systems, durationPs }) => {
-      const failures = findUnstableSystems(potential, systems, { relax: true, durationPs });
-      return formatPassCount(name, systems.length, failures);
-    })
-    .join('\n');
+  const checks = groups.flatMap(({ name, systems }) => [
+    {
+      figure: `${name} that survive Relax and 1 ps at 300 K`,
+      systems,
+      plan: { relax: true, durationPs: 1 },
+      describeFailure: describeInstability,
+    },
+    {
+      figure: `${name} that give no NaN without Relax`,
+      systems,
+      plan: { relax: false, durationPs: 1 },
+      describeFailure: describeNonFiniteResult,
+    },
+  ]);
+  return runChecks(checks, workerCount);
 }
 
-/** Names the systems that become unstable, or in which two atoms come within 0.5 Å. */
-export function findUnstableSystems(
-  potential: Potential,
-  systems: readonly SystemState[],
-  plan: StabilityPlan
-): string[] {
-  return systems.flatMap(system => {
-    let hasOverlap = false;
-    const { status, elements } = simulateSystem(potential, system, {
-      ...plan,
-      seed: 0,
-      thermostatEnabled: true,
-      frameIntervalSteps: 100,
-      onFrame: frame => {
-        hasOverlap ||= findOverlaps(frame.positions).length > 0;
-      },
-    });
-    const hasFailed = status === 'unstable' || hasOverlap;
-    return hasFailed ? [`${formatHillFormula(elements)} at charge ${system.charge}`] : [];
-  });
+export function scoreLongRuns(workerCount: number): Promise<Score> {
+  const check = {
+    figure: 'Caffeine, lactic acid and a drop of 98 H₂O, intact for 50 ps at 300 K',
+    systems: createLongRunSystems(),
+    plan: { relax: false, durationPs: 50 },
+    describeFailure: describeDecomposition,
+  };
+  return runChecks([check], workerCount);
 }
 
-export function createPairSystems(): SystemState[] {
-  return ELEMENT_PAIRS.map(pair => createSystem(createDiatomic(pair, ADDED_ATOM_DISTANCE)));
+export function scoreMixtures(mixtureCount: number, workerCount: number): Promise<Score> {
+  const check = {
+    figure: `Mixtures that survive Relax and 5 ps at 3000 K, with no two atoms within ${MIN_ATOM_DISTANCE} Å`,
+    systems: Array.from({ length: mixtureCount }, (_, seed) => createMixture(seed)),
+    plan: { relax: true, durationPs: 5 },
+    describeFailure: describeInstability,
+    minSuccessRate: MIN_MIXTURE_SUCCESS_RATE,
+  };
+  return runChecks([check], workerCount);
 }
 
-/** Returns what Add H makes of each single heavy atom. */
-export function createHydrides(): SystemState[] {
-  return ELEMENT_SYMBOLS.filter(symbol => symbol !== 'H').map(symbol => {
-    const atom = createSystem(createStructure([[symbol, 0, 0, 0]]));
-    return applyEdit(atom, addHydrogens(atom));
-  });
-}
-
-/** Returns 2 to 300 atoms (log-uniform) of random elements in a box, at a random charge. */
-function createMixture(seed: number): SystemState {
-  const random = new RandomGenerator(seed);
-  const drawInteger = (min: number, max: number) =>
-    min + Math.floor(random.drawUniform() * (max - min + 1));
-  const drawItem = <T>(items: readonly T[]) => items[drawInteger(0, items.length - 1)];
-
-  const atomCount = Math.round(2 * (MAX_ATOM_COUNT / 2) ** random.drawUniform());
-  const symbols = Array.from({ length: drawInteger(1, ELEMENT_SYMBOLS.length) }, () =>
-    drawItem(ELEMENT_SYMBOLS)
-  );
-  const boxLength = clampToRange(Math.cbrt(MIXTURE_VOLUME_PER_ATOM * atomCount), BOX_LENGTH_RANGE);
-  const drawCoordinate = () => boxLength * (random.drawUniform() - 0.5);
-  const rows: AtomRow[] = [];
-  while (rows.length < atomCount) {
-    rows.push([drawItem(symbols), drawCoordinate(), drawCoordinate(), drawCoordinate()]);
-    const radii = rows.map(() => ADDED_ATOM_DISTANCE / 2);
-    if (findContacts(createStructure(rows).positions, radii).length > 0) {
-      rows.pop();
+function runChecks(checks: StabilityCheck[], workerCount: number): Promise<Score> {
+  return withWorkerPool(WORKER_PATH, workerCount, async (pool: StabilityPool) => {
+    const score: Score = { results: [], details: [] };
+    for (const { figure, systems, plan, describeFailure, minSuccessRate } of checks) {
+      const outcomes = await Promise.all(systems.map(system => pool.runSystem(system, plan)));
+      const failures = outcomes.flatMap(outcome => {
+        const failure = describeFailure(outcome);
+        return failure === null ? [] : [`- ${outcome.name}: ${failure}`];
+      });
+      const successCount = systems.length - failures.length;
+      score.results.push(checkSuccessRate(figure, successCount, systems.length, minSuccessRate));
+      if (failures.length > 0) {
+        score.details.push(`Exceptions to “${figure}”:`, failures.join('\n'));
+      }
     }
-  }
-
-  const system = createSystem(createStructure(rows), {
-    boxEnabled: true,
-    boxLength,
-    targetTemperature: 3000,
+    return score;
   });
-  return applyEdit(system, setCharge(system, drawInteger(CHARGE_RANGE.min, CHARGE_RANGE.max)));
 }
 
-/** A refused edit leaves `system` unchanged, as it does in the app. */
-function applyEdit(system: SystemState, result: EditResult): SystemState {
-  return result.ok ? result.system : system;
+function describeNonFiniteResult({ isFinite }: RunOutcome): string | null {
+  return isFinite ? null : 'non-finite energy or force';
+}
+
+function describeInstability({ isStable, overlap }: RunOutcome): string | null {
+  if (!isStable) {
+    return 'unstable';
+  }
+  return overlap && `${overlap.pair} at ${overlap.distance.toFixed(3)} Å`;
+}
+
+function describeDecomposition(outcome: RunOutcome): string | null {
+  if (!outcome.hasKeptBonds) {
+    return 'a bond broke or formed';
+  }
+  if (outcome.clusterCount > 1) {
+    return `split into ${outcome.clusterCount} clusters`;
+  }
+  return describeInstability(outcome);
 }

@@ -1,8 +1,5 @@
-import {
-  createHydrides,
-  createPairSystems,
-  findUnstableSystems,
-} from '@/scripts/accuracy/stability';
+import { observeRun } from '@/scripts/accuracy/observeRun';
+import { createHydrides, createPairSystems } from '@/scripts/accuracy/stabilitySystems';
 import { Simulation } from '@/src/simulation/Simulation';
 import { computeMean } from '@/src/simulation/statistics';
 import { convertPsToSteps } from '@/src/simulation/units';
@@ -28,16 +25,25 @@ describe('dynamics with the trained model', () => {
       computeMean(energies.slice(19 * stepsPerPs)) - computeMean(energies.slice(0, stepsPerPs));
     expect(Math.abs(driftEv) / ETHANOL.elements.length / 19).toBeLessThan(0.05e-3);
   });
+});
 
-  it('stays stable for all 105 element pairs after Relax', () => {
-    expect(
-      findUnstableSystems(NEURAL_POTENTIAL, createPairSystems(), { relax: true, durationPs: 1 })
-    ).toEqual([]);
+describe.each([
+  { name: 'the 105 element pairs at 1.5 Å', systems: createPairSystems() },
+  { name: 'the 13 Add H products', systems: createHydrides() },
+])('$name', ({ systems }) => {
+  it('survive Relax and 1 ps at 300 K', () => {
+    const plan = { relax: true, durationPs: 1 };
+
+    const outcomes = systems.map(system => observeRun(NEURAL_POTENTIAL, system, plan));
+
+    expect(outcomes.filter(outcome => !outcome.isStable || outcome.overlap)).toEqual([]);
   });
 
-  it('stays stable for all 13 Add H products after Relax', () => {
-    expect(
-      findUnstableSystems(NEURAL_POTENTIAL, createHydrides(), { relax: true, durationPs: 1 })
-    ).toEqual([]);
+  it('give no NaN in their first 0.2 ps without Relax', () => {
+    const plan = { relax: false, durationPs: 0.2 };
+
+    const outcomes = systems.map(system => observeRun(NEURAL_POTENTIAL, system, plan));
+
+    expect(outcomes.filter(outcome => !outcome.isFinite)).toEqual([]);
   });
 });

@@ -1,3 +1,5 @@
+import { statSync } from 'node:fs';
+
 import { createDiatomic } from '@/scripts/accuracy/diatomics';
 import { ELEMENT_SYMBOLS } from '@/src/chemistry/elements';
 import { createStructure } from '@/src/chemistry/structure';
@@ -10,6 +12,10 @@ import {
 import { HYDROGEN, WATER } from '@/test/support/simulation';
 
 describe('the trained model', () => {
+  it('has under 2 MB of weights', () => {
+    expect(statSync('assets/model/weights.bin').size).toBeLessThan(2e6);
+  });
+
   it.each(ELEMENT_SYMBOLS)('gives a free %s atom zero energy', symbol => {
     expect(computeEnergy(createStructure([[symbol, 0, 0, 0]]))).toBeCloseTo(0, 4);
   });

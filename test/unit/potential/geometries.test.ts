@@ -89,8 +89,10 @@ describe('relaxation with the trained model', () => {
 
     const { positions } = relaxStructure(ammonium, 1);
 
-    for (const hydrogenIndex of [1, 2, 3]) {
-      expectBetween(computeAngleDegrees(positions, hydrogenIndex, 0, 4), 108, 111);
+    for (let first = 1; first <= 3; first++) {
+      for (let second = first + 1; second <= 4; second++) {
+        expectBetween(computeAngleDegrees(positions, first, 0, second), 108, 111);
+      }
     }
   });
 

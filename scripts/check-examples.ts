@@ -1,12 +1,11 @@
-import { EXAMPLES, getExample } from '@/src/features/examples/catalog';
+import { EXAMPLES } from '@/src/features/examples/catalog';
 
 import { runCheckCommand } from './examples/checkCommand';
-import { checkExample } from './examples/checkExample';
 
 runCheckCommand({
   name: 'check:examples',
   description: 'Runs the examples with the real model, and checks what their cards claim.',
   ids: EXAMPLES.map(example => example.id),
   defaultSeedCount: 10,
-  runCheck: (id, context) => [checkExample(getExample(id), context)],
+  runCheck: (pool, request) => pool.runExampleCheck(request),
 });

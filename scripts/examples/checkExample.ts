@@ -6,8 +6,9 @@ import { computeDurationPs } from '@/src/features/reactions/guidedReaction';
 import { convertPsToSteps } from '@/src/simulation/units';
 
 import { formatNumber } from '../bench/table';
+import type { CheckResult } from '../cli/checkResults';
 import { createRunConfig } from '../cli/runConfig';
-import type { CheckContext, CheckResult } from './checkCommand';
+import type { CheckContext } from './checkContext';
 import type { Claim } from './claim';
 import { CLAIMS } from './claims';
 import { generateFrames } from './generateFrames';
@@ -63,7 +64,7 @@ export function countSuccessfulRuns(
       if (!(error instanceof UnstableRunError)) {
         throw error;
       }
-      console.error(`  seed ${seed}: ${error.message}`);
+      console.error(`${example.id}, seed ${seed}: ${error.message}`);
       return false;
     }
   }).length;

@@ -1,84 +1,84 @@
 import { isInRange, type NumericRange } from '@/src/chemistry/limits';
-import type { Structure } from '@/src/chemistry/structure';
 import { createSystem } from '@/src/chemistry/system';
 import { parseTrustedXyz } from '@/src/chemistry/xyz';
 import { computeEnergyCurve } from '@/src/features/reactions/energyCurve';
 import type { GuidedReaction } from '@/src/features/reactions/guidedReaction';
 import { getReactionSettings } from '@/src/features/reactions/stepConfig';
 import type { Potential } from '@/src/potential/potential';
+import { computeMedian } from '@/src/simulation/statistics';
 
-import { computeMedian } from '../bench/statistics';
+import { checkSuccessRate, type CheckResult } from '../cli/checkResults';
 import { simulateSystem } from '../simulate/simulateSystem';
-import type { CheckContext, CheckResult } from './checkCommand';
+import type { CheckContext } from './checkContext';
 import { countSuccessfulRuns, MIN_EXAMPLE_SUCCESS_RATE } from './checkExample';
 import { CLAIMS } from './claims';
 import { isPyramidInverted } from './measurements';
-import { hasProducts, runGuidedReaction } from './runGuidedReaction';
+import { hasProducts, runGuidedReaction, type GuidedRun } from './runGuidedReaction';
 
 const MIN_GUIDED_SUCCESS_RATE = 0.95;
-const DIELS_ALDER_BARRIER_EV = { min: 0.7, max: 1.3 };
-const DIELS_ALDER_REACTION_ENERGY_EV = { min: -2.3, max: -1.6 };
+
+/** By example id, in eV. */
+const ENERGY_TARGETS: Partial<Record<string, { barrier: NumericRange; reaction: NumericRange }>> = {
+  'diels-alder': { barrier: { min: 0.7, max: 1.3 }, reaction: { min: -2.3, max: -1.6 } },
+};
 
 /** Returns one result for each figure of `reaction`. */
 export function checkReaction(reaction: GuidedReaction, context: CheckContext): CheckResult[] {
+  return [...checkGuidedRuns(reaction, context), ...checkUnguidedRuns(reaction, context)].map(
+    result => ({ ...result, row: { Reaction: reaction.example.id, ...result.row } })
+  );
+}
+
+function checkGuidedRuns(reaction: GuidedReaction, context: CheckContext): CheckResult[] {
   const { potential, seeds, recordFrame } = context;
   const { id } = reaction.example;
-  const runs = seeds.map(seed => ({
-    seed,
-    ...runGuidedReaction(potential, reaction, seed, recordFrame),
-  }));
+  const runs = seeds.map(seed => runGuidedReaction(potential, reaction, seed, recordFrame));
   for (const { seed, failure } of runs.filter(run => run.failure !== null)) {
-    console.error(`  seed ${seed}, ${failure}`);
+    console.error(`${id}, seed ${seed}, ${failure}`);
   }
   const completedRuns = runs.filter(run => run.failure === null);
-  const stableRuns = completedRuns.filter(run =>
-    areProductsStable(potential, reaction, run.state.structure, run.seed)
-  );
+  const stableRuns = completedRuns.filter(run => areProductsStable(potential, reaction, run));
   const curves = completedRuns.map(run =>
     computeEnergyCurve(run.state.energiesEv).map(point => point.energyEv)
   );
-  const isDielsAlder = id === 'diels-alder';
+  const highestEnergiesEv = curves.map(curve => Math.max(...curve));
+  const finalEnergiesEv = curves.map(curve => curve[curve.length - 1]);
 
+  const checkRunCount = (figure: string, successfulRuns: GuidedRun[]) =>
+    checkSuccessRate(figure, successfulRuns.length, seeds.length, MIN_GUIDED_SUCCESS_RATE);
   const results = [
-    reportCount('Ends in the products', completedRuns.length, seeds.length),
-    reportCount('Products survive Relax and 1 ps at 300 K', stableRuns.length, seeds.length),
-    reportEnergy(
-      'Highest point, eV',
-      curves.map(curve => Math.max(...curve)),
-      isDielsAlder ? DIELS_ALDER_BARRIER_EV : undefined
-    ),
-    reportEnergy(
-      'Reaction energy, eV',
-      curves.map(curve => curve[curve.length - 1]),
-      isDielsAlder ? DIELS_ALDER_REACTION_ENERGY_EV : undefined
-    ),
+    checkRunCount('Ends in the products', completedRuns),
+    checkRunCount('Products survive Relax and 1 ps at 300 K', stableRuns),
+    checkEnergy('Highest point, eV', highestEnergiesEv, ENERGY_TARGETS[id]?.barrier),
+    checkEnergy('Reaction energy, eV', finalEnergiesEv, ENERGY_TARGETS[id]?.reaction),
   ];
   if (id === 'sn2') {
     const reactants = parseTrustedXyz(reaction.xyz);
     const invertedRuns = completedRuns.filter(run =>
       isPyramidInverted(run.state.structure, reactants)
     );
-    results.push(reportCount('The carbon is inverted', invertedRuns.length, seeds.length));
+    results.push(checkRunCount('The carbon is inverted', invertedRuns));
   }
-  const claim = CLAIMS[id];
-  if (claim) {
-    const successCount = countSuccessfulRuns(reaction.example, claim, {
-      ...context,
-      recordFrame: () => {},
-    });
-    const label = `Unguided, within ${claim.durationPs} ps: ${claim.statement}`;
-    results.push(reportCount(label, successCount, seeds.length, MIN_EXAMPLE_SUCCESS_RATE));
+  return results;
+}
+
+/** Returns no result for a reaction whose card claims nothing about a free run. */
+function checkUnguidedRuns({ example }: GuidedReaction, context: CheckContext): CheckResult[] {
+  const claim = CLAIMS[example.id];
+  if (!claim) {
+    return [];
   }
-  return results.map(result => ({ ...result, row: { Reaction: id, ...result.row } }));
+  const successCount = countSuccessfulRuns(example, claim, { ...context, recordFrame: () => {} });
+  const figure = `Unguided, within ${claim.durationPs} ps: ${claim.statement}`;
+  return [checkSuccessRate(figure, successCount, context.seeds.length, MIN_EXAMPLE_SUCCESS_RATE)];
 }
 
 function areProductsStable(
   potential: Potential,
   reaction: GuidedReaction,
-  products: Structure,
-  seed: number
+  { state, seed }: GuidedRun
 ): boolean {
-  const system = createSystem(products, {
+  const system = createSystem(state.structure, {
     ...getReactionSettings(reaction),
     targetTemperature: 300,
   });
@@ -96,32 +96,19 @@ function areProductsStable(
   );
 }
 
-function reportCount(
-  label: string,
-  successCount: number,
-  seedCount: number,
-  minRate = MIN_GUIDED_SUCCESS_RATE
-): CheckResult {
-  const minCount = Math.ceil(minRate * seedCount);
-  return {
-    row: { Figure: label, Measured: `${successCount} of ${seedCount}`, Target: `≥ ${minCount}` },
-    hasPassed: successCount >= minCount,
-  };
-}
-
 /** Reports the median and the range over the seeds, and compares the median with `target`. */
-function reportEnergy(label: string, energiesEv: number[], target?: NumericRange): CheckResult {
+function checkEnergy(figure: string, energiesEv: number[], target?: NumericRange): CheckResult {
   const targetText = target ? formatRange(target) : '';
   if (energiesEv.length === 0) {
     return {
-      row: { Figure: label, Measured: 'no run completed', Target: targetText },
+      row: { Figure: figure, Measured: 'no run completed', Target: targetText },
       hasPassed: false,
     };
   }
   const medianEv = computeMedian(energiesEv);
   const range = formatRange({ min: Math.min(...energiesEv), max: Math.max(...energiesEv) });
   return {
-    row: { Figure: label, Measured: `${medianEv.toFixed(2)} (${range})`, Target: targetText },
+    row: { Figure: figure, Measured: `${medianEv.toFixed(2)} (${range})`, Target: targetText },
     hasPassed: target === undefined || isInRange(medianEv, target),
   };
 }

@@ -39,7 +39,7 @@ export function computeDihedralDegrees(structure: Structure, [a, b, c, d]: numbe
   return (radians * 180) / Math.PI;
 }
 
-/** Returns whether atom 0 has passed through the plane of the structure's three H atoms. */
+/** Returns whether atom 0 has crossed the plane of the three H atoms, to half the initial volume. */
 export function isPyramidInverted(structure: Structure, initial: Structure): boolean {
   return computePyramidVolume(structure) / computePyramidVolume(initial) < -0.5;
 }

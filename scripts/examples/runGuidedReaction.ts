@@ -16,6 +16,7 @@ import type { Potential } from '@/src/potential/potential';
 import { generateFrames } from './generateFrames';
 
 export interface GuidedRun {
+  seed: number;
   /** Where the last step, or the step that failed, ended. */
   state: ReactionState;
   /** Such as `step 2: sideReaction`, or null when the run ended in the products. */
@@ -38,11 +39,11 @@ export function runGuidedReaction(
       const failure =
         frame.status === 'running' ? null : findStepFailure(reaction, stepIndex, frame);
       if (failure !== null) {
-        return { state, failure: `step ${stepIndex + 1}: ${failure}` };
+        return { seed, state, failure: `step ${stepIndex + 1}: ${failure}` };
       }
     }
   }
-  return { state, failure: hasProducts(reaction, state.structure) ? null : 'wrong products' };
+  return { seed, state, failure: hasProducts(reaction, state.structure) ? null : 'wrong products' };
 }
 
 /** Returns whether `structure` has the reaction's product formulas, and exactly their bonds. */

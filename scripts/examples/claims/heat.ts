@@ -9,13 +9,15 @@ import {
 } from '../measurements';
 import type { Snapshot } from '../snapshots';
 
+/** In Å. */
+const MAX_NA_CL_CONTACT_LENGTH = 3.3;
 const HEXANE_DIHEDRALS = [0, 1, 2].map(start => [start, start + 1, start + 2, start + 3]);
 
 /** Returns the fraction of the Na–Cl contacts in `snapshot` that `initial` does not have. */
 function computeNewContactFraction(snapshot: Snapshot, initial: Snapshot): number {
   const isContactNew = listAtoms(snapshot, 'Na').flatMap(sodium => {
-    const initialNeighbors = listAtomsNear(initial, sodium, 'Cl', 3.3);
-    return listAtomsNear(snapshot, sodium, 'Cl', 3.3).map(
+    const initialNeighbors = listAtomsNear(initial, sodium, 'Cl', MAX_NA_CL_CONTACT_LENGTH);
+    return listAtomsNear(snapshot, sodium, 'Cl', MAX_NA_CL_CONTACT_LENGTH).map(
       index => !initialNeighbors.includes(index)
     );
   });

@@ -24,6 +24,15 @@ const CYSTEINE_DIHEDRALS = [
   [0, 1, 4, 5],
   [1, 2, 3, 12],
 ];
+const SI_O_SI_ANGLE = [1, 4, 5];
+const C_SI_C_ANGLES = [
+  [0, 1, 2],
+  [0, 1, 3],
+  [2, 1, 3],
+  [6, 5, 7],
+  [6, 5, 8],
+  [7, 5, 8],
+];
 const PHOSPHORUS_ANGLES = [
   [0, 1, 2],
   [1, 2, 3],
@@ -50,6 +59,10 @@ function listDihedrals(run: Snapshot[], atomIndices: number[]): number[] {
 
 function computeSpan(values: number[]): number {
   return Math.max(...values) - Math.min(...values);
+}
+
+function computeMeanSpan(run: Snapshot[], angles: number[][]): number {
+  return computeMean(angles.map(angle => computeSpan(listAngles(run, angle))));
 }
 
 function hasMeanAngles(run: Snapshot[], angles: number[][], expectedDegrees: number): boolean {
@@ -101,9 +114,11 @@ export const MOLECULE_CLAIMS: Record<string, Claim> = {
     isSatisfied: requireIntactRun(run => hasBondTurned(run, CYSTEINE_DIHEDRALS, 60)),
   },
   silicone: {
-    statement: 'The Si–O–Si angle varies by over 15°',
-    durationPs: 1.5,
-    isSatisfied: requireIntactRun(run => computeSpan(listAngles(run, [1, 4, 5])) > 15),
+    statement: 'The Si–O–Si angle’s range is over 1.3 times that of a C–Si–C angle',
+    durationPs: 5,
+    isSatisfied: requireIntactRun(
+      run => computeMeanSpan(run, [SI_O_SI_ANGLE]) > 1.3 * computeMeanSpan(run, C_SI_C_ANGLES)
+    ),
   },
   'white-phosphorus': {
     statement: 'P–P–P angles average 60 ± 3°',

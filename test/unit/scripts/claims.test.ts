@@ -33,6 +33,14 @@ it.each(Object.keys(CLAIMS))('accepts a motionless %s only if it claims no chang
   expect(CLAIMS[id]?.isSatisfied([snapshot, snapshot])).toBe(PERSISTENT_IDS.includes(id));
 });
 
+it('rejects salt water whose shells face the wrong ions', () => {
+  const { elements, positions } = parseTrustedXyz(getExample('salt-in-water').xyz);
+  const [sodium, chlorine, ...water] = elements;
+  const snapshot = { elements: [chlorine, sodium, ...water], positions, species: {} };
+
+  expect(CLAIMS['salt-in-water']?.isSatisfied([snapshot, snapshot])).toBe(false);
+});
+
 it('requires all species in the same snapshot', () => {
   const run = [{ H2O: 1 }, { H4N: 1 }].map(species => ({ ...EMPTY_STRUCTURE, species }));
 

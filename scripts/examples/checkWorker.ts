@@ -1,0 +1,15 @@
+import { getExample } from '@/src/features/examples/catalog';
+import { getGuidedReaction } from '@/src/features/reactions/catalog';
+
+import type { CheckResult } from '../cli/checkResults';
+import { createCheckContext, type CheckRequest } from './checkContext';
+import { checkExample } from './checkExample';
+import { checkReaction } from './checkReaction';
+
+export function runExampleCheck(request: CheckRequest): CheckResult[] {
+  return [checkExample(getExample(request.exampleId), createCheckContext(request))];
+}
+
+export function runReactionCheck(request: CheckRequest): CheckResult[] {
+  return checkReaction(getGuidedReaction(request.exampleId), createCheckContext(request));
+}

@@ -1,4 +1,5 @@
 import { createEngine, type MessageHandler } from '@/src/engine/engine';
+import { MAX_CONSECUTIVE_RESTARTS } from '@/src/engine/EngineClient';
 import type { EngineTransport, TransportListener } from '@/src/engine/EngineTransport';
 import type { Potential } from '@/src/potential/potential';
 
@@ -46,5 +47,12 @@ export class InProcessTransport implements EngineTransport {
     const listener = this.connection?.listener;
     this.disconnect();
     listener?.onTerminate();
+  }
+
+  /** Terminates the engine until the client stops restarting it and reports it as unavailable. */
+  exhaustRestarts(): void {
+    for (let restartCount = 0; restartCount <= MAX_CONSECUTIVE_RESTARTS; restartCount++) {
+      this.terminate();
+    }
   }
 }

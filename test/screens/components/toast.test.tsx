@@ -8,6 +8,7 @@ import { advanceTime, renderScreen } from '@/test/support/render';
 it('removes a toast after its timeout', async () => {
   await renderScreen(<View />);
   act(() => showToast('Copied'));
+  expect(screen.getByText('Copied')).toBeOnTheScreen();
 
   await advanceTime(4000);
 
@@ -45,6 +46,6 @@ it('shows a toast only inside the modal while one is open', async () => {
 
   act(() => showToast('Could not save'));
 
-  const toastsInModal = within(screen.UNSAFE_getByType(Modal)).queryAllByTestId('toast');
-  expect([toastsInModal.length, screen.getAllByTestId('toast').length]).toEqual([1, 1]);
+  expect(screen.getAllByTestId('toast')).toHaveLength(1);
+  expect(within(screen.UNSAFE_getByType(Modal)).getByTestId('toast')).toBeOnTheScreen();
 });

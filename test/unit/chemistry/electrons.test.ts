@@ -15,10 +15,10 @@ it.each([
   expect(isOpenShell(createSystem(water, { charge }))).toBe(expected);
 });
 
-it('does not call a charged system without atoms open-shell', () => {
+it('reports a charged system without atoms as not open-shell', () => {
   expect(isOpenShell(buildSystem([], { charge: -1 }))).toBe(false);
 });
 
-it('calls results qualitative only beyond a charge of ±2', () => {
+it('marks results as qualitative only beyond a charge of ±2', () => {
   expect([-3, -2, 2, 3].map(isChargeQualitative)).toEqual([true, false, false, true]);
 });

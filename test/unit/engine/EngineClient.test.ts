@@ -8,23 +8,16 @@ import {
 import type { EngineRun } from '@/src/engine/EngineRun';
 import type { TransportListener } from '@/src/engine/EngineTransport';
 import { advanceDisplayFrames, connectClient, recordRun } from '@/test/support/engineClient';
-import type { InProcessTransport } from '@/test/support/InProcessTransport';
 import { createConfig, HYDROGEN } from '@/test/support/simulation';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-function connectSilentEngine() {
+function connectUnresponsiveEngine() {
   const connect = jest.fn<void, [TransportListener]>();
   const client = new EngineClient({ connect, send: jest.fn(), disconnect: jest.fn() });
   client.connect();
   return { client, listener: connect.mock.calls[0][0] };
-}
-
-function exhaustRestarts(transport: InProcessTransport): void {
-  for (let index = 0; index <= MAX_CONSECUTIVE_RESTARTS; index++) {
-    transport.terminate();
-  }
 }
 
 describe('engine status', () => {
@@ -38,7 +31,7 @@ describe('engine status', () => {
   });
 
   it('has the cause that the engine reports', () => {
-    const { client, listener } = connectSilentEngine();
+    const { client, listener } = connectUnresponsiveEngine();
 
     listener.onMessage(encodeMessage({ type: 'startupFailed', cause: 'noWebAssembly' }));
 
@@ -46,7 +39,7 @@ describe('engine status', () => {
   });
 
   it('is unavailable after the start-up timeout', () => {
-    const { client } = connectSilentEngine();
+    const { client } = connectUnresponsiveEngine();
 
     jest.advanceTimersByTime(STARTUP_TIMEOUT_MS);
 
@@ -54,7 +47,7 @@ describe('engine status', () => {
   });
 
   it('keeps starting when overdue timers fire as the app returns from the background', () => {
-    const { client } = connectSilentEngine();
+    const { client } = connectUnresponsiveEngine();
 
     jest.runOnlyPendingTimers();
 
@@ -75,7 +68,7 @@ describe('engine status', () => {
   it('is unavailable after repeated terminations without a frame', () => {
     const { client, transport } = connectClient();
 
-    exhaustRestarts(transport);
+    transport.exhaustRestarts();
 
     expect(client.statusStore.getState()).toEqual({ state: 'unavailable', cause: 'terminated' });
   });
@@ -94,7 +87,7 @@ describe('engine status', () => {
 
   it('is ready again after retry', () => {
     const { client, transport } = connectClient();
-    exhaustRestarts(transport);
+    transport.exhaustRestarts();
 
     client.retry();
     advanceDisplayFrames(1);
@@ -178,14 +171,14 @@ describe('evaluate', () => {
     const { client, transport } = connectClient();
     const evaluation = client.evaluate(HYDROGEN, 0);
 
-    exhaustRestarts(transport);
+    transport.exhaustRestarts();
 
     await expect(evaluation).rejects.toThrow('terminated');
   });
 
   it('rejects while the engine is unavailable', async () => {
     const { client, transport } = connectClient();
-    exhaustRestarts(transport);
+    transport.exhaustRestarts();
 
     await expect(client.evaluate(HYDROGEN, 0)).rejects.toThrow('terminated');
   });

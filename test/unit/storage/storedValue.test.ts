@@ -121,7 +121,7 @@ describe('a write', () => {
     ]);
   });
 
-  it('is not overtaken by a later, faster write', async () => {
+  it('completes before a later, faster write', async () => {
     const record = await openRecord();
     jest.mocked(AsyncStorage.setItem).mockImplementationOnce(async (key, text) => {
       await new Promise(resolve => setTimeout(resolve, 0));

@@ -67,7 +67,7 @@ describe('Add H', () => {
     expect(getElements()).toEqual(['C']);
   });
 
-  it('withdraws the Undo offer at the next edit', () => {
+  it('dismisses its toast at the next edit', () => {
     deleteAtom(1);
 
     expect(getToastMessage()).toBeUndefined();

@@ -1,5 +1,4 @@
 import { extractStructure } from '@/src/chemistry/system';
-import { MAX_CONSECUTIVE_RESTARTS } from '@/src/engine/EngineClient';
 import { clearAtoms, deleteAtom } from '@/src/store/edits';
 import { startRun } from '@/src/store/run';
 import { workspaceSceneStore } from '@/src/store/scene';
@@ -11,12 +10,6 @@ const getEngine = setUpStore();
 function computeExpectedEnergy(): number {
   const { elements, positions } = extractStructure(getSystem().atoms);
   return getEngine().potential.evaluate(elements, positions, 0).energy;
-}
-
-function makeEngineUnavailable(): void {
-  for (let count = 0; count <= MAX_CONSECUTIVE_RESTARTS; count++) {
-    getEngine().transport.terminate();
-  }
 }
 
 it('shows the energy after an edit', async () => {
@@ -56,7 +49,7 @@ it('shows no energy when the potential returns NaN', async () => {
 
 describe('an unavailable engine', () => {
   it('leaves editing working', () => {
-    makeEngineUnavailable();
+    getEngine().transport.exhaustRestarts();
     loadWater();
 
     deleteAtom(2);
@@ -67,7 +60,7 @@ describe('an unavailable engine', () => {
   it('leaves no partial charges of the previous system in the scene', async () => {
     loadWater({ charge: 1 });
     await jest.advanceTimersByTimeAsync(100);
-    makeEngineUnavailable();
+    getEngine().transport.exhaustRestarts();
 
     loadWater({ charge: -1 });
     await jest.advanceTimersByTimeAsync(100);
@@ -79,13 +72,13 @@ describe('an unavailable engine', () => {
     loadWater();
     startRun();
 
-    makeEngineUnavailable();
+    getEngine().transport.exhaustRestarts();
 
     expect(getRunState().status).toBe('paused');
   });
 
   it('evaluates the system after a successful retry', async () => {
-    makeEngineUnavailable();
+    getEngine().transport.exhaustRestarts();
     loadWater();
 
     getEngine().client.retry();

@@ -61,7 +61,7 @@ describe('a recorded frame', () => {
     ['showLiveSystem', showLiveSystem],
     ['a run start', startRun],
     ['an edit', () => setCharge(1)],
-  ])('gives way to the system on %s', (_name, action) => {
+  ])('is replaced by the live system on %s', (_name, action) => {
     showRecordedFrame(FRAME);
 
     action();

@@ -159,7 +159,7 @@ describe('a relaxation', () => {
     expect(getRunState()).toMatchObject({ status: 'idle', relaxOutcome: 'cancelled' });
   });
 
-  it('excludes dynamics', () => {
+  it('ignores startRun', () => {
     loadWater();
     startRelax();
 
@@ -190,7 +190,7 @@ describe('an unstable run', () => {
     expect(extractStructure(getSystem().atoms).positions.every(Number.isFinite)).toBe(true);
   });
 
-  it('loses its error on undo', () => {
+  it('clears its error on undo', () => {
     undo();
 
     expect(getRunState()).toMatchObject({ status: 'idle', errorMessage: null });

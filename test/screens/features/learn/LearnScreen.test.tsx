@@ -193,7 +193,7 @@ describe('a failure', () => {
     expect(screen.getByText('Video needs a connection')).toBeOnTheScreen();
   });
 
-  it('does not blame the connection for a bundled video', async () => {
+  it('reports a playback error, not a connection error, for a bundled video', async () => {
     await openVideo(FIRST_MOLECULE);
 
     act(() => getPlayer().emitStatus('error'));

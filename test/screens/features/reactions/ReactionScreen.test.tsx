@@ -4,7 +4,6 @@ import { router } from 'expo-router';
 import { createFakePotential } from '@/dev/potential.fake';
 import { findSpecies } from '@/src/chemistry/species';
 import { extractStructure } from '@/src/chemistry/system';
-import { MAX_CONSECUTIVE_RESTARTS } from '@/src/engine/EngineClient';
 import { GuidedReactionView } from '@/src/features/reactions/components/GuidedReactionView';
 import { ReactionScreen } from '@/src/features/reactions/components/ReactionScreen';
 import { setPreferences } from '@/src/store/preferences';
@@ -24,11 +23,11 @@ async function renderReaction(reaction = EXCHANGE) {
   const potential = createFakePotential();
   const engineTransport = new InProcessTransport(potential);
   const onClose = jest.fn();
-  const { getPathname, unmount } = await renderScreen(
+  const { getPathname } = await renderScreen(
     <GuidedReactionView reaction={reaction} onClose={onClose} />,
     { services: { engineTransport } }
   );
-  return { potential, engineTransport, onClose, getPathname, unmount };
+  return { potential, engineTransport, onClose, getPathname };
 }
 
 async function completeReaction() {
@@ -108,9 +107,7 @@ describe('a running step', () => {
 
   it('offers Retry when the engine is unavailable, and then continues', async () => {
     const { engineTransport } = await renderReaction();
-    for (let count = 0; count <= MAX_CONSECUTIVE_RESTARTS; count++) {
-      act(() => engineTransport.terminate());
-    }
+    act(() => engineTransport.exhaustRestarts());
     expect(screen.getByText('Simulation unavailable')).toBeOnTheScreen();
 
     pressButton('Retry');

@@ -36,7 +36,7 @@ async function saveCurrent(name: string) {
 }
 
 describe('the list', () => {
-  it('shows a skeleton until the storage has answered', async () => {
+  it('shows a skeleton until the storage read resolves', async () => {
     jest
       .mocked(AsyncStorage.getItem)
       .mockImplementationOnce(() => new Promise(resolve => setTimeout(() => resolve(null), 1000)));

@@ -48,7 +48,7 @@ describe('SpeciesChips', () => {
     expect(getHighlightedAtoms()).toEqual([]);
   });
 
-  it('clears the highlight when the species is used up', async () => {
+  it('clears the highlight when the species is consumed', async () => {
     await renderTimeline();
     await pressAndFlush('1 H₂');
 

@@ -1,5 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { State, type PanGesture } from 'react-native-gesture-handler';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { projectPoint, type Projection } from '@/src/features/viewer/camera/projection';
@@ -7,6 +6,7 @@ import { MoleculeView } from '@/src/features/viewer/components/MoleculeView';
 import type { RenderState } from '@/src/features/viewer/rendering/uniforms';
 import type { InputOptions } from '@/src/features/viewer/types';
 import { createSceneStore } from '@/src/store/scene';
+import { fireViewPan, fireViewTap } from '@/test/support/gestures';
 import { advanceTime, emitAppState, renderScreen } from '@/test/support/render';
 import { buildScene, VIEW_CENTER, VIEW_SIZE } from '@/test/support/viewer';
 
@@ -39,32 +39,13 @@ async function getDrawnProjection(): Promise<Projection> {
   return state.projection;
 }
 
-function firePan(
-  start: typeof VIEW_CENTER,
-  ...moves: (typeof start & { numberOfPointers?: number })[]
-) {
-  const updates = moves.map(move => ({
-    ...move,
-    translationX: move.x - start.x,
-    translationY: move.y - start.y,
-  }));
-  act(() =>
-    fireGestureHandler<PanGesture>(getByGestureTestId('view-pan'), [
-      { state: State.BEGAN, ...start },
-      { state: State.ACTIVE, ...start },
-      ...updates,
-      { state: State.END, velocityX: 0, velocityY: 0 },
-    ])
-  );
-}
-
 it.each([
   { target: 'an atom', point: VIEW_CENTER, atomIndex: 0 },
   { target: 'empty space', point: EMPTY_SPACE, atomIndex: null },
 ])('reports a tap on $target', async ({ point, atomIndex }) => {
   const { onTap } = await renderView();
 
-  fireGestureHandler(getByGestureTestId('view-tap'), [point]);
+  fireViewTap(point);
 
   expect(onTap.mock.calls).toMatchObject([[{ atomIndex, nearestAtomIndex: 0 }]]);
 });
@@ -73,7 +54,7 @@ it('drags an atom to the finger in the screen-parallel plane', async () => {
   const { onAtomDragEnd } = await renderView({ atomDragMode: 'move' });
   const projection = await getDrawnProjection();
 
-  firePan(VIEW_CENTER, DRAG_END);
+  fireViewPan(VIEW_CENTER, [DRAG_END]);
 
   const [drag] = onAtomDragEnd.mock.lastCall;
   expect(projectPoint(projection, drag.position)).toEqual({
@@ -86,7 +67,7 @@ it('drags an atom to the finger in the screen-parallel plane', async () => {
 it('reports one start and one end for a drag', async () => {
   const { onAtomDragStart, onAtomDragEnd } = await renderView({ atomDragMode: 'push' });
 
-  firePan(VIEW_CENTER, EMPTY_SPACE, DRAG_END);
+  fireViewPan(VIEW_CENTER, [EMPTY_SPACE, DRAG_END]);
 
   expect(onAtomDragStart.mock.calls).toMatchObject([[{ translation: { x: 0, y: 0 } }]]);
   expect(onAtomDragEnd.mock.calls).toMatchObject([[{ translation: { x: 80, y: -40 } }, false]]);
@@ -96,7 +77,7 @@ it('keeps the camera still during an atom drag', async () => {
   await renderView({ atomDragMode: 'move' });
   const initialProjection = await getDrawnProjection();
 
-  firePan(VIEW_CENTER, DRAG_END);
+  fireViewPan(VIEW_CENTER, [DRAG_END]);
 
   expect(await getDrawnProjection()).toEqual(initialProjection);
 });
@@ -104,7 +85,7 @@ it('keeps the camera still during an atom drag', async () => {
 it('cancels an atom drag when a second finger joins', async () => {
   const { onAtomDragEnd } = await renderView({ atomDragMode: 'push' });
 
-  firePan(VIEW_CENTER, DRAG_END, { ...EMPTY_SPACE, numberOfPointers: 2 });
+  fireViewPan(VIEW_CENTER, [DRAG_END, { ...EMPTY_SPACE, numberOfPointers: 2 }]);
 
   expect(onAtomDragEnd.mock.calls).toMatchObject([[{ atomIndex: 0 }, true]]);
 });
@@ -117,7 +98,7 @@ it.each([
   const { onAtomDragStart } = await renderView({ atomDragMode });
   const { orientation } = await getDrawnProjection();
 
-  firePan(start, { ...DRAG_END, numberOfPointers });
+  fireViewPan(start, [{ ...DRAG_END, numberOfPointers }]);
 
   expect((await getDrawnProjection()).orientation.back[0]).not.toBeCloseTo(orientation.back[0]);
   expect(onAtomDragStart).not.toHaveBeenCalled();
@@ -155,7 +136,7 @@ describe('while the app is inactive', () => {
   });
 
   it('draws nothing', async () => {
-    firePan(EMPTY_SPACE, DRAG_END);
+    fireViewPan(EMPTY_SPACE, [DRAG_END]);
     await advanceTime(100);
 
     expect(mockDrawFrame).not.toHaveBeenCalled();

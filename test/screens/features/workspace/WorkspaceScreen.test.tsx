@@ -4,7 +4,6 @@ import { useKeepAwake } from 'expo-keep-awake';
 
 import { createFakePotential } from '@/dev/potential.fake';
 import type { SystemSettings } from '@/src/chemistry/system';
-import { MAX_CONSECUTIVE_RESTARTS } from '@/src/engine/EngineClient';
 import { LAST_SYSTEM_KEY } from '@/src/storage/lastSystem';
 import { usePreferencesStore } from '@/src/store/preferences';
 import { getSystem } from '@/src/store/workspace';
@@ -134,9 +133,7 @@ describe('Relax', () => {
 describe('an unavailable engine', () => {
   beforeEach(async () => {
     const { engineTransport } = await renderWater();
-    for (let count = 0; count <= MAX_CONSECUTIVE_RESTARTS; count++) {
-      act(() => engineTransport.terminate());
-    }
+    act(() => engineTransport.exhaustRestarts());
   });
 
   it('names the cause and disables Run MD', () => {

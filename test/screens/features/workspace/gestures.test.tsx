@@ -1,11 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { computeDistance } from '@/src/chemistry/geometry';
 import { extractStructure } from '@/src/chemistry/system';
 import type { ScreenPoint } from '@/src/features/viewer/types';
 import { getSystem } from '@/src/store/workspace';
+import { fireViewPan, fireViewTap } from '@/test/support/gestures';
 import { advanceTime, pressButton, setWindowSize } from '@/test/support/render';
 import { renderWorkspace } from '@/test/support/workspaceScreen';
 import { getElements, getUndoLabels } from '@/test/support/workspaceStore';
@@ -15,19 +15,8 @@ const CENTER = { x: 195, y: 230 };
 const EMPTY_SPACE = { x: 345, y: 230 };
 
 async function tapView(point: ScreenPoint): Promise<void> {
-  act(() => fireGestureHandler(getByGestureTestId('view-tap'), [point]));
+  fireViewTap(point);
   await advanceTime(50);
-}
-
-function dragInView(from: ScreenPoint, to: ScreenPoint, endState: State = State.END): void {
-  act(() =>
-    fireGestureHandler(getByGestureTestId('view-pan'), [
-      { state: State.BEGAN, ...from },
-      { state: State.ACTIVE, ...from },
-      { state: State.ACTIVE, ...to },
-      { state: endState, ...to },
-    ])
-  );
 }
 
 beforeEach(async () => {
@@ -73,13 +62,13 @@ describe('Move', () => {
   beforeEach(() => pressButton('Move'));
 
   it('drags the atom', () => {
-    dragInView(CENTER, EMPTY_SPACE);
+    fireViewPan(CENTER, [EMPTY_SPACE]);
 
     expect(getSystem().atoms[0].x).toBeGreaterThan(1);
   });
 
   it('edits nothing when the drag starts on empty space', () => {
-    dragInView(EMPTY_SPACE, CENTER);
+    fireViewPan(EMPTY_SPACE, [CENTER]);
 
     expect(getUndoLabels()).toEqual(['Add C']);
   });
@@ -89,14 +78,14 @@ describe('Push', () => {
   beforeEach(() => pressButton('Push'));
 
   it('gives 15 Å/ps for a drag of 150 pt', () => {
-    dragInView(CENTER, EMPTY_SPACE);
+    fireViewPan(CENTER, [EMPTY_SPACE]);
 
     const { vx, vy, vz } = getSystem().atoms[0];
     expect(Math.hypot(vx, vy, vz)).toBeCloseTo(15);
   });
 
   it('edits nothing when the drag is cancelled', () => {
-    dragInView(CENTER, EMPTY_SPACE, State.CANCELLED);
+    fireViewPan(CENTER, [EMPTY_SPACE], State.CANCELLED);
 
     expect(getUndoLabels()).toEqual(['Add C']);
   });

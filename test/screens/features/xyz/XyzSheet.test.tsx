@@ -194,7 +194,7 @@ describe('Append', () => {
     expect(getSystem().atoms).toHaveLength(6);
   });
 
-  it('withdraws a refusal when the text changes', async () => {
+  it('removes the refusal notice when the text changes', async () => {
     await typeXyz(WATER_XYZ, water);
     await pressAndFlush('Append');
 

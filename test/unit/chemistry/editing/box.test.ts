@@ -16,7 +16,7 @@ it('does not move atoms that are inside the box', () => {
   });
 });
 
-it('centres the bounding box, so that a lopsided structure fits', () => {
+it('centres the bounding box, so that an asymmetric structure fits', () => {
   const { atoms } = unwrapEdit(setBox(buildRow([20, 21, 22, 30]), true, 10));
 
   expect(atoms.map(atom => atom.x)).toEqual([-5, -4, -3, 5]);

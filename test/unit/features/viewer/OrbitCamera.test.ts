@@ -49,7 +49,7 @@ describe('rotation', () => {
 });
 
 describe('zoom', () => {
-  it('keeps the focal point in place', () => {
+  it('keeps the focal point fixed', () => {
     const view = createBoxView();
     const focalPoint = { x: 280, y: 200 };
     const { position } = view.controller.pickAtom(focalPoint);

@@ -103,7 +103,7 @@ describe('during motion without a box', () => {
     }
   });
 
-  it('never shrinks the system to a dot for an atom that leaves', () => {
+  it('keeps a scale above 20 pt per Å while an atom leaves', () => {
     const view = createTestView(buildScene([...WATER_ROWS, ['H', 2, 0, 0]]));
 
     for (let x = 2; x < 100; x += 0.25) {

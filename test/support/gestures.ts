@@ -1,0 +1,34 @@
+import { act } from '@testing-library/react-native';
+import { State, type PanGesture } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import type { ScreenPoint } from '@/src/features/viewer/types';
+
+interface PanMove extends ScreenPoint {
+  numberOfPointers?: number;
+}
+
+export function fireViewTap(point: ScreenPoint): void {
+  act(() => fireGestureHandler(getByGestureTestId('view-tap'), [point]));
+}
+
+/** Fires a pan on the 3D view that visits `moves` and ends at rest in `endState`. */
+export function fireViewPan(
+  start: ScreenPoint,
+  moves: PanMove[],
+  endState: State = State.END
+): void {
+  const updates = moves.map(move => ({
+    ...move,
+    translationX: move.x - start.x,
+    translationY: move.y - start.y,
+  }));
+  act(() =>
+    fireGestureHandler<PanGesture>(getByGestureTestId('view-pan'), [
+      { state: State.BEGAN, ...start },
+      { state: State.ACTIVE, ...start },
+      ...updates,
+      { state: endState, velocityX: 0, velocityY: 0 },
+    ])
+  );
+}

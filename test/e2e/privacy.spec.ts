@@ -31,7 +31,21 @@ async function runAndSaveExample(page: Page): Promise<void> {
   await tapButton(page, 'Save');
 }
 
-test('using every tab requests only the app’s own assets', async ({
+async function openGuidedReaction(page: Page): Promise<void> {
+  await openTab(page, 'Examples');
+  await tapButton(page, 'Step by step: SN2 substitution');
+  await expect(page.getByText('Step 1 of 4')).toBeVisible();
+  await tapButton(page, 'Close');
+}
+
+async function pasteXyzWithLink(page: Page, url: string): Promise<void> {
+  await tapButton(page, 'XYZ');
+  await page.getByLabel('XYZ text').fill(`1\n<img src="${url}">\nC 0 0 0`);
+  await tapButton(page, 'Replace');
+  await tapButton(page, 'Undo');
+}
+
+test('using every screen requests only the app’s own assets', async ({
   page,
   context,
   baseURL,
@@ -40,6 +54,8 @@ test('using every tab requests only the app’s own assets', async ({
   const requests = collectNonAssetRequests(context, baseURL);
   await launchApp(page, videoServer.getUrl());
 
+  await pasteXyzWithLink(page, videoServer.getUrl());
+  await openGuidedReaction(page);
   await runAndSaveExample(page);
   await openTab(page, 'About');
   await openVideo(page, 'Build your first molecule');

@@ -14,6 +14,7 @@ import { defineCommand, hasAtoms, recordChange, type Command, type Model } from 
 
 const coordinate = fc.integer({ min: -60, max: 60 }).map(value => value / 10);
 const vector = fc.tuple(coordinate, coordinate, coordinate);
+const placementTarget = vector.map(position => ({ nearestAtomIndex: null, position }));
 
 function omitIds(system: SystemState): SystemState {
   return { ...system, atoms: system.atoms.map(atom => ({ ...atom, id: '' })) };
@@ -55,20 +56,22 @@ function defineDrag(
 }
 
 export const EDIT_COMMANDS: fc.Arbitrary<Command>[] = [
-  fc.tuple(fc.constantFrom(...ELEMENT_SYMBOLS), vector).map(([element, position]) =>
+  fc.tuple(fc.constantFrom(...ELEMENT_SYMBOLS), placementTarget).map(([element, target]) =>
     defineEdit(
-      `addAtom(${element}, [${position}])`,
-      system => editing.addAtom(system, element, { nearestAtomIndex: null, position }),
-      () => addAtom(element, { nearestAtomIndex: null, position })
+      `addAtom(${element}, [${target.position}])`,
+      system => editing.addAtom(system, element, target),
+      () => addAtom(element, target)
     )
   ),
-  fc.tuple(fc.constantFrom(...editing.MOLECULE_TEMPLATES), vector).map(([template, position]) =>
-    defineEdit(
-      `addTemplate(${template.id}, [${position}])`,
-      system => editing.addTemplate(system, template, { nearestAtomIndex: null, position }),
-      () => addTemplate(template, { nearestAtomIndex: null, position })
-    )
-  ),
+  fc
+    .tuple(fc.constantFrom(...editing.MOLECULE_TEMPLATES), placementTarget)
+    .map(([template, target]) =>
+      defineEdit(
+        `addTemplate(${template.id}, [${target.position}])`,
+        system => editing.addTemplate(system, template, target),
+        () => addTemplate(template, target)
+      )
+    ),
   fc.constantFrom(...editing.MOLECULE_TEMPLATES).map(({ id, structure }) => {
     const system = createSystem(structure, { targetTemperature: 3000 });
     return defineEdit(

@@ -1,5 +1,6 @@
 import { getPosition } from '@/src/chemistry/structure';
 import type { Vector3 } from '@/src/chemistry/vector';
+import { computeMedian } from '@/src/simulation/statistics';
 
 /** A sphere around atom centres, in Å. */
 export interface Bounds {
@@ -21,10 +22,6 @@ function computeDistances(positions: Float64Array, point: Vector3): Float64Array
     distances[atomIndex] = Math.sqrt(dx * dx + dy * dy + dz * dz);
   }
   return distances;
-}
-
-function computeMedian(values: Float64Array): number {
-  return values.slice().sort()[Math.floor(values.length / 2)];
 }
 
 /** Returns the sphere around the centroid of `atomIndices`, which must not be empty. */

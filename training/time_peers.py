@@ -1,4 +1,7 @@
-"""Time one peer method on XYZ files, on one thread, and print a JSON list of CPU ms per call.
+"""Time one peer method on one thread, for as long as requests arrive.
+
+Each line of stdin is JSON with `symbols`, `positions` and `batchCount`. Each reply on stdout has
+the `callCount` and `cpuTimeMs` of those batches.
 
 `npm run bench` runs this script with the interpreter of each peer's environment. It imports only
 NumPy and that peer, because the peers need incompatible NumPy versions.
@@ -6,11 +9,11 @@ NumPy and that peer, because the peers need incompatible NumPy versions.
 
 import argparse
 import json
-import statistics
+import sys
 import time
 from collections.abc import Callable
 from dataclasses import dataclass
-from pathlib import Path
+from functools import cache
 
 import numpy as np
 
@@ -20,16 +23,20 @@ BOHR_ANGSTROM = 0.529177210903
 REAXFF_PARAMETER_PATH = "/usr/share/lammps/potentials/ffield.reax.cho"
 # LAMMPS has a fixed cost per `run` command, so one timed batch takes several steps.
 REAXFF_STEPS_PER_BATCH = 20
-MINIMUM_DURATION_S = 1.0
-MINIMUM_BATCH_COUNT = 3
+# Charge equilibration extrapolates its initial guess from the charges of earlier steps.
+REAXFF_WARM_UP_STEP_COUNT = 5
 
 
 @dataclass(frozen=True)
 class Structure:
     """A neutral closed-shell structure, with positions in ångström."""
 
-    symbols: list[str]
-    positions: list[list[float]]
+    symbols: tuple[str, ...]
+    positions: tuple[tuple[float, ...], ...]
+
+    def __post_init__(self) -> None:
+        if not set(self.symbols) <= set(ATOMIC_NUMBERS):
+            raise ValueError(f"symbols must be H, C or O, got {sorted(set(self.symbols))}")
 
     @property
     def atomic_numbers(self) -> list[int]:
@@ -42,16 +49,7 @@ class Workload:
 
     run_batch: Callable[[], object]
     call_count: int = 1
-
-
-def read_structure(path: Path) -> Structure:
-    """Read a plain XYZ file whose elements every peer supports."""
-    lines = path.read_text().splitlines()
-    rows = [line.split() for line in lines[2 : 2 + int(lines[0])]]
-    symbols = [row[0] for row in rows]
-    if not set(symbols) <= set(ATOMIC_NUMBERS):
-        raise ValueError(f"{path} must hold only H, C and O, got {sorted(set(symbols))}")
-    return Structure(symbols, [[float(token) for token in row[1:4]] for row in rows])
+    reset_state: Callable[[], object] | None = None
 
 
 def create_xtb_workload(structure: Structure) -> Workload:
@@ -111,13 +109,19 @@ def create_reaxff_workload(structure: Structure) -> Workload:
         pair_coeff * * {REAXFF_PARAMETER_PATH} {" ".join(atom_types)}
         fix charges all qeq/reaxff 1 0.0 10.0 1e-6 reaxff
         fix motion all nve
-        velocity all create 300 1 mom yes
         timestep 0.5
-        run 0
     """)
+
+    def reset_state() -> None:
+        for atom_id, (x, y, z) in enumerate(structure.positions, start=1):
+            simulation.command(f"set atom {atom_id} x {x} y {y} z {z}")
+        simulation.command("velocity all create 300 1 mom yes")
+        simulation.command(f"run {REAXFF_WARM_UP_STEP_COUNT} post no")
+
     return Workload(
         lambda: simulation.command(f"run {REAXFF_STEPS_PER_BATCH} pre no post no"),
         REAXFF_STEPS_PER_BATCH,
+        reset_state,
     )
 
 
@@ -128,24 +132,24 @@ WORKLOAD_FACTORIES = {
 }
 
 
-def measure_call_ms(workload: Workload) -> float:
-    """Return the median CPU time of one call in ms."""
-    durations_s: list[float] = []
-    while len(durations_s) < MINIMUM_BATCH_COUNT or sum(durations_s) < MINIMUM_DURATION_S:
-        start_s = time.process_time()
+def time_batches(workload: Workload, batch_count: int) -> dict[str, float]:
+    if workload.reset_state:
+        workload.reset_state()
+    start_s = time.process_time()
+    for _ in range(batch_count):
         workload.run_batch()
-        durations_s.append(time.process_time() - start_s)
-    return 1000 * statistics.median(durations_s) / workload.call_count
+    cpu_time_ms = 1000 * (time.process_time() - start_s)
+    return {"callCount": batch_count * workload.call_count, "cpuTimeMs": cpu_time_ms}
 
 
 def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("peer", choices=WORKLOAD_FACTORIES)
-    parser.add_argument("paths", nargs="+", type=Path, metavar="FILE")
-    arguments = parser.parse_args()
-    create_workload = WORKLOAD_FACTORIES[arguments.peer]
-    structures = [read_structure(path) for path in arguments.paths]
-    print(json.dumps([measure_call_ms(create_workload(structure)) for structure in structures]))
+    get_workload = cache(WORKLOAD_FACTORIES[parser.parse_args().peer])
+    for line in sys.stdin:
+        request = json.loads(line)
+        structure = Structure(tuple(request["symbols"]), tuple(map(tuple, request["positions"])))
+        print(json.dumps(time_batches(get_workload(structure), request["batchCount"])), flush=True)
 
 
 if __name__ == "__main__":

@@ -3,10 +3,10 @@ import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { transformSync } from '@swc/core';
-import { buildSync } from 'esbuild';
 import which from 'which';
 
 import { withTemporaryDirectory } from '../cli/temporaryDirectory';
+import { bundleModule } from './bundleModule';
 
 /** A command-line JavaScript engine. */
 export type Shell = 'v8' | 'jsc' | 'hermes';
@@ -51,7 +51,7 @@ export function runInShell<Main extends (input: never) => unknown>(
   if (!executable) {
     throw new Error(`shell "${shell}" is not installed`);
   }
-  const bundle = bundleModule(modulePath, shell);
+  const bundle = bundleModule(modulePath, shell === 'v8' ? 'node' : 'browser');
   const script = `${shell === 'hermes' ? lowerForHermes(bundle) : bundle}
     var printLine = ${shell === 'v8' ? 'console.log' : 'print'};
     Promise.resolve(${JSON.stringify(input)})
@@ -64,19 +64,6 @@ export function runInShell<Main extends (input: never) => unknown>(
     throw new Error(`${modulePath} failed in shell "${shell}": ${error}`);
   }
   return result;
-}
-
-function bundleModule(modulePath: string, shell: Shell): string {
-  return buildSync({
-    entryPoints: [modulePath],
-    bundle: true,
-    format: 'iife',
-    globalName: 'ShellModule',
-    platform: shell === 'v8' ? 'node' : 'browser',
-    target: 'es2017',
-    define: { 'process.env.NODE_ENV': '"production"' },
-    write: false,
-  }).outputFiles[0].text;
 }
 
 /** The Hermes release that has a command-line shell lacks these language features. */

@@ -10,9 +10,12 @@ const ELEMENT_INDICES = new Map<string, number>(
 /** Returns the trained potential. Throws when the engine cannot compile WebAssembly SIMD. */
 export function createNeuralPotential(): Potential {
   const kernel = loadKernel();
+  const loadedElements: string[] = [];
   return {
     evaluate(elements, positions, charge, output = createPotentialResult(elements.length)) {
-      writeInputs(kernel, elements, positions);
+      assertInputLengths(kernel, elements, positions);
+      writeElements(kernel, elements, loadedElements);
+      kernel.positions.set(positions);
       output.energy = kernel.evaluate(elements.length, charge);
       copyPrefix(output.forces, kernel.forces);
       copyPrefix(output.partialCharges, kernel.partialCharges);
@@ -21,7 +24,11 @@ export function createNeuralPotential(): Potential {
   };
 }
 
-function writeInputs(kernel: Kernel, elements: readonly string[], positions: Float64Array): void {
+function assertInputLengths(
+  kernel: Kernel,
+  elements: readonly string[],
+  positions: Float64Array
+): void {
   const atomCapacity = kernel.elementIndices.length;
   if (elements.length > atomCapacity) {
     throw new RangeError(`elements.length must be at most ${atomCapacity}, got ${elements.length}`);
@@ -31,7 +38,18 @@ function writeInputs(kernel: Kernel, elements: readonly string[], positions: Flo
       `positions.length must be 3 * elements.length (${3 * elements.length}), got ${positions.length}`
     );
   }
+}
+
+/** Looks up only the symbols that differ from `loadedElements`, and updates that list. */
+function writeElements(
+  kernel: Kernel,
+  elements: readonly string[],
+  loadedElements: string[]
+): void {
   for (let atomIndex = 0; atomIndex < elements.length; atomIndex++) {
+    if (elements[atomIndex] === loadedElements[atomIndex]) {
+      continue;
+    }
     const elementIndex = ELEMENT_INDICES.get(elements[atomIndex]);
     if (elementIndex === undefined) {
       throw new RangeError(
@@ -39,8 +57,8 @@ function writeInputs(kernel: Kernel, elements: readonly string[], positions: Flo
       );
     }
     kernel.elementIndices[atomIndex] = elementIndex;
+    loadedElements[atomIndex] = elements[atomIndex];
   }
-  kernel.positions.set(positions);
 }
 
 /** Fills `target` from the start of `source`. `subarray` would allocate on every step. */

@@ -71,11 +71,7 @@ function findHydrogenSites(
   const { element } = system.atoms[atomIndex];
   const center = positions[atomIndex];
   const bondLength = getHydrogenBondLength(element);
-  const obstacles = positions.filter(
-    position =>
-      position !== center &&
-      computeSquaredDistance(position, center) < OBSTACLE_RADIUS * OBSTACLE_RADIUS
-  );
+  const obstacles = findObstacles(center, positions);
   const computeSite = (direction: Vector3) => addScaledVector(center, direction, bondLength);
   const computeCost = (direction: Vector3) =>
     computeSiteCost(computeSite(direction), obstacles, system);
@@ -95,6 +91,19 @@ function findHydrogenSites(
         : findMinimum(listConeDirections(direction, DEVIATION_RADIANS), computeCost)
     )
     .map(computeSite);
+}
+
+function findObstacles(center: Vector3, positions: readonly Vector3[]): Vector3[] {
+  // Comparing x first spares most of the distance calls, which are slow on Hermes.
+  const minX = center[0] - OBSTACLE_RADIUS;
+  const maxX = center[0] + OBSTACLE_RADIUS;
+  return positions.filter(
+    position =>
+      position[0] > minX &&
+      position[0] < maxX &&
+      position !== center &&
+      computeSquaredDistance(position, center) < OBSTACLE_RADIUS * OBSTACLE_RADIUS
+  );
 }
 
 /** Returns a starting length within 1.0–1.1 Å for every element; Relax finds the true one. */

@@ -3,6 +3,7 @@ import { computeDistance } from '@/src/chemistry/geometry';
 import { createStructure, type Structure } from '@/src/chemistry/structure';
 import { createPotentialResult, type Potential } from '@/src/potential/potential';
 import { Simulation } from '@/src/simulation/Simulation';
+import { ETHANOL, NEURAL_POTENTIAL } from '@/test/support/potential';
 import {
   advanceSteps,
   createConfig,
@@ -46,6 +47,27 @@ describe('relaxation', () => {
     expect(computeDistance(state.positions, 0, 1)).toBeCloseTo(1.54, 2);
   });
 
+  it('separates atoms that almost coincide', () => {
+    const compressed = { ...METHANE, positions: METHANE.positions.map(value => value / 100) };
+
+    expect(relaxStructure(createFakePotential(), compressed).status).toBe('converged');
+  });
+
+  it('moves an atom by at most 0.2 Å in a step', () => {
+    const { state } = relaxStructure(SLOPE_POTENTIAL, HYDROGEN_ATOM);
+
+    expect(state.positions[0] / state.step).toBeCloseTo(0.2, 10);
+  });
+
+  it('settles stiff bonds and soft torsions together within 50 steps', () => {
+    const positions = ETHANOL.positions.map((value, index) => value + 0.1 * Math.sin(index ** 2));
+
+    const { status, state } = relaxStructure(NEURAL_POTENTIAL, { ...ETHANOL, positions });
+
+    expect(status).toBe('converged');
+    expect(state.step).toBeLessThan(50);
+  });
+
   it('takes no step from a minimum', () => {
     const { status, state } = relaxStructure(createFakePotential(), HYDROGEN_ATOM);
 
@@ -72,5 +94,17 @@ describe('relaxation', () => {
     const { status, state } = relaxStructure(SLOPE_POTENTIAL, HYDROGEN_ATOM, { settings });
 
     expect([status, state.positions[0]]).toEqual(['converged', 3]);
+  });
+
+  it('converges with a molecule that the walls compress', () => {
+    const dimer = createStructure([
+      ['Na', -1, 0.1, 0],
+      ['Na', 1, -0.1, 0],
+    ]);
+    const settings = { boxEnabled: true, boxLength: 2 };
+
+    const { status, state } = relaxStructure(createFakePotential(), dimer, { settings });
+
+    expect([status, ...state.positions]).toEqual(['converged', -1, 1, 0, 1, -1, 0]);
   });
 });

@@ -1,4 +1,5 @@
 import type { RenderState } from '@/src/features/viewer/rendering/uniforms';
+import type { DragMarker } from '@/src/features/viewer/types';
 import { createLatticeRows } from '@/test/support/chemistry';
 import { buildScene, createTestView, WATER_ROWS } from '@/test/support/viewer';
 
@@ -34,6 +35,23 @@ it('draws one frame for several scenes published at once', () => {
   jest.runAllTimers();
 
   expect(drawFrame).toHaveBeenCalledTimes(1);
+});
+
+it('draws a drag marker without waiting for a new scene', () => {
+  const { controller, drawFrame } = createIdleView();
+  const dragMarker: DragMarker = {
+    mode: 'move',
+    atomIndex: 0,
+    position: [1, 0, 0],
+    displacement: [1, 0, 0],
+    translation: { x: 80, y: 0 },
+    point: { x: 280, y: 250 },
+  };
+
+  controller.setDragMarker(dragMarker);
+  jest.runOnlyPendingTimers();
+
+  expect(drawFrame.mock.calls).toMatchObject([[{ dragMarker }]]);
 });
 
 it('draws nothing while the view is not visible', () => {

@@ -1,3 +1,5 @@
+import { Profiler } from 'react';
+
 import TabsLayout from '@/app/(tabs)/_layout';
 import WorkspaceRoute from '@/app/(tabs)/index';
 import RootLayout from '@/app/_layout';
@@ -7,12 +9,16 @@ import { TABS } from '@/src/features/shell/tabs';
 import { renderRoutes } from './render';
 
 /** Renders the Workspace in the app's layouts. The other tabs are empty. */
-export function renderWorkspace(services?: Partial<Services>) {
+export function renderWorkspace(services?: Partial<Services>, onCommit = () => {}) {
   const emptyTabs = Object.fromEntries(TABS.map(tab => [`(tabs)/${tab.name}`, () => null]));
   return renderRoutes(
     {
       ...emptyTabs,
-      _layout: RootLayout,
+      _layout: () => (
+        <Profiler id="app" onRender={onCommit}>
+          <RootLayout />
+        </Profiler>
+      ),
       '(tabs)/_layout': TabsLayout,
       '(tabs)/index': WorkspaceRoute,
       xyz: () => null,

@@ -1,4 +1,7 @@
-const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+const { availableParallelism } = require('node:os');
+
+/** Each worker loads React Native once per platform, so more workers than this gain little. */
+const MAX_WORKER_COUNT = 4;
 
 /** Prefixes of the packages that publish untranspiled source or ES modules. */
 const TRANSFORMED_PACKAGES = [
@@ -11,33 +14,71 @@ const TRANSFORMED_PACKAGES = [
   'three/examples',
 ];
 
+const FLOW_PARSER = { syntax: 'flow', all: true, components: true, enums: true, jsx: true };
+const TYPESCRIPT_PARSER = { syntax: 'typescript' };
+
+const commonOptions = {
+  clearMocks: true,
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  // Global lookups are slow in Jest's sandbox, and numerical loops and React make many.
+  sandboxInjectedGlobals: ['Array', 'Error', 'Float64Array', 'Math', 'Number', 'Object'],
+};
+
+/**
+ * Returns the transformer for node_modules. SWC is much faster than Babel on a cold cache, and lazy
+ * imports load only the modules that a test uses. The app's own code goes through Babel, as in Metro.
+ */
+function createDependencyTransformer(platform, parser) {
+  const transform = {
+    react: { runtime: 'automatic' },
+    useDefineForClassFields: false,
+    optimizer: { simplify: false, globals: { vars: { 'process.env.EXPO_OS': `"${platform}"` } } },
+  };
+  return [
+    '@swc/jest',
+    {
+      jsc: { parser, transform, target: 'es2022' },
+      module: { lazy: { patterns: ['.'] } },
+      inputSourceMap: false,
+      sourceMaps: true,
+    },
+  ];
+}
+
 function createScreenProject(platform) {
   return {
+    ...commonOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/screens/**/*.test.ts?(x)'],
-    moduleNameMapper,
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/test/support/setupScreens.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/support/setupJest.ts',
+      '<rootDir>/test/support/setupScreens.ts',
+    ],
+    transform: {
+      '/node_modules/.+\\.js$': createDependencyTransformer(platform, FLOW_PARSER),
+      '/node_modules/.+\\.tsx?$': createDependencyTransformer(platform, TYPESCRIPT_PARSER),
+    },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
   };
 }
 
 /** @type {import('jest').Config} */
 module.exports = {
-  // The first screen test of a file transforms React Native's lazily loaded modules.
+  // Jest's default leaves one core idle.
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+  // A screen test transforms the modules that it is the first to load.
   testTimeout: 120_000,
   projects: [
     {
+      ...commonOptions,
       displayName: 'unit',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
-      setupFiles: ['<rootDir>/test/support/animationFrame.ts'],
-      moduleNameMapper,
+      setupFilesAfterEnv: ['<rootDir>/test/support/setupJest.ts'],
       transform: { '\\.tsx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
-      // Global lookups are slow in Jest's sandbox, and numerical loops make many.
-      sandboxInjectedGlobals: ['Math'],
     },
     createScreenProject('ios'),
     createScreenProject('android'),

@@ -8,5 +8,3 @@ export function installAnimationFrame(): void {
     cancelAnimationFrame: (timer: ReturnType<typeof setTimeout>) => clearTimeout(timer),
   });
 }
-
-installAnimationFrame();

@@ -1,11 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { installAnimationFrame } from './animationFrame';
 import { resetStores } from './zustandMock';
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock')
-);
 jest.mock('zustand/vanilla', () => jest.requireActual('./zustandMock'));
 jest.mock('expo-video', () => jest.requireActual('./expoVideoMock'));
 
@@ -33,9 +29,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
 
+// React captures a stack trace for each element, and Jest raises Node's depth from 10 to 100.
+Error.stackTraceLimit = 10;
+
 beforeEach(async () => {
-  // Importing react-native-worklets replaces requestAnimationFrame with a 0 ms timer.
-  installAnimationFrame();
   resetStores();
   await AsyncStorage.clear();
 });

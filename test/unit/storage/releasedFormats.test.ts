@@ -13,10 +13,6 @@ import savedStructures from '@/test/fixtures/storage/v1/savedStructures.json';
 import { HeadlessApp } from '@/test/support/HeadlessApp';
 import { getToastMessage } from '@/test/support/workspaceStore';
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock')
-);
-
 function omitVersion({ version, ...record }: { version: number }): object {
   return record;
 }

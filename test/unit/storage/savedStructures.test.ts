@@ -9,10 +9,6 @@ import {
 import { MAX_VALUE_BYTES } from '@/src/storage/storedValue';
 import { buildSavedStructure, serializeSavedStructures } from '@/test/fixtures/savedStructures';
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock')
-);
-
 const first = buildSavedStructure('{"version": "First"}');
 const second = buildSavedStructure('Second');
 

@@ -5,10 +5,6 @@ import { createLastSystemRecord, LAST_SYSTEM_KEY } from '@/src/storage/lastSyste
 import { getBackupKey } from '@/src/storage/storedValue';
 import { buildSystem } from '@/test/support/chemistry';
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock')
-);
-
 const system = buildSystem([['C', 0.1, 0.2, 1 / 3]], { charge: 1, boxEnabled: true });
 const STORED_TEXT = JSON.stringify({ version: 1, ...system });
 const storageError = new Error('database is locked');

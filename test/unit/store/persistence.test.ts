@@ -19,10 +19,6 @@ import {
   loadWater,
 } from '@/test/support/workspaceStore';
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock')
-);
-
 let app: HeadlessApp;
 
 function waitForAutosave(): Promise<void> {

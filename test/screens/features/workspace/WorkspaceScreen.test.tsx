@@ -27,10 +27,7 @@ async function renderWater(settings?: Partial<SystemSettings>) {
   return { potential, engineTransport };
 }
 
-beforeEach(() => {
-  jest.clearAllMocks();
-  setWindowSize(390, 844);
-});
+beforeEach(() => setWindowSize(390, 844));
 
 describe('the empty state', () => {
   it('shows the hint and disables what needs atoms', async () => {

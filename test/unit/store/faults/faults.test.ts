@@ -10,10 +10,6 @@ import { createModel } from './model';
 import { RUN_COMMANDS } from './runCommands';
 import { SAVED_COMMANDS } from './savedCommands';
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock')
-);
-
 const COMMANDS = [...EDIT_COMMANDS, ...RUN_COMMANDS, ...SAVED_COMMANDS, ...ENVIRONMENT_COMMANDS];
 const SEQUENCE_COUNT = 60;
 const MAX_SEQUENCE_LENGTH = 200;

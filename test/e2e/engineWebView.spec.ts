@@ -1,8 +1,7 @@
-import { expect, test } from '@playwright/test';
-
 import { computeAngleDegrees, computeDistance } from '@/src/chemistry/geometry';
 import { createNeuralPotential } from '@/src/potential/neuralPotential';
 import { openEnginePage } from '@/test/support/e2e/enginePage';
+import { expect, test } from '@/test/support/e2e/fixtures';
 import { createConfig, METHANE, WATER } from '@/test/support/simulation';
 
 const ADVANCE_TO_END = { type: 'advance', maxStepCount: 1000, timeBudgetMs: 60_000 } as const;
@@ -51,22 +50,26 @@ test.describe('the production WebView page', () => {
     expect(evaluation.energyEv).toBeCloseTo(expected.energy, 3);
   });
 
-  test('blocks network requests with its content security policy', async ({ page, baseURL }) => {
-    await openEnginePage(page);
+  test.describe('its content security policy', () => {
+    test.use({ expectedConsoleMessage: /Content Security Policy/ });
 
-    const violatedDirective = await page.evaluate(
-      url =>
-        new Promise(resolve => {
-          document.onsecuritypolicyviolation = event => resolve(event.effectiveDirective);
-          fetch(url, { mode: 'no-cors' }).then(
-            () => resolve(null),
-            () => undefined
-          );
-        }),
-      String(baseURL)
-    );
+    test('blocks network requests', async ({ page, baseURL }) => {
+      await openEnginePage(page);
 
-    expect(violatedDirective).toBe('connect-src');
+      const violatedDirective = await page.evaluate(
+        url =>
+          new Promise(resolve => {
+            document.onsecuritypolicyviolation = event => resolve(event.effectiveDirective);
+            fetch(url, { mode: 'no-cors' }).then(
+              () => resolve(null),
+              () => undefined
+            );
+          }),
+        String(baseURL)
+      );
+
+      expect(violatedDirective).toBe('connect-src');
+    });
   });
 
   test('reports a WebView without WebAssembly', async ({ page }) => {

@@ -1,15 +1,8 @@
-import type { Page } from '@playwright/test';
-
 import { expect, openTab, test } from '@/test/support/e2e/fixtures';
-import { readCanvasPixels } from '@/test/support/e2e/pixels';
+import { countCanvasPixels, type Pixel } from '@/test/support/e2e/pixels';
 import { expectAtomCount, openWorkspace, tapButton } from '@/test/support/e2e/workspace';
 
-const STEP_TIMEOUT_MS = 90_000;
-
-async function countAmberPixels(page: Page): Promise<number> {
-  const pixels = await readCanvasPixels(page.getByLabel('3D view of SN2 substitution'));
-  return pixels.filter(({ red, green, blue }) => red > 200 && green > 140 && blue < 80).length;
-}
+const isAmber = ({ red, green, blue }: Pixel) => red > 200 && green > 140 && blue < 80;
 
 test.beforeEach(async ({ page }) => {
   await openWorkspace(page);
@@ -26,30 +19,27 @@ test('a searched example opens in the Workspace, and Undo removes it', async ({ 
   await expectAtomCount(page, 0);
 });
 
-test('a guided step marks its forming bond in the 3D view', async ({ page }) => {
-  await tapButton(page, 'Step by step: SN2 substitution');
+test.describe('a guided step', () => {
+  test.use({ deviceScaleFactor: 1 });
 
-  await expect.poll(() => countAmberPixels(page)).toBeGreaterThan(20);
-});
-
-test.describe('a whole reaction', () => {
-  // It lasts 900 display frames, which software WebGL draws faster at a low resolution.
-  test.use({ deviceScaleFactor: 0.5, actionTimeout: STEP_TIMEOUT_MS });
-  test.slow();
-
-  test('the guided SN2 reaction ends in products that open in the Workspace', async ({ page }) => {
-    await page.getByLabel('Search examples').fill('sn2');
+  test('marks its forming bond in the 3D view', async ({ page }) => {
     await tapButton(page, 'Step by step: SN2 substitution');
 
-    for (const stepNumber of [2, 3, 4]) {
-      await tapButton(page, 'Next step');
-      await expect(page.getByText(`Step ${stepNumber} of 4`)).toBeVisible();
-    }
-    await expect(page.getByText('Guided reaction complete')).toBeVisible({
-      timeout: STEP_TIMEOUT_MS,
-    });
-    await tapButton(page, 'Open in Workspace');
-
-    await expect(page.getByRole('button', { name: 'CH₃Cl' })).toBeVisible();
+    const view = page.getByLabel('3D view of SN2 substitution');
+    await expect.poll(() => countCanvasPixels(view, isAmber)).toBeGreaterThan(20);
   });
+});
+
+test('the guided SN2 reaction ends in products that open in the Workspace', async ({ page }) => {
+  await page.getByLabel('Search examples').fill('sn2');
+  await tapButton(page, 'Step by step: SN2 substitution');
+
+  for (const stepNumber of [2, 3, 4]) {
+    await tapButton(page, 'Next step');
+    await expect(page.getByText(`Step ${stepNumber} of 4`)).toBeVisible();
+  }
+  await expect(page.getByText('Guided reaction complete')).toBeVisible();
+  await tapButton(page, 'Open in Workspace');
+
+  await expect(page.getByRole('button', { name: 'CH₃Cl' })).toBeVisible();
 });

@@ -8,13 +8,13 @@ import {
   readVideoTimeSec,
   test,
 } from '@/test/support/e2e/videos';
-import { expectAtomCount, readReadout, tapButton } from '@/test/support/e2e/workspace';
+import { expectAtomCount, tapButton, waitForSimulatedTime } from '@/test/support/e2e/workspace';
 
 const CONNECTION_MESSAGE = 'Video needs a connection';
 
 test.describe('a stream that fails', () => {
   test.use({
-    expectedConsoleError: /ERR_CONNECTION_REFUSED|ERR_INTERNET_DISCONNECTED|status of 404/,
+    expectedConsoleMessage: /ERR_CONNECTION_REFUSED|ERR_INTERNET_DISCONNECTED|status of 404/,
   });
 
   test('asks for a connection, and plays on Retry once the server is back', async ({
@@ -43,7 +43,7 @@ test.describe('a stream that fails', () => {
     await tapButton(page, 'Try it');
     await tapButton(page, 'Run MD');
 
-    await expect.poll(async () => (await readReadout(page)).timePs).toBeGreaterThan(0.01);
+    await waitForSimulatedTime(page, 0.01);
   });
 
   test('asks for a connection when the file is missing', async ({ page, videoServer }) => {

@@ -2,7 +2,11 @@ import type { BrowserContext, Page, Request } from '@playwright/test';
 
 import { expect, openTab } from '@/test/support/e2e/fixtures';
 import { expectPlayback, launchApp, openVideo, test } from '@/test/support/e2e/videos';
-import { readReadout, tapButton } from '@/test/support/e2e/workspace';
+import {
+  saveCurrentStructure,
+  tapButton,
+  waitForSimulatedTime,
+} from '@/test/support/e2e/workspace';
 
 /** The page, its bundle (exported or from the dev server) and the files that a phone bundles. */
 const ASSET_PATH = /^\/($|_expo\/|assets\/|favicon\.ico$|index\.tsx\.bundle$)/;
@@ -24,11 +28,8 @@ async function runAndSaveExample(page: Page): Promise<void> {
   await openTab(page, 'Examples');
   await tapButton(page, 'Load Water from H₂ + O₂');
   await tapButton(page, 'Run MD');
-  await expect.poll(async () => (await readReadout(page)).timePs).toBeGreaterThan(0);
-  await openTab(page, 'Saved');
-  await tapButton(page, 'Save current');
-  await page.getByRole('textbox', { name: 'Name' }).fill('Private lesson');
-  await tapButton(page, 'Save');
+  await waitForSimulatedTime(page, 0);
+  await saveCurrentStructure(page, 'Private lesson');
 }
 
 async function openGuidedReaction(page: Page): Promise<void> {

@@ -8,6 +8,7 @@ import {
   expectAtomCount,
   openWorkspace,
   readStoredSystem,
+  saveCurrentStructure,
   tapButton,
 } from '@/test/support/e2e/workspace';
 
@@ -20,10 +21,7 @@ async function selectMenuAction(page: Page, action: string): Promise<void> {
 
 test.beforeEach(async ({ page }) => {
   await openWorkspace(page, createSystem(parseTrustedXyz(HYDROXIDE_XYZ), SETTINGS));
-  await openTab(page, 'Saved');
-  await tapButton(page, 'Save current');
-  await page.getByRole('textbox', { name: 'Name' }).fill('Lesson 1');
-  await tapButton(page, 'Save');
+  await saveCurrentStructure(page, 'Lesson 1');
 });
 
 test('Load restores the atoms, charge and box after Clear', async ({ page }) => {

@@ -2,7 +2,12 @@ import type { Page } from '@playwright/test';
 
 import { buildSystem, createLatticeRows } from '@/test/support/chemistry';
 import { expect, test } from '@/test/support/e2e/fixtures';
-import { computeCentroid, readCanvasPixels, type Pixel } from '@/test/support/e2e/pixels';
+import {
+  computeCentroid,
+  countCanvasPixels,
+  readCanvasPixels,
+  type Pixel,
+} from '@/test/support/e2e/pixels';
 import { offsetPoint, type Point } from '@/test/support/e2e/touch';
 import { openWorkspace, selectOption } from '@/test/support/e2e/workspace';
 
@@ -22,14 +27,6 @@ const PINCH_END_SPAN = 260;
 const isRed = ({ red, green, blue }: Pixel) => red - Math.max(green, blue) > 50;
 const isGreen = ({ red, green, blue }: Pixel) => green - Math.max(red, blue) > 25;
 const isAccentBlue = ({ red, blue }: Pixel) => blue > 240 && red < 30;
-
-async function findPixels(page: Page, predicate: (pixel: Pixel) => boolean): Promise<Pixel[]> {
-  return (await readCanvasPixels(page.getByTestId('molecule-view'))).filter(predicate);
-}
-
-async function countPixels(page: Page, predicate: (pixel: Pixel) => boolean): Promise<number> {
-  return (await findPixels(page, predicate)).length;
-}
 
 function measureDistance(a: Point, b: Point): number {
   return Math.hypot(a.x - b.x, a.y - b.y);
@@ -53,19 +50,21 @@ async function openHypochlorite(page: Page) {
   return locateAtoms(page);
 }
 
-// Without easing and inertia, every frame after a gesture is final.
 test.use({
+  deviceScaleFactor: 1,
+  // Without easing and inertia, every frame after a gesture is final.
   contextOptions: { reducedMotion: 'reduce' },
-  expectedConsoleError: /Reduced motion setting is enabled|CONTEXT_LOST_WEBGL/,
+  expectedConsoleMessage: /Reduced motion setting is enabled|CONTEXT_LOST_WEBGL/,
 });
 
 test('joins bonded atoms with a stick in both of their colours', async ({ page }) => {
   const { midpoint } = await openHypochlorite(page);
 
-  const pixels = await findPixels(page, pixel => measureDistance(pixel, midpoint) < 15);
+  const pixels = await readCanvasPixels(page.getByTestId('molecule-view'));
 
-  expect(pixels.filter(isRed).length).toBeGreaterThan(30);
-  expect(pixels.filter(isGreen).length).toBeGreaterThan(30);
+  const stickPixels = pixels.filter(pixel => measureDistance(pixel, midpoint) < 15);
+  expect(stickPixels.filter(isRed).length).toBeGreaterThan(30);
+  expect(stickPixels.filter(isGreen).length).toBeGreaterThan(30);
 });
 
 test('zooms with a pinch', async ({ page, touch }) => {
@@ -91,13 +90,14 @@ test('shows the Push arrow and its speed until the finger lifts', async ({ page,
   const { oxygen } = await openHypochlorite(page);
   await selectOption(page, 'Push');
   const isArrow = (pixel: Pixel) => isAccentBlue(pixel) && pixel.y > oxygen.y + 60;
+  const view = page.getByTestId('molecule-view');
 
   await touch.dragAndHold(oxygen, offsetPoint(oxygen, 0, 100));
   await expect(page.getByText('10 Å/ps')).toBeVisible();
-  await expect.poll(() => countPixels(page, isArrow)).toBeGreaterThan(100);
+  await expect.poll(() => countCanvasPixels(view, isArrow)).toBeGreaterThan(100);
 
   await touch.release();
-  await expect.poll(() => countPixels(page, isArrow)).toBe(0);
+  await expect.poll(() => countCanvasPixels(view, isArrow)).toBe(0);
 });
 
 test('draws the same view after the GL context is recreated', async ({ page, touch }) => {

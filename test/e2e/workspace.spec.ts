@@ -6,7 +6,7 @@ import { createSystem, extractStructure } from '@/src/chemistry/system';
 import type { Readout } from '@/src/store/workspace';
 import { buildSystem } from '@/test/support/chemistry';
 import { expect, openTab, test } from '@/test/support/e2e/fixtures';
-import { readCanvasPixels } from '@/test/support/e2e/pixels';
+import { countCanvasPixels } from '@/test/support/e2e/pixels';
 import { getCenter, offsetPoint } from '@/test/support/e2e/touch';
 import {
   expectAtomCount,
@@ -17,16 +17,11 @@ import {
   selectOption,
   selectSpeed,
   tapButton,
+  waitForSimulatedTime,
 } from '@/test/support/e2e/workspace';
 import { WATER } from '@/test/support/simulation';
 
 const CARBON_ATOM = buildSystem([['C', 0, 0, 0]]);
-
-async function waitForSimulatedTime(page: Page, timePs: number): Promise<void> {
-  await expect
-    .poll(async () => (await readReadout(page)).timePs, { intervals: [100], timeout: 60_000 })
-    .toBeGreaterThan(timePs);
-}
 
 /** Each readout holds the mean temperature since the previous one, so its duration is its weight. */
 function computeMeanTemperature(readouts: Readout[], startPs: number, endPs: number): number {
@@ -40,9 +35,11 @@ function computeMeanTemperature(readouts: Readout[], startPs: number, endPs: num
   return weightedSum / (endPs - startPs);
 }
 
-async function countOxygenPixels(page: Page): Promise<number> {
-  const pixels = await readCanvasPixels(page.getByTestId('molecule-view'));
-  return pixels.filter(({ red, green }) => red > green + 100).length;
+function countOxygenPixels(page: Page): Promise<number> {
+  return countCanvasPixels(
+    page.getByTestId('molecule-view'),
+    ({ red, green }) => red > green + 100
+  );
 }
 
 test('a tap adds one carbon atom at 0 K, and Undo removes it', async ({ page, touch }) => {

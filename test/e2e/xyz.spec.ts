@@ -21,7 +21,7 @@ H   0.757000 -0.469000  0.000000
 H  -0.757000 -0.469000  0.000000
 `;
 
-test.use({ colorScheme: 'dark' });
+test.use({ colorScheme: 'dark', deviceScaleFactor: 1 });
 
 async function typeXyz(page: Page, text: string): Promise<void> {
   await tapButton(page, 'XYZ');

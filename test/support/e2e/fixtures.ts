@@ -10,40 +10,41 @@ import { TouchInput } from './touch';
  */
 const PREVIEW_ONLY_WARNING = /^props\.pointerEvents is deprecated|GPU stall due to ReadPixels/;
 
-function collectProblems(page: Page): string[] {
-  const problems: string[] = [];
-  page.on('pageerror', error => problems.push(error.stack ?? error.message));
+/** Returns a list that receives each uncaught error, console error and console warning. */
+function collectErrorMessages(page: Page): string[] {
+  const messages: string[] = [];
+  page.on('pageerror', error => messages.push(error.stack ?? error.message));
   page.on('console', message => {
     if (
       ['error', 'warning'].includes(message.type()) &&
       !PREVIEW_ONLY_WARNING.test(message.text())
     ) {
-      problems.push(message.text());
+      messages.push(message.text());
     }
   });
-  return problems;
+  return messages;
 }
 
 interface Fixtures {
-  /** Matches the console errors that a test provokes. Set it with `test.use`. */
-  expectedConsoleError: RegExp | null;
+  /** Matches the console errors and warnings that a test causes. Set it with `test.use`. */
+  expectedConsoleMessage: RegExp | null;
   touch: TouchInput;
 }
 
 /** Fails on an uncaught error, a console error or warning, and a GL call that expo-gl lacks. */
 export const test = base.extend<Fixtures>({
-  expectedConsoleError: [null, { option: true }],
+  expectedConsoleMessage: [null, { option: true }],
 
-  page: async ({ page, expectedConsoleError }, provide) => {
-    const problems = collectProblems(page);
+  page: async ({ page, expectedConsoleMessage }, provide) => {
+    const messages = collectErrorMessages(page);
     await page.addInitScript({ path: path.join(__dirname, 'expoGlLimits.js') });
     // Left unconnected, a dev server's sockets cannot refresh the page during a test.
     await page.routeWebSocket(/\/(hot|message)\b/, () => {});
 
     await provide(page);
 
-    const unexpectedProblems = problems.filter(problem => !expectedConsoleError?.test(problem));
-    expect(unexpectedProblems, 'console errors and warnings').toEqual([]);
+    const unexpectedMessages = messages.filter(message => !expectedConsoleMessage?.test(message));
+    expect(unexpectedMessages, 'console errors and warnings').toEqual([]);
   },
 
   touch: async ({ page, context }, provide) => {

@@ -30,6 +30,13 @@ export async function readCanvasPixels(view: Locator): Promise<Pixel[]> {
   }));
 }
 
+export async function countCanvasPixels(
+  view: Locator,
+  predicate: (pixel: Pixel) => boolean
+): Promise<number> {
+  return (await readCanvasPixels(view)).filter(predicate).length;
+}
+
 export function computeCentroid(points: readonly Point[]): Point {
   return {
     x: points.reduce((sum, point) => sum + point.x, 0) / points.length,

@@ -2,6 +2,8 @@ import { expect, type Page } from '@playwright/test';
 
 import type { SystemState } from '@/src/chemistry/system';
 
+import { openTab } from './fixtures';
+
 /** In a browser, AsyncStorage keeps its values in localStorage under the same keys. */
 const LAST_SYSTEM_KEY = 'lastSystem';
 
@@ -38,6 +40,13 @@ export async function selectSpeed(page: Page, speed: 'Slow' | 'Normal' | 'Fast')
   await tapButton(page, 'Close');
 }
 
+export async function saveCurrentStructure(page: Page, name: string): Promise<void> {
+  await openTab(page, 'Saved');
+  await tapButton(page, 'Save current');
+  await page.getByRole('textbox', { name: 'Name' }).fill(name);
+  await tapButton(page, 'Save');
+}
+
 export async function expectAtomCount(page: Page, atomCount: number): Promise<void> {
   await expect(page.getByLabel(`3D view, ${atomCount} atom`)).toBeVisible();
 }
@@ -52,6 +61,13 @@ function parseReadout(text: string) {
 
 export async function readReadout(page: Page) {
   return parseReadout(await page.getByTestId('readout').innerText());
+}
+
+/** Waits until the readout's time exceeds `timePs`. */
+export async function waitForSimulatedTime(page: Page, timePs: number): Promise<void> {
+  await expect
+    .poll(async () => (await readReadout(page)).timePs, { intervals: [200] })
+    .toBeGreaterThan(timePs);
 }
 
 /** Collects every refresh of the readout from now on. Returns a function that lists them. */

@@ -33,7 +33,7 @@ export const AtomBall = memo(function AtomBall({
     <View style={[styles.ball, { width: size, height: size }]}>
       <Svg width={size} height={size} style={StyleSheet.absoluteFill}>
         <Defs>
-          <BallGradient id={gradientId} element={element} />
+          <BallGradient id={gradientId} element={element} isLabelled={showSymbol} />
         </Defs>
         <Circle
           cx={size / 2}

@@ -46,7 +46,7 @@ function estimateChipWidth(label: string): number {
 
 /**
  * Returns the leading species that fit in a row of `width` pt beside the overflow chip, products
- * last. The selected species is always among them.
+ * last. The selected species has the first claim to the width, and the leading product the second.
  */
 export function selectVisibleSpecies(
   speciesList: readonly Species[],
@@ -57,8 +57,12 @@ export function selectVisibleSpecies(
     list.reduce((sum, { label }) => sum + estimateChipWidth(label), 0);
   const maxWidth = sumWidths(speciesList) <= width ? width : width - estimateChipWidth('+00');
 
-  const fittingSpecies = selectedSpecies ? [selectedSpecies] : speciesList.slice(0, 1);
-  for (const species of speciesList.filter(other => other !== fittingSpecies[0])) {
+  const leadingProduct = speciesList.find(species => species.isProduct);
+  const candidates = [...new Set([selectedSpecies, leadingProduct, ...speciesList])].filter(
+    species => species !== undefined
+  );
+  const fittingSpecies = candidates.slice(0, 1);
+  for (const species of candidates.slice(1)) {
     if (sumWidths([...fittingSpecies, species]) > maxWidth) {
       break;
     }

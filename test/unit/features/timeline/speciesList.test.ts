@@ -48,6 +48,12 @@ describe('selectVisibleSpecies', () => {
     expect(selectVisibleSpecies(speciesList, 200, speciesList[3])).toContain(speciesList[3]);
   });
 
+  it('keeps the leading product visible, however little of it there is', () => {
+    const withProduct = listSpecies(ELEMENTS, MOLECULES, { H3N: 1, F: 3, ClH: 1 });
+
+    expect(listLabels(selectVisibleSpecies(withProduct, 200))).toEqual(['1 NH₃', '1 O']);
+  });
+
   it('puts products after the initial species', () => {
     const withProduct = listSpecies(ELEMENTS, MOLECULES, { ClH: 1, F: 3, O: 1 });
 

@@ -5,6 +5,8 @@ export const RADII = { button: 10, tile: 12, card: 16, chip: 16, sheet: 20, pill
 /** The smallest side of a touch target, in pt. */
 export const MIN_TOUCH_SIZE = 44;
 
+export const BUTTON_HEIGHT = 46;
+
 /** The widest that a list, sheet or toast grows in landscape and on tablets, in pt. */
 export const MAX_CONTENT_WIDTH = 640;
 

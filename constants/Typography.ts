@@ -21,3 +21,6 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 
 /** Upper bounds for the system's text size setting. A fixed area has little room to grow. */
 export const MAX_FONT_SCALE = { content: 2, fixedArea: 1.3, control: 1.15 } as const;
+
+/** In pt. A heading stops growing here, before a long word has to break on a small phone. */
+export const MAX_SCALED_FONT_SIZE = 32;

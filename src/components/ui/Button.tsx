@@ -1,7 +1,7 @@
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { ColorName } from '@/constants/Colors';
-import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/Layout';
+import { BUTTON_HEIGHT, RADII, SPACING } from '@/constants/Layout';
 import { useTheme } from '@/src/context/theme';
 
 import { Icon, type IconName } from './Icon';
@@ -16,8 +16,6 @@ const VARIANT_COLORS: Record<ButtonVariant, { fill: ColorName; content: ColorNam
   tinted: { fill: 'accentTint', content: 'accentText' },
   destructive: { fill: 'error', content: 'textOnFill' },
 };
-
-const SMALL_HEIGHT = 36;
 
 export interface ButtonProps {
   label: string;
@@ -42,7 +40,6 @@ export function Button({
   icon,
   trailingIcon,
   accessibilityLabel = label,
-  style,
   ...props
 }: ButtonProps) {
   const { colors } = useTheme();
@@ -50,36 +47,34 @@ export function Button({
   const isSmall = size === 'small';
 
   return (
-    <SpringPressable
-      accessibilityLabel={accessibilityLabel}
-      hitSlop={isSmall ? (MIN_TOUCH_SIZE - SMALL_HEIGHT) / 2 : 0}
-      style={[
-        styles.button,
-        styles[shape],
-        isSmall && styles.small,
-        { backgroundColor: colors[fill] },
-        style,
-      ]}
-      {...props}
-    >
-      {icon && <Icon name={icon} size={16} color={content} />}
-      <ControlText
-        adjustsFontSizeToFit
-        variant={isSmall ? 'label' : 'body'}
-        font="medium"
-        color={content}
-        style={styles.label}
+    <SpringPressable accessibilityLabel={accessibilityLabel} {...props}>
+      <View
+        style={[
+          styles.button,
+          styles[shape],
+          isSmall && styles.small,
+          { backgroundColor: colors[fill] },
+        ]}
       >
-        {label}
-      </ControlText>
-      {trailingIcon && <Icon name={trailingIcon} size={16} color={content} />}
+        {icon && <Icon name={icon} size={16} color={content} />}
+        <ControlText
+          adjustsFontSizeToFit
+          variant={isSmall ? 'label' : 'body'}
+          font="medium"
+          color={content}
+          style={styles.label}
+        >
+          {label}
+        </ControlText>
+        {trailingIcon && <Icon name={trailingIcon} size={16} color={content} />}
+      </View>
     </SpringPressable>
   );
 }
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: 46,
+    minHeight: BUTTON_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -87,6 +82,6 @@ const styles = StyleSheet.create({
   },
   rounded: { borderRadius: RADII.button, paddingHorizontal: SPACING.sm },
   pill: { borderRadius: RADII.pill, paddingHorizontal: SPACING.xl },
-  small: { minHeight: SMALL_HEIGHT, paddingHorizontal: 14 },
+  small: { minHeight: 36, paddingHorizontal: 14 },
   label: { flexShrink: 1 },
 });

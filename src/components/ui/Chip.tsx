@@ -1,7 +1,7 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/constants/Colors';
-import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/Layout';
+import { RADII, SPACING } from '@/constants/Layout';
 import { useTheme } from '@/src/context/theme';
 
 import { Icon, type IconName } from './Icon';
@@ -22,7 +22,6 @@ interface ChipProps {
   onPress?: () => void;
   accessibilityLabel?: string;
   testID?: string;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function Chip({
@@ -34,25 +33,21 @@ export function Chip({
   onPress,
   accessibilityLabel = label,
   testID,
-  style,
 }: ChipProps) {
   const { colors } = useTheme();
   const overlayStyle = useOverlayStyle();
   const contentColor = selected ? 'background' : color;
+  const containerProps = { accessibilityLabel, testID };
 
-  const containerProps = {
-    accessibilityLabel,
-    testID,
-    style: [
-      styles.chip,
-      { minHeight: HEIGHTS[variant] },
-      variant === 'overlay' ? overlayStyle : { backgroundColor: colors.field },
-      selected && { backgroundColor: colors.text },
-      style,
-    ],
-  };
-  const content = (
-    <>
+  const pill = (
+    <View
+      style={[
+        styles.pill,
+        { minHeight: HEIGHTS[variant] },
+        variant === 'overlay' ? overlayStyle : { backgroundColor: colors.field },
+        selected && { backgroundColor: colors.text },
+      ]}
+    >
       {icon && <Icon name={icon} size={14} color={contentColor} />}
       <ControlText
         adjustsFontSizeToFit
@@ -63,50 +58,39 @@ export function Chip({
       >
         {label}
       </ControlText>
-    </>
+    </View>
   );
 
   if (onPress === undefined) {
     return (
-      <View accessible {...containerProps}>
-        {content}
+      <View accessible style={styles.chip} {...containerProps}>
+        {pill}
       </View>
     );
   }
-  const verticalSlop = (MIN_TOUCH_SIZE - HEIGHTS[variant]) / 2;
   return (
     <SpringPressable
       aria-selected={selected}
-      hitSlop={{ top: verticalSlop, bottom: verticalSlop }}
       onPress={onPress}
+      style={styles.chip}
       {...containerProps}
     >
-      {variant === 'overlay' && <View collapsable={false} style={styles.touchTarget} />}
-      {content}
+      {pill}
     </SpringPressable>
   );
 }
 
 const styles = StyleSheet.create({
-  chip: {
-    minWidth: MIN_TOUCH_SIZE,
+  // On Android, gesture-handler passes a touch on to the 3D view unless it hits a view with a
+  // background drawable. `borderRadius` creates one; a transparent colour does not.
+  chip: { maxWidth: '100%', flexShrink: 1, borderRadius: RADII.chip },
+  pill: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.md,
-    borderRadius: RADII.chip,
+    borderRadius: RADII.pill,
   },
   label: { flexShrink: 1 },
-  // On Android, gesture-handler ignores `hitSlop` and passes a touch to the 3D view unless it hits
-  // a view with a background drawable. `borderRadius` creates one; a transparent colour does not.
-  touchTarget: {
-    position: 'absolute',
-    top: '50%',
-    left: 0,
-    right: 0,
-    height: MIN_TOUCH_SIZE,
-    marginTop: -MIN_TOUCH_SIZE / 2,
-    borderRadius: RADII.chip,
-  },
 });

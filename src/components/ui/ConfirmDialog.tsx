@@ -9,6 +9,7 @@ import { Button } from './Button';
 import { ModalLayer } from './ModalLayer';
 import { ModalWindow } from './ModalWindow';
 import { FixedTextArea, Text } from './Text';
+import { useScreenLayout } from './useScreenLayout';
 
 interface ConfirmDialogProps {
   isOpen: boolean;
@@ -18,7 +19,7 @@ interface ConfirmDialogProps {
   isDestructive?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
-  /** Shown above the buttons, such as a text field. */
+  /** A text field, shown above the buttons. */
   children?: ReactNode;
 }
 
@@ -33,6 +34,8 @@ export function ConfirmDialog({
   children,
 }: ConfirmDialogProps) {
   const { colors } = useTheme();
+  // Above a landscape keyboard there is room only for the title and a field.
+  const isMessageHidden = useScreenLayout().isPhoneLandscape && children !== undefined;
 
   if (!isOpen) {
     return null;
@@ -53,8 +56,10 @@ export function ConfirmDialog({
               <Text role="heading" variant="heading">
                 {title}
               </Text>
-              {message !== undefined && <Text color="textMuted">{message}</Text>}
-              {children}
+              {message !== undefined && !isMessageHidden && (
+                <Text color="textMuted">{message}</Text>
+              )}
+              {children && <View style={styles.field}>{children}</View>}
             </FixedTextArea>
             <View style={styles.actions}>
               <Button label="Cancel" variant="secondary" onPress={onCancel} style={styles.action} />
@@ -84,6 +89,7 @@ const styles = StyleSheet.create({
     boxShadow: SHADOWS.floating,
   },
   content: { gap: SPACING.sm, padding: 20 },
+  field: { marginTop: SPACING.xs },
   actions: { flexDirection: 'row', gap: SPACING.sm, marginTop: SPACING.md },
   action: { flex: 1 },
 });

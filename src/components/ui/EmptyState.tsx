@@ -7,11 +7,12 @@ import { useTheme } from '@/src/context/theme';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useScreenLayout } from './useScreenLayout';
 
 const EMBLEM_SIZE = 116;
 
 interface EmptyStateProps {
-  /** Leave it out where height is short. */
+  /** Leave it out where height is short. A phone in landscape never shows it. */
   icon?: IconName;
   title: string;
   message?: string;
@@ -21,10 +22,12 @@ interface EmptyStateProps {
 
 /** An empty or failed state with its next action. Only the button takes touches. */
 export function EmptyState({ icon, title, message, action, style }: EmptyStateProps) {
+  const { isPhoneLandscape } = useScreenLayout();
+
   return (
     <View style={[styles.container, style]}>
       <View style={styles.description}>
-        {icon && <Emblem icon={icon} />}
+        {icon && !isPhoneLandscape && <Emblem icon={icon} />}
         <Text variant="subheading" style={styles.text}>
           {title}
         </Text>

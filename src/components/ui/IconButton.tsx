@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import type { ColorName } from '@/constants/Colors';
-import { MIN_TOUCH_SIZE } from '@/constants/Layout';
+import { BUTTON_HEIGHT, MIN_TOUCH_SIZE, RADII } from '@/constants/Layout';
 import { useTheme } from '@/src/context/theme';
 
 import { Icon, type IconName } from './Icon';
@@ -11,7 +11,8 @@ import { useOverlayStyle } from './useOverlayStyle';
 interface IconButtonProps extends Omit<SpringPressableProps, 'children'> {
   icon: IconName;
   iconSize?: number;
-  variant?: 'plain' | 'overlay' | 'filled';
+  /** `secondary` matches the `Button` of that variant. */
+  variant?: 'plain' | 'overlay' | 'filled' | 'secondary';
   color?: ColorName;
 }
 
@@ -33,6 +34,7 @@ export function IconButton({
         styles.button,
         variant === 'overlay' && overlayStyle,
         variant === 'filled' && { backgroundColor: colors.primary },
+        variant === 'secondary' && [styles.square, { backgroundColor: colors.raised }],
         style,
       ]}
       {...props}
@@ -48,6 +50,6 @@ const styles = StyleSheet.create({
     height: MIN_TOUCH_SIZE,
     borderRadius: MIN_TOUCH_SIZE / 2,
     alignItems: 'center',
-    justifyContent: 'center',
   },
+  square: { width: BUTTON_HEIGHT, height: BUTTON_HEIGHT, borderRadius: RADII.button },
 });

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '@/constants/Layout';
 
 import { SheetPanel, type SheetProps } from './SheetPanel';
+import { FixedTextArea } from './Text';
 import { useAndroidBack } from './useAndroidBack';
 import { useSheetMotion } from './useSheetMotion';
 
@@ -45,7 +46,9 @@ function OpenInlineSheet({
 
   return (
     <SheetPanel motion={motion} style={[styles.sheet, sizeStyle]} {...props}>
-      <View style={styles.content}>{children}</View>
+      <View style={styles.content}>
+        <FixedTextArea>{children}</FixedTextArea>
+      </View>
     </SheetPanel>
   );
 }

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Circle, G, Line, Polyline, Text as SvgText } from 'react-native-svg';
 
 import { FONT_FAMILIES } from '@/constants/Typography';
@@ -22,7 +22,6 @@ export interface ChartSeries {
 interface LineChartProps {
   /** Keep its identity while only `cursorX` or `marker` changes, and the curves are not rebuilt. */
   series: readonly ChartSeries[];
-  height: number;
   accessibilityLabel: string;
   /** Defaults to the range of the points. */
   xRange?: NumericRange;
@@ -50,11 +49,11 @@ const X_AXIS_HEIGHT = 20;
 const PLOT_PADDING = 7;
 const MIN_X_TICK_SPACING = 56;
 const MIN_Y_TICK_SPACING = 17;
+const MAX_Y_TICK_COUNT = 8;
 
-/** Curves over shared axes with round ticks. It takes the width of its parent. */
+/** Curves over shared axes with round ticks. It fills the space that its parent leaves. */
 export function LineChart({
   series,
-  height,
   accessibilityLabel,
   xRange,
   xUnit,
@@ -66,7 +65,7 @@ export function LineChart({
   style,
 }: LineChartProps) {
   const { colors } = useTheme();
-  const [width, setWidth] = useState(0);
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const right = width - PLOT_PADDING;
   const bottom = height - (xUnit === undefined ? PLOT_PADDING : X_AXIS_HEIGHT);
 
@@ -91,7 +90,8 @@ export function LineChart({
     return { xDomain, yDomain, scaleX, scaleY, polylines };
   }, [series, xRange, minYSpan, baselineY, right, bottom]);
 
-  const yTicks = computeTicks(yDomain, (bottom - PLOT_PADDING) / MIN_Y_TICK_SPACING, signed);
+  const yTickCount = Math.min(MAX_Y_TICK_COUNT, (bottom - PLOT_PADDING) / MIN_Y_TICK_SPACING);
+  const yTicks = computeTicks(yDomain, yTickCount, signed);
   const xTicks =
     xUnit === undefined ? [] : computeTicks(xDomain, (right - Y_AXIS_WIDTH) / MIN_X_TICK_SPACING);
   const getHorizontalLine = (y: number) => ({ x1: Y_AXIS_WIDTH, x2: right, y1: y, y2: y });
@@ -101,11 +101,11 @@ export function LineChart({
       accessible
       accessibilityRole="image"
       accessibilityLabel={accessibilityLabel}
-      onLayout={event => setWidth(event.nativeEvent.layout.width)}
-      style={[{ height }, style]}
+      onLayout={event => setSize(event.nativeEvent.layout)}
+      style={[styles.chart, style]}
     >
       {width > 0 && (
-        <Svg width={width} height={height}>
+        <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
           <G fill={colors.textMuted} fontFamily={FONT_FAMILIES.mono} fontSize={LABEL_FONT_SIZE}>
             {yTicks.map(({ value, label }) => (
               <G key={label}>
@@ -152,3 +152,7 @@ export function LineChart({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  chart: { flexGrow: 1 },
+});

@@ -8,6 +8,7 @@ import { useTheme } from '@/src/context/theme';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 type NoticeTone = 'info' | 'success' | 'warning' | 'error';
 
@@ -22,14 +23,22 @@ interface NoticeProps {
   tone?: NoticeTone;
   title: string;
   message?: string;
-  action?: ButtonProps;
+  actions?: readonly ButtonProps[];
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Notice({ tone = 'info', title, message, action, children, style }: NoticeProps) {
+export function Notice({
+  tone = 'info',
+  title,
+  message,
+  actions = [],
+  children,
+  style,
+}: NoticeProps) {
   const { colors } = useTheme();
   const { icon, color, fill } = TONES[tone];
+  useAnnouncement(message === undefined ? title : `${title}. ${message}`);
 
   return (
     <View aria-live="polite" style={[styles.notice, { backgroundColor: colors[fill] }, style]}>
@@ -44,7 +53,13 @@ export function Notice({ tone = 'info', title, message, action, children, style 
           </Text>
         )}
         {children}
-        {action && <Button variant="secondary" size="small" style={styles.action} {...action} />}
+        {actions.length > 0 && (
+          <View style={styles.actions}>
+            {actions.map(action => (
+              <Button key={action.label} variant="secondary" size="small" {...action} />
+            ))}
+          </View>
+        )}
       </View>
     </View>
   );
@@ -53,5 +68,5 @@ export function Notice({ tone = 'info', title, message, action, children, style 
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: 10, padding: SPACING.md, borderRadius: RADII.tile },
   body: { flex: 1, gap: SPACING.xxs },
-  action: { alignSelf: 'flex-start', marginTop: 6 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
 });

@@ -2,14 +2,15 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, Text as NativeText, useWindowDimensions } from 'react-native';
 
 import { READOUT_GRADIENTS } from '@/constants/Colors';
-import { MAX_CONTENT_WIDTH, RADII } from '@/constants/Layout';
+import { RADII } from '@/constants/Layout';
 import { FONT_FAMILIES } from '@/constants/Typography';
 import { useTheme } from '@/src/context/theme';
 
 import { ControlText } from './Text';
 
-/** Windows narrower than this, in pt, get a smaller font. */
+/** The font is smaller below the first of these window widths in pt, and larger from the second. */
 const NARROW_WINDOW_WIDTH = 390;
+const WIDE_WINDOW_WIDTH = 700;
 
 interface ReadoutPillProps {
   /** `null` while the energy is unknown. */
@@ -22,7 +23,7 @@ function selectFontSize(windowWidth: number): number {
   if (windowWidth < NARROW_WINDOW_WIDTH) {
     return 11;
   }
-  return windowWidth < MAX_CONTENT_WIDTH ? 12 : 16;
+  return windowWidth < WIDE_WINDOW_WIDTH ? 12 : 16;
 }
 
 function formatEnergy(energyEv: number): string {
@@ -43,7 +44,7 @@ export function ReadoutPill({ energyEv, timePs, temperatureK }: ReadoutPillProps
       colors={READOUT_GRADIENTS[scheme]}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 0 }}
-      style={styles.pill}
+      style={[styles.pill, { paddingHorizontal: fontSize }]}
     >
       <ControlText
         testID="readout"
@@ -68,7 +69,6 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     height: 34,
     justifyContent: 'center',
-    paddingHorizontal: 10,
     borderRadius: RADII.sheet,
   },
   text: { letterSpacing: -0.6 },

@@ -5,6 +5,7 @@ import { SPACING } from '@/constants/Layout';
 
 import { ModalLayer } from './ModalLayer';
 import { SheetPanel, type SheetProps } from './SheetPanel';
+import { FixedTextArea } from './Text';
 import { useAndroidBack } from './useAndroidBack';
 import { useSheetMotion } from './useSheetMotion';
 
@@ -21,7 +22,9 @@ export function RouteSheet({ onClose, children, ...props }: SheetProps) {
       scrimStyle={motion.scrimStyle}
     >
       <SheetPanel motion={motion} style={styles.panel} {...props}>
-        <View style={[styles.content, { paddingBottom }]}>{children}</View>
+        <View style={[styles.content, { paddingBottom }]}>
+          <FixedTextArea>{children}</FixedTextArea>
+        </View>
       </SheetPanel>
     </ModalLayer>
   );

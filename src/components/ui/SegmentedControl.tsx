@@ -1,6 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/Layout';
+import { RADII, SPACING } from '@/constants/Layout';
 import { useTheme } from '@/src/context/theme';
 
 import { SpringPressable } from './SpringPressable';
@@ -39,10 +39,10 @@ export function SegmentedControl<Value extends string | number>({
             accessibilityRole="radio"
             accessibilityLabel={option.label}
             aria-checked={isSelected}
-            hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && { backgroundColor: colors.card }]}
+            style={styles.segment}
           >
+            {isSelected && <View style={[styles.selection, { backgroundColor: colors.card }]} />}
             <ControlText
               adjustsFontSizeToFit
               variant="label"
@@ -58,13 +58,14 @@ export function SegmentedControl<Value extends string | number>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', padding: TRACK_PADDING, borderRadius: RADII.tile },
-  segment: {
-    flex: 1,
-    minHeight: MIN_TOUCH_SIZE - 2 * TRACK_PADDING,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: SPACING.xs,
+  track: { flexDirection: 'row', paddingHorizontal: TRACK_PADDING, borderRadius: RADII.tile },
+  segment: { flex: 1, alignItems: 'center', paddingHorizontal: SPACING.xs },
+  selection: {
+    position: 'absolute',
+    top: TRACK_PADDING,
+    bottom: TRACK_PADDING,
+    left: 0,
+    right: 0,
     borderRadius: RADII.tile - TRACK_PADDING,
   },
 });

@@ -62,7 +62,12 @@ export function SheetPanel({
         <View collapsable={false}>
           <View style={[styles.handle, { backgroundColor: colors.switchTrack }]} />
           <View style={styles.header}>
-            <ControlText role="heading" variant="heading" style={styles.title}>
+            <ControlText
+              role="heading"
+              variant="heading"
+              numberOfLines={headerAccessory ? 1 : 2}
+              style={styles.title}
+            >
               {title}
             </ControlText>
             {headerAccessory}

@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
-import { DISABLED_OPACITY } from '@/constants/Layout';
+import { DISABLED_OPACITY, MIN_TOUCH_SIZE } from '@/constants/Layout';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -26,7 +26,10 @@ export interface SpringPressableProps extends Omit<
   children?: ReactNode;
 }
 
-/** The base of every control: it springs to `pressedScale` and gives a selection haptic. */
+/**
+ * The base of every control. It is at least MIN_TOUCH_SIZE on each side, springs to `pressedScale`
+ * and gives a selection haptic. A control that looks smaller draws itself in a child.
+ */
 export function SpringPressable({
   onPress,
   pressedScale = 0.95,
@@ -49,12 +52,13 @@ export function SpringPressable({
       onPress={handlePress}
       onPressIn={() => scale.set(withSpring(pressedScale, PRESS_SPRING))}
       onPressOut={() => scale.set(withSpring(1, PRESS_SPRING))}
-      style={[disabled && styles.disabled, style, scaleStyle]}
+      style={[styles.touchTarget, disabled && styles.disabled, style, scaleStyle]}
       {...props}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  touchTarget: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   disabled: { opacity: DISABLED_OPACITY },
 });

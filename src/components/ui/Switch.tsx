@@ -1,8 +1,7 @@
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { SHADOWS } from '@/constants/Colors';
-import { MIN_TOUCH_SIZE } from '@/constants/Layout';
 import { useTheme } from '@/src/context/theme';
 
 import { SpringPressable } from './SpringPressable';
@@ -18,10 +17,9 @@ interface SwitchProps {
   onChange: (value: boolean) => void;
   accessibilityLabel: string;
   disabled?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function Switch({ value, onChange, style, ...props }: SwitchProps) {
+export function Switch({ value, onChange, ...props }: SwitchProps) {
   const { colors } = useTheme();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 160 }) }],
@@ -31,12 +29,12 @@ export function Switch({ value, onChange, style, ...props }: SwitchProps) {
     <SpringPressable
       accessibilityRole="switch"
       aria-checked={value}
-      hitSlop={(MIN_TOUCH_SIZE - TRACK_HEIGHT) / 2}
       onPress={() => onChange(!value)}
-      style={[styles.track, { backgroundColor: value ? colors.accent : colors.switchTrack }, style]}
       {...props}
     >
-      <Animated.View style={[styles.thumb, { backgroundColor: colors.thumb }, thumbStyle]} />
+      <View style={[styles.track, { backgroundColor: value ? colors.accent : colors.switchTrack }]}>
+        <Animated.View style={[styles.thumb, { backgroundColor: colors.thumb }, thumbStyle]} />
+      </View>
     </SpringPressable>
   );
 }

@@ -5,6 +5,7 @@ import type { ColorName } from '@/constants/Colors';
 import {
   FONT_FAMILIES,
   MAX_FONT_SCALE,
+  MAX_SCALED_FONT_SIZE,
   TEXT_STYLES,
   type FontName,
   type TextVariant,
@@ -31,7 +32,7 @@ export function Text({ variant = 'body', color = 'text', font, style, ...props }
   const { lineHeight, ...fontStyle } = TEXT_STYLES[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={maxFontScale}
+      maxFontSizeMultiplier={Math.min(maxFontScale, MAX_SCALED_FONT_SIZE / fontStyle.fontSize)}
       style={[
         fontStyle,
         // iOS shrinks text to 4 pt when rounding leaves its frame lower than a fixed line height.

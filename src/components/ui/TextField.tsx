@@ -6,6 +6,7 @@ import { useTheme } from '@/src/context/theme';
 
 import { Text } from './Text';
 import { TextInput, type TextInputProps } from './TextInput';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   label: string;
@@ -31,6 +32,7 @@ export function TextField({
 }: TextFieldProps) {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
 
   return (
     <View style={[styles.field, style]}>
@@ -54,7 +56,7 @@ export function TextField({
         {...props}
       />
       {Boolean(error) && (
-        <Text role="alert" variant="label" color="errorText">
+        <Text role="alert" aria-live="polite" variant="label" color="errorText">
           {error}
         </Text>
       )}

@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   message: { flex: 1 },
-  action: { justifyContent: 'center', paddingLeft: SPACING.xs, paddingRight: SPACING.lg },
+  action: { paddingLeft: SPACING.xs, paddingRight: SPACING.lg },
 });

@@ -7,7 +7,9 @@ import { create } from 'zustand';
 import { SPACING } from '@/constants/Layout';
 import { useToastStore } from '@/src/store/toast';
 
+import { FixedTextArea } from './Text';
 import { ToastBanner } from './ToastBanner';
+import { useScreenLayout } from './useScreenLayout';
 
 /** In pt above the safe area: clears the tab bar or a row of footer buttons. */
 const BOTTOM_OFFSET = 72;
@@ -25,10 +27,12 @@ interface ToastHostProps {
 export function ToastHost({ hostId, style }: ToastHostProps) {
   const toast = useToastStore(state => state.toast);
   const isTopmost = useHostStore(({ hostIds }) => hostIds.at(-1) === hostId);
-  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  const isBottomEdgeFree = useScreenLayout().isPhoneLandscape && hostId === undefined;
+  const bottom = useSafeAreaInsets().bottom + (isBottomEdgeFree ? SPACING.sm : BOTTOM_OFFSET);
+
   return (
     <View style={[styles.host, { bottom }, style]}>
-      {isTopmost && toast && <ToastBanner toast={toast} />}
+      <FixedTextArea>{isTopmost && toast && <ToastBanner toast={toast} />}</FixedTextArea>
     </View>
   );
 }

@@ -66,14 +66,24 @@ export function ExampleCard({ example, guidedStepCount, onSelect }: ExampleCardP
         <FactsStrip facts={facts} />
       </SpringPressable>
       {guidedStepCount !== undefined && (
-        <Button
-          label="Step by step"
-          accessibilityLabel={`Step by step: ${title}`}
-          shape="pill"
-          trailingIcon="arrow-right"
-          onPress={() => router.navigate(`/reaction/${id}`)}
-          style={styles.button}
-        />
+        <View style={styles.actions}>
+          <Button
+            label="Load"
+            accessibilityLabel={`Open ${title} in the Workspace`}
+            variant="tinted"
+            shape="pill"
+            onPress={() => onSelect(example)}
+            style={styles.loadButton}
+          />
+          <Button
+            label="Step by step"
+            accessibilityLabel={`Step by step: ${title}`}
+            shape="pill"
+            trailingIcon="arrow-right"
+            onPress={() => router.navigate(`/reaction/${id}`)}
+            style={styles.guideButton}
+          />
+        </View>
       )}
     </Card>
   );
@@ -90,9 +100,11 @@ function selectLastFact(example: Example, guidedStepCount?: number): Fact {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0, marginBottom: SPACING.md },
-  content: { gap: SPACING.md, padding: SPACING.lg },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  card: { flexGrow: 1, padding: 0 },
+  content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg },
+  summary: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 14 },
   texts: { flex: 1 },
-  button: { marginHorizontal: SPACING.lg, marginTop: -SPACING.xs, marginBottom: SPACING.lg },
+  actions: { flexDirection: 'row', gap: SPACING.sm, margin: SPACING.lg, marginTop: -SPACING.xs },
+  loadButton: { flex: 3 },
+  guideButton: { flex: 5 },
 });

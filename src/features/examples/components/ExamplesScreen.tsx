@@ -1,12 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { CardList } from '@/src/components/ui/CardList';
 import { EmptyState } from '@/src/components/ui/EmptyState';
 import { ScreenHeader } from '@/src/components/ui/ScreenHeader';
 import { SearchField } from '@/src/components/ui/SearchField';
-import { useListPadding } from '@/src/components/ui/useListPadding';
 
 import { EXAMPLES } from '../catalog';
 import type { Example, ExampleGroup } from '../example';
@@ -25,7 +24,6 @@ export function ExamplesScreen({ guidedStepCounts }: ExamplesScreenProps) {
   const [query, setQuery] = useState('');
   const [group, setGroup] = useState<ExampleGroup | null>(null);
   const { requestReplace, replaceDialog } = useReplaceConfirmation();
-  const padding = useListPadding();
 
   function openExample(example: Example) {
     loadExample(example);
@@ -45,28 +43,22 @@ export function ExamplesScreen({ guidedStepCounts }: ExamplesScreenProps) {
   return (
     <View style={styles.screen}>
       <ScreenHeader title="Examples" />
-      <FlashList
-        data={searchExamples(EXAMPLES, query, group)}
-        keyExtractor={example => example.id}
-        renderItem={({ item }) => (
+      <CardList
+        items={searchExamples(EXAMPLES, query, group)}
+        renderCard={example => (
           <ExampleCard
-            example={item}
-            guidedStepCount={guidedStepCounts[item.id]}
+            example={example}
+            guidedStepCount={guidedStepCounts[example.id]}
             onSelect={selectExample}
           />
         )}
-        contentContainerStyle={padding}
-        automaticallyAdjustKeyboardInsets
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={
+        header={
           <>
             <SearchField value={query} onChangeText={setQuery} placeholder="Search examples" />
             <GroupFilter value={group} onChange={setGroup} />
           </>
         }
-        ListEmptyComponent={
+        emptyState={
           <EmptyState
             icon="search"
             title={group === null ? 'No examples found' : `No examples found in ${group}`}

@@ -34,5 +34,5 @@ export function GroupFilter({ value, onChange }: GroupFilterProps) {
 
 const styles = StyleSheet.create({
   row: { marginHorizontal: -SPACING.lg },
-  chips: { gap: 6, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  chips: { gap: 6, paddingHorizontal: SPACING.lg, paddingTop: 7, paddingBottom: 1 },
 });

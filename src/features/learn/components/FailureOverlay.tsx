@@ -1,7 +1,8 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { EmptyState } from '@/src/components/ui/EmptyState';
+import { ScrollingEmptyState } from '@/src/components/ui/EmptyState';
+import { useAnnouncement } from '@/src/components/ui/useAnnouncement';
 import { useTheme } from '@/src/context/theme';
 
 const STREAM_FAILURE = {
@@ -24,22 +25,21 @@ interface FailureOverlayProps {
 export function FailureOverlay({ isStreamed, onRetry }: FailureOverlayProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const failure = isStreamed ? STREAM_FAILURE : FILE_FAILURE;
+  useAnnouncement(failure.title);
 
   return (
-    <ScrollView
+    <View
       aria-live="polite"
-      alwaysBounceVertical={false}
-      style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}
-      contentContainerStyle={[styles.content, { paddingLeft: insets.left }]}
+      style={[
+        StyleSheet.absoluteFill,
+        { backgroundColor: colors.background, paddingLeft: insets.left },
+      ]}
     >
-      <EmptyState
-        {...(isStreamed ? STREAM_FAILURE : FILE_FAILURE)}
+      <ScrollingEmptyState
+        {...failure}
         action={{ label: 'Retry', icon: 'refresh-cw', onPress: onRetry }}
       />
-    </ScrollView>
+    </View>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
-});

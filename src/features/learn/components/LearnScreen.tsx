@@ -3,26 +3,34 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/Layout';
 import { ScreenHeader } from '@/src/components/ui/ScreenHeader';
 import { Text } from '@/src/components/ui/Text';
-import { useListPadding } from '@/src/components/ui/useListPadding';
+import { CELL_PADDING, useListLayout } from '@/src/components/ui/useListLayout';
 
-import { TUTORIALS, WALKTHROUGHS } from '../catalog';
+import { TUTORIALS, WALKTHROUGHS, type TutorialVideo } from '../catalog';
 import { FeaturedVideoCard } from './FeaturedVideoCard';
 import { VideoRow } from './VideoRow';
 
 const [FIRST_TUTORIAL, ...OTHER_TUTORIALS] = TUTORIALS;
 
 export function LearnScreen() {
-  const padding = useListPadding();
+  const { columnCount, padding } = useListLayout();
+
+  function renderCell(video: TutorialVideo) {
+    return (
+      <View key={video.id} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+        <VideoRow video={video} />
+      </View>
+    );
+  }
 
   return (
     <View style={styles.screen}>
       <ScreenHeader title="Learn" />
-      <ScrollView contentContainerStyle={[styles.list, padding]}>
-        <FeaturedVideoCard video={FIRST_TUTORIAL} />
-        {OTHER_TUTORIALS.map(video => (
-          <VideoRow key={video.id} video={video} />
-        ))}
-        <View style={styles.sectionHeader}>
+      <ScrollView contentContainerStyle={padding}>
+        <View style={styles.cell}>
+          <FeaturedVideoCard video={FIRST_TUTORIAL} />
+        </View>
+        <View style={styles.grid}>{OTHER_TUTORIALS.map(renderCell)}</View>
+        <View style={[styles.cell, styles.sectionHeader]}>
           <Text role="heading" variant="heading">
             Classic reactions
           </Text>
@@ -30,9 +38,7 @@ export function LearnScreen() {
             Longer walk-throughs that need a connection.
           </Text>
         </View>
-        {WALKTHROUGHS.map(video => (
-          <VideoRow key={video.id} video={video} />
-        ))}
+        <View style={styles.grid}>{WALKTHROUGHS.map(renderCell)}</View>
       </ScrollView>
     </View>
   );
@@ -40,6 +46,7 @@ export function LearnScreen() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  list: { gap: SPACING.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  cell: { padding: CELL_PADDING },
   sectionHeader: { marginTop: SPACING.md },
 });

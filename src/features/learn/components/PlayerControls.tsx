@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { MIN_TOUCH_SIZE, SPACING } from '@/constants/Layout';
+import { SPACING } from '@/constants/Layout';
 import { IconButton } from '@/src/components/ui/IconButton';
 import { Slider } from '@/src/components/ui/Slider';
-import { SpringPressable } from '@/src/components/ui/SpringPressable';
+import { SpeedButton } from '@/src/components/ui/SpeedButton';
 import { ControlText } from '@/src/components/ui/Text';
 
 import type { PlaybackController } from '../PlaybackController';
@@ -51,16 +51,12 @@ export function PlayerControls({ playback, durationSec, onEnterFullScreen }: Pla
           {formatClockTime(durationSec)}
         </ControlText>
       </View>
-      <SpringPressable
-        accessibilityLabel={`Video speed ${playbackRate}×`}
+      <SpeedButton
+        label="Video speed"
+        speed={playbackRate}
         disabled={isDisabled}
         onPress={() => playback.cyclePlaybackRate()}
-        style={styles.speedButton}
-      >
-        <ControlText variant="label" font="medium">
-          {playbackRate}×
-        </ControlText>
-      </SpringPressable>
+      />
       <IconButton
         icon="maximize"
         accessibilityLabel="Full screen"
@@ -87,10 +83,4 @@ const styles = StyleSheet.create({
     marginLeft: 10,
   },
   slider: { flex: 1 },
-  speedButton: {
-    minWidth: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
 });

@@ -27,6 +27,6 @@ export function VideoRow({ video }: { video: TutorialVideo }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 14, padding: SPACING.md },
+  card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 14, padding: SPACING.md },
   texts: { flex: 1 },
 });

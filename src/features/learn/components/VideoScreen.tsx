@@ -6,7 +6,7 @@ import { SPACING } from '@/constants/Layout';
 import { Button } from '@/src/components/ui/Button';
 import { IconButton } from '@/src/components/ui/IconButton';
 import { ScreenHeader } from '@/src/components/ui/ScreenHeader';
-import { ControlText } from '@/src/components/ui/Text';
+import { ControlText, FixedTextArea } from '@/src/components/ui/Text';
 import { useReplaceConfirmation } from '@/src/features/examples/hooks/useReplaceConfirmation';
 import { loadSystem } from '@/src/store/history';
 import { setPreferences } from '@/src/store/preferences';
@@ -55,14 +55,16 @@ export function VideoScreen({ video }: { video: TutorialVideo }) {
           />
         }
       />
-      <Player
-        key={attempt.index}
-        video={video}
-        startSec={attempt.startSec}
-        isCovered={!isFocused || replaceDialog !== null}
-        onRetry={startSec => setAttempt({ index: attempt.index + 1, startSec })}
-        onTry={handleTry}
-      />
+      <FixedTextArea>
+        <Player
+          key={attempt.index}
+          video={video}
+          startSec={attempt.startSec}
+          isCovered={!isFocused || replaceDialog !== null}
+          onRetry={startSec => setAttempt({ index: attempt.index + 1, startSec })}
+          onTry={handleTry}
+        />
+      </FixedTextArea>
       {replaceDialog}
     </View>
   );

@@ -53,7 +53,7 @@ export function VideoSurface({ video, playback, viewRef }: VideoSurfaceProps) {
           style={styles.video}
         />
         {status === 'loading' && (
-          <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+          <View style={[StyleSheet.absoluteFill, styles.overlay, styles.poster]}>
             <StructureThumbnail structure={video.poster.structure} width={150} height={120} />
             <Spinner />
           </View>
@@ -105,6 +105,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: THEME_COLORS.dark.scrim,
   },
+  poster: { backgroundColor: THEME_COLORS.dark.chrome },
   spinner: {
     gap: SPACING.sm,
     padding: SPACING.md,

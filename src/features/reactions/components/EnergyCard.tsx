@@ -19,11 +19,10 @@ interface EnergyCardProps {
   energiesEv: readonly number[];
   /** Of the whole reaction. */
   durationPs: number;
-  chartHeight: number;
 }
 
 /** The model's potential energy so far, without the restraints, relative to the reactants. */
-export function EnergyCard({ energiesEv, durationPs, chartHeight }: EnergyCardProps) {
+export function EnergyCard({ energiesEv, durationPs }: EnergyCardProps) {
   const { colors } = useTheme();
   const unit = usePreferencesStore(state => state.energyUnit);
   const points = computeEnergyCurve(energiesEv).map(({ timePs, energyEv }) => ({
@@ -46,7 +45,6 @@ export function EnergyCard({ energiesEv, durationPs, chartHeight }: EnergyCardPr
       <LineChart
         accessibilityLabel={`Potential energy curve, now at ${energyText}`}
         series={[{ id: 'potential', color: colors.accent, points }]}
-        height={chartHeight}
         xRange={{ min: 0, max: durationPs }}
         minYSpan={convertEnergy(MIN_ENERGY_SPAN_EV, unit)}
         marker={marker}
@@ -59,8 +57,14 @@ export function EnergyCard({ energiesEv, durationPs, chartHeight }: EnergyCardPr
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: SPACING.sm, paddingBottom: SPACING.xs, borderRadius: RADII.tile },
+  card: {
+    flexGrow: 1,
+    maxHeight: 280,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xs,
+    borderRadius: RADII.tile,
+  },
   header: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.md },
   title: { flex: 1 },
-  chart: { marginRight: SPACING.xs },
+  chart: { minHeight: 54, marginRight: SPACING.xs },
 });

@@ -28,7 +28,7 @@ interface ReactionSceneProps {
 export function ReactionScene({ player, onOpenInWorkspace }: ReactionSceneProps) {
   const { stepIndex, status, speed, reactionState } = useStore(player.store);
   const showLabels = usePreferencesStore(state => state.showLabels);
-  const { hasSidePanel } = useScreenLayout();
+  const { hasSidePanel, isPhoneLandscape } = useScreenLayout();
   const insets = useSafeAreaInsets();
   const { example, steps } = player.reaction;
   const markedBonds = steps[stepIndex].changes
@@ -65,7 +65,8 @@ export function ReactionScene({ player, onOpenInWorkspace }: ReactionSceneProps)
           <Chip
             variant="overlay"
             icon="clock"
-            label="Slow motion"
+            label={isPhoneLandscape ? 'Slow' : 'Slow motion'}
+            accessibilityLabel="Slow motion"
             selected={speed === 'slow'}
             onPress={() => player.setSpeed(speed === 'slow' ? 'normal' : 'slow')}
           />
@@ -74,7 +75,6 @@ export function ReactionScene({ player, onOpenInWorkspace }: ReactionSceneProps)
             icon="hexagon"
             label="Open in Workspace"
             onPress={onOpenInWorkspace}
-            style={styles.longAction}
           />
         </View>
       </View>
@@ -91,13 +91,10 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xxs,
     pointerEvents: 'box-none',
   },
-  // The padding keeps the chips' enlarged touch areas inside this row.
   actions: {
     flexDirection: 'row',
     justifyContent: 'space-between',
-    gap: SPACING.sm,
-    paddingVertical: SPACING.sm,
+    gap: SPACING.xs,
     pointerEvents: 'box-none',
   },
-  longAction: { flexShrink: 1 },
 });

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/Layout';
-import { ControlText, Text } from '@/src/components/ui/Text';
+import { ControlText, FixedTextArea, Text } from '@/src/components/ui/Text';
+import { useAnnouncement } from '@/src/components/ui/useAnnouncement';
 import { useScreenLayout } from '@/src/components/ui/useScreenLayout';
 import { useTheme } from '@/src/context/theme';
 
@@ -13,8 +14,9 @@ import { StepList } from './StepList';
 
 /** In pt. The height is fixed, so that a longer caption scrolls and never resizes the 3D view. */
 const PANEL_HEIGHTS = { regular: 294, short: 268 };
-const CHART_HEIGHTS = { regular: 70, short: 54 };
-const SIDE_PANEL_CHART_HEIGHTS = { regular: 160, short: 88 };
+
+/** Holds a caption of three lines, so that the curve keeps its size from step to step. */
+const MIN_TEXT_HEIGHTS = { regular: 116, short: 108 };
 
 interface StepPanelProps {
   reaction: GuidedReaction;
@@ -30,9 +32,16 @@ export function StepPanel({ reaction, stepIndex, energiesEv, children }: StepPan
   const { hasSidePanel, sidePanelWidth, isShort } = useScreenLayout();
   const insets = useSafeAreaInsets();
   const { example, steps } = reaction;
+  const { title, caption } = steps[stepIndex];
   const isTablet = hasSidePanel && !isShort;
   const size = isShort ? 'short' : 'regular';
   const paddingBottom = Math.max(insets.bottom, SPACING.md);
+
+  const scrollRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [stepIndex]);
+  useAnnouncement(`${title}. ${caption}`);
 
   return (
     <View
@@ -43,22 +52,24 @@ export function StepPanel({ reaction, stepIndex, energiesEv, children }: StepPan
           : [styles.bottomPanel, { height: PANEL_HEIGHTS[size] + paddingBottom }],
       ]}
     >
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        <View aria-live="polite" style={isTablet ? styles.tabletTexts : styles.texts}>
-          <ControlText variant="label" color="textMuted">
-            {`${example.title} · Step ${stepIndex + 1} of ${steps.length}`}
-          </ControlText>
-          <Text role="heading" variant={isShort ? 'subheading' : 'heading'} font="bold">
-            {steps[stepIndex].title}
-          </Text>
-          <Text variant={isShort ? 'label' : 'body'}>{steps[stepIndex].caption}</Text>
-        </View>
-        <EnergyCard
-          energiesEv={energiesEv}
-          durationPs={computeDurationPs(steps)}
-          chartHeight={(hasSidePanel ? SIDE_PANEL_CHART_HEIGHTS : CHART_HEIGHTS)[size]}
-        />
-        {isTablet && <StepList steps={steps} currentIndex={stepIndex} />}
+      <ScrollView
+        ref={scrollRef}
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.content, isTablet && styles.tabletContent]}
+      >
+        <FixedTextArea>
+          <View aria-live="polite" style={[styles.texts, { minHeight: MIN_TEXT_HEIGHTS[size] }]}>
+            <ControlText variant="label" color="textMuted">
+              {`${example.title} · Step ${stepIndex + 1} of ${steps.length}`}
+            </ControlText>
+            <Text role="heading" variant={isShort ? 'subheading' : 'heading'} font="bold">
+              {title}
+            </Text>
+            <Text variant={isShort ? 'label' : 'body'}>{caption}</Text>
+          </View>
+          <EnergyCard energiesEv={energiesEv} durationPs={computeDurationPs(steps)} />
+          {isTablet && <StepList steps={steps} currentIndex={stepIndex} />}
+        </FixedTextArea>
       </ScrollView>
       {children}
     </View>
@@ -69,6 +80,6 @@ const styles = StyleSheet.create({
   bottomPanel: { borderTopWidth: StyleSheet.hairlineWidth },
   sidePanel: { borderLeftWidth: StyleSheet.hairlineWidth },
   content: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
-  texts: { flexGrow: 1, gap: SPACING.xxs },
-  tabletTexts: { minHeight: 150, gap: SPACING.xs, paddingTop: SPACING.sm },
+  tabletContent: { gap: SPACING.xl, paddingTop: SPACING.lg, paddingBottom: SPACING.lg },
+  texts: { gap: SPACING.xxs },
 });

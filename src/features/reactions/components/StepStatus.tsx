@@ -61,7 +61,7 @@ export function StepStatus({ player }: { player: ReactionPlayer }) {
   const maxForce = Math.max(...changes.map(change => change.maxForce));
   return (
     <View style={styles.bonds}>
-      <ControlText adjustsFontSizeToFit variant="caption" color="textMuted">
+      <ControlText numberOfLines={2} variant="caption" color="textMuted">
         {engineStatus.state === 'starting'
           ? 'Starting the simulation…'
           : `Guided: springs of up to ${maxForce} eV/Å steer reacting bonds`}

@@ -1,7 +1,6 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/constants/Layout';
 import { ConfirmDialog } from '@/src/components/ui/ConfirmDialog';
 import { DialogTextField } from '@/src/components/ui/DialogTextField';
 import { Text } from '@/src/components/ui/Text';
@@ -55,7 +54,7 @@ export function NameDialog({ initialName = '', onSubmit, onClose, ...texts }: Na
 
   return (
     <ConfirmDialog isOpen onConfirm={submitName} onCancel={onClose} {...texts}>
-      <View style={styles.field}>
+      <View>
         <DialogTextField
           label="Name"
           value={name}
@@ -80,6 +79,5 @@ export function NameDialog({ initialName = '', onSubmit, onClose, ...texts }: Na
 }
 
 const styles = StyleSheet.create({
-  field: { marginTop: SPACING.xs },
   counter: { position: 'absolute', top: 0, right: 0 },
 });

@@ -34,9 +34,7 @@ export const SavedCard = memo(function SavedCard({ saved, now, onOpenMenu }: Sav
       >
         <SavedTile saved={saved} size={TILE_SIZE} />
         <View style={styles.texts}>
-          <Text font="bold" numberOfLines={2}>
-            {saved.name}
-          </Text>
+          <Text font="bold">{saved.name}</Text>
           <Text variant="label" color="textMuted">
             {atomCount} · {date}
           </Text>
@@ -53,7 +51,7 @@ export const SavedCard = memo(function SavedCard({ saved, now, onOpenMenu }: Sav
 });
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: 0, marginBottom: SPACING.md },
+  card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', padding: 0 },
   summary: {
     flex: 1,
     flexDirection: 'row',

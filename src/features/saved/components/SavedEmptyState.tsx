@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScrollingEmptyState } from '@/src/components/ui/EmptyState';
 import { useWorkspaceStore } from '@/src/store/workspace';
 
 export function SavedEmptyState({ onSave }: { onSave: () => void }) {
   const hasAtoms = useWorkspaceStore(state => state.system.atoms.length > 0);
+  const insets = useSafeAreaInsets();
 
   return (
     <ScrollingEmptyState
@@ -20,6 +22,7 @@ export function SavedEmptyState({ onSave }: { onSave: () => void }) {
               onPress: () => router.navigate('/'),
             }
       }
+      style={{ marginLeft: insets.left, marginRight: insets.right }}
     />
   );
 }

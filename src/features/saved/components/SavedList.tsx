@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { SPACING } from '@/constants/Layout';
+import { CardList } from '@/src/components/ui/CardList';
 import { EmptyState } from '@/src/components/ui/EmptyState';
 import { SearchField } from '@/src/components/ui/SearchField';
-import { useListPadding } from '@/src/components/ui/useListPadding';
+import { CELL_PADDING } from '@/src/components/ui/useListLayout';
 import type { SavedStructure } from '@/src/storage/savedStructures';
 
 import { useFocusDate } from '../hooks/useFocusDate';
@@ -21,29 +20,26 @@ interface SavedListProps {
 
 export function SavedList({ structures, onOpenMenu }: SavedListProps) {
   const [query, setQuery] = useState('');
-  const padding = useListPadding();
   const now = useFocusDate();
   const searchText = query.trim().toLowerCase();
   const matches = structures.filter(saved => saved.name.toLowerCase().includes(searchText));
   const isSearchable = structures.length >= MIN_SEARCHABLE_COUNT || query !== '';
 
   return (
-    <FlashList
-      data={matches}
-      keyExtractor={saved => saved.id}
-      renderItem={({ item }) => <SavedCard saved={item} now={now} onOpenMenu={onOpenMenu} />}
-      contentContainerStyle={padding}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={
+    <CardList
+      items={matches}
+      renderCard={saved => <SavedCard saved={saved} now={now} onOpenMenu={onOpenMenu} />}
+      header={
         isSearchable ? (
-          <View style={styles.search}>
-            <SearchField value={query} onChangeText={setQuery} placeholder="Search saved" />
-          </View>
+          <SearchField
+            value={query}
+            onChangeText={setQuery}
+            placeholder="Search saved"
+            style={styles.search}
+          />
         ) : null
       }
-      ListEmptyComponent={
+      emptyState={
         <EmptyState
           icon="search"
           title="No saved structure has that name"
@@ -55,5 +51,5 @@ export function SavedList({ structures, onOpenMenu }: SavedListProps) {
 }
 
 const styles = StyleSheet.create({
-  search: { marginBottom: SPACING.md },
+  search: { marginBottom: CELL_PADDING },
 });

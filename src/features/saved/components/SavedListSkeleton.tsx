@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { RADII, SPACING } from '@/constants/Layout';
 import { Card } from '@/src/components/ui/Card';
 import { TILE_SIZE } from '@/src/components/ui/Tile';
-import { useListPadding } from '@/src/components/ui/useListPadding';
+import { CELL_PADDING, useListLayout } from '@/src/components/ui/useListLayout';
 import { useTheme } from '@/src/context/theme';
 
 const ROW_OPACITIES = [1, 0.6, 0.3];
 
 export function SavedListSkeleton() {
   const fill = { backgroundColor: useTheme().colors.inset };
-  const padding = useListPadding();
+  const { padding } = useListLayout();
 
   return (
     <View accessible role="progressbar" aria-label="Loading saved structures" style={padding}>
@@ -28,7 +28,7 @@ export function SavedListSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: 14, padding: SPACING.md, marginBottom: SPACING.md },
+  card: { flexDirection: 'row', gap: 14, padding: SPACING.md, margin: CELL_PADDING },
   tile: { width: TILE_SIZE, height: TILE_SIZE, borderRadius: RADII.tile },
   lines: { flex: 1, justifyContent: 'center', gap: SPACING.sm },
   title: { width: '60%', height: 14, borderRadius: 7 },

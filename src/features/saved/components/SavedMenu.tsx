@@ -18,7 +18,7 @@ import { deleteStructure, renameStructure } from '../savedStore';
 import { NameDialog } from './NameDialog';
 import { SavedTile } from './SavedTile';
 
-const PREVIEW_SIZE = 96;
+const PREVIEW_SIZE = 72;
 
 interface SavedMenuProps {
   saved: SavedStructure;

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/src/components/ui/Button';
 import { ScreenHeader } from '@/src/components/ui/ScreenHeader';
+import { FixedTextArea } from '@/src/components/ui/Text';
 import type { SavedStructure } from '@/src/storage/savedStructures';
 import { showToast } from '@/src/store/toast';
 import { getSystem } from '@/src/store/workspace';
@@ -47,7 +48,9 @@ export function SavedScreen() {
           />
         }
       />
-      <StorageNotice />
+      <FixedTextArea>
+        <StorageNotice />
+      </FixedTextArea>
       {isLoading && <SavedListSkeleton />}
       {!isLoading && structures.length === 0 && <SavedEmptyState onSave={openSaveDialog} />}
       {structures.length > 0 && (

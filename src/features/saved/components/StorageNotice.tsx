@@ -1,13 +1,17 @@
 import { Notice } from '@/src/components/ui/Notice';
-import { useListPadding } from '@/src/components/ui/useListPadding';
+import { CELL_PADDING, useListLayout } from '@/src/components/ui/useListLayout';
 
 import { restoreSavedStructures, retryWrite, useSavedStore } from '../savedStore';
 
 /** Stays above the list for as long as the list and the device's storage disagree. */
 export function StorageNotice() {
   const { status, hasUnwrittenChanges } = useSavedStore();
-  const { paddingHorizontal, paddingVertical } = useListPadding();
-  const margins = { marginHorizontal: paddingHorizontal, marginTop: paddingVertical };
+  const { padding } = useListLayout();
+  const margins = {
+    marginTop: padding.paddingTop + CELL_PADDING,
+    marginLeft: padding.paddingLeft + CELL_PADDING,
+    marginRight: padding.paddingRight + CELL_PADDING,
+  };
 
   if (status === 'unreadable') {
     return (
@@ -15,7 +19,7 @@ export function StorageNotice() {
         tone="error"
         title="Storage is unavailable"
         message="Anything that you saved earlier is still on this device."
-        action={{ label: 'Retry', icon: 'refresh-cw', onPress: restoreSavedStructures }}
+        actions={[{ label: 'Retry', icon: 'refresh-cw', onPress: restoreSavedStructures }]}
         style={margins}
       />
     );
@@ -26,7 +30,7 @@ export function StorageNotice() {
         tone="warning"
         title="Your latest changes aren’t stored yet"
         message="They last until you close Bondfire. Free some space on this device, then retry."
-        action={{ label: 'Retry', icon: 'refresh-cw', onPress: retryWrite }}
+        actions={[{ label: 'Retry', icon: 'refresh-cw', onPress: retryWrite }]}
         style={margins}
       />
     );

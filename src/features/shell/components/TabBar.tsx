@@ -1,29 +1,26 @@
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { use } from 'react';
-import {
-  Animated,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type LayoutChangeEvent,
-} from 'react-native';
+import { Animated, StyleSheet, type LayoutChangeEvent } from 'react-native';
 
-import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, SPACING } from '@/constants/Layout';
-import { Icon } from '@/src/components/ui/Icon';
-import { SpringPressable } from '@/src/components/ui/SpringPressable';
-import { ControlText } from '@/src/components/ui/Text';
+import { useScreenLayout } from '@/src/components/ui/useScreenLayout';
 import { useTheme } from '@/src/context/theme';
 
-import { TABS, type Tab } from '../tabs';
+import { TABS } from '../tabs';
+import { TabButton } from './TabButton';
 
+/** In pt, without the safe area. */
+export const TAB_RAIL_WIDTH = 72;
+
+/** The tabs under the screen, or over its left edge on a phone in landscape. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const { colors } = useTheme();
+  const { hasSidePanel, isPhoneLandscape } = useScreenLayout();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   const focusedRoute = state.routes[state.index];
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     // A hidden bar measures 0, but the screen that hides it still reserves its height.
-    if (layout.height > 0) {
+    if (layout.height > 0 && !isPhoneLandscape) {
       reportHeight?.(layout.height);
     }
   }
@@ -33,9 +30,11 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
       role="tablist"
       onLayout={handleLayout}
       style={[
-        styles.bar,
         { backgroundColor: colors.chrome, borderColor: colors.border },
-        { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+        { paddingBottom: insets.bottom, paddingLeft: insets.left },
+        isPhoneLandscape
+          ? [styles.rail, { width: insets.left + TAB_RAIL_WIDTH, paddingTop: insets.top }]
+          : [styles.bar, { paddingRight: insets.right }],
         descriptors[focusedRoute.key].options.tabBarStyle,
       ]}
     >
@@ -44,6 +43,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
           key={tab.name}
           tab={tab}
           isSelected={focusedRoute.name === tab.name}
+          isLabelBesideIcon={hasSidePanel && !isPhoneLandscape}
           onPress={() => navigation.navigate(tab.name)}
         />
       ))}
@@ -51,56 +51,13 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
   );
 }
 
-interface TabButtonProps {
-  tab: Tab;
-  isSelected: boolean;
-  onPress: () => void;
-}
-
-function TabButton({ tab, isSelected, onPress }: TabButtonProps) {
-  const { colors } = useTheme();
-  const isLabelBesideIcon = useWindowDimensions().width >= MAX_CONTENT_WIDTH;
-
-  return (
-    <SpringPressable
-      accessibilityRole="tab"
-      accessibilityLabel={tab.title}
-      aria-selected={isSelected}
-      onPress={onPress}
-      style={[styles.button, isLabelBesideIcon ? styles.rowButton : styles.columnButton]}
-    >
-      <View style={[styles.icon, isSelected && { backgroundColor: colors.activeTab }]}>
-        <Icon name={tab.icon} color={isSelected ? 'textOnFill' : 'textMuted'} />
-      </View>
-      <ControlText
-        adjustsFontSizeToFit
-        variant="caption"
-        color={isSelected ? 'text' : 'textMuted'}
-        style={!isLabelBesideIcon && styles.columnLabel}
-      >
-        {tab.title}
-      </ControlText>
-    </SpringPressable>
-  );
-}
-
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', justifyContent: 'center', borderTopWidth: StyleSheet.hairlineWidth },
-  button: {
-    flex: 1,
-    maxWidth: 160,
-    minHeight: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
+  rail: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    borderRightWidth: StyleSheet.hairlineWidth,
   },
-  columnButton: { paddingTop: 5, paddingBottom: 4, gap: 2 },
-  rowButton: { flexDirection: 'row', gap: 6 },
-  icon: {
-    width: 44,
-    height: 30,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: SPACING.sm,
-  },
-  columnLabel: { fontSize: 11 },
 });

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, SPACING } from '@/constants/Layout';
+import { SPACING } from '@/constants/Layout';
 import { formatChartValue } from '@/src/components/ui/chartScale';
 import { Icon } from '@/src/components/ui/Icon';
 import { SpringPressable } from '@/src/components/ui/SpringPressable';
@@ -61,6 +61,6 @@ export function EnergyCurves({ snapshot }: { snapshot: RecordingSnapshot }) {
 }
 
 const styles = StyleSheet.create({
-  unitButton: { minHeight: MIN_TOUCH_SIZE, alignItems: 'flex-end', justifyContent: 'center' },
+  unitButton: { alignItems: 'flex-end' },
   unit: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

@@ -77,7 +77,7 @@ const EventRow = memo(function EventRow({
   return (
     <ListRow
       title={event.equation}
-      subtitle={isReplayable ? undefined : 'Too long ago to replay'}
+      subtitle={isReplayable ? describeExchange(event) : 'Too long ago to replay'}
       detail={formatTime(event.step)}
       isAccented={isCurrent}
       onPress={isReplayable ? () => replayEvent(recording, event) : undefined}
@@ -85,6 +85,12 @@ const EventRow = memo(function EventRow({
     />
   );
 });
+
+/** Explains an equation whose sides are equal, such as `H₂ + H → H₂ + H`. */
+function describeExchange({ equation }: LoggedEvent): string | undefined {
+  const [reactants, products] = equation.split(' → ');
+  return reactants === products ? 'Atoms swapped partners' : undefined;
+}
 
 function NoEventsState() {
   return (

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/constants/Colors';
@@ -42,7 +42,6 @@ export function RecordingChart({
 }: RecordingChartProps) {
   const { recording } = snapshot;
   const { colors } = useTheme();
-  const [height, setHeight] = useState(0);
   const cursorStep = usePlaybackStore(selectReadoutStep);
   const track = usePlaybackStore(state => state.track) ?? createRunTrack(recording);
   const frame = track.getFrame(cursorStep ?? track.lastStep);
@@ -63,17 +62,13 @@ export function RecordingChart({
 
   return (
     <>
-      <View onLayout={event => setHeight(event.nativeEvent.layout.height)} style={styles.chart}>
-        <LineChart
-          {...chartProps}
-          series={series}
-          height={height}
-          xRange={xRange}
-          xUnit="ps"
-          cursorX={cursorStep === null ? undefined : convertStepsToPs(cursorStep)}
-          style={StyleSheet.absoluteFill}
-        />
-      </View>
+      <LineChart
+        {...chartProps}
+        series={series}
+        xRange={xRange}
+        xUnit="ps"
+        cursorX={cursorStep === null ? undefined : convertStepsToPs(cursorStep)}
+      />
       <View style={styles.legend}>
         {curves.map(({ label, lineColor, labelColor, getValue }) => (
           <View accessible key={label} style={styles.entry}>
@@ -93,7 +88,6 @@ export function RecordingChart({
 }
 
 const styles = StyleSheet.create({
-  chart: { flex: 1 },
   legend: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center' },
   entry: { flex: 1, flexDirection: 'row', gap: SPACING.xs },
   entryTexts: { flexShrink: 1 },

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, SPACING } from '@/constants/Layout';
+import { SPACING } from '@/constants/Layout';
 import { formatChartValue } from '@/src/components/ui/chartScale';
 import { IconButton } from '@/src/components/ui/IconButton';
 import { Slider } from '@/src/components/ui/Slider';
-import { SpringPressable } from '@/src/components/ui/SpringPressable';
+import { SpeedButton } from '@/src/components/ui/SpeedButton';
 import { ControlText } from '@/src/components/ui/Text';
 
 import {
@@ -47,15 +47,7 @@ export function Scrubber({ snapshot: { recording, runTrack } }: { snapshot: Reco
         style={styles.slider}
       />
       {event && <TimeOffset stepCount={lastStep - event.step} />}
-      <SpringPressable
-        accessibilityLabel={`Playback speed ${speed}×`}
-        onPress={cycleSpeed}
-        style={styles.speedButton}
-      >
-        <ControlText variant="label" font="medium">
-          {speed}×
-        </ControlText>
-      </SpringPressable>
+      <SpeedButton label="Playback speed" speed={speed} onPress={cycleSpeed} />
     </View>
   );
 }
@@ -73,11 +65,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   slider: { flex: 1 },
   timeOffset: { marginHorizontal: SPACING.xs },
-  speedButton: {
-    minWidth: MIN_TOUCH_SIZE,
-    marginLeft: SPACING.xs,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
 });

@@ -1,16 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { SPACING } from '@/constants/Layout';
 import { MAX_FONT_SCALE } from '@/constants/Typography';
-import { BottomSheet } from '@/src/components/ui/BottomSheet';
 import { Chip } from '@/src/components/ui/Chip';
-import { ListRow } from '@/src/components/ui/ListRow';
-import { ControlText, Text } from '@/src/components/ui/Text';
 
 import { useDisplayedSpecies } from '../hooks/useDisplayedSpecies';
 import { useSpeciesHighlight } from '../hooks/useSpeciesHighlight';
 import { selectVisibleSpecies } from '../speciesList';
+import { SpeciesSheet } from './SpeciesSheet';
 
 /** The row's width in pt on a small phone, assumed until it has been measured. */
 const INITIAL_WIDTH = 280;
@@ -49,45 +46,24 @@ export function SpeciesChips({ children }: { children?: ReactNode }) {
         />
       )}
       {children}
-      <BottomSheet isOpen={isListOpen} onClose={() => setIsListOpen(false)} title="Species">
-        <View style={styles.list}>
-          <Text variant="label" color="textMuted">
-            Tap one to highlight its molecules.
-          </Text>
-          {speciesList.map(species => (
-            <ListRow
-              key={species.formula}
-              title={species.label}
-              isAccented={species === selectedSpecies}
-              trailing={
-                species.isProduct && (
-                  <ControlText variant="label" font="medium" color="cyanText">
-                    New
-                  </ControlText>
-                )
-              }
-              onPress={() => {
-                toggleSpecies(species);
-                setIsListOpen(false);
-              }}
-            />
-          ))}
-        </View>
-      </BottomSheet>
+      {isListOpen && (
+        <SpeciesSheet
+          speciesList={speciesList}
+          selectedSpecies={selectedSpecies}
+          onSelect={toggleSpecies}
+          onClose={() => setIsListOpen(false)}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: {
-    alignSelf: 'stretch',
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: 6,
-    // A chip's enlarged touch area works only within its parent.
-    paddingVertical: SPACING.sm,
-    marginVertical: -SPACING.sm,
+    alignItems: 'center',
+    columnGap: 6,
     pointerEvents: 'box-none',
   },
-  list: { gap: SPACING.sm },
 });

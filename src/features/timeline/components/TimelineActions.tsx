@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/Layout';
+import { BUTTON_HEIGHT, SPACING } from '@/constants/Layout';
 import { Button, type ButtonProps } from '@/src/components/ui/Button';
 import { IconButton } from '@/src/components/ui/IconButton';
 import { useTheme } from '@/src/context/theme';
@@ -22,43 +22,41 @@ export function TimelineActions({ snapshot: { recording } }: { snapshot: Recordi
   const isAtStart = usePlaybackStore(state => state.step === state.track?.firstStep);
   const isAtEnd = usePlaybackStore(state => !state.track || state.step === state.track.lastStep);
   const { isSharing, shareTrajectory } = useTrajectorySharing(recording);
-  const squareStyle = [styles.square, { backgroundColor: colors.raised }];
 
   return (
     <View style={styles.row}>
       <IconButton
         icon="chevron-left"
+        variant="secondary"
         accessibilityLabel="Previous frame"
         disabled={isAtStart}
         onPress={() => moveByFrames(recording, -1)}
-        style={squareStyle}
       />
       <IconButton
         icon="chevron-right"
+        variant="secondary"
         accessibilityLabel="Next frame"
         disabled={isAtEnd}
         onPress={() => moveByFrames(recording, 1)}
-        style={squareStyle}
       />
       <Button
         {...getMainAction(recording, track, runStatus)}
         disabled={isEngineUnavailable && !track?.event}
-        size="small"
         style={styles.mainAction}
       />
       {isSharing ? (
         <ActivityIndicator
           accessibilityLabel="Preparing the trajectory"
           color={colors.accent}
-          style={squareStyle}
+          style={styles.spinner}
         />
       ) : (
         <IconButton
           icon="share"
           iconSize={18}
+          variant="secondary"
           accessibilityLabel="Share trajectory"
           onPress={shareTrajectory}
-          style={squareStyle}
         />
       )}
     </View>
@@ -80,6 +78,6 @@ function getMainAction(recording: Recording, track: Track | null, status: RunSta
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
-  square: { width: MIN_TOUCH_SIZE, borderRadius: RADII.button },
-  mainAction: { flex: 1, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 0 },
+  spinner: { width: BUTTON_HEIGHT },
+  mainAction: { flex: 1 },
 });

@@ -46,6 +46,6 @@ export function TimelineContent({ snapshot, tab, isCompact }: TimelineContentPro
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  curves: { height: 156 },
+  curves: { height: '40%', minHeight: 156, maxHeight: 320 },
   events: { flex: 1, marginTop: SPACING.md },
 });

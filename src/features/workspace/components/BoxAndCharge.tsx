@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/Layout';
+import { RADII, SPACING } from '@/constants/Layout';
 import { formatCharge } from '@/src/chemistry/labels';
 import { CHARGE_RANGE } from '@/src/chemistry/limits';
 import { SpringPressable } from '@/src/components/ui/SpringPressable';
@@ -70,7 +70,7 @@ function TileLabel({ children }: { children: string }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginBottom: 6 },
+  row: { flexDirection: 'row', gap: SPACING.sm, marginBottom: 6 },
   tile: {
     flexGrow: 1,
     flexShrink: 1,
@@ -83,9 +83,7 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1, marginRight: SPACING.xs },
   lengthButton: {
     minWidth: 52,
-    height: MIN_TOUCH_SIZE,
     alignItems: 'flex-end',
-    justifyContent: 'center',
     paddingLeft: SPACING.xs,
     paddingRight: SPACING.md,
   },

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/Layout';
 import { isChargeQualitative, isOpenShell } from '@/src/chemistry/electrons';
-import { Icon } from '@/src/components/ui/Icon';
 import { ControlText } from '@/src/components/ui/Text';
+import { useAnnouncement } from '@/src/components/ui/useAnnouncement';
 import { useTheme } from '@/src/context/theme';
 import { useWorkspaceStore } from '@/src/store/workspace';
 
@@ -21,11 +21,11 @@ export function ChargeNotices() {
 
 function NoticeBadge({ label }: { label: string }) {
   const { colors } = useTheme();
+  useAnnouncement(label);
 
   return (
     <View aria-live="polite" style={[styles.badge, { backgroundColor: colors.warningTint }]}>
-      <Icon name="info" size={12} color="warningText" />
-      <ControlText numberOfLines={2} variant="caption" color="warningText" style={styles.label}>
+      <ControlText numberOfLines={2} variant="caption" color="warningText">
         {label}
       </ControlText>
     </View>
@@ -34,14 +34,9 @@ function NoticeBadge({ label }: { label: string }) {
 
 const styles = StyleSheet.create({
   badge: {
-    alignSelf: 'flex-start',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
+    flexShrink: 1,
     paddingHorizontal: SPACING.sm,
     paddingVertical: 3,
     borderRadius: RADII.tile,
-    pointerEvents: 'none',
   },
-  label: { flexShrink: 1 },
 });

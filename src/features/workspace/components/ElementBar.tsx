@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '@/constants/Layout';
 import { MOLECULE_TEMPLATES } from '@/src/chemistry/editing';
@@ -13,22 +13,33 @@ import type { PaletteItem } from '../tools';
 import { SectionLabel } from './SectionLabel';
 
 const ITEM_SIZE = 40;
+/** With the selection ring. */
+const BUTTON_SIZE = ITEM_SIZE + 8;
 
 export interface PaletteProps {
   selectedItem: PaletteItem;
   onSelectItem: (item: PaletteItem) => void;
 }
 
+/** Returns the gap at which the bar's edge cuts a ball in half, which shows that it scrolls. */
+function computeButtonGap(barWidth: number): number {
+  const wholeButtonsWidth = barWidth - SPACING.sm - BUTTON_SIZE / 2;
+  const buttonCount = Math.floor(wholeButtonsWidth / BUTTON_SIZE);
+  return buttonCount > 0 ? wholeButtonsWidth / buttonCount - BUTTON_SIZE : 0;
+}
+
 /** The 14 elements and then the molecule templates, in one scrolling row. */
 export function ElementBar(props: PaletteProps) {
   const { colors } = useTheme();
+  const [width, setWidth] = useState(useWindowDimensions().width);
 
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
       style={styles.bar}
-      contentContainerStyle={styles.barContent}
+      contentContainerStyle={[styles.barContent, { gap: computeButtonGap(width) }]}
     >
       <ElementButtons {...props} />
       <View style={[styles.divider, { backgroundColor: colors.switchTrack }]} />
@@ -99,7 +110,7 @@ function PaletteButton({ item, name, selectedItem, onSelectItem, children }: Pal
 const styles = StyleSheet.create({
   // The row scrolls under its parent's gutters.
   bar: { flexGrow: 0, marginHorizontal: -SPACING.md },
-  barContent: { alignItems: 'center', gap: 1, paddingHorizontal: SPACING.sm },
+  barContent: { alignItems: 'center', paddingHorizontal: SPACING.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 3, marginHorizontal: -SPACING.xs },
   divider: { width: 1, height: 28, marginHorizontal: 6 },
   button: { padding: 2, borderWidth: 2, borderRadius: ITEM_SIZE },

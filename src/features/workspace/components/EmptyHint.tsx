@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MIN_TOUCH_SIZE } from '@/constants/Layout';
 import { MAX_FONT_SCALE } from '@/constants/Typography';
 import { EmptyState } from '@/src/components/ui/EmptyState';
+import { useScreenLayout } from '@/src/components/ui/useScreenLayout';
 import { useWorkspaceStore } from '@/src/store/workspace';
 
 /** Below this height in pt, the hint drops its icon and moves beside the history rail. */
@@ -14,7 +15,8 @@ export function EmptyHint({ bottomInset }: { bottomInset: number }) {
   const isEmpty = useWorkspaceStore(state => state.isRestored && state.system.atoms.length === 0);
   const [height, setHeight] = useState(Infinity);
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.fixedArea);
-  const isCompact = height < MIN_REGULAR_HEIGHT * fontScale;
+  const { isPhoneLandscape } = useScreenLayout();
+  const isCompact = isPhoneLandscape || height < MIN_REGULAR_HEIGHT * fontScale;
   if (!isEmpty) {
     return null;
   }
@@ -32,7 +34,7 @@ export function EmptyHint({ bottomInset }: { bottomInset: number }) {
           trailingIcon: 'arrow-right',
           onPress: () => router.navigate('/examples'),
         }}
-        style={isCompact && styles.besideRail}
+        style={isPhoneLandscape ? styles.narrow : isCompact && styles.besideRail}
       />
     </View>
   );
@@ -40,5 +42,6 @@ export function EmptyHint({ bottomInset }: { bottomInset: number }) {
 
 const styles = StyleSheet.create({
   area: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
+  narrow: { paddingVertical: 0, paddingHorizontal: '8%' },
   besideRail: { marginRight: MIN_TOUCH_SIZE },
 });

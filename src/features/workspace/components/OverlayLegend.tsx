@@ -24,5 +24,5 @@ export function OverlayLegend() {
 }
 
 const styles = StyleSheet.create({
-  legend: { width: 220 },
+  legend: { width: 220, maxWidth: '100%' },
 });

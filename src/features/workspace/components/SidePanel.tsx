@@ -16,8 +16,9 @@ import { ViewOptions } from './ViewOptions';
 /** The toolbar and the dock's controls beside the 3D view, in landscape and on tablets. */
 export function SidePanel({ toolbar, ...paletteProps }: PaletteProps & { toolbar: ReactNode }) {
   const { colors } = useTheme();
-  const { isShort, isTall, sidePanelWidth } = useScreenLayout();
+  const { isPhoneLandscape, isShort, isTall, sidePanelWidth } = useScreenLayout();
   const insets = useSafeAreaInsets();
+  const paddingBottom = Math.max(isPhoneLandscape ? insets.bottom : 0, SPACING.sm);
 
   return (
     <View
@@ -31,7 +32,7 @@ export function SidePanel({ toolbar, ...paletteProps }: PaletteProps & { toolbar
         alwaysBounceVertical={false}
         // Otherwise this view captures the first tap inside the box length dialog.
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, isPhoneLandscape && styles.spreadContent]}
       >
         <View style={styles.toolbar}>{toolbar}</View>
         {isShort ? (
@@ -51,7 +52,7 @@ export function SidePanel({ toolbar, ...paletteProps }: PaletteProps & { toolbar
           </>
         )}
       </ScrollView>
-      <View style={styles.actions}>
+      <View style={[styles.content, { paddingBottom }]}>
         <RunActions />
       </View>
     </View>
@@ -61,6 +62,6 @@ export function SidePanel({ toolbar, ...paletteProps }: PaletteProps & { toolbar
 const styles = StyleSheet.create({
   panel: { flex: 1, borderLeftWidth: StyleSheet.hairlineWidth },
   content: { paddingHorizontal: SPACING.md },
-  toolbar: { paddingVertical: SPACING.sm },
-  actions: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
+  spreadContent: { flexGrow: 1, justifyContent: 'space-between' },
+  toolbar: { paddingTop: SPACING.sm, paddingBottom: SPACING.xxs },
 });

@@ -36,7 +36,7 @@ export function ToolHint({ tool }: { tool: Tool }) {
   }
   return (
     <Animated.View entering={FadeIn.duration(150)} style={[styles.hint, overlayStyle]}>
-      <ControlText adjustsFontSizeToFit variant="caption" color="textMuted">
+      <ControlText numberOfLines={2} variant="caption" color="textMuted" style={styles.text}>
         {TOOL_HINTS[tool]}
       </ControlText>
     </Animated.View>
@@ -50,4 +50,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.chip,
     pointerEvents: 'none',
   },
+  text: { textAlign: 'center' },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/constants/Layout';
+import { RADII, SPACING } from '@/constants/Layout';
 import { Icon, type IconName } from '@/src/components/ui/Icon';
 import { IconButton } from '@/src/components/ui/IconButton';
 import { SpringPressable } from '@/src/components/ui/SpringPressable';
@@ -49,12 +49,14 @@ export function Toolbar({ tool: selectedTool, onSelectTool, onOpenSheet }: Toolb
               key={tool}
               accessibilityRole="radio"
               accessibilityLabel={name}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={label}
               aria-checked={isSelected}
               onPress={() => onSelectTool(tool)}
               style={[styles.tool, isSelected && { backgroundColor: colors.primary }]}
             >
               <Icon name={icon} size={18} color={color} />
-              <ControlText adjustsFontSizeToFit variant="caption" color={color}>
+              <ControlText allowFontScaling={false} variant="caption" color={color}>
                 {label}
               </ControlText>
             </SpringPressable>
@@ -84,9 +86,7 @@ const styles = StyleSheet.create({
   tools: { flex: 1, flexDirection: 'row', padding: 3, borderRadius: RADII.card },
   tool: {
     flex: 1,
-    minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
-    justifyContent: 'center',
     paddingTop: SPACING.xxs,
     borderRadius: RADII.tile,
   },

@@ -1,7 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { SPACING } from '@/constants/Layout';
-import { Button } from '@/src/components/ui/Button';
+import { RADII } from '@/constants/Layout';
 import { Notice } from '@/src/components/ui/Notice';
 import { useEngineClient } from '@/src/context/engine';
 import { describeUnavailableCause } from '@/src/engine/engineStatus';
@@ -16,19 +15,20 @@ export function UnavailableNotice({ cause, onHide }: UnavailableNoticeProps) {
   const client = useEngineClient();
 
   return (
-    <Notice
-      tone="warning"
-      title="Simulation unavailable"
-      message={`${describeUnavailableCause(cause)} You can still edit and save.`}
-    >
-      <View style={styles.actions}>
-        <Button label="Retry" icon="refresh-cw" size="small" onPress={() => client.retry()} />
-        <Button label="Hide" variant="secondary" size="small" onPress={onHide} />
-      </View>
-    </Notice>
+    <ScrollView alwaysBounceVertical={false} style={styles.scrollArea}>
+      <Notice
+        tone="warning"
+        title="Simulation unavailable"
+        message={`${describeUnavailableCause(cause)} You can still edit and save.`}
+        actions={[
+          { label: 'Retry', variant: 'primary', onPress: () => client.retry() },
+          { label: 'Hide', onPress: onHide },
+        ]}
+      />
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: SPACING.sm, paddingVertical: SPACING.xs },
+  scrollArea: { flexGrow: 0, borderRadius: RADII.tile },
 });

@@ -2,30 +2,25 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/Layout';
-import { Chip } from '@/src/components/ui/Chip';
-import { Notice } from '@/src/components/ui/Notice';
+import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@/constants/Layout';
 import { FixedTextArea } from '@/src/components/ui/Text';
 import { LocalToastHost } from '@/src/components/ui/ToastHost';
+import { useOverlayStyle } from '@/src/components/ui/useOverlayStyle';
+import { useScreenLayout } from '@/src/components/ui/useScreenLayout';
 import { useEngineStatus } from '@/src/context/useEngineStatus';
-import { SpeciesChips } from '@/src/features/timeline/components/SpeciesChips';
-import { useWorkspaceStore } from '@/src/store/workspace';
 
-import type { SheetName } from '../hooks/useSheets';
 import type { Tool } from '../tools';
-import { ChargeNotices } from './ChargeNotices';
 import { EmptyHint } from './EmptyHint';
-import { HistoryRail } from './HistoryRail';
-import { MeasurementChip } from './MeasurementChip';
+import { HistoryButtons } from './HistoryButtons';
 import { OverlayLegend } from './OverlayLegend';
-import { StatusLine } from './StatusLine';
+import { SystemSummary } from './SystemSummary';
 import { ToolHint } from './ToolHint';
 import { UnavailableNotice } from './UnavailableNotice';
 
 interface ViewOverlayProps {
   tool: Tool;
   measuredAtoms: readonly number[];
-  activeSheet: SheetName | null;
+  isSheetOpen: boolean;
   /** The height in pt that the toolbar, the legend or a sheet covers. */
   bottomInset: number;
   toolbar: ReactNode;
@@ -35,54 +30,40 @@ interface ViewOverlayProps {
 export function ViewOverlay({
   tool,
   measuredAtoms,
-  activeSheet,
+  isSheetOpen,
   bottomInset,
   toolbar,
 }: ViewOverlayProps) {
+  const overlayStyle = useOverlayStyle();
+  const { isPhoneLandscape } = useScreenLayout();
   const insets = useSafeAreaInsets();
   const engineStatus = useEngineStatus();
-  const errorMessage = useWorkspaceStore(state => state.run.errorMessage);
   const [isNoticeHidden, setIsNoticeHidden] = useState(false);
-  const isUnavailable = engineStatus.state === 'unavailable';
-  const hasUnavailableNotice = isUnavailable && !isNoticeHidden;
-  const isSheetOpen = activeSheet !== null;
-
-  function renderSummary(): ReactNode {
-    if (hasUnavailableNotice) {
-      return (
-        <UnavailableNotice cause={engineStatus.cause} onHide={() => setIsNoticeHidden(true)} />
-      );
-    }
-    if (errorMessage !== null) {
-      return <Notice tone="error" title={errorMessage} />;
-    }
-    return (
-      <>
-        <StatusLine />
-        <SpeciesChips>
-          {activeSheet !== 'timeline' && <MeasurementChip atomIndices={measuredAtoms} />}
-          {isUnavailable && (
-            <Chip
-              label="Simulation unavailable"
-              icon="alert-triangle"
-              variant="overlay"
-              color="warningText"
-              onPress={() => setIsNoticeHidden(false)}
-            />
-          )}
-        </SpeciesChips>
-        <ChargeNotices />
-      </>
-    );
-  }
+  const hasUnavailableNotice = engineStatus.state === 'unavailable' && !isNoticeHidden;
 
   return (
-    <View style={[styles.overlay, { left: insets.left }]}>
+    <View style={[styles.overlay, isPhoneLandscape && { bottom: insets.bottom }]}>
       <FixedTextArea>
         {!isSheetOpen && !hasUnavailableNotice && <EmptyHint bottomInset={bottomInset} />}
         <View style={styles.top}>
-          <View style={styles.summary}>{renderSummary()}</View>
-          <HistoryRail />
+          <View style={styles.summary}>
+            {hasUnavailableNotice ? (
+              <UnavailableNotice
+                cause={engineStatus.cause}
+                onHide={() => setIsNoticeHidden(true)}
+              />
+            ) : (
+              <SystemSummary
+                measuredAtoms={measuredAtoms}
+                onShowUnavailableNotice={() => setIsNoticeHidden(false)}
+              />
+            )}
+          </View>
+          {!isPhoneLandscape && (
+            <View style={[styles.historyRail, overlayStyle]}>
+              <HistoryButtons />
+            </View>
+          )}
         </View>
         <View aria-hidden={isSheetOpen} style={styles.bottom}>
           <ToolHint tool={tool} />
@@ -99,13 +80,14 @@ const styles = StyleSheet.create({
   overlay: {
     position: 'absolute',
     top: 0,
+    left: 0,
     right: 0,
     bottom: 0,
-    justifyContent: 'space-between',
     padding: 10,
     pointerEvents: 'box-none',
   },
   top: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'flex-start',
     justifyContent: 'space-between',
@@ -114,10 +96,11 @@ const styles = StyleSheet.create({
   },
   summary: {
     flex: 1,
+    alignSelf: 'stretch',
     maxWidth: MAX_CONTENT_WIDTH,
-    gap: 6,
     paddingLeft: SPACING.xxs,
     pointerEvents: 'box-none',
   },
+  historyRail: { borderRadius: RADII.sheet },
   bottom: { alignItems: 'center', gap: SPACING.sm, pointerEvents: 'box-none' },
 });

@@ -1,28 +1,35 @@
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE } from '@/constants/Layout';
 import { ReadoutPill } from '@/src/components/ui/ReadoutPill';
 import { ScreenHeader } from '@/src/components/ui/ScreenHeader';
 import { SpringPressable } from '@/src/components/ui/SpringPressable';
 import { ControlText } from '@/src/components/ui/Text';
+import { useScreenLayout } from '@/src/components/ui/useScreenLayout';
 import { useWorkspaceStore } from '@/src/store/workspace';
 
+import { HistoryButtons } from './HistoryButtons';
+
 export function WorkspaceHeader() {
+  const { isPhoneLandscape } = useScreenLayout();
+
   return (
     <ScreenHeader
       center={<LiveReadout />}
       right={
-        <SpringPressable
-          accessibilityLabel="XYZ"
-          accessibilityHint="Shows or pastes coordinates"
-          onPress={() => router.navigate('/xyz')}
-          style={styles.xyzButton}
-        >
-          <ControlText variant="mono" font="monoBold" color="accentText">
-            XYZ
-          </ControlText>
-        </SpringPressable>
+        <View style={styles.actions}>
+          {isPhoneLandscape && <HistoryButtons />}
+          <SpringPressable
+            accessibilityLabel="XYZ"
+            accessibilityHint="Shows or pastes coordinates"
+            onPress={() => router.navigate('/xyz')}
+            style={styles.xyzButton}
+          >
+            <ControlText variant="mono" font="monoBold" color="accentText">
+              XYZ
+            </ControlText>
+          </SpringPressable>
+        </View>
       }
     />
   );
@@ -36,10 +43,6 @@ function LiveReadout() {
 }
 
 const styles = StyleSheet.create({
-  xyzButton: {
-    minWidth: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  actions: { flexDirection: 'row' },
+  xyzButton: { alignItems: 'center' },
 });

@@ -1,6 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useScreenLayout } from '@/src/components/ui/useScreenLayout';
 import { useTheme } from '@/src/context/theme';
@@ -23,6 +24,7 @@ import { WorkspaceView } from './WorkspaceView';
 export function WorkspaceScreen() {
   const { colors } = useTheme();
   const { hasSidePanel, sidePanelWidth } = useScreenLayout();
+  const insets = useSafeAreaInsets();
   const cameraRef = useRef<CameraHandle>(null);
   const tools = useTools(cameraRef);
   const sheets = useSheets();
@@ -32,6 +34,7 @@ export function WorkspaceScreen() {
   // The returned function runs when another tab or screen takes the focus.
   useFocusEffect(useCallback(() => pauseRun, []));
 
+  const isTimelineOpen = sheets.activeSheet === 'timeline';
   const sheetOverlap = sheets.sheetHeight - dockHeight - sheets.hiddenTabBarHeight;
   const bottomInset = hasSidePanel
     ? legendInset
@@ -47,19 +50,19 @@ export function WorkspaceScreen() {
       <KeepAwake />
       <WorkspaceHeader />
       <View style={[styles.fill, hasSidePanel && styles.row]}>
-        <View style={styles.fill}>
+        <View style={[styles.fill, { marginLeft: insets.left }]}>
           <WorkspaceView
             ref={cameraRef}
             bottomInset={bottomInset}
-            {...(sheets.activeSheet !== 'timeline' && {
+            {...(!isTimelineOpen && {
               ...tools.viewInput,
               ringedAtoms: tools.measuredAtoms,
             })}
           />
           <ViewOverlay
             tool={tools.tool}
-            measuredAtoms={tools.measuredAtoms}
-            activeSheet={sheets.activeSheet}
+            measuredAtoms={isTimelineOpen ? [] : tools.measuredAtoms}
+            isSheetOpen={sheets.activeSheet !== null}
             bottomInset={bottomInset}
             toolbar={hasSidePanel ? null : toolbar}
           />

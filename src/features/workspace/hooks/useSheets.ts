@@ -6,14 +6,14 @@ import { useScreenLayout } from '@/src/components/ui/useScreenLayout';
 
 export type SheetName = 'timeline' | 'viewOptions';
 
-/** Tracks the one open sheet, which replaces the tab bar except in a tall side panel. */
+/** Tracks the one open sheet, which replaces the tab bar unless it is in the side panel. */
 export function useSheets() {
-  const { hasSidePanel, isShort } = useScreenLayout();
+  const { hasSidePanel } = useScreenLayout();
   const navigation = useNavigation();
   const tabBarHeight = useBottomTabBarHeight();
   const [activeSheet, setActiveSheet] = useState<SheetName | null>(null);
   const [sheetHeight, setSheetHeight] = useState(0);
-  const isTabBarHidden = activeSheet !== null && (isShort || !hasSidePanel);
+  const isTabBarHidden = activeSheet !== null && !hasSidePanel;
 
   useLayoutEffect(() => {
     navigation.setOptions({ tabBarStyle: { display: isTabBarHidden ? 'none' : 'flex' } });

@@ -1,9 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { RADII } from '@/constants/Layout';
 import { Button } from '@/src/components/ui/Button';
 import { IconButton } from '@/src/components/ui/IconButton';
-import { useTheme } from '@/src/context/theme';
 
 import { setDraftText, useDraftStore } from '../draftStore';
 import { useTextSources } from '../hooks/useTextSources';
@@ -11,7 +9,6 @@ import { xyzStyles } from './xyzStyles';
 
 /** The buttons that fill or clear the draft. */
 export function DraftButtons() {
-  const { colors } = useTheme();
   const hasText = useDraftStore(state => state.text !== '');
   const { pasteFromClipboard, openFile } = useTextSources();
 
@@ -36,15 +33,11 @@ export function DraftButtons() {
         <IconButton
           icon="delete"
           iconSize={18}
+          variant="secondary"
           accessibilityLabel="Clear text"
           onPress={() => setDraftText('')}
-          style={[styles.clearButton, { backgroundColor: colors.raised }]}
         />
       )}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  clearButton: { width: 48, height: 'auto', borderRadius: RADII.button },
-});

@@ -1,14 +1,12 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/constants/Layout';
 import {
   canRepairHeader,
   describeXyzError,
   repairHeader,
   type XyzError,
 } from '@/src/chemistry/xyz';
-import { Button, type ButtonProps } from '@/src/components/ui/Button';
+import type { ButtonProps } from '@/src/components/ui/Button';
 import { Notice } from '@/src/components/ui/Notice';
 import { Text } from '@/src/components/ui/Text';
 
@@ -47,22 +45,18 @@ export function ErrorNotice({ text, errors, onRepair, onFocusLine }: ErrorNotice
   }
 
   return (
-    <Notice tone="error" title={message} message={`${hint} Your structure is unchanged.`}>
+    <Notice
+      tone="error"
+      title={message}
+      message={`${hint} Your structure is unchanged.`}
+      actions={actions}
+    >
       {isExpanded &&
         otherErrors.map(error => (
           <Text key={error.line} variant="label" font="medium" color="errorText">
             {describeXyzError(error).message}
           </Text>
         ))}
-      <View style={styles.actions}>
-        {actions.map(action => (
-          <Button key={action.label} variant="secondary" size="small" {...action} />
-        ))}
-      </View>
     </Notice>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.xs },
-});

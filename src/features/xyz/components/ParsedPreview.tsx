@@ -7,6 +7,7 @@ import type { ParsedXyz } from '@/src/chemistry/xyz';
 import { Icon } from '@/src/components/ui/Icon';
 import { Text } from '@/src/components/ui/Text';
 import { Tile, TILE_SIZE } from '@/src/components/ui/Tile';
+import { useAnnouncement } from '@/src/components/ui/useAnnouncement';
 import { useTheme } from '@/src/context/theme';
 import { StructureThumbnail } from '@/src/features/viewer/components/StructureThumbnail';
 
@@ -14,6 +15,7 @@ import { StructureThumbnail } from '@/src/features/viewer/components/StructureTh
 export function ParsedPreview({ parsed }: { parsed: ParsedXyz }) {
   const { colors } = useTheme();
   const { structure, charge, frameCount } = parsed;
+  const formula = formatFormula(structure.elements);
 
   const details = [formatAtomCount(structure.elements.length)];
   if (frameCount > 1) {
@@ -22,6 +24,7 @@ export function ParsedPreview({ parsed }: { parsed: ParsedXyz }) {
   if (charge !== null) {
     details.push(`Replace sets the charge to ${formatCharge(charge)}`);
   }
+  useAnnouncement([formula, ...details].join('. '));
 
   return (
     <View aria-live="polite" style={[styles.preview, { backgroundColor: colors.raised }]}>
@@ -31,7 +34,7 @@ export function ParsedPreview({ parsed }: { parsed: ParsedXyz }) {
       <View style={styles.texts}>
         <View style={styles.titleRow}>
           <Text font="bold" numberOfLines={2} style={styles.texts}>
-            {formatFormula(structure.elements)}
+            {formula}
           </Text>
           <Icon name="check-circle" size={18} color="successText" />
         </View>

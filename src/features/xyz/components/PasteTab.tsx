@@ -4,9 +4,9 @@ import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/Layout';
 import { parseXyz } from '@/src/chemistry/xyz';
 import { Button } from '@/src/components/ui/Button';
+import { useScreenLayout } from '@/src/components/ui/useScreenLayout';
 
 import { setDraftText, useDraftStore } from '../draftStore';
-import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { useXyzImport, type ImportRequest } from '../hooks/useXyzImport';
 import { DraftButtons } from './DraftButtons';
 import { ErrorNotice } from './ErrorNotice';
@@ -19,7 +19,7 @@ export function PasteTab({ onImported }: { onImported: () => void }) {
   const text = useDraftStore(state => state.text);
   const result = useMemo(() => (text.trim() === '' ? null : parseXyz(text)), [text]);
   const { importXyz, refusedImport } = useXyzImport(result, onImported);
-  const isShortWindow = useIsShortWindow();
+  const { isPhoneLandscape } = useScreenLayout();
   const editorRef = useRef<XyzEditorHandle>(null);
 
   function submitImport(request: ImportRequest) {
@@ -29,18 +29,18 @@ export function PasteTab({ onImported }: { onImported: () => void }) {
   }
 
   return (
-    <View style={[styles.tab, isShortWindow && styles.columns]}>
+    <View style={[styles.tab, isPhoneLandscape && styles.columns]}>
       <XyzEditor
         ref={editorRef}
         text={text}
         isInvalid={result?.ok === false}
         onChangeText={setDraftText}
-        style={isShortWindow ? styles.column : styles.stackedEditor}
+        style={isPhoneLandscape ? styles.column : styles.stackedEditor}
       />
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
-        style={isShortWindow ? styles.column : styles.stackedControls}
+        style={isPhoneLandscape ? styles.column : styles.stackedControls}
         contentContainerStyle={styles.controls}
       >
         {result?.ok === false && (

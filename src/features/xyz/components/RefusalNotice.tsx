@@ -21,8 +21,8 @@ export function RefusalNotice({ refused, onRetry }: RefusalNoticeProps) {
       tone="warning"
       title={describeRefusal(refused.refusal)}
       message={`${cause} Your structure is unchanged.`}
-      action={
-        alternative && { label: alternative.label, onPress: () => onRetry(alternative.request) }
+      actions={
+        alternative && [{ label: alternative.label, onPress: () => onRetry(alternative.request) }]
       }
     />
   );

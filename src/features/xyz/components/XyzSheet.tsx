@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import { RouteSheet } from '@/src/components/ui/RouteSheet';
 import { SegmentedControl } from '@/src/components/ui/SegmentedControl';
+import { useScreenLayout } from '@/src/components/ui/useScreenLayout';
 import { getSystem } from '@/src/store/workspace';
 
-import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { PasteTab } from './PasteTab';
 import { ShowTab } from './ShowTab';
 
@@ -19,14 +19,14 @@ type TabName = (typeof TABS)[number]['value'];
 
 export function XyzSheet() {
   const [tab, setTab] = useState<TabName>(() => (getSystem().atoms.length > 0 ? 'show' : 'paste'));
-  const isShortWindow = useIsShortWindow();
+  const { isPhoneLandscape } = useScreenLayout();
   const tabControl = (
     <SegmentedControl
       accessibilityLabel="XYZ mode"
       options={TABS}
       value={tab}
       onChange={setTab}
-      style={isShortWindow && styles.headerTabs}
+      style={isPhoneLandscape && styles.headerTabs}
     />
   );
 
@@ -34,9 +34,9 @@ export function XyzSheet() {
     <RouteSheet
       title="XYZ coordinates"
       onClose={router.back}
-      headerAccessory={isShortWindow && tabControl}
+      headerAccessory={isPhoneLandscape && tabControl}
     >
-      {!isShortWindow && tabControl}
+      {!isPhoneLandscape && tabControl}
       {tab === 'show' ? (
         <ShowTab onPasteRequest={() => setTab('paste')} />
       ) : (

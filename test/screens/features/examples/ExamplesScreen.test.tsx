@@ -81,6 +81,14 @@ describe('with an empty Workspace', () => {
     expect(usePreferencesStore.getState()).toMatchObject({ speed: 'fast', isInsulated: false });
   });
 
+  it('loads a guided example from its Load button', async () => {
+    await renderScreen(<ExamplesRoute />);
+
+    pressButton('Open SN2 substitution in the Workspace');
+
+    expect(getElements()).toContain('Br');
+  });
+
   it('opens a guided reaction from its button', async () => {
     const { getPathname } = await renderScreen(<ExamplesRoute />);
 

@@ -1,20 +1,16 @@
-import { StyleSheet, View } from 'react-native';
-
-import { RADII } from '@/constants/Layout';
 import { IconButton } from '@/src/components/ui/IconButton';
-import { useOverlayStyle } from '@/src/components/ui/useOverlayStyle';
 import { clearAtoms } from '@/src/store/edits';
 import { redo, undo } from '@/src/store/history';
 import { getNewestEntry, useWorkspaceStore } from '@/src/store/workspace';
 
-export function HistoryRail() {
-  const overlayStyle = useOverlayStyle();
+/** Undo, Redo and Clear, laid out by the parent. */
+export function HistoryButtons() {
   const undoLabel = useWorkspaceStore(state => getNewestEntry(state.undoStack)?.label);
   const redoLabel = useWorkspaceStore(state => getNewestEntry(state.redoStack)?.label);
   const hasAtoms = useWorkspaceStore(state => state.system.atoms.length > 0);
 
   return (
-    <View style={[styles.rail, overlayStyle]}>
+    <>
       <IconButton
         icon="corner-up-left"
         accessibilityLabel="Undo"
@@ -35,10 +31,6 @@ export function HistoryRail() {
         disabled={!hasAtoms}
         onPress={clearAtoms}
       />
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  rail: { borderRadius: RADII.sheet },
-});

@@ -6,10 +6,8 @@ dependencies:
   - ase=3.29
   - basis_set_exchange=0.12
   - dftd3-python=1.2
-  - jax=0.10
-  - jaxlib=0.10.*=cpu*
+  - numba=0.68
   - numpy=2.4
-  - optax=0.2
   - pyscf=2.14
   - rdkit=2026.03
   - scipy=1.17

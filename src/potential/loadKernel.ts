@@ -1,10 +1,7 @@
 import { toByteArray } from 'base64-js';
 
-import {
-  RELAXED_SIMD_KERNEL_BASE64,
-  SIMD_KERNEL_BASE64,
-  WEIGHTS_BASE64,
-} from './generated/binaries';
+import { RELAXED_SIMD_KERNEL_BASE64, SIMD_KERNEL_BASE64 } from './generated/kernels';
+import { WEIGHTS_BASE64 } from './generated/weights';
 
 /** The exports of kernel/index.ts. */
 type KernelExports = {

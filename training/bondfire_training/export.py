@@ -7,23 +7,15 @@ from pathlib import Path
 import numpy as np
 from ase import Atoms
 from ase.build import molecule
-from jax import Array
-from numpy.typing import ArrayLike
 
 from bondfire_training.elements import ELEMENT_SYMBOLS
-from bondfire_training.fitting.batches import BATCH_CAPACITY
 from bondfire_training.fitting.checkpoint import load_checkpoint
-from bondfire_training.fitting.sources import load_labels
-from bondfire_training.model import architecture
-from bondfire_training.model.graph import build_graph, create_topology, pad_rows
-from bondfire_training.model.pair_geometry import compute_control_points, compute_pair_factors
-from bondfire_training.model.parameters import Parameters, get_layer_parameters
-from bondfire_training.model.potential import (
-    FREE_ATOM_POSITIONS,
-    FREE_ATOM_TOPOLOGIES,
-    Prediction,
-    predict_forces,
-)
+from bondfire_training.fitting.training_data import list_symbols, load_labels
+from bondfire_training.model.arrays import Array, NamedArrays
+from bondfire_training.model.expansion import Expansion
+from bondfire_training.model.graph import build_graph
+from bondfire_training.model.kernel_weights import compute_free_atom_energies, list_kernel_arrays
+from bondfire_training.model.potential import evaluate_potential
 from bondfire_training.paths import REPOSITORY_DIRECTORY, TRAINING_DIRECTORY
 from bondfire_training.split import is_test_formula
 
@@ -42,62 +34,8 @@ REFERENCE_CLUSTERS = (
 CLUSTER_SPACING_ANGSTROM = np.array([2.9, 1.7, 0.6])
 
 
-def predict_structure(
-    parameters: Parameters, atoms: Atoms, charge: int
-) -> tuple[Array, Prediction]:
-    """Evaluate one structure at level 0, and drop the free atoms and the padding."""
-    elements = np.array([ELEMENT_SYMBOLS.index(symbol) for symbol in atoms.symbols], np.int32)
-    topology = create_topology(elements, atoms.positions, charge)
-    graph = build_graph([*FREE_ATOM_TOPOLOGIES, topology], BATCH_CAPACITY)
-    positions = pad_rows([*FREE_ATOM_POSITIONS, *atoms.positions], BATCH_CAPACITY.atom_count)
-    forces, prediction = predict_forces(parameters, positions, graph)
-    start = len(FREE_ATOM_TOPOLOGIES)
-    rows = slice(start, start + len(atoms))
-    return forces[rows], prediction._replace(
-        energies=prediction.energies[start], partial_charges=prediction.partial_charges[rows]
-    )
-
-
-def list_weight_arrays(parameters: Parameters) -> list[ArrayLike]:
-    """Return the arrays in the order in which src/potential/kernel/weights.ts reads them."""
-    arrays: list[ArrayLike] = [
-        architecture.ATOMIC_NUMBERS,
-        architecture.SCREENING_RATES,
-        architecture.COVALENT_RADII,
-        architecture.CUTOFF_RADII,
-        architecture.DISPERSION_STRENGTHS,
-        architecture.DISPERSION_VOLUMES,
-        predict_structure(parameters, Atoms("H"), 0)[1].free_atom_energies,
-        parameters["embedding"],
-        parameters["readout_hidden"],
-        parameters["readout_bias"],
-        parameters["energy_head"],
-        parameters["electronegativity_head"],
-        parameters["expert_mixing"],
-        compute_control_points(parameters),
-        compute_pair_factors(parameters),
-    ]
-    layer_names = (
-        "source",
-        "filter",
-        "dipole_mixing",
-        "quadrupole_mixing",
-        "hidden",
-        "hidden_bias",
-        "output",
-        "charge_affinity",
-        "charge_embedding",
-    )
-    for layer_index in range(architecture.LAYER_COUNT):
-        layer = get_layer_parameters(parameters, layer_index)
-        arrays += [layer[name] for name in layer_names]
-    return arrays
-
-
-def compute_reference(
-    parameters: Parameters, names: tuple[str, ...], charge: int
-) -> dict[str, object]:
-    """Evaluate the molecules called `names`, placed in a row and displaced from equilibrium."""
+def build_cluster(names: tuple[str, ...]) -> Atoms:
+    """Return the molecules called `names`, in a row and displaced from equilibrium."""
     cluster = Atoms()
     for index, name in enumerate(names):
         member = Atoms(name) if name in ELEMENT_SYMBOLS else molecule(name)
@@ -105,26 +43,39 @@ def compute_reference(
         cluster += member
     cluster.rattle(0.05, seed=0)
     cluster.positions = cluster.positions.round(REFERENCE_DECIMALS)
-    forces, prediction = predict_structure(parameters, cluster, charge)
+    return cluster
 
-    def flatten_array(array: ArrayLike) -> object:
-        return np.asarray(array, dtype=float).round(REFERENCE_DECIMALS).ravel().tolist()
 
+def flatten_array(array: Array) -> list[float]:
+    """Return the rounded values of `array`."""
+    return [round(float(value), REFERENCE_DECIMALS) for value in array.ravel()]
+
+
+def compute_reference(
+    weights: NamedArrays, names: tuple[str, ...], charge: int
+) -> dict[str, object]:
+    """Evaluate the cluster of the molecules called `names`, with its atoms in their input order."""
+    cluster = build_cluster(names)
+    elements = np.array([ELEMENT_SYMBOLS.index(symbol) for symbol in cluster.symbols])
+    graph = build_graph(elements, np.array([len(elements)]), np.array([charge]), np.array([0]))
+    evaluation = evaluate_potential(weights, graph, cluster.positions[graph.input_indices])
+    energy = evaluation.energies[0] - compute_free_atom_energies(weights)[elements].sum()
+    input_order = np.argsort(graph.input_indices)
     return {
         "name": " + ".join(names),
         "elements": list(cluster.symbols),
         "positions": flatten_array(cluster.positions),
         "charge": charge,
-        "energyEv": round(float(prediction.energies), REFERENCE_DECIMALS),
-        "forces": flatten_array(forces),
-        "partialCharges": flatten_array(prediction.partial_charges),
+        "energyEv": round(float(energy), REFERENCE_DECIMALS),
+        "forces": flatten_array(evaluation.forces[input_order]),
+        "partialCharges": flatten_array(evaluation.partial_charges[input_order]),
     }
 
 
-def list_test_compositions() -> list[tuple[str, ...]]:
+def list_test_compositions() -> list[list[str]]:
     """Return the element symbols of each held-out formula among our DFT labels."""
-    compositions = {tuple(sorted(structure.get_symbols())) for structure in load_labels("dft")}
-    return sorted(filter(is_test_formula, compositions))
+    formulas = np.unique(load_labels("dft").count_elements(), axis=0)
+    return sorted(filter(is_test_formula, (sorted(list_symbols(counts)) for counts in formulas)))
 
 
 def main() -> None:
@@ -133,12 +84,13 @@ def main() -> None:
     parser.add_argument("checkpoint", type=Path)
     parameters = load_checkpoint(parser.parse_args().checkpoint).parameters
 
-    weights = np.concatenate([np.ravel(array) for array in list_weight_arrays(parameters)])
-    WEIGHTS_PATH.write_bytes(weights.astype("<f4").tobytes())
-    references = [compute_reference(parameters, *cluster) for cluster in REFERENCE_CLUSTERS]
+    values = np.concatenate([array.ravel() for array in list_kernel_arrays(parameters)])
+    WEIGHTS_PATH.write_bytes(values.astype("<f4").tobytes())
+    weights = Expansion(parameters).weights
+    references = [compute_reference(weights, *cluster) for cluster in REFERENCE_CLUSTERS]
     REFERENCE_PATH.write_text(json.dumps(references) + "\n")
     TEST_SPLIT_PATH.write_text(json.dumps(list_test_compositions()) + "\n")
-    print(f"wrote {len(weights)} weights to {WEIGHTS_PATH}")
+    print(f"wrote {len(values)} weights to {WEIGHTS_PATH}")
 
 
 if __name__ == "__main__":

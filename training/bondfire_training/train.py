@@ -1,53 +1,25 @@
 """Train the potential. The same command resumes an interrupted run from its checkpoint."""
 
 import argparse
-import os
 import time
 from pathlib import Path
 
-import jax
-import jax.numpy as jnp
 import numpy as np
-from jax import Array
 
-from bondfire_training.fitting import soap
-from bondfire_training.fitting.batches import Batch, pack_batches, sample_structures
 from bondfire_training.fitting.checkpoint import Checkpoint, load_checkpoint, save_checkpoint
-from bondfire_training.fitting.loss import compute_loss
 from bondfire_training.fitting.metrics import print_errors
-from bondfire_training.fitting.sources import SOURCES, load_data
-from bondfire_training.model.parameters import Parameters, create_parameters
+from bondfire_training.fitting.sources import SOURCES
+from bondfire_training.fitting.training_data import load_data
+from bondfire_training.fitting.workers import Workers
+from bondfire_training.model.parameters import create_parameters
 
 WARMUP_STEP_COUNT = 200
-MAXIMUM_GRADIENT_NORM = 3.0
-EIGENBASIS_INTERVAL = 40
+ROUND_STEP_COUNT = 25
+# A checkpoint holds a moving average, which has less noise than the latest parameters.
+AVERAGED_ROUND_COUNT = 12
+# In steps, and multiples of ROUND_STEP_COUNT.
 CHECKPOINT_INTERVAL = 1000
 REPORT_INTERVAL = 10_000
-# On arrays this small, XLA's threads and YNNPACK fusions cost more time than they save.
-XLA_FLAGS = "--xla_cpu_multi_thread_eigen=false --xla_cpu_experimental_ynn_fusion_type="
-
-OptimizerState = dict[str, soap.SoapState]
-
-
-@jax.jit
-def update_parameters(
-    parameters: Parameters, state: OptimizerState, batch: Batch, step: Array, learning_rate: Array
-) -> tuple[Parameters, OptimizerState, Array]:
-    """Take one optimiser step. Return the new parameters, the new state and the loss."""
-    loss, gradients = jax.value_and_grad(compute_loss)(parameters, batch)
-    norm = jnp.sqrt(sum(jnp.sum(gradient**2) for gradient in gradients.values()))
-    scale = jnp.minimum(1, MAXIMUM_GRADIENT_NORM / norm)
-    next_parameters, next_state = {}, {}
-    for name, gradient in gradients.items():
-        direction, next_state[name] = soap.compute_direction(scale * gradient, state[name], step)
-        next_parameters[name] = parameters[name] - learning_rate * direction
-    return next_parameters, next_state, loss
-
-
-@jax.jit
-def update_eigenbases(state: OptimizerState) -> OptimizerState:
-    """Refresh the preconditioner of every parameter array."""
-    return {name: soap.update_eigenbases(array_state) for name, array_state in state.items()}
 
 
 def parse_arguments() -> argparse.Namespace:
@@ -59,6 +31,7 @@ def parse_arguments() -> argparse.Namespace:
     parser.add_argument("--steps", type=int, default=100_000)
     parser.add_argument("--learning-rate", type=float, default=4e-3, help="decays linearly to 0")
     parser.add_argument("--seed", type=int, default=0)
+    parser.add_argument("--worker-count", type=int, default=2, help="one per free core")
     return parser.parse_args()
 
 
@@ -71,39 +44,40 @@ def load_starting_point(arguments: argparse.Namespace) -> Checkpoint:
     return Checkpoint(create_parameters(len(SOURCES), np.random.default_rng(arguments.seed)), 0)
 
 
+def get_learning_rate(step: int, start_step: int, arguments: argparse.Namespace) -> float:
+    """Warm up after `start_step`, where the optimiser state is new, and decay linearly to 0."""
+    warmup_factor = min(1, (step - start_step) / WARMUP_STEP_COUNT)
+    return float(arguments.learning_rate * warmup_factor * (1 - step / arguments.steps))
+
+
 def main() -> None:
     """Run the training loop."""
-    os.environ.setdefault("XLA_FLAGS", XLA_FLAGS)
     arguments = parse_arguments()
     data = load_data(arguments.data_directory)
     parameters, start_step = load_starting_point(arguments)
-    state = {name: soap.create_state(array) for name, array in parameters.items()}
-    generator = np.random.default_rng([arguments.seed, start_step])
-    batches = pack_batches(sample_structures(data.training, generator))
+    averages = {name: array.copy() for name, array in parameters.items()}
+    workers = Workers(data, parameters, arguments.worker_count)
 
     start_time = time.monotonic()
     losses = []
-    for step in range(start_step + 1, arguments.steps + 1):
-        optimizer_step = step - start_step
-        schedule = min(1, optimizer_step / WARMUP_STEP_COUNT) * (1 - step / arguments.steps)
-        parameters, state, loss = update_parameters(
-            parameters, state, next(batches), optimizer_step, arguments.learning_rate * schedule
-        )
+    for first_step in range(start_step, arguments.steps, ROUND_STEP_COUNT):
+        end_step = min(first_step + ROUND_STEP_COUNT, arguments.steps)
+        rates = [
+            get_learning_rate(step, start_step, arguments) for step in range(first_step, end_step)
+        ]
+        parameters, loss = workers.train_round(parameters, rates, [arguments.seed, first_step])
         losses.append(loss)
-        if optimizer_step % EIGENBASIS_INTERVAL == 1:
-            state = update_eigenbases(state)
+        for name, average in averages.items():
+            average += (parameters[name] - average) / AVERAGED_ROUND_COUNT
 
-        is_last_step = step == arguments.steps
-        if step % CHECKPOINT_INTERVAL == 0 or is_last_step:
-            mean_loss = np.mean(losses)
-            if not np.isfinite(mean_loss):
-                raise FloatingPointError(f"mean_loss is {mean_loss} at step {step}")
-            save_checkpoint(arguments.checkpoint, Checkpoint(parameters, step))
-            elapsed_seconds = time.monotonic() - start_time
-            print(f"step {step}: loss {mean_loss:.4f}, {elapsed_seconds:.0f} s", flush=True)
+        is_last_round = end_step == arguments.steps
+        if end_step % CHECKPOINT_INTERVAL == 0 or is_last_round:
+            save_checkpoint(arguments.checkpoint, Checkpoint(averages, end_step))
+            seconds = time.monotonic() - start_time
+            print(f"step {end_step}: loss {np.mean(losses):.4f}, {seconds:.0f} s", flush=True)
             losses.clear()
-        if step % REPORT_INTERVAL == 0 or is_last_step:
-            print_errors(parameters, data)
+        if end_step % REPORT_INTERVAL == 0 or is_last_round:
+            print_errors(averages, data)
 
 
 if __name__ == "__main__":

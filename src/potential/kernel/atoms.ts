@@ -66,5 +66,5 @@ function padLastVector(atomValues: Matrix, padding: f32): void {
 }
 
 export function addForce(atom: i32, force: v128): void {
-  accumulateVector(forces.getAddress(atom), force);
+  accumulateVector(forces.getAddress(atom), 0, force);
 }

@@ -2,29 +2,42 @@
 
 import {
   CHANNEL_COUNT,
-  COMPONENT_COUNT,
+  FEATURE_COUNT,
+  FILTER_COUNT,
   MAX_ATOM_COUNT,
   MOMENT_COUNT,
   UPDATE_HIDDEN_COUNT,
-  UPDATE_INPUT_COUNT,
 } from './architecture';
+import { Degree, getChannelCount, getComponentCount, getComponentOffset } from './harmonics';
 import { Matrix } from './matrix';
+import { FLOAT_BYTES } from './simd';
 
-/** CHANNEL_COUNT columns for each spherical harmonic component. */
+/** The byte offset of the sources in a row of a ComponentMatrix. */
+export const SOURCE_OFFSET = MOMENT_COUNT * FLOAT_BYTES;
+
+/** Moments or tensors. An atom's sources share their row, so that one address reaches both. */
 export class ComponentMatrix {
-  readonly values: Matrix = Matrix.allocate(MAX_ATOM_COUNT, MOMENT_COUNT);
-  readonly components: Matrix[] = [];
+  readonly values: Matrix;
+  readonly sources: Matrix;
+  /** The channels of each component of each degree. */
+  readonly components: Matrix[][] = [];
 
   constructor() {
-    for (let component = 0; component < COMPONENT_COUNT; component++) {
-      this.components.push(this.values.sliceColumns(component * CHANNEL_COUNT, CHANNEL_COUNT));
+    const values = Matrix.allocate(MAX_ATOM_COUNT, MOMENT_COUNT + CHANNEL_COUNT);
+    this.values = values;
+    this.sources = values.sliceColumns(MOMENT_COUNT, CHANNEL_COUNT);
+    for (let degree = Degree.Scalar; degree <= Degree.Quadrupole; degree++) {
+      this.components.push([]);
+      for (let component = 0; component < getComponentCount(degree); component++) {
+        const column = getComponentOffset(degree, component) / FLOAT_BYTES;
+        this.components[degree].push(values.sliceColumns(column, getChannelCount(degree)));
+      }
     }
   }
 }
 
 /** What the forward pass of one layer keeps for its backward pass. */
 export class LayerActivations {
-  readonly sources: Matrix = Matrix.allocate(MAX_ATOM_COUNT, CHANNEL_COUNT);
   readonly moments: ComponentMatrix = new ComponentMatrix();
   readonly momentScales: Matrix = Matrix.allocate(MAX_ATOM_COUNT, 1);
   readonly tensors: ComponentMatrix = new ComponentMatrix();
@@ -36,13 +49,14 @@ export class LayerActivations {
   constructor(readonly previousTensors: ComponentMatrix) {}
 }
 
-/** FEATURE_COUNT features, then the current layer's CHANNEL_COUNT invariants of each degree. */
-export const features = Matrix.allocate(MAX_ATOM_COUNT, UPDATE_INPUT_COUNT);
+export const features = Matrix.allocate(MAX_ATOM_COUNT, FEATURE_COUNT);
+export const invariants = Matrix.allocate(MAX_ATOM_COUNT, FILTER_COUNT);
 export const electronegativities = Matrix.allocate(MAX_ATOM_COUNT, 1);
 export const partialCharges = Matrix.allocate(MAX_ATOM_COUNT, 1);
 
 // Derivatives of the energy.
-export const featureGradients = Matrix.allocate(MAX_ATOM_COUNT, UPDATE_INPUT_COUNT);
+export const featureGradients = Matrix.allocate(MAX_ATOM_COUNT, FEATURE_COUNT);
+export const invariantGradients = Matrix.allocate(MAX_ATOM_COUNT, FILTER_COUNT);
 export const momentGradients = new ComponentMatrix();
 export const tensorGradients = new ComponentMatrix();
 export const electronegativityGradients = Matrix.allocate(MAX_ATOM_COUNT, 1);

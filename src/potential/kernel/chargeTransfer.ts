@@ -1,4 +1,4 @@
-// q[i] = share[i] + Σ_j (χ[j] − χ[i]) · (1 − t_ij²)², with electronegativity χ and reduced distance t.
+// q[i] = share[i] + Σ_j (χ[j] − χ[i]) · (1 − t_ij)², with electronegativity χ and reduced distance t.
 //
 // Charge moves only along pairs, so neutral molecules that are out of each other's reach stay neutral.
 
@@ -10,14 +10,14 @@ import {
   partialCharges,
 } from './buffers';
 import { Matrix } from './matrix';
-import { getPair, pairCount } from './neighborList';
 import { Pair } from './pair';
+import { allPairs } from './pairList';
 
 export function computePartialCharges(chargeShares: Matrix): void {
   partialCharges.clearRows(partialCharges.rowCount);
   memory.copy(partialCharges.address, chargeShares.address, atomCount * chargeShares.rowBytes);
-  for (let pairIndex = 0; pairIndex < pairCount; pairIndex++) {
-    const pair = getPair(pairIndex);
+  for (let pairIndex = 0; pairIndex < allPairs.count; pairIndex++) {
+    const pair = allPairs.getPair(pairIndex);
     const overlap = computeOverlap(pair);
     transferToFirst(
       partialCharges,
@@ -30,10 +30,10 @@ export function computePartialCharges(chargeShares: Matrix): void {
 /** Reads `chargeGradients`, sets `electronegativityGradients` and adds to each pair's ∂E/∂r. */
 export function backpropagatePartialCharges(): void {
   electronegativityGradients.clearRows(atomCount);
-  for (let pairIndex = 0; pairIndex < pairCount; pairIndex++) {
-    const pair = getPair(pairIndex);
+  for (let pairIndex = 0; pairIndex < allPairs.count; pairIndex++) {
+    const pair = allPairs.getPair(pairIndex);
     const overlap = computeOverlap(pair);
-    const overlapSlope: f32 = -2 * pair.reducedDistance * pair.reducedDistanceSlope;
+    const overlapSlope: f32 = -pair.reducedDistanceSlope;
     const transferGradient = -computeDifference(chargeGradients, pair);
     transferToFirst(electronegativityGradients, pair, -transferGradient * overlap * overlap);
     pair.distanceGradient +=
@@ -42,7 +42,7 @@ export function backpropagatePartialCharges(): void {
 }
 
 function computeOverlap(pair: Pair): f32 {
-  return 1 - pair.reducedDistance * pair.reducedDistance;
+  return 1 - pair.reducedDistance;
 }
 
 function computeDifference(values: Matrix, pair: Pair): f32 {

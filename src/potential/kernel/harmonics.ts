@@ -1,5 +1,9 @@
-import { CHANNEL_COUNT } from './architecture';
-import { FLOAT_BYTES } from './simd';
+// The layout of the rows that hold one block per degree l of the spherical harmonics. A row of
+// filters or invariants has the degree's channels once, and a row of moments or tensors has them
+// for each of the 2l + 1 components. The compiler folds these functions for a constant `degree`.
+
+import { CHANNEL_COUNT, QUADRUPOLE_CHANNEL_COUNT } from './architecture';
+import { FLOAT_BYTES, accumulateProduct, multiplyAdd } from './simd';
 
 export const enum Degree {
   Scalar,
@@ -7,23 +11,63 @@ export const enum Degree {
   Quadrupole,
 }
 
-/** The real spherical harmonics, in the order of a row of moments. Degree l starts at index l². */
-export const enum Component {
-  Scalar,
-  X,
-  Y,
-  Z,
-  Xy,
-  Yz,
-  Xz,
-  XxMinusYy,
-  Zz,
+export function getComponentCount(degree: Degree): i32 {
+  return 2 * degree + 1;
 }
 
-/** The size of one component in a row of moments, and of one degree in a row of filters. */
-export const CHANNEL_BYTES = CHANNEL_COUNT * FLOAT_BYTES;
+export function getChannelCount(degree: Degree): i32 {
+  return degree === Degree.Quadrupole ? QUADRUPOLE_CHANNEL_COUNT : CHANNEL_COUNT;
+}
 
-/** Loads four channels of `component`, given the `address` of the same channels of the scalar. */
-export function loadComponent(address: usize, component: Component): v128 {
-  return v128.load(address + component * CHANNEL_BYTES);
+export function getChannelBytes(degree: Degree): i32 {
+  return getChannelCount(degree) * FLOAT_BYTES;
+}
+
+/** Returns the byte offset of `degree` in a row of filters or invariants. */
+export function getDegreeOffset(degree: Degree): i32 {
+  return degree * CHANNEL_COUNT * FLOAT_BYTES;
+}
+
+/** Returns the byte offset of `component` of `degree` in a row of moments or tensors. */
+export function getComponentOffset(degree: Degree, component: i32): i32 {
+  return degree * degree * CHANNEL_COUNT * FLOAT_BYTES + component * getChannelBytes(degree);
+}
+
+/** Returns (−1)^l · `values`, the factor by which a harmonic changes when its direction reverses. */
+export function applyParity(values: v128, degree: Degree): v128 {
+  return degree === Degree.Dipole ? f32x4.sub(f32x4.splat(0), values) : values;
+}
+
+// The functions below handle four channels of `degree`. Each address is that of the same channels
+// of degree 0, in a row of moments or tensors.
+
+export function loadComponent(address: usize, degree: Degree, component: i32): v128 {
+  return v128.load(address + getComponentOffset(degree, component));
+}
+
+/** Returns Σ_m left[m] · right[m], for degree 1 or 2. */
+export function contractComponents(left: usize, right: usize, degree: Degree): v128 {
+  let sum = f32x4.mul(loadComponent(left, degree, 0), loadComponent(right, degree, 0));
+  sum = multiplyAdd(loadComponent(left, degree, 1), loadComponent(right, degree, 1), sum);
+  sum = multiplyAdd(loadComponent(left, degree, 2), loadComponent(right, degree, 2), sum);
+  if (degree === Degree.Quadrupole) {
+    sum = multiplyAdd(loadComponent(left, degree, 3), loadComponent(right, degree, 3), sum);
+    sum = multiplyAdd(loadComponent(left, degree, 4), loadComponent(right, degree, 4), sum);
+  }
+  return sum;
+}
+
+/** target[m] += factors · source[m], for degree 1 or 2. */
+export function addComponents(target: usize, source: usize, factors: v128, degree: Degree): void {
+  addComponent(target, source, factors, getComponentOffset(degree, 0));
+  addComponent(target, source, factors, getComponentOffset(degree, 1));
+  addComponent(target, source, factors, getComponentOffset(degree, 2));
+  if (degree === Degree.Quadrupole) {
+    addComponent(target, source, factors, getComponentOffset(degree, 3));
+    addComponent(target, source, factors, getComponentOffset(degree, 4));
+  }
+}
+
+function addComponent(target: usize, source: usize, factors: v128, offset: i32): void {
+  accumulateProduct(target, offset, factors, v128.load(source + offset));
 }

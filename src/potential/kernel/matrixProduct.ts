@@ -1,13 +1,16 @@
-import { UPDATE_HIDDEN_COUNT, UPDATE_INPUT_COUNT } from './architecture';
+import { FILTER_COUNT, UPDATE_HIDDEN_COUNT } from './architecture';
 import { Matrix } from './matrix';
-import { BLOCK_BYTES, FLOAT_BYTES, VECTOR_BYTES, multiplyAdd } from './simd';
+import { FLOAT_BYTES, VECTOR_BYTES, multiplyAdd } from './simd';
 
 /** The addend of a plain product, as wide as the widest one: the mixing of the experts. */
-export const ZEROS = Matrix.allocate(1, UPDATE_INPUT_COUNT * UPDATE_HIDDEN_COUNT).repeatRow(0);
+export const ZEROS = Matrix.allocate(1, FILTER_COUNT * UPDATE_HIDDEN_COUNT).repeatRow(0);
+
+/** A tile of 2 rows × 4 vectors and its operands fit the 16 registers of x86-64. */
+const TILE_BYTES = 4 * VECTOR_BYTES;
 
 /**
  * Sets output = input · weights + addend in rows [startRow, endRow). `addend` may be `output`.
- * `weights.columnCount` must be a multiple of 16.
+ * `weights.columnCount` must be a multiple of 8.
  */
 export function multiplyRows(
   output: Matrix,
@@ -17,60 +20,81 @@ export function multiplyRows(
   startRow: i32,
   endRow: i32
 ): void {
-  const inputBytes = weights.rowCount * FLOAT_BYTES;
   const outputBytes = weights.columnCount * FLOAT_BYTES;
-  const weightRowBytes = weights.rowBytes;
-
-  // A tile of 2 rows × 4 vectors and its operands fit the 16 registers of x86-64.
   for (let upperRow = startRow; upperRow < endRow; upperRow += 2) {
     // The last of an odd number of rows fills both halves of its tile.
     const lowerRow = min(upperRow + 1, endRow - 1);
-
-    for (let tileOffset = 0; tileOffset < outputBytes; tileOffset += BLOCK_BYTES) {
-      const upperAddend = addend.getAddress(upperRow) + tileOffset;
-      const lowerAddend = addend.getAddress(lowerRow) + tileOffset;
-      let upper0 = v128.load(upperAddend);
-      let upper1 = v128.load(upperAddend, VECTOR_BYTES);
-      let upper2 = v128.load(upperAddend, 2 * VECTOR_BYTES);
-      let upper3 = v128.load(upperAddend, 3 * VECTOR_BYTES);
-      let lower0 = v128.load(lowerAddend);
-      let lower1 = v128.load(lowerAddend, VECTOR_BYTES);
-      let lower2 = v128.load(lowerAddend, 2 * VECTOR_BYTES);
-      let lower3 = v128.load(lowerAddend, 3 * VECTOR_BYTES);
-
-      let weightRow = weights.address + tileOffset;
-      let upperInput = input.getAddress(upperRow);
-      let lowerInput = input.getAddress(lowerRow);
-      const upperInputEnd = upperInput + inputBytes;
-      do {
-        const upperValue = v128.load32_splat(upperInput);
-        const lowerValue = v128.load32_splat(lowerInput);
-        const weight0 = v128.load(weightRow);
-        upper0 = multiplyAdd(upperValue, weight0, upper0);
-        lower0 = multiplyAdd(lowerValue, weight0, lower0);
-        const weight1 = v128.load(weightRow, VECTOR_BYTES);
-        upper1 = multiplyAdd(upperValue, weight1, upper1);
-        lower1 = multiplyAdd(lowerValue, weight1, lower1);
-        const weight2 = v128.load(weightRow, 2 * VECTOR_BYTES);
-        upper2 = multiplyAdd(upperValue, weight2, upper2);
-        lower2 = multiplyAdd(lowerValue, weight2, lower2);
-        const weight3 = v128.load(weightRow, 3 * VECTOR_BYTES);
-        upper3 = multiplyAdd(upperValue, weight3, upper3);
-        lower3 = multiplyAdd(lowerValue, weight3, lower3);
-        weightRow += weightRowBytes;
-        upperInput += FLOAT_BYTES;
-        lowerInput += FLOAT_BYTES;
-      } while (upperInput < upperInputEnd);
-
-      storeTileRow(output.getAddress(upperRow) + tileOffset, upper0, upper1, upper2, upper3);
-      storeTileRow(output.getAddress(lowerRow) + tileOffset, lower0, lower1, lower2, lower3);
+    let offset = 0;
+    for (; offset + TILE_BYTES <= outputBytes; offset += TILE_BYTES) {
+      multiplyTile(output, input, weights, addend, upperRow, lowerRow, offset, true);
+    }
+    if (offset < outputBytes) {
+      multiplyTile(output, input, weights, addend, upperRow, lowerRow, offset, false);
     }
   }
 }
 
-function storeTileRow(address: usize, a: v128, b: v128, c: v128, d: v128): void {
-  v128.store(address, a);
-  v128.store(address, b, VECTOR_BYTES);
-  v128.store(address, c, 2 * VECTOR_BYTES);
-  v128.store(address, d, 3 * VECTOR_BYTES);
+/** Computes the four vectors from byte `offset` of both rows, or two unless `isFullWidth`. */
+function multiplyTile(
+  output: Matrix,
+  input: Matrix,
+  weights: Matrix,
+  addend: Matrix,
+  upperRow: i32,
+  lowerRow: i32,
+  offset: i32,
+  isFullWidth: bool
+): void {
+  const zero = f32x4.splat(0);
+  const upperAddend = addend.getAddress(upperRow) + offset;
+  const lowerAddend = addend.getAddress(lowerRow) + offset;
+  let upper0 = v128.load(upperAddend);
+  let lower0 = v128.load(lowerAddend);
+  let upper1 = v128.load(upperAddend, VECTOR_BYTES);
+  let lower1 = v128.load(lowerAddend, VECTOR_BYTES);
+  let upper2 = isFullWidth ? v128.load(upperAddend, 2 * VECTOR_BYTES) : zero;
+  let lower2 = isFullWidth ? v128.load(lowerAddend, 2 * VECTOR_BYTES) : zero;
+  let upper3 = isFullWidth ? v128.load(upperAddend, 3 * VECTOR_BYTES) : zero;
+  let lower3 = isFullWidth ? v128.load(lowerAddend, 3 * VECTOR_BYTES) : zero;
+
+  const weightRowBytes = weights.rowBytes;
+  let weightRow = weights.address + offset;
+  let upperInput = input.getAddress(upperRow);
+  let lowerInput = input.getAddress(lowerRow);
+  const upperInputEnd = upperInput + weights.rowCount * FLOAT_BYTES;
+  do {
+    const upperValue = v128.load32_splat(upperInput);
+    const lowerValue = v128.load32_splat(lowerInput);
+    const weight0 = v128.load(weightRow);
+    upper0 = multiplyAdd(upperValue, weight0, upper0);
+    lower0 = multiplyAdd(lowerValue, weight0, lower0);
+    const weight1 = v128.load(weightRow, VECTOR_BYTES);
+    upper1 = multiplyAdd(upperValue, weight1, upper1);
+    lower1 = multiplyAdd(lowerValue, weight1, lower1);
+    if (isFullWidth) {
+      const weight2 = v128.load(weightRow, 2 * VECTOR_BYTES);
+      upper2 = multiplyAdd(upperValue, weight2, upper2);
+      lower2 = multiplyAdd(lowerValue, weight2, lower2);
+      const weight3 = v128.load(weightRow, 3 * VECTOR_BYTES);
+      upper3 = multiplyAdd(upperValue, weight3, upper3);
+      lower3 = multiplyAdd(lowerValue, weight3, lower3);
+    }
+    weightRow += weightRowBytes;
+    upperInput += FLOAT_BYTES;
+    lowerInput += FLOAT_BYTES;
+  } while (upperInput < upperInputEnd);
+
+  const upperOutput = output.getAddress(upperRow) + offset;
+  const lowerOutput = output.getAddress(lowerRow) + offset;
+  storeVectors(upperOutput, upper0, upper1);
+  storeVectors(lowerOutput, lower0, lower1);
+  if (isFullWidth) {
+    storeVectors(upperOutput + 2 * VECTOR_BYTES, upper2, upper3);
+    storeVectors(lowerOutput + 2 * VECTOR_BYTES, lower2, lower3);
+  }
+}
+
+function storeVectors(address: usize, left: v128, right: v128): void {
+  v128.store(address, left);
+  v128.store(address, right, VECTOR_BYTES);
 }

@@ -4,69 +4,80 @@
 // A pair serves both of its atoms: f is symmetric, and Y[l] changes sign with u for l = 1 only.
 
 import { atomCount } from './atoms';
-import { LayerActivations, features } from './buffers';
-import { FILTER_VALUES, computeFilters, loadFilter } from './filters';
-import { CHANNEL_BYTES, Component, Degree } from './harmonics';
+import { LayerActivations, SOURCE_OFFSET, features } from './buffers';
+import { computeFilter } from './filters';
+import {
+  Degree,
+  applyParity,
+  getChannelBytes,
+  getComponentCount,
+  getComponentOffset,
+} from './harmonics';
+import { Matrix } from './matrix';
 import { ZEROS, multiplyRows } from './matrixProduct';
-import { getPair, pairCount } from './neighborList';
 import { Pair } from './pair';
+import { PairList, farPairs, nearPairs } from './pairList';
 import { VECTOR_BYTES, accumulateProduct } from './simd';
 import { LayerWeights } from './weights';
 
 export function computeMoments(layer: LayerWeights, activations: LayerActivations): void {
-  const sources = activations.sources;
   const moments = activations.moments.values;
-  multiplyRows(sources, features, layer.source.forward, ZEROS, 0, atomCount);
   moments.clearRows(atomCount);
-
-  for (let pairIndex = 0; pairIndex < pairCount; pairIndex++) {
-    const pair = getPair(pairIndex);
-    computeFilters(layer.filterSplines, pair, false);
-    const firstSources = sources.getAddress(pair.first);
-    const secondSources = sources.getAddress(pair.second);
-    const firstMoments = moments.getAddress(pair.first);
-    const secondMoments = moments.getAddress(pair.second);
-
-    let offset = 0;
-    do {
-      const firstSource = v128.load(firstSources + offset);
-      const secondSource = v128.load(secondSources + offset);
-      const first = firstMoments + offset;
-      const second = secondMoments + offset;
-
-      const scalarFilter = loadFilter(FILTER_VALUES + offset, Degree.Scalar);
-      accumulateProduct(first, scalarFilter, secondSource);
-      accumulateProduct(second, scalarFilter, firstSource);
-
-      const dipoleFilter = loadFilter(FILTER_VALUES + offset, Degree.Dipole);
-      let toFirst = f32x4.mul(dipoleFilter, secondSource);
-      let toSecond = f32x4.neg(f32x4.mul(dipoleFilter, firstSource));
-      addMessages(first, toFirst, second, toSecond, pair, Component.X);
-      addMessages(first, toFirst, second, toSecond, pair, Component.Y);
-      addMessages(first, toFirst, second, toSecond, pair, Component.Z);
-
-      const quadrupoleFilter = loadFilter(FILTER_VALUES + offset, Degree.Quadrupole);
-      toFirst = f32x4.mul(quadrupoleFilter, secondSource);
-      toSecond = f32x4.mul(quadrupoleFilter, firstSource);
-      addMessages(first, toFirst, second, toSecond, pair, Component.Xy);
-      addMessages(first, toFirst, second, toSecond, pair, Component.Yz);
-      addMessages(first, toFirst, second, toSecond, pair, Component.Xz);
-      addMessages(first, toFirst, second, toSecond, pair, Component.XxMinusYy);
-      addMessages(first, toFirst, second, toSecond, pair, Component.Zz);
-      offset += VECTOR_BYTES;
-    } while (offset < CHANNEL_BYTES);
+  multiplyRows(activations.moments.sources, features, layer.source.forward, ZEROS, 0, atomCount);
+  sendAlongPairs(layer, moments, nearPairs, true);
+  if (layer.isFar) {
+    sendAlongPairs(layer, moments, farPairs, false);
   }
 }
 
-function addMessages(
-  firstMoments: usize,
-  toFirst: v128,
-  secondMoments: usize,
-  toSecond: v128,
+function sendAlongPairs(layer: LayerWeights, moments: Matrix, pairs: PairList, isNear: bool): void {
+  for (let index = 0; index < pairs.count; index++) {
+    const pair = pairs.getPair(index);
+    const spline = layer.filterSplines.getAddress(pair.splineRow);
+    const first = moments.getAddress(pair.first);
+    const second = moments.getAddress(pair.second);
+    let offset = 0;
+    do {
+      sendMessages(pair, spline + offset, first + offset, second + offset, Degree.Scalar);
+      sendMessages(pair, spline + offset, first + offset, second + offset, Degree.Dipole);
+      if (isNear && offset < getChannelBytes(Degree.Quadrupole)) {
+        sendMessages(pair, spline + offset, first + offset, second + offset, Degree.Quadrupole);
+      }
+      offset += VECTOR_BYTES;
+    } while (offset < getChannelBytes(Degree.Scalar));
+  }
+}
+
+/** Handles four channels of `degree`. Each address is that of the same channels of degree 0. */
+function sendMessages(
   pair: Pair,
-  component: Component
+  spline: usize,
+  first: usize,
+  second: usize,
+  degree: Degree
 ): void {
-  const harmonic = pair.loadHarmonic(component);
-  accumulateProduct(firstMoments + component * CHANNEL_BYTES, toFirst, harmonic);
-  accumulateProduct(secondMoments + component * CHANNEL_BYTES, toSecond, harmonic);
+  const filter = computeFilter(pair, spline, degree);
+  const toFirst = f32x4.mul(filter, v128.load(second, SOURCE_OFFSET));
+  const toSecond = applyParity(f32x4.mul(filter, v128.load(first, SOURCE_OFFSET)), degree);
+  addComponent(pair, first, toFirst, second, toSecond, degree, 0);
+  addComponent(pair, first, toFirst, second, toSecond, degree, 1);
+  addComponent(pair, first, toFirst, second, toSecond, degree, 2);
+  addComponent(pair, first, toFirst, second, toSecond, degree, 3);
+  addComponent(pair, first, toFirst, second, toSecond, degree, 4);
+}
+
+function addComponent(
+  pair: Pair,
+  first: usize,
+  toFirst: v128,
+  second: usize,
+  toSecond: v128,
+  degree: Degree,
+  component: i32
+): void {
+  if (component < getComponentCount(degree)) {
+    const harmonic = pair.loadHarmonic(degree, component);
+    accumulateProduct(first, getComponentOffset(degree, component), toFirst, harmonic);
+    accumulateProduct(second, getComponentOffset(degree, component), toSecond, harmonic);
+  }
 }

@@ -10,12 +10,14 @@ import { backpropagateInvariants, computeInvariants } from './invariants';
 import { computeLongRange } from './longRange';
 import { backpropagateMoments } from './messageGradients';
 import { computeMoments } from './messages';
-import { findPairs, getPair, pairCount } from './neighborList';
+import { findPairs } from './neighborList';
 import { backpropagateNormalization, normalizeMoments } from './normalization';
-import { applyPairForces, computePairGeometry } from './pair';
+import { applyPairForces } from './pairGeometry';
+import { allPairs } from './pairList';
 import { backpropagateReadout, computeReadout } from './readout';
 import { computeRepulsion } from './repulsion';
 import { copyScaled } from './simd';
+import { addTensorMessages, backpropagateTensorMessages } from './tensorMessages';
 import { Weights } from './weights';
 
 const layerActivations = [new LayerActivations(new ComponentMatrix())];
@@ -27,9 +29,8 @@ for (let layerIndex = 1; layerIndex < LAYER_COUNT; layerIndex++) {
 export function computeEnergy(weights: Weights, totalCharge: f32): f64 {
   let energy: f64 = 0;
   findPairs(weights);
-  for (let pairIndex = 0; pairIndex < pairCount; pairIndex++) {
-    computePairGeometry(getPair(pairIndex), weights);
-    energy += computeRepulsion(getPair(pairIndex), weights);
+  for (let pairIndex = 0; pairIndex < allPairs.count; pairIndex++) {
+    energy += computeRepulsion(allPairs.getPair(pairIndex), weights);
   }
 
   for (let atom = 0; atom < atomCount; atom++) {
@@ -40,6 +41,9 @@ export function computeEnergy(weights: Weights, totalCharge: f32): f64 {
     const layer = weights.layers[layerIndex];
     const activations = layerActivations[layerIndex];
     computeMoments(layer, activations);
+    if (!layer.isFirst) {
+      addTensorMessages(layer, activations);
+    }
     normalizeMoments(activations);
     computeInvariants(layer, activations);
     updateFeatures(layer, activations);
@@ -64,10 +68,13 @@ export function computeForces(weights: Weights, totalCharge: f32): void {
     backpropagateUpdate(layer, activations);
     backpropagateInvariants(layer, activations);
     backpropagateNormalization(activations);
+    if (!layer.isFirst) {
+      backpropagateTensorMessages(layer, activations);
+    }
     backpropagateMoments(layer, activations);
   }
 
-  for (let pairIndex = 0; pairIndex < pairCount; pairIndex++) {
-    applyPairForces(getPair(pairIndex));
+  for (let pairIndex = 0; pairIndex < allPairs.count; pairIndex++) {
+    applyPairForces(allPairs.getPair(pairIndex));
   }
 }

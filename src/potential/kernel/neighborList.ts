@@ -1,10 +1,12 @@
 // The unordered pairs with r < cutoffRadius[i] + cutoffRadius[j]. For at most 300 atoms a SIMD scan
 // of all pairs is a small part of an evaluation, so the list keeps no state between calls.
 
-import { MAX_ATOM_COUNT, MAX_PAIR_COUNT } from './architecture';
+import { MAX_ATOM_COUNT, MAX_PAIR_COUNT, NEAR_INTERVAL_COUNT } from './architecture';
 import { atomCount, gatherPerAtom, positionsX, positionsY, positionsZ } from './atoms';
 import { Matrix } from './matrix';
 import { Pair } from './pair';
+import { computePairGeometry } from './pairGeometry';
+import { allPairs, farPairs, nearPairs } from './pairList';
 import { LANE_COUNT, VECTOR_BYTES, computeSquaredLengths } from './simd';
 import { Weights } from './weights';
 
@@ -14,15 +16,22 @@ const PAIR_BYTES = ((i32(offsetof<Pair>()) + VECTOR_BYTES - 1) / VECTOR_BYTES) *
 const pairsAddress = heap.alloc(MAX_PAIR_COUNT * PAIR_BYTES);
 const cutoffRadii = Matrix.allocate(MAX_ATOM_COUNT, 1);
 
-export let pairCount = 0;
-
-export function getPair(pairIndex: i32): Pair {
-  return changetype<Pair>(pairsAddress + pairIndex * PAIR_BYTES);
+/** Fills the pair lists, with the geometry of each pair. */
+export function findPairs(weights: Weights): void {
+  scanDistances(weights);
+  nearPairs.count = 0;
+  farPairs.count = 0;
+  for (let index = 0; index < allPairs.count; index++) {
+    const pair = allPairs.getPair(index);
+    computePairGeometry(pair, weights);
+    nearPairs.appendPair(pair, pair.splineInterval < NEAR_INTERVAL_COUNT);
+    farPairs.appendPair(pair, pair.splineInterval >= NEAR_INTERVAL_COUNT);
+  }
 }
 
-export function findPairs(weights: Weights): void {
+function scanDistances(weights: Weights): void {
   gatherPerAtom(cutoffRadii, weights.cutoffRadii, 0);
-  pairCount = 0;
+  allPairs.count = 0;
   for (let first = 1; first < atomCount; first++) {
     const x = positionsX.loadSplat(first);
     const y = positionsY.loadSplat(first);
@@ -39,7 +48,8 @@ export function findPairs(weights: Weights): void {
       let laneMask = i32x4.bitmask(f32x4.lt(squaredDistances, f32x4.mul(cutoffs, cutoffs)));
       // Visits the set bits from the lowest, up to the lane of `first` itself.
       for (; laneMask !== 0 && block + ctz(laneMask) < first; laneMask &= laneMask - 1) {
-        const pair = getPair(pairCount++);
+        const pair = changetype<Pair>(pairsAddress + allPairs.count * PAIR_BYTES);
+        allPairs.appendPair(pair, true);
         pair.first = first;
         pair.second = block + ctz(laneMask);
       }

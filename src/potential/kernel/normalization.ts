@@ -3,7 +3,7 @@
 import { FILTER_COUNT, MOMENT_COUNT } from './architecture';
 import { atomCount } from './atoms';
 import { LayerActivations, momentGradients } from './buffers';
-import { addScaled, computeDotProduct, copyScaled } from './simd';
+import { FLOAT_BYTES, VECTOR_BYTES, computeDotProduct, copyScaled, multiplySubtract } from './simd';
 
 export function normalizeMoments(activations: LayerActivations): void {
   for (let atom = 0; atom < atomCount; atom++) {
@@ -21,7 +21,17 @@ export function backpropagateNormalization(activations: LayerActivations): void 
     const moments = activations.moments.values.getAddress(atom);
     const gradients = momentGradients.values.getAddress(atom);
     const projection = computeDotProduct(gradients, moments, MOMENT_COUNT) / f32(FILTER_COUNT);
-    addScaled(gradients, moments, -projection, MOMENT_COUNT);
-    copyScaled(gradients, gradients, activations.momentScales.getValue(atom), MOMENT_COUNT);
+    const projections = f32x4.splat(projection);
+    const scales = activations.momentScales.loadSplat(atom);
+    let offset = 0;
+    do {
+      const difference = multiplySubtract(
+        projections,
+        v128.load(moments + offset),
+        v128.load(gradients + offset)
+      );
+      v128.store(gradients + offset, f32x4.mul(scales, difference));
+      offset += VECTOR_BYTES;
+    } while (offset < MOMENT_COUNT * FLOAT_BYTES);
   }
 }

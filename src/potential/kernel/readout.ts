@@ -3,15 +3,14 @@
 // electronegativity[i] = hidden[i] · electronegativityHead[element]
 
 import { applyActivation, backpropagateActivation } from './activation';
-import { ELEMENT_COUNT, MAX_ATOM_COUNT, READOUT_HIDDEN_COUNT } from './architecture';
-import { atomCount, elements } from './atoms';
+import { MAX_ATOM_COUNT, READOUT_HIDDEN_COUNT } from './architecture';
+import { atomCount, elementStarts, elements } from './atoms';
 import {
   electronegativities,
   electronegativityGradients,
   featureGradients,
   features,
 } from './buffers';
-import { multiplyElementRows } from './featureUpdate';
 import { Matrix } from './matrix';
 import { ZEROS, multiplyRows } from './matrixProduct';
 import { addScaled, computeDotProduct, copyScaled } from './simd';
@@ -23,11 +22,12 @@ const activationSlopes = Matrix.allocate(MAX_ATOM_COUNT, READOUT_HIDDEN_COUNT);
 
 /** Sets `electronegativities` and returns the network's energy in eV. */
 export function computeReadout(weights: Weights): f64 {
-  for (let element = 0; element < ELEMENT_COUNT; element++) {
-    const biases = weights.readoutBiases[element];
-    multiplyElementRows(hidden, features, weights.readoutHidden.forward, biases, element);
+  for (let start = 0, end = 0; start < atomCount; start = end) {
+    end = elementStarts[elements[start] + 1];
+    const biases = weights.readoutBiases[elements[start]];
+    multiplyRows(hidden, features, weights.readoutHidden.forward, biases, start, end);
   }
-  applyActivation(hidden, activationSlopes);
+  applyActivation(hidden, activationSlopes, 0, atomCount);
 
   let energy: f64 = 0;
   for (let atom = 0; atom < atomCount; atom++) {
@@ -52,7 +52,7 @@ export function backpropagateReadout(weights: Weights): void {
     copyScaled(gradients, weights.energyHead.getAddress(elements[atom]), 1, READOUT_HIDDEN_COUNT);
     addScaled(gradients, electronegativityHead, electronegativityGradient, READOUT_HIDDEN_COUNT);
   }
-  backpropagateActivation(hiddenGradients, activationSlopes);
+  backpropagateActivation(hiddenGradients, activationSlopes, 0, atomCount);
   const hiddenWeights = weights.readoutHidden.backward;
   multiplyRows(featureGradients, hiddenGradients, hiddenWeights, ZEROS, 0, atomCount);
 }

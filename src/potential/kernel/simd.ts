@@ -1,8 +1,8 @@
 export const LANE_COUNT = 4;
 export const FLOAT_BYTES = 4;
 export const VECTOR_BYTES = LANE_COUNT * FLOAT_BYTES;
-/** Loops over a row handle four vectors at a time. */
-export const BLOCK_BYTES = 4 * VECTOR_BYTES;
+/** Loops over a row handle two vectors at a time. */
+export const BLOCK_BYTES = 2 * VECTOR_BYTES;
 
 /** Returns a·b + c, fused in the relaxed SIMD build. */
 export function multiplyAdd(a: v128, b: v128, c: v128): v128 {
@@ -20,13 +20,13 @@ export function multiplySubtract(a: v128, b: v128, c: v128): v128 {
   return f32x4.sub(c, f32x4.mul(a, b));
 }
 
-export function accumulateVector(address: usize, vector: v128): void {
-  v128.store(address, f32x4.add(v128.load(address), vector));
+export function accumulateVector(address: usize, offset: usize, vector: v128): void {
+  v128.store(address + offset, f32x4.add(v128.load(address + offset), vector));
 }
 
-/** Adds a·b to the vector at `address`. */
-export function accumulateProduct(address: usize, a: v128, b: v128): void {
-  v128.store(address, multiplyAdd(a, b, v128.load(address)));
+/** Adds a·b to the vector at `address + offset`. A constant `offset` costs no instruction. */
+export function accumulateProduct(address: usize, offset: usize, a: v128, b: v128): void {
+  v128.store(address + offset, multiplyAdd(a, b, v128.load(address + offset)));
 }
 
 export function computeSquaredLengths(x: v128, y: v128, z: v128): v128 {
@@ -45,7 +45,7 @@ export function sumLanesOfEach(a: v128, b: v128, c: v128, d: v128): v128 {
   return f32x4.add(v128.shuffle<f32>(ab, cd, 0, 1, 4, 5), v128.shuffle<f32>(ab, cd, 2, 3, 6, 7));
 }
 
-// The functions below take addresses of `count` floats, where `count` is a multiple of 16.
+// The functions below take addresses of `count` floats, where `count` is a multiple of 8.
 
 export function computeDotProduct(left: usize, right: usize, count: i32): f32 {
   let sum = f32x4.splat(0);
@@ -54,8 +54,6 @@ export function computeDotProduct(left: usize, right: usize, count: i32): f32 {
     const b = right + offset;
     let block = f32x4.mul(v128.load(a), v128.load(b));
     block = multiplyAdd(v128.load(a, VECTOR_BYTES), v128.load(b, VECTOR_BYTES), block);
-    block = multiplyAdd(v128.load(a, 2 * VECTOR_BYTES), v128.load(b, 2 * VECTOR_BYTES), block);
-    block = multiplyAdd(v128.load(a, 3 * VECTOR_BYTES), v128.load(b, 3 * VECTOR_BYTES), block);
     sum = f32x4.add(sum, block);
   }
   return sumLanes(sum);
@@ -69,8 +67,6 @@ export function copyScaled(target: usize, source: usize, scale: f32, count: i32)
     const from = source + offset;
     v128.store(to, f32x4.mul(scales, v128.load(from)));
     v128.store(to + VECTOR_BYTES, f32x4.mul(scales, v128.load(from + VECTOR_BYTES)));
-    v128.store(to + 2 * VECTOR_BYTES, f32x4.mul(scales, v128.load(from + 2 * VECTOR_BYTES)));
-    v128.store(to + 3 * VECTOR_BYTES, f32x4.mul(scales, v128.load(from + 3 * VECTOR_BYTES)));
   }
 }
 
@@ -80,9 +76,7 @@ export function addScaled(target: usize, source: usize, scale: f32, count: i32):
   for (let offset = 0; offset < count * FLOAT_BYTES; offset += BLOCK_BYTES) {
     const to = target + offset;
     const from = source + offset;
-    accumulateProduct(to, scales, v128.load(from));
-    accumulateProduct(to + VECTOR_BYTES, scales, v128.load(from + VECTOR_BYTES));
-    accumulateProduct(to + 2 * VECTOR_BYTES, scales, v128.load(from + 2 * VECTOR_BYTES));
-    accumulateProduct(to + 3 * VECTOR_BYTES, scales, v128.load(from + 3 * VECTOR_BYTES));
+    accumulateProduct(to, 0, scales, v128.load(from));
+    accumulateProduct(to, VECTOR_BYTES, scales, v128.load(from + VECTOR_BYTES));
   }
 }

@@ -4,17 +4,20 @@
 import {
   CHANNEL_COUNT,
   CHARGE_SIGN_COUNT,
-  CONTROL_POINT_COUNT,
   ELEMENT_COUNT,
+  ELEMENT_PAIR_COUNT,
   EXPERT_COUNT,
+  FAR_LAYER_INDEX,
   FEATURE_COUNT,
   FILTER_COUNT,
   LAYER_COUNT,
+  QUADRUPOLE_CHANNEL_COUNT,
   RADIAL_RANK,
   READOUT_HIDDEN_COUNT,
+  SPLINE_ROW_COUNT,
   UPDATE_HIDDEN_COUNT,
-  UPDATE_INPUT_COUNT,
 } from './architecture';
+import { Degree, getChannelCount, getDegreeOffset } from './harmonics';
 import { Matrix } from './matrix';
 import { ZEROS, multiplyRows } from './matrixProduct';
 import { FLOAT_BYTES, copyScaled } from './simd';
@@ -57,53 +60,72 @@ function readElementLinears(mixing: Matrix, inputCount: i32, outputCount: i32): 
   return linears;
 }
 
-/** spline[pair] = controlPoints · diag(pairFactors[pair]) · filterWeights */
-function readFilterSplines(controlPoints: Matrix, pairFactors: Matrix): Matrix {
-  const filterWeights = readMatrix(RADIAL_RANK, FILTER_COUNT);
-  const pairWeights = Matrix.allocate(RADIAL_RANK, FILTER_COUNT);
-  const splines = Matrix.allocate(pairFactors.rowCount * CONTROL_POINT_COUNT, FILTER_COUNT);
-  for (let pair = 0; pair < pairFactors.rowCount; pair++) {
+/** Fills the columns of `degree` with polynomials · diag(pairScales[pair]) · channels. */
+function readSplines(splines: Matrix, degree: Degree): void {
+  const channelCount = getChannelCount(degree);
+  const polynomials = readMatrix(SPLINE_ROW_COUNT, RADIAL_RANK);
+  const pairScales = readMatrix(ELEMENT_PAIR_COUNT, RADIAL_RANK);
+  const channels = readMatrix(RADIAL_RANK, channelCount);
+  const pairChannels = Matrix.allocate(RADIAL_RANK, channelCount);
+  for (let pair = 0; pair < ELEMENT_PAIR_COUNT; pair++) {
     for (let rank = 0; rank < RADIAL_RANK; rank++) {
-      const factor = pairFactors.getValue(pair, rank);
-      copyScaled(
-        pairWeights.getAddress(rank),
-        filterWeights.getAddress(rank),
-        factor,
-        FILTER_COUNT
-      );
+      const scale = pairScales.getValue(pair, rank);
+      copyScaled(pairChannels.getAddress(rank), channels.getAddress(rank), scale, channelCount);
     }
-    const spline = splines.reshapeRow(
-      pair * CONTROL_POINT_COUNT,
-      CONTROL_POINT_COUNT,
-      FILTER_COUNT
-    );
-    multiplyRows(spline, controlPoints, pairWeights, ZEROS, 0, CONTROL_POINT_COUNT);
+    const address = splines.getAddress(pair * SPLINE_ROW_COUNT) + getDegreeOffset(degree);
+    const spline = new Matrix(address, SPLINE_ROW_COUNT, channelCount, splines.rowBytes);
+    multiplyRows(spline, polynomials, pairChannels, ZEROS, 0, SPLINE_ROW_COUNT);
   }
-  return splines;
+}
+
+function allocateSplines(): Matrix {
+  return Matrix.allocate(ELEMENT_PAIR_COUNT * SPLINE_ROW_COUNT, FILTER_COUNT);
 }
 
 export class LayerWeights {
   readonly source: Linear;
-  /** CONTROL_POINT_COUNT rows for each ordered pair of elements. */
-  readonly filterSplines: Matrix;
   readonly dipoleMixing: Linear;
   readonly quadrupoleMixing: Linear;
-  readonly hidden: Linear[];
+  readonly featureInput: Linear[];
+  readonly invariantInput: Linear[];
   readonly hiddenBiases: Matrix[];
   readonly output: Linear[];
   readonly chargeAffinity: Matrix;
   readonly chargeEmbedding: Matrix;
+  readonly filterSplines: Matrix = allocateSplines();
+  readonly tensorSplines: Matrix = allocateSplines();
 
-  constructor(expertMixing: Matrix, controlPoints: Matrix, pairFactors: Matrix) {
+  /**
+   * The first layer receives no tensors. Its features are constants, so they need no gradient, and
+   * `hiddenBiases` includes their term.
+   */
+  constructor(
+    readonly isFirst: bool,
+    readonly isFar: bool
+  ) {
     this.source = new Linear(readMatrix(FEATURE_COUNT, CHANNEL_COUNT));
-    this.filterSplines = readFilterSplines(controlPoints, pairFactors);
     this.dipoleMixing = new Linear(readMatrix(CHANNEL_COUNT, CHANNEL_COUNT));
-    this.quadrupoleMixing = new Linear(readMatrix(CHANNEL_COUNT, CHANNEL_COUNT));
-    this.hidden = readElementLinears(expertMixing, UPDATE_INPUT_COUNT, UPDATE_HIDDEN_COUNT);
+    this.quadrupoleMixing = new Linear(
+      readMatrix(QUADRUPOLE_CHANNEL_COUNT, QUADRUPOLE_CHANNEL_COUNT)
+    );
+    const expertMixing = readMatrix(ELEMENT_COUNT, EXPERT_COUNT);
+    this.featureInput = readElementLinears(expertMixing, FEATURE_COUNT, UPDATE_HIDDEN_COUNT);
+    this.invariantInput = readElementLinears(expertMixing, FILTER_COUNT, UPDATE_HIDDEN_COUNT);
     this.hiddenBiases = readElementBiases(UPDATE_HIDDEN_COUNT);
     this.output = readElementLinears(expertMixing, UPDATE_HIDDEN_COUNT, FEATURE_COUNT);
     this.chargeAffinity = readMatrix(CHARGE_SIGN_COUNT, FEATURE_COUNT);
     this.chargeEmbedding = readMatrix(CHARGE_SIGN_COUNT, FEATURE_COUNT);
+    readSplines(this.filterSplines, Degree.Scalar);
+    readSplines(this.filterSplines, Degree.Dipole);
+    readSplines(this.filterSplines, Degree.Quadrupole);
+    if (!isFirst) {
+      readSplines(this.tensorSplines, Degree.Dipole);
+      readSplines(this.tensorSplines, Degree.Quadrupole);
+    }
+  }
+
+  getMixing(degree: Degree): Linear {
+    return degree === Degree.Dipole ? this.dipoleMixing : this.quadrupoleMixing;
   }
 }
 
@@ -127,11 +149,8 @@ export class Weights {
 export function readWeights(address: usize, byteCount: i32): Weights | null {
   readAddress = address;
   const weights = new Weights();
-  const expertMixing = readMatrix(ELEMENT_COUNT, EXPERT_COUNT);
-  const controlPoints = readMatrix(CONTROL_POINT_COUNT, RADIAL_RANK);
-  const pairFactors = readMatrix(ELEMENT_COUNT * ELEMENT_COUNT, RADIAL_RANK);
   for (let layerIndex = 0; layerIndex < LAYER_COUNT; layerIndex++) {
-    weights.layers.push(new LayerWeights(expertMixing, controlPoints, pairFactors));
+    weights.layers.push(new LayerWeights(layerIndex === 0, layerIndex === FAR_LAYER_INDEX));
   }
   return readAddress === address + byteCount ? weights : null;
 }

@@ -1,81 +1,51 @@
-"""Random batches of a fixed size, so that the training step compiles once."""
+"""Batches of labelled structures."""
 
-from collections.abc import Iterable, Iterator, Sequence
 from typing import NamedTuple
 
 import numpy as np
-from jax import Array
 
-from bondfire_training.fitting.dataset import LabelledStructure
-from bondfire_training.fitting.sources import SOURCES
+from bondfire_training.fitting.dataset import Structures, concatenate_structures
 from bondfire_training.model.architecture import ELEMENT_COUNT
-from bondfire_training.model.graph import (
-    Capacity,
-    Graph,
-    Topology,
-    build_graph,
-    create_topology,
-    pad_rows,
-)
-from bondfire_training.model.potential import FREE_ATOM_POSITIONS, FREE_ATOM_TOPOLOGIES
+from bondfire_training.model.arrays import Array, IndexArray
+from bondfire_training.model.graph import Graph, build_graph
 
-BATCH_CAPACITY = Capacity(structure_count=56, atom_count=256, pair_count=896)
+# Every batch starts with these structures, whose energies define zero.
+FREE_ATOMS = Structures(
+    elements=np.arange(ELEMENT_COUNT),
+    positions=np.zeros((ELEMENT_COUNT, 3), np.float32),
+    forces=np.zeros((ELEMENT_COUNT, 3), np.float32),
+    partial_charges=np.zeros(ELEMENT_COUNT, np.float32),
+    atom_counts=np.ones(ELEMENT_COUNT, np.intp),
+    energies=np.zeros(ELEMENT_COUNT),
+    charges=np.zeros(ELEMENT_COUNT, np.intp),
+    config_types=np.full(ELEMENT_COUNT, "atoms"),
+)
 
 
 class Batch(NamedTuple):
-    """Inputs and labels. `loss_weights` is 0 for the free atoms and for padding."""
+    """Inputs and labels. Atoms are in the order of `graph`."""
 
     graph: Graph
     positions: Array
     forces: Array
     partial_charges: Array
     energies: Array
-    loss_weights: Array
+    element_counts: IndexArray
+    # The structures that belong to the same scan as the next one.
+    scan_frames: IndexArray
 
 
-def build_batch(structures: Sequence[LabelledStructure], topologies: Sequence[Topology]) -> Batch:
-    """Concatenate the free atoms and `structures`."""
-    free_atom_zeros = np.zeros(ELEMENT_COUNT, np.float32)
-    positions = [FREE_ATOM_POSITIONS, *(structure.positions for structure in structures)]
-    forces = [np.zeros_like(FREE_ATOM_POSITIONS), *(structure.forces for structure in structures)]
-    partial_charges = [free_atom_zeros, *(structure.partial_charges for structure in structures)]
-    energies = [*free_atom_zeros, *(structure.energy for structure in structures)]
-    weights = [*free_atom_zeros, *(SOURCES[topology.level].loss_weight for topology in topologies)]
+def build_batch(structures: Structures, levels: IndexArray, scan_indices: IndexArray) -> Batch:
+    """Concatenate FREE_ATOMS, at level 0, and `structures`."""
+    members = concatenate_structures([FREE_ATOMS, structures])
+    member_levels = np.concatenate([np.zeros(ELEMENT_COUNT, np.intp), levels])
+    graph = build_graph(members.elements, members.atom_counts, members.charges, member_levels)
     return Batch(
-        graph=build_graph([*FREE_ATOM_TOPOLOGIES, *topologies], BATCH_CAPACITY),
-        positions=pad_rows(np.concatenate(positions), BATCH_CAPACITY.atom_count),
-        forces=pad_rows(np.concatenate(forces), BATCH_CAPACITY.atom_count),
-        partial_charges=pad_rows(np.concatenate(partial_charges), BATCH_CAPACITY.atom_count),
-        energies=pad_rows(energies, BATCH_CAPACITY.structure_count),
-        loss_weights=pad_rows(weights, BATCH_CAPACITY.structure_count),
+        graph=graph,
+        positions=members.positions[graph.input_indices].astype(np.float64),
+        forces=members.forces[graph.input_indices],
+        partial_charges=members.partial_charges[graph.input_indices],
+        energies=members.energies,
+        element_counts=members.count_elements(),
+        scan_frames=ELEMENT_COUNT + np.flatnonzero(np.diff(scan_indices) == 0),
     )
-
-
-def pack_batches(samples: Iterable[tuple[int, LabelledStructure]]) -> Iterator[Batch]:
-    """Fill batches, in order, from (level, structure) `samples`."""
-    initial_size = np.array(Capacity(ELEMENT_COUNT, ELEMENT_COUNT, pair_count=0))
-    batch_size = initial_size
-    structures: list[LabelledStructure] = []
-    topologies: list[Topology] = []
-    for level, structure in samples:
-        topology = create_topology(structure.elements, structure.positions, structure.charge, level)
-        structure_size = np.array(Capacity(1, len(topology.elements), len(topology.pairs)))
-        if np.any(batch_size + structure_size >= BATCH_CAPACITY):
-            yield build_batch(structures, topologies)
-            batch_size, structures, topologies = initial_size, [], []
-        batch_size = batch_size + structure_size
-        structures.append(structure)
-        topologies.append(topology)
-    if structures:
-        yield build_batch(structures, topologies)
-
-
-def sample_structures(
-    structures_by_level: Sequence[Sequence[LabelledStructure]], generator: np.random.Generator
-) -> Iterator[tuple[int, LabelledStructure]]:
-    """Draw (level, structure) samples forever, with replacement."""
-    weights = np.array([source.sampling_weight for source in SOURCES])
-    while True:
-        for level in generator.choice(len(SOURCES), size=1024, p=weights / weights.sum()).tolist():
-            structures = structures_by_level[level]
-            yield level, structures[int(generator.integers(len(structures)))]

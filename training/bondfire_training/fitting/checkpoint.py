@@ -3,16 +3,15 @@
 from pathlib import Path
 from typing import NamedTuple
 
-import jax.numpy as jnp
 import numpy as np
 
-from bondfire_training.model.parameters import Parameters
+from bondfire_training.model.arrays import NamedArrays
 
 
 class Checkpoint(NamedTuple):
     """The parameters after `step` steps of a run."""
 
-    parameters: Parameters
+    parameters: NamedArrays
     step: int
 
 
@@ -27,5 +26,5 @@ def save_checkpoint(path: Path, checkpoint: Checkpoint) -> None:
 def load_checkpoint(path: Path) -> Checkpoint:
     """Read a file that `save_checkpoint` wrote."""
     with np.load(path) as arrays:
-        parameters = {name: jnp.asarray(arrays[name]) for name in arrays if name != "step"}
+        parameters = {name: arrays[name] for name in arrays if name != "step"}
         return Checkpoint(parameters, int(arrays["step"]))

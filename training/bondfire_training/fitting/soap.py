@@ -3,70 +3,68 @@
 Each parameter array has one gradient covariance, and so one eigenbasis, per axis.
 """
 
-from typing import NamedTuple
+from collections.abc import Sequence
 
-import jax.numpy as jnp
-from jax import Array
+import numpy as np
 
-MOMENTUM_DECAY = 0.95
+from bondfire_training.model.arrays import Array
+
+MOMENTUM_DECAY = 0.93
 VARIANCE_DECAY = 0.99
-COVARIANCE_DECAY = 0.99
+COVARIANCE_DECAY = 0.98
+# In steps. The covariances and their eigenvectors change slowly and are costly to compute.
+COVARIANCE_INTERVAL = 2
+EIGENBASIS_INTERVAL = 30
 EPSILON = 1e-8
 
 
-class SoapState(NamedTuple):
-    """State for one parameter array. `variance` is in the eigenbasis and `momentum` is not."""
-
-    momentum: Array
-    variance: Array
-    covariances: list[Array]
-    eigenbases: list[Array]
-
-
-def create_state(parameter: Array) -> SoapState:
-    """Return the state before the first step."""
-    return SoapState(
-        momentum=jnp.zeros_like(parameter),
-        variance=jnp.zeros_like(parameter),
-        covariances=[jnp.zeros((size, size)) for size in parameter.shape],
-        eigenbases=[jnp.eye(size) for size in parameter.shape],
-    )
-
-
-def transform_axes(array: Array, matrices: list[Array]) -> Array:
-    """Multiply each axis of `array` by its matrix."""
+def transform_axes(array: Array, matrices: Sequence[Array]) -> Array:
+    """Multiply each axis of `array` by its square matrix."""
+    result = array
     for matrix in matrices:
-        array = jnp.tensordot(array, matrix, axes=(0, 0))
-    return array
+        # Contracts the first axis and makes it the last.
+        result = result.reshape(len(matrix), -1).T @ matrix
+    return result.reshape(array.shape)
 
 
-def compute_axis_covariance(gradient: Array, axis: int) -> Array:
-    """Contract `gradient` with itself over every axis but `axis`."""
-    other_axes = [index for index in range(gradient.ndim) if index != axis]
-    return jnp.tensordot(gradient, gradient, axes=(other_axes, other_axes))
+class Soap:
+    """The state for one parameter array. The momentum and the variance are in the eigenbasis."""
 
+    def __init__(self, shape: tuple[int, ...]) -> None:
+        self._step = 0
+        self._momentum: Array = np.zeros(shape, np.float32)
+        self._variance: Array = np.zeros(shape, np.float32)
+        self._covariances = [np.zeros((size, size)) for size in shape]
+        self._eigenbases: list[Array] = [np.eye(size, dtype=np.float32) for size in shape]
 
-def compute_direction(gradient: Array, state: SoapState, step: Array) -> tuple[Array, SoapState]:
-    """Return the preconditioned gradient and the next state. `step` counts from 1."""
-    momentum = MOMENTUM_DECAY * state.momentum + (1 - MOMENTUM_DECAY) * gradient
-    rotated_gradient = transform_axes(gradient, state.eigenbases)
-    variance = VARIANCE_DECAY * state.variance + (1 - VARIANCE_DECAY) * rotated_gradient**2
-    covariances = [
-        COVARIANCE_DECAY * covariance + compute_axis_covariance(gradient, axis)
-        for axis, covariance in enumerate(state.covariances)
-    ]
+    def compute_direction(self, gradient: Array) -> Array:
+        """Advance by one step and return the preconditioned gradient."""
+        rotated = transform_axes(gradient, self._eigenbases)
+        self._momentum += (1 - MOMENTUM_DECAY) * (rotated - self._momentum)
+        self._variance += (1 - VARIANCE_DECAY) * (rotated * rotated - self._variance)
+        if self._step % COVARIANCE_INTERVAL == 0:
+            self._update_covariances(gradient)
+        if self._step % EIGENBASIS_INTERVAL == 0:
+            self._update_eigenbases()
+        self._step += 1
 
-    mean = transform_axes(momentum, state.eigenbases) / (1 - MOMENTUM_DECAY**step)
-    deviation = jnp.sqrt(variance / (1 - VARIANCE_DECAY**step)) + EPSILON
-    direction = transform_axes(mean / deviation, [basis.T for basis in state.eigenbases])
-    return direction, SoapState(momentum, variance, covariances, state.eigenbases)
+        correction = (1 - VARIANCE_DECAY**self._step) ** 0.5 / (1 - MOMENTUM_DECAY**self._step)
+        direction = correction * self._momentum / (np.sqrt(self._variance) + EPSILON)
+        return transform_axes(direction, [basis.T for basis in self._eigenbases])
 
+    def _update_covariances(self, gradient: Array) -> None:
+        for axis, covariance in enumerate(self._covariances):
+            rows = gradient.swapaxes(0, axis).reshape(len(covariance), -1)
+            covariance *= COVARIANCE_DECAY
+            covariance += rows @ rows.T
 
-def update_eigenbases(state: SoapState) -> SoapState:
-    """Diagonalise the covariances and carry `variance` over to the new bases."""
-    eigenbases = [
-        jnp.linalg.eigh(covariance / (jnp.trace(covariance) + EPSILON**2))[1]
-        for covariance in state.covariances
-    ]
-    overlaps = [(old.T @ new) ** 2 for old, new in zip(state.eigenbases, eigenbases, strict=True)]
-    return state._replace(variance=transform_axes(state.variance, overlaps), eigenbases=eigenbases)
+    def _update_eigenbases(self) -> None:
+        """Diagonalise the covariances and carry both moments over to the new bases."""
+        bases: list[Array] = [
+            np.linalg.eigh(covariance).eigenvectors.astype(np.float32)
+            for covariance in self._covariances
+        ]
+        overlaps = [old.T @ new for old, new in zip(self._eigenbases, bases, strict=True)]
+        self._momentum = transform_axes(self._momentum, overlaps)
+        self._variance = transform_axes(self._variance, [overlap**2 for overlap in overlaps])
+        self._eigenbases = bases

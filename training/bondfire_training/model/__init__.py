@@ -1,1 +1,1 @@
-"""The potential in JAX. src/potential/kernel evaluates the same equations."""
+"""The potential and its derivatives. src/potential/kernel evaluates the same equations."""

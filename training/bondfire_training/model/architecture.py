@@ -7,18 +7,22 @@ from ase.data import atomic_numbers
 from bondfire_training.elements import ELEMENT_SYMBOLS, get_covalent_radius
 
 ELEMENT_COUNT = len(ELEMENT_SYMBOLS)
-LAYER_COUNT = 3
 FEATURE_COUNT = 32
-CHANNEL_COUNT = 16
-DEGREE_COUNT = 3
-UPDATE_INPUT_COUNT = FEATURE_COUNT + DEGREE_COUNT * CHANNEL_COUNT
-UPDATE_HIDDEN_COUNT = 48
+SOURCE_COUNT = 16
+# Message channels of degree 0, 1 and 2. Each degree uses the first of the sources.
+CHANNEL_COUNTS = (16, 16, 8)
+UPDATE_HIDDEN_COUNT = 40
 READOUT_HIDDEN_COUNT = 32
-EXPERT_COUNT = 4
+EXPERT_COUNT = 6
 RADIAL_RANK = 24
 GAUSSIAN_COUNT = 12
-SPLINE_INTERVAL_COUNT = 32
+SPLINE_INTERVAL_COUNT = 16
 CONTROL_POINT_COUNT = SPLINE_INTERVAL_COUNT + 3
+# Most filters are zero beyond this many intervals, which leaves a third of the pairs in a liquid.
+NEAR_INTERVAL_COUNT = 13
+LAYER_COUNT = 3
+# The one layer whose messages of degree 0 and 1 reach to the cutoff.
+FAR_LAYER_INDEX = 1
 
 COULOMB_EV_ANGSTROM = 14.399645
 COULOMB_DAMPING_ANGSTROM = 1.5
@@ -36,13 +40,14 @@ DISPERSION_C6_BY_SYMBOL = {
     "Cl": 125, "Br": 240, "I": 500, "B": 42, "Si": 210, "Li": 10, "Na": 25,
 }  # fmt: skip
 
-ATOMIC_NUMBERS = np.array([atomic_numbers[symbol] for symbol in ELEMENT_SYMBOLS], dtype=float)
+ATOMIC_NUMBERS = np.array([atomic_numbers[symbol] for symbol in ELEMENT_SYMBOLS], np.float32)
 # Each element's term of the inverse ZBL screening length, in 1/Å.
 SCREENING_RATES = ATOMIC_NUMBERS**0.23 / 0.4685
-COVALENT_RADII = np.array([get_covalent_radius(symbol) for symbol in ELEMENT_SYMBOLS])
-CUTOFF_RADII = np.array([CUTOFF_RADIUS_BY_SYMBOL[symbol] for symbol in ELEMENT_SYMBOLS])
+COVALENT_RADII = np.array([get_covalent_radius(symbol) for symbol in ELEMENT_SYMBOLS], np.float32)
+CUTOFF_RADII = np.array([CUTOFF_RADIUS_BY_SYMBOL[symbol] for symbol in ELEMENT_SYMBOLS], np.float32)
 DISPERSION_STRENGTHS = np.sqrt(
-    [DISPERSION_C6_BY_SYMBOL[symbol] * units.Hartree * units.Bohr**6 for symbol in ELEMENT_SYMBOLS]
+    [DISPERSION_C6_BY_SYMBOL[symbol] * units.Hartree * units.Bohr**6 for symbol in ELEMENT_SYMBOLS],
+    dtype=np.float32,
 )
 # Dispersion levels off below 85% of the pair's cutoff, where the network takes over.
 DISPERSION_VOLUMES = (0.85 * 2 * CUTOFF_RADII) ** 3

@@ -1,98 +1,92 @@
-"""The model's input: structures concatenated into arrays of a fixed size."""
+"""The model's input: the atoms of several structures, sorted by element."""
 
-from collections.abc import Sequence
 from typing import NamedTuple
 
-import jax
-import jax.numpy as jnp
 import numpy as np
-from jax import Array
-from numpy.typing import ArrayLike, NDArray
 
-from bondfire_training.model.architecture import CUTOFF_RADII
-
-
-class Capacity(NamedTuple):
-    """Array sizes of a graph. Its last structure and its last atom are always padding."""
-
-    structure_count: int
-    atom_count: int
-    pair_count: int
-
-
-class Topology(NamedTuple):
-    """Everything about one structure but its positions. `pairs` has one row per unordered pair."""
-
-    elements: NDArray[np.int32]
-    pairs: NDArray[np.intp]
-    charge: int
-    level: int
+from bondfire_training.model.architecture import ELEMENT_COUNT
+from bondfire_training.model.arrays import Array, IndexArray
+from bondfire_training.model.simd import compile_function
 
 
 class Graph(NamedTuple):
-    """Concatenated topologies. A padding pair joins the last atom to itself."""
+    """Everything about the structures but their positions."""
 
-    elements: Array
-    structure_indices: Array
-    first_atoms: Array
-    second_atoms: Array
+    # Per atom. `input_indices` is the atom's index before sorting.
+    elements: IndexArray
+    structure_indices: IndexArray
+    input_indices: IndexArray
+    # The atoms of element e are element_starts[e]:element_starts[e + 1].
+    element_starts: IndexArray
+    # Every unordered pair of atoms within one structure.
+    first_atoms: IndexArray
+    second_atoms: IndexArray
+    # Per structure. Level 0 is the output head that ships.
     charges: Array
-    levels: Array
+    levels: IndexArray
 
 
-def create_topology(
-    elements: NDArray[np.int32], positions: NDArray[np.float32], charge: int = 0, level: int = 0
-) -> Topology:
-    """Find the pairs within their cutoff. Level 0 is the output head that ships."""
-    distances = np.linalg.norm(positions[:, None] - positions, axis=-1)
-    radii = CUTOFF_RADII[elements]
-    pairs = np.argwhere(distances < radii[:, None] + radii)
-    return Topology(elements, pairs[pairs[:, 0] < pairs[:, 1]], charge, level)
-
-
-def pad_rows(rows: ArrayLike, row_count: int, value: float = 0) -> Array:
-    """Append rows of `value` until there are `row_count`."""
-    array = np.asarray(rows)
-    padded = np.full((row_count, *array.shape[1:]), value, dtype=array.dtype)
-    padded[: len(array)] = array
-    return jnp.asarray(padded)
-
-
-def build_graph(topologies: Sequence[Topology], capacity: Capacity) -> Graph:
-    """Concatenate `topologies` and pad them to `capacity`."""
-    elements, local_pairs, charges, levels = zip(*topologies, strict=True)
-    atom_counts = [len(structure_elements) for structure_elements in elements]
-    atom_offsets = np.cumsum(atom_counts) - atom_counts
-    pairs = np.concatenate(
-        [pairs + offset for pairs, offset in zip(local_pairs, atom_offsets, strict=True)]
-    )
-    structure_indices = np.repeat(np.arange(len(topologies)), atom_counts)
-    last_atom = capacity.atom_count - 1
-    last_structure = capacity.structure_count - 1
+def build_graph(
+    elements: IndexArray, atom_counts: IndexArray, charges: IndexArray, levels: IndexArray
+) -> Graph:
+    """`elements` lists the atoms of each structure in turn."""
+    input_indices = np.argsort(elements, kind="stable")
+    sorted_elements = elements[input_indices].astype(np.intp)
+    first_atoms, second_atoms = np.argsort(input_indices)[list_pairs(atom_counts)]
     return Graph(
-        elements=pad_rows(np.concatenate(elements), capacity.atom_count),
-        structure_indices=pad_rows(structure_indices, capacity.atom_count, last_structure),
-        first_atoms=pad_rows(pairs[:, 0], capacity.pair_count, last_atom),
-        second_atoms=pad_rows(pairs[:, 1], capacity.pair_count, last_atom),
-        charges=pad_rows(charges, capacity.structure_count),
-        levels=pad_rows(levels, capacity.structure_count),
+        elements=sorted_elements,
+        structure_indices=np.repeat(np.arange(len(atom_counts)), atom_counts)[input_indices],
+        input_indices=input_indices,
+        element_starts=np.searchsorted(sorted_elements, np.arange(ELEMENT_COUNT + 1)),
+        first_atoms=first_atoms,
+        second_atoms=second_atoms,
+        charges=charges.astype(np.float32),
+        levels=levels,
     )
 
 
-def sum_per_structure(atom_values: Array, graph: Graph) -> Array:
-    """Sum `atom_values` over the atoms of each structure."""
-    return jax.ops.segment_sum(atom_values, graph.structure_indices, len(graph.charges))
+@compile_function
+def list_pairs(atom_counts: IndexArray) -> IndexArray:
+    """Return the pairs within consecutive groups of `atom_counts` atoms, with shape (2, pair)."""
+    pairs = np.empty((2, np.sum(atom_counts * (atom_counts - 1) // 2)), np.intp)
+    pair = start = 0
+    for atom_count in atom_counts:
+        for first in range(start, start + atom_count):
+            for second in range(start, first):
+                pairs[0, pair], pairs[1, pair] = first, second
+                pair += 1
+        start += atom_count
+    return pairs
 
 
-def sum_per_atom(first_values: Array, second_values: Array, graph: Graph) -> Array:
-    """Add each pair's `first_values` to its first atom and `second_values` to its second."""
-    totals = jnp.zeros((len(graph.elements), *first_values.shape[1:]))
-    return totals.at[graph.first_atoms].add(first_values).at[graph.second_atoms].add(second_values)
+def sum_by_index(values: Array, indices: IndexArray, count: int) -> Array:
+    """Return the float32 sum of the `values` that have each index below `count`."""
+    return np.bincount(indices, values, count).astype(np.float32)
 
 
-def gather_per_pair(
-    element_table: Array | NDArray[np.float64], graph: Graph
-) -> tuple[Array, Array]:
-    """Look up `element_table` for the first and for the second atom of each pair."""
-    table = jnp.asarray(element_table)
-    return table[graph.elements[graph.first_atoms]], table[graph.elements[graph.second_atoms]]
+def sum_within_structures(atom_values: Array, graph: Graph) -> Array:
+    """Return, for each atom, the sum of `atom_values` over its structure."""
+    totals = sum_by_index(atom_values, graph.structure_indices, len(graph.charges))
+    return totals[graph.structure_indices]
+
+
+@compile_function
+def compute_displacements(positions: Array, graph: Graph) -> Array:
+    """Return the vector from the first atom of each pair to the second, with shape (3, pair)."""
+    displacements = np.empty((3, len(graph.first_atoms)), np.float32)
+    for pair in range(len(graph.first_atoms)):
+        first, second = graph.first_atoms[pair], graph.second_atoms[pair]
+        for axis in range(3):
+            displacements[axis, pair] = positions[second, axis] - positions[first, axis]
+    return displacements
+
+
+@compile_function
+def compute_forces(displacement_gradients: Array, graph: Graph) -> Array:
+    """Turn ∂E/∂displacement into the force on each atom."""
+    forces = np.zeros((len(graph.elements), 3), np.float32)
+    for pair in range(len(graph.first_atoms)):
+        for axis in range(3):
+            forces[graph.first_atoms[pair], axis] += displacement_gradients[axis, pair]
+            forces[graph.second_atoms[pair], axis] -= displacement_gradients[axis, pair]
+    return forces

@@ -1,12 +1,11 @@
 """The trainable arrays and their initial values."""
 
-import jax.numpy as jnp
+from typing import TypeVar
+
 import numpy as np
-from jax import Array
 
 from bondfire_training.model.architecture import (
-    CHANNEL_COUNT,
-    DEGREE_COUNT,
+    CHANNEL_COUNTS,
     ELEMENT_COUNT,
     EXPERT_COUNT,
     FEATURE_COUNT,
@@ -14,61 +13,76 @@ from bondfire_training.model.architecture import (
     LAYER_COUNT,
     RADIAL_RANK,
     READOUT_HIDDEN_COUNT,
+    SOURCE_COUNT,
     UPDATE_HIDDEN_COUNT,
-    UPDATE_INPUT_COUNT,
 )
+from bondfire_training.model.arrays import Array, NamedArrays
+from bondfire_training.model.charge_sharing import CHARGE_SIGN_COUNT
+from bondfire_training.model.filters import get_filter_shapes
 
-Parameters = dict[str, Array]
+ELEMENT_PAIR_COUNT = ELEMENT_COUNT * (ELEMENT_COUNT + 1) // 2
+UPDATE_INPUT_COUNT = FEATURE_COUNT + sum(CHANNEL_COUNTS)
 
-# Anions use row 0 of a charge parameter and cations row 1.
-CHARGE_SIGN_COUNT = 2
+Value = TypeVar("Value")
 
 
-def create_parameters(level_count: int, generator: np.random.Generator) -> Parameters:
+def create_parameters(level_count: int, generator: np.random.Generator) -> NamedArrays:
     """Return random parameters with one output head per level of theory."""
 
     def sample_normal(deviation: float, *shape: int) -> Array:
-        return jnp.asarray(generator.normal(0, deviation, shape))
+        return generator.normal(0, deviation, shape)
 
     def sample_dense(*shape: int) -> Array:
         return sample_normal(shape[-2] ** -0.5, *shape)
 
+    def sample_filter(channel_count: int) -> NamedArrays:
+        return {
+            "radial_basis": sample_normal(0.6, GAUSSIAN_COUNT, RADIAL_RANK),
+            "element_factors": sample_normal(0.2, ELEMENT_COUNT, RADIAL_RANK),
+            "pair_factors": np.zeros((ELEMENT_PAIR_COUNT, RADIAL_RANK)),
+            "channels": 0.5 * sample_dense(RADIAL_RANK, channel_count),
+        }
+
     parameters = {
         "embedding": sample_normal(1, ELEMENT_COUNT, FEATURE_COUNT),
-        "expert_mixing": sample_normal(EXPERT_COUNT**-0.5, ELEMENT_COUNT, EXPERT_COUNT),
-        "radial_basis": sample_normal(0.6, GAUSSIAN_COUNT, RADIAL_RANK),
-        "radial_element_factors": sample_normal(0.2, ELEMENT_COUNT, RADIAL_RANK),
-        "radial_pair_factors": jnp.zeros((ELEMENT_COUNT, ELEMENT_COUNT, RADIAL_RANK)),
         "readout_hidden": sample_dense(FEATURE_COUNT, READOUT_HIDDEN_COUNT),
-        "readout_bias": jnp.zeros((ELEMENT_COUNT, READOUT_HIDDEN_COUNT)),
-        "energy_head": jnp.tile(sample_normal(0.1, READOUT_HIDDEN_COUNT), (ELEMENT_COUNT, 1)),
-        "electronegativity_head": jnp.zeros((ELEMENT_COUNT, READOUT_HIDDEN_COUNT)),
-        # Corrections from level 0 to each other level. They do not ship.
-        "level_heads": jnp.zeros((level_count, ELEMENT_COUNT, READOUT_HIDDEN_COUNT)),
-        "level_atom_offsets": jnp.zeros((level_count, ELEMENT_COUNT)),
-        "level_charge_offsets": jnp.zeros(level_count),
+        "readout_bias": np.zeros((ELEMENT_COUNT, READOUT_HIDDEN_COUNT)),
+        "energy_head": np.tile(sample_normal(0.1, READOUT_HIDDEN_COUNT), (ELEMENT_COUNT, 1)),
+        "electronegativity_head": np.zeros((ELEMENT_COUNT, READOUT_HIDDEN_COUNT)),
+        # Corrections from level 0 to each other level, which do not ship. The offsets are per
+        # atom of each element, and per unit of total charge.
+        "level_heads": np.zeros((level_count - 1, ELEMENT_COUNT, READOUT_HIDDEN_COUNT)),
+        "level_offsets": np.zeros((level_count - 1, ELEMENT_COUNT + 1)),
     }
+    _, dipole_count, quadrupole_count = CHANNEL_COUNTS
     for layer_index in range(LAYER_COUNT):
         layer = {
-            "source": sample_dense(FEATURE_COUNT, CHANNEL_COUNT),
-            "filter": sample_dense(RADIAL_RANK, DEGREE_COUNT * CHANNEL_COUNT),
-            "dipole_mixing": sample_dense(CHANNEL_COUNT, CHANNEL_COUNT),
-            "quadrupole_mixing": sample_dense(CHANNEL_COUNT, CHANNEL_COUNT),
+            "source": sample_dense(FEATURE_COUNT, SOURCE_COUNT),
+            "dipole_mixing": sample_dense(dipole_count, dipole_count),
+            "quadrupole_mixing": sample_dense(quadrupole_count, quadrupole_count),
+            "expert_mixing": sample_normal(0.15, ELEMENT_COUNT, EXPERT_COUNT) + EXPERT_COUNT**-0.5,
             "hidden": sample_dense(EXPERT_COUNT, UPDATE_INPUT_COUNT, UPDATE_HIDDEN_COUNT),
-            "hidden_bias": jnp.zeros((ELEMENT_COUNT, UPDATE_HIDDEN_COUNT)),
+            "hidden_bias": np.zeros((ELEMENT_COUNT, UPDATE_HIDDEN_COUNT)),
             "output": 0.5 * sample_dense(EXPERT_COUNT, UPDATE_HIDDEN_COUNT, FEATURE_COUNT),
-            "charge_affinity": jnp.zeros((CHARGE_SIGN_COUNT, FEATURE_COUNT)),
+            "charge_affinity": np.zeros((CHARGE_SIGN_COUNT, FEATURE_COUNT)),
             "charge_embedding": sample_normal(0.5, CHARGE_SIGN_COUNT, FEATURE_COUNT),
         }
-        parameters |= {f"layer{layer_index}.{name}": array for name, array in layer.items()}
-    return parameters
+        for name, shape in get_filter_shapes(layer_index).items():
+            layer |= add_prefix(sample_filter(shape.channel_count), name)
+        parameters |= add_prefix(layer, f"layer{layer_index}")
+    return {name: array.astype(np.float32) for name, array in parameters.items()}
 
 
-def get_layer_parameters(parameters: Parameters, layer_index: int) -> Parameters:
-    """Return the arrays of one message-passing layer, without their name prefix."""
-    prefix = f"layer{layer_index}."
+def add_prefix(values: dict[str, Value], group: str) -> dict[str, Value]:
+    """Name the `values` of a layer or filter as they are named outside that `group`."""
+    return {f"{group}.{name}": value for name, value in values.items()}
+
+
+def get_group(arrays: NamedArrays, group: str) -> NamedArrays:
+    """Return the arrays of one layer or filter, without their prefix."""
+    prefix = f"{group}."
     return {
         name.removeprefix(prefix): array
-        for name, array in parameters.items()
+        for name, array in arrays.items()
         if name.startswith(prefix)
     }

@@ -64,7 +64,7 @@ def read_trajectory(path: Path) -> list[Atoms]:
     """Read only the atoms and the charge of each frame of a plain XYZ file."""
     return [
         create_frame(frame.symbols, frame.positions, frame.info.get("charge", 0))
-        for frame in parse_frames(path.read_text())
+        for frame in ase.io.iread(path, format="extxyz")
     ]
 
 

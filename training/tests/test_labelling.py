@@ -7,7 +7,12 @@ from pyscf import dft
 from bondfire_training.geometry import create_frame
 from bondfire_training.labelling import xtb
 from bondfire_training.labelling.basis import create_molecule
-from bondfire_training.labelling.dft import BASIS, compute_dispersion, compute_label
+from bondfire_training.labelling.dft import (
+    BASIS,
+    compute_dispersion,
+    compute_label,
+    is_excited_diatomic,
+)
 from bondfire_training.labelling.kohn_sham import AUXILIARY_BASIS, FINE_GRID_LEVEL, KohnSham, State
 from bondfire_training.labelling.orbital_rotation import follow_instability
 from bondfire_training.labelling.quadrature import FUNCTIONAL
@@ -64,6 +69,13 @@ def test_an_instability_leads_from_the_closed_shell_to_the_lowest_state() -> Non
 
     assert is_closed_shell(closed_shell)
     assert state.energy == pytest.approx(search_small_basis(STRETCHED_HYDROGEN).energy, abs=1e-4)
+
+
+@pytest.mark.parametrize(("distance", "expected"), [(1.8, False), (3.5, True)])
+def test_repulsion_marks_only_a_distant_pair_as_excited(distance: float, expected: bool) -> None:
+    repulsive_forces = np.array([[0, 0, -0.1], [0, 0, 0.1]])
+
+    assert is_excited_diatomic(create_diatomic(("N", "I"), distance), repulsive_forces) == expected
 
 
 def test_xtb_gives_no_label_for_a_small_common_radical() -> None:

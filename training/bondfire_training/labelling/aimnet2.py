@@ -15,7 +15,7 @@ from pyaimnet2 import load_model
 from bondfire_training.geometry import FloatArray
 from bondfire_training.labelling.result import Label
 
-IN_DOMAIN_CONFIG_TYPES = ("organics", "dimers")
+IN_DOMAIN_CONFIG_TYPES = ("organics", "organic-torsions", "dimers", "relaxed-dimers")
 BATCH_ATOM_COUNT = 400
 OUTPUT_NAMES = ("energy", "forces", "charges")
 ENERGY_DISAGREEMENT_LIMIT_EV = 0.2

@@ -82,7 +82,7 @@ class DensityFitting:
 
     def _transform_half(self, orbitals: FloatArray) -> FloatArray:
         """Return Σ_μ C_μi B_Pμν with shape (P, i, ν)."""
-        return convert_to_single(orbitals.T) @ self._tensor
+        return np.asarray(convert_to_single(orbitals.T) @ self._tensor)
 
     def _fit_products(self, orbitals: FloatArray) -> FloatArray:
         """Return X = V⁻¹ (Q|ij) with shape (P, i, j)."""

@@ -11,7 +11,12 @@ from ase.units import Bohr, Hartree
 from dftd3.interface import DispersionModel, RationalDampingParam
 
 from bondfire_training.elements import ALKALI_SYMBOLS
-from bondfire_training.geometry import FloatArray, compute_maximum_stretch, count_electrons
+from bondfire_training.geometry import (
+    FloatArray,
+    compute_maximum_stretch,
+    count_electrons,
+    normalise_vector,
+)
 from bondfire_training.labelling.kohn_sham import KohnSham, State
 from bondfire_training.labelling.result import Label, LabellingError
 from bondfire_training.labelling.scf import compute_gradient_norm, converge_state, count_occupied
@@ -32,6 +37,9 @@ MAXIMUM_GRID_CORRECTION_COUNT = 8
 # GFN2-xTB spin-flip gaps above which no other multiplicity or broken symmetry is tried.
 COMPACT_LOW_SPIN_GAP_EV = 2.5
 STRETCHED_LOW_SPIN_GAP_EV = 4.5
+DISTANT_PAIR_RATIO = 1.4
+# In eV/Å, from the integration grid.
+FORCE_NOISE = 0.04
 TIMEOUT_SECONDS_PER_ATOM = 8
 
 logger = logging.getLogger(__name__)
@@ -102,6 +110,16 @@ def compute_dispersion(frame: Atoms) -> tuple[float, FloatArray]:
     return float(result["energy"]), result["gradient"]
 
 
+def is_excited_diatomic(frame: Atoms, forces: FloatArray) -> bool:
+    """Return whether two distant neutral atoms repel, which they never do in the lowest state."""
+    if len(frame) != 2 or frame.info["charge"] != 0:
+        return False
+    repulsion = (
+        (forces[1] - forces[0]) @ normalise_vector(frame.get_distance(0, 1, vector=True)) / 2
+    )
+    return bool(compute_maximum_stretch(frame) > DISTANT_PAIR_RATIO and repulsion > FORCE_NOISE)
+
+
 def compute_label(frame: Atoms) -> Label:
     """Return the label of `frame`, or raise `LabellingError`."""
     if count_electrons(frame) == 0 and len(frame) == 1:
@@ -109,10 +127,12 @@ def compute_label(frame: Atoms) -> Label:
     system = KohnSham(frame, BASIS)
     state = converge_on_fine_grid(frame, system)
     dispersion_energy, dispersion_gradient = compute_dispersion(frame)
-    gradient = system.compute_nuclear_gradient(state) + dispersion_gradient
+    forces = -(system.compute_nuclear_gradient(state) + dispersion_gradient) * Hartree / Bohr
+    if is_excited_diatomic(frame, forces):
+        raise LabellingError("the spin search ended in a repulsive state")
     return Label(
         energy=(state.energy + dispersion_energy) * Hartree,
-        forces=-gradient * Hartree / Bohr,
+        forces=forces,
         multiplicity=count_unpaired(state) + 1,
     )
 

@@ -58,9 +58,10 @@ class KohnSham:
     """Evaluates the functional on a coarse grid, with a linear correction to the fine grid."""
 
     def __init__(self, frame: Atoms, basis_name: str) -> None:
-        self._basis_name = basis_name
+        self.basis_name = basis_name
         self._molecule = molecule = create_molecule(frame, basis_name)
         self.electron_count: int = molecule.nelectron
+        self.atom_indices = [label[0] for label in molecule.ao_labels(fmt=False)]
         self._overlap = molecule.intor("int1e_ovlp")
         eigenvalues, eigenvectors = np.linalg.eigh(self._overlap)
         self._orthogonaliser = eigenvectors / np.sqrt(eigenvalues) @ eigenvectors.T
@@ -78,7 +79,7 @@ class KohnSham:
     def guess_orbitals(self, atom_weights: FloatArray) -> FloatArray:
         """Return one spin of the sum of atomic densities, each scaled by its weight."""
         blocks = [
-            np.sqrt(weight) * guess_atomic_orbitals(self._basis_name, symbol)
+            np.sqrt(weight) * guess_atomic_orbitals(self.basis_name, symbol)
             for symbol, weight in zip(self._molecule.elements, atom_weights, strict=True)
         ]
         return np.asarray(self._orthogonaliser @ self._overlap @ block_diag(*blocks))

@@ -6,12 +6,15 @@ The potential has no spin input, so every label must be the lowest state of its 
 import numpy as np
 from ase import Atoms
 from ase.units import Hartree
+from numpy.typing import NDArray
 
 from bondfire_training.geometry import (
     FloatArray,
     compute_maximum_stretch,
+    compute_stretch_ratios,
     count_electrons,
     find_fragment_indices,
+    replace_positions,
 )
 from bondfire_training.labelling.kohn_sham import KohnSham, State, compute_densities
 from bondfire_training.labelling.orbital_rotation import follow_instability
@@ -20,6 +23,7 @@ from bondfire_training.labelling.xtb import count_maximum_unpaired
 
 GRADIENT_TOLERANCE = 4e-3
 STRETCHED_BOND_RATIO = 1.2
+GUESS_BOND_RATIO = 1.4
 FRAGMENT_POLARISATION = 0.3
 # Further guesses and instabilities rarely gain more than this, so higher states skip them.
 GUESS_WINDOW_HARTREE = 1.5 / Hartree
@@ -28,9 +32,9 @@ CLOSED_SHELL_DENSITY_TOLERANCE = 0.02
 
 
 def count_unpaired(state: State) -> int:
-    """Return the number of alpha electrons minus the number of beta electrons."""
+    """Return the difference between the electron counts of the two spins."""
     occupied_counts = count_occupied(state)
-    return occupied_counts[0] - occupied_counts[-1]
+    return abs(occupied_counts[0] - occupied_counts[-1])
 
 
 def is_closed_shell(state: State) -> bool:
@@ -39,15 +43,31 @@ def is_closed_shell(state: State) -> bool:
     return bool(np.ptp(densities, axis=0).max() < CLOSED_SHELL_DENSITY_TOLERANCE)
 
 
+def split_at_longest_bond(frame: Atoms) -> NDArray[np.bool_]:
+    """Return whether each atom is on the first atom's side of the most stretched bond."""
+    return np.asarray(find_fragment_indices(frame, compute_maximum_stretch(frame)) == 0)
+
+
+def shorten_contact(frame: Atoms, is_first_fragment: NDArray[np.bool_]) -> Atoms:
+    """Move one fragment until its closest contact with the rest is at most `GUESS_BOND_RATIO`."""
+    is_contact = np.outer(is_first_fragment, ~is_first_fragment)
+    ratios = np.where(is_contact, compute_stretch_ratios(frame), np.inf)
+    first, second = np.unravel_index(ratios.argmin(), ratios.shape)
+    fraction = max(0, 1 - GUESS_BOND_RATIO / ratios.min())
+    shift = fraction * (frame.positions[second] - frame.positions[first])
+    return replace_positions(frame, frame.positions + np.outer(is_first_fragment, shift))
+
+
 def guess_fock_matrices(frame: Atoms, system: KohnSham) -> list[FloatArray]:
     """Start from atomic densities, then from opposite spins across a stretched bond."""
     guesses = [system.evaluate_orbitals([system.guess_orbitals(np.ones(len(frame)))] * 2).fock]
-    maximum_stretch = compute_maximum_stretch(frame)
-    if maximum_stretch > STRETCHED_BOND_RATIO or len(frame) == 2:
-        is_first_fragment = find_fragment_indices(frame, maximum_stretch) == 0
+    if compute_maximum_stretch(frame) > STRETCHED_BOND_RATIO or len(frame) == 2:
+        is_first_fragment = split_at_longest_bond(frame)
         polarisations = np.where(is_first_fragment, FRAGMENT_POLARISATION, -FRAGMENT_POLARISATION)
-        occupied = [system.guess_orbitals(1 + sign * polarisations) for sign in (1, -1)]
-        fock = system.evaluate_orbitals(occupied).fock
+        # A shorter bond points the half-filled orbitals of the two fragments at each other.
+        compact_system = KohnSham(shorten_contact(frame, is_first_fragment), system.basis_name)
+        occupied = [compact_system.guess_orbitals(1 + sign * polarisations) for sign in (1, -1)]
+        fock = compact_system.evaluate_orbitals(occupied).fock
         guesses += [fock, fock[::-1]]
     return guesses
 
@@ -69,6 +89,20 @@ def search_multiplicity(
     return get_lowest_state(states)
 
 
+def flip_fragment_spin(frame: Atoms, system: KohnSham, state: State) -> State:
+    """Return the state with opposite spins on two fragments that have parallel spins in `state`."""
+    is_flipped = split_at_longest_bond(frame)[system.atom_indices]
+    alpha_density, beta_density = compute_densities(state.occupied)
+    flipped_count = round(float((alpha_density - beta_density).diagonal()[is_flipped].sum()))
+    if not 0 < flipped_count < count_unpaired(state):
+        return state
+    alpha_count, beta_count = count_occupied(state)
+    counts = (alpha_count - flipped_count, beta_count + flipped_count)
+    fock = np.where(np.outer(is_flipped, is_flipped), state.fock[::-1], state.fock)
+    flipped_state = converge_state(system, fock, counts, GRADIENT_TOLERANCE)
+    return follow_instability(system, flipped_state, GRADIENT_TOLERANCE)
+
+
 def find_lowest_state(frame: Atoms, system: KohnSham) -> State:
     """Raise the multiplicity until the energy rises, following each candidate's instabilities."""
     guesses = guess_fock_matrices(frame, system)
@@ -84,4 +118,6 @@ def find_lowest_state(frame: Atoms, system: KohnSham) -> State:
         if state.energy >= lowest_energy:
             break
         lowest_energy = state.energy
+    if compute_maximum_stretch(frame) > GUESS_BOND_RATIO:
+        states.append(flip_fragment_spin(frame, system, get_lowest_state(states)))
     return get_lowest_state(states)

@@ -3,12 +3,13 @@
 import numpy as np
 from ase import Atoms
 from numpy.random import Generator
+from rdkit import Chem
 
-from bondfire_training.geometry import replace_positions
+from bondfire_training.geometry import normalise_vector, replace_positions
 from bondfire_training.sampling import compounds
 from bondfire_training.sampling.draws import draw_item, get_cyclic_item
 from bondfire_training.sampling.edits import attach_molecule
-from bondfire_training.sampling.graphs import build_compound
+from bondfire_training.sampling.graphs import build_compound, parse_smiles, relax_with_force_field
 from bondfire_training.sampling.harmonic import displace_thermally, draw_thermal_frames
 from bondfire_training.sampling.relaxation import relax_frame
 
@@ -16,9 +17,10 @@ from bondfire_training.sampling.relaxation import relax_frame
 CONTACT_GAP_RANGE = (0.9, 1.5)
 COLLISION_GAP_RANGE = (0.6, 2.0)
 IONIC_GAP_RANGE = (0.2, 0.8)
-DIMER_SEPARATIONS = (-0.4, 0.0, 0.4, 1.0, 2.0, 4.0)
+DIMER_SEPARATIONS = (-0.4, 0.0, 0.4, 1.0, 2.0, 6.0)
 CLUSTER_TEMPERATURES_K = (50, 200, 400, 800)
 STAGE_STEP_COUNT = 8
+DIMER_FORCE_FIELD_STEP_COUNT = 400
 SMALL_CLUSTER_ATOM_COUNTS = range(3, 11)
 
 
@@ -39,16 +41,21 @@ def draw_relaxing_frames(cluster: Atoms, stage_count: int, rng: Generator) -> li
     return frames
 
 
-def scan_dimer(packed_dimer: Atoms, host_atom_count: int, rng: Generator) -> list[Atoms]:
-    """Return the relaxed dimer at `DIMER_SEPARATIONS`, two thermal frames and the monomers."""
-    dimer = relax_frame(packed_dimer, 3 * STAGE_STEP_COUNT)
+def separate_dimer(dimer: Atoms, host_atom_count: int) -> list[Atoms]:
+    """Return `dimer` with its centres moved apart by each of `DIMER_SEPARATIONS`."""
     is_guest = np.arange(len(dimer)) >= host_atom_count
     axis = dimer.positions[is_guest].mean(axis=0) - dimer.positions[~is_guest].mean(axis=0)
-    unit_shift = np.outer(is_guest, axis / np.linalg.norm(axis))
-    scan = [replace_positions(dimer, dimer.positions + s * unit_shift) for s in DIMER_SEPARATIONS]
+    unit_shift = np.outer(is_guest, normalise_vector(axis))
+    return [replace_positions(dimer, dimer.positions + s * unit_shift) for s in DIMER_SEPARATIONS]
+
+
+def scan_dimer(packed_dimer: Atoms, host_atom_count: int, rng: Generator) -> list[Atoms]:
+    """Return the separation of the relaxed dimer, two thermal frames and the monomers."""
+    dimer = relax_frame(packed_dimer, 3 * STAGE_STEP_COUNT)
     thermal_frames = [displace_thermally(frame, 300, rng) for frame in (packed_dimer, dimer)]
-    monomers = [monomer for monomer in (dimer[~is_guest], dimer[is_guest]) if len(monomer) > 1]
-    return scan + thermal_frames + monomers
+    parts = (dimer[:host_atom_count], dimer[host_atom_count:])
+    monomers = [part for part in parts if len(part) > 1]
+    return separate_dimer(dimer, host_atom_count) + thermal_frames + monomers
 
 
 def scan_random_contact(smiles_list: list[str], rng: Generator) -> list[Atoms]:
@@ -60,6 +67,18 @@ def scan_random_contact(smiles_list: list[str], rng: Generator) -> list[Atoms]:
 def sample_dimer(_index: int, rng: Generator) -> list[Atoms]:
     """Return the scan of two neutral molecules."""
     return scan_random_contact([draw_item(compounds.DIMER_PARTNERS, rng) for _ in range(2)], rng)
+
+
+def sample_relaxed_dimer(_index: int, rng: Generator) -> list[Atoms]:
+    """Return a scan from a true minimum, which a stacked dimer takes hundreds of steps to reach."""
+    smiles_list = [draw_item(compounds.ORGANIC_DIMER_PARTNERS, rng) for _ in range(2)]
+    packed_dimer = pack_molecules(smiles_list, CONTACT_GAP_RANGE, rng)
+    graph = parse_smiles(".".join(smiles_list))
+    # `graph` lists both molecules' heavy atoms before any hydrogen.
+    atom_order = [index for fragment in Chem.GetMolFrags(graph) for index in fragment]
+    graph = Chem.RenumberAtoms(graph, atom_order)
+    dimer = relax_with_force_field(packed_dimer, graph, DIMER_FORCE_FIELD_STEP_COUNT)
+    return separate_dimer(dimer, len(build_compound(smiles_list[0])))
 
 
 def sample_complex(_index: int, rng: Generator) -> list[Atoms]:

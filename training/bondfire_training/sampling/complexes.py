@@ -23,7 +23,7 @@ CATION_RELAXATION_STEP_COUNT = 30
 
 def draw_atom_index(frame: Atoms, symbols: Collection[str], rng: Generator) -> int:
     """Return the index of a random atom of one of `symbols`."""
-    return draw_item([atom.index for atom in frame if atom.symbol in symbols], rng)
+    return draw_item([index for index, item in enumerate(frame.symbols) if item in symbols], rng)
 
 
 def scan_contact(

@@ -27,6 +27,11 @@ UNSATURATED_COMPOUNDS = """
     C1=CPC=C1 C1=C[SiH2]C=C1 C1=CCCC=C1 C=CC=CC=C B1C=CC=CN1
 """.split()
 
+PROTON_ACCEPTORS = """
+    N O C=C C#C S P Cl F CO CN C=O C#N OC=O N#N [C-]#[O+] C=CC=C NC=O CS O=C=O CC=O CCO C=N NN Br
+    CC(=O)O OP(=O)(O)O C=CC COC NCC(=O)O c1c[nH]cn1 OO O=S=O CC#N c1ccncc1 c1ccccc1 NC(N)=O
+""".split()
+
 LARGE_COMPOUNDS = """
     CC(O)C(=O)O CC(O)C(=O)OC(C)C(=O)O CC1OC(=O)C(C)OC1=O Cn1cnc2c1c(=O)n(C)c(=O)n2C C=CC=C
     C1=CCCCC1 c1ccccc1 C1CCCCC1 CCO CC(=O)O CC(C)=O CC(=O)OC NCC(=O)O NC(N)=O CCCC CC(C)(C)C
@@ -44,6 +49,12 @@ DIMER_PARTNERS = """
     O O O N CO CN C CC C=C C#C C=O C#N OC=O CC(=O)O NC=O CNC(C)=O COC CCC CCCC CC(C)C C1CCCC1
     c1ccccc1 c1ccccc1 c1ccncc1 c1cc[nH]c1 O=c1cc[nH]c(=O)[nH]1 F Cl Br S P O=C=O O=S=O ClCl BrBr II
     CCl CBr CI FC(F)F [SiH4] FB(F)F CC(O)C(=O)O CC1OC(=O)C(C)OC1=O
+""".split()
+
+ORGANIC_DIMER_PARTNERS = """
+    O O CO CN C=C C#C CC(=O)O CC(N)=O CNC(C)=O CC(C)=O CCC CCCC CCCCC CC(C)C CC(C)(C)C C1CCCC1
+    C1CCCCC1 C=CC=C c1ccccc1 c1ccccc1 c1ccccc1 Cc1ccccc1 c1ccncc1 c1ccncc1 c1cncnc1 c1cc[nH]c1
+    c1ccoc1 Oc1ccccc1 O=c1cc[nH]c(=O)[nH]1 O=c1cc[nH]c(=O)[nH]1
 """.split()
 
 # Ions, halogen-bond donors and Lewis acids, each paired with one of `SMALL_BASES`.

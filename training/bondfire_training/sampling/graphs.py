@@ -113,17 +113,23 @@ def embed_graph(
     return create_frame(symbols, positions, Chem.GetFormalCharge(graph))
 
 
-def build_conformer(graph: Chem.Mol, rng: Generator) -> Atoms:
-    """Return a roughly relaxed conformer: by MMFF94 where it has parameters, else by GFN2-xTB."""
-    frame = embed_graph(graph, rng)
+def relax_with_force_field(frame: Atoms, graph: Chem.Mol, step_count: int) -> Atoms:
+    """Relax `frame` by MMFF94, or briefly by GFN2-xTB if MMFF94 has no parameters for `graph`."""
     conformer_graph = Chem.Mol(graph)
     if not rdForceFieldHelpers.MMFFHasAllMoleculeParams(conformer_graph):
         return relax_frame(frame, CONFORMER_RELAXATION_STEP_COUNT)
     conformer = Chem.Conformer(len(frame))
     conformer.SetPositions(frame.positions)
     conformer_graph.AddConformer(conformer)
-    rdForceFieldHelpers.MMFFOptimizeMolecule(conformer_graph, maxIters=FORCE_FIELD_STEP_COUNT)
+    rdForceFieldHelpers.MMFFOptimizeMolecule(
+        conformer_graph, maxIters=step_count, ignoreInterfragInteractions=False
+    )
     return replace_positions(frame, conformer_graph.GetConformer().GetPositions())
+
+
+def build_conformer(graph: Chem.Mol, rng: Generator) -> Atoms:
+    """Return a roughly relaxed random conformer."""
+    return relax_with_force_field(embed_graph(graph, rng), graph, FORCE_FIELD_STEP_COUNT)
 
 
 @cache

@@ -96,15 +96,27 @@ def sample_hot_molecule(index: int, rng: Generator) -> list[Atoms]:
     return draw_thermal_frames(relaxed_frame, HOT_MOLECULE_TEMPERATURES_K, rng)
 
 
-def sample_organic_molecule(_index: int, rng: Generator) -> list[Atoms]:
-    """Return a cold and a warm frame of a larger, often branched or cyclic, organic molecule."""
+def draw_organic_graph(rng: Generator) -> Chem.Mol:
+    """Return a larger, often branched or cyclic, organic molecule."""
     graph = draw_building_block("C", rng)
     if rng.random() < RING_PROBABILITY:
         graph = parse_smiles(draw_item(compounds.RINGS, rng))
     for _ in range(2):
         graph = grow_graph(graph, int(rng.integers(1, 4)), ORGANIC_ATOM_LIMIT, ORGANIC_WEIGHTS, rng)
-    conformer = build_conformer(graph, rng)
+    return graph
+
+
+def sample_organic_molecule(_index: int, rng: Generator) -> list[Atoms]:
+    """Return a cold and a warm frame of an organic molecule."""
+    conformer = build_conformer(draw_organic_graph(rng), rng)
     return draw_thermal_frames(conformer, ORGANIC_TEMPERATURES_K, rng)
+
+
+def sample_protonated_molecule(_index: int, rng: Generator) -> list[Atoms]:
+    """Return an organic molecule, then a cold and a warm frame of its conjugate acid."""
+    base = build_conformer(draw_organic_graph(rng), rng)
+    acid = relax_frame(add_proton(base, rng), 2 * RELAXATION_STEP_COUNT)
+    return [base, *draw_thermal_frames(acid, ORGANIC_TEMPERATURES_K, rng)]
 
 
 def sample_ion(_index: int, rng: Generator) -> list[Atoms]:

@@ -87,10 +87,10 @@ def count_unpaired(graph: Chem.Mol) -> int:
     return sum(count if degree == 0 else count % 2 for count, degree in radical_counts)
 
 
-def find_midpoint(reaction: Reaction, rng: Generator) -> Atoms:
-    """Return the lowest of several conformers in which the changing bonds are half formed."""
+def find_midpoint(reaction: Reaction, progress: float, rng: Generator) -> Atoms:
+    """Return the lowest of several conformers whose forming bonds have the order `progress`."""
     graph = parse_smiles(reaction.reactants)
-    restraints = draw_restraints(reaction, TRANSITION_PROGRESS, rng)
+    restraints = draw_restraints(reaction, progress, rng)
     unpaired_count = count_unpaired(graph)
     candidates = []
     for _ in range(EMBEDDING_COUNT):
@@ -107,7 +107,7 @@ def find_midpoint(reaction: Reaction, rng: Generator) -> Atoms:
 def trace_reaction(reaction: Reaction, rng: Generator) -> list[Atoms]:
     """Return nine frames from the reactants through the transition state to the products."""
     unpaired_count = count_unpaired(parse_smiles(reaction.reactants))
-    frames = {TRANSITION_PROGRESS: find_midpoint(reaction, rng)}
+    frames = {TRANSITION_PROGRESS: find_midpoint(reaction, TRANSITION_PROGRESS, rng)}
     for branch in PROGRESS_BRANCHES:
         frame = frames[TRANSITION_PROGRESS]
         for progress in branch:

@@ -16,43 +16,34 @@ from bondfire_training.sampling.mechanisms import (
 ETHENE = "[CH2:3]=[CH2:4]"
 ETHYNE = "[CH:3]#[CH:4]"
 DIELS_ALDER = create_cycloaddition("[CH2:1]=CC=[CH2:2]", ETHENE)
-DIENES_AND_DIPOLES = (
-    *(f"[CH:1]1=CC=[CH:2]{bridge}1" for bridge in ("C", "N", "O", "[SiH2]", "P", "S", "CC")),
-    *(
-        f"{cationic_part}[{anionic_end}-:2]"
-        for cationic_part in ("[N:1]#[N+]", "[CH:1]#[N+]", "[CH2:1]=[NH+]")
-        for anionic_end in ("CH2", "NH", "O")
-    ),
+CYCLIC_DIENES = tuple(f"[CH:1]1=CC=[CH:2]{bridge}1" for bridge in "C N O [SiH2] P S CC".split())
+DIPOLES = tuple(
+    f"{cationic_part}[{anionic_end}-:2]"
+    for cationic_part in ("[N:1]#[N+]", "[CH:1]#[N+]", "[CH2:1]=[NH+]")
+    for anionic_end in ("CH2", "NH", "O")
 )
 
 SMALL_PERICYCLIC_REACTIONS = (
-    create_cycloaddition("[NH-:1][N+]#[N:2]", ETHENE),
+    *(create_cycloaddition(dipole, ETHENE) for dipole in DIPOLES),
     create_association("[CH2:1]=CC=[CH2:2]"),
-    create_cycloaddition("[CH:1]#[N+][O-:2]", ETHYNE),
-    create_cycloaddition("[CH2:1]=[NH+][O-:2]", ETHENE),
-    create_cycloaddition("[CH2:1]=[N+]=[N-:2]", ETHYNE),
+    create_transfer("[CH:1]1=CC=C[CH:3]1[H:2]"),
+    create_transfer("[CH2:1]=C/C=C\\[CH2:3][H:2]"),
     create_transfer("[O:1]=C/C=C\\[CH2:3][H:2]"),
-    create_cycloaddition("[N:1]#[N+][O-:2]", ETHYNE),
     create_cycloaddition("[CH2:1]=CC=[O:2]", ETHYNE),
-    create_cycloaddition("[CH:1]#[N+][NH-:2]", ETHYNE),
+    *(create_cycloaddition(dipole, ETHYNE) for dipole in DIPOLES),
 )
 
-PERICYCLIC_REACTIONS = (
+LARGE_PERICYCLIC_REACTIONS = (
+    *(create_cycloaddition(diene, ETHENE) for diene in CYCLIC_DIENES),
+    create_association("[CH2:1]=C/C=C\\C=[CH2:2]"),
+    # The Cope and Claisen rearrangements.
+    Reaction("[CH2:1]=C[CH2:3][CH2:4]C=[CH2:2]", ((1, 2),), ((3, 4),), 0.42),
+    Reaction("[CH2:1]=C[O:3][CH2:4]C=[CH2:2]", ((1, 2),), ((3, 4),), 0.55),
     DIELS_ALDER,
     create_cycloaddition("[CH2:1]=CC=[CH2:2]", ETHYNE),
-    create_cycloaddition("[CH:1]1=CC=[CH:2]C1", ETHYNE),
-    create_cycloaddition("[cH:1]1cc[cH:2]o1", ETHENE),
     create_cycloaddition("[CH2:1]=CC=[CH2:2]", "[CH2:3]=[O:4]"),
-    Reaction("[CH2:1]=C[O:3][CH2:4]C=[CH2:2]", ((1, 2),), ((3, 4),), 0.55),
-    *SMALL_PERICYCLIC_REACTIONS,
-    Reaction("[CH2:1]=C[CH2:3][CH2:4]C=[CH2:2]", ((1, 2),), ((3, 4),), 0.42),
-    create_transfer("[CH2:1]=C/C=C\\[CH2:3][H:2]"),
-    create_association("[CH2:1]=C/C=C\\C=[CH2:2]"),
-    *(
-        create_cycloaddition(first, second)
-        for second, first in product((ETHENE, ETHYNE), DIENES_AND_DIPOLES)
-    ),
 )
+PERICYCLIC_REACTIONS = SMALL_PERICYCLIC_REACTIONS + LARGE_PERICYCLIC_REACTIONS
 
 SMALL_ESTERIFICATIONS = (
     create_exchange("O=[CH:1][OH:2].C[O:3][H:4]"),

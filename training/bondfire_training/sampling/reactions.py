@@ -22,6 +22,7 @@ from bondfire_training.sampling.reaction_templates import RADICAL_REACTIONS
 
 SUBSTITUTED_ATOM_LIMIT = 20
 SUBSTITUTION_PROBABILITY = 0.6
+MIDPOINT_PROGRESS_RANGE = (0.38, 0.6)
 PATH_TEMPERATURES_K = (30, 300, 700, 1200)
 
 
@@ -49,7 +50,8 @@ def sample_concerted_path(reactions: Sequence[Reaction], index: int, rng: Genera
 
 def sample_midpoint(reactions: Sequence[Reaction], index: int, rng: Generator) -> list[Atoms]:
     """Return one frame near a transition state."""
-    midpoint = find_midpoint(get_cyclic_item(reactions, index), rng)
+    progress = rng.uniform(*MIDPOINT_PROGRESS_RANGE)
+    midpoint = find_midpoint(get_cyclic_item(reactions, index), progress, rng)
     return [displace_thermally(midpoint, COLD_TEMPERATURE_K, rng)]
 
 

@@ -11,7 +11,7 @@ from bondfire_training.sampling.draws import draw_item, get_cyclic_item
 from bondfire_training.sampling.errors import SamplingError
 from bondfire_training.sampling.graphs import build_compound, build_conformer
 from bondfire_training.sampling.harmonic import COLD_TEMPERATURE_K, displace_thermally
-from bondfire_training.sampling.molecules import draw_graph
+from bondfire_training.sampling.molecules import draw_graph, draw_organic_graph
 
 ROTATABLE_BOND_PATTERN = Chem.MolFromSmarts("[!D1]-!@[!D1]")
 TORSION_ANGLES_DEGREES = (0, 35, 70, 120, 180)
@@ -22,9 +22,9 @@ INVERTING_COMPOUNDS = "N N [OH3+] [CH3-] [CH3+] P B FB(F)F FN(F)F [SH3+]".split(
 INVERSION_ANGLES_DEGREES = (0, 7, 14, 21, 28, 36)
 
 
-def sample_torsion_scan(_index: int, rng: Generator) -> list[Atoms]:
+def sample_torsion_scan(_index: int, rng: Generator, is_organic: bool = False) -> list[Atoms]:
     """Return a random molecule with one side rotated rigidly about a single bond."""
-    graph = draw_graph(rng)
+    graph = draw_organic_graph(rng) if is_organic else draw_graph(rng)
     bonds = graph.GetSubstructMatches(ROTATABLE_BOND_PATTERN)
     if not bonds:
         raise SamplingError(f"{Chem.MolToSmiles(graph)} has no rotatable bond")

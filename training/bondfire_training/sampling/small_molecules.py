@@ -10,7 +10,12 @@ from bondfire_training.elements import ALKALI_SYMBOLS, ELEMENT_SYMBOLS
 from bondfire_training.geometry import BONDED_STRETCH_LIMIT, compute_maximum_stretch
 from bondfire_training.sampling import compounds
 from bondfire_training.sampling.draws import draw_item, draw_weighted, get_cyclic_item
-from bondfire_training.sampling.edits import draw_bond, remove_terminal_atom, stretch_bond
+from bondfire_training.sampling.edits import (
+    add_proton,
+    draw_bond,
+    remove_terminal_atom,
+    stretch_bond,
+)
 from bondfire_training.sampling.errors import SamplingError
 from bondfire_training.sampling.graphs import (
     build_compound,
@@ -155,3 +160,10 @@ def sample_compound(smiles_list: Sequence[str], index: int, rng: Generator) -> l
     compound = build_compound(get_cyclic_item(smiles_list, index))
     temperature_k = COLD_TEMPERATURE_K if index < len(smiles_list) else HOT_TEMPERATURE_K
     return [displace_thermally(compound, temperature_k, rng)]
+
+
+def sample_protonated_compound(index: int, rng: Generator) -> list[Atoms]:
+    """Return the conjugate acid of a common base near equilibrium."""
+    acid = add_proton(build_compound(get_cyclic_item(compounds.PROTON_ACCEPTORS, index)), rng)
+    relaxed_acid = relax_frame(acid, 2 * RELAXATION_STEP_COUNT)
+    return [displace_thermally(relaxed_acid, COLD_TEMPERATURE_K, rng)]

@@ -14,7 +14,7 @@ import { pauseRun, startRun } from '@/src/store/run';
 import { advanceTime, renderScreen, setWindowSize } from './render';
 
 /** A distant Cl₂ at rest, and an H₂ with 1.5 eV of kinetic energy in the Morse well of 1 eV. */
-export const DISSOCIATING_SYSTEM: SystemState = {
+const DISSOCIATING_SYSTEM: SystemState = {
   ...EMPTY_SYSTEM,
   atoms: createAtoms(
     createStructure([

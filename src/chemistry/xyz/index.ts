@@ -1,12 +1,6 @@
-export {
-  describeXyzError,
-  MAX_XYZ_ERROR_COUNT,
-  MAX_XYZ_MEGABYTES,
-  MAX_XYZ_TEXT_LENGTH,
-} from './errors';
-export type { XyzError, XyzErrorDescription } from './errors';
+export { describeXyzError, MAX_XYZ_MEGABYTES, MAX_XYZ_TEXT_LENGTH } from './errors';
+export type { XyzError } from './errors';
 export { formatXyz } from './format';
-export type { XyzFormatOptions } from './format';
 export { canRepairHeader, repairHeader } from './header';
 export { parseTrustedXyz, parseXyz } from './parse';
 export type { ParsedXyz, XyzResult } from './parse';

@@ -31,7 +31,7 @@ describe.each([
   { name: 'the 105 element pairs at 1.5 Å', systems: createPairSystems() },
   { name: 'the 13 Add H products', systems: createHydrides() },
 ])('$name', ({ systems }) => {
-  it('survive Relax and 1 ps at 300 K', () => {
+  it('stay stable through Relax and 1 ps at 300 K', () => {
     const plan = { relax: true, durationPs: 1 };
 
     const outcomes = systems.map(system => observeRun(NEURAL_POTENTIAL, system, plan));

@@ -19,7 +19,7 @@ describe('timeInRounds', () => {
     expect(slow.timesMs[0] / fast.timesMs[0]).toBeCloseTo(10);
   });
 
-  it('leaves out a slow first call', async () => {
+  it('excludes a slow first call', async () => {
     const timer = createTimer(jest.fn(() => 2).mockReturnValueOnce(500));
 
     expect(await timeInRounds([timer], 1)).toMatchObject([{ timesMs: [2] }]);

@@ -22,7 +22,7 @@ export interface SavedSystem {
   system: SystemState;
 }
 
-/** What the user has seen and been promised, kept independently of the store. */
+/** The expected state of the app, kept independently of the store. */
 export interface Model {
   system: SystemState;
   undoStack: ModelEntry[];

@@ -48,7 +48,7 @@ export async function assertSavedSystems(model: Model): Promise<void> {
   );
 }
 
-/** Only a rejected read may refuse an update. After a rejected write it stands in memory. */
+/** Only a rejected read may refuse an update. After a rejected write it is kept in memory. */
 async function applyUpdate(
   model: Model,
   update: Promise<UpdateResult>,

@@ -23,31 +23,60 @@ interface EventListProps {
 /** The reaction events, newest first. The accent marks the last one before the cursor. */
 export function EventList({ snapshot, bottomInset = 0 }: EventListProps) {
   const { recording, runTrack, events, droppedEventCount } = snapshot;
+  const { firstStep, lastStep } = runTrack;
+  const isLongRun = firstStep > recording.start.step;
+
+  return (
+    <EventRows
+      recording={recording}
+      events={events}
+      droppedEventCount={droppedEventCount}
+      rewindableEventCount={events.filter(event => event.step >= firstStep).length}
+      rewindLimit={isLongRun ? formatTime(lastStep - firstStep, 0) : null}
+      bottomInset={bottomInset}
+    />
+  );
+}
+
+interface EventRowsProps extends Omit<RecordingSnapshot, 'runTrack'> {
+  /** The number of leading events that the scrubber still reaches. */
+  rewindableEventCount: number;
+  /** Such as `40 ps`, or null while the whole run can be rewound. */
+  rewindLimit: string | null;
+  bottomInset: number;
+}
+
+// FlashList measures every row after each render, so its props must not change with the readout.
+const EventRows = memo(function EventRows({
+  recording,
+  events,
+  droppedEventCount,
+  rewindableEventCount,
+  rewindLimit,
+  bottomInset,
+}: EventRowsProps) {
   const currentEventId = usePlaybackStore(({ track, step }) =>
     track ? (track.event ?? events.find(event => event.step <= step))?.id : undefined
   );
-  const isLongRun = runTrack.firstStep > recording.start.step;
 
   return (
     <FlashList
       data={events}
       keyExtractor={event => event.id}
-      renderItem={({ item: event }) => (
+      renderItem={({ item: event, index }) => (
         <EventRow
           recording={recording}
           event={event}
           isCurrent={event.id === currentEventId}
-          isReplayable={event.clip !== null || event.step >= runTrack.firstStep}
+          isReplayable={event.clip !== null || index < rewindableEventCount}
         />
       )}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       contentContainerStyle={{ paddingBottom: bottomInset }}
       ListHeaderComponent={
-        isLongRun ? (
-          <Note
-            text={`Long run: you can rewind the last ${formatTime(runTrack.lastStep - runTrack.firstStep, 0)}`}
-          />
-        ) : null
+        rewindLimit === null ? null : (
+          <Note text={`Long run: you can rewind the last ${rewindLimit}`} />
+        )
       }
       ListEmptyComponent={NoEventsState}
       ListFooterComponent={
@@ -59,7 +88,7 @@ export function EventList({ snapshot, bottomInset = 0 }: EventListProps) {
       }
     />
   );
-}
+});
 
 interface EventRowProps {
   recording: Recording;
@@ -77,7 +106,7 @@ const EventRow = memo(function EventRow({
   return (
     <ListRow
       title={event.equation}
-      subtitle={isReplayable ? describeExchange(event) : 'Too long ago to replay'}
+      subtitle={isReplayable ? undefined : 'Too long ago to replay'}
       detail={formatTime(event.step)}
       isAccented={isCurrent}
       onPress={isReplayable ? () => replayEvent(recording, event) : undefined}
@@ -85,12 +114,6 @@ const EventRow = memo(function EventRow({
     />
   );
 });
-
-/** Explains an equation whose sides are equal, such as `H₂ + H → H₂ + H`. */
-function describeExchange({ equation }: LoggedEvent): string | undefined {
-  const [reactants, products] = equation.split(' → ');
-  return reactants === products ? 'Atoms swapped partners' : undefined;
-}
 
 function NoEventsState() {
   return (

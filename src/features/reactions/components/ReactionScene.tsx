@@ -62,14 +62,16 @@ export function ReactionScene({ player, onOpenInWorkspace }: ReactionSceneProps)
           <StepStatus player={player} />
         </FixedTextArea>
         <View style={styles.actions}>
-          <Chip
-            variant="overlay"
-            icon="clock"
-            label={isPhoneLandscape ? 'Slow' : 'Slow motion'}
-            accessibilityLabel="Slow motion"
-            selected={speed === 'slow'}
-            onPress={() => player.setSpeed(speed === 'slow' ? 'normal' : 'slow')}
-          />
+          <View style={styles.speedChip}>
+            <Chip
+              variant="overlay"
+              icon="clock"
+              label={isPhoneLandscape ? 'Slow' : 'Slow motion'}
+              accessibilityLabel="Slow motion"
+              selected={speed === 'slow'}
+              onPress={() => player.setSpeed(speed === 'slow' ? 'normal' : 'slow')}
+            />
+          </View>
           <Chip
             variant="overlay"
             icon="hexagon"
@@ -91,6 +93,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xxs,
     pointerEvents: 'box-none',
   },
+  speedChip: { flexShrink: 0 },
   actions: {
     flexDirection: 'row',
     justifyContent: 'space-between',

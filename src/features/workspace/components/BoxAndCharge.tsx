@@ -37,7 +37,7 @@ export function BoxAndCharge() {
           </View>
         </SpringPressable>
       </View>
-      <View style={tileStyle}>
+      <View style={[tileStyle, styles.chargeTile]}>
         <TileLabel>Charge</TileLabel>
         <Stepper
           label="Charge"
@@ -73,13 +73,14 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm, marginBottom: 6 },
   tile: {
     flexGrow: 1,
-    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     paddingLeft: SPACING.md,
     borderRadius: RADII.button,
   },
+  // With large text, the longer label gives way.
+  chargeTile: { flexShrink: 1 },
   label: { flexShrink: 1, marginRight: SPACING.xs },
   lengthButton: {
     minWidth: 52,

@@ -56,7 +56,7 @@ def select_candidates(
     species = [get_species(candidate.frame) for candidate in candidates]
     descriptors = [compute_descriptor(candidate.frame) for candidate in candidates]
     occurrence_counts = Counter(species)
-    weights = np.sqrt([occurrence_counts[item] for item in species])
+    weights = np.log1p([occurrence_counts[item] for item in species])
     weights *= [min(candidate.disagreement, DISAGREEMENT_LIMIT) for candidate in candidates]
 
     def compute_score(index: int) -> float:

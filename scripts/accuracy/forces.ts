@@ -10,17 +10,8 @@ import { checkErrorLimit, computeMeanAbsolute, formatError, type Score } from '.
 const MAX_ERROR = 0.14;
 const MAX_ELEMENT_ERROR = 0.25;
 
-/** The sampler that displaces test molecules at 1500 K or more. */
-const HOTTEST_CONFIG_TYPE = 'test-molecules';
-/** The other samplers of single molecules, radicals and ions mix cold and hot frames. */
-const HOT_MOLECULE_CONFIG_TYPES = [
-  HOTTEST_CONFIG_TYPE,
-  'molecules',
-  'compounds',
-  'radicals',
-  'hypovalent',
-  'ions',
-];
+/** The sampler of held-out molecules at 2000 K. The other samplers include cold frames. */
+const HOT_MOLECULE_CONFIG_TYPE = 'test-molecules';
 
 interface ComponentError {
   element: ElementSymbol;
@@ -30,17 +21,11 @@ interface ComponentError {
 /** Compares force components on the test split's hot molecules, and on the whole test split. */
 export function scoreForces(potential: Potential, labels: readonly DftLabel[]): Score {
   const testLabels = labels.filter(label => label.isTest);
-  const hotLabels = testLabels.filter(label =>
-    HOT_MOLECULE_CONFIG_TYPES.includes(label.configType)
-  );
-  const hottestLabels = testLabels.filter(label => label.configType === HOTTEST_CONFIG_TYPE);
+  // `isTest` would omit the formulas that were labelled after the last export.
+  const hotLabels = labels.filter(label => label.configType === HOT_MOLECULE_CONFIG_TYPE);
   const hotErrors = listComponentErrors(potential, hotLabels);
   const table = formatElementTable({
     [`${hotLabels.length} hot molecules`]: hotErrors,
-    [`The ${hottestLabels.length} \`${HOTTEST_CONFIG_TYPE}\``]: listComponentErrors(
-      potential,
-      hottestLabels
-    ),
     [`All ${testLabels.length} test structures`]: listComponentErrors(potential, testLabels),
   });
 

@@ -7,7 +7,7 @@ const MAX_ITERATION_COUNT = 30;
 /** Writes A·`vector` to `product`, for a symmetric positive definite matrix A. */
 type MatrixProduct = (vector: Float64Array, product: Float64Array) => void;
 
-/** Solves A·x = b roughly, which is enough for a preconditioner. */
+/** Solves A·x = b approximately, which is enough for a preconditioner. */
 export class ConjugateGradientSolver {
   private readonly solution: Float64Array;
   private readonly residual: Float64Array;
@@ -29,7 +29,7 @@ export class ConjugateGradientSolver {
     direction.set(rightHandSide);
     let squaredResidual = computeInnerProduct(residual, residual);
     const threshold = RELATIVE_TOLERANCE ** 2 * squaredResidual;
-    for (let count = 0; count < MAX_ITERATION_COUNT && squaredResidual > threshold; count++) {
+    for (let index = 0; index < MAX_ITERATION_COUNT && squaredResidual > threshold; index++) {
       multiplyMatrix(direction, product);
       const stepLength = squaredResidual / computeInnerProduct(direction, product);
       addScaledArray(solution, direction, stepLength);

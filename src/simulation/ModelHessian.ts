@@ -13,6 +13,8 @@ const MAX_COMPRESSION = 1.6;
 const TRANSVERSE_FRACTION = 0.03;
 /** The stiffness between the ends of a bond angle, relative to the mean of its two bonds. */
 const ANGLE_FRACTION = 0.17;
+/** An atom with more bonds gets no angle springs, whose count is quadratic in its bond count. */
+const MAX_COORDINATION_NUMBER = 12;
 /** In eV/Å². It ties each atom to its position, which makes the matrix positive definite. */
 const DIAGONAL_STIFFNESS = 0.4;
 
@@ -39,8 +41,11 @@ export class ModelHessian {
   private readonly springs: Spring[] = [];
 
   constructor(private readonly structure: Structure) {
-    const bondsByAtom = this.addPairSprings();
-    bondsByAtom.forEach(bonds => this.addAngleSprings(bonds));
+    for (const bonds of this.addPairSprings()) {
+      if (bonds.length <= MAX_COORDINATION_NUMBER) {
+        this.addAngleSprings(bonds);
+      }
+    }
   }
 
   /** product = H·vectors */

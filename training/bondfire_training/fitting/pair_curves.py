@@ -14,8 +14,8 @@ CONFIG_TYPE = "pair-curves"
 POINT_COUNT = 40
 # Closer labels would turn their noise into oscillations.
 MINIMUM_SPACING_ANGSTROM = 0.03
-# The model's energy is 0 at the cutoff, where an ion pair is still bound. Labels beyond this
-# fraction of the cutoff are therefore replaced by a smooth tail.
+# The model's energy is 0 at the cutoff, where an ion pair is still bound. A curve therefore
+# ignores the labels beyond this fraction of the cutoff, and ends in a smooth tail.
 TAIL_START = 0.8
 
 

@@ -114,9 +114,8 @@ def is_excited_diatomic(frame: Atoms, forces: FloatArray) -> bool:
     """Return whether two distant neutral atoms repel, which they never do in the lowest state."""
     if len(frame) != 2 or frame.info["charge"] != 0:
         return False
-    repulsion = (
-        (forces[1] - forces[0]) @ normalise_vector(frame.get_distance(0, 1, vector=True)) / 2
-    )
+    axis = normalise_vector(frame.get_distance(0, 1, vector=True))
+    repulsion = (forces[1] - forces[0]) @ axis / 2
     return bool(compute_maximum_stretch(frame) > DISTANT_PAIR_RATIO and repulsion > FORCE_NOISE)
 
 

@@ -16,6 +16,7 @@ from bondfire_training.sampling.reaction_paths import HYDROGEN_BOND_LENGTH, comp
 from bondfire_training.sampling.small_molecules import ELEMENT_WEIGHTS
 
 # The collisions in the app's examples: each species on the left meets each on the right.
+# The most frequent ones are listed several times, which raises their share of the labels.
 EXAMPLE_COLLISIONS = tuple(
     pair
     for targets, projectiles in (

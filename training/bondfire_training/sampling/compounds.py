@@ -1,4 +1,7 @@
-"""SMILES of the compounds that a chemistry course meets, separated by whitespace."""
+"""SMILES of the compounds that a chemistry course meets, separated by whitespace.
+
+A compound that is listed several times is drawn more often.
+"""
 
 SMALL_CLOSED_SHELL_COMPOUNDS = """
     O N C P S B [SiH4] OO NN C=C C#C C#N [C-]#[NH+] C=O CO CF CCl CBr CI CS CN N=N N=O NO C=N
@@ -23,13 +26,13 @@ TEXTBOOK_COMPOUNDS = SMALL_CLOSED_SHELL_COMPOUNDS + OPEN_SHELL_AND_ALKALI_COMPOU
 # Dipoles, dienes and rings, which pericyclic reactions start from or end in.
 UNSATURATED_COMPOUNDS = """
     C=[N+]=[N-] C#[N+][O-] C#[N+][NH-] C#[N+][CH2-] C=[NH+][O-] C=[NH+][NH-] C=[NH+][CH2-] C=CC=C
-    C1=CCC1 C1=CCC=C1 c1ccoc1 c1cc[nH]c1 c1ccsc1 c1ccccc1 C=CC=O C=CO BN C1CC1 C1CO1 C=C=C
-    C1=CPC=C1 C1=C[SiH2]C=C1 C1=CCCC=C1 C=CC=CC=C B1C=CC=CN1
+    C=CF C1=CCC=C1 c1ccoc1 c1cc[nH]c1 c1ccsc1 c1ccccc1 C=CC=O C=CO BN C1CC1 C1CO1 C=C=C
+    C1=CPC=C1 C1=C[SiH2]C=C1 C1=CCCC=C1
 """.split()
 
 PROTON_ACCEPTORS = """
-    N O C=C C#C S P Cl F CO CN C=O C#N OC=O N#N [C-]#[O+] C=CC=C NC=O CS O=C=O CC=O CCO C=N NN Br
-    CC(=O)O OP(=O)(O)O C=CC COC NCC(=O)O c1c[nH]cn1 OO O=S=O CC#N c1ccncc1 c1ccccc1 NC(N)=O
+    F CO CN C=O C#N OC=O N#N [C-]#[O+] NC=O CS O=C=O CC=O C=N NN Br C=CC COC
+    c1c[nH]cn1 OO O=S=O CC#N c1ccncc1 c1ccccc1 NC(N)=O
 """.split()
 
 LARGE_COMPOUNDS = """

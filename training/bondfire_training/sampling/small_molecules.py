@@ -49,6 +49,7 @@ ELEMENT_WEIGHTS = {
 # and for the lack of AIMNet2 labels in the training split.
 TEST_MOLECULE_SYMBOLS = (*ELEMENT_WEIGHTS, "Br", "I")
 TRAINING_MOLECULE_SYMBOLS = (*ELEMENT_WEIGHTS, *ALKALI_SYMBOLS * 4)
+MULTIPLE_BOND_PATTERN = Chem.MolFromSmarts("*=,#*")
 ATOM_LIMIT = 7
 HEAVY_ATOM_LIMIT = 4
 CARBON_RADICAL_ATOM_LIMIT = 8
@@ -98,6 +99,15 @@ def sample_hot_molecule(index: int, rng: Generator, is_test: bool = False) -> li
     symbols = TEST_MOLECULE_SYMBOLS if is_test else TRAINING_MOLECULE_SYMBOLS
     frame = build_split_molecule(get_cyclic_item(symbols, index), is_test, rng)
     return [displace_thermally(frame, HOT_TEMPERATURE_K, rng)]
+
+
+def sample_unsaturated_molecule(_index: int, rng: Generator) -> list[Atoms]:
+    """Return one hot frame of a molecule with a multiple bond, where force errors are largest."""
+    while True:
+        graph = draw_graph(draw_item(CENTRAL_SYMBOLS, rng), rng)
+        if graph.HasSubstructMatch(MULTIPLE_BOND_PATTERN):
+            frame = relax_frame(embed_graph(graph, rng), RELAXATION_STEP_COUNT)
+            return [displace_thermally(frame, HOT_TEMPERATURE_K, rng)]
 
 
 def sample_alkali_molecule(index: int, rng: Generator) -> list[Atoms]:

@@ -25,6 +25,8 @@ export function ModalLayer({ onDismiss, contentPosition, scrimStyle, children }:
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
+  // Lower down, a toast would cover a dialog's buttons on a short screen or above the keyboard.
+  const toastLayout = contentPosition === 'center' && { top: contentLayout.paddingTop };
 
   // A tap that is meant to close the keyboard must not discard the typed text.
   function handleScrimPress() {
@@ -49,7 +51,7 @@ export function ModalLayer({ onDismiss, contentPosition, scrimStyle, children }:
       </Animated.View>
       <View style={[styles.content, contentLayout]}>
         {children}
-        <LocalToastHost />
+        <LocalToastHost style={toastLayout} />
       </View>
     </KeyboardAvoidingView>
   );

@@ -2,6 +2,7 @@ import numpy as np
 import pytest
 from ase import Atoms
 
+from bondfire_training.fitting.benchmark_overlap import find_benchmark_systems
 from bondfire_training.fitting.dataset import convert_frames
 from bondfire_training.fitting.pair_curves import fit_curve
 from bondfire_training.fitting.scans import draw_scan_partners, find_scan_indices
@@ -46,6 +47,19 @@ def test_a_batch_never_holds_a_test_structure():
     batch = data.sample_batch(50, np.random.default_rng(0))
 
     assert batch.energies[ELEMENT_COUNT:].tolist() == [0, 2]
+
+
+@pytest.mark.parametrize(
+    ("formula", "config_type", "expected"),
+    [
+        ("C7H10", "pericyclic", True),
+        ("C12H12", "relaxed-dimers", True),
+        ("C7H10", "molecules", False),
+        ("H4O2", "dimers", False),
+    ],
+)
+def test_benchmark_systems_are_recognised_by_formula_and_type(formula, config_type, expected):
+    assert find_benchmark_systems(create_structures([formula], config_type)).tolist() == [expected]
 
 
 def test_a_scan_ends_where_the_formula_changes():

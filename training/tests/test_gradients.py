@@ -86,3 +86,9 @@ def test_optimizer_halves_the_loss_of_one_batch():
         parameters = optimizer.apply_gradients(parameters, gradients, learning_rate=1e-3)
 
     assert compute_batch_loss(parameters) < 0.5 * compute_batch_loss(PARAMETERS)
+
+
+def test_a_batch_without_scans_has_a_smaller_loss():
+    batch = BATCH._replace(scan_frames=np.array([], int))
+
+    assert compute_loss_gradients(PARAMETERS, batch)[0] < compute_batch_loss(PARAMETERS)

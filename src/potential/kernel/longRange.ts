@@ -1,6 +1,6 @@
 // Damped Coulomb and dispersion energies, with no cutoff:
 //
-//   E = 1/2 Σ_i Σ_j k q[i] q[j] (r⁴ + a⁴)^(−1/4) − c[i] c[j] / (r⁶ + v[i] v[j])
+//   E = 1/2 Σ_i η q[i]² + 1/2 Σ_i Σ_j k q[i] q[j] (r⁴ + a⁴)^(−1/4) − c[i] c[j] / (r⁶ + v[i] v[j])
 //
 // Both terms are finite at r = 0, and the sum includes i = j. In the lanes past the last atom,
 // q and c are 0.
@@ -20,6 +20,8 @@ import {
 import { Weights } from './weights';
 
 const DAMPING_ANGSTROM: f32 = 1.5;
+/** η keeps the Coulomb matrix positive definite, so that charges cannot diverge. */
+const HARDNESS_EV: f32 = 3;
 
 const strengths = Matrix.allocate(MAX_ATOM_COUNT, 1);
 const volumes = Matrix.allocate(MAX_ATOM_COUNT, 1);
@@ -83,7 +85,7 @@ function computeAtomInteractions(atom: i32): f32 {
     forceZ = multiplyAdd(attraction, dz, forceZ);
   }
 
-  const electricPotential = COULOMB_EV_ANGSTROM * sumLanes(coulombSum);
+  const electricPotential = HARDNESS_EV * charge + COULOMB_EV_ANGSTROM * sumLanes(coulombSum);
   chargeGradients.setValue(atom, electricPotential);
   addForce(atom, sumLanesOfEach(forceX, forceY, forceZ, f32x4.splat(0)));
   return 0.5 * (charge * electricPotential - strength * sumLanes(dispersionSum));

@@ -15,12 +15,17 @@ class Checkpoint(NamedTuple):
     step: int
 
 
-def save_checkpoint(path: Path, checkpoint: Checkpoint) -> None:
+def save_arrays(path: Path, arrays: NamedArrays) -> None:
     """Replace the file at `path` atomically."""
     path.parent.mkdir(parents=True, exist_ok=True)
     temporary_path = path.with_suffix(".temporary.npz")
-    np.savez(temporary_path, allow_pickle=False, step=checkpoint.step, **checkpoint.parameters)
+    np.savez(temporary_path, allow_pickle=False, **arrays)
     temporary_path.replace(path)
+
+
+def save_checkpoint(path: Path, checkpoint: Checkpoint) -> None:
+    """Write `checkpoint` to `path`."""
+    save_arrays(path, checkpoint.parameters | {"step": np.array(checkpoint.step)})
 
 
 def load_checkpoint(path: Path) -> Checkpoint:

@@ -11,6 +11,7 @@ from ase import Atoms
 from numpy.typing import NDArray
 
 from bondfire_training.elements import ELEMENT_SYMBOLS
+from bondfire_training.fitting.checkpoint import save_arrays
 from bondfire_training.model.architecture import ELEMENT_COUNT
 from bondfire_training.model.arrays import Array, IndexArray
 from bondfire_training.paths import WORK_DIRECTORY
@@ -90,7 +91,6 @@ def load_structures(path: Path) -> Structures:
     cache_path = CACHE_DIRECTORY / f"{hashlib.sha256(path.read_bytes()).hexdigest()}.npz"
     if not cache_path.exists():
         structures = convert_frames(read_frames(path))
-        CACHE_DIRECTORY.mkdir(parents=True, exist_ok=True)
-        np.savez(cache_path, **{name: getattr(structures, name) for name in FIELDS})
+        save_arrays(cache_path, {name: getattr(structures, name) for name in FIELDS})
     with np.load(cache_path) as arrays:
         return Structures(**arrays)

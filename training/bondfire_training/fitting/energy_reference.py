@@ -1,4 +1,4 @@
-"""The zero of energy: the free atoms, plus each level's offsets per atom and per charge."""
+"""The zero of energy: the free atoms, plus each level's offsets per atom, charge and charge²."""
 
 import numpy as np
 
@@ -10,7 +10,7 @@ from bondfire_training.model.arrays import Array
 def get_offset_factors(batch: Batch, level_offsets: Array) -> Array:
     """Return the multiple of each entry of `level_offsets` in each structure's energy."""
     is_at_level = batch.graph.levels[:, None] == 1 + np.arange(len(level_offsets))
-    amounts = np.column_stack([batch.element_counts, batch.graph.charges])
+    amounts = np.column_stack([batch.element_counts, batch.graph.charges, batch.graph.charges**2])
     return np.asarray(is_at_level[:, :, None] * amounts[:, None, :])
 
 

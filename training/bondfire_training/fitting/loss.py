@@ -37,7 +37,7 @@ def compute_pseudo_huber(errors: Array, delta: float, weights: Array) -> tuple[f
 
     A row's term is quadratic in its RMS error below `delta` and linear above it.
     """
-    rows = errors.reshape(len(errors), -1)
+    rows = errors if errors.ndim == 2 else errors[:, None]
     roots = np.sqrt(np.vecdot(rows, rows) / rows.shape[1] + delta**2)
     gradients = rows * (weights / (roots * rows.shape[1]))[:, None]
     return float(weights @ (roots - delta)), gradients.reshape(errors.shape)

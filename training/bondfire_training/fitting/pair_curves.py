@@ -26,6 +26,8 @@ def fit_curve(
     order = np.argsort(distances)
     order = order[np.diff(distances[order], prepend=0) > MINIMUM_SPACING_ANGSTROM]
     can_start_tail = (distances < TAIL_START * cutoff) & (energies < 0) & (slopes > 0)
+    if not can_start_tail[order].any():
+        raise ValueError(f"distances must include one on the attractive side, got {distances}")
     order = order[: np.flatnonzero(can_start_tail[order])[-1] + 1]
     last = order[-1]
     # A cubic that is longer than this would overshoot 0 eV.

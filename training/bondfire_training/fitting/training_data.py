@@ -9,6 +9,7 @@ from numpy.typing import NDArray
 
 from bondfire_training.elements import ELEMENT_SYMBOLS
 from bondfire_training.fitting.batches import Batch, build_batch
+from bondfire_training.fitting.benchmark_overlap import find_benchmark_systems
 from bondfire_training.fitting.dataset import Structures, concatenate_structures, load_structures
 from bondfire_training.fitting.pair_curves import interpolate_pair_curves
 from bondfire_training.fitting.scans import draw_scan_partners, find_scan_indices
@@ -63,7 +64,8 @@ def load_labels(method: str) -> Structures:
 def load_source(name: str, data_directory: Path) -> Structures:
     """Read our own labels called `name`, or the public set of that name in `data_directory`."""
     if name in LABEL_DIRECTORIES:
-        return load_labels(name)
+        labels = load_labels(name)
+        return labels.select_structures(np.flatnonzero(~find_benchmark_systems(labels)))
     structures = load_structures(data_directory / f"{name}.extxyz.gz")
     is_excited = np.strings.startswith(structures.config_types[:, None], EXCITED_STATE_PREFIXES)
     return structures.select_structures(np.flatnonzero(~is_excited.any(axis=1)))

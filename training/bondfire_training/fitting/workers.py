@@ -13,7 +13,7 @@ from bondfire_training.fitting.optimizer import Optimizer
 from bondfire_training.fitting.training_data import TrainingData
 from bondfire_training.model.arrays import NamedArrays
 
-BATCH_STRUCTURE_COUNT = 80
+BATCH_STRUCTURE_COUNT = 88
 
 worker_data: TrainingData
 

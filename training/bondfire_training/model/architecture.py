@@ -26,6 +26,8 @@ FAR_LAYER_INDEX = 1
 
 COULOMB_EV_ANGSTROM = 14.399645
 COULOMB_DAMPING_ANGSTROM = 1.5
+# Keeps the Coulomb matrix positive definite. Without it, charges diverge in a compressed crystal.
+HARDNESS_EV = 3.0
 
 # Two atoms exchange messages within the sum of their radii, in Å. Hydrogen's small radius removes
 # most H-H pairs, which are the majority in a liquid.

@@ -50,9 +50,9 @@ def create_parameters(level_count: int, generator: np.random.Generator) -> Named
         "energy_head": np.tile(sample_normal(0.1, READOUT_HIDDEN_COUNT), (ELEMENT_COUNT, 1)),
         "electronegativity_head": np.zeros((ELEMENT_COUNT, READOUT_HIDDEN_COUNT)),
         # Corrections from level 0 to each other level, which do not ship. The offsets are per
-        # atom of each element, and per unit of total charge.
+        # atom of each element, and per unit of the total charge and of its square.
         "level_heads": np.zeros((level_count - 1, ELEMENT_COUNT, READOUT_HIDDEN_COUNT)),
-        "level_offsets": np.zeros((level_count - 1, ELEMENT_COUNT + 1)),
+        "level_offsets": np.zeros((level_count - 1, ELEMENT_COUNT + 2)),
     }
     _, dipole_count, quadrupole_count = CHANNEL_COUNTS
     for layer_index in range(LAYER_COUNT):

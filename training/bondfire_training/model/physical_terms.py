@@ -10,6 +10,7 @@ from bondfire_training.model.architecture import (
     COULOMB_EV_ANGSTROM,
     DISPERSION_STRENGTHS,
     DISPERSION_VOLUMES,
+    HARDNESS_EV,
     SCREENING_RATES,
 )
 from bondfire_training.model.arrays import Array
@@ -52,7 +53,10 @@ def compute_repulsion(pairs: Pairs, graph: Graph) -> Array:
 
 
 def compute_long_range(displacements: Array, charges: Array, graph: Graph) -> LongRangeTerms:
-    """E = 1/2 Σ_ij k q[i] q[j] (r⁴ + a⁴)^(−1/4) − c[i] c[j] / (r⁶ + v[i] v[j]), i = j included."""
+    """Damped Coulomb and dispersion energies, with hardness η. The double sum includes i = j.
+
+    E = 1/2 Σ_i η q[i]² + 1/2 Σ_ij k q[i] q[j] (r⁴ + a⁴)^(−1/4) − c[i] c[j] / (r⁶ + v[i] v[j])
+    """
     first, second = graph.first_atoms, graph.second_atoms
     atom_count = len(charges)
     r2 = np.sum(displacements**2, axis=0)
@@ -62,7 +66,7 @@ def compute_long_range(displacements: Array, charges: Array, graph: Graph) -> Lo
     couplings = COULOMB_EV_ANGSTROM / np.sqrt(np.sqrt(coulomb_denominators))
     first_charges, second_charges = charges[first], charges[second]
     electric_potentials = (
-        COULOMB_EV_ANGSTROM / COULOMB_DAMPING_ANGSTROM * charges
+        (HARDNESS_EV + COULOMB_EV_ANGSTROM / COULOMB_DAMPING_ANGSTROM) * charges
         + sum_by_index(couplings * second_charges, first, atom_count)
         + sum_by_index(couplings * first_charges, second, atom_count)
     )

@@ -52,7 +52,6 @@ export const TRAINING_CREDITS: CreditGroup[] = [
         description: 'Smith, Isayev and Roitberg, doi:10.1063/1.5023802',
         detail: 'MIT',
       },
-      { title: 'Diatomic curves', description: 'Matbench Discovery', detail: 'MIT' },
     ],
     note: 'We converted the units of these sets, rounded them and used a selection of each.',
   },

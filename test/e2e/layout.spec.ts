@@ -26,7 +26,7 @@ test.describe('the Workspace on a small phone in landscape', () => {
   test.use({ viewport: { width: 640, height: 360 } });
   test.beforeEach(({ page }) => openWorkspace(page, CARBON_ATOM));
 
-  test('every control is large enough for a thumb', async ({ page }) => {
+  test('every control has the minimum touch size', async ({ page }) => {
     await tapButton(page, 'View options');
     await expect(page.getByRole('button', { name: 'Fit view' })).toBeVisible();
 

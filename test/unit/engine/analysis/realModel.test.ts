@@ -10,7 +10,7 @@ import { SimulationDriver } from '@/src/engine/SimulationDriver';
 import type { SimulationFrame } from '@/src/engine/protocol';
 import { getExample } from '@/src/features/examples/catalog';
 import { createExampleSystem } from '@/src/features/examples/example';
-import { computeCurves } from '@/src/features/timeline/recording/curves';
+import { computeCurves, type CurvePoint } from '@/src/features/timeline/recording/curves';
 import { computeMean } from '@/src/simulation/statistics';
 import { convertPsToSteps } from '@/src/simulation/units';
 import { ETHANOL, NEURAL_POTENTIAL, relaxStructure } from '@/test/support/potential';
@@ -43,19 +43,20 @@ describe('at 300 K', () => {
   });
 });
 
-describe('the insulated H₂ + O₂ box', () => {
+describe('3 ps of the insulated H₂ + O₂ box', () => {
   const { atoms, ...settings } = createExampleSystem(getExample('water-formation'));
   const structure = extractStructure(atoms);
-  let driver: SimulationDriver;
   let frame: SimulationFrame;
+  let lastPoints: CurvePoint[];
 
   beforeAll(() => {
     const config = createConfig(structure, { settings: { ...settings, thermostatEnabled: false } });
-    driver = new SimulationDriver(NEURAL_POTENTIAL, config);
-    frame = driver.advance(convertPsToSteps(3));
+    frame = new SimulationDriver(NEURAL_POTENTIAL, config).advance(convertPsToSteps(3));
+    const points = computeCurves(recordReports(structure.elements, [frame.analysis]));
+    lastPoints = points.filter(point => point.timePs > 2.5);
   });
 
-  it('logs events that add up to the species at 3 ps', () => {
+  it('logs events that add up to the final species', () => {
     const { events, molecules } = frame.analysis;
     const counts = findSpecies(structure);
     for (const { reactants, products } of events) {
@@ -68,24 +69,14 @@ describe('the insulated H₂ + O₂ box', () => {
     expect(Object.fromEntries(remainingCounts)).toEqual(countSpecies(molecules ?? []));
   });
 
-  it('drifts by less than 0.25 eV in 3 ps', () => {
-    const points = computeCurves(recordReports(structure.elements, [frame.analysis]));
-    const lastPoints = points.filter(point => point.timePs > 2.5);
+  it('drifts by less than 0.25 eV', () => {
     const driftEv = computeMean(lastPoints.map(point => point.totalEnergyEv));
 
     expect(Math.abs(driftEv)).toBeLessThan(0.25);
   });
 
-  // The ignition delay differs between trajectories, and so between sets of weights.
-  it('heats above its initial temperature within a further 15 ps', () => {
-    let meanTemperatureK = 0;
-    for (
-      let timePs = 0;
-      timePs < 15 && meanTemperatureK <= settings.targetTemperature;
-      timePs += 0.5
-    ) {
-      meanTemperatureK = driver.advance(convertPsToSteps(0.5)).meanTemperatureK;
-    }
+  it('heats up', () => {
+    const meanTemperatureK = computeMean(lastPoints.map(point => point.temperatureK));
 
     expect(meanTemperatureK).toBeGreaterThan(settings.targetTemperature);
   });

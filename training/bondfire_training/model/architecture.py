@@ -11,6 +11,7 @@ FEATURE_COUNT = 32
 SOURCE_COUNT = 16
 # Message channels of degree 0, 1 and 2. Each degree uses the first of the sources.
 CHANNEL_COUNTS = (16, 16, 8)
+FILTER_COUNT = sum(CHANNEL_COUNTS)
 UPDATE_HIDDEN_COUNT = 40
 READOUT_HIDDEN_COUNT = 32
 EXPERT_COUNT = 6

@@ -36,6 +36,11 @@ def scale_rows(rows: Array, scales: Array) -> Array:
     return scaled
 
 
+def scale_atoms(values: Array, scales: Array) -> Array:
+    """Return values[i] · scales[i], for any number of axes after the atom's."""
+    return scale_rows(values.reshape(len(values), -1), scales).reshape(values.shape)
+
+
 @compile_function
 def compute_row_products(left: Array, right: Array) -> Array:
     """Return the dot product of left[i] and right[i]."""

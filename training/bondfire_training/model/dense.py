@@ -2,7 +2,7 @@
 
 import numpy as np
 
-from bondfire_training.model.arrays import Array, IndexArray, scale_rows
+from bondfire_training.model.arrays import Array, IndexArray, scale_atoms, scale_rows
 from bondfire_training.model.simd import compile_function
 
 
@@ -31,7 +31,7 @@ def multiply_last_axis(inputs: Array, weights: Array) -> Array:
 
 def compute_weight_gradients(inputs: Array, output_gradients: Array, atom_scales: Array) -> Array:
     """Return the gradient of the weights of `multiply_last_axis`. Axis 0 is the atom."""
-    scaled = scale_rows(output_gradients.reshape(len(inputs), -1), atom_scales)
+    scaled = scale_atoms(output_gradients, atom_scales)
     return inputs.reshape(-1, inputs.shape[-1]).T @ scaled.reshape(-1, output_gradients.shape[-1])
 
 

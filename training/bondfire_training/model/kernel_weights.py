@@ -25,10 +25,11 @@ def convert_to_polynomials(control_points: Array) -> Array:
     return np.asarray(windows @ SPLINE_POLYNOMIALS).swapaxes(1, 2)
 
 
-def list_layer_arrays(parameters: NamedArrays, layer_index: int) -> list[Array]:
+def list_layer_arrays(
+    parameters: NamedArrays, layer_index: int, expansion: LayerExpansion
+) -> list[Array]:
     """Return the arrays of one layer."""
     layer = get_group(parameters, f"layer{layer_index}")
-    expansion = LayerExpansion(layer, layer_index)
     hidden_bias = layer["hidden_bias"]
     if layer_index == 0:
         # The first layer's features are constants, so the kernel takes their term from the bias.
@@ -57,6 +58,7 @@ def list_layer_arrays(parameters: NamedArrays, layer_index: int) -> list[Array]:
 
 def list_kernel_arrays(parameters: NamedArrays) -> list[Array]:
     """Return every array of the file, in order."""
+    expansion = Expansion(parameters)
     arrays: list[Array] = [
         architecture.ATOMIC_NUMBERS,
         architecture.SCREENING_RATES,
@@ -64,13 +66,13 @@ def list_kernel_arrays(parameters: NamedArrays) -> list[Array]:
         architecture.CUTOFF_RADII,
         architecture.DISPERSION_STRENGTHS,
         architecture.DISPERSION_VOLUMES,
-        compute_free_atom_energies(Expansion(parameters).weights),
+        compute_free_atom_energies(expansion.weights),
         parameters["embedding"],
         parameters["readout_hidden"],
         parameters["readout_bias"],
         parameters["energy_head"],
         parameters["electronegativity_head"],
     ]
-    for layer_index in range(architecture.LAYER_COUNT):
-        arrays += list_layer_arrays(parameters, layer_index)
+    for layer_index, layer_expansion in enumerate(expansion.layers):
+        arrays += list_layer_arrays(parameters, layer_index, layer_expansion)
     return arrays

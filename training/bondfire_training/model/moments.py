@@ -8,13 +8,13 @@ from functools import partial
 
 import numpy as np
 
-from bondfire_training.model.architecture import CHANNEL_COUNTS
+from bondfire_training.model.architecture import FILTER_COUNT
 from bondfire_training.model.arrays import (
     Array,
     GradientFunctions,
     NamedArrays,
     compute_row_products,
-    scale_rows,
+    scale_atoms,
 )
 from bondfire_training.model.dense import compute_weight_gradients
 from bondfire_training.model.filters import FILTER_NAMES, TENSOR_FILTER_NAMES, get_filter_shapes
@@ -25,13 +25,6 @@ from bondfire_training.model.tensor_messages import (
     add_tensor_messages,
     backpropagate_tensor_messages,
 )
-
-FILTER_COUNT = sum(CHANNEL_COUNTS)
-
-
-def scale_atoms(moment: Array, scales: Array) -> Array:
-    """Return moment[i] · scales[i]."""
-    return scale_rows(moment.reshape(len(moment), -1), scales).reshape(moment.shape)
 
 
 def compute_mean_products(left: list[Array], right: list[Array]) -> Array:

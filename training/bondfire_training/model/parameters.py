@@ -9,6 +9,7 @@ from bondfire_training.model.architecture import (
     ELEMENT_COUNT,
     EXPERT_COUNT,
     FEATURE_COUNT,
+    FILTER_COUNT,
     GAUSSIAN_COUNT,
     LAYER_COUNT,
     RADIAL_RANK,
@@ -21,7 +22,7 @@ from bondfire_training.model.charge_sharing import CHARGE_SIGN_COUNT
 from bondfire_training.model.filters import get_filter_shapes
 
 ELEMENT_PAIR_COUNT = ELEMENT_COUNT * (ELEMENT_COUNT + 1) // 2
-UPDATE_INPUT_COUNT = FEATURE_COUNT + sum(CHANNEL_COUNTS)
+UPDATE_INPUT_COUNT = FEATURE_COUNT + FILTER_COUNT
 
 Value = TypeVar("Value")
 

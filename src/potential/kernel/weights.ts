@@ -109,7 +109,9 @@ export class LayerWeights {
       readMatrix(QUADRUPOLE_CHANNEL_COUNT, QUADRUPOLE_CHANNEL_COUNT)
     );
     const expertMixing = readMatrix(ELEMENT_COUNT, EXPERT_COUNT);
-    this.featureInput = readElementLinears(expertMixing, FEATURE_COUNT, UPDATE_HIDDEN_COUNT);
+    this.featureInput = isFirst
+      ? []
+      : readElementLinears(expertMixing, FEATURE_COUNT, UPDATE_HIDDEN_COUNT);
     this.invariantInput = readElementLinears(expertMixing, FILTER_COUNT, UPDATE_HIDDEN_COUNT);
     this.hiddenBiases = readElementBiases(UPDATE_HIDDEN_COUNT);
     this.output = readElementLinears(expertMixing, UPDATE_HIDDEN_COUNT, FEATURE_COUNT);

@@ -31,17 +31,20 @@ def list_layer_arrays(
     """Return the arrays of one layer."""
     layer = get_group(parameters, f"layer{layer_index}")
     hidden_bias = layer["hidden_bias"]
+    feature_input, invariant_input = np.split(layer["hidden"], [FEATURE_COUNT], axis=1)
+    input_arrays = [feature_input, invariant_input]
     if layer_index == 0:
         # The first layer's features are constants, so the kernel takes their term from the bias.
         feature_weights = expansion.weights["hidden"][:, :FEATURE_COUNT]
         hidden_bias = hidden_bias + np.vecmat(parameters["embedding"], feature_weights)
+        input_arrays = [invariant_input]
 
     arrays = [
         layer["source"],
         layer["dipole_mixing"],
         layer["quadrupole_mixing"],
         layer["expert_mixing"],
-        *np.split(layer["hidden"], [FEATURE_COUNT], axis=1),
+        *input_arrays,
         hidden_bias,
         layer["output"],
         layer["charge_affinity"],

@@ -6,6 +6,7 @@ minima. The small fragments that `candidate_ranking` prefers are queued for DFT.
 
 import argparse
 from collections.abc import Iterator, Sequence
+from contextlib import suppress
 from pathlib import Path
 
 import numpy as np
@@ -19,23 +20,43 @@ from bondfire_training.geometry import find_fragment_indices
 from bondfire_training.job_queue import FIRST_RANK, Job, JobQueue
 from bondfire_training.labelling.xtb import find_lowest_label
 from bondfire_training.paths import LABEL_DIRECTORIES, QUEUE_PATH
+from bondfire_training.sampling.draws import draw_item, draw_weighted
+from bondfire_training.sampling.errors import SamplingError
+from bondfire_training.sampling.graphs import draw_building_block, embed_graph, grow_graph
 from bondfire_training.sampling.mixtures import draw_edited_structure, draw_mixture
+from bondfire_training.sampling.small_molecules import ELEMENT_WEIGHTS
 from bondfire_training.split import is_test_formula
 from bondfire_training.structure_io import read_directory, read_trajectory
 
 CONFIG_TYPE = "active-learning"
 DYNAMICS_OPTIONS = ("--duration", "0.1", "--temperature", "3000")
+MOLECULE_ATOM_LIMIT = 7
 MIXTURE_ATOM_COUNT_RANGE = (3, 13)
 # Wider than the bond limit, so that a fragment includes its half-broken bonds.
 FRAGMENT_STRETCH_LIMIT = 1.7
-DFT_ATOM_COUNTS = range(3, 7)
+DFT_ATOM_COUNTS = range(3, 8)
 DFT_ELECTRON_LIMIT = 70
-DFT_HEAVY_ATOM_LIMIT = 3
+DFT_HEAVY_ATOM_LIMIT = 4
+
+
+def draw_molecule(elements: Sequence[str], rng: Generator) -> Atoms:
+    """Return a valence-correct molecule of H and `elements`, which must include a heavy one."""
+    weights = {symbol: ELEMENT_WEIGHTS[symbol] for symbol in elements if symbol != "H"}
+    while True:
+        block = draw_building_block(draw_weighted(weights, rng), rng)
+        graph = grow_graph(block, int(rng.integers(1, 4)), MOLECULE_ATOM_LIMIT, weights, rng)
+        # A building block can bring further elements, as C=O does.
+        if {atom.GetSymbol() for atom in graph.GetAtoms()} <= {"H", *elements}:
+            with suppress(SamplingError):
+                return embed_graph(graph, rng)
 
 
 def draw_start_frame(elements: Sequence[str], rng: Generator) -> Atoms:
-    """Return a random mixture or a structure from the editing tools."""
-    if rng.random() < 0.4:
+    """Return a molecule, a structure from the editing tools or a random mixture."""
+    kind = draw_item(("molecule", "edited", "mixture"), rng)
+    if kind == "molecule" and set(elements) != {"H"}:
+        return draw_molecule(elements, rng)
+    if kind == "edited":
         return draw_edited_structure(elements, rng)
     return draw_mixture(elements, int(rng.integers(*MIXTURE_ATOM_COUNT_RANGE)), rng)
 

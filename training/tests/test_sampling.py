@@ -9,7 +9,11 @@ from bondfire_training.sampling.mechanisms import create_proton_relay, create_tr
 from bondfire_training.sampling.pairs import sample_dense_curve
 from bondfire_training.sampling.reaction_paths import trace_reaction
 from bondfire_training.sampling.scans import bend_substituents
-from bondfire_training.sampling.small_molecules import sample_hot_molecule, sample_molecule
+from bondfire_training.sampling.small_molecules import (
+    sample_hot_molecule,
+    sample_hot_substructure,
+    sample_molecule,
+)
 from bondfire_training.split import is_test_formula
 
 
@@ -25,6 +29,12 @@ def test_the_same_seed_gives_the_same_molecule() -> None:
     [first], [second] = (sample_molecule(0, np.random.default_rng(1)) for _ in range(2))
 
     assert first.positions == pytest.approx(second.positions, abs=1e-4)
+
+
+def test_a_substructure_sample_has_the_atoms_of_the_pattern_at_its_index() -> None:
+    [frame] = sample_hot_substructure(["[Cl]", "[#7]=[#8]"], 1, np.random.default_rng(0))
+
+    assert {"N", "O"} <= set(frame.symbols)
 
 
 def test_protonating_ammonia_gives_ammonium() -> None:

@@ -1,9 +1,10 @@
+import numpy as np
 import pytest
 
 from bondfire_training.candidate_ranking import Candidate, select_candidates
 from bondfire_training.geometry import create_frame
 from bondfire_training.sampling.collisions import create_triatomic
-from bondfire_training.select import extract_small_fragments
+from bondfire_training.select import draw_start_frame, extract_small_fragments
 
 WATER = create_triatomic("HOH", 0.96, 0.96, 104)
 OXYGEN_AT_HYDROGEN = create_triatomic("OHH", 1.3, 0.85, 180)
@@ -36,3 +37,12 @@ def test_extracts_fragments_only_where_their_charge_is_known(
     formulas = [fragment.get_chemical_formula() for fragment in extract_small_fragments(frame)]
 
     assert formulas == expected_formulas
+
+
+@pytest.mark.parametrize("elements", [["H"], ["Cl"], ["C", "Na"]])
+def test_start_frames_have_only_hydrogen_and_the_given_elements(elements: list[str]) -> None:
+    rng = np.random.default_rng(0)
+
+    symbols = {symbol for _ in range(30) for symbol in draw_start_frame(elements, rng).symbols}
+
+    assert symbols == {"H", *elements}

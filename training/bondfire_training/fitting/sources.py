@@ -13,7 +13,7 @@ class Source(NamedTuple):
 
 
 SOURCES = (
-    Source("dft", sampling_weight=12, loss_weight=1.5, head_penalty=0),
+    Source("dft", sampling_weight=14, loss_weight=1.5, head_penalty=0),
     Source("aimnet2", sampling_weight=60, loss_weight=1, head_penalty=0.05),
     Source("xtb", sampling_weight=10, loss_weight=0.25, head_penalty=1e-3),
     Source("pyseqm-reactive", sampling_weight=13, loss_weight=1, head_penalty=0.03),
@@ -29,6 +29,7 @@ CONFIG_TYPE_WEIGHTS: dict[str, dict[str, float]] = {
     "dft": {
         "diels-alder": 5,
         "hot-molecules": 1.5,
+        "hot-nitrogen": 1.5,
         "hot-unsaturated": 1.5,
         "pair-curves": 0.15,
         "pairs": 0.2,

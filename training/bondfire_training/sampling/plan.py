@@ -20,6 +20,11 @@ from bondfire_training.sampling import (
     small_molecules,
 )
 from bondfire_training.sampling import reaction_templates as templates
+from bondfire_training.sampling.small_molecules import (
+    NITROGEN_PATTERNS,
+    RING_PATTERNS,
+    UNSATURATED_PATTERNS,
+)
 
 
 @dataclass(frozen=True)
@@ -34,6 +39,7 @@ class Sampler:
 
 
 sample_compound = small_molecules.sample_compound
+sample_hot_substructure = small_molecules.sample_hot_substructure
 sample_midpoint = reactions.sample_midpoint
 sample_concerted_midpoint = reactions.sample_concerted_midpoint
 sample_concerted_path = reactions.sample_concerted_path
@@ -47,8 +53,10 @@ DFT_SAMPLERS = (
     Sampler("unsaturated", partial(sample_compound, compounds.UNSATURATED_COMPOUNDS), 23),
     Sampler("molecules", small_molecules.sample_molecule, 45),
     Sampler("hot-molecules", small_molecules.sample_hot_molecule, 700),
-    Sampler("hot-unsaturated", small_molecules.sample_unsaturated_molecule, 600),
-    Sampler("test-molecules", partial(small_molecules.sample_hot_molecule, is_test=True), 150),
+    Sampler("hot-unsaturated", partial(sample_hot_substructure, UNSATURATED_PATTERNS), 700),
+    Sampler("hot-nitrogen", partial(sample_hot_substructure, NITROGEN_PATTERNS), 700),
+    Sampler("hot-rings", partial(sample_hot_substructure, RING_PATTERNS), 150),
+    Sampler("test-molecules", partial(small_molecules.sample_hot_molecule, is_test=True), 300),
     Sampler("radicals", small_molecules.sample_radical, 240),
     Sampler("carbon-radicals", small_molecules.sample_carbon_radical, 20),
     Sampler("hypovalent", small_molecules.sample_hypovalent_molecule, 220),

@@ -49,7 +49,10 @@ ELEMENT_WEIGHTS = {
 # and for the lack of AIMNet2 labels in the training split.
 TEST_MOLECULE_SYMBOLS = (*ELEMENT_WEIGHTS, "Br", "I")
 TRAINING_MOLECULE_SYMBOLS = (*ELEMENT_WEIGHTS, *ALKALI_SYMBOLS * 4)
-MULTIPLE_BOND_PATTERN = Chem.MolFromSmarts("*=,#*")
+# SMARTS of the groups on which AIMNet2 is least accurate.
+UNSATURATED_PATTERNS = ("*=,#*",)
+NITROGEN_PATTERNS = ("[#7]=,#*", "[#7]~[#7,#8]~[!#1]", "[!#1]~[#7]~[!#1]", "[#7]=,#*~[!#1]")
+RING_PATTERNS = ("[R]",)
 ATOM_LIMIT = 7
 HEAVY_ATOM_LIMIT = 4
 CARBON_RADICAL_ATOM_LIMIT = 8
@@ -101,11 +104,12 @@ def sample_hot_molecule(index: int, rng: Generator, is_test: bool = False) -> li
     return [displace_thermally(frame, HOT_TEMPERATURE_K, rng)]
 
 
-def sample_unsaturated_molecule(_index: int, rng: Generator) -> list[Atoms]:
-    """Return one hot frame of a molecule with a multiple bond, where force errors are largest."""
+def sample_hot_substructure(patterns: Sequence[str], index: int, rng: Generator) -> list[Atoms]:
+    """Return one hot frame of a molecule that matches one of the SMARTS `patterns`."""
+    pattern = Chem.MolFromSmarts(get_cyclic_item(patterns, index))
     while True:
         graph = draw_graph(draw_item(CENTRAL_SYMBOLS, rng), rng)
-        if graph.HasSubstructMatch(MULTIPLE_BOND_PATTERN):
+        if graph.HasSubstructMatch(pattern):
             frame = relax_frame(embed_graph(graph, rng), RELAXATION_STEP_COUNT)
             return [displace_thermally(frame, HOT_TEMPERATURE_K, rng)]
 

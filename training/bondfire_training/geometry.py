@@ -24,6 +24,11 @@ def create_frame(symbols: Sequence[str], positions: Positions, charge: int = 0) 
     return Atoms(list(symbols), positions=positions, info={"charge": int(charge)})
 
 
+def replace_charge(frame: Atoms, charge: int) -> Atoms:
+    """Return a copy of `frame` with the total `charge`."""
+    return create_frame(frame.symbols, frame.positions, charge)
+
+
 def replace_positions(frame: Atoms, positions: Positions) -> Atoms:
     """Return an unlabelled copy of `frame` at `positions`."""
     return create_frame(frame.get_chemical_symbols(), positions, frame.info["charge"])

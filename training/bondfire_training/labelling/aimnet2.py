@@ -12,7 +12,7 @@ import torch
 from ase import Atoms
 from pyaimnet2 import load_model
 
-from bondfire_training.geometry import FloatArray
+from bondfire_training.geometry import FloatArray, count_electrons
 from bondfire_training.labelling.result import Label
 
 IN_DOMAIN_CONFIG_TYPES = ("organics", "organic-torsions", "dimers", "relaxed-dimers")
@@ -50,7 +50,9 @@ def label_batch(frames: list[Atoms], member_count: int) -> list[Label | None]:
     )
     has_reliable_energy = np.ptp(energies, axis=-1) < ENERGY_DISAGREEMENT_LIMIT_EV
     force_disagreements = np.sqrt(np.mean(np.ptp(forces, axis=-1) ** 2, axis=(1, 2)))
-    is_reliable = has_reliable_energy & (force_disagreements < FORCE_DISAGREEMENT_LIMIT)
+    has_reliable_forces = force_disagreements < FORCE_DISAGREEMENT_LIMIT
+    has_paired_electrons = [count_electrons(frame) % 2 == 0 for frame in frames]
+    is_reliable = has_reliable_energy & has_reliable_forces & has_paired_electrons
     energies, forces, charges = (values.mean(axis=-1) for values in (energies, forces, charges))
     return [
         Label(energies[index], forces[index], 1, charges[index]) if is_reliable[index] else None

@@ -5,7 +5,7 @@ from ase import Atoms
 from numpy.random import Generator
 from rdkit import Chem
 
-from bondfire_training.geometry import normalise_vector, replace_positions
+from bondfire_training.geometry import normalise_vector, replace_charge, replace_positions
 from bondfire_training.sampling import compounds
 from bondfire_training.sampling.draws import draw_item, get_cyclic_item
 from bondfire_training.sampling.edits import attach_molecule
@@ -49,19 +49,23 @@ def separate_dimer(dimer: Atoms, host_atom_count: int) -> list[Atoms]:
     return [replace_positions(dimer, dimer.positions + s * unit_shift) for s in DIMER_SEPARATIONS]
 
 
-def scan_dimer(packed_dimer: Atoms, host_atom_count: int, rng: Generator) -> list[Atoms]:
+def scan_dimer(packed_dimer: Atoms, host: Atoms, rng: Generator) -> list[Atoms]:
     """Return the separation of the relaxed dimer, two thermal frames and the monomers."""
     dimer = relax_frame(packed_dimer, 3 * STAGE_STEP_COUNT)
     thermal_frames = [displace_thermally(frame, 300, rng) for frame in (packed_dimer, dimer)]
-    parts = (dimer[:host_atom_count], dimer[host_atom_count:])
+    guest_charge = dimer.info["charge"] - host.info["charge"]
+    parts = (
+        replace_charge(dimer[: len(host)], host.info["charge"]),
+        replace_charge(dimer[len(host) :], guest_charge),
+    )
     monomers = [part for part in parts if len(part) > 1]
-    return separate_dimer(dimer, host_atom_count) + thermal_frames + monomers
+    return separate_dimer(dimer, len(host)) + thermal_frames + monomers
 
 
 def scan_random_contact(smiles_list: list[str], rng: Generator) -> list[Atoms]:
     """Return the scan of two compounds that start in random orientations."""
     packed_dimer = pack_molecules(smiles_list, CONTACT_GAP_RANGE, rng)
-    return scan_dimer(packed_dimer, len(build_compound(smiles_list[0])), rng)
+    return scan_dimer(packed_dimer, build_compound(smiles_list[0]), rng)
 
 
 def sample_dimer(_index: int, rng: Generator) -> list[Atoms]:

@@ -6,6 +6,7 @@ from itertools import product
 from ase import Atoms
 from numpy.random import Generator
 
+from bondfire_training.geometry import compute_maximum_stretch
 from bondfire_training.sampling import compounds
 from bondfire_training.sampling.clusters import CONTACT_GAP_RANGE, scan_dimer
 from bondfire_training.sampling.draws import draw_item, get_cyclic_item
@@ -15,6 +16,8 @@ from bondfire_training.sampling.harmonic import COLD_TEMPERATURE_K, displace_the
 from bondfire_training.sampling.relaxation import relax_frame
 
 SMALL_COMPLEX_ATOM_LIMIT = 9
+# The model moves charge only between neighbours, so it would fit distant ions as two radicals.
+ION_PAIR_STRETCH_LIMIT = 2.2
 # A scan starts with the frames around its minimum.
 BOUND_FRAME_COUNT = 3
 CATION_GAP_TRIANGLE = (-0.3, 0.2, 2.5)
@@ -33,13 +36,14 @@ def scan_contact(
     donor, acceptor = build_compound(donor_smiles), build_compound(acceptor_smiles)
     contact = (draw_atom_index(donor, donor_symbols, rng), 0)
     dimer = dock_molecule(donor, acceptor, contact, rng.uniform(*CONTACT_GAP_RANGE), rng)
-    return scan_dimer(dimer, len(donor), rng)
+    return scan_dimer(dimer, donor, rng)
 
 
 def sample_ion_pair(_index: int, rng: Generator) -> list[Atoms]:
     """Return a molecular cation with an anion at one of its hydrogens."""
     cation = draw_item(compounds.MOLECULAR_CATIONS, rng)
-    return scan_contact(cation, {"H"}, draw_item(compounds.COUNTER_ANIONS, rng), rng)
+    frames = scan_contact(cation, {"H"}, draw_item(compounds.COUNTER_ANIONS, rng), rng)
+    return [frame for frame in frames if compute_maximum_stretch(frame) < ION_PAIR_STRETCH_LIMIT]
 
 
 def sample_hydrogen_bond(_index: int, rng: Generator) -> list[Atoms]:

@@ -1,8 +1,11 @@
+from itertools import combinations
+
 import numpy as np
 import pytest
 from scipy.spatial.distance import cdist
 
 from bondfire_training.geometry import get_covalent_radii
+from bondfire_training.sampling.complexes import scan_contact
 from bondfire_training.sampling.edits import add_proton, attach_molecule, dock_molecule
 from bondfire_training.sampling.graphs import build_compound, parse_smiles
 from bondfire_training.sampling.mechanisms import create_proton_relay, create_transfer
@@ -14,6 +17,7 @@ from bondfire_training.sampling.small_molecules import (
     sample_hot_substructure,
     sample_molecule,
 )
+from bondfire_training.sampling.vsepr import build_vsepr_frame
 from bondfire_training.split import is_test_formula
 
 
@@ -51,6 +55,33 @@ def test_an_attached_molecule_stops_at_the_requested_gap() -> None:
 
     gaps = cdist(dimer.positions[:3], dimer.positions[3:]) - np.add.outer(radii, radii)
     assert gaps.min() == pytest.approx(1.2)
+
+
+def test_the_monomers_of_an_ion_pair_keep_their_own_charges() -> None:
+    frames = scan_contact("[NH4+]", {"H"}, "[O-]C=O", np.random.default_rng(0))
+
+    charges = {frame.get_chemical_formula(): frame.info["charge"] for frame in frames}
+
+    assert charges == {"CH5NO2": 0, "H4N": 1, "CHO2": -1}
+
+
+@pytest.mark.parametrize(
+    ("formula", "charge", "expected_angles"),
+    [
+        ("ClF3", 0, [90, 90, 180]),
+        ("ICl2", -1, [180]),
+        ("BrF4", -1, [90, 90, 90, 90, 180, 180]),
+        ("ClO3", -1, [109.5, 109.5, 109.5]),
+    ],
+)
+def test_lone_pairs_shape_a_vsepr_frame(
+    formula: str, charge: int, expected_angles: list[float]
+) -> None:
+    frame = build_vsepr_frame(formula, charge)
+
+    angles = frame.get_angles([(a, 0, b) for a, b in combinations(range(1, len(frame)), 2)])
+
+    assert sorted(angles) == pytest.approx(expected_angles, abs=0.1)
 
 
 def test_a_transfer_path_ends_with_the_new_bond() -> None:

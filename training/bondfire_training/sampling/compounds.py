@@ -23,6 +23,19 @@ OPEN_SHELL_AND_ALKALI_COMPOUNDS = """
 
 TEXTBOOK_COMPOUNDS = SMALL_CLOSED_SHELL_COMPOUNDS + OPEN_SHELL_AND_ALKALI_COMPOUNDS
 
+# Oxoacids, oxides and salts.
+INORGANIC_COMPOUNDS = """
+    O[Cl+][O-] O[Cl+2]([O-])[O-] O[Cl+3]([O-])([O-])[O-] O[Br+2]([O-])[O-] OI(=O)=O [O][Cl+][O-]
+    ClOCl OS(=O)O OS(=O)(=O)[O-] [O-]S(=O)(=O)[S-] O[PH](=O)O O=N[N+](=O)[O-] O=NCl ClSSCl
+    O=[N+]([O-])[N+](=O)[O-] [N-]=[N+]=[N-] N#C[S-] N#C[O-] [Na]O[N+](=O)[O-] [Na]ON=O
+    [Na]OC(=O)O [Na]OC(=O)O[Na] [Li]OC(=O)O[Li] [Li]N([Li])[Li] [Na]S[Na] [Na]N=[N+]=[N-]
+    [Na]O[Cl+2]([O-])[O-] [Na]OS(=O)(=O)O
+""".split()
+
+COMMON_MOLECULES = """
+    O N C S O=C=O C=O C=C C#C C#N CO OO O=S=O O=[O+][O-] [N-]=[N+]=O CCl
+""".split()
+
 # Dipoles, dienes and rings, which pericyclic reactions start from or end in.
 UNSATURATED_COMPOUNDS = """
     C=[N+]=[N-] C#[N+][O-] C#[N+][NH-] C#[N+][CH2-] C=[NH+][O-] C=[NH+][NH-] C=[NH+][CH2-] C=CC=C

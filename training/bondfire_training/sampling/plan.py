@@ -12,12 +12,14 @@ from bondfire_training.sampling import (
     collisions,
     complexes,
     compounds,
+    ionised_molecules,
     mixtures,
     molecules,
     pairs,
     reactions,
     scans,
     small_molecules,
+    vsepr,
 )
 from bondfire_training.sampling import reaction_templates as templates
 from bondfire_training.sampling.small_molecules import (
@@ -51,6 +53,8 @@ DFT_SAMPLERS = (
     Sampler("common-pairs", pairs.sample_common_curve, len(pairs.COMMON_PAIRS), priority=3),
     Sampler("compounds", partial(sample_compound, compounds.TEXTBOOK_COMPOUNDS), 274),
     Sampler("unsaturated", partial(sample_compound, compounds.UNSATURATED_COMPOUNDS), 23),
+    Sampler("inorganic", partial(sample_compound, compounds.INORGANIC_COMPOUNDS), 56),
+    Sampler("vsepr", vsepr.sample_vsepr_compound, 3 * len(vsepr.COMPOUNDS)),
     Sampler("molecules", small_molecules.sample_molecule, 45),
     Sampler("hot-molecules", small_molecules.sample_hot_molecule, 700),
     Sampler("hot-unsaturated", partial(sample_hot_substructure, UNSATURATED_PATTERNS), 700),
@@ -61,6 +65,11 @@ DFT_SAMPLERS = (
     Sampler("carbon-radicals", small_molecules.sample_carbon_radical, 20),
     Sampler("hypovalent", small_molecules.sample_hypovalent_molecule, 220),
     Sampler("ions", small_molecules.sample_ion, 120),
+    Sampler(
+        "diatomic-ions", ionised_molecules.sample_diatomic_ion, len(ionised_molecules.CURVE_POINTS)
+    ),
+    Sampler("radical-ions", ionised_molecules.sample_radical_ion, 90),
+    Sampler("hydrogen-ions", ionised_molecules.sample_hydrogen_ion, 100),
     Sampler("stretched", small_molecules.sample_stretched_molecule, 40),
     Sampler("dissociation", small_molecules.sample_dissociation, 10),
     Sampler("inversions", scans.sample_inversion_scan, 7),
@@ -125,6 +134,8 @@ XTB_SAMPLERS = (
     Sampler("radicals", small_molecules.sample_radical, 3000),
     Sampler("stretched", small_molecules.sample_stretched_molecule, 3000),
     Sampler("salts", clusters.sample_salt, 800),
+    Sampler("inorganic", partial(sample_compound, compounds.INORGANIC_COMPOUNDS), 500),
+    Sampler("vsepr", vsepr.sample_vsepr_compound, 800),
     Sampler("alkali-molecules", small_molecules.sample_alkali_molecule, 1000),
     Sampler("alkali-clusters", clusters.sample_alkali_cluster, 200),
 )

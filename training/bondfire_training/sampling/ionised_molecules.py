@@ -1,0 +1,53 @@
+"""Molecules that have gained or lost an electron, as the app's Charge control leaves them."""
+
+from itertools import combinations, product
+
+from ase import Atoms
+from numpy.random import Generator
+
+from bondfire_training.elements import ELEMENT_SYMBOLS
+from bondfire_training.geometry import replace_charge
+from bondfire_training.sampling import compounds
+from bondfire_training.sampling.draws import draw_item, get_cyclic_item
+from bondfire_training.sampling.graphs import build_compound
+from bondfire_training.sampling.harmonic import displace_thermally
+from bondfire_training.sampling.mixtures import build_mixture
+from bondfire_training.sampling.pairs import create_diatomic, estimate_bond_length
+from bondfire_training.sampling.relaxation import relax_frame
+
+CHARGES = (1, -1)
+PAIRS = (
+    *((symbol, symbol) for symbol in ELEMENT_SYMBOLS),
+    *combinations(("H", "C", "N", "O", "F", "Cl"), 2),
+)
+# Multiples of the neutral bond length, the most informative first.
+CURVE_FACTORS = (1.08, 1.35, 0.92)
+CURVE_POINTS = tuple(product(CURVE_FACTORS, PAIRS, CHARGES))
+IONISED_COMPOUNDS = tuple(product(compounds.COMMON_MOLECULES, CHARGES))
+TEMPERATURE_RANGE_K = (100, 2000)
+RELAXATION_STEP_LIMIT = 15
+
+
+def draw_relaxing_frame(frame: Atoms, rng: Generator) -> list[Atoms]:
+    """Return one warm frame from a random point of the relaxation of `frame`."""
+    relaxed_frame = relax_frame(frame, int(rng.integers(1, RELAXATION_STEP_LIMIT)))
+    return [displace_thermally(relaxed_frame, rng.uniform(*TEMPERATURE_RANGE_K), rng)]
+
+
+def sample_diatomic_ion(index: int, _rng: Generator) -> list[Atoms]:
+    """Return one of `CURVE_POINTS`."""
+    factor, pair, charge = get_cyclic_item(CURVE_POINTS, index)
+    return [replace_charge(create_diatomic(pair, factor * estimate_bond_length(pair)), charge)]
+
+
+def sample_radical_ion(index: int, rng: Generator) -> list[Atoms]:
+    """Return one of `IONISED_COMPOUNDS` on its way from the neutral geometry to its own."""
+    smiles, charge = get_cyclic_item(IONISED_COMPOUNDS, index)
+    molecule = displace_thermally(build_compound(smiles), rng.uniform(*TEMPERATURE_RANGE_K), rng)
+    return draw_relaxing_frame(replace_charge(molecule, charge), rng)
+
+
+def sample_hydrogen_ion(index: int, rng: Generator) -> list[Atoms]:
+    """Return a singly charged cluster of three to five hydrogen atoms."""
+    symbols = ["H"] * draw_item((3, 3, 3, 4, 5), rng)
+    return draw_relaxing_frame(build_mixture(symbols, get_cyclic_item(CHARGES, index), rng), rng)

@@ -144,6 +144,12 @@ def sample_small_water_cluster(index: int, rng: Generator) -> list[Atoms]:
     return draw_warm_cluster(pack_molecules(smiles_list, CONTACT_GAP_RANGE, rng), rng)
 
 
+def sample_borane_dimer(index: int, rng: Generator) -> list[Atoms]:
+    """Return one frame of borane as it forms hydrogen bridges to another hydride."""
+    partner = get_cyclic_item(compounds.BRIDGING_HYDRIDES, index)
+    return draw_warm_cluster(pack_molecules(["B", partner], IONIC_GAP_RANGE, rng), rng)
+
+
 def build_alkali_cluster(unit_limit: int, rng: Generator) -> Atoms:
     """Return alkali atoms or compounds in contact: mostly of one kind, sometimes with a ligand."""
     unit = draw_item(compounds.ALKALI_CLUSTER_UNITS, rng)

@@ -82,6 +82,7 @@ DFT_SAMPLERS = (
     Sampler("salts", clusters.sample_small_salt, 55),
     Sampler("water-clusters", clusters.sample_small_water_cluster, 33),
     Sampler("alkali-clusters", clusters.sample_small_alkali_cluster, 60),
+    Sampler("borane-dimers", clusters.sample_borane_dimer, 32),
     Sampler("cation-complexes", complexes.sample_cation_complex, 84),
     Sampler("complexes", complexes.sample_small_complex, 30),
     Sampler("abstraction", reactions.sample_abstraction, 48),

@@ -16,7 +16,10 @@ from bondfire_training.sampling.relaxation import relax_frame
 
 # The first atom of each formula is its centre.
 FORMULAS_BY_CHARGE = {
-    0: "ClF3 BrF3 IF3 ClF5 BrF5 IF5 ICl3 ClO2F ClO3F SF6 SOCl2 SOF4 SO2Cl2 POCl3 PCl2F3 NOF3 NCl3",
+    0: """
+        ClF3 BrF3 IF3 ClF5 BrF5 IF5 ICl3 ClO2F ClO3F SF6 SOCl2 SOF4 SO2Cl2 POCl3 PCl2F3 NOF3 NCl3
+        PCl5
+    """,
     1: "ClF2 ClO2 SF3 NF4 PF4",
     -1: "ClO2 ClO3 ClO4 BrO3 BrO4 IO3 IO4 ClF2 Cl3 ICl2 ClF4 BrF4 IF4 SF5 PF4 PF6 SiF5",
     -2: "SO3 SiO3",

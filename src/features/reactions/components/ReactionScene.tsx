@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { SPACING } from '@/constants/Layout';
+import { MIN_TOUCH_SIZE, SPACING } from '@/constants/Layout';
 import { Chip } from '@/src/components/ui/Chip';
 import { FixedTextArea } from '@/src/components/ui/Text';
+import { LocalToastHost } from '@/src/components/ui/ToastHost';
 import { useScreenLayout } from '@/src/components/ui/useScreenLayout';
 import { MoleculeView } from '@/src/features/viewer/components/MoleculeView';
 import type { CameraHandle } from '@/src/features/viewer/types';
@@ -79,6 +80,7 @@ export function ReactionScene({ player, onOpenInWorkspace }: ReactionSceneProps)
             onPress={onOpenInWorkspace}
           />
         </View>
+        <LocalToastHost style={styles.toastHost} />
       </View>
     </View>
   );
@@ -93,6 +95,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xxs,
     pointerEvents: 'box-none',
   },
+  toastHost: { bottom: MIN_TOUCH_SIZE + SPACING.sm },
   speedChip: { flexShrink: 0 },
   actions: {
     flexDirection: 'row',

@@ -7,9 +7,20 @@ import { useAnnouncement } from '@/src/components/ui/useAnnouncement';
 import { useTheme } from '@/src/context/theme';
 import { useWorkspaceStore } from '@/src/store/workspace';
 
+/** In pt: two lines, with their gap. */
+const HIGH_CHARGE_NOTICE_INSET = 44;
+
+/**
+ * Returns the height that the camera keeps free for the notices. It ignores the open-shell notice,
+ * which would move the view with almost every added atom.
+ */
+export function useChargeNoticeInset(): number {
+  return useHasHighCharge() ? HIGH_CHARGE_NOTICE_INSET : 0;
+}
+
 export function ChargeNotices() {
   const hasOddElectronCount = useWorkspaceStore(state => isOpenShell(state.system));
-  const hasHighCharge = useWorkspaceStore(state => isChargeQualitative(state.system.charge));
+  const hasHighCharge = useHasHighCharge();
 
   return (
     <>
@@ -17,6 +28,10 @@ export function ChargeNotices() {
       {hasHighCharge && <NoticeBadge label="Beyond charge ±2, results are qualitative" />}
     </>
   );
+}
+
+function useHasHighCharge(): boolean {
+  return useWorkspaceStore(state => isChargeQualitative(state.system.charge));
 }
 
 function NoticeBadge({ label }: { label: string }) {

@@ -5,6 +5,8 @@ import { usePreferencesStore } from '@/src/store/preferences';
 import { workspaceSceneStore } from '@/src/store/scene';
 import { useWorkspaceStore } from '@/src/store/workspace';
 
+import { useChargeNoticeInset } from './ChargeNotices';
+
 /** The height in pt of the status line and the species chips. */
 const STATUS_INSET = 60;
 
@@ -14,6 +16,7 @@ type WorkspaceViewProps = Omit<MoleculeViewProps, 'sceneStore' | 'accessibilityL
 export function WorkspaceView(props: WorkspaceViewProps) {
   const { atomScale, showLabels, showBox, colorMode } = usePreferencesStore();
   const atomCount = useWorkspaceStore(state => state.system.atoms.length);
+  const chargeNoticeInset = useChargeNoticeInset();
 
   return (
     <MoleculeView
@@ -23,7 +26,7 @@ export function WorkspaceView(props: WorkspaceViewProps) {
       showLabels={showLabels}
       showBox={showBox}
       colorMode={colorMode}
-      topInset={STATUS_INSET}
+      topInset={STATUS_INSET + chargeNoticeInset}
       {...props}
     />
   );

@@ -13,14 +13,14 @@ class Source(NamedTuple):
 
 
 SOURCES = (
-    Source("dft", sampling_weight=14, loss_weight=1.5, head_penalty=0),
-    Source("aimnet2", sampling_weight=60, loss_weight=1, head_penalty=0.05),
+    Source("dft", sampling_weight=24, loss_weight=1.5, head_penalty=0),
+    Source("aimnet2", sampling_weight=50, loss_weight=1, head_penalty=0.05),
     Source("xtb", sampling_weight=10, loss_weight=0.25, head_penalty=1e-3),
     Source("pyseqm-reactive", sampling_weight=13, loss_weight=1, head_penalty=0.03),
     Source("h2-combustion", sampling_weight=4, loss_weight=1, head_penalty=0.1),
     Source("sn2", sampling_weight=4, loss_weight=0.7, head_penalty=0.03),
-    Source("coll", sampling_weight=4, loss_weight=0.5, head_penalty=3e-3),
-    Source("transition1x-stationary", sampling_weight=5, loss_weight=1, head_penalty=0.01),
+    Source("coll", sampling_weight=3, loss_weight=0.5, head_penalty=3e-3),
+    Source("transition1x-stationary", sampling_weight=8, loss_weight=1, head_penalty=0.01),
     Source("comp6-gdb07to09", sampling_weight=2, loss_weight=1, head_penalty=0.01),
 )
 
@@ -38,7 +38,7 @@ CONFIG_TYPE_WEIGHTS: dict[str, dict[str, float]] = {
     # AIMNet2 overestimates pericyclic barriers by up to 0.5 eV.
     "aimnet2": {
         "esterification": 3,
-        "hot-molecules": 3.5,
+        "hot-molecules": 2.5,
         "inversions": 3,
         "pericyclic": 0.4,
         "proton-transfer": 3,

@@ -21,7 +21,7 @@ PAIRS = (
     *combinations(("H", "C", "N", "O", "F", "Cl"), 2),
 )
 # Multiples of the neutral bond length, the most informative first.
-CURVE_FACTORS = (1.08, 1.35, 0.92)
+CURVE_FACTORS = (1.08, 1.35, 0.92, 1.75)
 CURVE_POINTS = tuple(product(CURVE_FACTORS, PAIRS, CHARGES))
 IONISED_COMPOUNDS = tuple(product(compounds.COMMON_MOLECULES, CHARGES))
 TEMPERATURE_RANGE_K = (100, 2000)

@@ -7,12 +7,12 @@ import { useAnnouncement } from '@/src/components/ui/useAnnouncement';
 import { useTheme } from '@/src/context/theme';
 import { useWorkspaceStore } from '@/src/store/workspace';
 
-/** In pt: two lines, with their gap. */
-const HIGH_CHARGE_NOTICE_INSET = 44;
+/** In pt: both notices, wrapped as in the narrowest view. */
+const HIGH_CHARGE_NOTICE_INSET = 68;
 
 /**
- * Returns the height that the camera keeps free for the notices. It ignores the open-shell notice,
- * which would move the view with almost every added atom.
+ * Returns the height that the camera keeps free for the notices. The open-shell notice alone gets
+ * none, because it would move the view with almost every added atom.
  */
 export function useChargeNoticeInset(): number {
   return useHasHighCharge() ? HIGH_CHARGE_NOTICE_INSET : 0;

@@ -24,13 +24,12 @@ from bondfire_training.sampling.draws import draw_item, draw_weighted
 from bondfire_training.sampling.errors import SamplingError
 from bondfire_training.sampling.graphs import draw_building_block, embed_graph, grow_graph
 from bondfire_training.sampling.mixtures import draw_edited_structure, draw_mixture
-from bondfire_training.sampling.small_molecules import ELEMENT_WEIGHTS
+from bondfire_training.sampling.small_molecules import ATOM_LIMIT, ELEMENT_WEIGHTS
 from bondfire_training.split import is_test_formula
 from bondfire_training.structure_io import read_directory, read_trajectory
 
 CONFIG_TYPE = "active-learning"
 DYNAMICS_OPTIONS = ("--duration", "0.1", "--temperature", "3000")
-MOLECULE_ATOM_LIMIT = 7
 MIXTURE_ATOM_COUNT_RANGE = (3, 13)
 # Wider than the bond limit, so that a fragment includes its half-broken bonds.
 FRAGMENT_STRETCH_LIMIT = 1.7
@@ -44,7 +43,7 @@ def draw_molecule(elements: Sequence[str], rng: Generator) -> Atoms:
     weights = {symbol: ELEMENT_WEIGHTS[symbol] for symbol in elements if symbol != "H"}
     while True:
         block = draw_building_block(draw_weighted(weights, rng), rng)
-        graph = grow_graph(block, int(rng.integers(1, 4)), MOLECULE_ATOM_LIMIT, weights, rng)
+        graph = grow_graph(block, int(rng.integers(1, 4)), ATOM_LIMIT, weights, rng)
         # A building block can bring further elements, as C=O does.
         if {atom.GetSymbol() for atom in graph.GetAtoms()} <= {"H", *elements}:
             with suppress(SamplingError):

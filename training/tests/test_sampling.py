@@ -4,10 +4,13 @@ import numpy as np
 import pytest
 from scipy.spatial.distance import cdist
 
-from bondfire_training.geometry import get_covalent_radii
-from bondfire_training.sampling.complexes import scan_contact
+from bondfire_training.geometry import compute_maximum_stretch, get_covalent_radii
+from bondfire_training.sampling.clusters import sample_borane_dimer, scan_random_contact
+from bondfire_training.sampling.complexes import sample_ion_pair, scan_contact
 from bondfire_training.sampling.edits import add_proton, attach_molecule, dock_molecule
+from bondfire_training.sampling.errors import SamplingError
 from bondfire_training.sampling.graphs import build_compound, parse_smiles
+from bondfire_training.sampling.ionised_molecules import sample_radical_ion
 from bondfire_training.sampling.mechanisms import create_proton_relay, create_transfer
 from bondfire_training.sampling.pairs import sample_dense_curve
 from bondfire_training.sampling.reaction_paths import trace_reaction
@@ -63,6 +66,32 @@ def test_the_monomers_of_an_ion_pair_keep_their_own_charges() -> None:
     charges = {frame.get_chemical_formula(): frame.info["charge"] for frame in frames}
 
     assert charges == {"CH5NO2": 0, "H4N": 1, "CHO2": -1}
+
+
+def test_two_anions_have_no_scan() -> None:
+    with pytest.raises(SamplingError, match="separate molecules"):
+        scan_random_contact(["[F-]", "[Cl-]"], np.random.default_rng(0))
+
+
+def test_the_ions_of_an_ion_pair_stay_in_contact() -> None:
+    frames = sample_ion_pair(0, np.random.default_rng(0))
+
+    assert max(map(compute_maximum_stretch, frames)) < 2.5
+
+
+def test_two_boranes_form_two_hydrogen_bridges() -> None:
+    [frame] = sample_borane_dimer(0, np.random.default_rng(0))
+
+    distances = frame.get_all_distances()[frame.symbols == "H"][:, frame.symbols == "B"]
+
+    assert np.count_nonzero(distances.max(axis=1) < 1.6) == 2
+
+
+def test_the_first_water_anion_has_both_of_its_bonds() -> None:
+    [frame] = sample_radical_ion(1, np.random.default_rng(0))
+
+    assert (frame.get_chemical_formula(), frame.info["charge"]) == ("H2O", -1)
+    assert compute_maximum_stretch(frame) < 1.1
 
 
 @pytest.mark.parametrize(

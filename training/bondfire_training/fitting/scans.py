@@ -15,6 +15,7 @@ SCAN_CONFIG_TYPES = (
     "halogen-bonds",
     "hydrogen-bonds",
     "inversions",
+    "ion-pairs",
     "organic-torsions",
     "relaxed-dimers",
     "torsions",

@@ -4,6 +4,7 @@ Ordinary organic molecules take one ensemble member. Any other label is the mean
 dropped where they disagree.
 """
 
+import logging
 from collections import defaultdict
 from functools import cache
 
@@ -21,6 +22,8 @@ OUTPUT_NAMES = ("energy", "forces", "charges")
 ENERGY_DISAGREEMENT_LIMIT_EV = 0.2
 # Root mean square over the force components, in eV/Å.
 FORCE_DISAGREEMENT_LIMIT = 0.35
+
+logger = logging.getLogger(__name__)
 
 
 @cache
@@ -51,8 +54,7 @@ def label_batch(frames: list[Atoms], member_count: int) -> list[Label | None]:
     has_reliable_energy = np.ptp(energies, axis=-1) < ENERGY_DISAGREEMENT_LIMIT_EV
     force_disagreements = np.sqrt(np.mean(np.ptp(forces, axis=-1) ** 2, axis=(1, 2)))
     has_reliable_forces = force_disagreements < FORCE_DISAGREEMENT_LIMIT
-    has_paired_electrons = [count_electrons(frame) % 2 == 0 for frame in frames]
-    is_reliable = has_reliable_energy & has_reliable_forces & has_paired_electrons
+    is_reliable = has_reliable_energy & has_reliable_forces
     energies, forces, charges = (values.mean(axis=-1) for values in (energies, forces, charges))
     return [
         Label(energies[index], forces[index], 1, charges[index]) if is_reliable[index] else None
@@ -64,6 +66,11 @@ def label_frames(frames: list[Atoms]) -> list[Label | None]:
     """Return the label of each frame, or None where there is none."""
     index_groups = defaultdict(list)
     for index, frame in enumerate(frames):
+        if count_electrons(frame) % 2 == 1:
+            logger.warning(
+                "Dropped %s at charge %s: a radical", frame.symbols, frame.info["charge"]
+            )
+            continue
         member_count = 1 if frame.info["config_type"] in IN_DOMAIN_CONFIG_TYPES else 2
         index_groups[len(frame), member_count].append(index)
     labels_by_index: dict[int, Label | None] = {}
@@ -73,4 +80,4 @@ def label_frames(frames: list[Atoms]) -> list[Label | None]:
             batch_indices = indices[start : start + batch_size]
             labels = label_batch([frames[index] for index in batch_indices], member_count)
             labels_by_index.update(zip(batch_indices, labels, strict=True))
-    return [labels_by_index[index] for index in range(len(frames))]
+    return [labels_by_index.get(index) for index in range(len(frames))]

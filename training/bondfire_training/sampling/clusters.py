@@ -5,19 +5,29 @@ from ase import Atoms
 from numpy.random import Generator
 from rdkit import Chem
 
-from bondfire_training.geometry import normalise_vector, replace_charge, replace_positions
+from bondfire_training.geometry import (
+    compute_maximum_stretch,
+    get_covalent_radii,
+    normalise_vector,
+    replace_charge,
+    replace_positions,
+)
 from bondfire_training.sampling import compounds
 from bondfire_training.sampling.draws import draw_item, get_cyclic_item
 from bondfire_training.sampling.edits import attach_molecule
+from bondfire_training.sampling.errors import SamplingError
 from bondfire_training.sampling.graphs import build_compound, parse_smiles, relax_with_force_field
 from bondfire_training.sampling.harmonic import displace_thermally, draw_thermal_frames
-from bondfire_training.sampling.relaxation import relax_frame
+from bondfire_training.sampling.relaxation import relax_frame, relax_restrained
 
 # Gaps are in Å between covalent spheres: 0.9 is a hydrogen bond, 1.8 a van der Waals contact.
 CONTACT_GAP_RANGE = (0.9, 1.5)
 COLLISION_GAP_RANGE = (0.6, 2.0)
 IONIC_GAP_RANGE = (0.2, 0.8)
 DIMER_SEPARATIONS = (-0.4, 0.0, 0.4, 1.0, 2.0, 6.0)
+# Distances as multiples of the sum of the covalent radii.
+CONTACT_STRETCH_LIMIT = 4.5
+BRIDGED_STRETCH_RATIO = 1.1
 CLUSTER_TEMPERATURES_K = (50, 200, 400, 800)
 STAGE_STEP_COUNT = 8
 DIMER_FORCE_FIELD_STEP_COUNT = 400
@@ -52,6 +62,8 @@ def separate_dimer(dimer: Atoms, host_atom_count: int) -> list[Atoms]:
 def scan_dimer(packed_dimer: Atoms, host: Atoms, rng: Generator) -> list[Atoms]:
     """Return the separation of the relaxed dimer, two thermal frames and the monomers."""
     dimer = relax_frame(packed_dimer, 3 * STAGE_STEP_COUNT)
+    if compute_maximum_stretch(dimer) > CONTACT_STRETCH_LIMIT:
+        raise SamplingError(f"{dimer.symbols} relaxed to separate molecules")
     thermal_frames = [displace_thermally(frame, 300, rng) for frame in (packed_dimer, dimer)]
     guest_charge = dimer.info["charge"] - host.info["charge"]
     parts = (
@@ -59,7 +71,11 @@ def scan_dimer(packed_dimer: Atoms, host: Atoms, rng: Generator) -> list[Atoms]:
         replace_charge(dimer[len(host) :], guest_charge),
     )
     monomers = [part for part in parts if len(part) > 1]
-    return separate_dimer(dimer, len(host)) + thermal_frames + monomers
+    scan = separate_dimer(dimer, len(host))
+    # The last frame would isolate a monatomic ion, on which AIMNet2 is off by up to 0.7 eV.
+    if len(monomers) < len(parts):
+        scan.pop()
+    return scan + thermal_frames + monomers
 
 
 def scan_random_contact(smiles_list: list[str], rng: Generator) -> list[Atoms]:
@@ -147,7 +163,12 @@ def sample_small_water_cluster(index: int, rng: Generator) -> list[Atoms]:
 def sample_borane_dimer(index: int, rng: Generator) -> list[Atoms]:
     """Return one frame of borane as it forms hydrogen bridges to another hydride."""
     partner = get_cyclic_item(compounds.BRIDGING_HYDRIDES, index)
-    return draw_warm_cluster(pack_molecules(["B", partner], IONIC_GAP_RANGE, rng), rng)
+    dimer = pack_molecules(["B", partner], IONIC_GAP_RANGE, rng)
+    centres = (0, len(build_compound("B")))
+    distance = BRIDGED_STRETCH_RATIO * get_covalent_radii(dimer)[list(centres)].sum()
+    # From a random orientation, a free relaxation rarely finds the bridges.
+    bridged = relax_restrained(dimer, 2 * STAGE_STEP_COUNT, {centres: distance}, unpaired_count=0)
+    return draw_warm_cluster(bridged.frame, rng)
 
 
 def build_alkali_cluster(unit_limit: int, rng: Generator) -> Atoms:

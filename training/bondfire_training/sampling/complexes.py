@@ -64,8 +64,9 @@ def sample_small_complex(index: int, rng: Generator) -> list[Atoms]:
         (sample_ion_pair, sample_hydrogen_bond, sample_halogen_bond), index
     )
     while True:
-        frame = draw_item(sample_scan(index, rng)[:BOUND_FRAME_COUNT], rng)
-        if len(frame) <= SMALL_COMPLEX_ATOM_LIMIT:
+        scan = sample_scan(index, rng)
+        frame = draw_item(scan[:BOUND_FRAME_COUNT], rng)
+        if len(scan[0]) <= SMALL_COMPLEX_ATOM_LIMIT:
             return mark_closed_shells([displace_thermally(frame, COLD_TEMPERATURE_K, rng)])
 
 

@@ -32,7 +32,7 @@ INORGANIC_COMPOUNDS = """
     [Na]O[Cl+2]([O-])[O-] [Na]OS(=O)(=O)O
 """.split()
 
-COMMON_MOLECULES = """
+IONISABLE_MOLECULES = """
     O N C S O=C=O C=O C=C C#C C#N CO OO O=S=O O=[O+][O-] [N-]=[N+]=O CCl
 """.split()
 

@@ -23,12 +23,12 @@ PAIRS = (
 # Multiples of the neutral bond length, the most informative first.
 CURVE_FACTORS = (1.08, 1.35, 0.92, 1.75)
 CURVE_POINTS = tuple(product(CURVE_FACTORS, PAIRS, CHARGES))
-IONISED_COMPOUNDS = tuple(product(compounds.COMMON_MOLECULES, CHARGES))
+IONISED_COMPOUNDS = tuple(product(compounds.IONISABLE_MOLECULES, CHARGES))
 TEMPERATURE_RANGE_K = (100, 2000)
 RELAXATION_STEP_LIMIT = 15
 
 
-def draw_relaxing_frame(frame: Atoms, rng: Generator) -> list[Atoms]:
+def draw_partly_relaxed_ion(frame: Atoms, rng: Generator) -> list[Atoms]:
     """Return one warm frame from a random point of the relaxation of `frame`."""
     relaxed_frame = relax_frame(frame, int(rng.integers(1, RELAXATION_STEP_LIMIT)))
     return [displace_thermally(relaxed_frame, rng.uniform(*TEMPERATURE_RANGE_K), rng)]
@@ -41,13 +41,16 @@ def sample_diatomic_ion(index: int, _rng: Generator) -> list[Atoms]:
 
 
 def sample_radical_ion(index: int, rng: Generator) -> list[Atoms]:
-    """Return one of `IONISED_COMPOUNDS` on its way from the neutral geometry to its own."""
+    """Return one of `IONISED_COMPOUNDS`: at the neutral geometry on the first pass only."""
     smiles, charge = get_cyclic_item(IONISED_COMPOUNDS, index)
     molecule = displace_thermally(build_compound(smiles), rng.uniform(*TEMPERATURE_RANGE_K), rng)
-    return draw_relaxing_frame(replace_charge(molecule, charge), rng)
+    ion = replace_charge(molecule, charge)
+    return [ion] if index < len(IONISED_COMPOUNDS) else draw_partly_relaxed_ion(ion, rng)
 
 
 def sample_hydrogen_ion(index: int, rng: Generator) -> list[Atoms]:
     """Return a singly charged cluster of three to five hydrogen atoms."""
     symbols = ["H"] * draw_item((3, 3, 3, 4, 5), rng)
-    return draw_relaxing_frame(build_mixture(symbols, get_cyclic_item(CHARGES, index), rng), rng)
+    return draw_partly_relaxed_ion(
+        build_mixture(symbols, get_cyclic_item(CHARGES, index), rng), rng
+    )

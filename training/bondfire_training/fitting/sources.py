@@ -27,6 +27,8 @@ SOURCES = (
 # How often a structure of each config_type is drawn, relative to the others of its source.
 CONFIG_TYPE_WEIGHTS: dict[str, dict[str, float]] = {
     "dft": {
+        "alkali-clusters": 3,
+        "cation-complexes": 2,
         "diels-alder": 5,
         "hot-molecules": 1.5,
         "hot-nitrogen": 1.5,

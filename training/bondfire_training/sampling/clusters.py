@@ -31,7 +31,8 @@ BRIDGED_STRETCH_RATIO = 1.1
 CLUSTER_TEMPERATURES_K = (50, 200, 400, 800)
 STAGE_STEP_COUNT = 8
 DIMER_FORCE_FIELD_STEP_COUNT = 400
-SMALL_CLUSTER_ATOM_COUNTS = range(3, 11)
+ALKALI_UNIT_LIMIT = 6
+SMALL_CLUSTER_ATOM_COUNTS = range(3, 13)
 
 
 def pack_molecules(smiles_list: list[str], gap_range: tuple[float, float], rng: Generator) -> Atoms:
@@ -171,23 +172,23 @@ def sample_borane_dimer(index: int, rng: Generator) -> list[Atoms]:
     return draw_warm_cluster(bridged.frame, rng)
 
 
-def build_alkali_cluster(unit_limit: int, rng: Generator) -> Atoms:
+def build_alkali_cluster(rng: Generator) -> Atoms:
     """Return alkali atoms or compounds in contact: mostly of one kind, sometimes with a ligand."""
     unit = draw_item(compounds.ALKALI_CLUSTER_UNITS, rng)
     last_units = ([unit], [unit], compounds.ALKALI_CLUSTER_UNITS, compounds.CATION_LIGANDS)
-    smiles_list = [unit] * int(rng.integers(1, unit_limit))
+    smiles_list = [unit] * int(rng.integers(1, ALKALI_UNIT_LIMIT))
     smiles_list.append(draw_item(draw_item(last_units, rng), rng))
     return pack_molecules(smiles_list, IONIC_GAP_RANGE, rng)
 
 
 def sample_alkali_cluster(_index: int, rng: Generator) -> list[Atoms]:
-    """Return thermal frames of a cluster of up to six units."""
-    return draw_relaxing_frames(build_alkali_cluster(6, rng), 2, rng)
+    """Return thermal frames of an alkali cluster."""
+    return draw_relaxing_frames(build_alkali_cluster(rng), 2, rng)
 
 
 def sample_small_alkali_cluster(_index: int, rng: Generator) -> list[Atoms]:
     """Return one frame of a cluster that is small enough for DFT."""
     while True:
-        cluster = build_alkali_cluster(4, rng)
+        cluster = build_alkali_cluster(rng)
         if len(cluster) in SMALL_CLUSTER_ATOM_COUNTS:
             return draw_warm_cluster(cluster, rng)

@@ -24,7 +24,7 @@ export const HEAT_EXAMPLES = defineExamples('Heat', [
     description: 'Heat splits I₂ while N₂ holds.',
     keywords: 'dissociation triple halogen',
     gradient: 'cyan',
-    suggestedTemperature: 3000,
+    suggestedTemperature: 3500,
     boxLength: 12,
     suggestedSpeed: 'fast',
   },

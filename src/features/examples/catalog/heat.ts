@@ -24,8 +24,8 @@ export const HEAT_EXAMPLES = defineExamples('Heat', [
     description: 'Heat splits I₂ while N₂ holds.',
     keywords: 'dissociation triple halogen',
     gradient: 'cyan',
-    suggestedTemperature: 3500,
-    boxLength: 12,
+    suggestedTemperature: 3000,
+    boxLength: 10,
     suggestedSpeed: 'fast',
   },
   {

@@ -6,7 +6,11 @@ from scipy.spatial.distance import cdist
 
 from bondfire_training.geometry import compute_maximum_stretch, get_covalent_radii
 from bondfire_training.sampling.clusters import sample_borane_dimer, scan_random_contact
-from bondfire_training.sampling.complexes import sample_ion_pair, scan_contact
+from bondfire_training.sampling.complexes import (
+    ION_PAIR_STRETCH_LIMIT,
+    sample_ion_pair,
+    scan_contact,
+)
 from bondfire_training.sampling.edits import add_proton, attach_molecule, dock_molecule
 from bondfire_training.sampling.errors import SamplingError
 from bondfire_training.sampling.graphs import build_compound, parse_smiles
@@ -76,7 +80,7 @@ def test_two_anions_have_no_scan() -> None:
 def test_the_ions_of_an_ion_pair_stay_in_contact() -> None:
     frames = sample_ion_pair(0, np.random.default_rng(0))
 
-    assert max(map(compute_maximum_stretch, frames)) < 2.5
+    assert max(map(compute_maximum_stretch, frames)) < ION_PAIR_STRETCH_LIMIT
 
 
 def test_two_boranes_form_two_hydrogen_bridges() -> None:

@@ -43,6 +43,8 @@ def sample_ion_pair(_index: int, rng: Generator) -> list[Atoms]:
     """Return a molecular cation with an anion at one of its hydrogens."""
     cation = draw_item(compounds.MOLECULAR_CATIONS, rng)
     frames = scan_contact(cation, {"H"}, draw_item(compounds.COUNTER_ANIONS, rng), rng)
+    if max(map(compute_maximum_stretch, frames[:BOUND_FRAME_COUNT])) >= ION_PAIR_STRETCH_LIMIT:
+        raise SamplingError(f"{frames[0].symbols} relaxed to separate ions")
     return [frame for frame in frames if compute_maximum_stretch(frame) < ION_PAIR_STRETCH_LIMIT]
 
 
@@ -64,9 +66,8 @@ def sample_small_complex(index: int, rng: Generator) -> list[Atoms]:
         (sample_ion_pair, sample_hydrogen_bond, sample_halogen_bond), index
     )
     while True:
-        scan = sample_scan(index, rng)
-        frame = draw_item(scan[:BOUND_FRAME_COUNT], rng)
-        if len(scan[0]) <= SMALL_COMPLEX_ATOM_LIMIT:
+        frame = draw_item(sample_scan(index, rng)[:BOUND_FRAME_COUNT], rng)
+        if len(frame) <= SMALL_COMPLEX_ATOM_LIMIT:
             return mark_closed_shells([displace_thermally(frame, COLD_TEMPERATURE_K, rng)])
 
 

@@ -81,19 +81,33 @@ describe('relaxation with the trained model', () => {
     expectBetween(sumBondAngles(relaxStructure(createPyramid('N', 'H', 1))), 310, 330);
   });
 
-  it('makes NH₄⁺ tetrahedral', () => {
-    const ammonium = concatenateStructures(
-      createPyramid('N', 'H', 1),
-      createStructure([['H', 0.4, 0, 1]])
+  it.each([
+    ['NH₄⁺', 'N', 'H', 1, 1],
+    ['ClO₄⁻', 'Cl', 'O', 1.45, -1],
+  ] as const)('makes %s tetrahedral', (_name, center, ligand, bondLength, charge) => {
+    const ion = concatenateStructures(
+      createPyramid(center, ligand, bondLength),
+      createStructure([[ligand, 0.4, 0, bondLength]])
     );
 
-    const { positions } = relaxStructure(ammonium, 1);
+    const { positions } = relaxStructure(ion, charge);
 
     for (let first = 1; first <= 3; first++) {
       for (let second = first + 1; second <= 4; second++) {
         expectBetween(computeAngleDegrees(positions, first, 0, second), 108, 111);
       }
     }
+  });
+
+  it('makes ClF₃ T-shaped', () => {
+    const distorted = createStructure([
+      ['Cl', 0, 0, 0],
+      ['F', 1.6, -0.3, 0],
+      ['F', -1.6, -0.3, 0],
+      ['F', 0, 1.6, 0.3],
+    ]);
+
+    expect(computeAngleDegrees(relaxStructure(distorted).positions, 1, 0, 2)).toBeGreaterThan(165);
   });
 
   it('makes CH₃⁺ planar', () => {

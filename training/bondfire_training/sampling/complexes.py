@@ -11,6 +11,7 @@ from bondfire_training.sampling import compounds
 from bondfire_training.sampling.clusters import CONTACT_GAP_RANGE, scan_dimer
 from bondfire_training.sampling.draws import draw_item, get_cyclic_item
 from bondfire_training.sampling.edits import dock_molecule, mark_closed_shells
+from bondfire_training.sampling.errors import SamplingError
 from bondfire_training.sampling.graphs import build_compound
 from bondfire_training.sampling.harmonic import COLD_TEMPERATURE_K, displace_thermally
 from bondfire_training.sampling.relaxation import relax_frame

@@ -1,7 +1,7 @@
 """Molecules and ions that meet at chosen atoms, such as the two ends of a hydrogen bond."""
 
 from collections.abc import Collection
-from itertools import product
+from itertools import compress, product
 
 from ase import Atoms
 from numpy.random import Generator
@@ -44,9 +44,10 @@ def sample_ion_pair(_index: int, rng: Generator) -> list[Atoms]:
     """Return a molecular cation with an anion at one of its hydrogens."""
     cation = draw_item(compounds.MOLECULAR_CATIONS, rng)
     frames = scan_contact(cation, {"H"}, draw_item(compounds.COUNTER_ANIONS, rng), rng)
-    if max(map(compute_maximum_stretch, frames[:BOUND_FRAME_COUNT])) >= ION_PAIR_STRETCH_LIMIT:
+    is_in_contact = [compute_maximum_stretch(frame) < ION_PAIR_STRETCH_LIMIT for frame in frames]
+    if not all(is_in_contact[:BOUND_FRAME_COUNT]):
         raise SamplingError(f"{frames[0].symbols} relaxed to separate ions")
-    return [frame for frame in frames if compute_maximum_stretch(frame) < ION_PAIR_STRETCH_LIMIT]
+    return list(compress(frames, is_in_contact))
 
 
 def sample_hydrogen_bond(_index: int, rng: Generator) -> list[Atoms]:

@@ -5,6 +5,7 @@ import type { Structure } from '@/src/chemistry/structure';
 import { decodeMessage, encodeMessage } from './codec';
 import type { EngineRun, RunOptions } from './EngineRun';
 import type { EngineStatus } from './engineStatus';
+import type { EngineTask, TaskOptions } from './EngineTask';
 import type { EngineTransport } from './EngineTransport';
 import type {
   EngineReply,
@@ -14,6 +15,8 @@ import type {
   UnavailableCause,
 } from './protocol';
 import { RunController } from './RunController';
+import { TaskController } from './TaskController';
+import type { TaskInput, TaskName, TaskResult } from './taskRegistry';
 
 export const STARTUP_TIMEOUT_MS = 20_000;
 const STARTUP_TICK_MS = 1000;
@@ -24,19 +27,12 @@ export const MAX_CONSECUTIVE_RESTARTS = 3;
 /** The system also ends an idle engine to free memory. Restarts this far apart are unrelated. */
 export const RESTART_WINDOW_MS = 60_000;
 
-interface PendingEvaluation {
-  request: EngineRequest;
-  resolve(evaluation: Evaluation): void;
-  reject(error: Error): void;
-}
-
-/** The app's side of the engine: its life cycle, single-point evaluations and runs. */
+/** The app's side of the engine: its life cycle, tasks and runs. */
 export class EngineClient {
   readonly statusStore = createStore<EngineStatus>(() => ({ state: 'starting' }));
 
   private readonly transport: EngineTransport;
-  private readonly pendingEvaluations = new Map<number, PendingEvaluation>();
-  private nextRequestId = 0;
+  private readonly taskController = new TaskController(() => this.activeRun?.isPaused() === false);
   private activeRun: RunController | null = null;
   /** Increases with every `start` request. A frame of an earlier revision is outdated. */
   private revision = 0;
@@ -70,23 +66,23 @@ export class EngineClient {
     this.connect();
   }
 
-  /**
-   * Evaluates a structure without affecting a run. Waits for a starting engine, and rejects when
-   * the engine is unavailable or the result is not finite.
-   */
-  evaluate(structure: Structure, charge: number): Promise<Evaluation> {
+  /** Starts a task of taskRegistry.ts as soon as the engine is ready. A run is unaffected. */
+  startTask<Name extends TaskName>(
+    name: Name,
+    input: TaskInput<Name>,
+    options: TaskOptions = {}
+  ): EngineTask<TaskResult<Name>> {
+    const task = this.taskController.startTask(name, input, options);
     const status = this.statusStore.getState();
     if (status.state === 'unavailable') {
-      return Promise.reject(createUnavailableError(status.cause));
+      this.taskController.rejectTasks(createUnavailableError(status.cause));
     }
-    return new Promise((resolve, reject) => {
-      const requestId = this.nextRequestId++;
-      const request: EngineRequest = { type: 'evaluate', requestId, structure, charge };
-      this.pendingEvaluations.set(requestId, { request, resolve, reject });
-      if (status.state === 'ready') {
-        this.sendRequest(request);
-      }
-    });
+    return task;
+  }
+
+  /** Evaluates the potential once. Rejects when the result is not finite. */
+  evaluate(structure: Structure, charge: number): Promise<Evaluation> {
+    return this.startTask('evaluate', { structure, charge }).result;
   }
 
   /** Starts dynamics or a relaxation as soon as the engine is ready, and pauses any other run. */
@@ -136,18 +132,17 @@ export class EngineClient {
   private handleReply(reply: EngineReply): void {
     switch (reply.type) {
       case 'ready':
-        this.pendingEvaluations.forEach(({ request }) => this.sendRequest(request));
+        this.taskController.load(request => this.sendRequest(request));
         this.loadActiveRun();
         this.setStatus({ state: 'ready' });
         break;
       case 'startupFailed':
         this.markUnavailable(reply.cause);
         break;
-      case 'evaluation':
-        this.takeEvaluation(reply.requestId)?.resolve(reply.evaluation);
-        break;
-      case 'evaluationFailed':
-        this.takeEvaluation(reply.requestId)?.reject(new Error(reply.message));
+      case 'taskProgress':
+      case 'taskResult':
+      case 'taskFailed':
+        this.taskController.receiveReply(reply);
         break;
       case 'frame':
         this.restartCount = 0;
@@ -161,12 +156,6 @@ export class EngineClient {
         this.restartEngine();
         break;
     }
-  }
-
-  private takeEvaluation(requestId: number): PendingEvaluation | undefined {
-    const evaluation = this.pendingEvaluations.get(requestId);
-    this.pendingEvaluations.delete(requestId);
-    return evaluation;
   }
 
   private restartEngine(): void {
@@ -184,8 +173,7 @@ export class EngineClient {
 
   private markUnavailable(cause: UnavailableCause): void {
     this.transport.disconnect();
-    this.pendingEvaluations.forEach(({ reject }) => reject(createUnavailableError(cause)));
-    this.pendingEvaluations.clear();
+    this.taskController.rejectTasks(createUnavailableError(cause));
     this.setStatus({ state: 'unavailable', cause });
   }
 
@@ -193,6 +181,7 @@ export class EngineClient {
     clearInterval(this.startupTimer);
     if (status.state !== 'ready') {
       this.activeRun?.unload();
+      this.taskController.unload();
     }
     this.statusStore.setState(status, true);
   }

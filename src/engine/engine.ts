@@ -1,17 +1,18 @@
 import type { Potential } from '@/src/potential/potential';
 
 import { decodeMessage, encodeMessage } from './codec';
-import { evaluateStructure } from './evaluateStructure';
 import type { EngineReply, EngineRequest } from './protocol';
 import { SimulationDriver } from './SimulationDriver';
+import { TaskRunner } from './TaskRunner';
 
 export type MessageHandler = (message: string) => void;
 
 /**
- * Creates the engine, which holds one run at a time. It posts `ready` and returns the handler for
- * encoded requests. It uses no timers, because a hidden WebView may throttle them.
+ * Creates the engine, which holds one run and any number of tasks. It posts `ready` and returns the
+ * handler for encoded requests. It uses no timers, because a hidden WebView may throttle them.
  */
 export function createEngine(potential: Potential, postMessage: MessageHandler): MessageHandler {
+  const taskRunner = new TaskRunner(potential);
   let run: { revision: number; driver: SimulationDriver } | null = null;
 
   function postReply(reply: EngineReply): void {
@@ -19,8 +20,10 @@ export function createEngine(potential: Potential, postMessage: MessageHandler):
   }
 
   function handleRequest(request: EngineRequest): void {
-    if (request.type === 'evaluate') {
-      postReply(createEvaluationReply(potential, request));
+    if (request.type === 'startTask' || request.type === 'advanceTask') {
+      postReply(taskRunner.advanceTask(request));
+    } else if (request.type === 'cancelTask') {
+      taskRunner.deleteTask(request.taskId);
     } else if (request.type === 'start') {
       run = { revision: request.revision, driver: new SimulationDriver(potential, request.config) };
     } else if (!run) {
@@ -41,16 +44,4 @@ export function createEngine(potential: Potential, postMessage: MessageHandler):
       postReply({ type: 'crashed', message: String(error) });
     }
   };
-}
-
-function createEvaluationReply(
-  potential: Potential,
-  { requestId, structure, charge }: Extract<EngineRequest, { type: 'evaluate' }>
-): EngineReply {
-  try {
-    const evaluation = evaluateStructure(potential, structure, charge);
-    return { type: 'evaluation', requestId, evaluation };
-  } catch (error) {
-    return { type: 'evaluationFailed', requestId, message: String(error) };
-  }
 }

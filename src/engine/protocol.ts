@@ -1,5 +1,4 @@
 import type { Molecule } from '@/src/chemistry/species';
-import type { Structure } from '@/src/chemistry/structure';
 import type { Vector3 } from '@/src/chemistry/vector';
 import type {
   AtomDrag,
@@ -10,6 +9,7 @@ import type {
 } from '@/src/simulation/types';
 
 import type { AnalysisReport } from './analysis/types';
+import type { TaskReply, TaskRequest } from './taskProtocol';
 
 export interface RunConfig extends SimulationConfig {
   /** The molecules that an earlier run last reported, when this run continues it. */
@@ -50,10 +50,10 @@ export type RunCommand =
 
 /** Client to engine. The engine handles requests in order. */
 export type EngineRequest =
-  | { type: 'evaluate'; requestId: number; structure: Structure; charge: number }
   | { type: 'start'; revision: number; config: RunConfig }
   | { type: 'advance'; maxStepCount: number; timeBudgetMs: number }
-  | RunCommand;
+  | RunCommand
+  | TaskRequest;
 
 /**
  * - `noWebAssembly`: the WebView has no WebAssembly, as in iOS Lockdown Mode.
@@ -69,7 +69,6 @@ export type UnavailableCause =
 export type EngineReply =
   | { type: 'ready' }
   | { type: 'startupFailed'; cause: UnavailableCause }
-  | { type: 'evaluation'; requestId: number; evaluation: Evaluation }
-  | { type: 'evaluationFailed'; requestId: number; message: string }
   | { type: 'frame'; revision: number; frame: SimulationFrame }
-  | { type: 'crashed'; message: string };
+  | { type: 'crashed'; message: string }
+  | TaskReply;

@@ -44,10 +44,16 @@ test.describe('the production WebView page', () => {
     await engine.readReply('ready');
     const expected = createNeuralPotential().evaluate(WATER.elements, WATER.positions, 1);
 
-    await engine.sendRequest({ type: 'evaluate', requestId: 1, structure: WATER, charge: 1 });
+    await engine.sendRequest({
+      type: 'startTask',
+      taskId: 1,
+      name: 'evaluate',
+      input: { structure: WATER, charge: 1 },
+      timeBudgetMs: 60_000,
+    });
 
-    const { evaluation } = await engine.readReply('evaluation');
-    expect(evaluation.energyEv).toBeCloseTo(expected.energy, 3);
+    const { result } = await engine.readReply('taskResult');
+    expect(result).toMatchObject({ energyEv: expect.closeTo(expected.energy, 3) });
   });
 
   test.describe('its content security policy', () => {

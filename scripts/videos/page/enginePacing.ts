@@ -2,6 +2,7 @@ import { decodeMessage, encodeMessage } from '@/src/engine/codec';
 import type { EngineReply, EngineRequest } from '@/src/engine/protocol';
 
 const DISPLAY_RATE_HZ = 60;
+const REQUEST_TYPES_WITH_REPLY: EngineRequest['type'][] = ['advance', 'startTask', 'advanceTask'];
 
 let pendingReplyCount = 0;
 let handleIdle: (() => void) | null = null;
@@ -24,7 +25,7 @@ export function paceEngine(frameRate: number): void {
         request.maxStepCount = Math.round((request.maxStepCount * DISPLAY_RATE_HZ) / frameRate);
         request.timeBudgetMs = Number.MAX_SAFE_INTEGER;
       }
-      if (request.type === 'advance' || request.type === 'evaluate') {
+      if (REQUEST_TYPES_WITH_REPLY.includes(request.type)) {
         pendingReplyCount++;
       }
       super.postMessage(encodeMessage(request));

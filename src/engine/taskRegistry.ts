@@ -1,0 +1,31 @@
+// The app imports only the types of this module, so the tasks' code ships in the engine alone.
+
+import type { Structure } from '@/src/chemistry/structure';
+import type { Potential } from '@/src/potential/potential';
+import type { Task } from '@/src/simulation/task';
+
+import { evaluateStructure } from './evaluateStructure';
+
+function* evaluate(potential: Potential, input: { structure: Structure; charge: number }) {
+  return evaluateStructure(potential, input.structure, input.charge);
+}
+
+/**
+ * The tasks that the engine runs. An input or result holds JSON values and the typed arrays of
+ * codec.ts. A task must be deterministic, because it starts again after an engine restart.
+ */
+const TASK_FUNCTIONS = {
+  evaluate,
+} satisfies Record<string, (potential: Potential, input: never) => Task<unknown>>;
+
+type TaskFunctions = typeof TASK_FUNCTIONS;
+
+export type TaskName = keyof TaskFunctions;
+export type TaskInput<Name extends TaskName> = Parameters<TaskFunctions[Name]>[1];
+export type TaskResult<Name extends TaskName> =
+  ReturnType<TaskFunctions[Name]> extends Task<infer Result> ? Result : never;
+
+/** `input` must be the `TaskInput` of `name`, which `EngineClient.startTask` enforces. */
+export function createTask(potential: Potential, name: TaskName, input: unknown): Task<unknown> {
+  return TASK_FUNCTIONS[name](potential, input as never);
+}

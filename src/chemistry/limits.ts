@@ -19,6 +19,9 @@ export const TEMPERATURE_RANGE_K: NumericRange = { min: 0, max: 3000 };
 export const TEMPERATURE_STEP_K = 10;
 export const DEFAULT_TEMPERATURE_K = 300;
 
+/** The length limit of a set-up's note, in UTF-16 code units. */
+export const MAX_NOTE_LENGTH = 500;
+
 /** Both bounds are inclusive. NaN is in no range. */
 export function isInRange(value: number, range: NumericRange): boolean {
   return value >= range.min && value <= range.max;

@@ -29,10 +29,38 @@ export interface SystemSettings extends Box {
   targetTemperature: number;
 }
 
-/** Everything that the user edits. Never mutated: an edit returns a new SystemState. */
-export interface SystemState extends SystemSettings {
+export const RUN_SPEEDS = ['slow', 'normal', 'fast'] as const;
+export type RunSpeed = (typeof RUN_SPEEDS)[number];
+
+/** The settings that have no undo entry of their own. Only undoing a load restores them. */
+export interface SetupOptions {
+  /** Turns the thermostat off. */
+  isInsulated: boolean;
+  speed: RunSpeed;
+  /** Shown to whoever opens the set-up. Empty when there is none. */
+  note: string;
+}
+
+export interface SetupSettings extends SystemSettings, SetupOptions {}
+
+/** What an example, a saved structure or a shared file holds. */
+export interface Setup extends SetupSettings {
+  structure: Structure;
+}
+
+/**
+ * The set-up in the Workspace, whose atoms have ids and velocities. Never mutated: an edit returns
+ * a new SystemState.
+ */
+export interface SystemState extends SetupSettings {
   atoms: readonly Atom[];
 }
+
+export const DEFAULT_SETUP_OPTIONS: SetupOptions = {
+  isInsulated: false,
+  speed: 'normal',
+  note: '',
+};
 
 export const EMPTY_SYSTEM: SystemState = {
   atoms: [],
@@ -40,6 +68,7 @@ export const EMPTY_SYSTEM: SystemState = {
   boxEnabled: false,
   boxLength: DEFAULT_BOX_LENGTH,
   targetTemperature: DEFAULT_TEMPERATURE_K,
+  ...DEFAULT_SETUP_OPTIONS,
 };
 
 export function getAtomPosition(atom: Atom): Vector3 {
@@ -102,13 +131,28 @@ export function createAtoms(
 /** Returns a system at rest. Omitted settings take their defaults; other properties are ignored. */
 export function createSystem(
   structure: Structure,
-  settings: Partial<SystemSettings> = {}
+  settings: Partial<SetupSettings> = {}
 ): SystemState {
+  return { atoms: createAtoms(structure), ...resolveSettings(settings) };
+}
+
+/** Omitted settings take their defaults; other properties are ignored. */
+export function createSetup(structure: Structure, settings: Partial<SetupSettings> = {}): Setup {
+  return { structure, ...resolveSettings(settings) };
+}
+
+export function extractSetup(system: SystemState): Setup {
+  return createSetup(extractStructure(system.atoms), system);
+}
+
+function resolveSettings(settings: Partial<SetupSettings>): SetupSettings {
   return {
-    atoms: createAtoms(structure),
     charge: settings.charge ?? EMPTY_SYSTEM.charge,
     boxEnabled: settings.boxEnabled ?? EMPTY_SYSTEM.boxEnabled,
     boxLength: settings.boxLength ?? EMPTY_SYSTEM.boxLength,
     targetTemperature: settings.targetTemperature ?? EMPTY_SYSTEM.targetTemperature,
+    isInsulated: settings.isInsulated ?? EMPTY_SYSTEM.isInsulated,
+    speed: settings.speed ?? EMPTY_SYSTEM.speed,
+    note: settings.note ?? EMPTY_SYSTEM.note,
   };
 }

@@ -1,9 +1,8 @@
+import type { RunSpeed } from '@/src/chemistry/system';
 import type { Vector3 } from '@/src/chemistry/vector';
 import type { AtomDrag, ThermostatSettings } from '@/src/simulation/types';
 
 import type { SimulationFrame } from './protocol';
-
-export type RunSpeed = 'slow' | 'normal' | 'fast';
 
 /** A frame has fewer steps when its time budget is spent first. */
 export const MAX_STEPS_PER_FRAME: Record<RunSpeed, number> = { slow: 1, normal: 6, fast: 1000 };

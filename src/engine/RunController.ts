@@ -1,3 +1,4 @@
+import type { RunSpeed } from '@/src/chemistry/system';
 import type { Vector3 } from '@/src/chemistry/vector';
 import type { AtomDrag, ThermostatSettings } from '@/src/simulation/types';
 
@@ -6,7 +7,6 @@ import {
   MAX_STEPS_PER_FRAME,
   type EngineRun,
   type RunOptions,
-  type RunSpeed,
 } from './EngineRun';
 import type { EngineRequest, RunConfig, SimulationFrame } from './protocol';
 

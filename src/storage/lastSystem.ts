@@ -1,8 +1,13 @@
-import { EMPTY_SYSTEM, type SystemState } from '@/src/chemistry/system';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { DEFAULT_SETUP_OPTIONS, EMPTY_SYSTEM, type SystemState } from '@/src/chemistry/system';
+
+import { parseJson } from './json';
+import { PREFERENCES_KEY } from './preferences';
 import { createStoredRecord } from './storedRecord';
 import type { StoredValue } from './storedValue';
 import { systemSchema } from './systemSchema';
+import type { RecordFields } from './versioning';
 
 export const LAST_SYSTEM_KEY = 'lastSystem';
 
@@ -10,8 +15,15 @@ export const LAST_SYSTEM_KEY = 'lastSystem';
 export function createLastSystemRecord(): StoredValue<SystemState> {
   return createStoredRecord<SystemState>({
     key: LAST_SYSTEM_KEY,
-    version: 1,
+    migrations: [migrateFromVersion1],
     schema: systemSchema,
     fallback: EMPTY_SYSTEM,
   });
+}
+
+/** Version 1 stores `speed` and `isInsulated` in the preferences record. */
+async function migrateFromVersion1(system: RecordFields): Promise<RecordFields> {
+  const preferences = parseJson((await AsyncStorage.getItem(PREFERENCES_KEY)) ?? '');
+  const options = systemSchema.pick({ speed: true, isInsulated: true }).safeParse(preferences).data;
+  return { ...system, ...DEFAULT_SETUP_OPTIONS, ...options };
 }

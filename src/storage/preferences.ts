@@ -1,12 +1,20 @@
-import { preferencesSchema, type Preferences } from './preferencesSchema';
+import { DEFAULT_PREFERENCES, preferencesSchema, type Preferences } from './preferencesSchema';
 import { createStoredRecord } from './storedRecord';
 import type { StoredValue } from './storedValue';
+import type { RecordFields } from './versioning';
 
-export function createPreferencesRecord(fallback: Preferences): StoredValue<Preferences> {
+export const PREFERENCES_KEY = 'preferences';
+
+export function createPreferencesRecord(): StoredValue<Preferences> {
   return createStoredRecord({
-    key: 'preferences',
-    version: 1,
+    key: PREFERENCES_KEY,
+    migrations: [migrateFromVersion1],
     schema: preferencesSchema,
-    fallback,
+    fallback: DEFAULT_PREFERENCES,
   });
+}
+
+/** The migration of the last system takes over `speed` and `isInsulated`. */
+function migrateFromVersion1({ speed, isInsulated, ...preferences }: RecordFields): RecordFields {
+  return preferences;
 }

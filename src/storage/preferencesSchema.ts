@@ -5,16 +5,16 @@ import { ENERGY_UNITS } from '@/src/simulation/energyUnits';
 
 export const ATOM_SCALE_RANGE: NumericRange = { min: 0.6, max: 3 };
 
+/** Every field has a default, so a record that was stored before the field existed still opens. */
 export const preferencesSchema = z.object({
-  showBox: z.boolean(),
-  showLabels: z.boolean(),
+  showBox: z.boolean().default(true),
+  showLabels: z.boolean().default(false),
   /** Multiplies every atom's drawn radius. */
-  atomScale: z.number().min(ATOM_SCALE_RANGE.min).max(ATOM_SCALE_RANGE.max),
-  colorMode: z.enum(['element', 'speed', 'charge']),
-  speed: z.enum(['slow', 'normal', 'fast']),
-  energyUnit: z.enum(ENERGY_UNITS),
-  /** Turns the thermostat off. */
-  isInsulated: z.boolean(),
+  atomScale: z.number().min(ATOM_SCALE_RANGE.min).max(ATOM_SCALE_RANGE.max).default(1),
+  colorMode: z.enum(['element', 'speed', 'charge']).default('element'),
+  energyUnit: z.enum(ENERGY_UNITS).default('eV'),
 });
 
 export type Preferences = z.infer<typeof preferencesSchema>;
+
+export const DEFAULT_PREFERENCES: Preferences = preferencesSchema.parse({});

@@ -1,8 +1,11 @@
 import { z } from 'zod';
 
+import { DEFAULT_SETUP_OPTIONS } from '@/src/chemistry/system';
+
 import { createStoredList } from './storedList';
 import type { StoredValue } from './storedValue';
-import { systemSettingsSchema } from './systemSchema';
+import { setupSettingsSchema } from './systemSchema';
+import type { RecordFields } from './versioning';
 
 export const SAVED_STRUCTURES_KEY = 'savedStructures';
 export const MAX_NAME_LENGTH = 40;
@@ -22,7 +25,7 @@ export const structureNameSchema = z
     `Use at most ${MAX_NAME_LENGTH} characters.`
   );
 
-const savedStructureSchema = systemSettingsSchema.extend({
+const savedStructureSchema = setupSettingsSchema.extend({
   id: z.string().min(1),
   name: structureNameSchema,
   createdAt: z.iso.datetime(),
@@ -39,5 +42,13 @@ export function readAtomCount(xyz: string): number {
 }
 
 export function createSavedStructureList(): StoredValue<readonly SavedStructure[]> {
-  return createStoredList({ key: SAVED_STRUCTURES_KEY, version: 1, schema: savedStructureSchema });
+  return createStoredList({
+    key: SAVED_STRUCTURES_KEY,
+    migrations: [migrateFromVersion1],
+    schema: savedStructureSchema,
+  });
+}
+
+function migrateFromVersion1(saved: RecordFields): RecordFields {
+  return { ...saved, ...DEFAULT_SETUP_OPTIONS };
 }

@@ -13,12 +13,11 @@ export function createStoredList<T extends object>(
       const entries = records.map(record => encodeRecord(record, format));
       return entries.includes(null) ? null : JSON.stringify(entries);
     },
-    deserialize(text) {
+    async deserialize(text) {
       const json = parseJson(text);
       const entries: unknown[] = Array.isArray(json) ? json : recoverEntries(text);
-      const records = entries
-        .map(entry => decodeRecord(entry, format))
-        .filter(record => record !== null);
+      const decoded = await Promise.all(entries.map(entry => decodeRecord(entry, format)));
+      const records = decoded.filter(record => record !== null);
       return { value: records, isCorrupt: !Array.isArray(json) || records.length < entries.length };
     },
   });

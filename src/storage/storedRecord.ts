@@ -13,8 +13,8 @@ export function createStoredRecord<T extends object>(
       const json = encodeRecord(record, format);
       return json === null ? null : JSON.stringify(json);
     },
-    deserialize(text) {
-      const record = decodeRecord(parseJson(text), format);
+    async deserialize(text) {
+      const record = await decodeRecord(parseJson(text), format);
       return { value: record ?? format.fallback, isCorrupt: record === null };
     },
   });

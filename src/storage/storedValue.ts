@@ -35,7 +35,8 @@ export interface StorageFormat<T> {
   fallback: T;
   /** Returns `null` when `value` is invalid. */
   serialize(value: T): string | null;
-  deserialize(text: string): { value: T; isCorrupt: boolean };
+  /** A rejection counts as a failed read. */
+  deserialize(text: string): Promise<{ value: T; isCorrupt: boolean }>;
 }
 
 export function getBackupKey(key: string): string {
@@ -48,20 +49,19 @@ export function createStoredValue<T>(format: StorageFormat<T>): StoredValue<T> {
   let isWritable = false;
 
   async function readValue(): Promise<ReadResult<T>> {
-    let text: string | null;
     try {
-      text = await AsyncStorage.getItem(key);
+      const text = await AsyncStorage.getItem(key);
+      if (text === null) {
+        isWritable = true;
+        return { status: 'ok', value: fallback };
+      }
+      const { value, isCorrupt } = await format.deserialize(text);
+      isWritable = !isCorrupt || (await writeText(getBackupKey(key), text));
+      return { status: isCorrupt ? 'corrupt' : 'ok', value };
     } catch {
       isWritable = false;
       return { status: 'failed', value: fallback };
     }
-    if (text === null) {
-      isWritable = true;
-      return { status: 'ok', value: fallback };
-    }
-    const { value, isCorrupt } = format.deserialize(text);
-    isWritable = !isCorrupt || (await writeText(getBackupKey(key), text));
-    return { status: isCorrupt ? 'corrupt' : 'ok', value };
   }
 
   async function writeValue(value: T): Promise<WriteStatus> {

@@ -7,6 +7,7 @@ import {
   MAX_ATOM_COUNT,
   TEMPERATURE_RANGE_K,
 } from '@/src/chemistry/limits';
+import { RUN_SPEEDS } from '@/src/chemistry/system';
 
 // z.number() rejects NaN and ±Infinity, so the state of an unstable run is never stored.
 const atomSchema = z.object({
@@ -20,13 +21,16 @@ const atomSchema = z.object({
   vz: z.number(),
 });
 
-export const systemSettingsSchema = z.object({
+export const setupSettingsSchema = z.object({
   charge: z.int().min(CHARGE_RANGE.min).max(CHARGE_RANGE.max),
   boxEnabled: z.boolean(),
   boxLength: z.number().min(BOX_LENGTH_RANGE.min).max(BOX_LENGTH_RANGE.max),
   targetTemperature: z.number().min(TEMPERATURE_RANGE_K.min).max(TEMPERATURE_RANGE_K.max),
+  isInsulated: z.boolean(),
+  speed: z.enum(RUN_SPEEDS),
+  note: z.string(),
 });
 
-export const systemSchema = systemSettingsSchema.extend({
+export const systemSchema = setupSettingsSchema.extend({
   atoms: z.array(atomSchema).max(MAX_ATOM_COUNT),
 });

@@ -1,15 +1,11 @@
 import { moveAtom } from '@/src/chemistry/editing';
+import { acceptEdit } from '@/src/chemistry/editing/result';
+import type { SystemState } from '@/src/chemistry/system';
 import type { Vector3 } from '@/src/chemistry/vector';
 
-import { getEngineRun, stopRun, syncSystem } from './run';
-import { publishSystem, resetTrajectory } from './systemPublisher';
-import {
-  getNewestEntry,
-  getRunState,
-  getSystem,
-  recordUndoEntry,
-  useWorkspaceStore,
-} from './workspace';
+import { getEngineRun } from './activeRun';
+import { applyEdit, canMergeEdit } from './applyEdit';
+import { getRunState, getSystem } from './workspace';
 
 /** One drag of the Move tool, which is one undo entry. */
 export interface AtomMove {
@@ -20,13 +16,14 @@ export interface AtomMove {
 
 /** During dynamics a spring pulls the atom toward the target. Otherwise it is placed there. */
 export function beginAtomMove(atomIndex: number): AtomMove {
-  const usesSpring = beginAtomChange('Move', atomIndex);
-  const entry = getNewestEntry(useWorkspaceStore.getState().undoStack);
+  const label = `Move ${getSystem().atoms[atomIndex].element}`;
+  const mergeKey = Symbol('atomMove');
+  const usesSpring = isRunning();
+  applyEdit(acceptEdit, { label, mergeKey, scope: usesSpring ? 'controls' : 'run' });
 
   /** A second finger can press Undo, Clear, Run or Pause in the middle of the drag. */
   function isOutdated(): boolean {
-    const { undoStack, run } = useWorkspaceStore.getState();
-    return getNewestEntry(undoStack) !== entry || (run.status === 'running') !== usesSpring;
+    return !canMergeEdit(mergeKey) || isRunning() !== usesSpring;
   }
 
   return {
@@ -37,8 +34,7 @@ export function beginAtomMove(atomIndex: number): AtomMove {
       if (usesSpring) {
         getEngineRun()?.setDrag({ atomIndex, target });
       } else {
-        publishSystem(moveAtom(getSystem(), atomIndex, target), 0, 'edit');
-        resetTrajectory();
+        applyEdit(system => acceptEdit(moveAtom(system, atomIndex, target)), { label, mergeKey });
       }
     },
     releaseAtom() {
@@ -49,26 +45,25 @@ export function beginAtomMove(atomIndex: number): AtomMove {
 
 /** Sets one atom's velocity in Å/ps, as one undoable step. Dynamics continues. */
 export function pushAtom(atomIndex: number, velocity: Vector3): void {
-  if (beginAtomChange('Push', atomIndex)) {
+  const label = `Push ${getSystem().atoms[atomIndex].element}`;
+  if (isRunning()) {
+    applyEdit(acceptEdit, { label, scope: 'controls' });
     getEngineRun()?.pushAtom(atomIndex, velocity);
-    return;
+  } else {
+    applyEdit(system => acceptEdit(setVelocity(system, atomIndex, velocity)), {
+      label,
+      scope: 'run',
+    });
   }
-  const { system, run, molecules } = useWorkspaceStore.getState();
-  const [vx, vy, vz] = velocity;
+}
+
+function setVelocity(system: SystemState, atomIndex: number, [vx, vy, vz]: Vector3): SystemState {
   const atoms = system.atoms.map((atom, index) =>
     index === atomIndex ? { ...atom, vx, vy, vz } : atom
   );
-  publishSystem({ ...system, atoms }, run.step, 'edit', molecules);
+  return { ...system, atoms };
 }
 
-/** Records the undo entry and stops anything but running dynamics. Returns whether that runs. */
-function beginAtomChange(verb: string, atomIndex: number): boolean {
-  const isRunning = getRunState().status === 'running';
-  if (isRunning) {
-    syncSystem();
-  } else {
-    stopRun();
-  }
-  recordUndoEntry(`${verb} ${getSystem().atoms[atomIndex].element}`, 'edit');
-  return isRunning;
+function isRunning(): boolean {
+  return getRunState().status === 'running';
 }

@@ -1,47 +1,44 @@
 import * as editing from '@/src/chemistry/editing';
+import { acceptEdit } from '@/src/chemistry/editing/result';
 import type { ElementSymbol } from '@/src/chemistry/elements';
 
-import { commitSystem, loadSystem, undo } from './history';
-import { pauseRun } from './run';
+import { applyEdit } from './applyEdit';
+import { loadSystem, undo } from './history';
 import { dismissToast, showToast, useToastStore } from './toast';
 import { getSystem, useWorkspaceStore } from './workspace';
 
-// Each edit pauses first, because the system lags behind the frame on display during a run.
-
 export function addAtom(element: ElementSymbol, target: editing.PlacementTarget): void {
-  pauseRun();
-  commitResult(editing.addAtom(getSystem(), element, target), `Add ${element}`);
+  const label = `Add ${element}`;
+  reportRefusal(applyEdit(system => editing.addAtom(system, element, target), { label }));
 }
 
 export function addTemplate(
   template: editing.MoleculeTemplate,
   target: editing.PlacementTarget
 ): void {
-  pauseRun();
-  commitResult(editing.addTemplate(getSystem(), template, target), `Add ${template.label}`);
+  const label = `Add ${template.label}`;
+  reportRefusal(applyEdit(system => editing.addTemplate(system, template, target), { label }));
 }
 
 export function deleteAtom(atomIndex: number): void {
-  pauseRun();
-  const system = getSystem();
-  commitSystem(editing.deleteAtom(system, atomIndex), `Delete ${system.atoms[atomIndex].element}`);
+  const label = `Delete ${getSystem().atoms[atomIndex].element}`;
+  applyEdit(system => acceptEdit(editing.deleteAtom(system, atomIndex)), { label });
 }
 
 export function addHydrogens(): void {
-  pauseRun();
-  const system = getSystem();
-  const result = editing.addHydrogens(system);
-  commitResult(result, 'Add H');
+  const previousSystem = getSystem();
+  const result = applyEdit(editing.addHydrogens, { label: 'Add H' });
+  reportRefusal(result);
   if (result.ok) {
-    showUndoToast(editing.describeAddedHydrogens(system, result.system));
+    showUndoToast(editing.describeAddedHydrogens(previousSystem, result.system));
   }
 }
 
-/** Removes every atom and keeps the settings. */
+/** Removes every atom and the note about them, and keeps the settings. */
 export function clearAtoms(): void {
   const system = getSystem();
   if (system.atoms.length > 0) {
-    loadSystem({ ...system, atoms: [] }, 'Clear');
+    loadSystem({ ...system, atoms: [], note: '' }, 'Clear');
   }
 }
 
@@ -50,13 +47,6 @@ export function reportRefusal(result: editing.EditResult): void {
   if (!result.ok) {
     const tone = result.refusal === 'valencesFilled' ? 'info' : 'error';
     showToast(editing.describeRefusal(result.refusal), { tone });
-  }
-}
-
-function commitResult(result: editing.EditResult, label: string): void {
-  reportRefusal(result);
-  if (result.ok) {
-    commitSystem(result.system, label);
   }
 }
 

@@ -1,32 +1,32 @@
-import type { SystemState } from '@/src/chemistry/system';
+import { shallow } from 'zustand/vanilla/shallow';
 
-import { stopRun } from './run';
-import type { SceneTransition } from './scene';
-import { publishSystem, resetTrajectory } from './systemPublisher';
-import { getNewestEntry, recordUndoEntry, useWorkspaceStore, type HistoryEntry } from './workspace';
+import { acceptEdit } from '@/src/chemistry/editing/result';
+import {
+  createSystem,
+  type Setup,
+  type SetupOptions,
+  type SystemState,
+} from '@/src/chemistry/system';
 
-/** Stops the run and makes `system` current at time 0, as one undoable step named `label`. */
-export function commitSystem(
-  system: SystemState,
-  label: string,
-  transition: SceneTransition = 'edit'
-): void {
-  stopRun();
-  recordUndoEntry(label, transition);
-  publishSystem(system, 0, transition);
-  resetTrajectory();
+import { pauseRun } from './activeRun';
+import { applyEdit } from './applyEdit';
+import { captureSnapshot, getNewestEntry, useWorkspaceStore, type HistoryEntry } from './workspace';
+
+/** Replaces the atoms and every setting as one undoable step, and fits the camera. */
+export function loadSetup(setup: Setup, label: string): void {
+  loadSystem(createSystem(setup.structure, setup), label);
 }
 
-/** Commits a system that comes from another screen, and fits the camera to it. */
+/** Like `loadSetup`, for atoms that already have ids and velocities. */
 export function loadSystem(system: SystemState, label: string): void {
-  commitSystem(system, label, 'load');
+  applyEdit(() => acceptEdit(system), { label, transition: 'load', restoresOptions: true });
 }
 
 export function undo(): void {
   const { undoStack, redoStack } = useWorkspaceStore.getState();
   const entry = getNewestEntry(undoStack);
   if (entry) {
-    const inverseEntry = applyEntry(entry);
+    const inverseEntry = restoreEntry(entry);
     useWorkspaceStore.setState({
       undoStack: undoStack.slice(0, -1),
       redoStack: [...redoStack, inverseEntry],
@@ -38,7 +38,7 @@ export function redo(): void {
   const { undoStack, redoStack } = useWorkspaceStore.getState();
   const entry = getNewestEntry(redoStack);
   if (entry) {
-    const inverseEntry = applyEntry(entry);
+    const inverseEntry = restoreEntry(entry);
     useWorkspaceStore.setState({
       undoStack: [...undoStack, inverseEntry],
       redoStack: redoStack.slice(0, -1),
@@ -47,13 +47,23 @@ export function redo(): void {
 }
 
 /** Makes the system of `entry` current, and returns the entry that reverses this. */
-function applyEntry(entry: HistoryEntry): HistoryEntry {
-  stopRun();
-  const { system, molecules, run } = useWorkspaceStore.getState();
-  publishSystem(entry.system, entry.step, entry.transition, entry.molecules);
-  // When only settings differ, the trajectory continues.
-  if (entry.system.atoms !== system.atoms) {
-    resetTrajectory();
-  }
-  return { ...entry, system, molecules, step: run.step };
+function restoreEntry(entry: HistoryEntry): HistoryEntry {
+  pauseRun();
+  const current = captureSnapshot();
+  const system = entry.restoresOptions ? entry.system : copyOptions(current.system, entry.system);
+  applyEdit(() => acceptEdit(system), {
+    label: null,
+    // When only settings differ, the trajectory continues.
+    scope: system.atoms === current.system.atoms ? 'run' : 'trajectory',
+    transition: entry.transition,
+    point: entry.point,
+  });
+  return { ...entry, ...current };
+}
+
+/** Returns `target` with the options of `source`, as the same object when it already has them. */
+function copyOptions(source: SetupOptions, target: SystemState): SystemState {
+  const { isInsulated, speed, note } = source;
+  const system = { ...target, isInsulated, speed, note };
+  return shallow(system, target) ? target : system;
 }

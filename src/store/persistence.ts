@@ -1,15 +1,17 @@
+import { acceptEdit } from '@/src/chemistry/editing/result';
 import type { SystemState } from '@/src/chemistry/system';
 import { createLastSystemRecord } from '@/src/storage/lastSystem';
 import { createPreferencesRecord } from '@/src/storage/preferences';
-import type { Preferences } from '@/src/storage/preferencesSchema';
+import { DEFAULT_PREFERENCES, type Preferences } from '@/src/storage/preferencesSchema';
 
+import { applyEdit } from './applyEdit';
 import { Autosave } from './Autosave';
-import { DEFAULT_PREFERENCES, setPreferences, usePreferencesStore } from './preferences';
-import { publishSystem } from './systemPublisher';
+import { setPreferences, usePreferencesStore } from './preferences';
 import {
   getSystem,
   isSimulating,
   MAX_HISTORY_LENGTH,
+  TRAJECTORY_START,
   updateRunState,
   useWorkspaceStore,
   type HistoryEntry,
@@ -35,7 +37,7 @@ export function startPersistence(): Persistence {
     writeFailureMessage: 'Your structure could not be autosaved. It is still open here.',
   });
   const preferencesAutosave = new Autosave({
-    record: createPreferencesRecord(DEFAULT_PREFERENCES),
+    record: createPreferencesRecord(),
     getValue: usePreferencesStore.getState,
     onRestore: restorePreferences,
     readFailureMessage: 'Your view options could not be restored.',
@@ -84,10 +86,16 @@ function restoreSystem(system: SystemState): void {
   const entryCount = undoStack.length + redoStack.length;
   const hasAtoms = system.atoms.length > 0;
   if (entryCount === 0) {
-    publishSystem(system, 0, 'load');
+    applyEdit(() => acceptEdit(system), { label: null, transition: 'load' });
     updateRunState({ status: hasAtoms ? 'paused' : 'idle' });
   } else if (hasAtoms) {
-    const entry: HistoryEntry = { system, label: 'New structure', step: 0, transition: 'load' };
+    const entry: HistoryEntry = {
+      system,
+      point: TRAJECTORY_START,
+      label: 'New structure',
+      transition: 'load',
+      restoresOptions: true,
+    };
     const newerEntries = entryCount < MAX_HISTORY_LENGTH ? undoStack : undoStack.slice(1);
     useWorkspaceStore.setState({ undoStack: [entry, ...newerEntries] });
   }

@@ -1,17 +1,18 @@
 import { findBonds } from '@/src/chemistry/bonds';
-import { setBox } from '@/src/chemistry/editing';
+import { setBox, type EditResult } from '@/src/chemistry/editing';
 import type { Molecule } from '@/src/chemistry/species';
 import type { Structure } from '@/src/chemistry/structure';
-import { updateAtoms } from '@/src/chemistry/system';
+import { updateAtoms, type SystemState } from '@/src/chemistry/system';
 import { convertStepsToPs } from '@/src/simulation/units';
 
+import { launchDynamics, pauseRun } from './activeRun';
+import { applyEdit } from './applyEdit';
 import { reportRefusal } from './edits';
 import { evaluateSystem } from './evaluation';
-import { launchDynamics, pauseRun, stopRun } from './run';
 import { recordingResetChannel, runFrameChannel } from './runEvents';
 import { workspaceSceneStore, type SceneTransition } from './scene';
-import { publishSystem, publishSystemScene } from './systemPublisher';
-import { getSystem, recordUndoEntry, useWorkspaceStore } from './workspace';
+import { publishSystemScene } from './systemPublisher';
+import { getSystem, useWorkspaceStore } from './workspace';
 
 export interface RecordedFrame extends Structure {
   /** In Å/ps, 3N. */
@@ -69,17 +70,21 @@ export function showLiveSystem(): void {
 
 /** Runs on from `frame`, as one undoable step. Returns false when the frame exceeds the box. */
 export function continueFromFrame(frame: RestartFrame): boolean {
-  const system = getSystem();
+  const result = applyEdit(system => restoreFrame(system, frame), {
+    label: 'Continue from here',
+    scope: 'run',
+    transition: 'motion',
+    point: { step: frame.step, molecules: frame.molecules },
+  });
+  reportRefusal(result);
+  if (result.ok) {
+    launchDynamics();
+  }
+  return result.ok;
+}
+
+function restoreFrame(system: SystemState, frame: RestartFrame): EditResult {
   const atoms = updateAtoms(system.atoms, frame.positions, frame.velocities);
   // The box may have been turned on or shrunk since the frame was recorded.
-  const result = setBox({ ...system, atoms }, system.boxEnabled, system.boxLength);
-  if (!result.ok) {
-    reportRefusal(result);
-    return false;
-  }
-  stopRun();
-  recordUndoEntry('Continue from here', 'motion');
-  publishSystem(result.system, frame.step, 'motion', frame.molecules);
-  launchDynamics();
-  return true;
+  return setBox({ ...system, atoms }, system.boxEnabled, system.boxLength);
 }

@@ -1,36 +1,36 @@
 import * as editing from '@/src/chemistry/editing';
+import { acceptEdit } from '@/src/chemistry/editing/result';
 import { clampToRange, TEMPERATURE_RANGE_K } from '@/src/chemistry/limits';
-import type { SystemState } from '@/src/chemistry/system';
+import type { SetupOptions } from '@/src/chemistry/system';
 
+import { applyEdit } from './applyEdit';
 import { reportRefusal } from './edits';
-import { applyRunSettings, launchDynamics, stopRun, syncSystem } from './run';
-import { getSceneBoxLength, publishSystem } from './systemPublisher';
-import {
-  getNewestEntry,
-  getRunState,
-  isSimulating,
-  recordUndoEntry,
-  useWorkspaceStore,
-} from './workspace';
+import { getRunState, getSystem, isSimulating } from './workspace';
 
-const TEMPERATURE_LABEL = 'Set temperature';
+const TEMPERATURE_MERGE_KEY = Symbol('targetTemperature');
 
 export function setCharge(charge: number): void {
-  reportRefusal(changeSettings('Set charge', system => editing.setCharge(system, charge)));
+  const result = applyEdit(system => editing.setCharge(system, charge), {
+    label: 'Set charge',
+    scope: 'run',
+  });
+  reportRefusal(result);
 }
 
 export function setBoxEnabled(boxEnabled: boolean): void {
-  const result = changeSettings(boxEnabled ? 'Box on' : 'Box off', system =>
-    editing.setBox(system, boxEnabled, system.boxLength)
-  );
+  const result = applyEdit(system => editing.setBox(system, boxEnabled, system.boxLength), {
+    label: boxEnabled ? 'Box on' : 'Box off',
+    scope: 'run',
+  });
   reportRefusal(result);
 }
 
 /** `boxLength` is in Å. The caller shows a refusal, beside the length field. */
 export function setBoxLength(boxLength: number): editing.EditResult {
-  return changeSettings('Resize box', system =>
-    editing.setBox(system, system.boxEnabled, boxLength)
-  );
+  return applyEdit(system => editing.setBox(system, system.boxEnabled, boxLength), {
+    label: 'Resize box',
+    scope: 'run',
+  });
 }
 
 /**
@@ -38,39 +38,17 @@ export function setBoxLength(boxLength: number): editing.EditResult {
  * returns to the state before the run.
  */
 export function setTargetTemperature(temperatureK: number): void {
-  const { system, run, undoStack, redoStack } = useWorkspaceStore.getState();
   const targetTemperature = clampToRange(temperatureK, TEMPERATURE_RANGE_K);
-  if (targetTemperature === system.targetTemperature) {
-    return;
+  if (targetTemperature !== getSystem().targetTemperature) {
+    applyEdit(system => acceptEdit({ ...system, targetTemperature }), {
+      label: isSimulating(getRunState().status) ? null : 'Set temperature',
+      scope: 'controls',
+      mergeKey: TEMPERATURE_MERGE_KEY,
+    });
   }
-  const continuesEntry =
-    getNewestEntry(undoStack)?.label === TEMPERATURE_LABEL && redoStack.length === 0;
-  if (!isSimulating(run.status) && !continuesEntry) {
-    recordUndoEntry(TEMPERATURE_LABEL, 'edit');
-  }
-  useWorkspaceStore.setState({ system: { ...system, targetTemperature } });
-  applyRunSettings();
 }
 
-/** Applies an undoable change that keeps the clock and the recording. Dynamics continues. */
-function changeSettings(
-  label: string,
-  edit: (system: SystemState) => editing.EditResult
-): editing.EditResult {
-  syncSystem();
-  const { system, molecules } = useWorkspaceStore.getState();
-  const result = edit(system);
-  if (!result.ok) {
-    return result;
-  }
-  const { status, step } = getRunState();
-  const transition =
-    getSceneBoxLength(result.system) === getSceneBoxLength(system) ? 'edit' : 'load';
-  stopRun();
-  recordUndoEntry(label, transition);
-  publishSystem(result.system, step, transition, molecules);
-  if (status === 'running') {
-    launchDynamics();
-  }
-  return result;
+/** Records no undo entry. A run in progress follows `speed` and `isInsulated` at once. */
+export function setSetupOptions(changes: Partial<SetupOptions>): void {
+  applyEdit(system => acceptEdit({ ...system, ...changes }), { label: null, scope: 'controls' });
 }

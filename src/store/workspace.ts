@@ -32,16 +32,31 @@ export interface RunState extends Readout {
   relaxOutcome: RelaxOutcome | null;
 }
 
-export interface HistoryEntry {
-  system: SystemState;
-  /** Names the change for the user, such as "Add C". */
-  label: string;
-  /** The dynamics step of `system`. */
+/** What a run knows about a system besides its atoms. */
+export interface TrajectoryPoint {
+  /** The dynamics step. */
   step: number;
   /** Absent when they follow from the positions. A run also knows which long bonds are intact. */
   molecules?: Molecule[];
+}
+
+export const TRAJECTORY_START: TrajectoryPoint = { step: 0 };
+
+/** Everything that Undo and Redo restore. */
+export interface Snapshot {
+  system: SystemState;
+  point: TrajectoryPoint;
+}
+
+export interface HistoryEntry extends Snapshot {
+  /** Names the change for the user, such as "Add C". */
+  label: string;
   /** How the 3D view animates when the change is undone or redone. */
   transition: SceneTransition;
+  /** Consecutive edits with the same key share one entry. */
+  mergeKey?: symbol;
+  /** Whether the `SetupOptions` of `system` are restored too. By default the current ones stay. */
+  restoresOptions?: boolean;
 }
 
 export interface WorkspaceState {
@@ -102,14 +117,9 @@ export function isSimulating(status: RunStatus): boolean {
   return status === 'running' || status === 'relaxing';
 }
 
-/** Records the current system as the state before the change named `label`. */
-export function recordUndoEntry(label: string, transition: SceneTransition): void {
-  const { system, molecules, run, undoStack } = useWorkspaceStore.getState();
-  const entry = { system, label, step: run.step, molecules, transition };
-  useWorkspaceStore.setState({
-    undoStack: [...undoStack, entry].slice(-MAX_HISTORY_LENGTH),
-    redoStack: [],
-  });
+export function captureSnapshot(): Snapshot {
+  const { system, molecules, run } = useWorkspaceStore.getState();
+  return { system, point: { step: run.step, molecules } };
 }
 
 export function getNewestEntry(stack: readonly HistoryEntry[]): HistoryEntry | undefined {

@@ -1,6 +1,6 @@
 import { createFakePotential } from '@/dev/potential.fake';
+import type { RunSpeed } from '@/src/chemistry/system';
 import { EngineClient } from '@/src/engine/EngineClient';
-import type { RunSpeed } from '@/src/engine/EngineRun';
 import type { RunConfig, SimulationFrame } from '@/src/engine/protocol';
 
 import { InProcessTransport } from './InProcessTransport';

@@ -8,8 +8,8 @@ import { SpeciesChips } from '@/src/features/timeline/components/SpeciesChips';
 import { TimelineSheet } from '@/src/features/timeline/components/TimelineSheet';
 import { connectEngine } from '@/src/store/connectEngine';
 import { loadSystem } from '@/src/store/history';
-import { setPreferences } from '@/src/store/preferences';
 import { pauseRun, startRun } from '@/src/store/run';
+import { setSetupOptions } from '@/src/store/settings';
 
 import { advanceTime, renderScreen, setWindowSize } from './render';
 
@@ -44,7 +44,7 @@ export async function renderTimeline(system = DISSOCIATING_SYSTEM, windowHeight 
   setWindowSize(390, windowHeight);
   const view = await renderScreen(<TimelineScreen />);
   await performAction(() => {
-    setPreferences({ isInsulated: true });
+    setSetupOptions({ isInsulated: true });
     loadSystem(system, 'Load');
   });
   return view;

@@ -1,4 +1,4 @@
-import { createSystem, type SystemSettings, type SystemState } from '@/src/chemistry/system';
+import { createSystem, type SetupSettings, type SystemState } from '@/src/chemistry/system';
 import { connectEngine } from '@/src/store/connectEngine';
 import { loadSystem } from '@/src/store/history';
 import { usePreferencesStore } from '@/src/store/preferences';
@@ -42,7 +42,7 @@ export function setUpStore(): () => TestEngine {
   return () => engine;
 }
 
-export function loadWater(settings?: Partial<SystemSettings>): SystemState {
+export function loadWater(settings?: Partial<SetupSettings>): SystemState {
   const system = createSystem(WATER, settings);
   loadSystem(system, 'Load water');
   return system;

@@ -1,7 +1,12 @@
 import type { TileGradientName } from '@/constants/Colors';
-import { createSystem, type SystemState } from '@/src/chemistry/system';
+import {
+  createSetup,
+  createSystem,
+  type RunSpeed,
+  type Setup,
+  type SystemState,
+} from '@/src/chemistry/system';
 import { parseTrustedXyz } from '@/src/chemistry/xyz';
-import type { RunSpeed } from '@/src/engine/EngineRun';
 
 export const EXAMPLE_GROUPS = ['Reactions', 'Heat', 'Ions', 'Molecules'] as const;
 export type ExampleGroup = (typeof EXAMPLE_GROUPS)[number];
@@ -25,9 +30,15 @@ export interface Example {
   suggestedSpeed: RunSpeed;
 }
 
-export function createExampleSystem(example: Example): SystemState {
-  return createSystem(parseTrustedXyz(example.xyz), {
+export function createExampleSetup(example: Example): Setup {
+  return createSetup(parseTrustedXyz(example.xyz), {
     ...example,
     targetTemperature: example.suggestedTemperature,
+    speed: example.suggestedSpeed,
   });
+}
+
+export function createExampleSystem(example: Example): SystemState {
+  const setup = createExampleSetup(example);
+  return createSystem(setup.structure, setup);
 }

@@ -1,8 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { findBonds } from '@/src/chemistry/bonds';
+import type { RunSpeed } from '@/src/chemistry/system';
 import type { EngineClient } from '@/src/engine/EngineClient';
-import type { EngineRun, RunSpeed } from '@/src/engine/EngineRun';
+import type { EngineRun } from '@/src/engine/EngineRun';
 import type { SimulationFrame } from '@/src/engine/protocol';
 import { computeMean } from '@/src/simulation/statistics';
 import { READOUT_INTERVAL_MS } from '@/src/store/FramePublisher';

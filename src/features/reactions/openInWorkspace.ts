@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { createAtoms } from '@/src/chemistry/system';
+import { createAtoms, DEFAULT_SETUP_OPTIONS } from '@/src/chemistry/system';
 import { loadSystem } from '@/src/store/history';
 import { workspaceSceneStore } from '@/src/store/scene';
 
@@ -10,7 +10,11 @@ import { getReactionSettings } from './stepConfig';
 /** Hands the player's atoms and velocities, without restraints, to the Workspace as one edit. */
 export function openInWorkspace({ reaction, store, sceneStore }: ReactionPlayer): void {
   const { structure, velocities } = store.getState().reactionState;
-  const system = { ...getReactionSettings(reaction), atoms: createAtoms(structure, velocities) };
+  const system = {
+    ...DEFAULT_SETUP_OPTIONS,
+    ...getReactionSettings(reaction),
+    atoms: createAtoms(structure, velocities),
+  };
   loadSystem(system, `Load ${reaction.example.title}`);
   if (reaction.steps[store.getState().stepIndex].departedAtoms) {
     // Framing the departed atoms too would shrink the product to a dot.

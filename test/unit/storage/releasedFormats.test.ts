@@ -38,8 +38,14 @@ describe('a launch with the records of version 1', () => {
     expect(getSystem()).toMatchObject(omitVersion(lastSystem));
   });
 
-  it('restores every preference', () => {
-    expect(usePreferencesStore.getState()).toMatchObject(omitVersion(preferences));
+  it('restores every view option', () => {
+    const { speed, isInsulated, ...viewOptions } = preferences;
+
+    expect(usePreferencesStore.getState()).toMatchObject(omitVersion(viewOptions));
+  });
+
+  it('moves the speed and Insulated from the preferences to the system', () => {
+    expect(getSystem()).toMatchObject({ speed: 'fast', isInsulated: true });
   });
 
   it('lists every field of every saved structure', () => {

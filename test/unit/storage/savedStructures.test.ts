@@ -29,7 +29,7 @@ it('stores a JSON array of versioned records under one key', async () => {
   await writeList([second]);
 
   const text = await AsyncStorage.getItem(SAVED_STRUCTURES_KEY);
-  expect(JSON.parse(text ?? '')).toEqual([{ version: 1, ...second }]);
+  expect(JSON.parse(text ?? '')).toEqual([{ version: 2, ...second }]);
 });
 
 it('recovers the records around an invalid one', async () => {

@@ -6,7 +6,7 @@ import { getBackupKey } from '@/src/storage/storedValue';
 import { buildSystem } from '@/test/support/chemistry';
 
 const system = buildSystem([['C', 0.1, 0.2, 1 / 3]], { charge: 1, boxEnabled: true });
-const STORED_TEXT = JSON.stringify({ version: 1, ...system });
+const STORED_TEXT = JSON.stringify({ version: 2, ...system });
 const storageError = new Error('database is locked');
 
 async function openRecord() {
@@ -61,9 +61,9 @@ describe('a corrupt value', () => {
     ['truncated JSON', STORED_TEXT.slice(0, -5)],
     ['JSON of another type', 'null'],
     ['no version', JSON.stringify(system)],
-    ['an unknown version', JSON.stringify({ version: 2, ...system })],
+    ['an unknown version', JSON.stringify({ version: 3, ...system })],
     ['an unknown element', STORED_TEXT.replace('"C"', '"Xe"')],
-    ['a setting out of range', JSON.stringify({ version: 1, ...system, boxLength: 1 })],
+    ['a setting out of range', JSON.stringify({ version: 2, ...system, boxLength: 1 })],
   ])('returns the fallback for %s', async (_fault, text) => {
     await AsyncStorage.setItem(LAST_SYSTEM_KEY, text);
 

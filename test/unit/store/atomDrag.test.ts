@@ -1,7 +1,7 @@
 import { beginAtomMove, pushAtom } from '@/src/store/atomDrag';
 import { addAtom, clearAtoms } from '@/src/store/edits';
-import { setPreferences } from '@/src/store/preferences';
 import { startRun } from '@/src/store/run';
+import { setSetupOptions } from '@/src/store/settings';
 import { getRunState, getSystem } from '@/src/store/workspace';
 import { AT_ORIGIN, getUndoLabels, setUpStore } from '@/test/support/workspaceStore';
 
@@ -60,7 +60,7 @@ describe('Push', () => {
   });
 
   it('sets the velocity of a running atom without pausing', async () => {
-    setPreferences({ isInsulated: true });
+    setSetupOptions({ isInsulated: true });
     startRun();
 
     pushAtom(0, [10, 0, -5]);

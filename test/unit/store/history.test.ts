@@ -1,16 +1,50 @@
-import { EMPTY_SYSTEM, extractStructure, extractVelocities } from '@/src/chemistry/system';
+import {
+  createSetup,
+  EMPTY_SYSTEM,
+  extractSetup,
+  extractStructure,
+  extractVelocities,
+} from '@/src/chemistry/system';
 import { addAtom, clearAtoms } from '@/src/store/edits';
-import { redo, undo } from '@/src/store/history';
+import { loadSetup, redo, undo } from '@/src/store/history';
 import { continueFromFrame } from '@/src/store/recording';
 import { pauseRun, startRun } from '@/src/store/run';
 import { workspaceSceneStore } from '@/src/store/scene';
+import { setSetupOptions } from '@/src/store/settings';
 import { getRunState, getSystem, useWorkspaceStore } from '@/src/store/workspace';
+import { WATER } from '@/test/support/simulation';
 import { AT_ORIGIN, loadWater, setUpStore } from '@/test/support/workspaceStore';
 
 setUpStore();
 
+const LESSON_SETUP = createSetup(WATER, {
+  charge: 1,
+  boxEnabled: true,
+  boxLength: 9,
+  targetTemperature: 900,
+  isInsulated: true,
+  speed: 'fast',
+  note: 'Watch the angle.',
+});
+
+it('loads every field of a set-up', () => {
+  loadSetup(LESSON_SETUP, 'Load lesson');
+
+  expect(extractSetup(getSystem())).toEqual(LESSON_SETUP);
+});
+
+it('keeps the speed, Insulated and the note when an edit is undone', () => {
+  const options = { speed: 'slow', isInsulated: true, note: 'Heat it.' } as const;
+  addAtom('C', AT_ORIGIN);
+  setSetupOptions(options);
+
+  undo();
+
+  expect(getSystem()).toEqual({ ...EMPTY_SYSTEM, ...options });
+});
+
 it('undoes a load together with its settings', () => {
-  loadWater({ charge: 1, boxEnabled: true, targetTemperature: 900 });
+  loadSetup(LESSON_SETUP, 'Load lesson');
 
   undo();
 

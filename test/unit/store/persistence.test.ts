@@ -45,12 +45,12 @@ it('restores an edited system in the paused state', async () => {
 });
 
 it('restores the preferences', async () => {
-  setPreferences({ speed: 'fast', atomScale: 2 });
+  setPreferences({ colorMode: 'speed', atomScale: 2 });
   await waitForAutosave();
 
   await app.relaunch();
 
-  expect(usePreferencesStore.getState()).toMatchObject({ speed: 'fast', atomScale: 2 });
+  expect(usePreferencesStore.getState()).toMatchObject({ colorMode: 'speed', atomScale: 2 });
 });
 
 it('saves at once when a run starts', async () => {

@@ -3,11 +3,10 @@ import type { SimulationFrame } from '@/src/engine/protocol';
 import { computeTemperature } from '@/src/simulation/kinetics';
 import { computeMean } from '@/src/simulation/statistics';
 import { undo } from '@/src/store/history';
-import { setPreferences } from '@/src/store/preferences';
 import { subscribeToRunFrames } from '@/src/store/recording';
 import { pauseRun, startRelax, startRun } from '@/src/store/run';
 import { workspaceSceneStore } from '@/src/store/scene';
-import { setTargetTemperature } from '@/src/store/settings';
+import { setSetupOptions, setTargetTemperature } from '@/src/store/settings';
 import { getRunState, getSystem, useWorkspaceStore } from '@/src/store/workspace';
 import { loadWater, setUpStore } from '@/test/support/workspaceStore';
 
@@ -98,7 +97,7 @@ describe('dynamics', () => {
   });
 
   it('follows a change of speed', async () => {
-    setPreferences({ speed: 'slow' });
+    setSetupOptions({ speed: 'slow' });
 
     await jest.advanceTimersByTimeAsync(1000);
 
@@ -106,7 +105,7 @@ describe('dynamics', () => {
   });
 
   it('conserves the total energy when insulated', async () => {
-    setPreferences({ isInsulated: true });
+    setSetupOptions({ isInsulated: true });
     setTargetTemperature(3000);
     await jest.advanceTimersByTimeAsync(250);
     const { energyEv } = getRunState();

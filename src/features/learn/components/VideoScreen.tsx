@@ -22,7 +22,7 @@ export function VideoScreen({ video }: { video: TutorialVideo }) {
 
   function openStartingSystem() {
     loadSystem(video.createStartingSystem(), `Try ${video.title}`);
-    setPreferences({ speed: 'normal', isInsulated: false, colorMode: 'element' });
+    setPreferences({ colorMode: 'element' });
     router.dismissTo('/');
   }
 

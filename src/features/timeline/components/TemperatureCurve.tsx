@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/Layout';
 import { Switch } from '@/src/components/ui/Switch';
 import { ControlText } from '@/src/components/ui/Text';
-import { setPreferences, usePreferencesStore } from '@/src/store/preferences';
+import { setSetupOptions } from '@/src/store/settings';
 import { useWorkspaceStore } from '@/src/store/workspace';
 
 import type { RecordingSnapshot } from '../recordingStore';
@@ -21,7 +21,7 @@ const CURVES: readonly CurveDefinition[] = [
 ];
 
 export function TemperatureCurve({ snapshot }: { snapshot: RecordingSnapshot }) {
-  const isInsulated = usePreferencesStore(state => state.isInsulated);
+  const isInsulated = useWorkspaceStore(state => state.system.isInsulated);
   const targetTemperature = useWorkspaceStore(state => state.system.targetTemperature);
 
   return (
@@ -44,7 +44,7 @@ export function TemperatureCurve({ snapshot }: { snapshot: RecordingSnapshot }) 
       <Switch
         accessibilityLabel="Insulated"
         value={isInsulated}
-        onChange={value => setPreferences({ isInsulated: value })}
+        onChange={value => setSetupOptions({ isInsulated: value })}
       />
     </RecordingChart>
   );

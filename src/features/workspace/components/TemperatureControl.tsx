@@ -6,13 +6,12 @@ import { TEMPERATURE_RANGE_K, TEMPERATURE_STEP_K } from '@/src/chemistry/limits'
 import { Icon } from '@/src/components/ui/Icon';
 import { Slider } from '@/src/components/ui/Slider';
 import { ControlText } from '@/src/components/ui/Text';
-import { usePreferencesStore } from '@/src/store/preferences';
 import { setTargetTemperature } from '@/src/store/settings';
 import { useWorkspaceStore } from '@/src/store/workspace';
 
 export function TemperatureControl({ style }: { style?: StyleProp<ViewStyle> }) {
   const temperatureK = useWorkspaceStore(state => state.system.targetTemperature);
-  const isInsulated = usePreferencesStore(state => state.isInsulated);
+  const isInsulated = useWorkspaceStore(state => state.system.isInsulated);
 
   return (
     <View style={[styles.control, style]}>

@@ -11,6 +11,7 @@ import { useTheme } from '@/src/context/theme';
 import { ColorLegend } from '@/src/features/viewer/components/ColorLegend';
 import { ATOM_SCALE_RANGE } from '@/src/storage/preferencesSchema';
 import { setPreferences, usePreferencesStore } from '@/src/store/preferences';
+import { setSetupOptions } from '@/src/store/settings';
 import { useWorkspaceStore } from '@/src/store/workspace';
 
 const SPEED_OPTIONS = [
@@ -27,7 +28,9 @@ const COLOR_OPTIONS = [
 
 export function ViewOptions() {
   const { colors } = useTheme();
-  const { speed, colorMode, atomScale } = usePreferencesStore();
+  const { colorMode, atomScale, showLabels, showBox } = usePreferencesStore();
+  const speed = useWorkspaceStore(state => state.system.speed);
+  const isInsulated = useWorkspaceStore(state => state.system.isInsulated);
   const elements = useWorkspaceStore(
     useShallow(({ system }) => system.atoms.map(atom => atom.element))
   );
@@ -39,7 +42,7 @@ export function ViewOptions() {
           accessibilityLabel="Run speed"
           options={SPEED_OPTIONS}
           value={speed}
-          onChange={value => setPreferences({ speed: value })}
+          onChange={value => setSetupOptions({ speed: value })}
         />
       </OptionRow>
       <OptionRow label="Colour by">
@@ -63,12 +66,21 @@ export function ViewOptions() {
         />
       </OptionRow>
       <View style={[styles.switches, { backgroundColor: colors.raised }]}>
-        <SwitchRow preference="showLabels" label="Element labels" />
-        <SwitchRow preference="showBox" label="Box outline" />
         <SwitchRow
-          preference="isInsulated"
+          label="Element labels"
+          isOn={showLabels}
+          onChange={value => setPreferences({ showLabels: value })}
+        />
+        <SwitchRow
+          label="Box outline"
+          isOn={showBox}
+          onChange={value => setPreferences({ showBox: value })}
+        />
+        <SwitchRow
           label="Insulated"
           description="No thermostat: a reaction’s heat stays in"
+          isOn={isInsulated}
+          onChange={value => setSetupOptions({ isInsulated: value })}
         />
       </View>
     </View>
@@ -87,14 +99,13 @@ function OptionRow({ label, children }: { label: string; children: ReactNode }) 
 }
 
 interface SwitchRowProps {
-  preference: 'showLabels' | 'showBox' | 'isInsulated';
   label: string;
   description?: string;
+  isOn: boolean;
+  onChange(isOn: boolean): void;
 }
 
-function SwitchRow({ preference, label, description }: SwitchRowProps) {
-  const isOn = usePreferencesStore(state => state[preference]);
-
+function SwitchRow({ label, description, isOn, onChange }: SwitchRowProps) {
   return (
     <View style={styles.row}>
       <View style={styles.fill}>
@@ -107,11 +118,7 @@ function SwitchRow({ preference, label, description }: SwitchRowProps) {
           </ControlText>
         )}
       </View>
-      <Switch
-        accessibilityLabel={label}
-        value={isOn}
-        onChange={value => setPreferences({ [preference]: value })}
-      />
+      <Switch accessibilityLabel={label} value={isOn} onChange={onChange} />
     </View>
   );
 }

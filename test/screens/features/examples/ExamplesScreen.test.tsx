@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import ExamplesRoute from '@/app/(tabs)/examples';
 import { undo } from '@/src/store/history';
-import { setPreferences, usePreferencesStore } from '@/src/store/preferences';
+import { setSetupOptions } from '@/src/store/settings';
 import { getSystem } from '@/src/store/workspace';
 import { advanceTime, pressButton, renderScreen } from '@/test/support/render';
 import { getElements, loadWater } from '@/test/support/workspaceStore';
@@ -73,12 +73,12 @@ describe('with an empty Workspace', () => {
   });
 
   it('applies the suggested speed and turns the thermostat on', async () => {
-    setPreferences({ isInsulated: true });
+    setSetupOptions({ isInsulated: true });
     await renderScreen(<ExamplesRoute />);
 
     pressButton('Load Melting salt');
 
-    expect(usePreferencesStore.getState()).toMatchObject({ speed: 'fast', isInsulated: false });
+    expect(getSystem()).toMatchObject({ speed: 'fast', isInsulated: false });
   });
 
   it('loads a guided example from its Load button', async () => {

@@ -3,8 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createSystem, EMPTY_SYSTEM } from '@/src/chemistry/system';
 import { parseXyz } from '@/src/chemistry/xyz';
 import { loadSystem, undo } from '@/src/store/history';
-import { setPreferences, usePreferencesStore } from '@/src/store/preferences';
 import { workspaceSceneStore } from '@/src/store/scene';
+import { setSetupOptions } from '@/src/store/settings';
 import { getRunState, getSystem, useWorkspaceStore } from '@/src/store/workspace';
 import { advanceTime, pressAndFlush } from '@/test/support/render';
 import { HYDROGEN } from '@/test/support/simulation';
@@ -49,7 +49,7 @@ describe('states', () => {
 
   it('says how far back a long run can be rewound', async () => {
     await renderRecordedRun(createSystem(HYDROGEN));
-    await performAction(() => setPreferences({ speed: 'fast' }));
+    await performAction(() => setSetupOptions({ speed: 'fast' }));
 
     await pressAndFlush('Resume run');
     while (getRunState().timePs < 41) {
@@ -231,7 +231,7 @@ describe('curves', () => {
 
     fireEvent.press(screen.getByRole('switch', { name: 'Insulated' }));
 
-    expect(usePreferencesStore.getState().isInsulated).toBe(false);
+    expect(getSystem().isInsulated).toBe(false);
   });
 });
 

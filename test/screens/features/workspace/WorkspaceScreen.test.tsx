@@ -208,12 +208,11 @@ describe('sheets', () => {
     ['Fast', 'Charge', 'Element labels', 'Box outline', 'Insulated'].forEach(pressButton);
 
     expect(usePreferencesStore.getState()).toMatchObject({
-      speed: 'fast',
       colorMode: 'charge',
       showLabels: true,
       showBox: false,
-      isInsulated: true,
     });
+    expect(getSystem()).toMatchObject({ speed: 'fast', isInsulated: true });
   });
 
   it('keeps Clear available above the Timeline', () => {

@@ -1,5 +1,5 @@
+import type { RunSpeed } from '@/src/chemistry/system';
 import { createStructure } from '@/src/chemistry/structure';
-import type { RunSpeed } from '@/src/engine/EngineRun';
 import { createLatticeRows } from '@/test/support/chemistry';
 import { advanceDisplayFrames, connectClient, recordRun } from '@/test/support/engineClient';
 import { createConfig } from '@/test/support/simulation';

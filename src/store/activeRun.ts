@@ -1,0 +1,142 @@
+import { extractStructure, extractVelocities } from '@/src/chemistry/system';
+import type { EngineRun } from '@/src/engine/EngineRun';
+import type { RunConfig, SimulationFrame } from '@/src/engine/protocol';
+import type { SimulationTask, ThermostatSettings } from '@/src/simulation/types';
+
+import { getEngineSession, getEngineState } from './engineSession';
+import { computeAtomsTemperature, evaluateSystem } from './evaluation';
+import { FramePublisher } from './FramePublisher';
+import { publishSystemScene } from './systemPublisher';
+import {
+  getRunState,
+  getSystem,
+  isSimulating,
+  updateRunState,
+  useWorkspaceStore,
+} from './workspace';
+
+const UNSTABLE_MESSAGE = 'Simulation became unstable — undo or lower temperature.';
+
+interface ActiveRun {
+  engineRun: EngineRun;
+  publisher: FramePublisher;
+}
+
+/** The run that continues the current system. It outlives a pause, but not an edit of the atoms. */
+let activeRun: ActiveRun | null = null;
+
+export function getEngineRun(): EngineRun | undefined {
+  return activeRun?.engineRun;
+}
+
+/** Pauses dynamics or cancels a relaxation. The system is then exactly the frame on display. */
+export function pauseRun(): void {
+  const { status } = getRunState();
+  if (!isSimulating(status)) {
+    return;
+  }
+  activeRun?.engineRun.pause();
+  activeRun?.engineRun.setDrag(null);
+  syncSystem();
+  if (status === 'relaxing') {
+    activeRun = null;
+    updateRunState({ status: 'idle', relaxOutcome: 'cancelled' });
+  } else {
+    updateRunState({ status: 'paused', temperatureK: computeAtomsTemperature(getSystem().atoms) });
+  }
+}
+
+/** Pauses and discards the run, so that none of its frames can follow an edit. */
+export function stopRun(): void {
+  pauseRun();
+  activeRun = null;
+}
+
+/** Brings the system up to the frame on display, without pausing. */
+export function syncSystem(): void {
+  activeRun?.publisher.flushFrame();
+}
+
+/** Starts or resumes dynamics without an undo entry. */
+export function launchDynamics(): void {
+  if (!canStartSimulation()) {
+    return;
+  }
+  const { system, molecules, run, recordedReadout } = useWorkspaceStore.getState();
+  if (recordedReadout) {
+    publishSystemScene(system, 'edit');
+  }
+  if (activeRun) {
+    activeRun.publisher.restartInterval();
+    activeRun.engineRun.resume();
+  } else {
+    // The velocities that led to an instability would repeat it, so the engine draws new ones.
+    const velocities = run.status === 'error' ? undefined : extractVelocities(system.atoms);
+    createActiveRun('dynamics', { velocities, molecules, startStep: run.step });
+  }
+  useWorkspaceStore.setState({
+    run: { ...run, status: 'running', errorMessage: null, relaxOutcome: null, psPerSecond: null },
+    recordedReadout: null,
+  });
+}
+
+/** Starts a relaxation without an undo entry. The caller must have stopped the run. */
+export function launchRelaxation(): void {
+  createActiveRun('relaxation', {});
+  updateRunState({ status: 'relaxing' });
+}
+
+/** Sends the thermostat settings and the speed to the run, whether it is running or paused. */
+export function applyRunSettings(): void {
+  activeRun?.engineRun.setThermostat(getThermostatSettings());
+  activeRun?.engineRun.setSpeed(getSystem().speed);
+}
+
+export function canStartSimulation(): boolean {
+  return (
+    getSystem().atoms.length > 0 &&
+    !isSimulating(getRunState().status) &&
+    getEngineState() !== 'unavailable'
+  );
+}
+
+function getThermostatSettings(): ThermostatSettings {
+  return {
+    targetTemperature: getSystem().targetTemperature,
+    thermostatEnabled: !getSystem().isInsulated,
+  };
+}
+
+function createActiveRun(
+  task: SimulationTask,
+  initialState: Pick<RunConfig, 'velocities' | 'molecules' | 'startStep'>
+): void {
+  const session = getEngineSession();
+  if (!session) {
+    throw new Error(`a "${task}" run needs an engine session; call connectEngine first`);
+  }
+  const { atoms, charge, boxEnabled, boxLength, speed } = getSystem();
+  const structure = extractStructure(atoms);
+  const settings = { charge, boxEnabled, boxLength, ...getThermostatSettings() };
+  const engineRun = session.client.startRun(
+    { task, structure, settings, seed: session.nextSeed++, ...initialState },
+    { speed, onFrame: handleFrame }
+  );
+  activeRun = { engineRun, publisher: new FramePublisher(task, structure.elements) };
+}
+
+function handleFrame(frame: SimulationFrame): void {
+  activeRun?.publisher.publishFrame(frame);
+  if (frame.status === 'running') {
+    return;
+  }
+  syncSystem();
+  activeRun = null;
+  if (frame.status === 'converged' || frame.status === 'stepLimit') {
+    updateRunState({ status: 'idle', relaxOutcome: frame.status });
+  } else {
+    // A Workspace run has no end step, so the only other final status is `unstable`.
+    updateRunState({ status: 'error', errorMessage: UNSTABLE_MESSAGE });
+    void evaluateSystem();
+  }
+}

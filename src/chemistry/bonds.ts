@@ -36,20 +36,32 @@ export function listNeighbors(atomCount: number, pairs: ArrayLike<number>): numb
   return neighbors;
 }
 
-/** Two atoms that share a bonded neighbour span a bond angle, so they have no stretched bond. */
-export function findBonds(structure: Structure): BondLists {
+/** Returns the distance of two atoms as a multiple of the sum of their covalent radii. */
+export function computeRelativeLength(structure: Structure, a: number, b: number): number {
   const { elements, positions } = structure;
-  const pairs = findCovalentPairs(structure, STRETCHED_BOND_FACTOR);
+  return computeDistance(positions, a, b) / sumCovalentRadii(elements[a], elements[b]);
+}
+
+/**
+ * Applies the distance rule to `pairs`, which must include every pair within STRETCHED_BOND_FACTOR.
+ * Two atoms that share a bonded neighbour span a bond angle, so they have no stretched bond.
+ */
+export function findBonds(
+  structure: Structure,
+  pairs: ArrayLike<number> = findCovalentPairs(structure, STRETCHED_BOND_FACTOR)
+): BondLists {
+  const { elements, positions } = structure;
+  const radii = elements.map(element => ELEMENTS[element].covalentRadius);
 
   const bonds: number[] = [];
   const longPairs: number[] = [];
   for (let index = 0; index < pairs.length; index += 2) {
     const a = pairs[index];
     const b = pairs[index + 1];
-    const maxBondLength = BOND_FACTOR * sumCovalentRadii(elements[a], elements[b]);
-    if (computeDistance(positions, a, b) < maxBondLength) {
+    const distance = computeDistance(positions, a, b);
+    if (distance < BOND_FACTOR * (radii[a] + radii[b])) {
       bonds.push(a, b);
-    } else {
+    } else if (distance < STRETCHED_BOND_FACTOR * (radii[a] + radii[b])) {
       longPairs.push(a, b);
     }
   }

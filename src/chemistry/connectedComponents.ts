@@ -1,11 +1,14 @@
 /**
- * Returns the connected components of the graph with the adjacency list `neighbors`. Each is
- * ascending, and they are ordered by their first index.
+ * Returns the connected components of the graph with the adjacency list `neighbors` that hold one
+ * of `startIndices`, by default all. Each is ascending, and they follow the order of `startIndices`.
  */
-export function findConnectedComponents(neighbors: readonly (readonly number[])[]): number[][] {
+export function findConnectedComponents(
+  neighbors: readonly (readonly number[])[],
+  startIndices: readonly number[] = neighbors.map((_, index) => index)
+): number[][] {
   const isVisited = neighbors.map(() => false);
   const components: number[][] = [];
-  for (let startIndex = 0; startIndex < neighbors.length; startIndex++) {
+  for (const startIndex of startIndices) {
     if (isVisited[startIndex]) {
       continue;
     }

@@ -46,6 +46,18 @@ export const ELEMENTS: Readonly<Record<ElementSymbol, ElementData>> = {
   Na: { name: 'Sodium', atomicNumber: 11, mass: 22.99, covalentRadius: 1.54, valence: 1 },
 };
 
+/** On the Pauling scale. */
+// prettier-ignore
+export const ELECTRONEGATIVITIES: Readonly<Record<ElementSymbol, number>> = {
+  H: 2.2, C: 2.55, N: 3.04, O: 3.44, F: 3.98, P: 2.19, S: 2.58,
+  Cl: 3.16, Br: 2.96, I: 2.66, B: 2.04, Si: 1.9, Li: 0.98, Na: 0.93,
+};
+
+// prettier-ignore
+export const VALENCE_ELECTRON_COUNTS: Readonly<Record<ElementSymbol, number>> = {
+  H: 1, C: 4, N: 5, O: 6, F: 7, P: 5, S: 6, Cl: 7, Br: 7, I: 7, B: 3, Si: 4, Li: 1, Na: 1,
+};
+
 /** Matches the exact symbol: `Cl` is an element symbol, `CL` is not. */
 export function isElementSymbol(text: string): text is ElementSymbol {
   return (ELEMENT_SYMBOLS as readonly string[]).includes(text);

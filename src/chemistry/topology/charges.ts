@@ -1,0 +1,133 @@
+import { sumAtomicNumbers } from '../electrons';
+import { clampToRange } from '../limits';
+import type { Constitution } from './Constitution';
+
+/** What is known about the charge of one fragment. */
+export interface ChargeEvidence {
+  constitution: Constitution;
+  /** Its ligands and donated hydrogen bonds, which would stabilise a positive charge. */
+  cationContactCount: number;
+  /** Its metal contacts and accepted hydrogen bonds, which would stabilise a negative charge. */
+  anionContactCount: number;
+  /** The sum of the model's partial charges, when they are known. */
+  partialCharge?: number;
+  /** The sum of its atoms' formal charges earlier in the run. */
+  previousCharge?: number;
+}
+
+interface Assignment {
+  penalty: number;
+  /** Of the last fragment. */
+  charge: number;
+  /** Of the fragments before it. */
+  previous: Assignment | null;
+}
+
+/** As in SiO₄⁴⁻ and ATP⁴⁻. A larger total charge raises the limit. */
+const MAX_ION_CHARGE = 4;
+
+// On the scale of the penalties in valenceShells.ts.
+const NO_LEWIS_STRUCTURE_PENALTY = 12;
+/** Per squared charge. It makes a distant Na and Cl atoms, and a touching or dissolved pair ions. */
+const ISOLATED_ION_PENALTY = 3;
+const SCREENING_PER_CONTACT = 5;
+/** O=O hides two unpaired electrons, so it takes an electron as readily as a radical does. */
+const DIOXYGEN_PENALTY = 5;
+const MIN_IONIZATION_PENALTY = 1;
+const CHARGE_CHANGE_PENALTY = 0.15;
+/**
+ * Per squared deviation from the partial charges. A sum near a whole charge decides. A sum near 0
+ * only breaks ties, because an ion can share its charge with its solvent.
+ */
+const WHOLE_CHARGE_DEVIATION_PENALTY = 8;
+const ZERO_CHARGE_DEVIATION_PENALTY = 0.15;
+
+/** Returns the whole charge of each fragment: those with the least penalty that sum to the total. */
+export function assignCharges(fragments: readonly ChargeEvidence[], totalCharge: number): number[] {
+  if (fragments.length === 1) {
+    return [totalCharge];
+  }
+  if (totalCharge === 0 && fragments.every(isNeutralClosedShell)) {
+    return fragments.map(() => 0);
+  }
+  const maxCharge = Math.max(MAX_ION_CHARGE, Math.abs(totalCharge));
+
+  // Dynamic programming over the fragments, keyed by the sum of the charges so far.
+  let assignments = new Map<number, Assignment | null>([[0, null]]);
+  let preferredSum = 0;
+  const optionLists = fragments.map(fragment => listOptions(fragment, maxCharge));
+  const imbalance = optionLists.reduce((sum, [best]) => sum - best.charge, totalCharge);
+  for (const options of optionLists) {
+    preferredSum += options[0].charge;
+    // The sums stay near those of the fragments' own best charges, plus a part of the imbalance.
+    const minSum = preferredSum + Math.min(0, imbalance) - 1;
+    const maxSum = preferredSum + Math.max(0, imbalance) + 1;
+    const nextAssignments = new Map<number, Assignment>();
+    assignments.forEach((previous, previousSum) => {
+      for (const option of options) {
+        const sum = previousSum + option.charge;
+        const penalty = (previous?.penalty ?? 0) + option.penalty;
+        const isInRange = sum >= minSum && sum <= maxSum;
+        if (isInRange && penalty < (nextAssignments.get(sum)?.penalty ?? Infinity)) {
+          nextAssignments.set(sum, { penalty, charge: option.charge, previous });
+        }
+      }
+    });
+    assignments = nextAssignments;
+  }
+
+  const charges: number[] = [];
+  for (let entry = assignments.get(totalCharge); entry; entry = entry.previous) {
+    charges.push(entry.charge);
+  }
+  return charges.reverse();
+}
+
+function isNeutralClosedShell({ constitution, partialCharge = 0 }: ChargeEvidence): boolean {
+  return constitution.solver.getPenalty(0) === 0 && Math.abs(partialCharge) < 0.5;
+}
+
+/** Returns each charge up to ±`maxCharge` with its penalty, the best first. */
+function listOptions(
+  fragment: ChargeEvidence,
+  maxCharge: number
+): { charge: number; penalty: number }[] {
+  return Array.from({ length: 2 * maxCharge + 1 }, (_, index) => index - maxCharge)
+    .map(charge => ({ charge, penalty: computeChargePenalty(fragment, charge) }))
+    .sort((a, b) => a.penalty - b.penalty);
+}
+
+function computeChargePenalty(fragment: ChargeEvidence, charge: number): number {
+  const { constitution, partialCharge, previousCharge = charge } = fragment;
+  const contactCount = charge > 0 ? fragment.cationContactCount : fragment.anionContactCount;
+  return (
+    computeIntrinsicPenalty(constitution, charge) +
+    (ISOLATED_ION_PENALTY * charge ** 2) / (1 + SCREENING_PER_CONTACT * contactCount) +
+    (charge === previousCharge ? 0 : CHARGE_CHANGE_PENALTY) +
+    (partialCharge === undefined ? 0 : computeDeviationPenalty(partialCharge, charge))
+  );
+}
+
+function computeIntrinsicPenalty({ solver, graph, formula }: Constitution, charge: number): number {
+  const lewisPenalty = solver.getPenalty(charge);
+  if (lewisPenalty === null) {
+    // A charge that leaves fewer than zero electrons is the last resort.
+    const missingElectronCount = Math.max(0, charge - sumAtomicNumbers(graph.elements));
+    return NO_LEWIS_STRUCTURE_PENALTY * (1 + 10 * missingElectronCount);
+  }
+  if (formula === 'O2' && charge >= 0) {
+    return lewisPenalty + DIOXYGEN_PENALTY;
+  }
+  // NO₂⁺ has better octets than NO₂, yet only a cation that is a protonated base forms for free.
+  const isOxidized = charge > 0 && graph.elements.length > 1 && !graph.elements.includes('H');
+  const neutralPenalty = isOxidized ? solver.getPenalty(0) : null;
+  return neutralPenalty === null
+    ? lewisPenalty
+    : Math.max(lewisPenalty, neutralPenalty + MIN_IONIZATION_PENALTY);
+}
+
+function computeDeviationPenalty(partialCharge: number, charge: number): number {
+  const confidence = clampToRange(2 * Math.abs(partialCharge) - 1, { min: 0, max: 1 });
+  const weight = ZERO_CHARGE_DEVIATION_PENALTY + WHOLE_CHARGE_DEVIATION_PENALTY * confidence;
+  return weight * (charge - partialCharge) ** 2;
+}

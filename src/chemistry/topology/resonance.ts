@@ -1,0 +1,73 @@
+import type { MolecularGraph } from './types';
+import { computeFormalCharge, type ValenceShell } from './valenceShells';
+
+/** In bonds: the aromatic circuit of a porphyrin. */
+const MAX_PATH_LENGTH = 18;
+
+/** The change of a bond's order when electron pairs shift along a path. */
+type OrderChange = 1 | -1;
+
+/**
+ * Returns the indices of the edges that have another order in an equivalent resonance form. Such a
+ * form shifts electron pairs around a ring of 4n + 2 atoms (benzene), or moves a charge or an
+ * unpaired electron to another atom of the same element (carboxylate, allyl).
+ */
+export function findDelocalizedEdges(
+  graph: MolecularGraph,
+  bondOrders: readonly number[],
+  shells: readonly ValenceShell[]
+): Set<number> {
+  const edgesByAtom = graph.elements.map((): number[] => []);
+  graph.edges.forEach((atoms, edge) => atoms.forEach(atom => edgesByAtom[atom].push(edge)));
+  const delocalizedEdges = new Set<number>();
+  const pathEdges: number[] = [];
+  const isOnPath = graph.elements.map(() => false);
+
+  /** Depth-first search over the paths whose bonds alternately gain and lose an order. */
+  function extendPath(startAtom: number, atom: number, change: OrderChange): void {
+    isOnPath[atom] = true;
+    for (const edge of edgesByAtom[atom]) {
+      const order = bondOrders[edge] + change;
+      if (order < 1 || order > 3) {
+        continue;
+      }
+      const nextAtom = graph.edges[edge][0] + graph.edges[edge][1] - atom;
+      const pathLength = pathEdges.push(edge);
+      const isEquivalentForm = isOnPath[nextAtom]
+        ? nextAtom === startAtom && pathLength > 2 && pathLength % 4 === 2
+        : pathLength % 2 === 0 && canSwapShells(shells[startAtom], shells[nextAtom], change);
+      if (isEquivalentForm) {
+        pathEdges.forEach(pathEdge => delocalizedEdges.add(pathEdge));
+      }
+      if (!isOnPath[nextAtom] && pathLength < MAX_PATH_LENGTH) {
+        extendPath(startAtom, nextAtom, change === 1 ? -1 : 1);
+      }
+      pathEdges.pop();
+    }
+    isOnPath[atom] = false;
+  }
+
+  shells.forEach((shell, atom) => {
+    const isOpenSite = isChargedOrRadical(shell);
+    if (isOpenSite) {
+      extendPath(atom, atom, 1);
+    }
+    if (isOpenSite || edgesByAtom[atom].some(edge => !delocalizedEdges.has(edge))) {
+      extendPath(atom, atom, -1);
+    }
+  });
+  return delocalizedEdges;
+}
+
+function isChargedOrRadical(shell: ValenceShell): boolean {
+  return computeFormalCharge(shell) !== 0 || shell.nonbondingCount % 2 === 1;
+}
+
+function canSwapShells(start: ValenceShell, end: ValenceShell, endChange: OrderChange): boolean {
+  return (
+    start.element === end.element &&
+    end.bondOrderSum + endChange === start.bondOrderSum &&
+    isChargedOrRadical(start) &&
+    !isChargedOrRadical(end)
+  );
+}

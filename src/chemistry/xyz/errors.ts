@@ -4,7 +4,7 @@ import { CHARGE_RANGE, MAX_ATOM_COUNT, MIN_ATOM_DISTANCE } from '../limits';
 
 export const MAX_XYZ_MEGABYTES = 5;
 export const MAX_XYZ_TEXT_LENGTH = MAX_XYZ_MEGABYTES * 1_000_000;
-export const MAX_XYZ_ERROR_COUNT = 20;
+const MAX_XYZ_ERROR_COUNT = 20;
 
 /** Largest absolute coordinate in Å. */
 export const MAX_COORDINATE = 10_000;
@@ -24,6 +24,9 @@ export type XyzError = { line: number } & (
   | { code: 'trailingText'; text: string }
   | { code: 'invalidCharge'; token: string }
   | { code: 'negativeElectronCount'; charge: number }
+  | { code: 'invalidSetting'; key: string; token: string; expected: string }
+  | { code: 'bohrUnits' }
+  | { code: 'ambiguousColumns' }
   | { code: 'unknownElement'; symbol: string }
   | { code: 'missingCoordinates' }
   | { code: 'invalidCoordinate'; token: string }
@@ -31,14 +34,24 @@ export type XyzError = { line: number } & (
   | { code: 'overlap'; otherLine: number; distance: number }
 );
 
-export interface XyzErrorDescription {
+/** Holds 1 to MAX_XYZ_ERROR_COUNT errors, in line order. */
+export interface Failure<Cause> {
+  ok: false;
+  errors: Cause[];
+}
+
+export function createFailure<const Cause>(errors: readonly Cause[]): Failure<Cause> {
+  return { ok: false, errors: errors.slice(0, MAX_XYZ_ERROR_COUNT) };
+}
+
+export interface ErrorDescription {
   /** The line and the cause, such as `Line 3: unknown element “Xe”`. */
   message: string;
   /** A sentence that says how to fix it. */
   hint: string;
 }
 
-export function describeXyzError(error: XyzError): XyzErrorDescription {
+export function describeXyzError(error: XyzError): ErrorDescription {
   const [cause, hint] = describeCause(error);
   return { message: `Line ${error.line}: ${cause}`, hint };
 }
@@ -88,6 +101,15 @@ function describeCause(error: XyzError): [cause: string, hint: string] {
         `charge +${error.charge} removes more electrons than these atoms have`,
         'Use a lower charge.',
       ];
+    case 'invalidSetting':
+      return [`unsupported ${error.key} ${quoteText(error.token)}`, `Use ${error.expected}.`];
+    case 'bohrUnits':
+      return ['the coordinates are in bohr', 'Give them in ångström: 1 bohr is 0.529177 Å.'];
+    case 'ambiguousColumns':
+      return [
+        'it is unclear which three numbers are x, y and z',
+        'Remove the extra column, so that each atom reads “Symbol x y z”.',
+      ];
     case 'unknownElement':
       return [
         `unknown element ${quoteText(error.symbol)}`,
@@ -121,6 +143,6 @@ function formatListedCount(atomCount: number): string {
   return atomCount > MAX_ATOM_COUNT ? `more than ${MAX_ATOM_COUNT}` : String(atomCount);
 }
 
-function quoteText(text: string): string {
+export function quoteText(text: string): string {
   return text.length > MAX_QUOTED_LENGTH ? `“${text.slice(0, MAX_QUOTED_LENGTH)}…”` : `“${text}”`;
 }

@@ -1,6 +1,8 @@
 import { formatHillFormula } from '../formula';
 import { computeExtent } from '../geometry';
 import type { Structure } from '../structure';
+import type { Setup } from '../system';
+import { formatSettings } from './settings';
 
 const DECIMAL_COUNT = 6;
 const SYMBOL_WIDTH = 2;
@@ -19,11 +21,21 @@ export function formatXyz(structure: Structure, options: XyzFormatOptions = {}):
   const { elements, positions } = structure;
   const { comment = formatHillFormula(elements), charge, extraVectors = [] } = options;
   const commentFields = charge === undefined ? [comment] : [comment, `charge=${charge}`];
-  const commentLine = commentFields.join(' ').replace(/\s+/g, ' ').trim();
+  const commentLine = commentFields
+    .join(' ')
+    .replace(/[\r\n]+/g, ' ')
+    .trim();
 
   const atomLines = elements.map(element => element.padEnd(SYMBOL_WIDTH));
   [positions, ...extraVectors].forEach(vectors => appendColumns(atomLines, vectors));
   return [elements.length, commentLine, ...atomLines, ''].join('\n');
+}
+
+/** Returns one frame whose comment holds every setting, as extended XYZ keys. */
+export function formatSetupXyz(setup: Setup): string {
+  const { structure, charge } = setup;
+  const comment = `${formatHillFormula(structure.elements)} charge=${charge} ${formatSettings(setup)}`;
+  return formatXyz(structure, { comment });
 }
 
 /** Appends the three components of each atom's vector to its line, right-aligned. */

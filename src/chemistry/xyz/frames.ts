@@ -3,13 +3,14 @@ import { MAX_ATOM_COUNT } from '../limits';
 /** White space other than a line break. */
 const SPACE = '[^\\S\\r\\n]';
 
-/** A whole number, alone or followed by `atoms` or a `#` remark. */
-const COUNT_LINE = new RegExp(`^${SPACE}*(\\d+)(${SPACE}+atoms?)?${SPACE}*(#.*)?$`, 'i');
+/** A whole number, alone or followed by `atoms`, a spreadsheet's empty cells or a `#` remark. */
+const COUNT_LINE = new RegExp(`^${SPACE}*"?(\\d+)(${SPACE}+atoms?)?[",;]*${SPACE}*(#.*)?$`, 'i');
 
 /** A count line and a comment line that more text follows. */
 const FRAME_HEADER = new RegExp(`${COUNT_LINE.source}(\\r\\n?|\\n).*[\\r\\n]`, 'gim');
 
-const NON_BLANK_LINE = /\S[^\r\n]*/g;
+/** A spreadsheet's empty row counts as blank. */
+const NON_BLANK_LINE = /[^\s,;][^\r\n]*/g;
 
 /** The two header lines, and enough atom lines to show that there are too many. */
 const MAX_FRAME_LINE_COUNT = 2 + MAX_ATOM_COUNT + 1;
@@ -56,7 +57,7 @@ export function countFrames(text: string): number {
 }
 
 /** Stops after `maxCount` lines, because splitting megabytes of text takes seconds on Hermes. */
-function readNonBlankLines(text: string, maxCount: number): NumberedLine[] {
+export function readNonBlankLines(text: string, maxCount: number): NumberedLine[] {
   const lines: NumberedLine[] = [];
   let line = 1;
   let previousEnd = 0;
@@ -72,7 +73,7 @@ function readNonBlankLines(text: string, maxCount: number): NumberedLine[] {
 }
 
 /** CRLF is one line break. */
-function countLineBreaks(text: string): number {
+export function countLineBreaks(text: string): number {
   let breakCount = 0;
   for (let index = 0; index < text.length; index++) {
     if (text[index] === '\n' || (text[index] === '\r' && text[index + 1] !== '\n')) {

@@ -1,4 +1,5 @@
 import { ELEMENT_SYMBOLS, ELEMENTS, type ElementSymbol } from '../elements';
+import { MAX_ATOM_COUNT } from '../limits';
 
 const DECIMAL_NUMBER = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
 
@@ -16,12 +17,36 @@ const ELEMENTS_BY_TOKEN = new Map<string, ElementSymbol>(
   ])
 );
 
-/** The element and x, y, z. */
-const ATOM_TOKEN_COUNT = 4;
+/** One or two letters with an optional serial number, whether or not the element is supported. */
+const SYMBOL_LIKE = /^[a-z]{1,2}(_?\d+)?$/i;
 
-/** Returns the first `maxCount` tokens. `\s` includes tabs, non-breaking spaces and the BOM. */
-export function splitTokens(line: string, maxCount: number): string[] {
-  return line.trim().split(/\s+/, maxCount);
+const INTEGER = /^[+\-\u2212]?\d+$/;
+
+/** `\s` includes tabs, non-breaking spaces and the BOM. `|` and `&` are from Markdown and LaTeX. */
+const SEPARATOR = /\s*(?:[;|&]|,(?=\s|$))\s*|\s+/;
+const CSV_START = /^,*[^\s,;|&]+,\S/;
+const QUOTED_DECIMAL_COMMA = /"([^",]*\d),(\d[^",]*)"/g;
+
+/** Enough for a line that holds more than MAX_ATOM_COUNT atoms. */
+const MAX_TOKEN_COUNT = 10 * MAX_ATOM_COUNT;
+
+/** A serial number, the element and x, y, z. */
+const MAX_INTEGER_CSV_FIELD_COUNT = 5;
+
+/** Splits a row of a table. An empty cell between two others is an empty token. */
+export function splitTokens(line: string): string[] {
+  const text = line.replace(QUOTED_DECIMAL_COMMA, '$1.$2').replace(/"/g, '').trim();
+  if (!CSV_START.test(text)) {
+    return trimEmptyTokens(text.split(SEPARATOR, MAX_TOKEN_COUNT));
+  }
+  const fields = trimEmptyTokens(text.split(',', MAX_TOKEN_COUNT).map(field => field.trim()));
+  // In `O,1,25,0,5,2`, separators cannot be distinguished from decimal commas.
+  return text.includes('.') || fields.length <= MAX_INTEGER_CSV_FIELD_COUNT ? fields : [text];
+}
+
+function trimEmptyTokens(tokens: string[]): string[] {
+  const isFilled = tokens.map(token => token !== '');
+  return tokens.slice(isFilled.indexOf(true), isFilled.lastIndexOf(true) + 1);
 }
 
 /** Accepts a Unicode minus, a decimal comma and a Fortran `D` exponent. Returns `null` otherwise. */
@@ -39,11 +64,19 @@ export function parseElement(token: string): ElementSymbol | null {
   return ELEMENTS_BY_TOKEN.get(symbol.toLowerCase()) ?? null;
 }
 
-/** Whether three numbers follow the first token, which need not be a supported element. */
-export function isAtomLine(line: string): boolean {
-  const tokens = splitTokens(line, ATOM_TOKEN_COUNT);
-  return (
-    tokens.length === ATOM_TOKEN_COUNT &&
-    tokens.slice(1).every(token => parseNumber(token) !== null)
-  );
+export function isSymbolLike(token: string): boolean {
+  return SYMBOL_LIKE.test(token);
+}
+
+export function isIntegerToken(token: string): boolean {
+  return INTEGER.test(token);
+}
+
+/** Returns the number of consecutive numeric tokens from `startIndex`. */
+export function countNumbers(tokens: readonly string[], startIndex: number): number {
+  let index = startIndex;
+  while (index < tokens.length && parseNumber(tokens[index]) !== null) {
+    index++;
+  }
+  return index - startIndex;
 }

@@ -22,6 +22,7 @@ it.each([
   ['an empty comment', `2\n\n${ATOM_LINES}`],
   ['a comment that is a number', `2\n7\n${ATOM_LINES}`],
   ['a comment that resembles an atom', `2\ncell 9 9 9\n${ATOM_LINES}`],
+  ['a comment that is a row of numbers', `2\n1 0.5 -460.1 300\n${ATOM_LINES}`],
   ['upper case', PLAIN.toUpperCase()],
   ['lower case', PLAIN.toLowerCase()],
   ['atomic numbers', '2\n\n1 0 0 0\n17 -1.25 0.5 0'],

@@ -29,6 +29,9 @@ it.each([
   ['Line 2: the comment line is missing', `3\n${HEADERLESS_XYZ}`],
   ['Line 1: count mismatch, says 4 atoms but lists 3', COUNT_MISMATCH_XYZ],
   ['Line 1: count mismatch, says 1 atom but lists 3', `1\n\n${HEADERLESS_XYZ}`],
+  ['Line 1: count mismatch, says 4 atoms but lists 3', `4\n${HEADERLESS_XYZ}`],
+  ['Line 1: count mismatch, says 2 atoms but lists 3', `2\n${HEADERLESS_XYZ}`],
+  ['Line 2: the coordinates are in bohr', WATER_XYZ.replace('water', 'water (bohr)')],
   ['Line 1: more than 300 atoms (301)', formatXyz(createStructure(createLatticeRows(301)))],
   ['Line 1: more than 300 atoms', 'H 0 0 0\n'.repeat(400)],
   [

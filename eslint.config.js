@@ -28,7 +28,7 @@ const FEATURE_DEPENDENCIES = {
   reactions: ['examples', 'viewer'],
   learn: ['examples', 'viewer'],
   examples: ['viewer'],
-  saved: ['viewer'],
+  saved: ['examples', 'setup', 'viewer'],
   timeline: ['viewer'],
   xyz: ['viewer'],
 };

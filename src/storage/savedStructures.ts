@@ -4,26 +4,11 @@ import { DEFAULT_SETUP_OPTIONS } from '@/src/chemistry/system';
 
 import { createStoredList } from './storedList';
 import type { StoredValue } from './storedValue';
+import { isBlankName, structureNameSchema } from './structureName';
 import { setupSettingsSchema } from './systemSchema';
 import type { RecordFields } from './versioning';
 
 export const SAVED_STRUCTURES_KEY = 'savedStructures';
-export const MAX_NAME_LENGTH = 40;
-
-/** Counts code points, so that an emoji is one character and not two. */
-export function countNameCharacters(name: string): number {
-  return Array.from(name.trim()).length;
-}
-
-/** Validates the name form too, so its messages are for the user. */
-export const structureNameSchema = z
-  .string()
-  .trim()
-  .min(1, 'Enter a name.')
-  .refine(
-    name => countNameCharacters(name) <= MAX_NAME_LENGTH,
-    `Use at most ${MAX_NAME_LENGTH} characters.`
-  );
 
 const savedStructureSchema = setupSettingsSchema.extend({
   id: z.string().min(1),
@@ -49,6 +34,8 @@ export function createSavedStructureList(): StoredValue<readonly SavedStructure[
   });
 }
 
+/** Version 1 has no set-up options, and allows a name of invisible characters. */
 function migrateFromVersion1(saved: RecordFields): RecordFields {
-  return { ...saved, ...DEFAULT_SETUP_OPTIONS };
+  const isUntitled = typeof saved.name === 'string' && isBlankName(saved.name);
+  return { ...saved, ...DEFAULT_SETUP_OPTIONS, name: isUntitled ? 'Untitled' : saved.name };
 }

@@ -8,9 +8,10 @@ export const MAX_VALUE_BYTES = 2 * 1024 * 1024 - 16 * 1024;
 /**
  * - `ok`: the stored value, or the fallback when nothing is stored.
  * - `corrupt`: whatever could be recovered, or the fallback.
+ * - `backupFailed`: as `corrupt`, but the storage rejected the backup, so writes stay blocked.
  * - `failed`: the fallback. The storage rejected the read.
  */
-export type ReadStatus = 'ok' | 'corrupt' | 'failed';
+export type ReadStatus = 'ok' | 'corrupt' | 'backupFailed' | 'failed';
 
 export interface ReadResult<T> {
   status: ReadStatus;
@@ -49,19 +50,12 @@ export function createStoredValue<T>(format: StorageFormat<T>): StoredValue<T> {
   let isWritable = false;
 
   async function readValue(): Promise<ReadResult<T>> {
-    try {
-      const text = await AsyncStorage.getItem(key);
-      if (text === null) {
-        isWritable = true;
-        return { status: 'ok', value: fallback };
-      }
-      const { value, isCorrupt } = await format.deserialize(text);
-      isWritable = !isCorrupt || (await writeText(getBackupKey(key), text));
-      return { status: isCorrupt ? 'corrupt' : 'ok', value };
-    } catch {
-      isWritable = false;
-      return { status: 'failed', value: fallback };
-    }
+    const result = await readAndBackUp(format).catch((): ReadResult<T> => ({
+      status: 'failed',
+      value: fallback,
+    }));
+    isWritable = result.status === 'ok' || result.status === 'corrupt';
+    return result;
   }
 
   async function writeValue(value: T): Promise<WriteStatus> {
@@ -83,6 +77,19 @@ export function createStoredValue<T>(format: StorageFormat<T>): StoredValue<T> {
     // A value computed before the first read has finished must not wait for it and then replace it.
     write: async value => (isWritable ? enqueueTask(() => writeValue(value)) : 'blocked'),
   };
+}
+
+async function readAndBackUp<T>(format: StorageFormat<T>): Promise<ReadResult<T>> {
+  const text = await AsyncStorage.getItem(format.key);
+  if (text === null) {
+    return { status: 'ok', value: format.fallback };
+  }
+  const { value, isCorrupt } = await format.deserialize(text);
+  if (!isCorrupt) {
+    return { status: 'ok', value };
+  }
+  const isBackedUp = await writeText(getBackupKey(format.key), text);
+  return { status: isBackedUp ? 'corrupt' : 'backupFailed', value };
 }
 
 /** Returns whether the write succeeded. */

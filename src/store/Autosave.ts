@@ -2,11 +2,16 @@ import type { StoredValue } from '@/src/storage/storedValue';
 
 import { showToast } from './toast';
 
+/** `read`: the stored value is unread, which blocks writes. `write`: the last write failed. */
+export type AutosaveFailure = 'read' | 'write';
+
 interface AutosaveOptions<T> {
   record: StoredValue<T>;
   getValue(): T;
   /** Receives the stored value, once, when a read succeeds. */
   onRestore(value: T): void;
+  /** Receives the cause after each failed attempt, and `null` after each successful write. */
+  onFailureChange?(failure: AutosaveFailure | null): void;
   readFailureMessage: string;
   writeFailureMessage: string;
 }
@@ -31,7 +36,9 @@ export class Autosave<T> {
     if (status !== 'ok') {
       this.reportFailure(this.options.readFailureMessage);
     }
-    if (status !== 'failed' && !this.hasRestored) {
+    if (status === 'failed') {
+      this.options.onFailureChange?.('read');
+    } else if (!this.hasRestored) {
       this.hasRestored = true;
       this.options.onRestore(value);
     }
@@ -44,7 +51,7 @@ export class Autosave<T> {
 
   /** Saves at once, in place of any scheduled save. */
   async saveValue(): Promise<void> {
-    const { record, getValue, writeFailureMessage } = this.options;
+    const { record, getValue, onFailureChange, writeFailureMessage } = this.options;
     this.cancelTimer();
     let status = await record.write(getValue());
     if (status === 'blocked') {
@@ -57,8 +64,10 @@ export class Autosave<T> {
     }
     if (status === 'ok') {
       this.reportedMessages.clear();
+      onFailureChange?.(null);
     } else {
       this.reportFailure(writeFailureMessage);
+      onFailureChange?.(this.hasRestored ? 'write' : 'read');
     }
   }
 

@@ -1,3 +1,5 @@
+import { create } from 'zustand';
+
 import { acceptEdit } from '@/src/chemistry/editing/result';
 import type { SystemState } from '@/src/chemistry/system';
 import { createLastSystemRecord } from '@/src/storage/lastSystem';
@@ -5,7 +7,7 @@ import { createPreferencesRecord } from '@/src/storage/preferences';
 import { DEFAULT_PREFERENCES, type Preferences } from '@/src/storage/preferencesSchema';
 
 import { applyEdit } from './applyEdit';
-import { Autosave } from './Autosave';
+import { Autosave, type AutosaveFailure } from './Autosave';
 import { setPreferences, usePreferencesStore } from './preferences';
 import {
   getSystem,
@@ -27,12 +29,26 @@ export interface Persistence {
   stop(): void;
 }
 
+interface AutosaveOutage {
+  failure: AutosaveFailure;
+  retrySave(): Promise<void>;
+}
+
+/** `outage` is set for as long as changes of the system do not reach the storage. */
+export const useAutosaveStore = create<{ outage: AutosaveOutage | null }>()(() => ({
+  outage: null,
+}));
+
 /** Restores the system and the preferences, and then saves each whenever it changes. */
 export function startPersistence(): Persistence {
-  const systemAutosave = new Autosave({
+  const systemAutosave: Autosave<SystemState> = new Autosave({
     record: createLastSystemRecord(),
     getValue: getSystem,
     onRestore: restoreSystem,
+    onFailureChange(failure) {
+      const outage = failure && { failure, retrySave: () => systemAutosave.saveValue() };
+      useAutosaveStore.setState({ outage });
+    },
     readFailureMessage: 'Your last structure could not be restored.',
     writeFailureMessage: 'Your structure could not be autosaved. It is still open here.',
   });

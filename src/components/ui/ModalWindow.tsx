@@ -1,12 +1,13 @@
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, use, useEffect, useRef, type ReactNode, type RefObject } from 'react';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-const IsInsideWindowContext = createContext(false);
+/** Holds the `onDismiss` of the modal that the enclosing window shows. */
+const DismissContext = createContext<RefObject<(() => void) | undefined> | null>(null);
 
 interface ModalWindowProps {
-  /** Called by Android's back button. */
-  onDismiss: () => void;
+  /** Called by Android's back button. An outer window leaves it to the modal on display. */
+  onDismiss?: () => void;
   children: ReactNode;
 }
 
@@ -15,7 +16,17 @@ interface ModalWindowProps {
  * so wrap modals that follow each other in one outer `ModalWindow`, which they then share.
  */
 export function ModalWindow({ onDismiss, children }: ModalWindowProps) {
-  if (use(IsInsideWindowContext)) {
+  const outerDismissRef = use(DismissContext);
+  const ownDismissRef = useRef(onDismiss);
+  const dismissRef = outerDismissRef ?? ownDismissRef;
+
+  useEffect(() => {
+    if (onDismiss) {
+      dismissRef.current = onDismiss;
+    }
+  }, [dismissRef, onDismiss]);
+
+  if (outerDismissRef) {
     return children;
   }
   return (
@@ -24,10 +35,10 @@ export function ModalWindow({ onDismiss, children }: ModalWindowProps) {
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={onDismiss}
+      onRequestClose={() => dismissRef.current?.()}
     >
       <GestureHandlerRootView>
-        <IsInsideWindowContext value>{children}</IsInsideWindowContext>
+        <DismissContext value={dismissRef}>{children}</DismissContext>
       </GestureHandlerRootView>
     </Modal>
   );

@@ -1,27 +1,45 @@
 import { create } from 'zustand';
 
-import type { SystemState } from '@/src/chemistry/system';
+import type { Setup } from '@/src/chemistry/system';
 import { createSavedStructureList, type SavedStructure } from '@/src/storage/savedStructures';
+import type { ReadStatus } from '@/src/storage/storedValue';
+import { isSameName } from '@/src/storage/structureName';
 import { createTaskQueue } from '@/src/storage/taskQueue';
 import { showToast } from '@/src/store/toast';
 
-import { createSavedStructure } from './savedSystem';
+import { createSavedStructure, encodeSetup } from './savedSetup';
 
 type SavedList = readonly SavedStructure[];
 
 interface SavedState {
-  status: 'loading' | 'ready' | 'unreadable';
+  /** A `readOnly` list was recovered from a corrupt value, which has no backup yet. */
+  status: 'loading' | 'ready' | 'readOnly' | 'unreadable';
   /** Newest first. */
   structures: SavedList;
   /** The last write failed, so `structures` is ahead of the storage. */
   hasUnwrittenChanges: boolean;
 }
 
-/** A refused update leaves the list unchanged; `message` is for the user. */
-export type UpdateResult = { ok: true } | { ok: false; message: string };
+/** A refusal leaves the list unchanged. */
+interface Refusal {
+  ok: false;
+  /** For the user. */
+  message: string;
+  /** The structure that already has the requested name. */
+  duplicate?: SavedStructure;
+}
+
+export type UpdateResult = { ok: true; isWritten: boolean } | Refusal;
+
+const STATUS_AFTER_READ: Record<ReadStatus, SavedState['status']> = {
+  ok: 'ready',
+  corrupt: 'ready',
+  backupFailed: 'readOnly',
+  failed: 'unreadable',
+};
 
 const REFUSAL_MESSAGES = {
-  blocked: 'Your saved structures couldn’t be read, so nothing was changed. Try again.',
+  blocked: 'Storage is unavailable, so nothing was changed. Try again.',
   invalid: 'This structure can’t be saved. Undo the last change and try again.',
   tooLarge: 'There is no room for more saved structures. Delete one first.',
 };
@@ -41,15 +59,26 @@ export function restoreSavedStructures(): Promise<void> {
   return enqueueTask(ensureListIsRead);
 }
 
-export function saveStructure(name: string, system: SystemState): Promise<UpdateResult> {
-  return updateList(list => [createSavedStructure(name, system), ...list]);
+export function saveStructure(name: string, setup: Setup): Promise<UpdateResult> {
+  return updateList(
+    list => refuseDuplicateName(name, list) ?? [createSavedStructure(name, setup), ...list]
+  );
+}
+
+/** Replaces the set-up, and keeps the name and the position in the list. */
+export function updateStructure(id: string, setup: Setup): Promise<UpdateResult> {
+  return updateList(list => changeRecord(list, id, encodeSetup(setup)));
 }
 
 export function renameStructure(id: string, name: string): Promise<UpdateResult> {
-  const updatedAt = new Date().toISOString();
-  return updateList(list =>
-    list.map(saved => (saved.id === id ? { ...saved, name, updatedAt } : saved))
-  );
+  return updateList(list => {
+    const others = list.filter(saved => saved.id !== id);
+    return refuseDuplicateName(name, others) ?? changeRecord(list, id, { name });
+  });
+}
+
+export function setStructureNote(id: string, note: string): Promise<UpdateResult> {
+  return updateList(list => changeRecord(list, id, { note }));
 }
 
 export function deleteStructure(id: string): Promise<UpdateResult> {
@@ -60,6 +89,17 @@ export function retryWrite(): Promise<UpdateResult> {
   return updateList(list => list);
 }
 
+function changeRecord(list: SavedList, id: string, changes: Partial<SavedStructure>): SavedList {
+  const updatedAt = new Date().toISOString();
+  return list.map(saved => (saved.id === id ? { ...saved, ...changes, updatedAt } : saved));
+}
+
+/** Returns `undefined` when no structure in `list` has `name`. */
+function refuseDuplicateName(name: string, list: SavedList): Refusal | undefined {
+  const duplicate = list.find(saved => isSameName(saved.name, name));
+  return duplicate && { ok: false, message: 'Another structure already has this name.', duplicate };
+}
+
 /** After one successful read, the list in memory is authoritative. */
 async function ensureListIsRead(): Promise<void> {
   if (useSavedStore.getState().status === 'ready') {
@@ -67,24 +107,24 @@ async function ensureListIsRead(): Promise<void> {
   }
   const { status, value } = await storedList.read();
   useSavedStore.setState({
-    status: status === 'failed' ? 'unreadable' : 'ready',
+    status: STATUS_AFTER_READ[status],
     structures: [...value].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt)),
   });
   if (status === 'failed') {
     showToast('Couldn’t read your saved structures', { tone: 'error' });
-  } else if (status === 'corrupt') {
+  } else if (status !== 'ok') {
     showToast('Some saved structures were damaged and couldn’t be read', { tone: 'error' });
   }
 }
 
-function updateList(computeList: (list: SavedList) => SavedList): Promise<UpdateResult> {
+function updateList(computeList: (list: SavedList) => SavedList | Refusal): Promise<UpdateResult> {
   return enqueueTask(async () => {
     await ensureListIsRead();
     const structures = computeList(useSavedStore.getState().structures);
-    const writeStatus = await storedList.write(structures);
-    if (writeStatus === 'blocked') {
-      useSavedStore.setState({ status: 'unreadable' });
+    if ('ok' in structures) {
+      return structures;
     }
+    const writeStatus = await storedList.write(structures);
     if (writeStatus !== 'ok' && writeStatus !== 'failed') {
       return { ok: false, message: REFUSAL_MESSAGES[writeStatus] };
     }
@@ -92,6 +132,6 @@ function updateList(computeList: (list: SavedList) => SavedList): Promise<Update
     if (writeStatus === 'failed') {
       showToast('Couldn’t write to this device’s storage', { tone: 'error' });
     }
-    return { ok: true };
+    return { ok: true, isWritten: writeStatus === 'ok' };
   });
 }

@@ -11,7 +11,7 @@ const LAST_SYSTEM_KEY = 'lastSystem';
 export async function seedLastSystem(page: Page, system: SystemState): Promise<void> {
   await page.addInitScript(
     ([key, value]) => localStorage.setItem(key, localStorage.getItem(key) ?? value),
-    [LAST_SYSTEM_KEY, JSON.stringify({ version: 1, ...system })]
+    [LAST_SYSTEM_KEY, JSON.stringify({ version: 2, ...system })]
   );
 }
 

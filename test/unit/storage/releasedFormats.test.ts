@@ -4,7 +4,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { restoreSavedStructures, useSavedStore } from '@/src/features/saved/savedStore';
-import { parseSavedSystem } from '@/src/features/saved/savedSystem';
+import { parseSavedSetup } from '@/src/features/saved/savedSetup';
 import { usePreferencesStore } from '@/src/store/preferences';
 import { getSystem } from '@/src/store/workspace';
 import lastSystem from '@/test/fixtures/storage/v1/lastSystem.json';
@@ -53,16 +53,25 @@ describe('a launch with the records of version 1', () => {
   });
 
   it('loads the atoms and settings of a saved structure', () => {
-    expect(parseSavedSystem(useSavedStore.getState().structures[0])).toMatchObject({
-      atoms: [
-        { element: 'O', x: 0.012346, y: -0.25, z: 0 },
-        { element: 'H', x: 0.976543, y: -0.25, z: 0.1 },
-      ],
+    expect(parseSavedSetup(useSavedStore.getState().structures[0])).toMatchObject({
+      structure: {
+        elements: ['O', 'H'],
+        positions: Float64Array.of(0.012346, -0.25, 0, 0.976543, -0.25, 0.1),
+      },
       charge: -1,
       boxEnabled: true,
       boxLength: 12.5,
       targetTemperature: 1200,
     });
+  });
+
+  it('restores the same state once it has been saved in the current version', async () => {
+    const state = [getSystem(), usePreferencesStore.getState()];
+    await app.persistence.flushSaves();
+
+    await app.relaunch();
+
+    expect([getSystem(), usePreferencesStore.getState()]).toEqual(state);
   });
 
   it('reports no damage', () => {

@@ -4,7 +4,12 @@ import { EMPTY_SYSTEM, type SystemState } from '@/src/chemistry/system';
 import { LAST_SYSTEM_KEY } from '@/src/storage/lastSystem';
 import { addAtom, deleteAtom } from '@/src/store/edits';
 import { undo } from '@/src/store/history';
-import { EDIT_SAVE_DELAY_MS, RUN_SAVE_DELAY_MS, startPersistence } from '@/src/store/persistence';
+import {
+  EDIT_SAVE_DELAY_MS,
+  RUN_SAVE_DELAY_MS,
+  startPersistence,
+  useAutosaveStore,
+} from '@/src/store/persistence';
 import { setPreferences, usePreferencesStore } from '@/src/store/preferences';
 import { pauseRun, startRun } from '@/src/store/run';
 import { dismissToast } from '@/src/store/toast';
@@ -35,7 +40,7 @@ beforeEach(async () => {
 afterEach(() => app.forceQuit());
 
 it('restores an edited system in the paused state', async () => {
-  const water = loadWater({ charge: 1, boxEnabled: true });
+  const water = loadWater({ charge: 1, boxEnabled: true, speed: 'fast', note: 'Heat it.' });
   await waitForAutosave();
 
   await app.relaunch();
@@ -140,6 +145,18 @@ describe('after a rejected read', () => {
     expect(getToastMessage()).toBe('Your last structure could not be restored.');
   });
 
+  it('reports an outage of autosave', () => {
+    expect(useAutosaveStore.getState().outage?.failure).toBe('read');
+  });
+
+  it('restores the stored system on a retry', async () => {
+    storageFaults.rejectsReads = false;
+
+    await useAutosaveStore.getState().outage?.retrySave();
+
+    expect(getSystem()).toEqual(storedSystem);
+  });
+
   it('does not overwrite the unread system', async () => {
     addAtom('C', AT_ORIGIN);
     await waitForAutosave();
@@ -181,6 +198,21 @@ describe('a rejected write', () => {
     await waitForAutosave();
 
     expect(getToastMessage()).toBeUndefined();
+  });
+
+  it('stays an outage when a retry fails', async () => {
+    await useAutosaveStore.getState().outage?.retrySave();
+
+    expect(useAutosaveStore.getState().outage?.failure).toBe('write');
+  });
+
+  it('stops being an outage once a later edit is written', async () => {
+    storageFaults.rejectsWrites = false;
+
+    deleteAtom(0);
+    await waitForAutosave();
+
+    expect(useAutosaveStore.getState().outage).toBeNull();
   });
 
   it('is retried on a flush', async () => {

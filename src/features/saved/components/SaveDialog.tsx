@@ -1,22 +1,62 @@
-import { formatFormula } from '@/src/chemistry/formula';
-import { formatAtomCount } from '@/src/chemistry/labels';
+import { useState } from 'react';
+
+import { extractSetup } from '@/src/chemistry/system';
+import { ConfirmDialog } from '@/src/components/ui/ConfirmDialog';
+import { SetupDialog } from '@/src/features/setup/components/SetupDialog';
+import { describeSetup } from '@/src/features/setup/labels';
+import type { SavedStructure } from '@/src/storage/savedStructures';
+import { showToast } from '@/src/store/toast';
 import { useWorkspaceStore } from '@/src/store/workspace';
 
-import { formatSettings } from '../labels';
-import { saveStructure } from '../savedStore';
-import { NameDialog } from './NameDialog';
+import { saveWorkspace, updateFromWorkspace } from '../saveWorkspace';
 
+interface UpdateOffer {
+  saved: SavedStructure;
+  note: string;
+}
+
+/** Saves the Workspace's set-up. When the name is taken, it offers to update that structure. */
 export function SaveDialog({ onClose }: { onClose: () => void }) {
   const system = useWorkspaceStore(state => state.system);
-  const formula = formatFormula(system.atoms.map(atom => atom.element));
+  const [offer, setOffer] = useState<UpdateOffer | null>(null);
+
+  async function handleSave({ name, note }: { name: string; note: string }) {
+    const result = await saveWorkspace(name, note);
+    if (!result.ok && result.duplicate) {
+      setOffer({ saved: result.duplicate, note });
+    }
+    return result;
+  }
+
+  async function handleUpdate({ saved, note }: UpdateOffer) {
+    const result = await updateFromWorkspace(saved, note);
+    if (result.ok) {
+      onClose();
+    } else {
+      showToast(result.message, { tone: 'error' });
+    }
+  }
 
   return (
-    <NameDialog
+    <SetupDialog
       title="Save structure"
-      message={`${formula} · ${formatAtomCount(system.atoms.length)}\n${formatSettings(system)}`}
+      message={describeSetup(extractSetup(system))}
       confirmLabel="Save"
-      onSubmit={name => saveStructure(name, system)}
+      initialValues={{ name: '', note: system.note }}
+      onSubmit={handleSave}
       onClose={onClose}
+      confirmation={
+        offer && (
+          <ConfirmDialog
+            isOpen
+            title={`Update “${offer.saved.name}”?`}
+            message="A saved structure already has this name. Updating replaces its atoms, settings and note."
+            confirmLabel="Update"
+            onConfirm={() => handleUpdate(offer)}
+            onCancel={() => setOffer(null)}
+          />
+        )
+      }
     />
   );
 }

@@ -11,16 +11,21 @@ import { TILE_SIZE } from '@/src/components/ui/Tile';
 import { readAtomCount, type SavedStructure } from '@/src/storage/savedStructures';
 
 import { formatSavedDate } from '../labels';
-import { loadSavedStructure } from '../loadSavedStructure';
 import { SavedTile } from './SavedTile';
 
 interface SavedCardProps {
   saved: SavedStructure;
   now: Date;
+  onLoad: (saved: SavedStructure) => void;
   onOpenMenu: (saved: SavedStructure) => void;
 }
 
-export const SavedCard = memo(function SavedCard({ saved, now, onOpenMenu }: SavedCardProps) {
+export const SavedCard = memo(function SavedCard({
+  saved,
+  now,
+  onLoad,
+  onOpenMenu,
+}: SavedCardProps) {
   const atomCount = formatAtomCount(readAtomCount(saved.xyz));
   const date = formatSavedDate(saved.createdAt, now);
 
@@ -29,7 +34,7 @@ export const SavedCard = memo(function SavedCard({ saved, now, onOpenMenu }: Sav
       <SpringPressable
         accessibilityLabel={`Load ${saved.name}, ${atomCount}, ${date}`}
         pressedScale={CARD_PRESSED_SCALE}
-        onPress={() => loadSavedStructure(saved)}
+        onPress={() => onLoad(saved)}
         style={styles.summary}
       >
         <SavedTile saved={saved} size={TILE_SIZE} />
@@ -38,6 +43,11 @@ export const SavedCard = memo(function SavedCard({ saved, now, onOpenMenu }: Sav
           <Text variant="label" color="textMuted">
             {atomCount} · {date}
           </Text>
+          {saved.note !== '' && (
+            <Text variant="label" color="textMuted" numberOfLines={1}>
+              {saved.note}
+            </Text>
+          )}
         </View>
       </SpringPressable>
       <IconButton

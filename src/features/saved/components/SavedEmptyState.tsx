@@ -12,7 +12,7 @@ export function SavedEmptyState({ onSave }: { onSave: () => void }) {
     <ScrollingEmptyState
       icon="bookmark"
       title="No saved structures yet."
-      message="Keep a set-up here with its charge, box and temperature, ready for your next lesson."
+      message="Keep a set-up here with its settings and a note, ready for your next lesson."
       action={
         hasAtoms
           ? { label: 'Save your structure', icon: 'plus', onPress: onSave }

@@ -15,10 +15,11 @@ const MIN_SEARCHABLE_COUNT = 8;
 
 interface SavedListProps {
   structures: readonly SavedStructure[];
+  onLoad: (saved: SavedStructure) => void;
   onOpenMenu: (saved: SavedStructure) => void;
 }
 
-export function SavedList({ structures, onOpenMenu }: SavedListProps) {
+export function SavedList({ structures, onLoad, onOpenMenu }: SavedListProps) {
   const [query, setQuery] = useState('');
   const now = useFocusDate();
   const searchText = query.trim().toLowerCase();
@@ -28,7 +29,9 @@ export function SavedList({ structures, onOpenMenu }: SavedListProps) {
   return (
     <CardList
       items={matches}
-      renderCard={saved => <SavedCard saved={saved} now={now} onOpenMenu={onOpenMenu} />}
+      renderCard={saved => (
+        <SavedCard saved={saved} now={now} onLoad={onLoad} onOpenMenu={onOpenMenu} />
+      )}
       header={
         isSearchable ? (
           <SearchField

@@ -1,24 +1,17 @@
-import { format } from 'date-fns/format';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useMemo, useState } from 'react';
 
-import { SPACING } from '@/constants/Layout';
-import { formatAtomCount } from '@/src/chemistry/labels';
 import { BottomSheet } from '@/src/components/ui/BottomSheet';
-import { ConfirmDialog } from '@/src/components/ui/ConfirmDialog';
 import { ListRow } from '@/src/components/ui/ListRow';
 import { ModalWindow } from '@/src/components/ui/ModalWindow';
-import { Text } from '@/src/components/ui/Text';
-import { readAtomCount, type SavedStructure } from '@/src/storage/savedStructures';
-import { showToast } from '@/src/store/toast';
+import { ShareSetupDialog } from '@/src/features/setup/components/ShareSetupDialog';
+import type { SavedStructure } from '@/src/storage/savedStructures';
+import { useWorkspaceStore } from '@/src/store/workspace';
 
-import { formatSettings } from '../labels';
-import { loadSavedStructure } from '../loadSavedStructure';
-import { deleteStructure, renameStructure } from '../savedStore';
-import { NameDialog } from './NameDialog';
-import { SavedTile } from './SavedTile';
-
-const PREVIEW_SIZE = 72;
+import { useSavedLoader } from '../hooks/useSavedLoader';
+import { parseSavedSetup } from '../savedSetup';
+import { setStructureNote } from '../savedStore';
+import { SavedDetails } from './SavedDetails';
+import { SavedDialog, type SavedAction } from './SavedDialog';
 
 interface SavedMenuProps {
   saved: SavedStructure;
@@ -28,74 +21,54 @@ interface SavedMenuProps {
 /** The sheet of actions for one saved structure, and the dialogs that they lead to. */
 export function SavedMenu(props: SavedMenuProps) {
   return (
-    <ModalWindow onDismiss={props.onClose}>
+    <ModalWindow>
       <MenuContent {...props} />
     </ModalWindow>
   );
 }
 
 function MenuContent({ saved, onClose }: SavedMenuProps) {
-  const [dialog, setDialog] = useState<'rename' | 'delete' | null>(null);
+  const [action, setAction] = useState<SavedAction | 'share' | null>(null);
+  const { requestLoad, replaceDialog } = useSavedLoader();
+  const hasWorkspaceAtoms = useWorkspaceStore(state => state.system.atoms.length > 0);
+  const setup = useMemo(() => parseSavedSetup(saved), [saved]);
 
-  function handleLoad() {
-    onClose();
-    loadSavedStructure(saved);
+  if (replaceDialog) {
+    return replaceDialog;
   }
-
-  async function handleDelete() {
-    onClose();
-    const result = await deleteStructure(saved.id);
-    if (!result.ok) {
-      showToast(result.message, { tone: 'error' });
-    }
-  }
-
-  if (dialog === 'rename') {
+  if (action === 'share') {
     return (
-      <NameDialog
-        title="Rename structure"
-        confirmLabel="Rename"
-        initialName={saved.name}
-        onSubmit={name => renameStructure(saved.id, name)}
-        onClose={onClose}
-      />
+      setup && (
+        <ShareSetupDialog
+          setup={setup}
+          onNoteChange={note => setStructureNote(saved.id, note)}
+          onClose={onClose}
+        />
+      )
     );
   }
-  if (dialog === 'delete') {
-    return (
-      <ConfirmDialog
-        isOpen
-        isDestructive
-        title={`Delete “${saved.name}”?`}
-        message="This can’t be undone. The Workspace keeps its atoms."
-        confirmLabel="Delete"
-        onConfirm={handleDelete}
-        onCancel={onClose}
-      />
-    );
+  if (action !== null) {
+    return <SavedDialog action={action} saved={saved} onClose={onClose} />;
   }
   return (
     <BottomSheet isOpen title={saved.name} onClose={onClose}>
-      <View style={styles.details}>
-        <SavedTile saved={saved} size={PREVIEW_SIZE} />
-        <View style={styles.texts}>
-          <Text font="bold">{formatAtomCount(readAtomCount(saved.xyz))}</Text>
-          <Text variant="label" color="textMuted">
-            {formatSettings(saved)}
-          </Text>
-          <Text variant="label" color="textMuted">
-            Saved {format(saved.createdAt, 'd MMM yyyy, HH:mm')}
-          </Text>
-        </View>
-      </View>
-      <ListRow title="Load" icon="hexagon" onPress={handleLoad} />
-      <ListRow title="Rename" icon="edit-2" onPress={() => setDialog('rename')} />
-      <ListRow title="Delete" icon="trash-2" isDestructive onPress={() => setDialog('delete')} />
+      <SavedDetails saved={saved} />
+      <ListRow title="Load" icon="hexagon" onPress={() => requestLoad(saved, onClose)} />
+      {setup && <ListRow title="Share" icon="share" onPress={() => setAction('share')} />}
+      {hasWorkspaceAtoms && (
+        <ListRow
+          title="Update from Workspace"
+          icon="refresh-cw"
+          onPress={() => setAction('update')}
+        />
+      )}
+      <ListRow
+        title={saved.note === '' ? 'Add a note' : 'Edit note'}
+        icon="message-square"
+        onPress={() => setAction('editNote')}
+      />
+      <ListRow title="Rename" icon="edit-2" onPress={() => setAction('rename')} />
+      <ListRow title="Delete" icon="trash-2" isDestructive onPress={() => setAction('delete')} />
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  details: { flexDirection: 'row', alignItems: 'center', gap: 14, marginBottom: SPACING.sm },
-  texts: { flex: 1, gap: SPACING.xxs },
-});

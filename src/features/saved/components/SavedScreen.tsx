@@ -8,9 +8,11 @@ import type { SavedStructure } from '@/src/storage/savedStructures';
 import { showToast } from '@/src/store/toast';
 import { getSystem } from '@/src/store/workspace';
 
+import { useSavedLoader } from '../hooks/useSavedLoader';
 import { restoreSavedStructures, useSavedStore } from '../savedStore';
 import { SaveDialog } from './SaveDialog';
 import { SavedEmptyState } from './SavedEmptyState';
+import { SavedErrorState } from './SavedErrorState';
 import { SavedList } from './SavedList';
 import { SavedListSkeleton } from './SavedListSkeleton';
 import { SavedMenu } from './SavedMenu';
@@ -18,7 +20,8 @@ import { StorageNotice } from './StorageNotice';
 
 export function SavedScreen() {
   const structures = useSavedStore(state => state.structures);
-  const isLoading = useSavedStore(state => state.status === 'loading');
+  const status = useSavedStore(state => state.status);
+  const { requestLoad, replaceDialog } = useSavedLoader();
   const [isSaveDialogOpen, setIsSaveDialogOpen] = useState(false);
   const [menuTarget, setMenuTarget] = useState<SavedStructure | null>(null);
 
@@ -51,14 +54,21 @@ export function SavedScreen() {
       <FixedTextArea>
         <StorageNotice />
       </FixedTextArea>
-      {isLoading && <SavedListSkeleton />}
-      {!isLoading && structures.length === 0 && <SavedEmptyState onSave={openSaveDialog} />}
+      {status === 'loading' && <SavedListSkeleton />}
+      {status === 'unreadable' && <SavedErrorState />}
+      {status === 'ready' && structures.length === 0 && <SavedEmptyState onSave={openSaveDialog} />}
       {structures.length > 0 && (
         // A new first item remounts the list, so a save is in view whatever was scrolled or searched.
-        <SavedList key={structures[0].id} structures={structures} onOpenMenu={setMenuTarget} />
+        <SavedList
+          key={structures[0].id}
+          structures={structures}
+          onLoad={requestLoad}
+          onOpenMenu={setMenuTarget}
+        />
       )}
       {isSaveDialogOpen && <SaveDialog onClose={() => setIsSaveDialogOpen(false)} />}
       {menuTarget && <SavedMenu saved={menuTarget} onClose={() => setMenuTarget(null)} />}
+      {replaceDialog}
     </View>
   );
 }

@@ -6,7 +6,7 @@ import { Tile } from '@/src/components/ui/Tile';
 import { StructureThumbnail } from '@/src/features/viewer/components/StructureThumbnail';
 import type { SavedStructure } from '@/src/storage/savedStructures';
 
-import { parseSavedXyz } from '../savedSystem';
+import { parseSavedXyz } from '../savedSetup';
 
 const GRADIENT_NAMES = Object.keys(TILE_GRADIENTS) as TileGradientName[];
 

@@ -13,12 +13,12 @@ export function StorageNotice() {
     marginRight: padding.paddingRight + CELL_PADDING,
   };
 
-  if (status === 'unreadable') {
+  if (status === 'readOnly') {
     return (
       <Notice
         tone="error"
-        title="Storage is unavailable"
-        message="Anything that you saved earlier is still on this device."
+        title="Nothing can be saved right now"
+        message="Free some space on this device, then retry."
         actions={[{ label: 'Retry', icon: 'refresh-cw', onPress: restoreSavedStructures }]}
         style={margins}
       />

@@ -20,16 +20,16 @@ function omitIds(system: SystemState): SystemState {
   return { ...system, atoms: system.atoms.map(atom => ({ ...atom, id: '' })) };
 }
 
-/** `perform` must have the effect that the pure rule `predict` has on the displayed system. */
+/** `runAction` must have the effect that the pure rule `computeExpected` has on the displayed system. */
 function defineEdit(
   description: string,
-  predict: (system: SystemState) => editing.EditResult,
-  perform: () => void,
+  computeExpected: (system: SystemState) => editing.EditResult,
+  runAction: () => void,
   check?: (model: Readonly<Model>) => boolean
 ): Command {
   function executeEdit(model: Model): void {
-    const expected = predict(model.system);
-    perform();
+    const expected = computeExpected(model.system);
+    runAction();
     if (expected.ok) {
       expect(omitIds(getSystem())).toEqual(omitIds(expected.system));
       recordChange(model);
@@ -39,18 +39,18 @@ function defineEdit(
   return defineCommand(description, executeEdit, check);
 }
 
-/** During dynamics a drag takes effect in later frames. Otherwise it gives `predict`'s result. */
+/** During dynamics a drag takes effect in later frames. Otherwise it gives `computeExpected`'s result. */
 function defineDrag(
   description: string,
-  predict: (system: SystemState) => SystemState,
-  perform: () => void
+  computeExpected: (system: SystemState) => SystemState,
+  runAction: () => void
 ): Command {
   function executeDrag(model: Model): void {
     recordChange(model);
     if (getRunState().status !== 'running') {
-      model.system = predict(model.system);
+      model.system = computeExpected(model.system);
     }
-    perform();
+    runAction();
   }
   return defineCommand(description, executeDrag, hasAtoms);
 }

@@ -18,12 +18,15 @@ function zeroVelocities(system: SystemState): SystemState {
   return { ...system, atoms: system.atoms.map(atom => ({ ...atom, vx: 0, vy: 0, vz: 0 })) };
 }
 
-function defineStart(start: () => void, predict = (system: SystemState) => system): Command {
+function defineStart(
+  start: () => void,
+  computeExpected = (system: SystemState) => system
+): Command {
   return defineCommand(start.name, (model, app) => {
     const isAvailable = app.engine.client.statusStore.getState().state !== 'unavailable';
     if (hasAtoms(model) && isAvailable && !isSimulating(getRunState().status)) {
       recordChange(model);
-      model.system = predict(model.system);
+      model.system = computeExpected(model.system);
     }
     start();
   });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { extractStructure, type SystemState } from '@/src/chemistry/system';
+import { extractSetup, type Setup } from '@/src/chemistry/system';
 import { formatXyz } from '@/src/chemistry/xyz';
 import {
   deleteStructure,
@@ -8,11 +8,12 @@ import {
   restoreSavedStructures,
   retryWrite,
   saveStructure,
+  updateStructure,
   useSavedStore,
   type UpdateResult,
 } from '@/src/features/saved/savedStore';
-import { parseSavedSystem } from '@/src/features/saved/savedSystem';
-import { loadSystem } from '@/src/store/history';
+import { parseSavedSetup } from '@/src/features/saved/savedSetup';
+import { loadSetup } from '@/src/store/history';
 import { pauseRun } from '@/src/store/run';
 import { getSystem } from '@/src/store/workspace';
 import { storageFaults } from '@/test/support/faultyStorage';
@@ -27,8 +28,8 @@ import {
 } from './model';
 
 /** Returns what a save keeps: the settings, the elements and the positions to 6 decimals. */
-function extractSavedParts({ atoms, ...settings }: SystemState) {
-  return { ...settings, xyz: formatXyz(extractStructure(atoms)) };
+function extractSavedParts({ structure, ...settings }: Setup) {
+  return { ...settings, xyz: formatXyz(structure) };
 }
 
 /** Opens the Saved tab. Unless its read is rejected, it must list exactly the model's systems. */
@@ -40,11 +41,11 @@ export async function assertSavedSystems(model: Model): Promise<void> {
     return;
   }
   const actual = structures.map(saved => {
-    const system = parseSavedSystem(saved);
-    return [saved.name, system && extractSavedParts(system)];
+    const setup = parseSavedSetup(saved);
+    return [saved.name, setup && extractSavedParts(setup)];
   });
   expect(actual).toEqual(
-    model.savedSystems.map(({ name, system }) => [name, extractSavedParts(system)])
+    model.savedSystems.map(({ name, system }) => [name, extractSavedParts(extractSetup(system))])
   );
 }
 
@@ -68,7 +69,7 @@ async function applyUpdate(
 function saveCurrentSystem(model: Model): Promise<void> {
   pauseRun();
   const saved = { name: `Structure ${model.executedCommandCount}`, system: getSystem() };
-  return applyUpdate(model, saveStructure(saved.name, saved.system), [
+  return applyUpdate(model, saveStructure(saved.name, extractSetup(saved.system)), [
     saved,
     ...model.savedSystems,
   ]);
@@ -84,19 +85,31 @@ function renameSavedSystem(model: Model, index: number): Promise<void> {
   );
 }
 
+async function updateSavedSystem(model: Model, index: number): Promise<void> {
+  if (hasAtoms(model)) {
+    const { id, name } = useSavedStore.getState().structures[index];
+    await applyUpdate(
+      model,
+      updateStructure(id, extractSetup(getSystem())),
+      model.savedSystems.with(index, { name, system: getSystem() })
+    );
+  }
+}
+
 function deleteSavedSystem(model: Model, index: number): Promise<void> {
   const { id } = useSavedStore.getState().structures[index];
   return applyUpdate(model, deleteStructure(id), model.savedSystems.toSpliced(index, 1));
 }
 
 function loadSavedSystem(model: Model, index: number): void {
-  const system = parseSavedSystem(useSavedStore.getState().structures[index]);
-  if (system === null) {
+  const setup = parseSavedSetup(useSavedStore.getState().structures[index]);
+  if (setup === null) {
     throw new Error(`the saved structure at index ${index} must be loadable`);
   }
   recordChange(model);
-  model.system = system;
-  loadSystem(system, 'Load');
+  loadSetup(setup, 'Load');
+  model.system = getSystem();
+  expect(extractSetup(model.system)).toEqual(setup);
 }
 
 /** Generates commands that open the Saved tab and act on one of its rows, if it has any. */
@@ -117,7 +130,9 @@ function generateRowCommands(
 export const SAVED_COMMANDS: fc.Arbitrary<Command>[] = [
   fc.constant(defineCommand('saveCurrentSystem', saveCurrentSystem, hasAtoms)),
   fc.oneof(
-    ...[renameSavedSystem, deleteSavedSystem, loadSavedSystem].map(generateRowCommands),
+    ...[renameSavedSystem, updateSavedSystem, deleteSavedSystem, loadSavedSystem].map(
+      generateRowCommands
+    ),
     fc.constant(
       defineCommand('retryWrite', model => applyUpdate(model, retryWrite(), model.savedSystems))
     )

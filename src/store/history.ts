@@ -10,11 +10,13 @@ import {
 
 import { pauseRun } from './activeRun';
 import { applyEdit } from './applyEdit';
+import { showNote } from './note';
 import { captureSnapshot, getNewestEntry, useWorkspaceStore, type HistoryEntry } from './workspace';
 
 /** Replaces the atoms and every setting as one undoable step, and fits the camera. */
 export function loadSetup(setup: Setup, label: string): void {
   loadSystem(createSystem(setup.structure, setup), label);
+  showNote();
 }
 
 /** Like `loadSetup`, for atoms that already have ids and velocities. */

@@ -1,12 +1,26 @@
 import type { Page } from '@playwright/test';
 
 import { MIN_TOUCH_SIZE } from '@/constants/Layout';
-import { createStructure } from '@/src/chemistry/structure';
-import { createSystem } from '@/src/chemistry/system';
+import { buildSystem } from '@/test/support/chemistry';
 import { expect, test } from '@/test/support/e2e/fixtures';
-import { openWorkspace, tapButton } from '@/test/support/e2e/workspace';
+import { computeCentroid, readViewCoverage } from '@/test/support/e2e/pixels';
+import { setSafeAreaInsets } from '@/test/support/e2e/safeArea';
+import { offsetPoint } from '@/test/support/e2e/touch';
+import { openWorkspace, selectOption, tapButton } from '@/test/support/e2e/workspace';
 
-const CARBON_ATOM = createSystem(createStructure([['C', 0, 0, 0]]));
+/** In pt. */
+const MIN_UNCOVERED_SIZE = 160;
+
+/** Its charge shows both charge notices, and Add H leaves it unchanged. */
+const CHAIN_ANION = buildSystem(
+  [
+    ['Cl', -3, 0, 0],
+    ['S', -1, 0, 0],
+    ['S', 1, 0, 0],
+    ['Cl', 3, 0, 0],
+  ],
+  { charge: -3 }
+);
 
 /** Returns the labels of the controls that are narrower or lower than MIN_TOUCH_SIZE. */
 function listSmallControls(page: Page): Promise<(string | null)[]> {
@@ -22,9 +36,74 @@ function listSmallControls(page: Page): Promise<(string | null)[]> {
     );
 }
 
+/** Returns the molecule's ends, and the side of the largest uncovered square centred on it. */
+async function measureMolecule(page: Page) {
+  const { outlinePixels, coveredPixels } = await readViewCoverage(
+    page.getByTestId('molecule-view')
+  );
+  const sortedPixels = outlinePixels.sort((a, b) => a.x - b.x);
+  const leftEnd = sortedPixels[0];
+  const rightEnd = sortedPixels[sortedPixels.length - 1];
+  const center = { x: (leftEnd.x + rightEnd.x) / 2, y: computeCentroid(outlinePixels).y };
+  const clearance = coveredPixels
+    .map(({ x, y }) => Math.max(Math.abs(x - center.x), Math.abs(y - center.y)))
+    .reduce((min, distance) => Math.min(min, distance));
+  return { leftEnd, rightEnd, width: rightEnd.x - leftEnd.x, uncoveredSize: 2 * clearance };
+}
+
+test.describe('the Workspace on a small phone with system bars', () => {
+  test.use({
+    viewport: { width: 360, height: 640 },
+    deviceScaleFactor: 1,
+    contextOptions: { reducedMotion: 'reduce' },
+    expectedConsoleMessage: /Reduced motion setting is enabled/,
+  });
+  test.beforeEach(async ({ page }) => {
+    await setSafeAreaInsets(page, { top: 24, bottom: 48 });
+    await openWorkspace(page, CHAIN_ANION);
+  });
+
+  test('the header and the tabs clear the system bars', async ({ page }) => {
+    const headerButton = (await page.getByRole('button', { name: 'XYZ' }).boundingBox())!;
+    const tab = (await page.getByRole('tab', { name: 'Workspace' }).boundingBox())!;
+
+    expect(headerButton.y).toBeGreaterThanOrEqual(24);
+    expect(tab.y + tab.height).toBeLessThanOrEqual(640 - 48);
+  });
+
+  test('the molecule keeps 160 pt uncovered with every overlay on', async ({ page, touch }) => {
+    await tapButton(page, 'Box and charge');
+    await tapButton(page, 'View options');
+    await selectOption(page, 'Charge');
+    await tapButton(page, 'Close');
+    await selectOption(page, 'Rotate view');
+    const { leftEnd, rightEnd } = await measureMolecule(page);
+    await touch.tap(offsetPoint(leftEnd, 8, 0));
+    await touch.tap(offsetPoint(rightEnd, -8, 0));
+    await expect(page.getByTestId('measurement')).toHaveText('Cl–Cl 6.00 Å');
+    await selectOption(page, 'Move');
+    await tapButton(page, 'Add H');
+    await expect(page.getByTestId('toast')).toBeVisible();
+
+    const { width, uncoveredSize } = await measureMolecule(page);
+
+    expect(uncoveredSize).toBeGreaterThanOrEqual(Math.max(width, MIN_UNCOVERED_SIZE));
+    expect(width).toBeGreaterThanOrEqual(MIN_UNCOVERED_SIZE);
+  });
+
+  test('a nonzero charge shows while Box and Charge are collapsed', async ({ page }) => {
+    await tapButton(page, 'Clear');
+
+    await expect(page.getByLabel('Charge −3')).toBeInViewport();
+  });
+});
+
 test.describe('the Workspace on a small phone in landscape', () => {
   test.use({ viewport: { width: 640, height: 360 } });
-  test.beforeEach(({ page }) => openWorkspace(page, CARBON_ATOM));
+  test.beforeEach(async ({ page }) => {
+    await setSafeAreaInsets(page, { top: 24, right: 48 });
+    await openWorkspace(page, CHAIN_ANION);
+  });
 
   test('every control has the minimum touch size', async ({ page }) => {
     await tapButton(page, 'View options');

@@ -10,9 +10,12 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
-type NoticeTone = 'info' | 'success' | 'warning' | 'error';
+export type NoticeTone = 'info' | 'success' | 'warning' | 'error';
 
-const TONES: Record<NoticeTone, { icon: IconName; color: ColorName; fill: ColorName }> = {
+export const NOTICE_TONES: Record<
+  NoticeTone,
+  { icon: IconName; color: ColorName; fill: ColorName }
+> = {
   info: { icon: 'info', color: 'accentText', fill: 'accentTint' },
   success: { icon: 'check-circle', color: 'successText', fill: 'successTint' },
   warning: { icon: 'alert-triangle', color: 'warningText', fill: 'warningTint' },
@@ -37,7 +40,7 @@ export function Notice({
   style,
 }: NoticeProps) {
   const { colors } = useTheme();
-  const { icon, color, fill } = TONES[tone];
+  const { icon, color, fill } = NOTICE_TONES[tone];
   useAnnouncement(message === undefined ? title : `${title}. ${message}`);
 
   return (

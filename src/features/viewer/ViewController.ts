@@ -86,8 +86,9 @@ export class ViewController implements CameraHandle {
   }
 
   setOptions(options: DisplayOptions): void {
+    const { topInset, rightInset, bottomInset, leftInset } = options;
     this.options = options;
-    this.camera.setTarget({ topInset: options.topInset, bottomInset: options.bottomInset });
+    this.camera.setTarget({ topInset, rightInset, bottomInset, leftInset });
     this.requestFrames();
   }
 

@@ -1,4 +1,6 @@
-import type { DisplayOptions } from './types';
+import type { DisplayOptions, ViewInsets } from './types';
+
+export const ZERO_INSETS: ViewInsets = { topInset: 0, rightInset: 0, bottomInset: 0, leftInset: 0 };
 
 export const DEFAULT_DISPLAY_OPTIONS: DisplayOptions = {
   atomScale: 1,
@@ -7,6 +9,11 @@ export const DEFAULT_DISPLAY_OPTIONS: DisplayOptions = {
   colorMode: 'element',
   ringedAtoms: [],
   markedBonds: [],
-  topInset: 0,
-  bottomInset: 0,
+  ...ZERO_INSETS,
 };
+
+/** Gives each missing or undefined option its default. */
+export function resolveDisplayOptions(options: Partial<DisplayOptions>): DisplayOptions {
+  const definedEntries = Object.entries(options).filter(([, value]) => value !== undefined);
+  return { ...DEFAULT_DISPLAY_OPTIONS, ...Object.fromEntries(definedEntries) };
+}

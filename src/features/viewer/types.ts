@@ -12,7 +12,15 @@ export interface ScreenPoint {
 
 export type AtomPair = readonly [number, number];
 
-export interface DisplayOptions {
+/** What controls cover at each edge, in points. The camera eases to frame the remainder. */
+export interface ViewInsets {
+  topInset: number;
+  rightInset: number;
+  bottomInset: number;
+  leftInset: number;
+}
+
+export interface DisplayOptions extends ViewInsets {
   /** Multiplies every atom's radius. Default 1; 0.6 to 3 (space filling) look right. */
   atomScale: number;
   /** Draws the element symbol on each atom. Default `false`. */
@@ -25,10 +33,6 @@ export interface DisplayOptions {
   ringedAtoms: readonly number[];
   /** Forming or breaking bonds, drawn in amber at any length. */
   markedBonds: readonly AtomPair[];
-  /** Height in points that controls cover at the top. The camera centres on the remainder. */
-  topInset: number;
-  /** Height in points that controls or a sheet cover at the bottom. A change is eased. */
-  bottomInset: number;
 }
 
 export interface ViewTap {

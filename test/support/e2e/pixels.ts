@@ -13,13 +13,15 @@ export interface Pixel extends Point {
 const CANVAS_ONLY_STYLE =
   '* { visibility: hidden !important } canvas { visibility: visible !important }';
 
-/** Returns what the canvas inside `view` shows, row by row, without the controls over it. */
-export async function readCanvasPixels(view: Locator): Promise<Pixel[]> {
+/** Two colours differ visibly when one 8-bit channel differs by more than this. */
+const COLOR_TOLERANCE = 12;
+
+async function readPixels(view: Locator, style?: string): Promise<Pixel[]> {
   const clip = await view.boundingBox();
   if (clip === null) {
     throw new Error(`view must be visible, got ${view}`);
   }
-  const screenshot = await view.page().screenshot({ clip, scale: 'css', style: CANVAS_ONLY_STYLE });
+  const screenshot = await view.page().screenshot({ clip, scale: 'css', style });
   const { width, height, data } = PNG.sync.read(screenshot);
   return Array.from({ length: width * height }, (_, index) => ({
     x: clip.x + (index % width),
@@ -28,6 +30,31 @@ export async function readCanvasPixels(view: Locator): Promise<Pixel[]> {
     green: data[4 * index + 1],
     blue: data[4 * index + 2],
   }));
+}
+
+/** Returns what the canvas inside `view` shows, row by row, without the controls over it. */
+export function readCanvasPixels(view: Locator): Promise<Pixel[]> {
+  return readPixels(view, CANVAS_ONLY_STYLE);
+}
+
+function hasDifferentColor(a: Pixel, b: Pixel): boolean {
+  const differences = [a.red - b.red, a.green - b.green, a.blue - b.blue];
+  return differences.some(difference => Math.abs(difference) > COLOR_TOLERANCE);
+}
+
+/** Returns the outlines of what the canvas inside `view` draws, and the pixels that controls hide. */
+export async function readViewCoverage(view: Locator) {
+  const screenPixels = await readPixels(view);
+  const canvasPixels = await readCanvasPixels(view);
+  return {
+    outlinePixels: canvasPixels.filter((pixel, index) => {
+      const leftPixel = canvasPixels[index - 1];
+      return leftPixel?.y === pixel.y && hasDifferentColor(pixel, leftPixel);
+    }),
+    coveredPixels: canvasPixels.filter((pixel, index) =>
+      hasDifferentColor(pixel, screenPixels[index])
+    ),
+  };
 }
 
 export async function countCanvasPixels(

@@ -13,6 +13,7 @@ import {
   EMPTY_FRAMING,
   interpolateFraming,
   isSameFraming,
+  magnifyFraming,
   type Framing,
   type ViewSize,
 } from './framing';
@@ -53,8 +54,8 @@ export class OrbitCamera {
 
   /** Returns the projection after easing, had the user not zoomed in. */
   getOverviewProjection(): Projection {
-    const radius = this.target.radius / Math.min(this.zoom, 1);
-    return createProjection({ ...this.target, radius }, this.orientation, this.size);
+    const framing = magnifyFraming(this.target, Math.min(this.zoom, 1));
+    return createProjection(framing, this.orientation, this.size);
   }
 
   setTarget(changes: Partial<Framing>): void {
@@ -143,6 +144,6 @@ export class OrbitCamera {
 
   private getZoomedFraming(): Framing {
     const center = addVectors(this.framing.center, this.zoomOffset);
-    return { ...this.framing, center, radius: this.framing.radius / this.zoom };
+    return { ...magnifyFraming(this.framing, this.zoom), center };
   }
 }

@@ -3,8 +3,8 @@ import { ZERO_VECTOR } from '@/src/chemistry/vector';
 import type { Scene } from '@/src/store/scene';
 
 import { findLoadedAtoms, hasSameElements, hasUnchangedAtom } from '../scene/structureDiff';
-import { computeBounds, findAtomsNear, findInlierAtoms, type Bounds } from './bounds';
-import { EMPTY_FRAMING } from './framing';
+import { computeBounds, findAtomsNear, findInlierAtoms } from './bounds';
+import { EMPTY_FRAMING, getFreeArea, type Framing } from './framing';
 import type { OrbitCamera } from './OrbitCamera';
 import { DEFAULT_ORIENTATION } from './orientation';
 import { computePrincipalOrientation } from './principalOrientation';
@@ -26,29 +26,33 @@ const SHRINK_THRESHOLD = 0.65;
 const ESCAPE_FACTOR = 1.3;
 const ESCAPE_MARGIN = 4;
 
-function computePaddedBounds(scene: Scene, atomIndices: readonly number[]): Bounds {
+type FramedBounds = Pick<Framing, 'center' | 'radius' | 'contentRadius'>;
+
+function computePaddedBounds(
+  scene: Scene,
+  atomIndices: readonly number[],
+  minRadius = MIN_RADIUS
+): FramedBounds {
   const { center, radius } = computeBounds(scene.structure.positions, atomIndices);
-  return { center, radius: Math.max(PERSPECTIVE_MARGIN * radius + ATOM_PADDING, MIN_RADIUS) };
+  const contentRadius = PERSPECTIVE_MARGIN * radius + ATOM_PADDING;
+  return { center, contentRadius, radius: Math.max(contentRadius, minRadius) };
 }
 
-function computeSystemBounds(scene: Scene): Bounds {
+function computeSystemBounds(scene: Scene): FramedBounds {
   if (scene.boxLength !== null) {
-    const halfDiagonal = (Math.sqrt(3) * scene.boxLength) / 2;
-    return { center: ZERO_VECTOR, radius: PERSPECTIVE_MARGIN * halfDiagonal };
+    const radius = (PERSPECTIVE_MARGIN * Math.sqrt(3) * scene.boxLength) / 2;
+    return { center: ZERO_VECTOR, radius, contentRadius: radius };
   }
   if (scene.structure.elements.length === 0) {
-    return { center: EMPTY_FRAMING.center, radius: EMPTY_FRAMING.radius };
+    const { center, radius, contentRadius } = EMPTY_FRAMING;
+    return { center, radius, contentRadius };
   }
   return computePaddedBounds(scene, findInlierAtoms(scene.structure.positions));
 }
 
-function computeFollowedBounds(scene: Scene): Bounds | null {
+function computeFollowedBounds(scene: Scene): FramedBounds | null {
   const atomIndices = scene.followedAtoms?.filter(index => index < scene.structure.elements.length);
-  if (!atomIndices?.length) {
-    return null;
-  }
-  const { center, radius } = computePaddedBounds(scene, atomIndices);
-  return { center, radius: Math.max(radius, MIN_FOLLOW_RADIUS) };
+  return atomIndices?.length ? computePaddedBounds(scene, atomIndices, MIN_FOLLOW_RADIUS) : null;
 }
 
 /** Decides what the camera frames as the scene changes. */
@@ -93,16 +97,16 @@ export class SceneFramer {
     }
   }
 
-  /** Fits the scene only if an edit has left atoms outside the view. */
+  /** Fits the scene only if an edit has left atoms outside the view or under its controls. */
   revealAtoms(scene: Scene): void {
     if (scene.boxLength !== null || scene.followedAtoms || !scene.structure.elements.length) {
       return;
     }
-    const { width, height } = this.camera.size;
+    const { left, right, top, bottom } = getFreeArea(this.camera.target, this.camera.size);
     const projection = this.camera.getOverviewProjection();
     const hasHiddenAtom = this.findTrackedAtoms(scene).some(atomIndex => {
       const { x, y } = projectPoint(projection, getPosition(scene.structure.positions, atomIndex));
-      return x < 0 || x > width || y < 0 || y > height - this.camera.target.bottomInset;
+      return x < left || x > right || y < top || y > bottom;
     });
     if (hasHiddenAtom) {
       this.fitScene(scene);
@@ -140,9 +144,16 @@ export class SceneFramer {
     return findAtomsNear(scene.structure.positions, sphere);
   }
 
-  private applyHysteresis({ center, radius }: Bounds): Bounds {
-    const currentRadius = this.camera.target.radius;
-    const isAdequate = radius <= currentRadius && radius >= SHRINK_THRESHOLD * currentRadius;
-    return { center, radius: isAdequate ? currentRadius : GROWTH_MARGIN * radius };
+  private applyHysteresis({ center, radius, contentRadius }: FramedBounds): FramedBounds {
+    const { target } = this.camera;
+    const isAdequate = radius <= target.radius && radius >= SHRINK_THRESHOLD * target.radius;
+    if (!isAdequate) {
+      return { center, radius: GROWTH_MARGIN * radius, contentRadius };
+    }
+    return {
+      center,
+      radius: target.radius,
+      contentRadius: Math.max(contentRadius, target.contentRadius),
+    };
   }
 }

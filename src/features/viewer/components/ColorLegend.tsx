@@ -30,8 +30,6 @@ const RAMP_LEGENDS = {
   },
 } as const;
 
-const TICK_ALIGNMENTS = ['left', 'center', 'right'] as const;
-
 function RampLegend({ colorMode }: { colorMode: keyof typeof RAMP_LEGENDS }) {
   const { ticks, description } = RAMP_LEGENDS[colorMode];
   return (
@@ -43,9 +41,9 @@ function RampLegend({ colorMode }: { colorMode: keyof typeof RAMP_LEGENDS }) {
         style={styles.bar}
       />
       <View style={styles.ticks}>
-        {TICK_ALIGNMENTS.map((textAlign, index) => (
-          <ControlText key={textAlign} variant="caption" style={[styles.tick, { textAlign }]}>
-            {ticks[index]}
+        {ticks.map(tick => (
+          <ControlText key={tick} allowFontScaling={false} variant="caption">
+            {tick}
           </ControlText>
         ))}
       </View>
@@ -85,15 +83,14 @@ export function ColorLegend({ colorMode, elements, style }: ColorLegendProps) {
 
 const styles = StyleSheet.create({
   panel: {
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: 10,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.tile,
     pointerEvents: 'none',
   },
-  ramp: { minWidth: 160, gap: SPACING.xs, paddingTop: SPACING.xxs },
+  ramp: { gap: SPACING.xs, paddingTop: SPACING.xxs },
   bar: { height: 8, borderRadius: 4 },
-  ticks: { flexDirection: 'row' },
-  tick: { flex: 1 },
+  ticks: { flexDirection: 'row', justifyContent: 'space-between' },
   elements: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: SPACING.xs },
   element: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

@@ -12,6 +12,7 @@ import { useTheme } from '@/src/context/theme';
 import { setBoxEnabled, setCharge } from '@/src/store/settings';
 import { useWorkspaceStore } from '@/src/store/workspace';
 
+import { useIsCompact } from '../hooks/useIsCompact';
 import { BoxLengthDialog } from './BoxLengthDialog';
 
 export function BoxAndCharge() {
@@ -20,10 +21,15 @@ export function BoxAndCharge() {
   const boxLength = useWorkspaceStore(state => state.system.boxLength);
   const charge = useWorkspaceStore(state => state.system.charge);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const tileStyle = [styles.tile, { backgroundColor: colors.raised }];
+  const isCompact = useIsCompact();
+  const tileStyle = [
+    styles.tile,
+    isCompact && styles.compactTile,
+    { backgroundColor: colors.raised },
+  ];
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isCompact && styles.compactRow]}>
       <View style={tileStyle}>
         <TileLabel>Box</TileLabel>
         <Switch accessibilityLabel="Box" value={boxEnabled} onChange={setBoxEnabled} />
@@ -56,11 +62,13 @@ export function BoxAndCharge() {
 }
 
 function TileLabel({ children }: { children: string }) {
+  const isCompact = useIsCompact();
+
   return (
     <ControlText
       aria-hidden
       adjustsFontSizeToFit
-      variant="label"
+      variant={isCompact ? 'caption' : 'label'}
       font="medium"
       style={styles.label}
     >
@@ -71,6 +79,7 @@ function TileLabel({ children }: { children: string }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm, marginBottom: 6 },
+  compactRow: { gap: SPACING.xs, marginBottom: 0 },
   tile: {
     flexGrow: 1,
     flexDirection: 'row',
@@ -79,6 +88,7 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.md,
     borderRadius: RADII.button,
   },
+  compactTile: { paddingLeft: SPACING.sm },
   // With large text, the longer label gives way.
   chargeTile: { flexShrink: 1 },
   label: { flexShrink: 1, marginRight: SPACING.xs },

@@ -2,39 +2,44 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/Layout';
-import { IconButton } from '@/src/components/ui/IconButton';
-import { useScreenLayout } from '@/src/components/ui/useScreenLayout';
 import { useTheme } from '@/src/context/theme';
 
+import { useIsCompact } from '../hooks/useIsCompact';
 import { BoxAndCharge } from './BoxAndCharge';
+import { BoxAndChargeToggle } from './BoxAndChargeToggle';
 import { ElementBar, type PaletteProps } from './ElementBar';
 import { RunActions } from './RunActions';
 import { TemperatureControl } from './TemperatureControl';
 
-/** The controls under the 3D view. On a short phone, the Box and Charge row collapses. */
+/** The controls under the 3D view. */
 export function Dock(paletteProps: PaletteProps) {
   const { colors } = useTheme();
-  const { isShort } = useScreenLayout();
+  const isCompact = useIsCompact();
+
+  return (
+    <View style={[styles.dock, isCompact && styles.compactDock, { borderColor: colors.border }]}>
+      <ElementBar {...paletteProps} />
+      {isCompact ? (
+        <CompactConditions />
+      ) : (
+        <>
+          <TemperatureControl />
+          <BoxAndCharge />
+        </>
+      )}
+      <RunActions />
+    </View>
+  );
+}
+
+/** One row for either the temperature or Box and Charge, so that the 3D view keeps its height. */
+function CompactConditions() {
   const [isExpanded, setIsExpanded] = useState(false);
 
   return (
-    <View style={[styles.dock, { borderColor: colors.border }]}>
-      <ElementBar {...paletteProps} />
-      <View style={styles.temperatureRow}>
-        <TemperatureControl style={styles.temperature} />
-        {isShort && (
-          <IconButton
-            icon={isExpanded ? 'chevron-down' : 'box'}
-            color="accentText"
-            accessibilityLabel="Box and charge"
-            aria-expanded={isExpanded}
-            onPress={() => setIsExpanded(!isExpanded)}
-            style={styles.expandButton}
-          />
-        )}
-      </View>
-      {(isExpanded || !isShort) && <BoxAndCharge />}
-      <RunActions />
+    <View style={styles.compactRow}>
+      <View style={styles.fill}>{isExpanded ? <BoxAndCharge /> : <TemperatureControl />}</View>
+      <BoxAndChargeToggle isExpanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} />
     </View>
   );
 }
@@ -45,7 +50,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
-  temperatureRow: { flexDirection: 'row' },
-  temperature: { flex: 1 },
-  expandButton: { marginLeft: SPACING.xs, marginRight: -SPACING.sm },
+  compactDock: { gap: SPACING.xs, paddingTop: SPACING.xxs, paddingBottom: 6 },
+  compactRow: { flexDirection: 'row', marginRight: -SPACING.sm },
+  fill: { flex: 1 },
 });

@@ -55,7 +55,7 @@ export function StatusLine() {
 }
 
 const styles = StyleSheet.create({
-  line: { minHeight: 22, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  line: { minHeight: 20, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
   dot: { width: 8, height: 8, borderRadius: 4 },
   spinner: { width: 14, height: 14, transform: [{ scale: 0.7 }] },
   text: { flexShrink: 1, fontSize: 13, lineHeight: 18, fontVariant: ['tabular-nums'] },

@@ -1,57 +1,91 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/constants/Layout';
+import { MIN_TOUCH_SIZE, SPACING } from '@/constants/Layout';
 import { Chip } from '@/src/components/ui/Chip';
-import { Notice } from '@/src/components/ui/Notice';
+import { useScreenLayout } from '@/src/components/ui/useScreenLayout';
 import { useEngineStatus } from '@/src/context/useEngineStatus';
 import { SpeciesChips } from '@/src/features/timeline/components/SpeciesChips';
-import { useWorkspaceStore } from '@/src/store/workspace';
 
-import { ChargeNotices } from './ChargeNotices';
+import { useIsCompact } from '../hooks/useIsCompact';
+import { useOverlayNotice } from '../hooks/useOverlayNotice';
+import { HighChargeNotice, OpenShellNotice } from './ChargeNotices';
 import { MeasurementChip } from './MeasurementChip';
+import { OverlayNotice } from './OverlayNotice';
 import { StatusLine } from './StatusLine';
+import { ToolHint } from './ToolHint';
 
 interface SystemSummaryProps {
   measuredAtoms: readonly number[];
+  /** Shown in place of the status. */
+  toolHint: string | null;
   onShowUnavailableNotice: () => void;
 }
 
-/** The status, notices and species at the top of the 3D view, or else the run's error. */
-export function SystemSummary({ measuredAtoms, onShowUnavailableNotice }: SystemSummaryProps) {
-  const errorMessage = useWorkspaceStore(state => state.run.errorMessage);
+/** The status and species at the top of the 3D view. On a short phone, a notice replaces them. */
+export function SystemSummary({
+  measuredAtoms,
+  toolHint,
+  onShowUnavailableNotice,
+}: SystemSummaryProps) {
+  const notice = useOverlayNotice();
+  const { isShort, isPhoneLandscape } = useScreenLayout();
+  const isCompact = useIsCompact();
   const isEngineUnavailable = useEngineStatus().state === 'unavailable';
 
-  if (errorMessage !== null) {
-    return <Notice tone="error" title={errorMessage} />;
+  if (notice && isShort) {
+    return <OverlayNotice {...notice} />;
   }
   return (
     <>
-      <View style={styles.status}>
+      <View style={[styles.status, toolHint !== null && styles.transparent]}>
         <StatusLine />
-        <ChargeNotices />
+        <OpenShellNotice />
+        {!isCompact && <HighChargeNotice />}
       </View>
-      <SpeciesChips>
+      {toolHint !== null && <ToolHint text={toolHint} style={styles.toolHint} />}
+      <View style={[styles.chips, isPhoneLandscape && styles.wrapping]}>
+        <View style={styles.species}>
+          <SpeciesChips>
+            {isEngineUnavailable && (
+              <Chip
+                label="Simulation unavailable"
+                icon="alert-triangle"
+                variant="overlay"
+                color="warningText"
+                onPress={onShowUnavailableNotice}
+              />
+            )}
+          </SpeciesChips>
+        </View>
         <MeasurementChip atomIndices={measuredAtoms} />
-        {isEngineUnavailable && (
-          <Chip
-            label="Simulation unavailable"
-            icon="alert-triangle"
-            variant="overlay"
-            color="warningText"
-            onPress={onShowUnavailableNotice}
-          />
-        )}
-      </SpeciesChips>
+      </View>
+      {notice && <OverlayNotice {...notice} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   status: {
+    minHeight: 20,
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: SPACING.sm,
-    rowGap: SPACING.xs,
+    rowGap: SPACING.xxs,
+    paddingLeft: SPACING.xxs,
     pointerEvents: 'none',
   },
+  transparent: { opacity: 0 },
+  toolHint: { top: SPACING.xxs, left: 6 },
+  // The height is kept without chips, so that the first atom does not move the camera. The
+  // negative margin takes back the part of the chips' touch targets that is not drawn.
+  chips: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: 6,
+    marginVertical: -SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  wrapping: { flexWrap: 'wrap' },
+  species: { flexGrow: 1, flexBasis: 130, pointerEvents: 'box-none' },
 });

@@ -11,9 +11,6 @@ import { useTheme } from '@/src/context/theme';
 import type { SheetName } from '../hooks/useSheets';
 import type { Tool } from '../tools';
 
-/** The height in pt that the toolbar covers at the bottom of the 3D view. */
-export const TOOLBAR_INSET = 62;
-
 const TOOL_BUTTONS: readonly { tool: Tool; icon: IconName; label: string; name?: string }[] = [
   { tool: 'add', icon: 'plus-circle', label: 'Add' },
   { tool: 'delete', icon: 'x-circle', label: 'Delete' },

@@ -8,7 +8,7 @@ import { InlineSheet, type SheetHostProps } from '@/src/components/ui/InlineShee
 import { ViewOptions } from './ViewOptions';
 
 /** The rest of the window shows the effect of each option. */
-const MAX_HEIGHT_FRACTION = 0.58;
+const MAX_HEIGHT_FRACTION = 0.52;
 
 interface ViewOptionsSheetProps extends SheetHostProps {
   onFitView: () => void;

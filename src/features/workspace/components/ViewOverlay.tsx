@@ -2,20 +2,28 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_CONTENT_WIDTH, RADII, SPACING } from '@/constants/Layout';
+import { SPACING } from '@/constants/Layout';
 import { FixedTextArea } from '@/src/components/ui/Text';
 import { LocalToastHost } from '@/src/components/ui/ToastHost';
-import { useOverlayStyle } from '@/src/components/ui/useOverlayStyle';
 import { useScreenLayout } from '@/src/components/ui/useScreenLayout';
 import { useEngineStatus } from '@/src/context/useEngineStatus';
+import type { ViewInsets } from '@/src/features/viewer/types';
 
+import { useIsCompact } from '../hooks/useIsCompact';
+import { useToolHint } from '../hooks/useToolHint';
 import type { Tool } from '../tools';
+import { ActionRail } from './ActionRail';
+import { HighChargeNotice } from './ChargeNotices';
 import { EmptyHint } from './EmptyHint';
-import { HistoryButtons } from './HistoryButtons';
+import { OverlayFrame } from './OverlayFrame';
 import { OverlayLegend } from './OverlayLegend';
 import { SystemSummary } from './SystemSummary';
 import { ToolHint } from './ToolHint';
 import { UnavailableNotice } from './UnavailableNotice';
+
+/** In pt. */
+const LEGEND_WIDTH = 180;
+const SIDE_COLUMN_WIDTH = 120;
 
 interface ViewOverlayProps {
   tool: Tool;
@@ -24,83 +32,78 @@ interface ViewOverlayProps {
   /** The height in pt that the toolbar, the legend or a sheet covers. */
   bottomInset: number;
   toolbar: ReactNode;
+  onInsetsChange: (changes: Partial<ViewInsets>) => void;
 }
 
-/** Everything that lies over the 3D view. Touches between its controls reach the view. */
+/**
+ * Everything that lies over the 3D view. Touches between its controls reach the view. The compact
+ * view is wider than it is high, so its legend and long notice go beside the molecule.
+ */
 export function ViewOverlay({
   tool,
   measuredAtoms,
   isSheetOpen,
   bottomInset,
   toolbar,
+  onInsetsChange,
 }: ViewOverlayProps) {
-  const overlayStyle = useOverlayStyle();
   const { isPhoneLandscape } = useScreenLayout();
-  const insets = useSafeAreaInsets();
+  const isCompact = useIsCompact();
+  const safeArea = useSafeAreaInsets();
+  const toolHint = useToolHint(tool);
   const engineStatus = useEngineStatus();
   const [isNoticeHidden, setIsNoticeHidden] = useState(false);
   const hasUnavailableNotice = engineStatus.state === 'unavailable' && !isNoticeHidden;
+  const aboveBottomEdge = { bottom: bottomInset + SPACING.sm };
+
+  const top = hasUnavailableNotice ? (
+    <UnavailableNotice cause={engineStatus.cause} onHide={() => setIsNoticeHidden(true)} />
+  ) : (
+    <SystemSummary
+      measuredAtoms={measuredAtoms}
+      toolHint={isCompact ? toolHint : null}
+      onShowUnavailableNotice={() => setIsNoticeHidden(false)}
+    />
+  );
+  const left = isCompact && !hasUnavailableNotice && (
+    <View style={styles.sideColumn}>
+      <OverlayLegend width={SIDE_COLUMN_WIDTH} />
+      <HighChargeNotice />
+    </View>
+  );
+  const bottom = (
+    <View
+      aria-hidden={isSheetOpen}
+      style={[styles.bottom, isPhoneLandscape && { paddingBottom: safeArea.bottom }]}
+    >
+      {!isCompact && <OverlayLegend width={LEGEND_WIDTH} />}
+      {toolbar}
+    </View>
+  );
 
   return (
-    <View style={[styles.overlay, isPhoneLandscape && { bottom: insets.bottom }]}>
+    <View style={[StyleSheet.absoluteFill, styles.overlay]}>
       <FixedTextArea>
         {!isSheetOpen && !hasUnavailableNotice && <EmptyHint bottomInset={bottomInset} />}
-        <View style={styles.top}>
-          <View style={styles.summary}>
-            {hasUnavailableNotice ? (
-              <UnavailableNotice
-                cause={engineStatus.cause}
-                onHide={() => setIsNoticeHidden(true)}
-              />
-            ) : (
-              <SystemSummary
-                measuredAtoms={measuredAtoms}
-                onShowUnavailableNotice={() => setIsNoticeHidden(false)}
-              />
-            )}
-          </View>
-          {!isPhoneLandscape && (
-            <View style={[styles.historyRail, overlayStyle]}>
-              <HistoryButtons />
-            </View>
-          )}
-        </View>
-        <View aria-hidden={isSheetOpen} style={styles.bottom}>
-          <ToolHint tool={tool} />
-          <OverlayLegend />
-          {toolbar}
-        </View>
-        <LocalToastHost style={{ bottom: bottomInset + SPACING.sm }} />
+        <OverlayFrame
+          top={top}
+          right={<ActionRail />}
+          bottom={bottom}
+          left={left}
+          onInsetsChange={onInsetsChange}
+        />
+        {!isCompact && toolHint !== null && (
+          <ToolHint text={toolHint} style={[styles.toolHint, aboveBottomEdge]} />
+        )}
+        {!isCompact && <LocalToastHost style={aboveBottomEdge} />}
       </FixedTextArea>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    bottom: 0,
-    padding: 10,
-    pointerEvents: 'box-none',
-  },
-  top: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
-    pointerEvents: 'box-none',
-  },
-  summary: {
-    flex: 1,
-    alignSelf: 'stretch',
-    maxWidth: MAX_CONTENT_WIDTH,
-    paddingLeft: SPACING.xxs,
-    pointerEvents: 'box-none',
-  },
-  historyRail: { borderRadius: RADII.sheet },
+  overlay: { pointerEvents: 'box-none' },
+  sideColumn: { maxWidth: SIDE_COLUMN_WIDTH, gap: 6, pointerEvents: 'none' },
   bottom: { alignItems: 'center', gap: SPACING.sm, pointerEvents: 'box-none' },
+  toolHint: { alignSelf: 'center', maxWidth: '90%' },
 });

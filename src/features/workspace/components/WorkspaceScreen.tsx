@@ -3,19 +3,21 @@ import { useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { LocalToastHost } from '@/src/components/ui/ToastHost';
 import { useScreenLayout } from '@/src/components/ui/useScreenLayout';
 import { useTheme } from '@/src/context/theme';
 import { TimelineSheet } from '@/src/features/timeline/components/TimelineSheet';
+import { ZERO_INSETS } from '@/src/features/viewer/displayOptions';
 import type { CameraHandle } from '@/src/features/viewer/types';
 import { pauseRun } from '@/src/store/run';
 
+import { useIsCompact } from '../hooks/useIsCompact';
 import { useSheets } from '../hooks/useSheets';
 import { useTools } from '../hooks/useTools';
 import { Dock } from './Dock';
 import { KeepAwake } from './KeepAwake';
-import { useLegendInset } from './OverlayLegend';
 import { SidePanel } from './SidePanel';
-import { Toolbar, TOOLBAR_INSET } from './Toolbar';
+import { Toolbar } from './Toolbar';
 import { ViewOptionsSheet } from './ViewOptionsSheet';
 import { ViewOverlay } from './ViewOverlay';
 import { WorkspaceHeader } from './WorkspaceHeader';
@@ -28,7 +30,8 @@ export function WorkspaceScreen() {
   const cameraRef = useRef<CameraHandle>(null);
   const tools = useTools(cameraRef);
   const sheets = useSheets();
-  const legendInset = useLegendInset();
+  const isCompact = useIsCompact();
+  const [overlayInsets, setOverlayInsets] = useState(ZERO_INSETS);
   const [dockHeight, setDockHeight] = useState(0);
 
   // The returned function runs when another tab or screen takes the focus.
@@ -36,9 +39,7 @@ export function WorkspaceScreen() {
 
   const isTimelineOpen = sheets.activeSheet === 'timeline';
   const sheetOverlap = sheets.sheetHeight - dockHeight - sheets.hiddenTabBarHeight;
-  const bottomInset = hasSidePanel
-    ? legendInset
-    : Math.max(TOOLBAR_INSET + legendInset, sheetOverlap);
+  const bottomInset = Math.max(overlayInsets.bottomInset, hasSidePanel ? 0 : sheetOverlap);
   const paletteProps = { selectedItem: tools.paletteItem, onSelectItem: tools.selectPaletteItem };
   const toolbar = (
     <Toolbar tool={tools.tool} onSelectTool={tools.selectTool} onOpenSheet={sheets.openSheet} />
@@ -53,6 +54,7 @@ export function WorkspaceScreen() {
         <View style={[styles.fill, { marginLeft: insets.left }]}>
           <WorkspaceView
             ref={cameraRef}
+            {...overlayInsets}
             bottomInset={bottomInset}
             {...(!isTimelineOpen && {
               ...tools.viewInput,
@@ -65,6 +67,7 @@ export function WorkspaceScreen() {
             isSheetOpen={sheets.activeSheet !== null}
             bottomInset={bottomInset}
             toolbar={hasSidePanel ? null : toolbar}
+            onInsetsChange={changes => setOverlayInsets(current => ({ ...current, ...changes }))}
           />
         </View>
         <View
@@ -86,6 +89,7 @@ export function WorkspaceScreen() {
           />
         </View>
       </View>
+      {isCompact && <LocalToastHost style={[styles.headerToast, { top: insets.top }]} />}
     </View>
   );
 }
@@ -93,6 +97,7 @@ export function WorkspaceScreen() {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
+  headerToast: { paddingHorizontal: 6 },
   sheetHost: {
     position: 'absolute',
     top: 0,

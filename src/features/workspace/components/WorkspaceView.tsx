@@ -5,18 +5,12 @@ import { usePreferencesStore } from '@/src/store/preferences';
 import { workspaceSceneStore } from '@/src/store/scene';
 import { useWorkspaceStore } from '@/src/store/workspace';
 
-import { useChargeNoticeInset } from './ChargeNotices';
-
-/** The height in pt of the status line and the species chips. */
-const STATUS_INSET = 60;
-
 type WorkspaceViewProps = Omit<MoleculeViewProps, 'sceneStore' | 'accessibilityLabel'>;
 
 /** The 3D view of the Workspace's system, drawn as the preferences say. */
 export function WorkspaceView(props: WorkspaceViewProps) {
   const { atomScale, showLabels, showBox, colorMode } = usePreferencesStore();
   const atomCount = useWorkspaceStore(state => state.system.atoms.length);
-  const chargeNoticeInset = useChargeNoticeInset();
 
   return (
     <MoleculeView
@@ -26,7 +20,6 @@ export function WorkspaceView(props: WorkspaceViewProps) {
       showLabels={showLabels}
       showBox={showBox}
       colorMode={colorMode}
-      topInset={STATUS_INSET + chargeNoticeInset}
       {...props}
     />
   );

@@ -1,5 +1,6 @@
 import type { AtomRow } from '@/src/chemistry/structure';
 import { DEFAULT_DISPLAY_OPTIONS } from '@/src/features/viewer/displayOptions';
+import type { ViewInsets } from '@/src/features/viewer/types';
 import { createLatticeRows } from '@/test/support/chemistry';
 import {
   buildScene,
@@ -209,11 +210,49 @@ describe('facedAtoms', () => {
   });
 });
 
-it('centres the system above the bottom inset', () => {
-  const view = createTestView(buildScene([['C', 0, 0, 0]]));
+describe('insets', () => {
+  function createInsetView(rows: AtomRow[], insets: Partial<ViewInsets>) {
+    const view = createTestView(buildScene(rows));
+    view.controller.setOptions({ ...DEFAULT_DISPLAY_OPTIONS, ...insets });
+    view.finishAnimations();
+    return view;
+  }
 
-  view.controller.setOptions({ ...DEFAULT_DISPLAY_OPTIONS, bottomInset: 200 });
-  view.finishAnimations();
+  it('centres the system above the bottom inset', () => {
+    const view = createInsetView([['C', 0, 0, 0]], { bottomInset: 200 });
 
-  expect(view.projectAtom(0)).toMatchObject({ x: 200, y: 150 });
+    expect(view.projectAtom(0)).toMatchObject({ x: 200, y: 150 });
+  });
+
+  it('fits a large system between the side insets', () => {
+    const rows = createLatticeRows(125);
+    const view = createInsetView(rows, { leftInset: 150, rightInset: 50 });
+
+    const xValues = rows.map((_, atomIndex) => view.projectAtom(atomIndex).x);
+
+    expect(Math.min(...xValues)).toBeGreaterThan(150);
+    expect(Math.max(...xValues)).toBeLessThan(350);
+  });
+
+  it('keeps a small molecule in the middle beside a side inset', () => {
+    const view = createInsetView([['C', 0, 0, 0]], { rightInset: 60 });
+
+    expect(view.projectAtom(0)).toMatchObject(VIEW_CENTER);
+  });
+
+  it('reveals an atom added under a side inset', () => {
+    const view = createInsetView([['C', 0, 0, 0]], { rightInset: 100 });
+    view.controller.alignWithAxes();
+
+    view.publishAtoms(
+      [
+        ['C', 0, 0, 0],
+        ['C', 2.5, 0, 0],
+      ],
+      'edit'
+    );
+    view.finishAnimations();
+
+    expect(view.projectAtom(1).x).toBeLessThan(300);
+  });
 });

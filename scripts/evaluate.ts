@@ -2,16 +2,18 @@ import { program } from 'commander';
 
 import { formatHillFormula } from '@/src/chemistry/formula';
 import { extractStructure, type SystemState } from '@/src/chemistry/system';
+import { perceiveTopology } from '@/src/chemistry/topology';
 import { evaluateStructure } from '@/src/engine/evaluateStructure';
 import { createNeuralPotential } from '@/src/potential/neuralPotential';
 import type { Potential } from '@/src/potential/potential';
 
-import { printJsonLine, splitIntoRows } from './cli/jsonOutput';
+import { describeMolecules, printJsonLine, splitIntoRows } from './cli/jsonOutput';
 import { readSystem } from './cli/xyzInput';
 
 function evaluateSystem(potential: Potential, { atoms, charge }: SystemState) {
   const structure = extractStructure(atoms);
-  const { energyEv, forces } = evaluateStructure(potential, structure, charge);
+  const { energyEv, forces, partialCharges } = evaluateStructure(potential, structure, charge);
+  const { molecules } = perceiveTopology(structure, charge, { partialCharges });
   return {
     formula: formatHillFormula(structure.elements),
     elements: structure.elements,
@@ -19,12 +21,17 @@ function evaluateSystem(potential: Potential, { atoms, charge }: SystemState) {
     charge,
     energyEv,
     forces: splitIntoRows(forces),
+    partialCharges: [...partialCharges],
+    bonds: molecules.flatMap(({ bonds }) => bonds.map(({ atoms, order }) => ({ atoms, order }))),
+    molecules: describeMolecules(molecules),
   };
 }
 
 program
   .name('evaluate')
-  .description('Prints one JSON line per file: its energy (eV) and forces (eV/Å), or its errors.')
+  .description(
+    'Prints one JSON line per file: its energy (eV), forces (eV/Å), bonds and molecules, or its errors.'
+  )
   .argument('<files...>', 'XYZ files')
   .action((filePaths: string[]) => {
     const potential = createNeuralPotential();

@@ -1,3 +1,4 @@
+import type { Molecule } from '@/src/chemistry/topology';
 import { getPosition } from '@/src/chemistry/structure';
 import type { Vector3 } from '@/src/chemistry/vector';
 
@@ -8,4 +9,16 @@ export function splitIntoRows(vectors: Float64Array): Vector3[] {
 
 export function printJsonLine(value: object): void {
   console.log(JSON.stringify(value));
+}
+
+/** Returns the fields of each molecule that the scripts print. */
+export function describeMolecules(
+  molecules: readonly Molecule[]
+): Pick<Molecule, 'formula' | 'charge' | 'label' | 'atomIndices'>[] {
+  return molecules.map(({ formula, charge, label, atomIndices }) => ({
+    formula,
+    charge,
+    label,
+    atomIndices,
+  }));
 }

@@ -1,5 +1,5 @@
 import type { ElementSymbol } from '@/src/chemistry/elements';
-import { countSpecies, type Molecule, type SpeciesCounts } from '@/src/chemistry/species';
+import { countSpecies, type SpeciesCounts } from '@/src/chemistry/species';
 import type { Structure } from '@/src/chemistry/structure';
 import type { SimulationFrame } from '@/src/engine/protocol';
 
@@ -17,13 +17,11 @@ export function* generateSnapshots(
   frames: Iterable<SimulationFrame>,
   onSnapshot: (snapshot: Snapshot) => void
 ): Generator<Snapshot> {
-  let molecules: Molecule[] = [];
-  for (const { status, step, positions, analysis } of frames) {
+  for (const { status, step, positions, topology } of frames) {
     if (status === 'unstable') {
       throw new UnstableRunError(`The run became unstable at step ${step}`);
     }
-    molecules = analysis.molecules ?? molecules;
-    const snapshot = { elements, positions, species: countSpecies(molecules) };
+    const snapshot = { elements, positions, species: countSpecies(topology.molecules) };
     onSnapshot(snapshot);
     yield snapshot;
   }

@@ -1,11 +1,13 @@
-import { countSpecies, findMolecules, type Molecule } from '@/src/chemistry/species';
+import { countSpecies } from '@/src/chemistry/species';
 import type { SystemState } from '@/src/chemistry/system';
+import { selectListedEvents } from '@/src/engine/analysis/events';
+import type { ReactionEvent } from '@/src/engine/analysis/types';
 import type { RunConfig, SimulationFrame } from '@/src/engine/protocol';
 import { SimulationDriver } from '@/src/engine/SimulationDriver';
 import type { Potential } from '@/src/potential/potential';
-import { convertPsToSteps } from '@/src/simulation/units';
+import { convertPsToSteps, convertStepsToPs } from '@/src/simulation/units';
 
-import { splitIntoRows } from '../cli/jsonOutput';
+import { describeMolecules, splitIntoRows } from '../cli/jsonOutput';
 import { createRunConfig } from '../cli/runConfig';
 
 export interface SimulationPlan {
@@ -23,7 +25,7 @@ interface StageResult {
   firstFrame: SimulationFrame;
   lastFrame: SimulationFrame;
   temperatureK: number;
-  molecules: Molecule[] | null;
+  events: ReactionEvent[];
   elapsedMs: number;
 }
 
@@ -39,7 +41,11 @@ export function simulateSystem(potential: Potential, system: SystemState, plan: 
     initialEnergyEv: firstFrame.potentialEnergyEv + firstFrame.kineticEnergyEv,
     energyEv: lastFrame.potentialEnergyEv + lastFrame.kineticEnergyEv,
     maxForce: lastFrame.maxForce,
-    species: countSpecies(stage.molecules ?? findMolecules(elements, lastFrame.bonds)),
+    species: countSpecies(lastFrame.topology.molecules),
+    molecules: describeMolecules(lastFrame.topology.molecules),
+    events: selectListedEvents(stage.events)
+      .map(({ step, equation }) => ({ timePs: convertStepsToPs(step), equation }))
+      .sort((a, b) => a.timePs - b.timePs),
     elements,
     positions: splitIntoRows(lastFrame.positions),
     stepsPerSecond: Math.round((1000 * lastFrame.step) / stage.elapsedMs),
@@ -67,7 +73,7 @@ function runRelaxation(potential: Potential, config: RunConfig): StageResult {
     firstFrame: driver.advance(0),
     lastFrame: driver.advance(Infinity),
     temperatureK: 0,
-    molecules: null,
+    events: [],
     elapsedMs: performance.now() - startMs,
   };
 }
@@ -82,14 +88,14 @@ function runDynamics(potential: Potential, config: RunConfig, plan: SimulationPl
   onFrame?.(firstFrame);
 
   let frame = firstFrame;
-  let { molecules } = firstFrame.analysis;
+  const events: ReactionEvent[] = [];
   let secondHalfTemperatureSumK = 0;
   while (frame.status === 'running') {
     const isSecondHalf = frame.step >= middleStep;
     const stepsToNextFrame = frameIntervalSteps - (frame.step % frameIntervalSteps);
     const stepsToMiddle = isSecondHalf ? Infinity : middleStep - frame.step;
     frame = driver.advance(Math.min(stepsToNextFrame, stepsToMiddle));
-    molecules = frame.analysis.molecules ?? molecules;
+    events.push(...frame.analysis.events);
     if (isSecondHalf) {
       secondHalfTemperatureSumK += frame.meanTemperatureK * frame.stepCount;
     }
@@ -103,5 +109,5 @@ function runDynamics(potential: Potential, config: RunConfig, plan: SimulationPl
       ? secondHalfTemperatureSumK / (frame.step - middleStep)
       : frame.meanTemperatureK;
   const elapsedMs = performance.now() - startMs;
-  return { firstFrame, lastFrame: frame, temperatureK, molecules, elapsedMs };
+  return { firstFrame, lastFrame: frame, temperatureK, events, elapsedMs };
 }

@@ -1,57 +1,76 @@
-import { ELEMENT_SYMBOLS, type ElementSymbol } from './elements';
-import type { Reaction } from './reactionEvents';
-import { formatMolecule, groupBySpecies, type Molecule } from './species';
+import { isMetal } from './elements';
+import { computeMolarMass, listFormulaElements } from './formula';
+import { groupBySpecies, labelSpecies } from './species';
+import { sumCharges, type Molecule } from './topology';
 
-type Elements = readonly ElementSymbol[];
-type ReactionSides = Omit<Reaction, 'step'>;
+/** Both sides hold the same atoms and the same charge. */
+export interface ReactionSides {
+  reactants: Molecule[];
+  products: Molecule[];
+}
+
+/** Returns whether atoms change molecule while the species stay the same, as in a proton hop. */
+export function isExchange(sides: ReactionSides): boolean {
+  return cancelSpectators(sides).reactants.length === 0;
+}
 
 /**
- * Returns an equation such as `OH + H₂ → H₂O + H` or `2 H → H₂`. When atoms change molecule but the
- * species stay the same, it names their elements: `HO₂ + O₂ → O₂ + HO₂ (H exchange)`.
+ * Returns an equation without spectators, such as `H₃O⁺ + OH⁻ → 2 H₂O`. An exchange names each of
+ * its species once, however long the relay: `H₃O⁺ + H₂O → H₂O + H₃O⁺`.
  */
-export function formatEquation(sides: ReactionSides, elements: Elements): string {
-  const reactantTerms = formatTerms(sides.reactants, elements);
-  const leftSide = reactantTerms.join(' + ');
-  if (joinFormulas(sides.reactants) !== joinFormulas(sides.products)) {
-    return `${leftSide} → ${formatTerms(sides.products, elements).join(' + ')}`;
-  }
-  const rightSide = reactantTerms.reverse().join(' + ');
-  return `${leftSide} → ${rightSide} (${listMovedElements(sides, elements).join(', ')} exchange)`;
+export function formatEquation(sides: ReactionSides): string {
+  const { reactants, products } = isExchange(sides)
+    ? reduceExchange(sides.reactants)
+    : cancelSpectators(sides);
+  const labels = labelSpecies([...reactants, ...products]);
+  const formatSide = (molecules: Molecule[]) =>
+    groupBySpecies(molecules)
+      .map(group => (group.length === 1 ? '' : `${group.length} `) + labels[group[0].key])
+      .join(' + ');
+  return `${formatSide(reactants)} → ${formatSide(products)}`;
 }
 
-/** Returns one term per species, the largest first. */
-function formatTerms(molecules: Molecule[], elements: Elements): string[] {
-  const sortedMolecules = [...molecules].sort((a, b) =>
-    compareSizes(b.atomIndices, a.atomIndices, elements)
+/**
+ * Returns what a run has done overall, such as `8 H₂ + 4 O₂ → 8 H₂O`. Returns null when the species
+ * are unchanged, or when the total charge was changed, so that no equation would balance.
+ */
+export function formatNetEquation(
+  initialMolecules: Molecule[],
+  finalMolecules: Molecule[]
+): string | null {
+  const sides = { reactants: initialMolecules, products: finalMolecules };
+  const isBalanced = sumCharges(initialMolecules) === sumCharges(finalMolecules);
+  return isBalanced && !isExchange(sides) ? formatEquation(sides) : null;
+}
+
+/** Returns both sides in writing order, without the molecules whose species the other side has. */
+function cancelSpectators({ reactants, products }: ReactionSides): ReactionSides {
+  return {
+    reactants: sortTerms(subtractSpecies(reactants, products)),
+    products: sortTerms(subtractSpecies(products, reactants)),
+  };
+}
+
+function subtractSpecies(molecules: Molecule[], excluded: Molecule[]): Molecule[] {
+  return groupBySpecies(molecules).flatMap(group =>
+    group.slice(excluded.filter(other => other.key === group[0].key).length)
   );
-  return groupBySpecies(sortedMolecules).map(group => {
-    const formula = formatMolecule(group[0], elements);
-    return group.length === 1 ? formula : `${group.length} ${formula}`;
-  });
 }
 
-function joinFormulas(molecules: Molecule[]): string {
+function reduceExchange(molecules: Molecule[]): ReactionSides {
+  const species = groupBySpecies(molecules).map(([molecule]) => molecule);
+  const reactants = species.length > 1 ? sortTerms(species) : molecules.slice(0, 2);
+  return { reactants, products: [...reactants].reverse() };
+}
+
+/** Metals come first, then carbon compounds, then molecules of more atoms, then lighter ones. */
+function sortTerms(molecules: Molecule[]): Molecule[] {
   return molecules
-    .map(molecule => molecule.formula)
-    .sort()
-    .join();
-}
-
-/** A product is made of fragments of the reactants. All but the largest one count as moved. */
-function listMovedElements({ reactants, products }: ReactionSides, elements: Elements) {
-  const movedIndices = products.flatMap(product =>
-    reactants
-      .map(reactant => reactant.atomIndices.filter(index => product.atomIndices.includes(index)))
-      .sort((a, b) => compareSizes(b, a, elements))
-      .slice(1)
-      .flat()
-  );
-  return ELEMENT_SYMBOLS.filter(symbol => movedIndices.some(index => elements[index] === symbol));
-}
-
-/** Orders two lists of atom indices by their count of heavy atoms, and then of all atoms. */
-function compareSizes(first: number[], second: number[], elements: Elements): number {
-  const countHeavyAtoms = (atomIndices: number[]) =>
-    atomIndices.filter(atomIndex => elements[atomIndex] !== 'H').length;
-  return countHeavyAtoms(first) - countHeavyAtoms(second) || first.length - second.length;
+    .map(molecule => {
+      const elements = listFormulaElements(molecule.formula);
+      const rank = 2 * Number(elements.some(isMetal)) + Number(elements.includes('C'));
+      return { molecule, rank, atomCount: elements.length, mass: computeMolarMass(elements) };
+    })
+    .sort((a, b) => b.rank - a.rank || b.atomCount - a.atomCount || a.mass - b.mass)
+    .map(term => term.molecule);
 }

@@ -1,4 +1,11 @@
-import { ELEMENT_SYMBOLS, isMetal, type ElementSymbol } from './elements';
+import {
+  ELEMENT_SYMBOLS,
+  ELEMENTS,
+  isElementSymbol,
+  isMetal,
+  type ElementSymbol,
+} from './elements';
+import { sumValues } from './sum';
 
 type ElementCounts = ReadonlyMap<ElementSymbol, number>;
 type ElementOrder = readonly ElementSymbol[];
@@ -19,6 +26,18 @@ const HYDROXIDE_ORDER: ElementOrder = ['Na', 'Li', 'O', 'H'];
 export function formatHillFormula(elements: readonly ElementSymbol[]): string {
   const counts = countElements(elements);
   return joinCounts(counts, counts.has('C') ? ORGANIC_ORDER : ALPHABETICAL_ORDER);
+}
+
+/** The inverse of `formatHillFormula`: returns one element per atom. */
+export function listFormulaElements(hillFormula: string): ElementSymbol[] {
+  return [...hillFormula.matchAll(/([A-Z][a-z]?)(\d*)/g)]
+    .flatMap(([, symbol, count]) => new Array<string>(Number(count || 1)).fill(symbol))
+    .filter(isElementSymbol);
+}
+
+/** Returns the mass in g/mol. */
+export function computeMolarMass(elements: readonly ElementSymbol[]): number {
+  return sumValues(elements.map(element => ELEMENTS[element].mass));
 }
 
 /** Returns the formula as chemists write it, such as `C₂H₆O`, `NH₃`, `NaCl` or `H₂SO₄`. */

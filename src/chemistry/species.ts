@@ -1,35 +1,8 @@
-import { findBonds, listNeighbors } from './bonds';
-import { findConnectedComponents } from './connectedComponents';
-import type { ElementSymbol } from './elements';
-import { formatFormula, formatHillFormula } from './formula';
-import { removeSolvationContacts } from './solvation';
 import type { Structure } from './structure';
+import { perceiveTopology, type Molecule } from './topology';
 
-/** Atoms that bonds hold together. A lone atom or ion is a molecule too. */
-export interface Molecule {
-  /** The Hill formula. */
-  formula: string;
-  /** Ascending. */
-  atomIndices: number[];
-}
-
-/** Maps a Hill formula to its number of molecules. */
+/** Maps a Hill formula to its number of molecules, whatever their charge or isomer. */
 export type SpeciesCounts = Record<string, number>;
-
-/**
- * Returns the molecules that the flat index pairs in `bonds` form, ordered by their first atom.
- * Solvent around Li or Na does not join its molecule.
- */
-export function findMolecules(
-  elements: readonly ElementSymbol[],
-  bonds: ArrayLike<number>
-): Molecule[] {
-  const neighbors = removeSolvationContacts(elements, listNeighbors(elements.length, bonds));
-  return findConnectedComponents(neighbors).map(atomIndices => ({
-    formula: formatHillFormula(atomIndices.map(atomIndex => elements[atomIndex])),
-    atomIndices,
-  }));
-}
 
 export function countSpecies(molecules: readonly Molecule[]): SpeciesCounts {
   const counts: SpeciesCounts = {};
@@ -40,24 +13,35 @@ export function countSpecies(molecules: readonly Molecule[]): SpeciesCounts {
 }
 
 /** Returns the species of one structure, with no knowledge of the motion that led to it. */
-export function findSpecies(structure: Structure): SpeciesCounts {
-  return countSpecies(findMolecules(structure.elements, findBonds(structure).bonds));
+export function findSpecies(structure: Structure, charge = 0): SpeciesCounts {
+  return countSpecies(perceiveTopology(structure, charge).molecules);
 }
 
-export function listAtomIndices(molecules: readonly Molecule[]): number[] {
-  return molecules.flatMap(molecule => molecule.atomIndices);
-}
-
-/** Returns one list of molecules per formula, in order of first occurrence. */
+/** Returns one list of molecules per key, in order of first occurrence. */
 export function groupBySpecies(molecules: readonly Molecule[]): Molecule[][] {
   const groups: Record<string, Molecule[]> = {};
   for (const molecule of molecules) {
-    (groups[molecule.formula] ??= []).push(molecule);
+    (groups[molecule.key] ??= []).push(molecule);
   }
   return Object.values(groups);
 }
 
-/** Returns the formula as chemists write it. `elements` are those of the whole structure. */
-export function formatMolecule(molecule: Molecule, elements: readonly ElementSymbol[]): string {
-  return formatFormula(molecule.atomIndices.map(atomIndex => elements[atomIndex]));
+/**
+ * Returns a distinct label for each key of `molecules`. Isomers that share a label get their name
+ * from `findName`, as in `C₆H₁₂ (cyclohexane)`, or else a number, as in `C₆H₁₂ (isomer 2)`.
+ */
+export function labelSpecies(
+  molecules: readonly Molecule[],
+  findName?: (key: string) => string | undefined
+): Record<string, string> {
+  const species = groupBySpecies(molecules).map(([molecule]) => molecule);
+  const entries = species.map(molecule => {
+    const { key, label } = molecule;
+    const isomers = species.filter(other => other.label === label);
+    if (isomers.length === 1) {
+      return [key, label];
+    }
+    return [key, `${label} (${findName?.(key) ?? `isomer ${isomers.indexOf(molecule) + 1}`})`];
+  });
+  return Object.fromEntries(entries);
 }

@@ -8,7 +8,8 @@ import {
   type EngineRun,
   type RunOptions,
 } from './EngineRun';
-import type { EngineRequest, RunConfig, SimulationFrame } from './protocol';
+import { createFrameExpander } from './frameDelta';
+import type { EngineRequest, RunConfig, SimulationFrame, TopologyDelta } from './protocol';
 
 /**
  * Android holds each message until the next vsync, so a round trip takes two display frames, or
@@ -33,6 +34,7 @@ export class RunController implements EngineRun {
   /** Null while the engine does not hold this run. */
   private sendRequest: RequestSender | null = null;
   private inFlightCount = 0;
+  private expandFrame = createFrameExpander();
   /** Frames that arrived during a pause. Their analysis reports are deltas, so none is dropped. */
   private bufferedFrames: SimulationFrame[] = [];
   /** Null while paused. */
@@ -98,12 +100,13 @@ export class RunController implements EngineRun {
   unload(): void {
     this.sendRequest = null;
     this.inFlightCount = 0;
+    this.expandFrame = createFrameExpander();
     this.bufferedFrames = [];
   }
 
-  receiveFrame(frame: SimulationFrame): void {
+  receiveFrame(frame: SimulationFrame<TopologyDelta>): void {
     this.inFlightCount--;
-    this.bufferedFrames.push(frame);
+    this.bufferedFrames.push(this.expandFrame(frame));
     // Request first, so that the engine works while the app draws.
     this.requestFrames();
     this.deliverFrames();
@@ -165,6 +168,6 @@ function continueFromFrame(config: RunConfig, frame: SimulationFrame): RunConfig
     structure: { elements: config.structure.elements, positions: frame.positions },
     velocities: frame.velocities,
     startStep: frame.step,
-    molecules: frame.analysis.molecules ?? config.molecules,
+    molecules: frame.topology.molecules,
   };
 }

@@ -1,4 +1,5 @@
-import { findBonds } from '@/src/chemistry/bonds';
+import { perceiveTopology, type Topology } from '@/src/chemistry/topology';
+import { MoleculePerceiver } from '@/src/chemistry/topology/MoleculePerceiver';
 import type { Potential } from '@/src/potential/potential';
 import { computeTemperature } from '@/src/simulation/kinetics';
 import { Simulation } from '@/src/simulation/Simulation';
@@ -13,12 +14,16 @@ export class SimulationDriver {
   private readonly simulation: Simulation;
   /** Null in a relaxation, which has no trajectory in time. */
   private readonly analyzer: TrajectoryAnalyzer | null;
+  private readonly perceiver = new MoleculePerceiver();
 
   constructor(potential: Potential, config: RunConfig) {
     this.simulation = new Simulation(potential, config);
     this.analyzer =
       config.task === 'dynamics'
-        ? createTrajectoryAnalyzer(config.structure.elements, config.molecules)
+        ? createTrajectoryAnalyzer(
+            config.structure.elements,
+            config.molecules ?? this.perceiveState().molecules
+          )
         : null;
     if (!this.isUnstable()) {
       this.analyzer?.observeState(this.simulation.state);
@@ -70,11 +75,18 @@ export class SimulationDriver {
     return this.simulation.status === 'unstable';
   }
 
+  private perceiveState(): Topology {
+    const { elements, settings, state } = this.simulation;
+    const { positions, partialCharges } = state;
+    const options = { partialCharges, perceiver: this.perceiver };
+    return perceiveTopology({ elements, positions }, settings.charge, options);
+  }
+
   private createFrame(stepCount: number, meanKineticEnergyEv: number): SimulationFrame {
     const { elements, state, status } = this.simulation;
     return {
       ...state,
-      ...findBonds({ elements, positions: state.positions }),
+      topology: this.analyzer?.getTopology(state.positions) ?? this.perceiveState(),
       status,
       stepCount,
       timePs: this.analyzer ? convertStepsToPs(state.step) : 0,
@@ -82,12 +94,7 @@ export class SimulationDriver {
       velocities: state.velocities.slice(),
       partialCharges: state.partialCharges.slice(),
       meanTemperatureK: computeTemperature(meanKineticEnergyEv, elements.length),
-      analysis: this.analyzer?.drainReport() ?? {
-        molecules: null,
-        events: [],
-        clips: [],
-        samples: null,
-      },
+      analysis: this.analyzer?.drainReport() ?? { events: [], clips: [], samples: null },
     };
   }
 }

@@ -1,6 +1,7 @@
 import type { Potential } from '@/src/potential/potential';
 
 import { decodeMessage, encodeMessage } from './codec';
+import { createFrameCompressor } from './frameDelta';
 import type { EngineReply, EngineRequest } from './protocol';
 import { SimulationDriver } from './SimulationDriver';
 import { TaskRunner } from './TaskRunner';
@@ -14,6 +15,7 @@ export type MessageHandler = (message: string) => void;
 export function createEngine(potential: Potential, postMessage: MessageHandler): MessageHandler {
   const taskRunner = new TaskRunner(potential);
   let run: { revision: number; driver: SimulationDriver } | null = null;
+  let compressFrame = createFrameCompressor();
 
   function postReply(reply: EngineReply): void {
     postMessage(encodeMessage(reply));
@@ -26,11 +28,12 @@ export function createEngine(potential: Potential, postMessage: MessageHandler):
       taskRunner.deleteTask(request.taskId);
     } else if (request.type === 'start') {
       run = { revision: request.revision, driver: new SimulationDriver(potential, request.config) };
+      compressFrame = createFrameCompressor();
     } else if (!run) {
       throw new Error(`request.type "${request.type}" requires an earlier "start" request`);
     } else if (request.type === 'advance') {
       const frame = run.driver.advance(request.maxStepCount, request.timeBudgetMs);
-      postReply({ type: 'frame', revision: run.revision, frame });
+      postReply({ type: 'frame', revision: run.revision, frame: compressFrame(frame) });
     } else {
       run.driver.applyCommand(request);
     }

@@ -1,4 +1,4 @@
-import type { Molecule } from '@/src/chemistry/species';
+import type { Molecule, Topology } from '@/src/chemistry/topology';
 import type { Vector3 } from '@/src/chemistry/vector';
 import type {
   AtomDrag,
@@ -12,25 +12,26 @@ import type { AnalysisReport } from './analysis/types';
 import type { TaskReply, TaskRequest } from './taskProtocol';
 
 export interface RunConfig extends SimulationConfig {
-  /** The molecules that an earlier run last reported, when this run continues it. */
+  /** The molecules at the start, whose charges sum to the total. By default they are perceived. */
   molecules?: Molecule[];
 }
 
-/** The state of a run after a batch of steps. Each frame owns its arrays. */
-export interface SimulationFrame extends SimulationState {
+/** The arrays of a topology that differ from the run's previous one, and only its new molecules. */
+export type TopologyDelta = Partial<Topology>;
+
+/** The state of a run after a batch of steps. No later step changes its arrays. */
+export interface SimulationFrame<TopologyForm = Topology> extends SimulationState {
   /** An `unstable` frame holds the last stable state, so every number in a frame is finite. */
   status: SimulationStatus;
   /** Stays 0 in a relaxation. */
   timePs: number;
   /** Number of steps since the previous frame. */
   stepCount: number;
-  /** Flat pairs of atom indices. */
-  bonds: Uint16Array;
-  stretchedBonds: Uint16Array;
+  topology: TopologyForm;
   /** Mean over the `stepCount` steps of this frame. */
   meanTemperatureK: number;
-  /** Molecules, events, clips and samples since the previous frame. Empty in a relaxation. */
-  analysis: AnalysisReport;
+  /** Events, clips and samples since the previous frame. Empty in a relaxation. */
+  analysis: AnalysisReport<TopologyForm>;
 }
 
 /** A single-point evaluation of the potential. */
@@ -69,6 +70,6 @@ export type UnavailableCause =
 export type EngineReply =
   | { type: 'ready' }
   | { type: 'startupFailed'; cause: UnavailableCause }
-  | { type: 'frame'; revision: number; frame: SimulationFrame }
+  | { type: 'frame'; revision: number; frame: SimulationFrame<TopologyDelta> }
   | { type: 'crashed'; message: string }
   | TaskReply;

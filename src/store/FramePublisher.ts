@@ -1,5 +1,4 @@
 import type { ElementSymbol } from '@/src/chemistry/elements';
-import { findMolecules, type Molecule } from '@/src/chemistry/species';
 import { updateAtoms } from '@/src/chemistry/system';
 import type { SimulationFrame } from '@/src/engine/protocol';
 import type { SimulationTask } from '@/src/simulation/types';
@@ -18,7 +17,6 @@ export class FramePublisher {
 
   // These describe the frames since the last flush.
   private pendingFrame: SimulationFrame | null = null;
-  private pendingMolecules: Molecule[] | null = null;
   private stepCount = 0;
   private temperatureSumK = 0;
   private intervalStartMs = performance.now();
@@ -36,8 +34,7 @@ export class FramePublisher {
   publishFrame(frame: SimulationFrame): void {
     workspaceSceneStore.setState({
       structure: { elements: this.elements, positions: frame.positions },
-      bonds: frame.bonds,
-      stretchedBonds: frame.stretchedBonds,
+      topology: frame.topology,
       velocities: frame.velocities,
       partialCharges: frame.partialCharges,
       transition: 'motion',
@@ -47,7 +44,6 @@ export class FramePublisher {
     }
 
     this.pendingFrame = frame;
-    this.pendingMolecules = frame.analysis.molecules ?? this.pendingMolecules;
     this.stepCount += frame.stepCount;
     this.temperatureSumK += frame.meanTemperatureK * frame.stepCount;
 
@@ -63,17 +59,13 @@ export class FramePublisher {
     if (!frame) {
       return;
     }
-    const { system, molecules, run } = useWorkspaceStore.getState();
+    const { system, run } = useWorkspaceStore.getState();
     const nextState = {
       system: { ...system, atoms: updateAtoms(system.atoms, frame.positions, frame.velocities) },
-      molecules:
-        this.task === 'dynamics'
-          ? (this.pendingMolecules ?? molecules)
-          : findMolecules(this.elements, frame.bonds),
+      molecules: frame.topology.molecules,
       run: { ...run, ...this.computeReadout(frame), ...runChanges },
     };
     this.pendingFrame = null;
-    this.pendingMolecules = null;
     this.stepCount = 0;
     this.temperatureSumK = 0;
     this.restartInterval();

@@ -64,7 +64,7 @@ export function launchDynamics(): void {
   }
   const { system, molecules, run, recordedReadout } = useWorkspaceStore.getState();
   if (recordedReadout) {
-    publishSystemScene(system, 'edit');
+    publishSystemScene(system, 'edit', molecules);
   }
   if (activeRun) {
     activeRun.publisher.restartInterval();

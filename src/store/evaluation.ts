@@ -1,4 +1,9 @@
 import { extractStructure, extractVelocities, type Atom } from '@/src/chemistry/system';
+import {
+  contradictsPartialCharges,
+  listBondPairs,
+  perceiveTopology,
+} from '@/src/chemistry/topology';
 import { computeKineticEnergy, computeTemperature, createMasses } from '@/src/simulation/kinetics';
 
 import { getEngineSession } from './engineSession';
@@ -51,6 +56,20 @@ export async function evaluateSystem(): Promise<void> {
     maxForce: evaluation.maxForce,
   });
   if (!recordedReadout) {
-    workspaceSceneStore.setState({ partialCharges: evaluation.partialCharges });
+    publishPartialCharges(evaluation.partialCharges);
+  }
+}
+
+/** An edit assigns the molecules' charges without the model, which may put them elsewhere. */
+function publishPartialCharges(partialCharges: Float64Array): void {
+  workspaceSceneStore.setState({ partialCharges });
+  const { system, molecules, run } = useWorkspaceStore.getState();
+  if (run.step === 0 && contradictsPartialCharges(molecules, partialCharges)) {
+    const topology = perceiveTopology(extractStructure(system.atoms), system.charge, {
+      partialCharges,
+      intendedBonds: listBondPairs(molecules),
+    });
+    workspaceSceneStore.setState({ topology });
+    useWorkspaceStore.setState({ molecules: topology.molecules });
   }
 }

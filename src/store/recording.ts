@@ -1,8 +1,7 @@
-import { findBonds } from '@/src/chemistry/bonds';
 import { setBox, type EditResult } from '@/src/chemistry/editing';
-import type { Molecule } from '@/src/chemistry/species';
 import type { Structure } from '@/src/chemistry/structure';
 import { updateAtoms, type SystemState } from '@/src/chemistry/system';
+import type { Molecule, Topology } from '@/src/chemistry/topology';
 import { convertStepsToPs } from '@/src/simulation/units';
 
 import { launchDynamics, pauseRun } from './activeRun';
@@ -12,9 +11,10 @@ import { evaluateSystem } from './evaluation';
 import { recordingResetChannel, runFrameChannel } from './runEvents';
 import { workspaceSceneStore, type SceneTransition } from './scene';
 import { publishSystemScene } from './systemPublisher';
-import { getSystem, useWorkspaceStore } from './workspace';
+import { useWorkspaceStore } from './workspace';
 
 export interface RecordedFrame extends Structure {
+  topology: Topology;
   /** In Å/ps, 3N. */
   velocities: ArrayLike<number> | null;
   step: number;
@@ -45,11 +45,11 @@ export function showRecordedFrame(
   transition: SceneTransition = 'motion'
 ): void {
   pauseRun();
-  const { elements, positions, velocities, step, energyEv, temperatureK } = frame;
+  const { elements, positions, topology, velocities, step, energyEv, temperatureK } = frame;
   const structure = { elements, positions };
   workspaceSceneStore.setState({
     structure,
-    ...findBonds(structure),
+    topology,
     velocities,
     partialCharges: null,
     transition,
@@ -61,8 +61,9 @@ export function showRecordedFrame(
 
 /** Shows the current system again after `showRecordedFrame`. */
 export function showLiveSystem(): void {
-  if (useWorkspaceStore.getState().recordedReadout) {
-    publishSystemScene(getSystem(), 'edit');
+  const { system, molecules, recordedReadout } = useWorkspaceStore.getState();
+  if (recordedReadout) {
+    publishSystemScene(system, 'edit', molecules);
     useWorkspaceStore.setState({ recordedReadout: null });
     void evaluateSystem();
   }

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { EMPTY_STRUCTURE, type Structure } from '@/src/chemistry/structure';
+import { EMPTY_TOPOLOGY, type Topology } from '@/src/chemistry/topology';
 
 /**
  * How a structure follows the previous one, which selects the 3D view's animation:
@@ -16,10 +17,7 @@ export type ColorMode = 'element' | 'speed' | 'charge';
 /** What the 3D view draws. It changes on every frame of a run, so it lives outside React state. */
 export interface Scene {
   structure: Structure;
-  /** Flat atom index pairs. */
-  bonds: Uint16Array;
-  /** Flat atom index pairs, drawn dashed. */
-  stretchedBonds: Uint16Array;
+  topology: Topology;
   /** Å/ps, 3N. `null` colours every atom as at rest. */
   velocities: ArrayLike<number> | null;
   /** Elementary charges, N. `null` colours every atom as neutral. */
@@ -40,8 +38,7 @@ export type SceneStore = StoreApi<Scene>;
 
 export const EMPTY_SCENE: Scene = {
   structure: EMPTY_STRUCTURE,
-  bonds: new Uint16Array(0),
-  stretchedBonds: new Uint16Array(0),
+  topology: EMPTY_TOPOLOGY,
   velocities: null,
   partialCharges: null,
   boxLength: null,

@@ -1,6 +1,10 @@
-import { findBonds } from '@/src/chemistry/bonds';
-import { findMolecules, type Molecule } from '@/src/chemistry/species';
 import { extractStructure, extractVelocities, type SystemState } from '@/src/chemistry/system';
+import {
+  createTopology,
+  perceiveTopology,
+  sumCharges,
+  type Molecule,
+} from '@/src/chemistry/topology';
 import { convertStepsToPs } from '@/src/simulation/units';
 
 import { getEngineState } from './engineSession';
@@ -13,13 +17,20 @@ export function getSceneBoxLength(system: SystemState): number | null {
   return system.boxEnabled ? system.boxLength : null;
 }
 
-/** Shows `system` in the 3D view. */
-export function publishSystemScene(system: SystemState, transition: SceneTransition): void {
+/** Shows `system` in the 3D view. Known `molecules` stand while their charges sum to its charge. */
+export function publishSystemScene(
+  system: SystemState,
+  transition: SceneTransition,
+  molecules?: Molecule[]
+): void {
   const structure = extractStructure(system.atoms);
   const { partialCharges } = workspaceSceneStore.getState();
   workspaceSceneStore.setState({
     structure,
-    ...findBonds(structure),
+    topology:
+      molecules && sumCharges(molecules) === system.charge
+        ? createTopology(structure, molecules)
+        : perceiveTopology(structure, system.charge),
     velocities: extractVelocities(system.atoms),
     // The previous charges stand until the evaluation, so that colours do not flicker in a drag.
     partialCharges: partialCharges?.length === system.atoms.length ? partialCharges : null,
@@ -38,11 +49,10 @@ export function publishSystem(
   transition: SceneTransition,
   molecules?: Molecule[]
 ): void {
-  publishSystemScene(system, transition);
-  const { structure, bonds } = workspaceSceneStore.getState();
+  publishSystemScene(system, transition, molecules);
   useWorkspaceStore.setState({
     system,
-    molecules: molecules ?? findMolecules(structure.elements, bonds),
+    molecules: workspaceSceneStore.getState().topology.molecules,
     run: createStoppedRunState(system, step),
     recordedReadout: null,
   });

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
-import type { Molecule } from '@/src/chemistry/species';
 import { EMPTY_SYSTEM, type SystemState } from '@/src/chemistry/system';
+import type { Molecule } from '@/src/chemistry/topology';
 
 import type { SceneTransition } from './scene';
 

@@ -20,7 +20,7 @@ test.describe('the production WebView page', () => {
       expect(revision).toBe(7);
       expect(frame).toMatchObject({ status: 'completed', timePs: 0.1 });
       expect(frame.positions).not.toEqual(METHANE.positions);
-      expect(frame.analysis.molecules).toMatchObject([{ formula: 'CH4' }]);
+      expect(frame.topology.molecules).toMatchObject([{ formula: 'CH4' }]);
     });
   }
 

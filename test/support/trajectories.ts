@@ -1,5 +1,5 @@
 import type { ElementSymbol } from '@/src/chemistry/elements';
-import type { Molecule } from '@/src/chemistry/species';
+import { perceiveTopology } from '@/src/chemistry/topology';
 import { createTrajectoryAnalyzer } from '@/src/engine/analysis/trajectoryAnalyzer';
 import type { AnalysisReport } from '@/src/engine/analysis/types';
 import { Recording } from '@/src/features/timeline/recording/Recording';
@@ -25,12 +25,16 @@ export function analyzeTrajectory(
   lastStep: number,
   reportIntervalSteps = lastStep
 ): AnalysisReport[] {
-  const analyzer = createTrajectoryAnalyzer(elements);
+  const getPositions = (step: number) =>
+    new Float64Array(getCoordinates(step).flatMap(x => [x, 0, 0]));
+  const { molecules } = perceiveTopology({ elements, positions: getPositions(0) }, 0);
+  const analyzer = createTrajectoryAnalyzer(elements, molecules);
   const reports: AnalysisReport[] = [];
   for (let step = 0; step <= lastStep; step++) {
     analyzer.observeState({
       step,
-      positions: new Float64Array(getCoordinates(step).flatMap(x => [x, 0, 0])),
+      positions: getPositions(step),
+      partialCharges: new Float64Array(elements.length),
       velocities: new Float64Array(3 * elements.length).fill(step),
       potentialEnergyEv: -10 - step,
       kineticEnergyEv: 1 + step / 2,
@@ -55,12 +59,4 @@ export function recordReports(
 export function recordHydrogenTransfer(lastStep: number, sampleCapacity?: number): Recording {
   const reports = analyzeTrajectory(HYDROGEN_TRANSFER, lastStep, 6);
   return recordReports(HYDROGEN_TRANSFER.elements, reports, sampleCapacity);
-}
-
-/** Returns one molecule of hydrogen atoms for each list of atom indices. */
-export function createMolecules(...atomIndexLists: number[][]): Molecule[] {
-  return atomIndexLists.map(atomIndices => ({
-    formula: atomIndices.length === 1 ? 'H' : `H${atomIndices.length}`,
-    atomIndices,
-  }));
 }

@@ -1,5 +1,5 @@
-import { findBonds } from '@/src/chemistry/bonds';
 import { createStructure, getPosition, type AtomRow } from '@/src/chemistry/structure';
+import { perceiveTopology } from '@/src/chemistry/topology';
 import type { Vector3 } from '@/src/chemistry/vector';
 import { projectPoint } from '@/src/features/viewer/camera/projection';
 import type { ScreenPoint } from '@/src/features/viewer/types';
@@ -17,7 +17,7 @@ export const WATER_ROWS: AtomRow[] = [
 
 export function buildScene(rows: AtomRow[], overrides: Partial<Scene> = {}): Scene {
   const structure = createStructure(rows);
-  return { ...EMPTY_SCENE, structure, ...findBonds(structure), ...overrides };
+  return { ...EMPTY_SCENE, structure, topology: perceiveTopology(structure, 0), ...overrides };
 }
 
 export function isInView({ x, y }: ScreenPoint): boolean {
@@ -44,8 +44,8 @@ export function createTestView(scene: Scene) {
       camera.getProjection().focalLength / camera.getProjection().distance,
     finishAnimations: () => controller.drawFrame(Infinity),
     publishAtoms(rows: AtomRow[], transition: SceneTransition) {
-      const { structure, bonds, stretchedBonds } = buildScene(rows);
-      store.setState({ structure, bonds, stretchedBonds, transition });
+      const { structure, topology } = buildScene(rows);
+      store.setState({ structure, topology, transition });
     },
   };
 }

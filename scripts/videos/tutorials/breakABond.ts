@@ -54,7 +54,7 @@ export const BREAK_A_BOND: Scenario = [
     text: 'Now drag Cl away until the bond snaps.',
     async perform(app) {
       await stretchBond(app, 1.85, 2.5);
-      await app.waitUntilVisible(app.findControl('button', '1 CH₃'));
+      await app.waitUntilVisible(app.findControl('button', 'CH₃•'));
       await app.waitSeconds(0.5);
     },
   },

@@ -8,7 +8,7 @@ const PRODUCT_CHIP_LABEL = /^\d+ HCl, new$/;
 
 /** The labels of the Timeline's rows that are worth replaying, clearest first. */
 const EVENT_LABELS = [
-  /^(Cl₂ \+ H → HCl \+ Cl|Cl \+ H₂ → HCl \+ H),/, // A step of the textbook chain.
+  /^(Cl₂ \+ H• → HCl \+ Cl•|H₂ \+ Cl• → HCl \+ H•),/, // A step of the textbook chain.
   /^((?!HCl ).)+→.* HCl[ ,]/, // HCl is a product and not a reactant.
   /→.* HCl[ ,]/,
 ];

@@ -50,6 +50,9 @@ export class Constitution {
     return {
       molecule: {
         ...lewisStructure,
+        bonds: [...lewisStructure.bonds].sort(
+          (a, b) => a.atoms[0] - b.atoms[0] || a.atoms[1] - b.atoms[1]
+        ),
         key: `${formula}/${charge}/${formatConstitutionKey(invariants)}`,
         formula,
         label: formatLabel(graph, lewisStructure),

@@ -1,6 +1,8 @@
 import { sumAtomicNumbers } from '../electrons';
 import { clampToRange } from '../limits';
+import { sumValues } from '../sum';
 import type { Constitution } from './Constitution';
+import type { Molecule } from './types';
 
 /** What is known about the charge of one fragment. */
 export interface ChargeEvidence {
@@ -81,6 +83,17 @@ export function assignCharges(fragments: readonly ChargeEvidence[], totalCharge:
     charges.push(entry.charge);
   }
   return charges.reverse();
+}
+
+/** Returns whether `partialCharges` sum to a whole charge that one of `molecules` lacks. */
+export function contradictsPartialCharges(
+  molecules: readonly Molecule[],
+  partialCharges: ArrayLike<number>
+): boolean {
+  return molecules.some(({ atomIndices, charge }) => {
+    const wholeCharge = Math.round(sumValues(atomIndices.map(atom => partialCharges[atom])));
+    return wholeCharge !== 0 && wholeCharge !== charge;
+  });
 }
 
 function isNeutralClosedShell({ constitution, partialCharge = 0 }: ChargeEvidence): boolean {

@@ -3,9 +3,9 @@ import { isMetal } from '../elements';
 import { formatHillFormula } from '../formula';
 import { computeDistance } from '../geometry';
 import type { Structure } from '../structure';
-import { sumValues } from '../sum';
 import { Constitution } from './Constitution';
 import { formatSaltLabel } from './label';
+import { sumCharges } from './molecules';
 import type { AdjacencyList, Molecule } from './types';
 
 /** A cation with this many solvent molecules, and fewer anions, is dissolved. */
@@ -134,7 +134,7 @@ function createSalt({ elements }: Structure, anion: Molecule, cations: Molecule[
     key: ionKeys.sort().join('.'),
     formula: formatHillFormula(atomIndices.map(atom => elements[atom])),
     label: formatSaltLabel(metals, anion),
-    charge: sumValues(ions.map(ion => ion.charge)),
+    charge: sumCharges(ions),
     atomIndices,
     hasLewisStructure: anion.hasLewisStructure,
     bonds: anion.bonds,

@@ -29,8 +29,8 @@ export interface LewisStructure {
 }
 
 /**
- * A molecule, an ion, a lone atom or one formula unit of a salt. Its bonds use the atom indices of
- * the whole structure and include stretched ones. Its per-atom arrays follow `atomIndices`.
+ * A molecule, an ion, a lone atom or one formula unit of a salt. Its bonds include stretched ones,
+ * and are sorted by their atom indices in the whole structure. Per-atom arrays follow `atomIndices`.
  */
 export interface Molecule extends LewisStructure {
   /** Identifies the species. Resonance forms and mirror images share it; other isomers do not. */

@@ -1,4 +1,4 @@
-import { listAtomIndices } from '@/src/chemistry/species';
+import { listAtomIndices } from '@/src/chemistry/topology';
 
 import type { EventClip, ObservedState, ReactionEvent } from './types';
 

@@ -1,8 +1,11 @@
+import type { Topology } from '@/src/chemistry/topology';
+
 import type { ObservedState, SampleBlock } from './types';
 
 /** Concatenates the samples taken between two reports. It reuses its buffers for the next report. */
 export class SampleCollector {
-  private buffers: Omit<SampleBlock, 'firstStep'>;
+  private buffers: Omit<SampleBlock, 'firstStep' | 'topologies'>;
+  private readonly topologies: Topology[] = [];
   private firstStep = 0;
   private sampleCount = 0;
 
@@ -10,7 +13,7 @@ export class SampleCollector {
     this.buffers = this.createBuffers(1);
   }
 
-  addSample(state: ObservedState): void {
+  addSample(state: ObservedState, topology: Topology): void {
     if (this.sampleCount === 0) {
       this.firstStep = state.step;
     } else if (this.sampleCount === this.buffers.kineticEnergiesEv.length) {
@@ -22,6 +25,7 @@ export class SampleCollector {
     buffers.velocities.set(state.velocities, 3 * atomCount * sampleIndex);
     buffers.potentialEnergiesEv[sampleIndex] = state.potentialEnergyEv;
     buffers.kineticEnergiesEv[sampleIndex] = state.kineticEnergyEv;
+    this.topologies.push(topology);
   }
 
   /** Returns null when no sample was added since the previous call. */
@@ -37,6 +41,7 @@ export class SampleCollector {
       velocities: buffers.velocities.slice(0, 3 * atomCount * sampleCount),
       potentialEnergiesEv: buffers.potentialEnergiesEv.slice(0, sampleCount),
       kineticEnergiesEv: buffers.kineticEnergiesEv.slice(0, sampleCount),
+      topologies: this.topologies.splice(0),
     };
   }
 

@@ -1,5 +1,5 @@
 import type { Reaction } from '@/src/chemistry/reactionEvents';
-import type { Molecule } from '@/src/chemistry/species';
+import type { Topology } from '@/src/chemistry/topology';
 
 /** A sample is taken at every step that is a multiple of this interval (5 fs). */
 export const SAMPLE_INTERVAL_STEPS = 10;
@@ -11,12 +11,13 @@ export interface ObservedState {
   positions: Float64Array;
   /** Å/ps, 3N. */
   velocities: Float64Array;
+  partialCharges: Float64Array;
   potentialEnergyEv: number;
   kineticEnergyEv: number;
 }
 
 /** Consecutive samples, `SAMPLE_INTERVAL_STEPS` apart, concatenated in time order. */
-export interface SampleBlock {
+export interface SampleBlock<TopologyForm = Topology> {
   firstStep: number;
   /** Å, 3N per sample. */
   positions: Float32Array;
@@ -24,14 +25,18 @@ export interface SampleBlock {
   velocities: Float32Array;
   potentialEnergiesEv: Float64Array;
   kineticEnergiesEv: Float64Array;
+  /** A sample's molecules follow from exactly the events confirmed up to its step. */
+  topologies: TopologyForm[];
 }
 
-/** A lasting regrouping of atoms into other molecules. */
+/** A lasting change of the bonds, charges or configuration of some molecules. */
 export interface ReactionEvent extends Reaction {
   /** Unique within a trajectory. */
   id: string;
-  /** For display, such as `OH + H₂ → H₂O + H`. */
+  /** For display, such as `H₃O⁺ + OH⁻ → 2 H₂O`. It omits the spectators of both sides. */
   equation: string;
+  /** Whether the species are the same on both sides, as in a proton hop. */
+  isExchange: boolean;
 }
 
 /** The motion of an event's atoms from 100 fs before the event to 100 fs after it. */
@@ -47,18 +52,18 @@ export interface EventClip {
 }
 
 /** What the analyzer found since the previous report. */
-export interface AnalysisReport {
-  /** The current molecules, or null when they are unchanged. */
-  molecules: Molecule[] | null;
+export interface AnalysisReport<TopologyForm = Topology> {
   events: ReactionEvent[];
   /** A new event comes with its clip so far. The complete clip follows and replaces it. */
   clips: EventClip[];
-  samples: SampleBlock | null;
+  samples: SampleBlock<TopologyForm> | null;
 }
 
 export interface TrajectoryAnalyzer {
   /** Call with the initial state and then after every step. */
   observeState(state: ObservedState): void;
+  /** `positions` are those of the last observed state. */
+  getTopology(positions: Float64Array): Topology;
   /** Returns everything found since the previous call. */
   drainReport(): AnalysisReport;
 }

@@ -1,12 +1,13 @@
 import { findBonds } from '@/src/chemistry/bonds';
 import { computeExtent } from '@/src/chemistry/geometry';
-import { findMolecules, groupBySpecies, type Molecule } from '@/src/chemistry/species';
+import { groupBySpecies } from '@/src/chemistry/species';
 import {
   concatenateStructures,
   getPosition,
   translateStructure,
   type Structure,
 } from '@/src/chemistry/structure';
+import { perceiveTopology, type Molecule } from '@/src/chemistry/topology';
 import { computeDotProduct, scaleVector } from '@/src/chemistry/vector';
 import { computePrincipalOrientation } from '@/src/features/viewer/camera/principalOrientation';
 
@@ -20,7 +21,7 @@ const OFFSET_INCREMENT = 0.25;
  * of equal size, the more abundant one comes first.
  */
 export function arrangeSpecies(structure: Structure): Structure {
-  return groupBySpecies(findMolecules(structure.elements, findBonds(structure).bonds))
+  return groupBySpecies(perceiveTopology(structure, 0).molecules)
     .sort((a, b) => b[0].atomIndices.length - a[0].atomIndices.length || b.length - a.length)
     .slice(0, MAX_SPECIES_COUNT)
     .map(([molecule]) => extractAlignedMolecule(structure, molecule))

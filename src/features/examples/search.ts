@@ -1,6 +1,5 @@
-import { findBonds } from '@/src/chemistry/bonds';
 import { ELEMENTS } from '@/src/chemistry/elements';
-import { findMolecules, formatMolecule } from '@/src/chemistry/species';
+import { perceiveTopology } from '@/src/chemistry/topology';
 import { parseTrustedXyz } from '@/src/chemistry/xyz';
 
 import type { Example, ExampleGroup } from './example';
@@ -39,13 +38,11 @@ function getSearchTerms(example: Example): string[] {
   return terms;
 }
 
-function listSearchTerms({ title, description, keywords, group, xyz }: Example): string[] {
+function listSearchTerms({ title, description, keywords, group, xyz, charge }: Example): string[] {
   const structure = parseTrustedXyz(xyz);
   const { elements } = structure;
   const elementNames = elements.map(element => ELEMENTS[element].name);
-  const formulas = findMolecules(elements, findBonds(structure).bonds).map(molecule =>
-    formatMolecule(molecule, elements)
-  );
+  const formulas = perceiveTopology(structure, charge).molecules.map(molecule => molecule.label);
   const texts = new Set([title, description, keywords, group, ...elementNames, ...formulas]);
   return splitIntoWords([...texts].join(' '));
 }

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { findBonds } from '@/src/chemistry/bonds';
 import type { RunSpeed } from '@/src/chemistry/system';
+import { perceiveTopology } from '@/src/chemistry/topology';
 import type { EngineClient } from '@/src/engine/EngineClient';
 import type { EngineRun } from '@/src/engine/EngineRun';
 import type { SimulationFrame } from '@/src/engine/protocol';
@@ -126,7 +126,7 @@ export class ReactionPlayer {
     const { departedAtoms = [], facedAtoms = null } = this.reaction.steps[stepIndex];
     this.sceneStore.setState({
       structure,
-      ...findBonds(structure),
+      topology: perceiveTopology(structure, this.reaction.example.charge),
       transition: 'load',
       followedAtoms: [...structure.elements.keys()].filter(index => !departedAtoms.includes(index)),
       facedAtoms,
@@ -145,11 +145,10 @@ export class ReactionPlayer {
   }
 
   private handleFrame(frame: SimulationFrame): void {
-    const { bonds, stretchedBonds } = frame;
     this.reactionState = advanceState(this.reactionState, frame);
     this.pendingFrames.push(frame);
     const { structure } = this.reactionState;
-    this.sceneStore.setState({ structure, bonds, stretchedBonds, transition: 'motion' });
+    this.sceneStore.setState({ structure, topology: frame.topology, transition: 'motion' });
 
     if (frame.status !== 'running') {
       this.finishStep(frame);

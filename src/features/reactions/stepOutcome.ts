@@ -12,7 +12,7 @@ import type { BondChange, GuidedReaction } from './guidedReaction';
  */
 export type StepFailure = 'incomplete' | 'sideReaction' | 'unstable';
 
-type FinalFrame = Pick<SimulationFrame, 'status' | 'positions' | 'bonds'>;
+type FinalFrame = Pick<SimulationFrame, 'status' | 'positions' | 'topology'>;
 
 /** Returns why step `stepIndex` failed, or null when its last `frame` completes it. */
 export function findStepFailure(
@@ -26,7 +26,9 @@ export function findStepFailure(
   const { changes } = reaction.steps[stepIndex];
   const changingBonds = changes.map(change => createBondKey(change.atomIndices));
   if (
-    findBondMismatches(reaction, stepIndex, frame.bonds).some(bond => !changingBonds.includes(bond))
+    findBondMismatches(reaction, stepIndex, frame.topology.bonds).some(
+      bond => !changingBonds.includes(bond)
+    )
   ) {
     return 'sideReaction';
   }

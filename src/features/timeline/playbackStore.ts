@@ -119,8 +119,8 @@ export function closeReplay(recording: Recording): void {
 /** Runs on from the frame on display, and discards what the recording holds after it. */
 export function continueFromCursor(recording: Recording): void {
   const step = findNearestFrameStep(openRunTrack(recording), usePlaybackStore.getState().step);
-  const frame = { ...recording.samples.getSample(step), molecules: recording.getMolecules(step) };
-  if (continueFromFrame(frame)) {
+  const sample = recording.samples.getSample(step);
+  if (continueFromFrame({ ...sample, molecules: sample.topology.molecules })) {
     recording.truncateAfter(step);
   }
 }

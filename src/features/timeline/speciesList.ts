@@ -1,16 +1,10 @@
-import type { ElementSymbol } from '@/src/chemistry/elements';
-import {
-  formatMolecule,
-  groupBySpecies,
-  listAtomIndices,
-  type Molecule,
-  type SpeciesCounts,
-} from '@/src/chemistry/species';
+import { groupBySpecies, labelSpecies } from '@/src/chemistry/species';
+import { listAtomIndices, type Molecule } from '@/src/chemistry/topology';
 
 export interface Species {
-  /** The Hill formula. */
-  formula: string;
-  /** Such as `3 H₂O`. The only molecule of a system has no count. */
+  /** The key of its molecules. */
+  key: string;
+  /** Such as `3 H₂O`. A single molecule has no count. */
   label: string;
   /** Whether the run made it. */
   isProduct: boolean;
@@ -18,24 +12,23 @@ export interface Species {
   atomIndices: number[];
 }
 
-/** Returns the species with the most atoms first. `initialSpecies` is null before a run. */
+/** Returns the species with the most atoms first. `initialMolecules` is null before a run. */
 export function listSpecies(
-  elements: readonly ElementSymbol[],
   molecules: readonly Molecule[],
-  initialSpecies: SpeciesCounts | null
+  initialMolecules: readonly Molecule[] | null
 ): Species[] {
+  const labels = labelSpecies(molecules);
   const speciesList = groupBySpecies(molecules).map(group => {
-    const { formula } = group[0];
-    const displayFormula = formatMolecule(group[0], elements);
+    const { key } = group[0];
     return {
-      formula,
-      label: molecules.length === 1 ? displayFormula : `${group.length} ${displayFormula}`,
-      isProduct: initialSpecies !== null && !(formula in initialSpecies),
+      key,
+      label: group.length === 1 ? labels[key] : `${group.length} ${labels[key]}`,
+      isProduct: initialMolecules?.every(molecule => molecule.key !== key) ?? false,
       atomIndices: listAtomIndices(group),
     };
   });
   return speciesList.sort(
-    (a, b) => b.atomIndices.length - a.atomIndices.length || (a.formula < b.formula ? -1 : 1)
+    (a, b) => b.atomIndices.length - a.atomIndices.length || (a.key < b.key ? -1 : 1)
   );
 }
 

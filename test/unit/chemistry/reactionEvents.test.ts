@@ -1,15 +1,19 @@
 import fc from 'fast-check';
 
 import type { ElementSymbol } from '@/src/chemistry/elements';
-import { ReactionDetector, revertReactions, type Reaction } from '@/src/chemistry/reactionEvents';
-import { findMolecules, listAtomIndices, type Molecule } from '@/src/chemistry/species';
+import { ReactionDetector, type Reaction } from '@/src/chemistry/reactionEvents';
+import { listAtomIndices, replaceMolecules } from '@/src/chemistry/topology';
 import { SEEDED } from '@/test/support/chemistry';
-import { createMolecules } from '@/test/support/trajectories';
+import { perceiveGraph } from '@/test/support/topology';
 
 const TIMING = { minLifetimeSteps: 100, maxPendingSteps: 400 };
-const REACTANTS = createMolecules([0, 1], [2]);
-const COMPLEX = createMolecules([0, 1, 2]);
-const PRODUCTS = createMolecules([0], [1, 2]);
+const REACTANTS = perceiveGraph(['H', 'O', 'H'], [0, 1]);
+const COMPLEX = perceiveGraph(['H', 'O', 'H'], [0, 1, 1, 2]);
+const PRODUCTS = perceiveGraph(['H', 'O', 'H'], [1, 2]);
+
+function pairHydrogens(...bonds: number[]) {
+  return perceiveGraph(['H', 'H', 'H', 'H'], bonds);
+}
 
 describe('ReactionDetector', () => {
   it('waits for the products to reach the minimum lifetime', () => {
@@ -34,24 +38,24 @@ describe('ReactionDetector', () => {
     detector.observeMolecules(40, PRODUCTS);
 
     expect(detector.confirmReactions(140)).toEqual([
-      { step: 10, reactants: REACTANTS, products: PRODUCTS },
+      { step: 40, confirmationStep: 140, reactants: REACTANTS, products: PRODUCTS },
     ]);
   });
 
   it('separates simultaneous reactions that share no atom', () => {
-    const detector = new ReactionDetector(createMolecules([0, 1], [2, 3]), TIMING);
-    detector.observeMolecules(0, createMolecules([0], [1], [2], [3]));
+    const detector = new ReactionDetector(pairHydrogens(0, 1, 2, 3), TIMING);
+    detector.observeMolecules(0, pairHydrogens());
 
     expect(detector.confirmReactions(100).map(reaction => reaction.products)).toEqual([
-      createMolecules([0], [1]),
-      createMolecules([2], [3]),
+      pairHydrogens().slice(0, 2),
+      pairHydrogens().slice(2),
     ]);
   });
 
   it('does not delay a reaction for a change among other atoms', () => {
-    const detector = new ReactionDetector(createMolecules([0, 1], [2, 3]), TIMING);
-    detector.observeMolecules(0, createMolecules([0], [1], [2, 3]));
-    detector.observeMolecules(90, createMolecules([0], [1], [2], [3]));
+    const detector = new ReactionDetector(pairHydrogens(0, 1, 2, 3), TIMING);
+    detector.observeMolecules(0, pairHydrogens(2, 3));
+    detector.observeMolecules(90, pairHydrogens());
 
     expect(detector.confirmReactions(100)).toMatchObject([{ step: 0 }]);
   });
@@ -67,42 +71,43 @@ describe('ReactionDetector', () => {
 });
 
 describe('any sequence of bond changes', () => {
-  const elements = new Array<ElementSymbol>(8).fill('H');
-  const initialMolecules = findMolecules(elements, []);
-  const bond = fc.tuple(fc.nat(7), fc.nat(7));
-  const changeLists = fc.array(fc.record({ bonds: fc.array(bond), durationSteps: fc.nat(200) }));
+  const elements = new Array<ElementSymbol>(8).fill('C');
+  const initialMolecules = perceiveGraph(elements, []);
+  const bond = fc.tuple(fc.nat(7), fc.nat(7)).filter(([a, b]) => a < b);
+  const bonds = fc.uniqueArray(bond, { selector: String });
+  const changeLists = fc.array(fc.record({ bonds, durationSteps: fc.nat(200) }));
 
   function detectReactions(changes: { bonds: number[][]; durationSteps: number }[]) {
     const detector = new ReactionDetector(initialMolecules, TIMING);
     const reactions: Reaction[] = [];
     let step = 0;
     for (const { bonds, durationSteps } of changes) {
-      detector.observeMolecules(step, findMolecules(elements, bonds.flat()));
+      detector.observeMolecules(step, perceiveGraph(elements, bonds.flat()));
       step += durationSteps;
-      reactions.unshift(...detector.confirmReactions(step));
+      reactions.push(...detector.confirmReactions(step));
     }
     return { reactions, finalMolecules: detector.molecules };
   }
 
   it('gives balanced reactions', () => {
-    const sortAtoms = (molecules: Molecule[]) => listAtomIndices(molecules).sort();
-
     fc.assert(
       fc.property(changeLists, changes => {
         for (const { reactants, products } of detectReactions(changes).reactions) {
-          expect(sortAtoms(products)).toEqual(sortAtoms(reactants));
+          expect(listAtomIndices(products)).toEqual(listAtomIndices(reactants));
         }
       }),
       SEEDED
     );
   });
 
-  it('gives reactions that revert the final molecules to the initial ones', () => {
+  it('gives reactions that lead from the initial molecules to the final ones', () => {
     fc.assert(
       fc.property(changeLists, changes => {
         const { reactions, finalMolecules } = detectReactions(changes);
 
-        expect(revertReactions(finalMolecules, reactions)).toEqual(initialMolecules);
+        expect(
+          reactions.map(reaction => reaction.products).reduce(replaceMolecules, initialMolecules)
+        ).toEqual(finalMolecules);
       }),
       SEEDED
     );

@@ -51,7 +51,7 @@ describe('SimulationDriver', () => {
   });
 
   it('reports the bonds of the frame', () => {
-    expect(createDriver({}, HYDROGEN).advance(1).bonds).toEqual(Uint16Array.of(0, 1));
+    expect(createDriver({}, HYDROGEN).advance(1).topology.bonds).toEqual(Uint16Array.of(0, 1));
   });
 
   it('does not change a frame after returning it', () => {

@@ -6,8 +6,8 @@ import { createConfig, METHANE } from '@/test/support/simulation';
 
 const FRAME = new SimulationDriver(createFakePotential(), createConfig(METHANE)).advance(25);
 
-function createReply(bonds = FRAME.bonds): EngineReply {
-  return { type: 'frame', revision: 1, frame: { ...FRAME, bonds } };
+function createReply(bonds = FRAME.topology.bonds): EngineReply {
+  return { type: 'frame', revision: 1, frame: { ...FRAME, topology: { bonds } } };
 }
 
 const EVERY_WORD = Uint16Array.from({ length: 2 ** 16 }, (_, index) => index);

@@ -80,8 +80,11 @@ it('keeps the newest 100 entries', () => {
 it('shows a loaded system with its bonds and fits the camera', () => {
   loadWater();
 
-  const { bonds, transition } = workspaceSceneStore.getState();
-  expect({ bondCount: bonds.length / 2, transition }).toEqual({ bondCount: 2, transition: 'load' });
+  const { topology, transition } = workspaceSceneStore.getState();
+  expect({ bondCount: topology.bonds.length / 2, transition }).toEqual({
+    bondCount: 2,
+    transition: 'load',
+  });
 });
 
 it('returns to the structure before a run in one step', async () => {
@@ -122,7 +125,7 @@ it('restores the simulated time with the atoms', async () => {
 
 it('restores a molecule whose bond a vibration has stretched', () => {
   const { atoms } = loadWater();
-  const molecules = [{ formula: 'H2O', atomIndices: [0, 1, 2] }];
+  const { molecules } = useWorkspaceStore.getState();
   const positions = extractStructure(atoms).positions.map(coordinate => 1.5 * coordinate);
   continueFromFrame({ positions, velocities: extractVelocities(atoms), step: 10, molecules });
   clearAtoms();

@@ -1,3 +1,4 @@
+import { perceiveTopology } from '@/src/chemistry/topology';
 import { deleteAtom } from '@/src/store/edits';
 import { undo } from '@/src/store/history';
 import {
@@ -13,11 +14,13 @@ import { getRunState, getSystem, useWorkspaceStore } from '@/src/store/workspace
 import { WATER } from '@/test/support/simulation';
 import { loadWater, setUpStore } from '@/test/support/workspaceStore';
 
+const TOPOLOGY = perceiveTopology(WATER, 0);
 const FRAME = {
   elements: WATER.elements,
   positions: WATER.positions.map(coordinate => coordinate + 1),
   velocities: new Float64Array(9).fill(2),
-  molecules: [{ formula: 'H2O', atomIndices: [0, 1, 2] }],
+  topology: TOPOLOGY,
+  molecules: TOPOLOGY.molecules,
   step: 500,
   energyEv: -3,
   temperatureK: 250,

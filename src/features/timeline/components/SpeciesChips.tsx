@@ -12,7 +12,7 @@ import { SpeciesSheet } from './SpeciesSheet';
 /** The row's width in pt on a small phone, assumed until it has been measured. */
 const INITIAL_WIDTH = 280;
 
-/** A live count of the molecules in the 3D view by formula. `children` follow the chips. */
+/** A live count of the molecules in the 3D view by species. `children` follow the chips. */
 export function SpeciesChips({ children }: { children?: ReactNode }) {
   const speciesList = useDisplayedSpecies();
   const { selectedSpecies, toggleSpecies } = useSpeciesHighlight(speciesList);
@@ -27,7 +27,7 @@ export function SpeciesChips({ children }: { children?: ReactNode }) {
     <View onLayout={event => setWidth(event.nativeEvent.layout.width)} style={styles.row}>
       {visibleSpecies.map(species => (
         <Chip
-          key={species.formula}
+          key={species.key}
           variant="overlay"
           label={species.label}
           accessibilityLabel={species.isProduct ? `${species.label}, new` : species.label}

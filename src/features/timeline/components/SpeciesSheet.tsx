@@ -25,7 +25,7 @@ export function SpeciesSheet({
       </Text>
       {speciesList.map(species => (
         <ListRow
-          key={species.formula}
+          key={species.key}
           title={species.label}
           isAccented={species === selectedSpecies}
           trailing={

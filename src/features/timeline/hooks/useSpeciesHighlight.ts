@@ -7,20 +7,20 @@ import type { Species } from '../speciesList';
 
 /** Highlights one species in the 3D view, until it is used up or the atoms are edited. */
 export function useSpeciesHighlight(speciesList: readonly Species[]) {
-  const [selectedFormula, setSelectedFormula] = useState<string | null>(null);
-  const selectedSpecies = speciesList.find(species => species.formula === selectedFormula);
-  if (selectedFormula !== null && selectedSpecies === undefined) {
-    setSelectedFormula(null);
+  const [selectedKey, setSelectedKey] = useState<string | null>(null);
+  const selectedSpecies = speciesList.find(species => species.key === selectedKey);
+  if (selectedKey !== null && selectedSpecies === undefined) {
+    setSelectedKey(null);
   }
 
-  useEffect(() => subscribeToRecordingReset(() => setSelectedFormula(null)), []);
+  useEffect(() => subscribeToRecordingReset(() => setSelectedKey(null)), []);
 
   useEffect(() => {
     workspaceSceneStore.setState({ highlightedAtoms: selectedSpecies?.atomIndices ?? [] });
   }, [selectedSpecies]);
 
-  function toggleSpecies({ formula }: Species): void {
-    setSelectedFormula(formula === selectedFormula ? null : formula);
+  function toggleSpecies({ key }: Species): void {
+    setSelectedKey(key === selectedKey ? null : key);
   }
 
   return { selectedSpecies, toggleSpecies };

@@ -1,6 +1,7 @@
+import type { Topology } from '@/src/chemistry/topology';
 import { SAMPLE_INTERVAL_STEPS, type SampleBlock } from '@/src/engine/analysis/types';
 
-/** 11 ps of 300 atoms. The other half of a recording's 32 MB is for events and their clips. */
+/** 11 ps of 300 atoms. The other half of a recording's 32 MB is for topologies, events and clips. */
 const MAX_BYTE_LENGTH = 16e6;
 
 /** 40 ps. One point of the scrubber would cover too much of a longer recording. */
@@ -17,6 +18,7 @@ export interface Sample extends SampleEnergies {
   positions: Float64Array;
   /** Å/ps, 3N. */
   velocities: Float64Array;
+  topology: Topology;
 }
 
 function computeSampleCapacity(atomCount: number): number {
@@ -32,6 +34,7 @@ export class SampleBuffer {
   private readonly velocities: Float32Array;
   private readonly potentialEnergiesEv: Float64Array;
   private readonly kineticEnergiesEv: Float64Array;
+  private readonly topologies: Topology[] = [];
   /** The buffer holds the samples from `startIndex` to before `endIndex`, counted from step 0. */
   private startIndex = 0;
   private endIndex = 0;
@@ -76,6 +79,7 @@ export class SampleBuffer {
       this.velocities.set(block.velocities.subarray(start, end), slot * coordinateCount);
       this.potentialEnergiesEv[slot] = block.potentialEnergiesEv[offset];
       this.kineticEnergiesEv[slot] = block.kineticEnergiesEv[offset];
+      this.topologies[slot] = block.topologies[offset];
     }
     const isContiguous = firstIndex >= this.startIndex && firstIndex <= this.endIndex;
     this.endIndex = firstIndex + blockSampleCount;
@@ -100,6 +104,7 @@ export class SampleBuffer {
       velocities: new Float64Array(this.velocities.subarray(start, end)),
       potentialEnergyEv: this.potentialEnergiesEv[slot],
       kineticEnergyEv: this.kineticEnergiesEv[slot],
+      topology: this.topologies[slot],
     };
   }
 

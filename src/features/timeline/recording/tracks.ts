@@ -1,6 +1,6 @@
 import type { ElementSymbol } from '@/src/chemistry/elements';
 import { clampToRange } from '@/src/chemistry/limits';
-import { listAtomIndices, type Molecule } from '@/src/chemistry/species';
+import { createTopology, listAtomIndices, renumberAtoms } from '@/src/chemistry/topology';
 import {
   SAMPLE_INTERVAL_STEPS,
   type EventClip,
@@ -24,8 +24,6 @@ export interface Track {
   intervalSteps: number;
   /** `step` must be the step of a frame. */
   getFrame(step: number): TrackFrame;
-  /** The atom indices are those of the track's frames. */
-  getMolecules(step: number): Molecule[];
 }
 
 /** Returns the samples that `recording` holds now. Its frames are valid until the run goes on. */
@@ -40,7 +38,6 @@ export function createRunTrack(recording: Recording): Track {
       const sample = samples.getSample(step);
       return { ...sample, elements, ...computeReadout(sample, elements.length) };
     },
-    getMolecules: step => recording.getMolecules(step),
   };
 }
 
@@ -53,6 +50,8 @@ export function createEventTrack(
   const { firstStep, intervalSteps, potentialEnergiesEv, kineticEnergiesEv } = clip;
   const eventAtoms = listAtomIndices(event.reactants);
   const eventElements = eventAtoms.map(atomIndex => elements[atomIndex]);
+  const reactants = renumberAtoms(event.reactants, eventAtoms);
+  const products = renumberAtoms(event.products, eventAtoms);
   const coordinateCount = 3 * eventElements.length;
   return {
     event,
@@ -66,20 +65,19 @@ export function createEventTrack(
         potentialEnergyEv: potentialEnergiesEv[frameIndex],
         kineticEnergyEv: kineticEnergiesEv[frameIndex],
       };
-      return {
-        step,
+      const structure = {
         elements: eventElements,
         positions: new Float64Array(clip.positions.subarray(start, start + coordinateCount)),
+      };
+      return {
+        step,
+        ...structure,
+        topology: createTopology(structure, step < event.step ? reactants : products),
         velocities: null,
         ...energies,
         ...computeReadout(energies, elements.length),
       };
     },
-    getMolecules: step =>
-      (step < event.step ? event.reactants : event.products).map(({ formula, atomIndices }) => ({
-        formula,
-        atomIndices: atomIndices.map(atomIndex => eventAtoms.indexOf(atomIndex)),
-      })),
   };
 }
 

@@ -37,7 +37,7 @@ export class SceneAnimations {
     if (scene.structure === previous.structure) {
       return;
     }
-    const changes = this.detector.detectChanges(scene);
+    const changes = this.detector.detectChanges(scene.topology);
     if (!hasSameElements(previous.structure, scene.structure)) {
       this.glows = [];
       this.startScaleIn(scene, previous);

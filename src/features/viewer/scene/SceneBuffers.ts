@@ -40,8 +40,8 @@ export class SceneBuffers {
     const hasAtom = (atomIndex: number) => atomIndex < this.atoms.count;
 
     this.sticks.clear();
-    this.pushSticks(scene.bonds, 0);
-    this.pushSticks(scene.stretchedBonds, 1);
+    this.pushSticks(scene.topology.bonds, 0);
+    this.pushSticks(scene.topology.stretchedBonds, 1);
 
     this.glows.clear();
     for (const { firstAtom, secondAtom, kind, progress } of bondGlows) {
@@ -52,7 +52,7 @@ export class SceneBuffers {
     for (const pair of options.markedBonds.filter(atomPair => atomPair.every(hasAtom))) {
       const firstAtom = Math.min(...pair);
       const secondAtom = Math.max(...pair);
-      this.sticks.push(firstAtom, secondAtom, includesPair(scene.bonds, pair) ? 0 : 1, 1);
+      this.sticks.push(firstAtom, secondAtom, includesPair(scene.topology.bonds, pair) ? 0 : 1, 1);
       this.glows.push(firstAtom, secondAtom, GLOW_KINDS.marked, 0);
     }
 

@@ -28,29 +28,29 @@ describe('SpeciesChips', () => {
 
     await scrubToFrame(0);
 
-    expect(screen.getByRole('button', { name: '1 H₂' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'H₂' })).toBeOnTheScreen();
   });
 
   it('highlights the molecules of a tapped chip', async () => {
     await renderTimeline();
 
-    await pressAndFlush('1 H₂');
+    await pressAndFlush('H₂');
 
     expect(getHighlightedAtoms()).toEqual([2, 3]);
   });
 
   it('clears the highlight on a second tap', async () => {
     await renderTimeline();
-    await pressAndFlush('1 H₂');
+    await pressAndFlush('H₂');
 
-    await pressAndFlush('1 H₂');
+    await pressAndFlush('H₂');
 
     expect(getHighlightedAtoms()).toEqual([]);
   });
 
   it('clears the highlight when the species is consumed', async () => {
     await renderTimeline();
-    await pressAndFlush('1 H₂');
+    await pressAndFlush('H₂');
 
     await performAction(startRun);
     await advanceTime(1000);
@@ -64,7 +64,7 @@ describe('SpeciesChips', () => {
     );
 
     await pressAndFlush('Show all 14 species');
-    await pressAndFlush('1 Si');
+    await pressAndFlush('Si');
 
     expect(getHighlightedAtoms()).toEqual([ELEMENT_SYMBOLS.indexOf('Si')]);
   });

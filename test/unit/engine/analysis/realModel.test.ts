@@ -57,7 +57,7 @@ describe('3 ps of the insulated H₂ + O₂ box', () => {
   });
 
   it('logs events that add up to the final species', () => {
-    const { events, molecules } = frame.analysis;
+    const { events } = frame.analysis;
     const counts = findSpecies(structure);
     for (const { reactants, products } of events) {
       reactants.forEach(({ formula }) => counts[formula]--);
@@ -66,7 +66,7 @@ describe('3 ps of the insulated H₂ + O₂ box', () => {
     const remainingCounts = Object.entries(counts).filter(([, count]) => count !== 0);
 
     expect(events).not.toHaveLength(0);
-    expect(Object.fromEntries(remainingCounts)).toEqual(countSpecies(molecules ?? []));
+    expect(Object.fromEntries(remainingCounts)).toEqual(countSpecies(frame.topology.molecules));
   });
 
   it('drifts by less than 0.25 eV', () => {

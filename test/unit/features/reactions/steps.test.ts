@@ -1,4 +1,4 @@
-import { findBonds } from '@/src/chemistry/bonds';
+import { perceiveTopology } from '@/src/chemistry/topology';
 import { createStructure, getPosition } from '@/src/chemistry/structure';
 import {
   addScaledVector,
@@ -24,7 +24,11 @@ function createExchangeStructure(fluorineDistance: number, oxygenDistance: numbe
 
 function createLastFrame(fluorineDistance: number, oxygenDistance: number) {
   const structure = createExchangeStructure(fluorineDistance, oxygenDistance);
-  return { status: 'completed' as const, positions: structure.positions, ...findBonds(structure) };
+  return {
+    status: 'completed' as const,
+    positions: structure.positions,
+    topology: perceiveTopology(structure, 0),
+  };
 }
 
 describe('the run of a step', () => {

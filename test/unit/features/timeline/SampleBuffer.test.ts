@@ -1,3 +1,4 @@
+import { EMPTY_TOPOLOGY } from '@/src/chemistry/topology';
 import type { SampleBlock } from '@/src/engine/analysis/types';
 import { SampleBuffer } from '@/src/features/timeline/recording/SampleBuffer';
 
@@ -11,6 +12,7 @@ function createBlock(firstStep: number, values: number[]): SampleBlock {
     velocities: vectors,
     potentialEnergiesEv: energies,
     kineticEnergiesEv: energies,
+    topologies: values.map(() => EMPTY_TOPOLOGY),
   };
 }
 
@@ -26,6 +28,7 @@ describe('SampleBuffer', () => {
 
     expect(buffer.getSample(40)).toEqual({
       step: 40,
+      topology: EMPTY_TOPOLOGY,
       positions: new Float64Array([2, 2, 2]),
       velocities: new Float64Array([2, 2, 2]),
       potentialEnergyEv: 2,

@@ -47,6 +47,8 @@ describe('an event track', () => {
   });
 
   it('indexes its molecules by its own atoms', () => {
-    expect(track.getMolecules(200)).toEqual([{ formula: 'H2', atomIndices: [0, 1] }]);
+    expect(track.getFrame(200).topology.molecules).toMatchObject([
+      { formula: 'H2', atomIndices: [0, 1] },
+    ]);
   });
 });

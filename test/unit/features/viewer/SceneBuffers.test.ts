@@ -87,7 +87,8 @@ describe('atoms', () => {
 
 describe('sticks', () => {
   it('are solid for bonds and dashed for stretched bonds', () => {
-    const scene = { ...WATER, bonds: Uint16Array.of(0, 1), stretchedBonds: Uint16Array.of(0, 2) };
+    const pairs = { bonds: Uint16Array.of(0, 1), stretchedBonds: Uint16Array.of(0, 2) };
+    const scene = { ...WATER, topology: { ...WATER.topology, ...pairs } };
 
     expect(listVectors(writeBuffers(scene).sticks)).toEqual([
       [0, 1, 0, 0],
@@ -108,12 +109,13 @@ describe('sticks', () => {
   });
 
   it('hold every bond of a densely packed system', () => {
-    const scene = buildScene(createLatticeRows(300, 0.8), { stretchedBonds: new Uint16Array(0) });
+    const scene = buildScene(createLatticeRows(300, 0.8));
+    scene.topology.stretchedBonds = new Uint16Array(0);
 
     const pairs = listVectors(writeBuffers(scene).sticks).flatMap(stick => stick.slice(0, 2));
 
     expect(pairs.length).toBeGreaterThan(1000);
-    expect(Uint16Array.from(pairs)).toEqual(scene.bonds);
+    expect(Uint16Array.from(pairs)).toEqual(scene.topology.bonds);
   });
 });
 

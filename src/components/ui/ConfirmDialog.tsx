@@ -16,6 +16,7 @@ interface ConfirmDialogProps {
   title: string;
   message?: string;
   confirmLabel: string;
+  cancelLabel?: string;
   isDestructive?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
@@ -28,6 +29,7 @@ export function ConfirmDialog({
   title,
   message,
   confirmLabel,
+  cancelLabel = 'Cancel',
   isDestructive,
   onConfirm,
   onCancel,
@@ -62,7 +64,12 @@ export function ConfirmDialog({
               {children && <View style={styles.field}>{children}</View>}
             </FixedTextArea>
             <View style={styles.actions}>
-              <Button label="Cancel" variant="secondary" onPress={onCancel} style={styles.action} />
+              <Button
+                label={cancelLabel}
+                variant="secondary"
+                onPress={onCancel}
+                style={styles.action}
+              />
               <Button
                 label={confirmLabel}
                 variant={isDestructive ? 'destructive' : 'primary'}

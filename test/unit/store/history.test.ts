@@ -51,6 +51,14 @@ it('undoes a load together with its settings', () => {
   expect(getSystem()).toEqual(EMPTY_SYSTEM);
 });
 
+it('removes the note on Clear', () => {
+  loadSetup(LESSON_SETUP, 'Load lesson');
+
+  clearAtoms();
+
+  expect(getSystem().note).toBe('');
+});
+
 it('redoes an undone change', () => {
   const water = loadWater();
   undo();

@@ -23,7 +23,7 @@ export function SaveDialog({ onClose }: { onClose: () => void }) {
   async function handleSave({ name, note }: { name: string; note: string }) {
     const result = await saveWorkspace(name, note);
     if (!result.ok && result.duplicate) {
-      setOffer({ saved: result.duplicate, note });
+      setOffer({ saved: result.duplicate, note: note || result.duplicate.note });
     }
     return result;
   }
@@ -50,7 +50,7 @@ export function SaveDialog({ onClose }: { onClose: () => void }) {
           <ConfirmDialog
             isOpen
             title={`Update “${offer.saved.name}”?`}
-            message="A saved structure already has this name. Updating replaces its atoms, settings and note."
+            message="A saved structure already has this name. Updating replaces it with the Workspace."
             confirmLabel="Update"
             onConfirm={() => handleUpdate(offer)}
             onCancel={() => setOffer(null)}

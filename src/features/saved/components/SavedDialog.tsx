@@ -34,7 +34,7 @@ export function SavedDialog({ action, saved, onClose }: SavedDialogProps) {
       return (
         <SetupDialog
           title={`Update “${saved.name}”?`}
-          message={`It is replaced by the Workspace: ${describeSetup(extractSetup(system))}`}
+          message={`The Workspace replaces it:\n${describeSetup(extractSetup(system))}`}
           confirmLabel="Update"
           initialValues={{ note: saved.note || system.note }}
           onSubmit={({ note }) => updateFromWorkspace(saved, note)}

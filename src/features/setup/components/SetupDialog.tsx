@@ -63,6 +63,7 @@ export function SetupDialog<Values extends SetupFormValues>(props: SetupDialogPr
         isDestructive
         title="Discard what you typed?"
         confirmLabel="Discard"
+        cancelLabel="Keep"
         onConfirm={onClose}
         onCancel={() => setIsConfirmingDiscard(false)}
       />

@@ -8,8 +8,10 @@ import { SpeciesChips } from '@/src/features/timeline/components/SpeciesChips';
 
 import { useIsCompact } from '../hooks/useIsCompact';
 import { useOverlayNotice } from '../hooks/useOverlayNotice';
+import { AutosaveChip } from './AutosaveChip';
 import { HighChargeNotice, OpenShellNotice } from './ChargeNotices';
 import { MeasurementChip } from './MeasurementChip';
+import { NoteChip } from './NoteChip';
 import { OverlayNotice } from './OverlayNotice';
 import { StatusLine } from './StatusLine';
 import { ToolHint } from './ToolHint';
@@ -55,9 +57,11 @@ export function SystemSummary({
                 onPress={onShowUnavailableNotice}
               />
             )}
+            <AutosaveChip />
           </SpeciesChips>
         </View>
         <MeasurementChip atomIndices={measuredAtoms} />
+        {measuredAtoms.length === 0 && <NoteChip />}
       </View>
       {notice && <OverlayNotice {...notice} />}
     </>

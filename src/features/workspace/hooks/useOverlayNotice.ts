@@ -1,3 +1,4 @@
+import { dismissNote, useNote } from '@/src/store/note';
 import { useWorkspaceStore } from '@/src/store/workspace';
 
 import type { OverlayNoticeProps } from '../components/OverlayNotice';
@@ -7,8 +8,15 @@ function useErrorNotice(): OverlayNoticeProps | null {
   return errorMessage === null ? null : { tone: 'error', title: errorMessage };
 }
 
+function useNoteNotice(): OverlayNoticeProps | null {
+  const note = useNote();
+  return note === null || note.isDismissed
+    ? null
+    : { tone: 'info', title: 'Note', message: note.text, onDismiss: dismissNote };
+}
+
 /** Returns the one notice to show over the 3D view: the first that applies. */
 export function useOverlayNotice(): OverlayNoticeProps | undefined {
-  const notices = [useErrorNotice()];
+  const notices = [useErrorNotice(), useNoteNotice()];
   return notices.find(notice => notice !== null);
 }

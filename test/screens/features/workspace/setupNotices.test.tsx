@@ -1,0 +1,53 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { createSetup } from '@/src/chemistry/system';
+import { loadSetup } from '@/src/store/history';
+import { EDIT_SAVE_DELAY_MS } from '@/src/store/persistence';
+import { resetFaultyStorage, storageFaults } from '@/test/support/faultyStorage';
+import { advanceTime, pressAndFlush } from '@/test/support/render';
+import { WATER } from '@/test/support/simulation';
+import { renderWorkspace } from '@/test/support/workspaceScreen';
+
+const NOTE = 'Heat it until a bond breaks.';
+
+function openLesson() {
+  act(() => loadSetup(createSetup(WATER, { note: NOTE }), 'Load lesson'));
+  return advanceTime(EDIT_SAVE_DELAY_MS);
+}
+
+beforeEach(async () => {
+  await resetFaultyStorage();
+  await renderWorkspace();
+});
+
+describe('a dismissed note', () => {
+  beforeEach(async () => {
+    await openLesson();
+    await pressAndFlush('Dismiss');
+  });
+
+  it('is hidden until its chip is pressed', async () => {
+    expect(screen.queryByText(NOTE)).toBeNull();
+
+    await pressAndFlush('Show note');
+
+    expect(screen.getByText(NOTE)).toBeVisible();
+  });
+
+  it('is shown when the set-up is opened again', async () => {
+    await openLesson();
+
+    expect(screen.getByText(NOTE)).toBeVisible();
+  });
+});
+
+it('warns of a failing autosave until a retry succeeds', async () => {
+  storageFaults.rejectsWrites = true;
+  await openLesson();
+  await pressAndFlush('Not autosaved');
+
+  storageFaults.rejectsWrites = false;
+  await pressAndFlush('Retry');
+
+  expect(screen.queryByText('Not autosaved')).toBeNull();
+});

@@ -1,3 +1,5 @@
+require('./node-polyfills');
+
 const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
 
 function getVideoBaseUrl() {

@@ -3,15 +3,17 @@ const { availableParallelism } = require('node:os');
 /** Each worker loads React Native once per platform, so more workers than this gain little. */
 const MAX_WORKER_COUNT = 4;
 
-/** Prefixes of the packages that publish untranspiled source or ES modules. */
-const TRANSFORMED_PACKAGES = [
+/** Prefixes of the packages that publish only ES modules. */
+const ES_MODULE_PACKAGES = ['d3-', 'internmap', 'openchemlib', 'three/examples'];
+
+/** Prefixes of the packages that publish untranspiled source. */
+const REACT_NATIVE_PACKAGES = [
   'react-native',
   '@react-native',
   'expo',
   '@expo',
   'standard-navigation',
   '@shopify/flash-list',
-  'three/examples',
 ];
 
 const FLOW_PARSER = { syntax: 'flow', all: true, components: true, enums: true, jsx: true };
@@ -45,23 +47,30 @@ function createDependencyTransformer(platform, parser) {
   ];
 }
 
+/** Returns a pattern for every file in node_modules outside `transformedPackages`. */
+function createIgnorePattern(transformedPackages) {
+  return `/node_modules/(?!${transformedPackages.join('|')})`;
+}
+
 function createScreenProject(platform) {
   return {
     ...commonOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/screens/**/*.test.ts?(x)'],
-    resolver: 'react-native-worklets/jest/resolver',
+    resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: [
       '<rootDir>/test/support/setupJest.ts',
       '<rootDir>/test/support/setupScreens.ts',
     ],
     transform: {
-      '/node_modules/.+\\.js$': createDependencyTransformer(platform, FLOW_PARSER),
+      '/node_modules/.+\\.m?js$': createDependencyTransformer(platform, FLOW_PARSER),
       '/node_modules/.+\\.tsx?$': createDependencyTransformer(platform, TYPESCRIPT_PARSER),
     },
-    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+    transformIgnorePatterns: [
+      createIgnorePattern([...ES_MODULE_PACKAGES, ...REACT_NATIVE_PACKAGES]),
+    ],
   };
 }
 
@@ -78,7 +87,10 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
       setupFilesAfterEnv: ['<rootDir>/test/support/setupJest.ts'],
-      transform: { '\\.tsx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+      transform: {
+        '\\.(tsx?|m?js)$': ['@swc/jest', { jsc: { target: 'es2022' }, inputSourceMap: false }],
+      },
+      transformIgnorePatterns: [createIgnorePattern(ES_MODULE_PACKAGES)],
     },
     createScreenProject('ios'),
     createScreenProject('android'),

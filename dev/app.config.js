@@ -1,3 +1,5 @@
+require('../node-polyfills');
+
 const { expo } = require('../app.json');
 
 const { name, slug, version, scheme, orientation, userInterfaceStyle } = expo;

@@ -1,3 +1,5 @@
+require('../node-polyfills');
+
 const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');

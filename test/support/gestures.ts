@@ -1,5 +1,5 @@
 import { act } from '@testing-library/react-native';
-import { State, type PanGesture } from 'react-native-gesture-handler';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import type { ScreenPoint } from '@/src/features/viewer/types';
@@ -24,7 +24,7 @@ export function fireViewPan(
     translationY: move.y - start.y,
   }));
   act(() =>
-    fireGestureHandler<PanGesture>(getByGestureTestId('view-pan'), [
+    fireGestureHandler(getByGestureTestId('view-pan'), [
       { state: State.BEGAN, ...start },
       { state: State.ACTIVE, ...start },
       ...updates,

@@ -52,7 +52,7 @@ export async function renderRoutes(
     files: { pickFile: jest.fn(async () => null), shareTextFile: jest.fn(async () => {}) },
     ...options.services,
   };
-  const { getPathname, unmount } = renderRouter(routes, {
+  const { getPathname, unmount } = await renderRouter(routes, {
     initialUrl: options.initialUrl,
     wrapper: ({ children }: PropsWithChildren) => (
       <AppProviders services={services}>{children}</AppProviders>

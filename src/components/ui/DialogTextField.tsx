@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { Platform, type TextInput } from 'react-native';
+import { Platform, type TextInputInstance } from 'react-native';
 
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -8,7 +8,7 @@ const ANDROID_FOCUS_DELAY_MS = 200;
 
 /** The field of a dialog. It opens the keyboard on mount, with its text selected. */
 export function DialogTextField(props: Omit<TextFieldProps, 'ref' | 'autoFocus'>) {
-  const inputRef = useRef<TextInput>(null);
+  const inputRef = useRef<TextInputInstance>(null);
   const isFocusDelayed = Platform.OS === 'android';
 
   useEffect(() => {

@@ -1,6 +1,6 @@
 import { useCallback, useEffect } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
+import { usePanGesture } from 'react-native-gesture-handler';
 import {
   clamp,
   Easing,
@@ -38,19 +38,20 @@ export function useSheetMotion(onClose: () => void) {
     );
   }, [hiddenFraction, onClose]);
 
-  const dragGesture = Gesture.Pan()
-    .withTestId('sheet-drag')
-    .activeOffsetY(8)
-    .onUpdate(event => {
+  const dragGesture = usePanGesture({
+    testID: 'sheet-drag',
+    activeOffsetY: 8,
+    onUpdate: event => {
       hiddenFraction.set(clamp(event.translationY / height.get(), 0, 1));
-    })
-    .onEnd(event => {
+    },
+    onDeactivate: event => {
       if (hiddenFraction.get() > DISMISS_FRACTION || event.velocityY > DISMISS_SPEED_PT_PER_S) {
         scheduleOnRN(dismiss);
       } else {
         hiddenFraction.set(withTiming(0, SLIDE_IN));
       }
-    });
+    },
+  });
 
   const panelStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: hiddenFraction.get() * height.get() }],

@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/Layout';
@@ -37,7 +37,7 @@ export function StepPanel({ reaction, stepIndex, energiesEv, children }: StepPan
   const size = isShort ? 'short' : 'regular';
   const paddingBottom = Math.max(insets.bottom, SPACING.md);
 
-  const scrollRef = useRef<ScrollView>(null);
+  const scrollRef = useRef<ScrollViewInstance>(null);
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [stepIndex]);

@@ -12,7 +12,7 @@ import { TabButton } from './TabButton';
 export const TAB_RAIL_WIDTH = 72;
 
 /** The tabs under the screen, or over its left edge on a phone in landscape. */
-export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
+export function TabBar({ state, descriptors, navigateToTab, insets }: BottomTabBarProps) {
   const { colors } = useTheme();
   const { hasSidePanel, isPhoneLandscape } = useScreenLayout();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
@@ -38,13 +38,13 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
         descriptors[focusedRoute.key].options.tabBarStyle,
       ]}
     >
-      {TABS.map(tab => (
+      {TABS.map((tab, index) => (
         <TabButton
           key={tab.name}
           tab={tab}
           isSelected={focusedRoute.name === tab.name}
           isLabelBesideIcon={hasSidePanel && !isPhoneLandscape}
-          onPress={() => navigation.navigate(tab.name)}
+          onPress={() => navigateToTab(state.routes[index].key)}
         />
       ))}
     </Animated.View>

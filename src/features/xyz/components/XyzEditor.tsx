@@ -1,5 +1,11 @@
 import { useEffect, useImperativeHandle, useRef, useState, type Ref } from 'react';
-import { StyleSheet, View, type StyleProp, type TextInput, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  View,
+  type StyleProp,
+  type TextInputInstance,
+  type ViewStyle,
+} from 'react-native';
 
 import { TextField } from '@/src/components/ui/TextField';
 
@@ -23,7 +29,7 @@ interface XyzEditorProps {
 }
 
 export function XyzEditor({ ref, text, isInvalid, onChangeText, style }: XyzEditorProps) {
-  const inputRef = useRef<TextInput>(null);
+  const inputRef = useRef<TextInputInstance>(null);
   // Controlled only from `focusLine` until the input's next change, so typing moves the cursor.
   const [selection, setSelection] = useState<{ start: number; end: number }>();
   const isEditable = isEditableText(text);

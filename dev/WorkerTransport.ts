@@ -2,8 +2,9 @@ import type { EngineTransport, TransportListener } from '@/src/engine/EngineTran
 import { ENGINE_SCRIPT } from '@/src/engine/generated/engineScript';
 
 const WORKER_SOURCE = `${ENGINE_SCRIPT}
-const handleRequest = BondfireEngine.startEngine(reply => postMessage(reply));
-onmessage = event => handleRequest(event.data);`;
+BondfireEngine.startEngine(reply => postMessage(reply)).then(handleRequest => {
+  onmessage = event => handleRequest(event.data);
+});`;
 
 /** Runs the production engine script in a Web Worker, because a browser has no WebView. */
 export class WorkerTransport implements EngineTransport {

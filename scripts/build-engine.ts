@@ -6,6 +6,9 @@ import path from 'node:path';
 
 import { buildSync } from 'esbuild';
 
+import { computeReferenceValues } from '@/src/engine/referenceCheck';
+import { createNeuralPotential } from '@/src/potential/neuralPotential';
+
 const ENGINE_DIRECTORY = path.join(__dirname, '../src/engine');
 const OUTPUT_PATH = path.join(ENGINE_DIRECTORY, 'generated/engineScript.ts');
 
@@ -20,6 +23,7 @@ const { outputFiles } = buildSync({
   format: 'iife',
   globalName: 'BondfireEngine',
   target: SYNTAX_TARGET,
+  define: { REFERENCE_VALUES: JSON.stringify(computeReferenceValues(createNeuralPotential())) },
   write: false,
 });
 

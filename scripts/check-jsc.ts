@@ -3,9 +3,9 @@
 
 import assert from 'node:assert/strict';
 
-import { createStructure } from '@/src/chemistry/structure';
 import { decodeMessage, encodeMessage } from '@/src/engine/codec';
 import type { EngineReply, EngineRequest, Evaluation } from '@/src/engine/protocol';
+import { REFERENCE_CHARGE, REFERENCE_STRUCTURE } from '@/src/engine/referenceCheck';
 
 import type { main as exchangeMessages } from './shell/exchangeMessages';
 import { runInShell, type Shell } from './shell/runInShell';
@@ -13,18 +13,9 @@ import { runInShell, type Shell } from './shell/runInShell';
 /** The kernel works in single precision, and engines differ in how they round `Math` functions. */
 const TOLERANCE_EV = 1e-3;
 
-/** Chloride beside bromomethane. */
-const structure = createStructure([
-  ['C', 0, 0, 0],
-  ['H', 1.03, 0, -0.33],
-  ['H', -0.52, 0.89, -0.33],
-  ['H', -0.52, -0.89, -0.33],
-  ['Br', 0, 0, 1.98],
-  ['Cl', 0.2, 0.1, -3.1],
-]);
-
+const structure = REFERENCE_STRUCTURE;
 const settings = {
-  charge: -1,
+  charge: REFERENCE_CHARGE,
   boxEnabled: true,
   boxLength: 10,
   targetTemperature: 500,

@@ -2,12 +2,12 @@ import { ENGINE_SCRIPT } from '@/src/engine/generated/engineScript';
 import type * as ScriptEntry from '@/src/engine/scriptEntry';
 
 /** Starts the production engine script, sends it the encoded `requests` and returns its replies. */
-export function main(requests: string[]): string[] {
+export async function main(requests: string[]): Promise<string[]> {
   const { startEngine }: typeof ScriptEntry = new Function(
     `${ENGINE_SCRIPT}; return BondfireEngine;`
   )();
   const replies: string[] = [];
-  const handleRequest = startEngine(reply => replies.push(reply));
+  const handleRequest = await startEngine(reply => replies.push(reply));
   requests.forEach(request => handleRequest?.(request));
   return replies;
 }

@@ -16,13 +16,15 @@ const deviceFiles: FileService = {
       return null;
     }
     const file = new File(result.assets[0].uri);
-    return { sizeBytes: file.size, readText: () => file.text() };
+    // `file.text()` guesses the encoding on iOS, and assumes UTF-8 on Android.
+    const readText = async () => new TextDecoder().decode(await file.bytes());
+    return { sizeBytes: file.size, readText };
   },
 
   async shareTextFile(fileName, text) {
     const file = new File(Paths.cache, fileName);
     file.create({ overwrite: true });
-    file.write(text);
+    await file.write(text);
     await shareAsync(file.uri, { mimeType: 'text/plain', UTI: 'public.plain-text' });
   },
 };

@@ -136,7 +136,7 @@ export class EngineClient {
         this.loadActiveRun();
         this.setStatus({ state: 'ready' });
         break;
-      case 'startupFailed':
+      case 'unavailable':
         this.markUnavailable(reply.cause);
         break;
       case 'taskProgress':

@@ -8,6 +8,8 @@ const CAUSE_DESCRIPTIONS: Record<UnavailableCause, string> = {
     'Lockdown Mode blocks the simulation. Exclude Bondfire in Settings, under Privacy & Security, Lockdown Mode.',
   outdatedWebView:
     'This device’s web engine is too old for the simulation. Update Android System WebView, or iOS.',
+  referenceMismatch:
+    'This device’s web engine calculates the forces wrongly. Update iOS, or Android System WebView.',
   timeout: 'The simulation took too long to start.',
   terminated: 'The simulation keeps stopping. Closing other apps may help.',
   loadFailed: 'The simulation could not be loaded.',

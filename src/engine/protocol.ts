@@ -59,17 +59,23 @@ export type EngineRequest =
 /**
  * - `noWebAssembly`: the WebView has no WebAssembly, as in iOS Lockdown Mode.
  * - `outdatedWebView`: its WebAssembly cannot compile the SIMD kernel.
+ * - `referenceMismatch`: the compiled kernel's results differ from those at build time.
  * - `timeout`: the engine did not report within the start-up timeout.
  * - `terminated`: its process terminated repeatedly.
  * - `loadFailed`: any other start-up error.
  */
 export type UnavailableCause =
-  'noWebAssembly' | 'outdatedWebView' | 'timeout' | 'terminated' | 'loadFailed';
+  | 'noWebAssembly'
+  | 'outdatedWebView'
+  | 'referenceMismatch'
+  | 'timeout'
+  | 'terminated'
+  | 'loadFailed';
 
 /** Engine to client. `revision` is that of the run's `start` request. */
 export type EngineReply =
   | { type: 'ready' }
-  | { type: 'startupFailed'; cause: UnavailableCause }
+  | { type: 'unavailable'; cause: UnavailableCause }
   | { type: 'frame'; revision: number; frame: SimulationFrame<TopologyDelta> }
   | { type: 'crashed'; message: string }
   | TaskReply;

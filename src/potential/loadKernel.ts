@@ -26,13 +26,25 @@ export interface Kernel {
   evaluate(atomCount: number, totalCharge: number): number;
 }
 
-/** Compiles the kernel, with fused multiply-add where the engine has it, and loads the weights. */
+/** Compiles the kernel and loads the weights. */
 export function loadKernel(): Kernel {
+  return initializeKernel(new WebAssembly.Instance(new WebAssembly.Module(selectBinary())));
+}
+
+/** Like `loadKernel`, for a WebView: older Chromium compiles at most 4 kB synchronously. */
+export async function loadKernelAsync(): Promise<Kernel> {
+  const { instance } = await WebAssembly.instantiate(selectBinary());
+  return initializeKernel(instance);
+}
+
+/** Returns the build with fused multiply-add where the engine has it. */
+function selectBinary(): Uint8Array<ArrayBuffer> {
   const relaxedBinary = decodeBase64(RELAXED_SIMD_KERNEL_BASE64);
-  const binary = WebAssembly.validate(relaxedBinary)
-    ? relaxedBinary
-    : decodeBase64(SIMD_KERNEL_BASE64);
-  const kernel = new WebAssembly.Instance(new WebAssembly.Module(binary)).exports as KernelExports;
+  return WebAssembly.validate(relaxedBinary) ? relaxedBinary : decodeBase64(SIMD_KERNEL_BASE64);
+}
+
+function initializeKernel(instance: WebAssembly.Instance): Kernel {
+  const kernel = instance.exports as KernelExports;
 
   const weights = decodeBase64(WEIGHTS_BASE64);
   const weightsAddress = kernel.allocateBytes(weights.length);

@@ -8,8 +8,7 @@ const ELEMENT_INDICES = new Map<string, number>(
 );
 
 /** Returns the trained potential. Throws when the engine cannot compile WebAssembly SIMD. */
-export function createNeuralPotential(): Potential {
-  const kernel = loadKernel();
+export function createNeuralPotential(kernel: Kernel = loadKernel()): Potential {
   const loadedElements: string[] = [];
   return {
     evaluate(elements, positions, charge, output = createPotentialResult(elements.length)) {

@@ -78,23 +78,50 @@ test.describe('the production WebView page', () => {
     });
   });
 
-  test('reports a WebView without WebAssembly', async ({ page }) => {
-    await page.evaluate('delete window.WebAssembly');
-
-    const engine = await openEnginePage(page, 'ios');
-
-    expect(await engine.readReply('startupFailed')).toMatchObject({ cause: 'noWebAssembly' });
-  });
-
-  test('reports a WebView that cannot compile the kernel', async ({ page }) => {
+  test('starts in a WebView that refuses synchronous compilation', async ({ page }) => {
     await page.evaluate(`{
-      WebAssembly.validate = () => false;
-      WebAssembly.Module = function () { throw new WebAssembly.CompileError('invalid opcode'); };
+      WebAssembly.Module = function () { throw new RangeError('buffer size is larger than 4KB'); };
       undefined;
     }`);
 
     const engine = await openEnginePage(page);
 
-    expect(await engine.readReply('startupFailed')).toMatchObject({ cause: 'outdatedWebView' });
+    expect(await engine.readReply('ready')).toEqual({ type: 'ready' });
+  });
+
+  test('reports a WebView that miscompiles the kernel', async ({ page }) => {
+    await page.evaluate(`{
+      const { instantiate } = WebAssembly;
+      WebAssembly.instantiate = async binary => {
+        const { exports } = (await instantiate(binary)).instance;
+        const evaluate = (...parameters) => 1.01 * exports.evaluate(...parameters);
+        return { instance: { exports: { ...exports, evaluate } } };
+      };
+      undefined;
+    }`);
+
+    const engine = await openEnginePage(page, 'ios');
+
+    expect(await engine.readReply('unavailable')).toMatchObject({ cause: 'referenceMismatch' });
+  });
+
+  test('reports a WebView without WebAssembly', async ({ page }) => {
+    await page.evaluate('delete window.WebAssembly');
+
+    const engine = await openEnginePage(page, 'ios');
+
+    expect(await engine.readReply('unavailable')).toMatchObject({ cause: 'noWebAssembly' });
+  });
+
+  test('reports a WebView that cannot compile the kernel', async ({ page }) => {
+    await page.evaluate(`{
+      WebAssembly.validate = () => false;
+      WebAssembly.instantiate = () => Promise.reject(new WebAssembly.CompileError('invalid opcode'));
+      undefined;
+    }`);
+
+    const engine = await openEnginePage(page);
+
+    expect(await engine.readReply('unavailable')).toMatchObject({ cause: 'outdatedWebView' });
   });
 });

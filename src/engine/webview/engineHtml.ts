@@ -18,10 +18,11 @@ export const ENGINE_HTML = `<!doctype html>
 <body>
 <script>${ENGINE_SCRIPT}</script>
 <script>
-const handleRequest = BondfireEngine.startEngine(reply => ReactNativeWebView.postMessage(reply));
-for (const target of [window, document]) {
-  target.addEventListener('message', event => handleRequest(event.data));
-}
+BondfireEngine.startEngine(reply => ReactNativeWebView.postMessage(reply)).then(handleRequest => {
+  for (const target of [window, document]) {
+    target.addEventListener('message', event => handleRequest(event.data));
+  }
+});
 </script>
 </body>
 </html>`;

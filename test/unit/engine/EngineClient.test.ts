@@ -33,7 +33,7 @@ describe('engine status', () => {
   it('has the cause that the engine reports', () => {
     const { client, listener } = connectUnresponsiveEngine();
 
-    listener.onMessage(encodeMessage({ type: 'startupFailed', cause: 'noWebAssembly' }));
+    listener.onMessage(encodeMessage({ type: 'unavailable', cause: 'noWebAssembly' }));
 
     expect(client.statusStore.getState()).toEqual({ state: 'unavailable', cause: 'noWebAssembly' });
   });

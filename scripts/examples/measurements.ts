@@ -1,14 +1,7 @@
 import type { ElementSymbol } from '@/src/chemistry/elements';
 import { computeDistance } from '@/src/chemistry/geometry';
 import { getPosition, type Structure } from '@/src/chemistry/structure';
-import {
-  computeCrossProduct,
-  computeDotProduct,
-  computeLength,
-  computeTripleProduct,
-  subtractVectors,
-  type Vector3,
-} from '@/src/chemistry/vector';
+import { computeTripleProduct, subtractVectors, type Vector3 } from '@/src/chemistry/vector';
 
 export function listAtoms({ elements }: Structure, element: ElementSymbol): number[] {
   return [...elements.keys()].filter(atomIndex => elements[atomIndex] === element);
@@ -25,18 +18,6 @@ export function listAtomsNear(
     index =>
       index !== centerIndex && computeDistance(structure.positions, centerIndex, index) < radius
   );
-}
-
-/** Returns the dihedral angle a–b–c–d, from −180 to 180 degrees. */
-export function computeDihedralDegrees(structure: Structure, [a, b, c, d]: number[]): number {
-  const first = computeOffset(structure, a, b);
-  const axis = computeOffset(structure, b, c);
-  const last = computeOffset(structure, c, d);
-  const radians = Math.atan2(
-    computeLength(axis) * computeTripleProduct(first, axis, last),
-    computeDotProduct(computeCrossProduct(first, axis), computeCrossProduct(axis, last))
-  );
-  return (radians * 180) / Math.PI;
 }
 
 /** Returns whether atom 0 has crossed the plane of the three H atoms, to half the initial volume. */

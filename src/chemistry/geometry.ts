@@ -4,6 +4,7 @@ import {
   computeCrossProduct,
   computeDotProduct,
   computeLength,
+  computeTripleProduct,
   addScaledVector,
   scaleVector,
   subtractVectors,
@@ -52,6 +53,22 @@ export function computeAngleDegrees(
   const radians = Math.atan2(
     computeLength(computeCrossProduct(toFirst, toLast)),
     computeDotProduct(toFirst, toLast)
+  );
+  return (radians * 180) / Math.PI;
+}
+
+/** Returns the dihedral angle of the four `atomIndices`, from −180 to 180 degrees. */
+export function computeDihedralDegrees(
+  positions: ArrayLike<number>,
+  atomIndices: readonly number[]
+): number {
+  const [a, b, c, d] = atomIndices.map(atomIndex => getPosition(positions, atomIndex));
+  const first = subtractVectors(b, a);
+  const axis = subtractVectors(c, b);
+  const last = subtractVectors(d, c);
+  const radians = Math.atan2(
+    computeLength(axis) * computeTripleProduct(first, axis, last),
+    computeDotProduct(computeCrossProduct(first, axis), computeCrossProduct(axis, last))
   );
   return (radians * 180) / Math.PI;
 }

@@ -2,6 +2,7 @@ import type { Potential } from '@/src/potential/potential';
 
 import { DragSpring } from './DragSpring';
 import type { Particles } from './Particles';
+import { Rattle } from './Rattle';
 import { ReflectionCorrector } from './ReflectionCorrector';
 import { addRestraintForces, type DistanceRestraint } from './restraints';
 import { Thermostat } from './Thermostat';
@@ -23,12 +24,13 @@ export class Dynamics {
   private readonly endStep: number;
   private readonly thermostat: Thermostat;
   private readonly reflectionCorrector: ReflectionCorrector;
+  private readonly rattle: Rattle | null;
   private dragSpring: DragSpring | null = null;
 
   constructor(
     private readonly potential: Potential,
     private readonly particles: Particles,
-    { settings, restraints = [], endStep = Infinity, seed = 0 }: SimulationConfig
+    { settings, restraints = [], constraints = [], endStep = Infinity, seed = 0 }: SimulationConfig
   ) {
     this.restraints = restraints;
     this.endStep = endStep;
@@ -37,6 +39,7 @@ export class Dynamics {
     if (particles.velocities.every(component => component === 0)) {
       this.thermostat.drawVelocities(particles, settings);
     }
+    this.rattle = constraints.length > 0 ? new Rattle(particles, constraints) : null;
     this.updateForces(settings);
   }
 
@@ -72,9 +75,11 @@ export class Dynamics {
     reflectAtWalls(particles, settings, timestepPs, this.reflectionCorrector.incidentVelocities);
     advanceVelocitiesHalfStep(particles, timestepPs);
     advancePositions(particles, timestepPs);
+    this.rattle?.correctPositions(timestepPs);
     clampToWalls(particles, settings);
     this.updateForces(settings);
     advanceVelocitiesHalfStep(particles, timestepPs);
+    this.rattle?.correctVelocities();
   }
 
   private updateForces({ charge }: SimulationSettings): void {

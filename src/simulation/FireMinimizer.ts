@@ -1,13 +1,13 @@
 import type { ElementSymbol } from '@/src/chemistry/elements';
 
-import { ConjugateGradientSolver } from './ConjugateGradientSolver';
+import { removeFrozenComponents, type FrozenSpace } from './frozenSpace';
 import { ModelHessian } from './ModelHessian';
 import {
   addScaledArray,
+  computeArrayNorm,
   computeInnerProduct,
   computeMaxNorm,
   scaleArray,
-  zeroComponents,
 } from './vectorArrays';
 
 // The timesteps have no unit. From rest, a timestep of 1 is a Newton step on the model Hessian.
@@ -18,7 +18,7 @@ const TIMESTEP_REDUCTION = 0.85;
 const INITIAL_MIXING = 0.4;
 const MIXING_DECAY = 0.99;
 /** In Å, per atom and step. */
-const MAX_DISPLACEMENT = 0.2;
+export const MAX_DISPLACEMENT = 0.2;
 
 /**
  * The fast inertial relaxation engine (Bitzek, Koskinen, Gähler, Moseler and Gumbsch, 2006). Its
@@ -26,32 +26,29 @@ const MAX_DISPLACEMENT = 0.2;
  */
 export class FireMinimizer {
   private readonly velocities: Float64Array;
-  private readonly solver: ConjugateGradientSolver;
   private timestep = INITIAL_TIMESTEP;
   private mixing = INITIAL_MIXING;
 
   constructor(private readonly elements: readonly ElementSymbol[]) {
     this.velocities = new Float64Array(3 * elements.length);
-    this.solver = new ConjugateGradientSolver(3 * elements.length);
   }
 
   /**
-   * Moves `positions` one step, given the nonzero `forces` at those positions. The coordinates at
-   * `fixedIndices` do not move, and their forces must be zero.
+   * Moves `positions` one step, given the nonzero `forces` at those positions. The step has no
+   * component in `frozenSpace`, and neither may the forces.
    */
   advancePositions(
     positions: Float64Array,
     forces: Float64Array,
-    fixedIndices: readonly number[] = []
+    frozenSpace: FrozenSpace = {}
   ): void {
     const { elements, velocities } = this;
-    const massMatrix = new ModelHessian({ elements, positions });
-    const accelerations = this.solver.solveSystem((vectors, product) => {
-      massMatrix.multiplyVectors(vectors, product);
-      zeroComponents(product, fixedIndices);
-    }, forces);
+    const accelerations = new ModelHessian({ elements, positions }).solveSystem(
+      forces,
+      frozenSpace
+    );
 
-    zeroComponents(velocities, fixedIndices);
+    removeFrozenComponents(velocities, frozenSpace);
     if (computeInnerProduct(forces, velocities) >= 0) {
       this.steerVelocities(accelerations);
     } else {
@@ -66,8 +63,8 @@ export class FireMinimizer {
   /** v = (1 − α)·v + α·|v|·a/|a| */
   private steerVelocities(accelerations: Float64Array): void {
     const { velocities, mixing } = this;
-    const speed = Math.sqrt(computeInnerProduct(velocities, velocities));
-    const acceleration = Math.sqrt(computeInnerProduct(accelerations, accelerations));
+    const speed = computeArrayNorm(velocities);
+    const acceleration = computeArrayNorm(accelerations);
     scaleArray(velocities, 1 - mixing);
     addScaledArray(velocities, accelerations, (mixing * speed) / acceleration);
     this.timestep = Math.min(MAX_TIMESTEP, this.timestep * TIMESTEP_GROWTH);

@@ -3,8 +3,11 @@ import { computeDistance } from '@/src/chemistry/geometry';
 import { getPosition, type Structure } from '@/src/chemistry/structure';
 import { normalizeVector, subtractVectors, type Vector3 } from '@/src/chemistry/vector';
 
+import { solveByConjugateGradient } from './conjugateGradient';
+import { removeFrozenComponents, type FrozenSpace } from './frozenSpace';
+
 /** Pairs get a spring within this multiple of their covalent radii, as in a hydrogen bond. */
-const CONTACT_FACTOR = 2;
+export const CONTACT_FACTOR = 2;
 /** A pair at distance r has the stiffness (STIFFNESS_SCALE / r₀)·(r₀/r)⁶, for a radius sum r₀. */
 const STIFFNESS_SCALE = 42;
 /** The upper limit of r₀/r, which keeps overlapping atoms mobile. */
@@ -46,6 +49,14 @@ export class ModelHessian {
         this.addAngleSprings(bonds);
       }
     }
+  }
+
+  /** Returns the approximate displacements H⁻¹·forces, with no component in `frozenSpace`. */
+  solveSystem(forces: Float64Array, frozenSpace: FrozenSpace = {}): Float64Array {
+    return solveByConjugateGradient((vectors, product) => {
+      this.multiplyVectors(vectors, product);
+      removeFrozenComponents(product, frozenSpace);
+    }, forces);
   }
 
   /** product = H·vectors */

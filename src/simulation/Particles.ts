@@ -1,11 +1,17 @@
 import type { ElementSymbol } from '@/src/chemistry/elements';
+import type { Structure } from '@/src/chemistry/structure';
 import { createPotentialResult, type PotentialResult } from '@/src/potential/potential';
 
 import { createMasses } from './kinetics';
-import type { SimulationConfig } from './types';
 
 /** In Å/ps. */
 const MAX_STABLE_SPEED = 500;
+
+interface InitialState {
+  structure: Structure;
+  velocities?: Float64Array;
+  startStep?: number;
+}
 
 /**
  * The working state that a step changes in place. The parts of a step exchange their numbers
@@ -22,16 +28,15 @@ export class Particles {
   readonly result: PotentialResult;
   readonly observables = { kineticEnergyEv: 0, restraintEnergyEv: 0, maxSpeed: 0, maxForce: 0 };
 
-  constructor({ task, structure, velocities, startStep = 0 }: SimulationConfig) {
+  constructor({ structure, velocities, startStep = 0 }: InitialState) {
     const { elements, positions } = structure;
     this.step = startStep;
     this.elements = elements;
     this.masses = createMasses(elements);
     this.positions = copyVectors('structure.positions', positions, elements.length);
-    this.velocities =
-      task === 'dynamics' && velocities
-        ? copyVectors('velocities', velocities, elements.length)
-        : new Float64Array(positions.length);
+    this.velocities = velocities
+      ? copyVectors('velocities', velocities, elements.length)
+      : new Float64Array(positions.length);
     this.result = createPotentialResult(elements.length);
   }
 

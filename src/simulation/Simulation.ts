@@ -2,6 +2,7 @@ import type { ElementSymbol } from '@/src/chemistry/elements';
 import type { Vector3 } from '@/src/chemistry/vector';
 import type { Potential } from '@/src/potential/potential';
 
+import { moveOntoConstraints } from './constraints';
 import { Dynamics } from './Dynamics';
 import { Particles } from './Particles';
 import { Relaxation } from './Relaxation';
@@ -26,7 +27,9 @@ export class Simulation {
   private readonly task: Dynamics | Relaxation;
 
   constructor(potential: Potential, config: SimulationConfig) {
-    const particles = new Particles(config);
+    const velocities = config.task === 'dynamics' ? config.velocities : undefined;
+    const particles = new Particles({ ...config, velocities });
+    moveOntoConstraints(particles, config.constraints ?? []);
     this.elements = particles.elements;
     this.settings = config.settings;
     this.particles = particles;
@@ -43,7 +46,7 @@ export class Simulation {
     this.task =
       config.task === 'dynamics'
         ? new Dynamics(potential, particles, config)
-        : new Relaxation(potential, particles, config.settings);
+        : new Relaxation(potential, particles, config);
     this.commitStep();
   }
 

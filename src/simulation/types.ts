@@ -2,6 +2,7 @@ import type { Structure } from '@/src/chemistry/structure';
 import type { SystemSettings } from '@/src/chemistry/system';
 import type { Vector3 } from '@/src/chemistry/vector';
 
+import type { Constraint } from './constraints';
 import type { DistanceRestraint } from './restraints';
 
 export interface SimulationSettings extends SystemSettings {
@@ -39,6 +40,12 @@ export interface SimulationConfig {
   endStep?: number;
   /** They act in dynamics only. */
   restraints?: readonly DistanceRestraint[];
+  /** They hold at every step of either task. The structure is first moved to satisfy them. */
+  constraints?: readonly Constraint[];
+  /** A relaxation converges below this largest force in eV/Å. Default 0.05. */
+  forceTolerance?: number;
+  /** When false, a relaxation also converges on a saddle point. Default true. */
+  minimumCheckEnabled?: boolean;
 }
 
 export interface SimulationState {

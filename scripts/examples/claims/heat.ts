@@ -1,12 +1,8 @@
+import { computeDihedralDegrees } from '@/src/chemistry/geometry';
 import { computeMean } from '@/src/simulation/statistics';
 
 import { requireEvent, requireSpecies, type Claim } from '../claim';
-import {
-  computeDihedralDegrees,
-  isPyramidInverted,
-  listAtoms,
-  listAtomsNear,
-} from '../measurements';
+import { isPyramidInverted, listAtoms, listAtomsNear } from '../measurements';
 import type { Snapshot } from '../snapshots';
 
 /** In Å. */
@@ -66,7 +62,9 @@ export const HEAT_CLAIMS: Record<string, Claim> = {
     isSatisfied: requireEvent(
       snapshot =>
         'C6H14' in snapshot.species &&
-        HEXANE_DIHEDRALS.some(dihedral => Math.abs(computeDihedralDegrees(snapshot, dihedral)) < 90)
+        HEXANE_DIHEDRALS.some(
+          dihedral => Math.abs(computeDihedralDegrees(snapshot.positions, dihedral)) < 90
+        )
     ),
   },
 };

@@ -1,8 +1,12 @@
-import { computeAngleDegrees, computeDistance } from '@/src/chemistry/geometry';
+import {
+  computeAngleDegrees,
+  computeDihedralDegrees,
+  computeDistance,
+} from '@/src/chemistry/geometry';
 import { computeMean } from '@/src/simulation/statistics';
 
 import { requireIntactRun, type Claim } from '../claim';
-import { computeDihedralDegrees, listAtoms, listAtomsNear } from '../measurements';
+import { listAtoms, listAtomsNear } from '../measurements';
 import type { Snapshot } from '../snapshots';
 
 // Each list of atom indices is a bond, an angle or a dihedral angle.
@@ -54,7 +58,7 @@ function listAngles(run: Snapshot[], [a, b, c]: number[]): number[] {
 }
 
 function listDihedrals(run: Snapshot[], atomIndices: number[]): number[] {
-  return run.map(snapshot => computeDihedralDegrees(snapshot, atomIndices));
+  return run.map(snapshot => computeDihedralDegrees(snapshot.positions, atomIndices));
 }
 
 function computeSpan(values: number[]): number {

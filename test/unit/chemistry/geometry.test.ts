@@ -1,11 +1,18 @@
 import {
   computeAngleDegrees,
   computeCentroid,
+  computeDihedralDegrees,
   computeDistance,
   computeExtent,
 } from '@/src/chemistry/geometry';
 
 const RIGHT_TRIANGLE = [0, 0, 0, 3, 0, 0, 0, 0, -4];
+
+it('computes a dihedral angle', () => {
+  const positions = [1, 0, 0, 0, 0, 0, 0, 0, 1, 1, -1, 1];
+
+  expect(computeDihedralDegrees(positions, [0, 1, 2, 3])).toBeCloseTo(-45);
+});
 
 it('computes a distance', () => {
   expect(computeDistance(RIGHT_TRIANGLE, 1, 2)).toBe(5);

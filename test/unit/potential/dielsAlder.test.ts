@@ -6,6 +6,7 @@ import {
   type AtomRow,
   type Structure,
 } from '@/src/chemistry/structure';
+import { computeCoordinate } from '@/src/simulation/internalCoordinates';
 import { computeMaxNorm } from '@/src/simulation/vectorArrays';
 import {
   computeEnergy,
@@ -40,8 +41,10 @@ const ETHENE = createMirroredStructure([
   ['H', 1.23, -0.15, -0.92],
 ]);
 
-/** The y and z coordinates of the four carbons that bond. */
-const FIXED_INDICES = [0, 5, 10, 13].flatMap(atomIndex => [3 * atomIndex + 1, 3 * atomIndex + 2]);
+const FORMING_BONDS = [
+  [0, 10],
+  [5, 13],
+];
 /** From the line through the diene's ends to the ethene's C=C axis: 1.8 to 2.4 Å. */
 const SEPARATIONS = Array.from({ length: 21 }, (_, index) => 1.8 + 0.03 * index);
 
@@ -53,7 +56,12 @@ function createMirroredStructure(rows: AtomRow[]): Structure {
 
 function relaxAtSeparation(separation: number): Structure {
   const ethene = translateStructure(ETHENE, [0, -separation, 0]);
-  return relaxStructure(concatenateStructures(CIS_BUTADIENE, ethene), 0, FIXED_INDICES);
+  const structure = concatenateStructures(CIS_BUTADIENE, ethene);
+  const constraints = FORMING_BONDS.map(atomIndices => ({
+    atomIndices,
+    value: computeCoordinate(structure.positions, atomIndices),
+  }));
+  return relaxStructure(structure, 0, constraints);
 }
 
 describe('the highest point of a relaxed Diels-Alder scan', () => {

@@ -37,6 +37,15 @@ export interface ViewerPalette {
   /** Rings and drag markers. */
   accent: string;
   markedBond: string;
+  hydrogenBond: string;
+  /** Charge badges and radical dots. */
+  symbol: string;
+  /** The sign in a badge, and the edge of a badge, dot or arrow. */
+  symbolOutline: string;
+  /** A lone pair, and the two dots in it. */
+  lobe: string;
+  electron: string;
+  dipole: string;
   formingGlow: string;
   breakingGlow: string;
 }
@@ -49,6 +58,12 @@ export const VIEWER_PALETTES: Record<'light' | 'dark', ViewerPalette> = {
     box: '#4F6CF7',
     accent: '#007AFF',
     markedBond: '#FFB300',
+    hydrogenBond: '#00909A',
+    symbol: '#1B2030',
+    symbolOutline: '#FFFFFF',
+    lobe: '#8FA3FF',
+    electron: '#2743D6',
+    dipole: '#9B1FD6',
     formingGlow: '#FFB52E',
     breakingGlow: '#2EC5E6',
   },
@@ -59,6 +74,12 @@ export const VIEWER_PALETTES: Record<'light' | 'dark', ViewerPalette> = {
     box: '#8094FF',
     accent: '#0A84FF',
     markedBond: '#FFC107',
+    hydrogenBond: '#12E0E3',
+    symbol: '#FFFFFF',
+    symbolOutline: '#0B0D14',
+    lobe: '#6580F5',
+    electron: '#EEF2FF',
+    dipole: '#F08CFF',
     formingGlow: '#FFAA2B',
     breakingGlow: '#2ED3F0',
   },

@@ -9,7 +9,11 @@ export const ATOM_SCALE_RANGE: NumericRange = { min: 0.6, max: 3 };
 export const preferencesSchema = z.object({
   showBox: z.boolean().default(true),
   showLabels: z.boolean().default(false),
-  /** Multiplies every atom's drawn radius. */
+  showHydrogenBonds: z.boolean().default(true),
+  showLonePairs: z.boolean().default(false),
+  showDipoles: z.boolean().default(false),
+  representation: z.enum(['ballAndStick', 'spaceFilling']).default('ballAndStick'),
+  /** Multiplies the radius of every ball of `ballAndStick`. */
   atomScale: z.number().min(ATOM_SCALE_RANGE.min).max(ATOM_SCALE_RANGE.max).default(1),
   colorMode: z.enum(['element', 'speed', 'charge']).default('element'),
   energyUnit: z.enum(ENERGY_UNITS).default('eV'),

@@ -11,6 +11,7 @@ import { pickAtom } from './camera/picking';
 import { SceneFramer } from './camera/SceneFramer';
 import { DEFAULT_DISPLAY_OPTIONS } from './displayOptions';
 import type { RenderState } from './rendering/uniforms';
+import { getAtomPadding, getDrawnRadius } from './scene/radii';
 import { SceneAnimations } from './scene/SceneAnimations';
 import { SceneBuffers } from './scene/SceneBuffers';
 import type { CameraHandle, DisplayOptions, DragMarker, ScreenPoint, ViewTap } from './types';
@@ -48,7 +49,7 @@ export class ViewController implements CameraHandle {
     isMotionReduced: false,
   };
 
-  private readonly framer = new SceneFramer(this.camera);
+  private readonly framer = new SceneFramer(this.camera, getAtomPadding(DEFAULT_DISPLAY_OPTIONS));
   private readonly animations = new SceneAnimations();
   private readonly buffers = new SceneBuffers();
   private sceneStore: SceneStore | null = null;
@@ -89,6 +90,7 @@ export class ViewController implements CameraHandle {
     const { topInset, rightInset, bottomInset, leftInset } = options;
     this.options = options;
     this.camera.setTarget({ topInset, rightInset, bottomInset, leftInset });
+    this.framer.setAtomPadding(getAtomPadding(options), this.scene);
     this.requestFrames();
   }
 
@@ -113,8 +115,10 @@ export class ViewController implements CameraHandle {
   }
 
   pickAtom(point: ScreenPoint): ViewTap {
-    const projection = this.camera.getProjection();
-    return pickAtom(this.scene.structure, projection, point, this.options.atomScale);
+    const { scene, options } = this;
+    return pickAtom(scene.structure, this.camera.getProjection(), point, atomIndex =>
+      getDrawnRadius(scene, atomIndex, options)
+    );
   }
 
   fitView(): void {

@@ -3,9 +3,13 @@ import type { DisplayOptions, ViewInsets } from './types';
 export const ZERO_INSETS: ViewInsets = { topInset: 0, rightInset: 0, bottomInset: 0, leftInset: 0 };
 
 export const DEFAULT_DISPLAY_OPTIONS: DisplayOptions = {
+  representation: 'ballAndStick',
   atomScale: 1,
   showLabels: false,
   showBox: true,
+  showHydrogenBonds: true,
+  showLonePairs: false,
+  showDipoles: false,
   colorMode: 'element',
   ringedAtoms: [],
   markedBonds: [],

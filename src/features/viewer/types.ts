@@ -21,12 +21,20 @@ export interface ViewInsets {
 }
 
 export interface DisplayOptions extends ViewInsets {
-  /** Multiplies every atom's radius. Default 1; 0.6 to 3 (space filling) look right. */
+  /** Default `ballAndStick`. `spaceFilling` draws van der Waals spheres and no sticks. */
+  representation: 'ballAndStick' | 'spaceFilling';
+  /** Multiplies the radius of every ball of `ballAndStick`. Default 1; 0.6 to 3 look right. */
   atomScale: number;
   /** Draws the element symbol on each atom. Default `false`. */
   showLabels: boolean;
   /** Draws the outline of the scene's box. Default `true`. */
   showBox: boolean;
+  /** Default `true`. */
+  showHydrogenBonds: boolean;
+  /** Also shows the formal charges that cancel across a bond. Default `false`. */
+  showLonePairs: boolean;
+  /** Draws an arrow on each polar molecule. Default `false`. */
+  showDipoles: boolean;
   /** Default `element`. */
   colorMode: ColorMode;
   /** Atom indices that get a ring. */

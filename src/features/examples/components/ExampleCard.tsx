@@ -50,6 +50,7 @@ export function ExampleCard({ example, guidedStepCount, onSelect }: ExampleCardP
           <Tile gradient={example.gradient}>
             <StructureThumbnail
               structure={thumbnailStructure}
+              charge={example.charge}
               width={TILE_SIZE}
               height={TILE_SIZE}
             />

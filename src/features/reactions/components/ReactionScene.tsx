@@ -28,7 +28,7 @@ interface ReactionSceneProps {
 /** The 3D view with the step's bonds marked, and what lies over it. */
 export function ReactionScene({ player, onOpenInWorkspace }: ReactionSceneProps) {
   const { stepIndex, status, speed, reactionState } = useStore(player.store);
-  const showLabels = usePreferencesStore(state => state.showLabels);
+  const { showLabels, showHydrogenBonds, showLonePairs } = usePreferencesStore();
   const { hasSidePanel, isPhoneLandscape } = useScreenLayout();
   const insets = useSafeAreaInsets();
   const { example, steps } = player.reaction;
@@ -50,6 +50,8 @@ export function ReactionScene({ player, onOpenInWorkspace }: ReactionSceneProps)
         accessibilityLabel={`3D view of ${example.title}`}
         markedBonds={markedBonds}
         showLabels={showLabels}
+        showHydrogenBonds={showHydrogenBonds}
+        showLonePairs={showLonePairs}
         topInset={TOP_INSET}
         bottomInset={BOTTOM_INSET + (hasSidePanel ? insets.bottom : 0)}
       />

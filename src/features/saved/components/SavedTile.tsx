@@ -18,7 +18,12 @@ export function SavedTile({ saved, size }: { saved: SavedStructure; size: number
       {structure === null ? (
         <Icon name="alert-triangle" size={24} color="textOnFill" />
       ) : (
-        <StructureThumbnail structure={structure} width={size} height={size} />
+        <StructureThumbnail
+          structure={structure}
+          charge={saved.charge}
+          width={size}
+          height={size}
+        />
       )}
     </Tile>
   );

@@ -11,7 +11,6 @@ import { computePrincipalOrientation } from './principalOrientation';
 import { projectPoint } from './projection';
 
 /** Lengths are in Å. */
-const ATOM_PADDING = 0.5;
 const MIN_RADIUS = 2.5;
 const MIN_FOLLOW_RADIUS = 3.2;
 
@@ -31,14 +30,15 @@ type FramedBounds = Pick<Framing, 'center' | 'radius' | 'contentRadius'>;
 function computePaddedBounds(
   scene: Scene,
   atomIndices: readonly number[],
+  padding: number,
   minRadius = MIN_RADIUS
 ): FramedBounds {
   const { center, radius } = computeBounds(scene.structure.positions, atomIndices);
-  const contentRadius = PERSPECTIVE_MARGIN * radius + ATOM_PADDING;
+  const contentRadius = PERSPECTIVE_MARGIN * radius + padding;
   return { center, contentRadius, radius: Math.max(contentRadius, minRadius) };
 }
 
-function computeSystemBounds(scene: Scene): FramedBounds {
+function computeSystemBounds(scene: Scene, padding: number): FramedBounds {
   if (scene.boxLength !== null) {
     const radius = (PERSPECTIVE_MARGIN * Math.sqrt(3) * scene.boxLength) / 2;
     return { center: ZERO_VECTOR, radius, contentRadius: radius };
@@ -47,27 +47,40 @@ function computeSystemBounds(scene: Scene): FramedBounds {
     const { center, radius, contentRadius } = EMPTY_FRAMING;
     return { center, radius, contentRadius };
   }
-  return computePaddedBounds(scene, findInlierAtoms(scene.structure.positions));
+  return computePaddedBounds(scene, findInlierAtoms(scene.structure.positions), padding);
 }
 
-function computeFollowedBounds(scene: Scene): FramedBounds | null {
+function computeFollowedBounds(scene: Scene, padding: number): FramedBounds | null {
   const atomIndices = scene.followedAtoms?.filter(index => index < scene.structure.elements.length);
-  return atomIndices?.length ? computePaddedBounds(scene, atomIndices, MIN_FOLLOW_RADIUS) : null;
+  return atomIndices?.length
+    ? computePaddedBounds(scene, atomIndices, padding, MIN_FOLLOW_RADIUS)
+    : null;
 }
 
 /** Decides what the camera frames as the scene changes. */
 export class SceneFramer {
   private escapeRadius = Infinity;
 
-  constructor(private readonly camera: OrbitCamera) {}
+  /** `atomPadding` is the room in Å around each atom's centre. */
+  constructor(
+    private readonly camera: OrbitCamera,
+    private atomPadding: number
+  ) {}
+
+  setAtomPadding(atomPadding: number, scene: Scene): void {
+    if (atomPadding !== this.atomPadding) {
+      this.atomPadding = atomPadding;
+      this.fitScene(scene);
+    }
+  }
 
   /** Frames the followed atoms, or else the box, or else all atoms but far outliers. */
   fitScene(scene: Scene): void {
-    const bounds = computeSystemBounds(scene);
+    const bounds = computeSystemBounds(scene, this.atomPadding);
     this.escapeRadius = ESCAPE_FACTOR * bounds.radius + ESCAPE_MARGIN;
     this.camera.resetZoom();
     this.camera.setTarget({
-      ...(computeFollowedBounds(scene) ?? bounds),
+      ...(computeFollowedBounds(scene, this.atomPadding) ?? bounds),
       systemRadius: bounds.radius,
     });
   }
@@ -130,11 +143,13 @@ export class SceneFramer {
     if (scene.facedAtoms) {
       this.camera.turnTowardAtoms(scene.structure.positions, scene.facedAtoms);
     }
-    const followedBounds = computeFollowedBounds(scene);
+    const followedBounds = computeFollowedBounds(scene, this.atomPadding);
     if (followedBounds) {
       this.camera.trackTarget(this.applyHysteresis(followedBounds));
     } else if (scene.boxLength === null) {
-      const bounds = this.applyHysteresis(computePaddedBounds(scene, this.findTrackedAtoms(scene)));
+      const bounds = this.applyHysteresis(
+        computePaddedBounds(scene, this.findTrackedAtoms(scene), this.atomPadding)
+      );
       this.camera.trackTarget({ ...bounds, systemRadius: bounds.radius });
     }
   }

@@ -1,6 +1,5 @@
 import { getPosition, type Structure } from '@/src/chemistry/structure';
 
-import { getBallRadius } from '../scene/radii';
 import type { ScreenPoint, ViewTap } from '../types';
 import { NEAR_DEPTH_FRACTION, projectPoint, unprojectPoint, type Projection } from './projection';
 
@@ -24,16 +23,16 @@ export function pickAtom(
   structure: Structure,
   projection: Projection,
   point: ScreenPoint,
-  atomScale: number
+  getRadius: (atomIndex: number) => number
 ): ViewTap {
   const candidates: Candidate[] = [];
-  structure.elements.forEach((element, atomIndex) => {
+  structure.elements.forEach((_, atomIndex) => {
     const center = projectPoint(projection, getPosition(structure.positions, atomIndex));
     if (center.depth <= NEAR_DEPTH_FRACTION * projection.distance) {
       return;
     }
     const pointsPerAngstrom = projection.focalLength / center.depth;
-    const screenRadius = getBallRadius(element) * atomScale * pointsPerAngstrom;
+    const screenRadius = getRadius(atomIndex) * pointsPerAngstrom;
     const distance = Math.hypot(point.x - center.x, point.y - center.y);
     const surfaceHeight = Math.sqrt(Math.max(screenRadius ** 2 - distance ** 2, 0));
     const depth = center.depth - surfaceHeight / pointsPerAngstrom;

@@ -2,14 +2,17 @@ import { Fragment, useId } from 'react';
 import { Circle, Defs, Line } from 'react-native-svg';
 
 import type { Structure } from '@/src/chemistry/structure';
+import { perceiveTopology } from '@/src/chemistry/topology';
 
 import type { ViewSize } from '../camera/framing';
 import { getElementShade } from '../thumbnail/elementShades';
-import { computeThumbnailLayout, listHalfSticks, type HalfStick } from '../thumbnail/layout';
+import { listHalfSticks, type HalfStick } from '../thumbnail/halfSticks';
+import { computeThumbnailLayout } from '../thumbnail/layout';
 import { BallGradient } from './BallGradient';
 
 interface BallAndStickDrawingProps {
   structure: Structure;
+  charge: number;
   size: ViewSize;
 }
 
@@ -29,7 +32,7 @@ const SHADED_STROKES = [
 ];
 const FLAT_STROKES = [{ widthFraction: 1, lightness: 0.12 }];
 
-function Stick({ element, start, end, width }: HalfStick & { width: number }) {
+function Stick({ element, start, end, width, isDashed }: HalfStick) {
   const strokes = width < MIN_SHADED_STICK_WIDTH ? FLAT_STROKES : SHADED_STROKES;
   return strokes.map(({ widthFraction, lightness }) => (
     <Line
@@ -40,15 +43,16 @@ function Stick({ element, start, end, width }: HalfStick & { width: number }) {
       y2={end.y}
       stroke={getElementShade(element, lightness)}
       strokeWidth={widthFraction * width}
+      strokeDasharray={isDashed ? [1.6 * width, width] : undefined}
     />
   ));
 }
 
 /** SVG content for a small structure: a shaded circle per atom, painted back to front. */
-export function BallAndStickDrawing({ structure, size }: BallAndStickDrawingProps) {
+export function BallAndStickDrawing({ structure, charge, size }: BallAndStickDrawingProps) {
   const idPrefix = useId();
-  const { balls, stickWidth } = computeThumbnailLayout(structure, size, ATOM_SCALE);
-  const halfSticks = listHalfSticks(structure, balls);
+  const layout = computeThumbnailLayout(structure, size, ATOM_SCALE);
+  const halfSticks = listHalfSticks(perceiveTopology(structure, charge), layout);
   return (
     <>
       <Defs>
@@ -56,10 +60,10 @@ export function BallAndStickDrawing({ structure, size }: BallAndStickDrawingProp
           <BallGradient key={element} id={idPrefix + element} element={element} />
         ))}
       </Defs>
-      {balls.map(({ atomIndex, element, x, y, radius }, ballIndex) => (
+      {layout.balls.map(({ atomIndex, element, x, y, radius }, ballIndex) => (
         <Fragment key={atomIndex}>
           {halfSticks[ballIndex].map((halfStick, stickIndex) => (
-            <Stick key={stickIndex} {...halfStick} width={stickWidth} />
+            <Stick key={stickIndex} {...halfStick} />
           ))}
           <Circle
             cx={x}

@@ -8,6 +8,8 @@ import { SpaceFillingDrawing } from './SpaceFillingDrawing';
 
 interface StructureThumbnailProps {
   structure: Structure;
+  /** The total charge, which the bond orders depend on. Default 0. */
+  charge?: number;
   width: number;
   height: number;
 }
@@ -18,14 +20,19 @@ const MAX_BALL_AND_STICK_ATOM_COUNT = 48;
 /** A picture of `structure` on a transparent background, in its most open orientation. */
 export const StructureThumbnail = memo(function StructureThumbnail({
   structure,
+  charge = 0,
   width,
   height,
 }: StructureThumbnailProps) {
   const isSmall = structure.elements.length <= MAX_BALL_AND_STICK_ATOM_COUNT;
-  const Drawing = isSmall ? BallAndStickDrawing : SpaceFillingDrawing;
+  const size = { width, height };
   return (
     <Svg width={width} height={height} aria-hidden>
-      <Drawing structure={structure} size={{ width, height }} />
+      {isSmall ? (
+        <BallAndStickDrawing structure={structure} charge={charge} size={size} />
+      ) : (
+        <SpaceFillingDrawing structure={structure} size={size} />
+      )}
     </Svg>
   );
 });

@@ -14,12 +14,14 @@ import { FLOATS_PER_INSTANCE, type InstanceList } from '../scene/InstanceList';
 const QUAD_CORNERS = [-1, -1, 0, 1, -1, 0, 1, 1, 0, -1, 1, 0];
 const QUAD_INDICES = [0, 1, 2, 0, 2, 3];
 
+/** Lists of equal length by attribute name, or a count if `gl_InstanceID` suffices. */
+export type Instances = Record<string, InstanceList> | number;
+
 /** One instanced draw call of screen-space quads. */
 export class QuadLayer {
   readonly mesh: Mesh;
 
   private readonly geometry = new InstancedBufferGeometry();
-  private instanceAttribute: InstancedBufferAttribute | null = null;
 
   constructor(parameters: ShaderMaterialParameters) {
     this.geometry.setIndex(QUAD_INDICES);
@@ -29,27 +31,28 @@ export class QuadLayer {
     this.mesh.frustumCulled = false;
   }
 
-  /** Takes a list for the `instanceData` attribute, or a count if `gl_InstanceID` suffices. */
-  setInstances(instances: InstanceList | number): void {
+  setInstances(instances: Instances): void {
     if (typeof instances === 'number') {
       this.geometry.instanceCount = instances;
     } else {
-      this.geometry.instanceCount = instances.count;
-      this.uploadInstanceData(instances.data);
+      for (const name in instances) {
+        this.geometry.instanceCount = instances[name].count;
+        this.uploadAttribute(name, instances[name].data);
+      }
     }
     this.mesh.visible = this.geometry.instanceCount > 0;
   }
 
   /** Uploads the whole array, because expo-gl ignores the range arguments of `bufferSubData`. */
-  private uploadInstanceData(data: Float32Array): void {
-    if (this.instanceAttribute?.array === data) {
-      this.instanceAttribute.needsUpdate = true;
+  private uploadAttribute(name: string, data: Float32Array): void {
+    const { geometry } = this;
+    if (geometry.hasAttribute(name) && geometry.getAttribute(name).array === data) {
+      geometry.getAttribute(name).needsUpdate = true;
       return;
     }
     // three cannot resize a buffer: release the old ones, and it allocates anew on the next draw.
-    this.geometry.dispose();
-    this.instanceAttribute = new InstancedBufferAttribute(data, FLOATS_PER_INSTANCE);
-    this.instanceAttribute.setUsage(DynamicDrawUsage);
-    this.geometry.setAttribute('instanceData', this.instanceAttribute);
+    geometry.dispose();
+    const attribute = new InstancedBufferAttribute(data, FLOATS_PER_INSTANCE);
+    geometry.setAttribute(name, attribute.setUsage(DynamicDrawUsage));
   }
 }

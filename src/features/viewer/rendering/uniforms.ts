@@ -53,6 +53,12 @@ export function getPaletteUniforms(palette: ViewerPalette): UniformValues {
     uBoxColor: parseHexColor(palette.box),
     uAccentColor: parseHexColor(palette.accent),
     uMarkedBondColor: parseHexColor(palette.markedBond),
+    uHydrogenBondColor: parseHexColor(palette.hydrogenBond),
+    uSymbolColor: parseHexColor(palette.symbol),
+    uSymbolOutlineColor: parseHexColor(palette.symbolOutline),
+    uLobeColor: parseHexColor(palette.lobe),
+    uElectronColor: parseHexColor(palette.electron),
+    uDipoleColor: parseHexColor(palette.dipole),
     uFormingGlowColor: parseHexColor(palette.formingGlow),
     uBreakingGlowColor: parseHexColor(palette.breakingGlow),
   };

@@ -3,8 +3,9 @@ import { ELEMENT_SYMBOLS, type ElementSymbol } from '@/src/chemistry/elements';
 import { MAX_ATOM_COUNT } from '@/src/chemistry/limits';
 import type { ColorMode, Scene } from '@/src/store/scene';
 
+import type { DisplayOptions } from '../types';
 import { getChargeFraction, getSpeedFraction, parseHexColor, sampleRamp, type Rgb } from './colors';
-import { getBallRadius } from './radii';
+import { getBallRadius, getDrawnRadius } from './radii';
 
 const FLOATS_PER_ARRAY = 4 * MAX_ATOM_COUNT;
 const LAST_RAMP_INDEX = 64;
@@ -42,11 +43,11 @@ function getAtomColor(scene: Scene, colorMode: ColorMode, atomIndex: number): Rg
 /** The contents of the shaders' `Atoms` uniform block: three arrays of one `vec4` per atom. */
 export class AtomBuffer {
   readonly data = new Float32Array(3 * FLOATS_PER_ARRAY);
-  /** x, y, z and radius, in Å. */
+  /** x, y, z and the unscaled ball radius, which weights the ambient occlusion, in Å. */
   readonly spheres = this.data.subarray(0, FLOATS_PER_ARRAY);
   /** Red, green and blue. */
   readonly colors = this.data.subarray(FLOATS_PER_ARRAY, 2 * FLOATS_PER_ARRAY);
-  /** The element index, then 1 if the atom is dimmed. */
+  /** The element index, 1 if the atom is dimmed, and the drawn radius in Å. */
   readonly traits = this.data.subarray(2 * FLOATS_PER_ARRAY);
   count = 0;
 
@@ -61,6 +62,12 @@ export class AtomBuffer {
       this.spheres[4 * atomIndex + 3] = getBallRadius(element);
       this.traits[4 * atomIndex] = ELEMENT_SYMBOLS.indexOf(element);
     });
+  }
+
+  writeRadii(scene: Scene, options: DisplayOptions): void {
+    for (let atomIndex = 0; atomIndex < this.count; atomIndex++) {
+      this.traits[4 * atomIndex + 2] = getDrawnRadius(scene, atomIndex, options);
+    }
   }
 
   writePositions(positions: Float64Array): void {

@@ -26,6 +26,11 @@ export class InstanceList {
     data[offset + 3] = w;
   }
 
+  getInstance(index: number): number[] {
+    const offset = FLOATS_PER_INSTANCE * index;
+    return Array.from(this.data.subarray(offset, offset + FLOATS_PER_INSTANCE));
+  }
+
   private doubleCapacity(): void {
     this.capacity *= 2;
     const data = new Float32Array(FLOATS_PER_INSTANCE * this.capacity);

@@ -1,58 +1,72 @@
-import { EMPTY_SCENE, type ColorMode, type Scene } from '@/src/store/scene';
+import type { Topology } from '@/src/chemistry/topology';
+import { EMPTY_SCENE, type Scene } from '@/src/store/scene';
 
-import type { AtomPair, DisplayOptions } from '../types';
+import { DEFAULT_DISPLAY_OPTIONS } from '../displayOptions';
+import type { DisplayOptions } from '../types';
 import { AtomBuffer } from './AtomBuffer';
+import { computeIonicCharges, writeBadges } from './badges';
+import { BondGraph } from './BondGraph';
+import { DipoleBuffer } from './DipoleBuffer';
 import { InstanceList } from './InstanceList';
+import { LonePairBuffer } from './LonePairBuffer';
 import type { BondGlow } from './SceneAnimations';
+import { StickBuffer } from './StickBuffer';
+import { STICK_STYLES } from './stickStyles';
 
 export const GLOW_KINDS = { formed: 0, broken: 1, marked: 2 } as const;
 
-function includesPair(pairs: Uint16Array, [a, b]: AtomPair): boolean {
-  const firstAtom = Math.min(a, b);
-  const secondAtom = Math.max(a, b);
-  for (let index = 0; index < pairs.length; index += 2) {
-    if (pairs[index] === firstAtom && pairs[index + 1] === secondAtom) {
-      return true;
-    }
-  }
-  return false;
-}
+/** These arrays keep their identity from frame to frame for as long as their values stay. */
+const LEWIS_FIELDS = [
+  'bonds',
+  'bondOrders',
+  'delocalizedFlags',
+  'formalCharges',
+  'lonePairCounts',
+  'unpairedElectronCounts',
+] as const satisfies (keyof Topology)[];
 
 /**
- * A scene packed for the GPU. Everything but `atoms` refers to atoms by index, so the shaders, not
- * JavaScript, compute the geometry.
+ * A scene packed for the GPU. Everything but `atoms` and `dipoles` refers to atoms by index, so the
+ * shaders, not JavaScript, compute the geometry.
  */
 export class SceneBuffers {
   readonly atoms = new AtomBuffer();
-  /** First atom, second atom, 1 if dashed, 1 if marked. */
-  readonly sticks = new InstanceList();
+  readonly sticks = new StickBuffer();
+  readonly lonePairs = new LonePairBuffer();
+  readonly dipoles = new DipoleBuffer();
+  /** Atom index and charge. A radical dot has charge 0, then its index and the atom's dot count. */
+  readonly badges = new InstanceList();
   /** First atom, second atom, a value of GLOW_KINDS, progress. */
   readonly glows = new InstanceList();
   /** Atom index. */
   readonly rings = new InstanceList();
 
+  private graph = new BondGraph(EMPTY_SCENE.topology);
   private previousScene = EMPTY_SCENE;
-  private previousColorMode: ColorMode = 'element';
+  private previousOptions = DEFAULT_DISPLAY_OPTIONS;
 
   writeScene(scene: Scene, options: DisplayOptions, bondGlows: readonly BondGlow[]): void {
-    this.writeAtoms(scene, options.colorMode);
     // React props can lag the scene store by a render, and so name atoms that no longer exist.
-    const hasAtom = (atomIndex: number) => atomIndex < this.atoms.count;
+    const hasAtom = (atomIndex: number) => atomIndex < scene.structure.elements.length;
+    const markedBonds = options.markedBonds.filter(pair => pair.every(hasAtom));
 
-    this.sticks.clear();
-    this.pushSticks(scene.topology.bonds, 0);
-    this.pushSticks(scene.topology.stretchedBonds, 1);
+    if (scene !== this.previousScene || options !== this.previousOptions) {
+      this.writeAtoms(scene, options);
+      this.writeLewisStructure(scene, options);
+      this.writeContacts(scene.topology, { ...options, markedBonds });
+      this.dipoles.clear();
+      if (options.showDipoles) {
+        this.dipoles.addDipoles(scene);
+      }
+      this.previousScene = scene;
+      this.previousOptions = options;
+    }
 
     this.glows.clear();
     for (const { firstAtom, secondAtom, kind, progress } of bondGlows) {
       this.glows.push(firstAtom, secondAtom, GLOW_KINDS[kind], progress);
     }
-
-    // A marked stick is thicker than an ordinary one, and so encloses it.
-    for (const pair of options.markedBonds.filter(atomPair => atomPair.every(hasAtom))) {
-      const firstAtom = Math.min(...pair);
-      const secondAtom = Math.max(...pair);
-      this.sticks.push(firstAtom, secondAtom, includesPair(scene.topology.bonds, pair) ? 0 : 1, 1);
+    for (const [firstAtom, secondAtom] of markedBonds) {
       this.glows.push(firstAtom, secondAtom, GLOW_KINDS.marked, 0);
     }
 
@@ -62,28 +76,57 @@ export class SceneBuffers {
     }
   }
 
-  private writeAtoms(scene: Scene, colorMode: ColorMode): void {
+  private writeAtoms(scene: Scene, options: DisplayOptions): void {
     const previous = this.previousScene;
     const hasNewElements = scene.structure.elements !== previous.structure.elements;
-    const hasNewValues = colorMode === 'element' ? hasNewElements : scene !== previous;
+    const hasNewStyle = hasNewElements || options !== this.previousOptions;
     if (hasNewElements) {
       this.atoms.writeElements(scene.structure.elements);
     }
-    if (hasNewValues || colorMode !== this.previousColorMode) {
-      this.atoms.writeColors(scene, colorMode);
+    if (hasNewStyle || scene.topology.formalCharges !== previous.topology.formalCharges) {
+      this.atoms.writeRadii(scene, options);
+    }
+    if (hasNewStyle || options.colorMode !== 'element') {
+      this.atoms.writeColors(scene, options.colorMode);
     }
     if (hasNewElements || scene.highlightedAtoms !== previous.highlightedAtoms) {
       this.atoms.writeDimming(scene.highlightedAtoms);
     }
     this.atoms.writePositions(scene.structure.positions);
-    this.previousScene = scene;
-    this.previousColorMode = colorMode;
   }
 
-  private pushSticks(pairs: Uint16Array, dashedFlag: 0 | 1): void {
-    const { sticks } = this;
-    for (let index = 0, length = pairs.length; index < length; index += 2) {
-      sticks.push(pairs[index], pairs[index + 1], dashedFlag, 0);
+  private writeLewisStructure({ topology, structure }: Scene, options: DisplayOptions): void {
+    const isOutdated =
+      options !== this.previousOptions ||
+      LEWIS_FIELDS.some(field => topology[field] !== this.previousScene.topology[field]);
+    if (isOutdated) {
+      this.graph = new BondGraph(topology);
+      this.sticks.writeBonds(topology, this.graph);
+      // With its lone pairs, a Lewis structure needs every formal charge to add up.
+      const charges = options.showLonePairs
+        ? topology.formalCharges
+        : computeIonicCharges(topology);
+      writeBadges(this.badges, charges, topology.unpairedElectronCounts);
     }
+    if (!options.showLonePairs) {
+      this.lonePairs.clear();
+    } else if (isOutdated || this.lonePairs.dependsOnPositions) {
+      this.lonePairs.writeLonePairs(topology.lonePairCounts, this.graph, structure.positions);
+    }
+  }
+
+  private writeContacts(topology: Topology, options: DisplayOptions): void {
+    const { sticks } = this;
+    if (options.representation === 'spaceFilling') {
+      sticks.clear();
+      return;
+    }
+    sticks.removeContacts();
+    sticks.addContacts(topology.stretchedBonds, STICK_STYLES.stretched);
+    sticks.addContacts(topology.ionicContacts, STICK_STYLES.ionic);
+    if (options.showHydrogenBonds) {
+      sticks.addContacts(topology.hydrogenBonds, STICK_STYLES.hydrogen);
+    }
+    options.markedBonds.forEach(pair => sticks.markPair(pair));
   }
 }

@@ -1,7 +1,21 @@
 import { ELEMENTS, type ElementSymbol } from '@/src/chemistry/elements';
+import type { Scene } from '@/src/store/scene';
+
+import type { DisplayOptions } from '../types';
 
 /** In Å. */
 export const STICK_RADIUS = 0.115;
+
+/** In Å, from the surface of the ball to the end of a lone pair's lobe. */
+export const LOBE_LENGTH = 0.62;
+
+/** In Å. */
+// prettier-ignore
+const VAN_DER_WAALS_RADII: Record<ElementSymbol, number> = {
+  H: 1.2, C: 1.7, N: 1.55, O: 1.52, F: 1.47, P: 1.8, S: 1.8,
+  Cl: 1.75, Br: 1.85, I: 1.98, B: 1.92, Si: 2.1, Li: 1.82, Na: 2.27,
+};
+const CATION_RADII: Partial<Record<ElementSymbol, number>> = { Li: 0.76, Na: 1.02 };
 
 /**
  * Returns the drawn radius in Å at an atom scale of 1. It grows more slowly than the covalent
@@ -9,4 +23,20 @@ export const STICK_RADIUS = 0.115;
  */
 export function getBallRadius(element: ElementSymbol): number {
   return 0.14 + 0.37 * ELEMENTS[element].covalentRadius;
+}
+
+/** Returns the radius in Å with which `options` draw an atom of `scene`. */
+export function getDrawnRadius(scene: Scene, atomIndex: number, options: DisplayOptions): number {
+  const element = scene.structure.elements[atomIndex];
+  if (options.representation === 'ballAndStick') {
+    return options.atomScale * getBallRadius(element);
+  }
+  const isCation = scene.topology.formalCharges[atomIndex] > 0;
+  return (isCation ? CATION_RADII[element] : undefined) ?? VAN_DER_WAALS_RADII[element];
+}
+
+/** Returns how far in Å the drawing of a typical large atom reaches from its centre. */
+export function getAtomPadding({ representation, showLonePairs }: DisplayOptions): number {
+  const radius = representation === 'ballAndStick' ? getBallRadius('Cl') : VAN_DER_WAALS_RADII.Cl;
+  return showLonePairs ? radius + LOBE_LENGTH : radius;
 }

@@ -1,4 +1,3 @@
-import { BOND_FACTOR, findCovalentPairs, listNeighbors } from '@/src/chemistry/bonds';
 import type { ElementSymbol } from '@/src/chemistry/elements';
 import { getPosition, type Structure } from '@/src/chemistry/structure';
 import { computeDotProduct } from '@/src/chemistry/vector';
@@ -6,7 +5,7 @@ import { computeDotProduct } from '@/src/chemistry/vector';
 import type { ViewSize } from '../camera/framing';
 import { rotateOrientation } from '../camera/orientation';
 import { computePrincipalOrientation } from '../camera/principalOrientation';
-import { getBallRadius, STICK_RADIUS } from '../scene/radii';
+import { getBallRadius } from '../scene/radii';
 import type { ScreenPoint } from '../types';
 
 /** Lengths are in points. `z` grows toward the viewer. */
@@ -20,13 +19,8 @@ export interface Ball extends ScreenPoint {
 export interface ThumbnailLayout {
   /** Back to front. */
   balls: Ball[];
-  stickWidth: number;
-}
-
-export interface HalfStick {
-  element: ElementSymbol;
-  start: ScreenPoint;
-  end: ScreenPoint;
+  /** Converts the lengths of a `StickStyle` to points. */
+  stickScale: number;
 }
 
 const FILL_FRACTION = 0.8;
@@ -79,33 +73,5 @@ export function computeThumbnailLayout(
     ball.z *= scale;
     ball.radius *= scale;
   }
-  return { balls, stickWidth: 2 * STICK_RADIUS * atomScale * scale };
-}
-
-function splitStick(far: Ball, near: Ball): HalfStick[] {
-  const length = Math.hypot(near.x - far.x, near.y - far.y, near.z - far.z);
-  if (length <= far.radius + near.radius) {
-    return [];
-  }
-  const getPoint = (fraction: number) => ({
-    x: far.x + fraction * (near.x - far.x),
-    y: far.y + fraction * (near.y - far.y),
-  });
-  // The colours meet halfway along the part between the two balls.
-  const boundary = getPoint(0.5 + (far.radius - near.radius) / (2 * length));
-  return [
-    { element: far.element, start: getPoint(far.radius / length), end: boundary },
-    { element: near.element, start: boundary, end: near },
-  ];
-}
-
-/** Returns, for each of the back-to-front `balls`, the sticks that join it to balls behind it. */
-export function listHalfSticks(structure: Structure, balls: Ball[]): HalfStick[][] {
-  const neighbors = listNeighbors(balls.length, findCovalentPairs(structure, BOND_FACTOR));
-  return balls.map((near, index) =>
-    balls
-      .slice(0, index)
-      .filter(far => neighbors[near.atomIndex].includes(far.atomIndex))
-      .flatMap(far => splitStick(far, near))
-  );
+  return { balls, stickScale: atomScale * scale };
 }

@@ -26,9 +26,27 @@ const COLOR_OPTIONS = [
   { value: 'charge', label: 'Charge' },
 ] as const;
 
+const REPRESENTATION_OPTIONS = [
+  { value: 'ballAndStick', label: 'Ball and stick' },
+  { value: 'spaceFilling', label: 'Space filling' },
+] as const;
+
+const PREFERENCE_SWITCHES = [
+  { preference: 'showHydrogenBonds', label: 'Hydrogen bonds' },
+  { preference: 'showLonePairs', label: 'Lone pairs', description: 'With every formal charge' },
+  {
+    preference: 'showDipoles',
+    label: 'Dipole arrows',
+    description: 'Point to a molecule’s negative end',
+  },
+  { preference: 'showLabels', label: 'Element labels' },
+  { preference: 'showBox', label: 'Box outline' },
+] as const;
+
 export function ViewOptions() {
   const { colors } = useTheme();
-  const { colorMode, atomScale, showLabels, showBox } = usePreferencesStore();
+  const preferences = usePreferencesStore();
+  const { representation, colorMode, atomScale } = preferences;
   const speed = useWorkspaceStore(state => state.system.speed);
   const isInsulated = useWorkspaceStore(state => state.system.isInsulated);
   const elements = useWorkspaceStore(
@@ -45,6 +63,14 @@ export function ViewOptions() {
           onChange={value => setSetupOptions({ speed: value })}
         />
       </OptionRow>
+      <OptionRow label="Style">
+        <SegmentedControl
+          accessibilityLabel="Style"
+          options={REPRESENTATION_OPTIONS}
+          value={representation}
+          onChange={value => setPreferences({ representation: value })}
+        />
+      </OptionRow>
       <OptionRow label="Colour by">
         <SegmentedControl
           accessibilityLabel="Colour by"
@@ -54,28 +80,28 @@ export function ViewOptions() {
         />
       </OptionRow>
       <ColorLegend colorMode={colorMode} elements={elements} />
-      <OptionRow label="Atom size">
-        <Slider
-          accessibilityLabel="Atom size"
-          value={atomScale}
-          valueText={`${Math.round(100 * atomScale)} percent`}
-          min={ATOM_SCALE_RANGE.min}
-          max={ATOM_SCALE_RANGE.max}
-          step={0.1}
-          onChange={value => setPreferences({ atomScale: value })}
-        />
-      </OptionRow>
+      {representation === 'ballAndStick' && (
+        <OptionRow label="Atom size">
+          <Slider
+            accessibilityLabel="Atom size"
+            value={atomScale}
+            valueText={`${Math.round(100 * atomScale)} percent`}
+            min={ATOM_SCALE_RANGE.min}
+            max={ATOM_SCALE_RANGE.max}
+            step={0.1}
+            onChange={value => setPreferences({ atomScale: value })}
+          />
+        </OptionRow>
+      )}
       <View style={[styles.switches, { backgroundColor: colors.raised }]}>
-        <SwitchRow
-          label="Element labels"
-          isOn={showLabels}
-          onChange={value => setPreferences({ showLabels: value })}
-        />
-        <SwitchRow
-          label="Box outline"
-          isOn={showBox}
-          onChange={value => setPreferences({ showBox: value })}
-        />
+        {PREFERENCE_SWITCHES.map(({ preference, ...texts }) => (
+          <SwitchRow
+            key={preference}
+            {...texts}
+            isOn={preferences[preference]}
+            onChange={value => setPreferences({ [preference]: value })}
+          />
+        ))}
         <SwitchRow
           label="Insulated"
           description="No thermostat: a reaction’s heat stays in"

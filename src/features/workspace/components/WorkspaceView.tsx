@@ -9,17 +9,14 @@ type WorkspaceViewProps = Omit<MoleculeViewProps, 'sceneStore' | 'accessibilityL
 
 /** The 3D view of the Workspace's system, drawn as the preferences say. */
 export function WorkspaceView(props: WorkspaceViewProps) {
-  const { atomScale, showLabels, showBox, colorMode } = usePreferencesStore();
+  const preferences = usePreferencesStore();
   const atomCount = useWorkspaceStore(state => state.system.atoms.length);
 
   return (
     <MoleculeView
       sceneStore={workspaceSceneStore}
       accessibilityLabel={`3D view, ${formatAtomCount(atomCount)}`}
-      atomScale={atomScale}
-      showLabels={showLabels}
-      showBox={showBox}
-      colorMode={colorMode}
+      {...preferences}
       {...props}
     />
   );

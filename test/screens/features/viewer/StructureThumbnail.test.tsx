@@ -17,6 +17,15 @@ it('draws water as three balls and two two-tone sticks', () => {
   expect(new Set(screen.UNSAFE_getAllByType(Line).map(line => line.props.x1)).size).toBe(4);
 });
 
+it('draws N₂ with three two-tone sticks', () => {
+  renderThumbnail([
+    ['N', 0, 0, 0],
+    ['N', 1.1, 0, 0],
+  ]);
+
+  expect(new Set(screen.UNSAFE_getAllByType(Line).map(line => line.props.x1)).size).toBe(6);
+});
+
 it('keeps every ball inside the tile', () => {
   renderThumbnail(createLatticeRows(27, 5));
 

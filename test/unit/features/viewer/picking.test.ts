@@ -16,7 +16,12 @@ const PROJECTION: Projection = {
 const HYDROGEN: AtomRow = ['H', 0, 0, 0];
 
 function pickAt(rows: AtomRow[], x: number, y: number, atomScale = 1) {
-  return pickAtom(createStructure(rows), PROJECTION, { x, y }, atomScale);
+  return pickAtom(
+    createStructure(rows),
+    PROJECTION,
+    { x, y },
+    atomIndex => atomScale * getBallRadius(rows[atomIndex][0])
+  );
 }
 
 it('gives a small atom a touch target of 44 pt', () => {

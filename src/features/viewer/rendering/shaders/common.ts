@@ -52,7 +52,6 @@ ${DECLARATIONS}
 // A corner of the quad, at +-1 in x and y.
 in vec3 position;
 
-uniform float uAtomScale;
 // First index, end index and scale of the atoms that are scaling in.
 uniform vec3 uNewAtoms;
 
@@ -61,6 +60,10 @@ const float MIN_ATOM_RADIUS_POINTS = 1.75;
 
 vec3 transformToView(vec3 worldPoint) {
   return (worldPoint - uCenter) * uViewAxes - vec3(0.0, 0.0, uDistance);
+}
+
+vec3 getAtomCenter(int atomIndex) {
+  return transformToView(atomSpheres[atomIndex].xyz);
 }
 
 // Returns a size factor that differs from 1 while the atom scales in or nears the camera.
@@ -72,10 +75,9 @@ float getAtomPresence(int atomIndex, vec3 center) {
 
 // Returns the centre in view space and the drawn radius.
 vec4 getAtomSphere(int atomIndex) {
-  vec4 sphere = atomSpheres[atomIndex];
-  vec3 center = transformToView(sphere.xyz);
+  vec3 center = getAtomCenter(atomIndex);
   float minRadius = MIN_ATOM_RADIUS_POINTS * uPixelRatio / getPixelsPerAngstrom(center);
-  return vec4(center, max(sphere.w * uAtomScale, minRadius) * getAtomPresence(atomIndex, center));
+  return vec4(center, max(atomTraits[atomIndex].z, minRadius) * getAtomPresence(atomIndex, center));
 }
 
 // Returns this corner of the quad that covers all pixels within the margin of a segment.
@@ -133,6 +135,14 @@ vec3 findClosestPoint(vec3 ray, vec3 start, vec3 end) {
 float encodeDepth(vec3 point, float dimming) {
   float offset = -point.z - uDistance;
   return 0.25 + 0.249 * offset / (abs(offset) + getSystemRadius()) + 0.5 * dimming;
+}
+
+// Returns the fraction of the backdrop's colour in a point's.
+float getFog(vec3 point, float dimming) {
+  const float MAX_FOG = 0.5;
+  const float DIMMED_FOG = 0.8;
+  float relativeDepth = (-point.z - uDistance) / max(getSystemRadius(), 6.0);
+  return mix(MAX_FOG * smoothstep(-0.15, 0.9, relativeDepth), 1.0, DIMMED_FOG * dimming);
 }
 
 vec3 getBackdropColor() {

@@ -1,4 +1,5 @@
 import { FRAGMENT_HEADER, VERTEX_HEADER, type ShaderSource } from './common';
+import { FLAT_SHADING } from './flat';
 import { RING_SHAPE } from './ring';
 
 const vertexShader = /* glsl */ `
@@ -23,6 +24,7 @@ void main() {
 /** Shapes are signed distances in points, with the atom at the origin and the tip on the x axis. */
 const fragmentShader = /* glsl */ `
 ${FRAGMENT_HEADER}
+${FLAT_SHADING}
 ${RING_SHAPE}
 uniform bool uIsPushDrag;
 uniform vec3 uAccentColor;
@@ -32,43 +34,31 @@ flat in vec2 vTip;
 
 const float HEAD_LENGTH = 14.0;
 const float SHAFT_HALF_WIDTH = 2.25;
-const vec2 HEAD_EDGE_NORMAL = vec2(0.53, 0.848);
 // Large enough to show around a fingertip.
 const float MIN_TARGET_RADIUS = 30.0;
 const float DOT_PERIOD = 8.0;
 const float DOT_RADIUS = 1.75;
-
-float measureArrow(vec2 point, float start, float end) {
-  float headStart = end - HEAD_LENGTH;
-  float shaft = max(point.y - SHAFT_HALF_WIDTH, max(start - point.x, point.x - headStart - 1.0));
-  float head = max(dot(point - vec2(end, 0.0), HEAD_EDGE_NORMAL), headStart - point.x);
-  return min(shaft, head);
-}
 
 float measureDots(vec2 point, float start, float end) {
   float x = end - DOT_PERIOD * max(round((end - point.x) / DOT_PERIOD), 0.0);
   return x > start ? distance(point, vec2(x, 0.0)) - DOT_RADIUS : DOT_PERIOD;
 }
 
-float getCoverage(float signedDistance) {
-  return clamp(0.5 - signedDistance * uPixelRatio, 0.0, 1.0);
-}
-
 void main() {
   float tipDistance = distance(vTip, vRing.xy) / uPixelRatio;
   float ringRadius = vRing.z / uPixelRatio;
-  vec2 along = tipDistance > 0.01 ? normalize(vTip - vRing.xy) : vec2(1.0, 0.0);
-  vec2 offset = (gl_FragCoord.xy - vRing.xy) / uPixelRatio;
-  vec2 point = vec2(dot(offset, along), abs(dot(offset, vec2(-along.y, along.x))));
+  vec2 point = getMirroredCoordinates(vRing.xy, vTip) / uPixelRatio;
 
-  float opacity = getCoverage(measureRing(gl_FragCoord.xy, vRing) / uPixelRatio);
+  float opacity = getCoverage(measureRing(gl_FragCoord.xy, vRing));
   if (uIsPushDrag) {
     float end = max(tipDistance, ringRadius + HEAD_LENGTH + 3.0);
-    opacity = max(opacity, getCoverage(measureArrow(point, ringRadius, end)));
+    float arrow = measureArrow(point, ringRadius, end, SHAFT_HALF_WIDTH, HEAD_LENGTH);
+    opacity = max(opacity, getCoverage(arrow * uPixelRatio));
   } else {
     float target = distance(point, vec2(tipDistance, 0.0)) - max(MIN_TARGET_RADIUS, ringRadius + 8.0);
-    opacity = max(opacity, getCoverage(measureDots(point, ringRadius, tipDistance)));
-    opacity = max(opacity, max(0.14 * getCoverage(target), 0.6 * getCoverage(abs(target) - 0.6)));
+    opacity = max(opacity, getCoverage(measureDots(point, ringRadius, tipDistance) * uPixelRatio));
+    opacity = max(opacity, 0.14 * getCoverage(target * uPixelRatio));
+    opacity = max(opacity, 0.6 * getCoverage((abs(target) - 0.6) * uPixelRatio));
   }
   outColor = vec4(uAccentColor, opacity);
 }

@@ -1,5 +1,7 @@
+import { ELEMENT_SYMBOLS } from '@/src/chemistry/elements';
+
 import { FRAGMENT_HEADER, VERTEX_HEADER, type ShaderSource } from './common';
-import { LABEL_FONT } from './labelFont';
+import { createStrokeFont } from './strokeFont';
 
 const vertexShader = /* glsl */ `
 ${VERTEX_HEADER}
@@ -25,7 +27,7 @@ void main() {
 
 const fragmentShader = /* glsl */ `
 ${FRAGMENT_HEADER}
-${LABEL_FONT}
+${createStrokeFont(ELEMENT_SYMBOLS)}
 flat in vec4 vSphere;
 flat in vec4 vColor;
 flat in vec2 vTraits;
@@ -36,7 +38,7 @@ const float STROKE_HALF_WIDTH = 0.185;
 void main() {
   float pixelsPerUnit = FONT_UNIT_PER_RADIUS * vSphere.w * getPixelsPerAngstrom(vSphere.xyz);
   vec2 labelPoint = (gl_FragCoord.xy - projectToPixel(vSphere.xyz)) / pixelsPerUnit;
-  float strokeDistance = measureSymbol(labelPoint, int(vTraits.x + 0.5));
+  float strokeDistance = measureText(labelPoint, int(vTraits.x + 0.5));
   float coverage = clamp((STROKE_HALF_WIDTH - strokeDistance) * pixelsPerUnit + 0.5, 0.0, 1.0);
   outColor = vec4(vColor.rgb, vColor.a * coverage);
 

@@ -1,36 +1,84 @@
-import { STICK_RADIUS } from '../../scene/radii';
-import { formatFloat, FRAGMENT_HEADER, VERTEX_HEADER, type ShaderSource } from './common';
+import { STICK_PATTERNS } from '../../scene/stickStyles';
+import { FRAGMENT_HEADER, VERTEX_HEADER, type ShaderSource } from './common';
 import { NEIGHBORHOOD, SURFACE_SHADING } from './surface';
 
 const vertexShader = /* glsl */ `
 ${VERTEX_HEADER}
 ${NEIGHBORHOOD}
-// SceneBuffers.sticks documents the components.
-in vec4 instanceData;
+// StickBuffer documents the components.
+in vec4 instanceAtoms, instanceShape;
 
+uniform float uAtomScale;
 uniform vec3 uMarkedBondColor;
+uniform vec3 uHydrogenBondColor;
+uniform vec3 uSymbolColor;
 
+// The two balls, and the stick's offset from the line between them.
 flat out vec4 vStart, vEnd, vCrowding;
+flat out vec3 vOffset;
 flat out vec3 vStartAlbedo, vEndAlbedo;
-// Radius, then 1 or 0 for dashed, marked and dimmed.
+// Radius, pattern, emissive fraction and dimming.
 flat out vec4 vStyle;
 
-const float STICK_RADIUS = ${formatFloat(STICK_RADIUS)};
+const float EMISSIVE_FRACTION = 0.65;
+const float MIN_RADIUS_POINTS = 0.55;
+const float MIN_DOT_RADIUS_POINTS = 1.0;
+
+// Cosines of the angle between the molecule's plane and the screen, about the bond.
+const float MIN_FACING_COSINE = 0.9;
+const float EDGE_ON_COSINE = 0.12;
+
+// Returns the direction in which the sticks of a multiple bond are spread. It lies in the molecule's
+// plane, but turns toward the screen before one stick would hide another. It is continuous through
+// the edge-on view, where a symmetric pair lies in the screen and a dashed twin rolls over its bond.
+vec3 computeSpreadDirection(vec3 start, vec3 end, int planeAtom, bool isSymmetric) {
+  vec3 axis = normalize(end - start);
+  vec3 screenSide = normalize(cross(axis, start) + 1e-6);
+  if (planeAtom < 0) {
+    return screenSide;
+  }
+  vec3 depthSide = cross(axis, screenSide);
+  vec3 inPlane = getAtomCenter(planeAtom) - start;
+  vec2 direction = normalize(vec2(dot(inPlane, screenSide), dot(inPlane, depthSide)) + 1e-6);
+  float cosine = clamp(abs(direction.x), MIN_FACING_COSINE, 1.0);
+  vec2 spread = (2.0 * step(0.0, direction) - 1.0) * vec2(cosine, sqrt(1.0 - cosine * cosine));
+  float openness = min(abs(direction.x) / EDGE_ON_COSINE, 1.0);
+  spread = normalize(spread * (isSymmetric ? vec2(1.0, openness) : vec2(openness, 1.0)));
+  return spread.x * screenSide + spread.y * depthSide;
+}
+
+// Dashes are too small to stand out from the backdrop in an atom's own colour.
+vec3 getAlbedo(int atomIndex, int pattern) {
+  if (pattern == ${STICK_PATTERNS.dotted}) {
+    return uHydrogenBondColor;
+  }
+  return mix(atomColors[atomIndex].rgb, uSymbolColor, pattern == ${STICK_PATTERNS.dashed} ? 0.22 : 0.0);
+}
 
 void main() {
-  ivec2 atoms = ivec2(instanceData.xy);
-  bool isDashed = instanceData.z > 0.5;
-  bool isMarked = instanceData.w > 0.5;
+  ivec2 atoms = ivec2(instanceAtoms.xy);
+  int pattern = int(instanceShape.z);
+  bool isSolid = pattern == ${STICK_PATTERNS.solid};
+  bool isDotted = pattern == ${STICK_PATTERNS.dotted};
+  bool isMarked = instanceAtoms.w > 0.5;
   vStart = getAtomSphere(atoms.x);
   vEnd = getAtomSphere(atoms.y);
-  vStartAlbedo = isMarked ? uMarkedBondColor : atomColors[atoms.x].rgb;
-  vEndAlbedo = isMarked ? uMarkedBondColor : atomColors[atoms.y].rgb;
+
+  vStartAlbedo = isMarked ? uMarkedBondColor : getAlbedo(atoms.x, pattern);
+  vEndAlbedo = isMarked ? uMarkedBondColor : getAlbedo(atoms.y, pattern);
+
+  // Parallel sticks must still end inside balls that are scaled down.
+  float scale = min(sqrt(uAtomScale), 1.1 * uAtomScale);
+  vOffset = scale * instanceShape.y *
+    computeSpreadDirection(vStart.xyz, vEnd.xyz, int(instanceAtoms.z), isSolid);
 
   float presence = min(getAtomPresence(atoms.x, vStart.xyz), getAtomPresence(atoms.y, vEnd.xyz));
-  float thickness = (isDashed ? 0.45 : 1.0) + (isMarked ? 0.1 : 0.0);
-  float radius = STICK_RADIUS * thickness * sqrt(uAtomScale) * min(presence, 1.0);
-  vStyle = vec4(radius, instanceData.zw, max(atomTraits[atoms.x].y, atomTraits[atoms.y].y));
-  gl_Position = coverCapsule(vStart.xyz, vEnd.xyz, radius);
+  float minRadius = (isDotted ? MIN_DOT_RADIUS_POINTS : MIN_RADIUS_POINTS) * uPixelRatio /
+    getPixelsPerAngstrom(vStart.xyz);
+  float radius = max(scale * instanceShape.x, minRadius) * min(presence, 1.0);
+  float dimming = max(atomTraits[atoms.x].y, atomTraits[atoms.y].y);
+  vStyle = vec4(radius, pattern, isMarked || !isSolid ? EMISSIVE_FRACTION : 0.0, dimming);
+  gl_Position = coverCapsule(vStart.xyz + vOffset, vEnd.xyz + vOffset, radius);
 
 #ifdef EDGE_PASS
   vCrowding = vec4(0.0);
@@ -45,23 +93,24 @@ const fragmentShader = /* glsl */ `
 ${FRAGMENT_HEADER}
 ${SURFACE_SHADING}
 flat in vec4 vStart, vEnd, vCrowding;
+flat in vec3 vOffset;
 flat in vec3 vStartAlbedo, vEndAlbedo;
 flat in vec4 vStyle;
 
-// Lengths are in angstrom.
-const float DASH_PERIOD = 0.26;
-const float DASH_HALF_LENGTH = 0.032;
-const float CONTACT_RANGE = 0.07;
+// In stick radii.
+const float DASH_PERIOD = 4.8;
+const float DASH_HALF_LENGTH = 0.7;
 
+const float CONTACT_RANGE_ANGSTROM = 0.07;
 const float JUNCTION_BIAS_PIXELS = 4.0;
 
 void main() {
   float radius = vStyle.x;
-  bool isDashed = vStyle.y > 0.5;
+  int pattern = int(vStyle.y);
   vec3 ray = getRay();
-  vec3 midpoint = 0.5 * (vStart.xyz + vEnd.xyz);
-  float halfLength = max(distance(midpoint, vEnd.xyz), 1e-4);
-  vec3 axis = (vEnd.xyz - midpoint) / halfLength;
+  vec3 midpoint = 0.5 * (vStart.xyz + vEnd.xyz) + vOffset;
+  float halfLength = max(0.5 * distance(vStart.xyz, vEnd.xyz), 1e-4);
+  vec3 axis = 0.5 * (vEnd.xyz - vStart.xyz) / halfLength;
 
   // Coordinates along the axis, from the midpoint: where the ray passes closest to the axis, and
   // where it enters the infinite cylinder.
@@ -75,9 +124,11 @@ void main() {
 
   // The stick, or its nearest dash, is a capsule: a sphere swept over this span of the axis.
   vec2 span = vec2(-halfLength, halfLength);
-  if (isDashed) {
-    float dashCenter = DASH_PERIOD * round(closest / DASH_PERIOD);
-    span = clamp(dashCenter + vec2(-DASH_HALF_LENGTH, DASH_HALF_LENGTH), -halfLength, halfLength);
+  if (pattern != ${STICK_PATTERNS.solid}) {
+    float period = DASH_PERIOD * radius;
+    float dashCenter = period * round(closest / period);
+    float halfDash = pattern == ${STICK_PATTERNS.dashed} ? DASH_HALF_LENGTH * radius : 0.0;
+    span = clamp(dashCenter + vec2(-halfDash, halfDash), -halfLength, halfLength);
   }
   vec3 sweepCenter = midpoint + axis * clamp(entry, span.x, span.y);
   vec3 point = intersectSphere(ray, sweepCenter, radius);
@@ -101,15 +152,14 @@ void main() {
   float endFraction = clamp((entry - colorBoundary) * axialPixelsPerAngstrom + 0.5, 0.0, 1.0);
   vec3 albedo = mix(vStartAlbedo, vEndAlbedo, endFraction);
   vec3 normal = normalize(point - sweepCenter);
-  float occlusion = evaluateCrowding(vCrowding, normal) + 0.9 * exp(-max(ballGap, 0.0) / CONTACT_RANGE);
+  float occlusion = evaluateCrowding(vCrowding, normal) + 0.9 * exp(-max(ballGap, 0.0) / CONTACT_RANGE_ANGSTROM);
   vec3 color = applyLighting(albedo, normal, ray, occlusion);
   color = applyOutline(color, albedo, silhouetteDistance, radius * pixelsPerAngstrom);
 
-  // A marked stick is partly emissive.
-  color = mix(color, albedo, 0.65 * vStyle.z);
+  color = mix(color, albedo, vStyle.z);
   writeSurface(color, point - ray * min(depthBias, 0.5 * radius), edgeDistance, vStyle.w);
 }
 `;
 
-/** Ray-cast two-tone cylinders, solid or dashed, one instance per bond. */
+/** Ray-cast two-tone cylinders, solid, dashed or dotted. */
 export const STICK_SHADER: ShaderSource = { vertexShader, fragmentShader };

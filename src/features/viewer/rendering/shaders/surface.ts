@@ -52,8 +52,6 @@ const vec2 RIM_DIRECTION = vec2(0.75, -0.66);
 const float OUTLINE_WIDTH_POINTS = 0.55;
 const float FULL_CROWDING = 0.6;
 const float MAX_CROWDING_OCCLUSION = 1.0;
-const float MAX_FOG = 0.5;
-const float DIMMED_FOG = 0.8;
 
 // The edge distance is in pixels, and positive inside the shape.
 bool isInCurrentPass(float edgeDistance) {
@@ -103,8 +101,7 @@ vec3 applyOutline(vec3 color, vec3 albedo, float edgeDistance, float pixelRadius
 }
 
 void writeSurface(vec3 color, vec3 point, float edgeDistance, float dimming) {
-  float relativeDepth = (-point.z - uDistance) / max(getSystemRadius(), 6.0);
-  float fog = mix(MAX_FOG * smoothstep(-0.15, 0.9, relativeDepth), 1.0, DIMMED_FOG * dimming);
+  float fog = getFog(point, dimming);
   outColor = vec4(mix(color, getBackdropColor(), fog), min(edgeDistance + 0.5, 1.0));
   gl_FragDepth = encodeDepth(point, dimming);
 }

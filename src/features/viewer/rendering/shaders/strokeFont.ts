@@ -1,5 +1,3 @@
-import { ELEMENT_SYMBOLS } from '@/src/chemistry/elements';
-
 import { formatFloat } from './common';
 
 /** Each stroke is a GLSL expression for its distance from `point`. Capitals span y = ±1. */
@@ -81,12 +79,41 @@ const GLYPHS: Record<string, Glyph> = {
     halfWidth: 0.35,
     strokes: [createStem(-0.35, 0.32), createArc([0.25, -0.28], [0.6, 0.6], 78, 180)],
   },
+  '+': { halfWidth: 0.56, strokes: [createBar(0, -0.56, 0.56), createLine([0, -0.56], [0, 0.56])] },
+  '−': { halfWidth: 0.56, strokes: [createBar(0, -0.56, 0.56)] },
+  '2': {
+    halfWidth: 0.56,
+    strokes: [
+      createArc([0, 0.47], [0.54, 0.54], -40, 165),
+      createLine([0.41, 0.12], [-0.56, -1]),
+      createBar(-1, -0.56, 0.56),
+    ],
+  },
+  '3': {
+    halfWidth: 0.56,
+    strokes: [
+      createArc([0, 0.53], [0.5, 0.48], -90, 155),
+      createArc([0, -0.48], [0.56, 0.53], -155, 90),
+    ],
+  },
+  '4': {
+    halfWidth: 0.6,
+    strokes: [createStem(0.3), createLine([0.3, 1], [-0.6, -0.45]), createBar(-0.45, -0.6, 0.6)],
+  },
+  '5': {
+    halfWidth: 0.56,
+    strokes: [
+      createBar(1, -0.36, 0.5),
+      createLine([-0.36, 1], [-0.45, 0.1]),
+      createArc([-0.03, -0.36], [0.6, 0.65], -150, 135),
+    ],
+  },
 };
 
-function formatSymbolCase(symbol: string, elementIndex: number): string {
-  const glyphs = symbol.split('').map(letter => GLYPHS[letter]);
+function formatTextCase(text: string, textIndex: number): string {
+  const glyphs = text.split('').map(character => GLYPHS[character]);
   const advances = glyphs.map(glyph => 2 * glyph.halfWidth + LETTER_SPACING);
-  let left = -advances.reduce((sum, advance) => sum + advance) / 2;
+  let left = -advances.reduce((sum, advance) => sum + advance, 0) / 2;
   const statements = glyphs.flatMap((glyph, index) => {
     const centerX = left + advances[index] / 2;
     left += advances[index];
@@ -95,11 +122,10 @@ function formatSymbolCase(symbol: string, elementIndex: number): string {
       ...glyph.strokes.map(stroke => `nearest = min(nearest, ${stroke});`),
     ];
   });
-  return `if (elementIndex == ${elementIndex}) {\n${statements.join('\n')}\n}`;
+  return `if (textIndex == ${textIndex}) {\n${statements.join('\n')}\n}`;
 }
 
-/** Element symbols as a stroke font, since expo-gl has no 2D canvas to rasterize text with. */
-export const LABEL_FONT = /* glsl */ `
+const STROKE_DISTANCES = /* glsl */ `
 const float TWO_PI = 6.2831853;
 
 float measureLine(vec2 point, vec2 start, vec2 end) {
@@ -114,12 +140,20 @@ float measureArc(vec2 point, vec2 center, vec2 radii, vec2 angles) {
   angle = clamp(angle - TWO_PI * round((angle - middle) / TWO_PI), angles.x, angles.y);
   return distance(point, center + radii * vec2(cos(angle), sin(angle)));
 }
+`;
 
-// Returns the distance to the centre line of the symbol's nearest stroke.
-float measureSymbol(vec2 labelPoint, int elementIndex) {
+/**
+ * Returns GLSL whose `measureText` gives the distance to the nearest stroke of `texts[textIndex]`.
+ * expo-gl has no 2D canvas to rasterize text with.
+ */
+export function createStrokeFont(texts: readonly string[]): string {
+  return /* glsl */ `
+${STROKE_DISTANCES}
+float measureText(vec2 labelPoint, int textIndex) {
   vec2 point;
   float nearest = 10.0;
-  ${ELEMENT_SYMBOLS.map(formatSymbolCase).join('\n')}
+  ${texts.map(formatTextCase).join('\n')}
   return nearest;
 }
 `;
+}

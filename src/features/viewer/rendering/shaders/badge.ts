@@ -1,0 +1,76 @@
+import { FRAGMENT_HEADER, VERTEX_HEADER, type ShaderSource } from './common';
+import { FLAT_SHADING } from './flat';
+import { createStrokeFont } from './strokeFont';
+
+const MAX_CHARGE = 5;
+
+/** Indexed by `charge + MAX_CHARGE`. A radical dot is a badge without text. */
+const CHARGE_TEXTS = ['5−', '4−', '3−', '2−', '−', '', '+', '2+', '3+', '4+', '5+'];
+
+const vertexShader = /* glsl */ `
+${VERTEX_HEADER}
+// SceneBuffers.badges documents the components.
+in vec4 instanceData;
+
+// The centre and radius in pixels.
+flat out vec3 vDisc;
+flat out vec3 vFront;
+flat out float vCharge, vDimming;
+
+const float CHARGE_ANGLE = radians(45.0);
+const float DOT_ANGLE = radians(135.0);
+
+void main() {
+  int atomIndex = int(instanceData.x);
+  vec4 sphere = getAtomSphere(atomIndex);
+  float ballRadius = sphere.w * getPixelsPerAngstrom(sphere.xyz);
+  float ballPoints = ballRadius / uPixelRatio;
+  vCharge = clamp(instanceData.y, -${MAX_CHARGE}.0, ${MAX_CHARGE}.0);
+  vDimming = atomTraits[atomIndex].y;
+  vFront = sphere.xyz + vec3(0.0, 0.0, sphere.w + 0.6);
+
+  // The size follows the ball's between limits that keep a sign legible and small.
+  float radius = uPixelRatio * clamp(2.6 + 0.36 * ballPoints, 4.0, 12.0);
+  float orbitRadius = ballRadius + 0.3 * radius;
+  float angle = CHARGE_ANGLE;
+  if (vCharge == 0.0) {
+    radius *= 0.42;
+    orbitRadius = ballRadius + 1.45 * radius;
+    float spacing = 2.5 * radius / orbitRadius;
+    angle = DOT_ANGLE + spacing * (instanceData.z - 0.5 * (instanceData.w - 1.0));
+  }
+  radius *= min(getAtomPresence(atomIndex, sphere.xyz), 1.0);
+  vDisc = vec3(projectToPixel(sphere.xyz) + orbitRadius * vec2(cos(angle), sin(angle)), radius);
+  gl_Position = coverSegment(vDisc.xy, vDisc.xy, radius > 0.0 ? radius + 2.0 * uPixelRatio : 0.0);
+}
+`;
+
+const fragmentShader = /* glsl */ `
+${FRAGMENT_HEADER}
+${FLAT_SHADING}
+${createStrokeFont(CHARGE_TEXTS)}
+uniform vec3 uSymbolColor;
+uniform vec3 uSymbolOutlineColor;
+
+flat in vec3 vDisc;
+flat in vec3 vFront;
+flat in float vCharge, vDimming;
+
+const float OUTLINE_WIDTH_POINTS = 0.75;
+
+void main() {
+  vec2 offset = gl_FragCoord.xy - vDisc.xy;
+  float discDistance = length(offset) - vDisc.z;
+  bool hasDigit = abs(vCharge) > 1.5;
+  float pixelsPerUnit = vDisc.z * (hasDigit ? 0.42 : 0.76);
+  float strokeDistance = measureText(offset / pixelsPerUnit, int(vCharge + ${MAX_CHARGE}.5));
+  float textDistance = (strokeDistance - (hasDigit ? 0.2 : 0.15)) * pixelsPerUnit;
+
+  float fill = getCoverage(discDistance) * (1.0 - getCoverage(textDistance));
+  float opacity = getCoverage(discDistance - OUTLINE_WIDTH_POINTS * uPixelRatio);
+  writeSymbol(mix(uSymbolOutlineColor, uSymbolColor, fill), opacity, vFront, vDimming);
+}
+`;
+
+/** The charge at an ion's upper right, and a radical's dots at its upper left. */
+export const BADGE_SHADER: ShaderSource = { vertexShader, fragmentShader };

@@ -1,0 +1,36 @@
+import type { Topology } from '@/src/chemistry/topology';
+
+import type { InstanceList } from './InstanceList';
+
+/** Returns the formal charges less those that cancel across a bond, as in CO or a nitro group. */
+export function computeIonicCharges({ bonds, formalCharges }: Topology): Int16Array {
+  const charges = formalCharges.slice();
+  for (let index = 0, length = bonds.length; index < length; index += 2) {
+    const firstAtom = bonds[index];
+    const secondAtom = bonds[index + 1];
+    while (charges[firstAtom] * charges[secondAtom] < 0) {
+      const sign = Math.sign(charges[firstAtom]);
+      charges[firstAtom] -= sign;
+      charges[secondAtom] += sign;
+    }
+  }
+  return charges;
+}
+
+/** Replaces `badges` with one instance per charged atom and one per unpaired electron. */
+export function writeBadges(
+  badges: InstanceList,
+  charges: Int16Array,
+  unpairedElectronCounts: Uint16Array
+): void {
+  badges.clear();
+  for (let atom = 0, count = charges.length; atom < count; atom++) {
+    if (charges[atom] !== 0) {
+      badges.push(atom, charges[atom], 0, 0);
+    }
+    const dotCount = unpairedElectronCounts[atom];
+    for (let dotIndex = 0; dotIndex < dotCount; dotIndex++) {
+      badges.push(atom, 0, dotIndex, dotCount);
+    }
+  }
+}

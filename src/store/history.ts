@@ -11,6 +11,7 @@ import {
 import { pauseRun } from './activeRun';
 import { applyEdit } from './applyEdit';
 import { showNote } from './note';
+import { setPreferences, usePreferencesStore } from './preferences';
 import { captureSnapshot, getNewestEntry, useWorkspaceStore, type HistoryEntry } from './workspace';
 
 /** Replaces the atoms and every setting as one undoable step, and fits the camera. */
@@ -22,6 +23,10 @@ export function loadSetup(setup: Setup, label: string): void {
 /** Like `loadSetup`, for atoms that already have ids and velocities. */
 export function loadSystem(system: SystemState, label: string): void {
   applyEdit(() => acceptEdit(system), { label, transition: 'load', restoresOptions: true });
+  // Speed colours would make all atoms of a system at rest look alike.
+  if (usePreferencesStore.getState().colorMode === 'speed') {
+    setPreferences({ colorMode: 'element' });
+  }
 }
 
 export function undo(): void {

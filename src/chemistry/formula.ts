@@ -7,7 +7,6 @@ import {
 } from './elements';
 import { sumValues } from './sum';
 
-type ElementCounts = ReadonlyMap<ElementSymbol, number>;
 type ElementOrder = readonly ElementSymbol[];
 
 const SUBSCRIPT_DIGITS = '₀₁₂₃₄₅₆₇₈₉';
@@ -15,17 +14,16 @@ const SUBSCRIPT_DIGITS = '₀₁₂₃₄₅₆₇₈₉';
 const ALPHABETICAL_ORDER: ElementOrder = [...ELEMENT_SYMBOLS].sort();
 const ORGANIC_ORDER = moveToFront(['C', 'H'], ALPHABETICAL_ORDER);
 
-/** The electropositive element comes first: NaCl, SiH₄, NH₃, H₂S, HCl, SO₂, OF₂. */
+/** The electropositive element comes first: NaCl, SiH₄, NH₃, H₂S, SO₂, POCl₃. */
 // prettier-ignore
 const INORGANIC_ORDER: ElementOrder =
-  ['Na', 'Li', 'B', 'Si', 'C', 'P', 'N', 'H', 'S', 'I', 'Br', 'Cl', 'O', 'F'];
-const ACID_ORDER = moveToFront(['Na', 'Li', 'H'], INORGANIC_ORDER);
+  ['Na', 'Li', 'B', 'Si', 'C', 'P', 'N', 'H', 'S', 'O', 'I', 'Br', 'Cl', 'F'];
+const HALOGEN_OXIDE_ORDER: ElementOrder = ['Na', 'Li', 'H', 'I', 'Br', 'Cl', 'O', 'F'];
 const HYDROXIDE_ORDER: ElementOrder = ['Na', 'Li', 'O', 'H'];
 
-/** Returns the Hill formula in ASCII, such as `C2H6O`, `H3N` or `ClNa`. Suitable as a key. */
+/** Returns the Hill formula in ASCII, such as `C2H6O`, `H3N` or `ClNa`. */
 export function formatHillFormula(elements: readonly ElementSymbol[]): string {
-  const counts = countElements(elements);
-  return joinCounts(counts, counts.has('C') ? ORGANIC_ORDER : ALPHABETICAL_ORDER);
+  return joinElementCounts(elements, elements.includes('C') ? ORGANIC_ORDER : ALPHABETICAL_ORDER);
 }
 
 /** The inverse of `formatHillFormula`: returns one element per atom. */
@@ -40,44 +38,39 @@ export function computeMolarMass(elements: readonly ElementSymbol[]): number {
   return sumValues(elements.map(element => ELEMENTS[element].mass));
 }
 
-/** Returns the formula as chemists write it, such as `C₂H₆O`, `NH₃`, `NaCl` or `H₂SO₄`. */
+/** Returns the molecular formula in conventional order, such as `C₂H₆O`, `NH₃` or `H₂SO₄`. */
 export function formatFormula(elements: readonly ElementSymbol[]): string {
-  const counts = countElements(elements);
-  const formula = joinCounts(counts, selectConventionalOrder(counts));
-  return formula.replace(/\d/g, digit => SUBSCRIPT_DIGITS[Number(digit)]);
+  return convertToSubscripts(joinElementCounts(elements, selectConventionalOrder(elements)));
 }
 
-function selectConventionalOrder(counts: ElementCounts): ElementOrder {
-  const carbonCount = counts.get('C') ?? 0;
-  const hydrogenCount = counts.get('H') ?? 0;
-  const oxygenCount = counts.get('O') ?? 0;
-  if (hydrogenCount === 0) {
-    return INORGANIC_ORDER;
-  }
-  if (carbonCount > 0) {
-    const isCyanide = carbonCount === 1 && hydrogenCount === 1 && counts.has('N');
-    const isCarbonate = carbonCount === 1 && hydrogenCount <= 2 && oxygenCount === 3;
-    return isCyanide || isCarbonate ? ACID_ORDER : ORGANIC_ORDER;
-  }
-  const otherElements = [...counts.keys()].filter(symbol => symbol !== 'H' && symbol !== 'O');
-  if (hydrogenCount === 1 && oxygenCount === 1 && otherElements.every(isMetal)) {
-    return HYDROXIDE_ORDER;
-  }
-  const isOxoacid = oxygenCount >= hydrogenCount;
-  return isOxoacid ? ACID_ORDER : INORGANIC_ORDER;
-}
-
-function countElements(elements: readonly ElementSymbol[]): ElementCounts {
+/** Returns the symbols of `order` that `elements` has, each with its count, such as `H2O`. */
+export function joinElementCounts(elements: readonly ElementSymbol[], order: ElementOrder): string {
   const counts = new Map<ElementSymbol, number>();
   elements.forEach(symbol => counts.set(symbol, (counts.get(symbol) ?? 0) + 1));
-  return counts;
-}
-
-function joinCounts(counts: ElementCounts, order: ElementOrder): string {
   return order
     .filter(symbol => counts.has(symbol))
     .map(symbol => (counts.get(symbol) === 1 ? symbol : `${symbol}${counts.get(symbol)}`))
     .join('');
+}
+
+export function convertToSubscripts(formula: string): string {
+  return formula.replace(/\d/g, digit => SUBSCRIPT_DIGITS[Number(digit)]);
+}
+
+function selectConventionalOrder(elements: readonly ElementSymbol[]): ElementOrder {
+  const hydrogenCount = elements.filter(symbol => symbol === 'H').length;
+  const oxygenCount = elements.filter(symbol => symbol === 'O').length;
+  const others = elements.filter(symbol => symbol !== 'H' && symbol !== 'O' && !isMetal(symbol));
+  if (hydrogenCount > 0 && others.includes('C')) {
+    return ORGANIC_ORDER;
+  }
+  if (hydrogenCount === 1 && oxygenCount === 1 && others.length === 0) {
+    return HYDROXIDE_ORDER;
+  }
+  const hasOnlyHalogens = others.every(symbol => ELEMENTS[symbol].valence === 1);
+  const order = hasOnlyHalogens ? HALOGEN_OXIDE_ORDER : INORGANIC_ORDER;
+  const isAcid = oxygenCount >= hydrogenCount || others.length > 2 * hydrogenCount;
+  return isAcid ? moveToFront(['Na', 'Li', 'H'], order) : order;
 }
 
 function moveToFront(leadingSymbols: ElementOrder, order: ElementOrder): ElementOrder {

@@ -6,6 +6,7 @@ import {
   groupBySharedAtoms,
   replaceMolecules,
   subtractMolecules,
+  sumCharges,
   type Molecule,
 } from './topology';
 
@@ -65,8 +66,8 @@ export class ReactionDetector {
       missingMolecules.map(molecule => [molecule, getDisappearanceStep(molecule)])
     );
 
-    const groups = groupBySharedAtoms(missingMolecules, newMolecules);
-    this.pendingReactions = groups.map(([reactants, products]) => {
+    const groups = splitIntoReactions(missingMolecules, newMolecules);
+    this.pendingReactions = groups.map(({ reactants, products }) => {
       const startStep = Math.min(...reactants.map(getDisappearanceStep));
       const endStep = Math.max(...products.map(getFormationStep));
       const confirmationStep = Math.min(
@@ -90,6 +91,21 @@ export class ReactionDetector {
       .filter(reaction => !isIonRegrouping(reaction))
       .map(reaction => ({ ...reaction, confirmationStep: step }));
   }
+}
+
+/** Returns the smallest parts that exchange no atom. Those that exchange electrons are one part. */
+function splitIntoReactions(missing: Molecule[], formed: Molecule[]): ReactionSides[] {
+  const parts: ReactionSides[] = [];
+  const electronTransfer: ReactionSides = { reactants: [], products: [] };
+  for (const [reactants, products] of groupBySharedAtoms(missing, formed)) {
+    if (sumCharges(reactants) === sumCharges(products)) {
+      parts.push({ reactants, products });
+    } else {
+      electronTransfer.reactants.push(...reactants);
+      electronTransfer.products.push(...products);
+    }
+  }
+  return electronTransfer.reactants.length > 0 ? [...parts, electronTransfer] : parts;
 }
 
 /**

@@ -4,6 +4,7 @@ import {
   findStereoUnits,
   formatConstitutionKey,
   formatStereoKey,
+  measureStereoSign,
   type StereoUnit,
 } from './canonicalKey';
 import { formatLabel } from './label';
@@ -14,6 +15,7 @@ import type { MolecularGraph, Molecule } from './types';
 interface MoleculeTemplate {
   molecule: Omit<Molecule, 'atomIndices'>;
   stereoUnits: StereoUnit[];
+  hasCisTransPrefix: boolean;
 }
 
 /** What follows from one graph. All molecules with that graph share the work. */
@@ -31,10 +33,13 @@ export class Constitution {
   createMolecule(atomIndices: number[], charge: number, positions: Float64Array): Molecule {
     const template = this.templatesByCharge.get(charge) ?? this.createTemplate(charge);
     this.templatesByCharge.set(charge, template);
-    const { molecule, stereoUnits } = template;
+    const { molecule, stereoUnits, hasCisTransPrefix } = template;
+    const signs = stereoUnits.map(unit => measureStereoSign(unit, atomIndices, positions));
+    const prefix = signs[0] > 0 ? 'cis-' : 'trans-';
     return {
       ...molecule,
-      key: molecule.key + formatStereoKey(stereoUnits, atomIndices, positions),
+      key: molecule.key + formatStereoKey(stereoUnits, signs),
+      label: hasCisTransPrefix ? prefix + molecule.label : molecule.label,
       atomIndices,
       bonds: molecule.bonds.map(bond => ({
         ...bond,
@@ -47,6 +52,8 @@ export class Constitution {
     const { graph, formula, solver } = this;
     const lewisStructure = solver.createStructure(charge);
     const invariants = computeAtomInvariants(graph);
+    const stereoUnits = findStereoUnits(graph, lewisStructure.bonds, invariants);
+    const label = formatLabel(graph, lewisStructure);
     return {
       molecule: {
         ...lewisStructure,
@@ -55,11 +62,12 @@ export class Constitution {
         ),
         key: `${formula}/${charge}/${formatConstitutionKey(invariants)}`,
         formula,
-        label: formatLabel(graph, lewisStructure),
+        label,
         charge,
         hasLewisStructure: solver.getPenalty(charge) !== null,
       },
-      stereoUnits: findStereoUnits(graph, lewisStructure.bonds, invariants),
+      stereoUnits,
+      hasCisTransPrefix: stereoUnits.length === 1 && /CH[A-Za-z]{0,2}=CH(?!₂)/.test(label),
     };
   }
 }

@@ -90,8 +90,9 @@ function collectEvidence(
     const ionicContacts = contacts[index].filter(other => metalFlags[other] !== metalFlags[index]);
     return {
       constitution,
-      cationContactCount: ionicContacts.length + sumOverAtoms(atom => donatedCounts[atom]),
-      anionContactCount: ionicContacts.length + sumOverAtoms(atom => acceptedCounts[atom]),
+      ionicContactCount: ionicContacts.length,
+      donatedHydrogenBondCount: sumOverAtoms(atom => donatedCounts[atom]),
+      acceptedHydrogenBondCount: sumOverAtoms(atom => acceptedCounts[atom]),
       partialCharge: partialCharges && sumOverAtoms(atom => partialCharges[atom]),
       previousCharge:
         previousMolecules && sumOverAtoms(atom => getFormalCharge(previousMolecules[atom], atom)),

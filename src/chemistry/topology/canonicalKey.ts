@@ -5,13 +5,12 @@ import {
   computeDotProduct,
   computeTripleProduct,
   subtractVectors,
-  type Vector3,
 } from '../vector';
 import type { Bond, MolecularGraph } from './types';
 
 /** Four atoms whose arrangement tells stereoisomers apart. */
 export interface StereoUnit {
-  /** A `center` lists its four neighbours. A `doubleBond` lists the chain a–b=c–d. */
+  /** A `center` lists its four neighbours. A `doubleBond` lists a chain a–b=c–d without H. */
   kind: 'center' | 'doubleBond';
   atoms: number[];
   /** The same for units that the graph's symmetry exchanges. */
@@ -93,7 +92,8 @@ export function findStereoUnits(
       others.length === 1 &&
       elements[others[0]] !== 'H' &&
       bonds.some(bond => bond.order === 1 && bond.atoms.includes(atom));
-    return isTrigonalCarbon || isBentNitrogen ? rankAtoms(others)[0] : undefined;
+    const substituents = isTrigonalCarbon || isBentNitrogen ? rankAtoms(others) : [];
+    return substituents.find(substituent => elements[substituent] !== 'H');
   }
 
   const units: StereoUnit[] = [];
@@ -116,23 +116,13 @@ export function findStereoUnits(
 }
 
 /**
- * Returns the part of a key that tells cis from trans and one diastereomer from another. It is the
- * same for mirror images. `atomIndices` maps the units' atoms to those of `positions`.
+ * Returns the part of a key that tells cis from trans and one diastereomer from another, given the
+ * `measureStereoSign` of each unit. It is the same for mirror images.
  */
-export function formatStereoKey(
-  units: readonly StereoUnit[],
-  atomIndices: readonly number[],
-  positions: Float64Array
-): string {
+export function formatStereoKey(units: readonly StereoUnit[], signs: readonly number[]): string {
   if (units.length === 0) {
     return '';
   }
-  const signs = units.map(({ kind, atoms }) =>
-    measureStereoSign(
-      kind,
-      atoms.map(atom => getPosition(positions, atomIndices[atom]))
-    )
-  );
   const hashImage = (handedness: number) =>
     hashMultiset(
       units.map(
@@ -143,7 +133,16 @@ export function formatStereoKey(
   return `/${Math.min(hashImage(1), hashImage(-1)).toString(36)}`;
 }
 
-function measureStereoSign(kind: StereoUnit['kind'], [a, b, c, d]: Vector3[]): number {
+/**
+ * Returns 1 for a cis or right-handed unit, and otherwise −1. `atomIndices` maps the unit's atoms to
+ * those of `positions`.
+ */
+export function measureStereoSign(
+  { kind, atoms }: StereoUnit,
+  atomIndices: readonly number[],
+  positions: Float64Array
+): number {
+  const [a, b, c, d] = atoms.map(atom => getPosition(positions, atomIndices[atom]));
   const ab = subtractVectors(b, a);
   const bc = subtractVectors(c, b);
   const cd = subtractVectors(d, c);

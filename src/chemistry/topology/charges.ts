@@ -1,4 +1,5 @@
 import { sumAtomicNumbers } from '../electrons';
+import { ELECTRONEGATIVITIES } from '../elements';
 import { clampToRange } from '../limits';
 import { sumValues } from '../sum';
 import type { Constitution } from './Constitution';
@@ -7,10 +8,11 @@ import type { Molecule } from './types';
 /** What is known about the charge of one fragment. */
 export interface ChargeEvidence {
   constitution: Constitution;
-  /** Its ligands and donated hydrogen bonds, which would stabilise a positive charge. */
-  cationContactCount: number;
-  /** Its metal contacts and accepted hydrogen bonds, which would stabilise a negative charge. */
-  anionContactCount: number;
+  /** The fragments that it touches, of which it or they are a metal. */
+  ionicContactCount: number;
+  /** Donated hydrogen bonds stabilise a cation, and accepted ones an anion. */
+  donatedHydrogenBondCount: number;
+  acceptedHydrogenBondCount: number;
   /** The sum of the model's partial charges, when they are known. */
   partialCharge?: number;
   /** The sum of its atoms' formal charges earlier in the run. */
@@ -32,10 +34,13 @@ const MAX_ION_CHARGE = 4;
 const NO_LEWIS_STRUCTURE_PENALTY = 12;
 /** Per squared charge. It makes a distant Na and Cl atoms, and a touching or dissolved pair ions. */
 const ISOLATED_ION_PENALTY = 3;
-const SCREENING_PER_CONTACT = 5;
-/** O=O hides two unpaired electrons, so it takes an electron as readily as a radical does. */
+/** An ionic contact screens a charge like this many hydrogen bonds. */
+const IONIC_CONTACT_SCREENING = 5;
+/** O=O hides two unpaired electrons, so it takes a metal's electron as readily as a radical does. */
 const DIOXYGEN_PENALTY = 5;
-const MIN_IONIZATION_PENALTY = 1;
+/** NO₂⁺ and HO₂⁺ have full octets, but their atoms hold electrons far better than alkyl groups. */
+const CATION_PENALTY_PER_ELECTRONEGATIVITY = 5;
+const ALKYL_ELECTRONEGATIVITY = 2.35;
 const CHARGE_CHANGE_PENALTY = 0.15;
 /**
  * Per squared deviation from the partial charges. A sum near a whole charge decides. A sum near 0
@@ -112,31 +117,35 @@ function listOptions(
 
 function computeChargePenalty(fragment: ChargeEvidence, charge: number): number {
   const { constitution, partialCharge, previousCharge = charge } = fragment;
-  const contactCount = charge > 0 ? fragment.cationContactCount : fragment.anionContactCount;
   return (
-    computeIntrinsicPenalty(constitution, charge) +
-    (ISOLATED_ION_PENALTY * charge ** 2) / (1 + SCREENING_PER_CONTACT * contactCount) +
+    computeLewisPenalty(constitution, charge) +
+    (charge > 0 ? charge * computeCationPenalty(constitution) : 0) +
+    computeEnvironmentPenalty(fragment, charge) +
     (charge === previousCharge ? 0 : CHARGE_CHANGE_PENALTY) +
     (partialCharge === undefined ? 0 : computeDeviationPenalty(partialCharge, charge))
   );
 }
 
-function computeIntrinsicPenalty({ solver, graph, formula }: Constitution, charge: number): number {
-  const lewisPenalty = solver.getPenalty(charge);
-  if (lewisPenalty === null) {
-    // A charge that leaves fewer than zero electrons is the last resort.
-    const missingElectronCount = Math.max(0, charge - sumAtomicNumbers(graph.elements));
-    return NO_LEWIS_STRUCTURE_PENALTY * (1 + 10 * missingElectronCount);
+/** A charge that leaves fewer than zero electrons is the last resort. */
+function computeLewisPenalty({ solver, graph }: Constitution, charge: number): number {
+  const missingElectronCount = Math.max(0, charge - sumAtomicNumbers(graph.elements));
+  return solver.getPenalty(charge) ?? NO_LEWIS_STRUCTURE_PENALTY * (1 + 10 * missingElectronCount);
+}
+
+function computeCationPenalty({ graph: { elements } }: Constitution): number {
+  const mean = sumValues(elements.map(element => ELECTRONEGATIVITIES[element])) / elements.length;
+  return CATION_PENALTY_PER_ELECTRONEGATIVITY * Math.max(0, mean - ALKYL_ELECTRONEGATIVITY);
+}
+
+function computeEnvironmentPenalty(fragment: ChargeEvidence, charge: number): number {
+  const { constitution, ionicContactCount } = fragment;
+  if (charge === 0) {
+    return constitution.formula === 'O2' && ionicContactCount > 0 ? DIOXYGEN_PENALTY : 0;
   }
-  if (formula === 'O2' && charge >= 0) {
-    return lewisPenalty + DIOXYGEN_PENALTY;
-  }
-  // NO₂⁺ has better octets than NO₂, yet only a cation that is a protonated base forms for free.
-  const isOxidized = charge > 0 && graph.elements.length > 1 && !graph.elements.includes('H');
-  const neutralPenalty = isOxidized ? solver.getPenalty(0) : null;
-  return neutralPenalty === null
-    ? lewisPenalty
-    : Math.max(lewisPenalty, neutralPenalty + MIN_IONIZATION_PENALTY);
+  const hydrogenBondCount =
+    charge > 0 ? fragment.donatedHydrogenBondCount : fragment.acceptedHydrogenBondCount;
+  const screening = 1 + hydrogenBondCount + IONIC_CONTACT_SCREENING * ionicContactCount;
+  return (ISOLATED_ION_PENALTY * charge ** 2) / screening;
 }
 
 function computeDeviationPenalty(partialCharge: number, charge: number): number {

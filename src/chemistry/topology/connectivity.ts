@@ -31,7 +31,9 @@ export function findConnectivity(
   assignSharedProtons(structure, neighbors);
 
   const hasVacancy = (atom: number) => neighbors[atom].length < getMaxDegree(elements[atom]);
-  const isDangling = (atom: number) => hasDanglingValence(elements, neighbors, atom);
+  // An anion's valence is taken by its metal.
+  const isDangling = (atom: number) =>
+    !close.metalPairs.includes(atom) && hasDanglingValence(elements, neighbors, atom);
   for (const [a, b] of sortByLength(structure, stretched.covalentPairs)) {
     if (
       hasVacancy(a) &&

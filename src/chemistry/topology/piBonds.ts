@@ -14,6 +14,9 @@ const MAX_PI_BONDS_PER_ATOM = 2;
 /** Exceeds every electronegativity, so a free valence is left to the most electronegative atom. */
 const FREE_VALENCE_WEIGHT = 5;
 
+/** Two free valences are not left to one atom: azide is ⁻N=N⁺=N⁻ rather than N≡N⁺–N²⁻. */
+const DOUBLE_VALENCE_OFFSETS = [0.3, -0.05];
+
 const LONE_PAIR_WEIGHTS: Partial<Record<ElementSymbol, number>> = {
   N: -1,
   P: -1.2,
@@ -84,8 +87,10 @@ function listOrbitals({ elements, neighbors }: MolecularGraph, atomIndex: number
   const element = elements[atomIndex];
   const degree = neighbors[atomIndex].length;
   const freeValence = ELEMENTS[element].valence - degree;
-  const weights = new Array<number>(Math.max(0, freeValence));
-  weights.fill(FREE_VALENCE_WEIGHT - ELECTRONEGATIVITIES[element]);
+  const offsets = freeValence >= 2 ? DOUBLE_VALENCE_OFFSETS : freeValence === 1 ? [0] : [];
+  const weights = offsets.map(
+    offset => FREE_VALENCE_WEIGHT - ELECTRONEGATIVITIES[element] + offset
+  );
   const lonePairWeight = LONE_PAIR_WEIGHTS[element];
   if (lonePairWeight !== undefined && degree < 4) {
     weights.push(freeValence < 0 ? CATION_LONE_PAIR_WEIGHT : lonePairWeight);

@@ -10,7 +10,7 @@ type OrderChange = 1 | -1;
 /**
  * Returns the indices of the edges that have another order in an equivalent resonance form. Such a
  * form shifts electron pairs around a ring of 4n + 2 atoms (benzene), or moves a charge or an
- * unpaired electron to another atom of the same element (carboxylate, allyl).
+ * unpaired electron to another atom of the same element and degree (carboxylate, allyl).
  */
 export function findDelocalizedEdges(
   graph: MolecularGraph,
@@ -35,7 +35,9 @@ export function findDelocalizedEdges(
       const pathLength = pathEdges.push(edge);
       const isEquivalentForm = isOnPath[nextAtom]
         ? nextAtom === startAtom && pathLength > 2 && pathLength % 4 === 2
-        : pathLength % 2 === 0 && canSwapShells(shells[startAtom], shells[nextAtom], change);
+        : pathLength % 2 === 0 &&
+          graph.neighbors[startAtom].length === graph.neighbors[nextAtom].length &&
+          canSwapShells(shells[startAtom], shells[nextAtom], change);
       if (isEquivalentForm) {
         pathEdges.forEach(pathEdge => delocalizedEdges.add(pathEdge));
       }

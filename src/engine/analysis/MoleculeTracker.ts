@@ -1,5 +1,6 @@
 import { listNeighbors } from '@/src/chemistry/bonds';
 import { findConnectedComponents } from '@/src/chemistry/connectedComponents';
+import { isMetal } from '@/src/chemistry/elements';
 import type { Structure } from '@/src/chemistry/structure';
 import { findConnectivity } from '@/src/chemistry/topology/connectivity';
 import { MoleculePerceiver, type Observation } from '@/src/chemistry/topology/MoleculePerceiver';
@@ -16,7 +17,7 @@ import type { Proximity } from '@/src/chemistry/topology/proximity';
 import type { AdjacencyList, Molecule } from '@/src/chemistry/topology/types';
 import { convertPsToSteps } from '@/src/simulation/units';
 
-/** A complex without a Lewis structure is a collision of its parts until it is this old. */
+/** A complex is a collision of its parts until it is this old. */
 const MAX_COLLISION_STEPS = convertPsToSteps(0.5);
 
 /**
@@ -66,7 +67,7 @@ export class MoleculeTracker {
       const products = this.perceiveAgain(observation, group);
       const startSteps = group.map(molecule => previousCollisionSteps.get(molecule) ?? step);
       const isLongLived = step - Math.min(...startSteps) >= MAX_COLLISION_STEPS;
-      if (isLongLived || products.every(product => product.hasLewisStructure)) {
+      if (isLongLived || !includesComplex(observation.structure, group, products)) {
         this.acceptMolecules(products);
       } else {
         group.forEach((molecule, index) => this.collisionSteps.set(molecule, startSteps[index]));
@@ -95,6 +96,23 @@ export class MoleculeTracker {
     const newMolecules = subtractMolecules(molecules, this.molecules);
     this.currentMolecules = replaceMolecules(this.molecules, newMolecules);
   }
+}
+
+/**
+ * A complex has no Lewis structure, or has one only as a new cation that owes its charge to neither
+ * a proton nor a metal, as when two colliding I₂ read as I₃⁺ and I⁻.
+ */
+function includesComplex(
+  { elements }: Structure,
+  reactants: Molecule[],
+  products: Molecule[]
+): boolean {
+  const hadCation = reactants.some(reactant => reactant.charge > 0);
+  const canCarryCharge = (atom: number) => elements[atom] === 'H' || isMetal(elements[atom]);
+  return products.some(
+    ({ hasLewisStructure, charge, atomIndices }) =>
+      !hasLewisStructure || (charge > 0 && !hadCation && !atomIndices.some(canCarryCharge))
+  );
 }
 
 /** Returns whether the bonds of the molecule's atoms in `neighbors` are exactly its own. */

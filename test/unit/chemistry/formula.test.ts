@@ -33,8 +33,9 @@ describe('formatFormula', () => {
     ['P O O O O H H H', 'H₃PO₄'],
     ['Cl H H H H N', 'NH₄Cl'],
     ['O O C', 'CO₂'],
-    ['C N H', 'HCN'],
-    ['C O O O H Na', 'NaHCO₃'],
+    ['Cl Cl Cl O P', 'POCl₃'],
+    ['O O Cl', 'ClO₂'],
+    ['N N N H', 'HN₃'],
     ['O H H H H H H C C', 'C₂H₆O'],
     ['C C C C H H H H H H H H H H', 'C₄H₁₀'],
   ])('writes %s as %s', (symbols, expected) => {

@@ -19,6 +19,8 @@ export interface Example {
   group: ExampleGroup;
   /** Search terms that the card does not show. */
   keywords: string;
+  /** The formulas and names of what a reaction forms, for search. */
+  products?: string;
   gradient: TileGradientName;
   xyz: string;
   charge: number;

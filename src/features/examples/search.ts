@@ -1,48 +1,77 @@
-import { ELEMENTS } from '@/src/chemistry/elements';
+import MiniSearch from 'minisearch';
+
+import { ELEMENT_SYMBOLS, ELEMENTS } from '@/src/chemistry/elements';
 import { perceiveTopology } from '@/src/chemistry/topology';
 import { parseTrustedXyz } from '@/src/chemistry/xyz';
 
 import type { Example, ExampleGroup } from './example';
 
-const searchTermCache = new WeakMap<Example, string[]>();
+/** The weight of a match in each field of the index. */
+const FIELD_BOOSTS = { name: 3, elements: 3, formulas: 3, products: 3, details: 1 };
+
+/** `id` is the example's index in its list. */
+type SearchDocument = { id: number } & Record<keyof typeof FIELD_BOOSTS, string>;
+
+const SYMBOL_TERMS = new Set(ELEMENT_SYMBOLS.map(symbol => symbol.toLowerCase()));
+
+const indexCache = new WeakMap<readonly Example[], MiniSearch<SearchDocument>>();
 
 /**
- * Returns the examples of `group`, or of every group when it is null, in which each word of `query`
- * starts a search term: a word of the card, a keyword, an element's name or a molecule's formula.
+ * Returns the examples of `group`, or of every group when it is null, that match every term of
+ * `query`, best match first.
  */
 export function searchExamples(
   examples: readonly Example[],
   query: string,
   group: ExampleGroup | null
 ): Example[] {
-  const words = splitIntoWords(query);
-  return examples.filter(
-    example =>
-      (group === null || example.group === group) &&
-      words.every(word => getSearchTerms(example).some(term => term.startsWith(word)))
-  );
+  const matches = splitIntoTerms(query).length === 0 ? examples : findMatches(examples, query);
+  return matches.filter(example => group === null || example.group === group);
 }
 
-/** NFKD turns subscripts into digits, so `h2o` matches `H₂O`. */
-function splitIntoWords(text: string): string[] {
+function findMatches(examples: readonly Example[], query: string): Example[] {
+  const index = indexCache.get(examples) ?? createIndex(examples);
+  indexCache.set(examples, index);
+  return index.search(query).map(({ id }) => examples[id]);
+}
+
+function createIndex(examples: readonly Example[]): MiniSearch<SearchDocument> {
+  const index = new MiniSearch<SearchDocument>({
+    fields: Object.keys(FIELD_BOOSTS),
+    tokenize: splitIntoTerms,
+    searchOptions: {
+      boost: FIELD_BOOSTS,
+      combineWith: 'AND',
+      // "Cl" means chlorine, not the start of "close".
+      prefix: term => !SYMBOL_TERMS.has(term),
+    },
+  });
+  index.addAll(examples.map(createSearchDocument));
+  return index;
+}
+
+/** NFKD turns subscripts into digits, so `h2o` matches `H₂O`. Charges and radical dots are dropped. */
+function splitIntoTerms(text: string): string[] {
   return text
+    .replace(/[²³⁴⁵]/g, '')
     .normalize('NFKD')
-    .toLowerCase()
-    .split(/[\s+,.:–−-]+/)
-    .filter(word => word !== '');
+    .split(/[\s+,.:•–−-]+/)
+    .filter(term => term !== '');
 }
 
-function getSearchTerms(example: Example): string[] {
-  const terms = searchTermCache.get(example) ?? listSearchTerms(example);
-  searchTermCache.set(example, terms);
-  return terms;
+function createSearchDocument(example: Example, id: number): SearchDocument {
+  const structure = parseTrustedXyz(example.xyz);
+  const { molecules } = perceiveTopology(structure, example.charge);
+  return {
+    id,
+    name: `${example.title} ${example.id}`,
+    elements: joinDistinct(structure.elements.flatMap(symbol => [symbol, ELEMENTS[symbol].name])),
+    formulas: joinDistinct(molecules.flatMap(({ label, formula }) => [label, formula])),
+    products: example.products ?? '',
+    details: `${example.description} ${example.keywords} ${example.group}`,
+  };
 }
 
-function listSearchTerms({ title, description, keywords, group, xyz, charge }: Example): string[] {
-  const structure = parseTrustedXyz(xyz);
-  const { elements } = structure;
-  const elementNames = elements.map(element => ELEMENTS[element].name);
-  const formulas = perceiveTopology(structure, charge).molecules.map(molecule => molecule.label);
-  const texts = new Set([title, description, keywords, group, ...elementNames, ...formulas]);
-  return splitIntoWords([...texts].join(' '));
+function joinDistinct(texts: string[]): string {
+  return [...new Set(texts)].join(' ');
 }

@@ -33,6 +33,7 @@ export const HEAT_EXAMPLES = defineExamples('Heat', [
     title: 'Peroxide breaks down',
     description: 'Heat makes water and oxygen.',
     keywords: 'hydroxyl radical homolysis decomposition',
+    products: 'H₂O water O₂ oxygen',
     gradient: 'green',
     suggestedTemperature: 3000,
     boxLength: 9,

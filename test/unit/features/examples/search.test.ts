@@ -21,6 +21,25 @@ it.each([
   expect(searchIds(query)).toEqual([expectedId]);
 });
 
+it.each([
+  ['Cl', ['hydrogen-chloride', 'melting-salt', 'salt-in-water', 'sn2', 'sodium-chlorine']],
+  ['Li', ['lithium-hydration']],
+  ['Na+', ['melting-salt', 'salt-in-water', 'sodium-chlorine']],
+])('reads "%s" as an element, not as the start of a word', (query, expectedIds) => {
+  expect(searchIds(query).sort()).toEqual(expectedIds);
+});
+
+it.each([
+  ['water formation', 'water-formation'],
+  ['CO2', 'methane-burning'],
+  ['carbon dioxide', 'methane-burning'],
+  ['NH₄⁺', 'ammonium'],
+  ['C2H6', 'radical-pairing'],
+  ['benz', 'benzene'],
+])('ranks the best match for "%s" first', (query, expectedId) => {
+  expect(searchIds(query)[0]).toBe(expectedId);
+});
+
 it('searches only the selected group', () => {
   expect(searchIds('salt', 'Heat')).toEqual(['melting-salt']);
 });

@@ -57,6 +57,10 @@ const SHIPPED_CODE_RESTRICTIONS = [
     selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
     message: 'Define colours in constants/.',
   },
+  {
+    selector: 'CallExpression[callee.property.name=/^(toSorted|toReversed|toSpliced)$/]',
+    message: 'Hermes or an older WebView lacks this method. Copy the array and mutate the copy.',
+  },
 ];
 
 module.exports = defineConfig([

@@ -8,17 +8,11 @@ import { App } from '@/App';
 import { createDeviceServices } from '@/src/context/deviceServices';
 
 import { createPreviewServices } from './previewServices';
-import { remeasureSlidersOnTouch } from './sliderPosition';
-
-const isBrowser = Platform.OS === 'web';
-
-if (isBrowser) {
-  remeasureSlidersOnTouch();
-}
 
 // The dev server also serves static/, so a phone that reaches it can stream the videos.
-const services = isBrowser
-  ? createPreviewServices()
-  : createDeviceServices(`http://${Constants.expoConfig?.hostUri}/videos`);
+const services =
+  Platform.OS === 'web'
+    ? createPreviewServices()
+    : createDeviceServices(`http://${Constants.expoConfig?.hostUri}/videos`);
 
 registerRootComponent(() => <App services={services} />);

@@ -1,11 +1,20 @@
-import { act } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { Slider } from '@/src/components/ui/Slider';
 import type { ScreenPoint } from '@/src/features/viewer/types';
 
 interface PanMove extends ScreenPoint {
   numberOfPointers?: number;
+}
+
+/** Reports `value` from the slider named `label`, as a drag to that value would. */
+export function fireSliderChange(label: string, value: number): void {
+  const [slider] = screen
+    .UNSAFE_getAllByType(Slider)
+    .filter(({ props }) => props.accessibilityLabel === label);
+  fireEvent(slider, 'change', value);
 }
 
 export function fireViewTap(point: ScreenPoint): void {

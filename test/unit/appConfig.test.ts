@@ -47,12 +47,12 @@ describe('the generated native projects', () => {
     expect(Object.keys(infoPlist).filter(key => key.endsWith('UsageDescription'))).toEqual([]);
   });
 
-  it('ask Android only for network access and vibration', () => {
+  it('ask Android only for network access', () => {
     const permissions = manifest['uses-permission']
       ?.filter(({ $: attributes }) => attributes['tools:node'] !== 'remove')
       .map(({ $: attributes }) => attributes['android:name']);
 
-    expect(permissions).toEqual(['android.permission.INTERNET', 'android.permission.VIBRATE']);
+    expect(permissions).toEqual(['android.permission.INTERNET']);
   });
 
   it('turn Android’s auto-backup off', () => {

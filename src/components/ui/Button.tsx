@@ -47,7 +47,7 @@ export function Button({
   const isSmall = size === 'small';
 
   return (
-    <SpringPressable accessibilityLabel={accessibilityLabel} {...props}>
+    <SpringPressable accessibilityLabel={accessibilityLabel} actionName={label} {...props}>
       <View
         style={[
           styles.button,

@@ -7,6 +7,7 @@ import { SPACING } from '@/constants/Layout';
 import { useTheme } from '@/src/context/theme';
 
 import { LocalToastHost } from './ToastHost';
+import { useGuardedPress } from './useGuardedPress';
 
 interface ModalLayerProps {
   onDismiss: () => void;
@@ -29,25 +30,20 @@ export function ModalLayer({ onDismiss, contentPosition, scrimStyle, children }:
   const toastLayout = contentPosition === 'center' && { top: contentLayout.paddingTop };
 
   // A tap that is meant to close the keyboard must not discard the typed text.
-  function handleScrimPress() {
+  const scrimPress = useGuardedPress(() => {
     if (Keyboard.isVisible()) {
       Keyboard.dismiss();
     } else {
       onDismiss();
     }
-  }
+  });
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <Animated.View
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimStyle]}
       >
-        <Pressable
-          aria-hidden
-          testID="scrim"
-          onPress={handleScrimPress}
-          style={styles.scrimButton}
-        />
+        <Pressable aria-hidden testID="scrim" {...scrimPress} style={styles.scrimButton} />
       </Animated.View>
       <View style={[styles.content, contentLayout]}>
         {children}

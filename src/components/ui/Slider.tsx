@@ -1,5 +1,5 @@
-import NativeSlider from '@react-native-community/slider';
 import { LinearGradient } from 'expo-linear-gradient';
+import { useId, useState } from 'react';
 import {
   StyleSheet,
   View,
@@ -7,20 +7,25 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import {
+  GestureDetector,
+  useCompetingGestures,
+  usePanGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler';
 
 import { SHADOWS, type Gradient } from '@/constants/Colors';
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE } from '@/constants/Layout';
 import { clampToRange } from '@/src/chemistry/limits';
 import { useTheme } from '@/src/context/theme';
 
+import { acceptTap } from './doubleTapGuard';
+
 const TRACK_HEIGHT = 6;
 const THUMB_SIZE = 22;
 
-/**
- * The native slider always runs from 0 to this position. iOS clamps a new value to the previous
- * maximum, so its thumb would go astray whenever `max` grows.
- */
-const MAX_POSITION = 300;
+/** In pt: a touch that moves further sideways is a drag. A vertical one scrolls the parent. */
+const DRAG_SLOP = 4;
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 /** A screen reader crosses the range in this many actions. */
@@ -43,26 +48,25 @@ interface SliderProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/**
- * A controlled slider. Android ignores the native slider's track images, so the track and thumb
- * are drawn behind a transparent native slider, which handles touch.
- */
+/** A controlled slider. A tap or a drag anywhere in its touch area moves the thumb to the finger. */
 export function Slider({
   value,
   min,
   max,
   step,
   onChange,
+  onSlidingStart,
+  onSlidingComplete,
   gradient,
   disabled,
   accessibilityLabel,
   valueText,
   style,
-  ...props
 }: SliderProps) {
   const { colors } = useTheme();
+  const targetId = useId();
+  const [width, setWidth] = useState(0);
   const fraction = max > min ? (clampToRange(value, { min, max }) - min) / (max - min) : 0;
-  const position = Math.round(fraction * MAX_POSITION);
   const percentage = `${100 * fraction}%` as const;
   // The width of the track, relative to its filled part.
   const gradientWidth = `${fraction > 0 ? 100 / fraction : 0}%` as const;
@@ -75,12 +79,35 @@ export function Slider({
     }
   }
 
-  // The library can echo a change of its `value` prop as an event.
-  function handlePositionChange(nextPosition: number) {
-    if (nextPosition !== position) {
-      reportValue(min + ((max - min) * nextPosition) / MAX_POSITION);
-    }
+  function reportTouch({ x }: { x: number }) {
+    reportValue(min + ((max - min) * (x - THUMB_SIZE / 2)) / (width - THUMB_SIZE));
   }
+
+  const drag = usePanGesture({
+    testID: `${accessibilityLabel}-drag`,
+    enabled: !disabled,
+    disableReanimated: true,
+    activeOffsetX: [-DRAG_SLOP, DRAG_SLOP],
+    onActivate: event => {
+      onSlidingStart?.();
+      reportTouch(event);
+    },
+    onUpdate: event => reportTouch(event),
+    onDeactivate: () => onSlidingComplete?.(),
+  });
+  const tap = useTapGesture({
+    testID: `${accessibilityLabel}-tap`,
+    enabled: !disabled,
+    disableReanimated: true,
+    onActivate: event => {
+      if (acceptTap(targetId, event)) {
+        onSlidingStart?.();
+        reportTouch(event);
+        onSlidingComplete?.();
+      }
+    },
+  });
+  const gesture = useCompetingGestures(drag, tap);
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
     const increment = Math.max(step ?? 0, (max - min) / ACCESSIBILITY_ACTION_COUNT);
@@ -88,46 +115,34 @@ export function Slider({
   }
 
   return (
-    <View
-      accessible
-      accessibilityRole="adjustable"
-      accessibilityLabel={accessibilityLabel}
-      aria-valuetext={valueText}
-      aria-disabled={disabled}
-      accessibilityActions={disabled ? [] : ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={handleAccessibilityAction}
-      style={[styles.container, disabled && styles.disabled, style]}
-    >
-      <View style={[styles.track, { backgroundColor: colors.track }]}>
-        <View style={[styles.fill, { width: percentage }]}>
-          <LinearGradient
-            colors={gradient ?? [colors.accent, colors.accent]}
-            start={{ x: 0, y: 0 }}
-            end={{ x: 1, y: 0 }}
-            style={{ width: gradientWidth, height: TRACK_HEIGHT }}
-          />
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        accessibilityLabel={accessibilityLabel}
+        aria-valuetext={valueText}
+        aria-disabled={disabled}
+        accessibilityActions={disabled ? [] : ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={handleAccessibilityAction}
+        collapsable={false}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        style={[styles.container, disabled && styles.disabled, style]}
+      >
+        <View style={[styles.track, { backgroundColor: colors.track }]}>
+          <View style={[styles.fill, { width: percentage }]}>
+            <LinearGradient
+              colors={gradient ?? [colors.accent, colors.accent]}
+              start={{ x: 0, y: 0 }}
+              end={{ x: 1, y: 0 }}
+              style={{ width: gradientWidth, height: TRACK_HEIGHT }}
+            />
+          </View>
+        </View>
+        <View style={styles.thumbRange}>
+          <View style={[styles.thumb, { left: percentage, backgroundColor: colors.thumb }]} />
         </View>
       </View>
-      <View style={styles.thumbRange}>
-        <View style={[styles.thumb, { left: percentage, backgroundColor: colors.thumb }]} />
-      </View>
-      <View aria-hidden style={StyleSheet.absoluteFill}>
-        <NativeSlider
-          tapToSeek
-          value={position}
-          maximumValue={MAX_POSITION}
-          step={1}
-          onValueChange={handlePositionChange}
-          disabled={disabled}
-          minimumTrackTintColor="transparent"
-          maximumTrackTintColor="transparent"
-          thumbTintColor="transparent"
-          thumbSize={THUMB_SIZE}
-          style={styles.input}
-          {...props}
-        />
-      </View>
-    </View>
+    </GestureDetector>
   );
 }
 
@@ -151,5 +166,4 @@ const styles = StyleSheet.create({
     borderRadius: THUMB_SIZE / 2,
     boxShadow: SHADOWS.thumb,
   },
-  input: { height: MIN_TOUCH_SIZE },
 });

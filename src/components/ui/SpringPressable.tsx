@@ -1,8 +1,8 @@
-import { selectionAsync } from 'expo-haptics';
 import type { ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -10,6 +10,9 @@ import {
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE } from '@/constants/Layout';
+
+import { playSelectionHaptic } from './haptics';
+import { useGuardedPress } from './useGuardedPress';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -21,6 +24,8 @@ export interface SpringPressableProps extends Omit<
 > {
   accessibilityLabel: string;
   onPress: () => void;
+  /** Names the current action of a control that has several, so that a double tap runs only one. */
+  actionName?: string;
   pressedScale?: number;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
@@ -32,6 +37,7 @@ export interface SpringPressableProps extends Omit<
  */
 export function SpringPressable({
   onPress,
+  actionName,
   pressedScale = 0.95,
   disabled,
   style,
@@ -40,17 +46,22 @@ export function SpringPressable({
   const scale = useSharedValue(1);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
-  function handlePress() {
-    void selectionAsync();
+  const guardedPress = useGuardedPress(() => {
+    playSelectionHaptic();
     onPress();
+  }, actionName);
+
+  function handlePressIn(event: GestureResponderEvent) {
+    guardedPress.onPressIn(event);
+    scale.set(withSpring(pressedScale, PRESS_SPRING));
   }
 
   return (
     <AnimatedPressable
       accessibilityRole="button"
       disabled={disabled}
-      onPress={handlePress}
-      onPressIn={() => scale.set(withSpring(pressedScale, PRESS_SPRING))}
+      onPress={guardedPress.onPress}
+      onPressIn={handlePressIn}
       onPressOut={() => scale.set(withSpring(1, PRESS_SPRING))}
       style={[styles.touchTarget, disabled && styles.disabled, style, scaleStyle]}
       {...props}

@@ -10,6 +10,7 @@ import { dismissToast, type Toast, type ToastTone } from '@/src/store/toast';
 import { Icon, type IconName } from './Icon';
 import { SpringPressable } from './SpringPressable';
 import { ControlText, Text } from './Text';
+import { useGuardedPress } from './useGuardedPress';
 
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 6000;
@@ -23,6 +24,7 @@ const TONE_ICONS: Record<ToastTone, { name: IconName; color: ColorName }> = {
 export function ToastBanner({ toast }: { toast: Toast }) {
   const { colors } = useTheme();
   const { message, action, tone = 'info' } = toast;
+  const bodyPress = useGuardedPress(dismissToast);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
@@ -42,7 +44,7 @@ export function ToastBanner({ toast }: { toast: Toast }) {
       exiting={FadeOutDown.duration(150)}
       style={[styles.banner, { backgroundColor: colors.toast, borderColor: colors.overlayBorder }]}
     >
-      <Pressable role="alert" onPress={dismissToast} style={styles.body}>
+      <Pressable role="alert" {...bodyPress} style={styles.body}>
         <Icon size={18} {...TONE_ICONS[tone]} />
         <Text variant="label" font="medium" color="textOnFill" style={styles.message}>
           {message}

@@ -3,6 +3,9 @@
 (() => {
   const prototype = WebGL2RenderingContext.prototype;
 
+  // Before expo/expo#51572, expo-gl's WebGL 2 context was also an instance of the WebGL 1 class.
+  Object.setPrototypeOf(prototype, WebGLRenderingContext.prototype);
+
   const UNIMPLEMENTED_METHODS = [
     'clientWaitSync',
     'compressedTexImage2D',

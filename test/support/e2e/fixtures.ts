@@ -5,8 +5,8 @@ import { test as base, expect, type Page } from '@playwright/test';
 import { TouchInput } from './touch';
 
 /**
- * Warnings that a phone never logs: React Native Web's about expo-router and the slider, and the
- * one that Chromium logs when its software compositor reads a WebGL canvas.
+ * Warnings that a phone never logs: React Native Web's about expo-router, and the one that Chromium
+ * logs when its software compositor reads a WebGL canvas.
  */
 const PREVIEW_ONLY_WARNING = /^props\.pointerEvents is deprecated|GPU stall due to ReadPixels/;
 

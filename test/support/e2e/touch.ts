@@ -1,4 +1,6 @@
-import type { CDPSession, Locator } from '@playwright/test';
+import type { CDPSession, Locator, Page } from '@playwright/test';
+
+import { DOUBLE_TAP_SLOP, DOUBLE_TAP_TIMEOUT_MS } from '@/src/components/ui/doubleTapGuard';
 
 /** A position in the viewport, in CSS pixels. */
 export interface Point {
@@ -19,6 +21,33 @@ export async function getCenter(locator: Locator): Promise<Point> {
     throw new Error(`locator must be visible, got ${locator}`);
   }
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
+
+/** Waits until the app no longer takes the next tap for the second half of a double tap. */
+async function waitForDoubleTapTimeout(page: Page): Promise<void> {
+  await page.evaluate(
+    timeoutMs => new Promise(resolve => setTimeout(resolve, timeoutMs)),
+    DOUBLE_TAP_TIMEOUT_MS
+  );
+}
+
+const previousTapPoints = new WeakMap<Page, Point>();
+
+/** Taps `control`, after a pause if it lies where the previous control was tapped. */
+export async function tapControl(control: Locator): Promise<void> {
+  const page = control.page();
+  // A sheet may still be sliding in.
+  await control.scrollIntoViewIfNeeded();
+  const point = await getCenter(control);
+  const previousPoint = previousTapPoints.get(page);
+  if (
+    previousPoint &&
+    Math.hypot(point.x - previousPoint.x, point.y - previousPoint.y) <= DOUBLE_TAP_SLOP
+  ) {
+    await waitForDoubleTapTimeout(page);
+  }
+  previousTapPoints.set(page, point);
+  await control.tap();
 }
 
 export function offsetPoint({ x, y }: Point, deltaX: number, deltaY: number): Point {

@@ -3,6 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import type { SystemState } from '@/src/chemistry/system';
 
 import { openTab } from './fixtures';
+import { tapControl } from './touch';
 
 /** In a browser, AsyncStorage keeps its values in localStorage under the same keys. */
 const LAST_SYSTEM_KEY = 'lastSystem';
@@ -26,12 +27,12 @@ export async function openWorkspace(page: Page, system?: SystemState): Promise<v
 }
 
 export async function tapButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).tap();
+  await tapControl(page.getByRole('button', { name, exact: true }));
 }
 
 /** Selects a tool, an element, a template or a segment. */
 export async function selectOption(page: Page, name: string): Promise<void> {
-  await page.getByRole('radio', { name, exact: true }).tap();
+  await tapControl(page.getByRole('radio', { name, exact: true }));
 }
 
 export async function selectSpeed(page: Page, speed: 'Slow' | 'Normal' | 'Fast'): Promise<void> {

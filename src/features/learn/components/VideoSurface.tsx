@@ -8,6 +8,7 @@ import { SHADOWS, THEME_COLORS } from '@/constants/Colors';
 import { RADII, SPACING } from '@/constants/Layout';
 import { ControlText } from '@/src/components/ui/Text';
 import { Tile } from '@/src/components/ui/Tile';
+import { useGuardedPress } from '@/src/components/ui/useGuardedPress';
 import { StructureThumbnail } from '@/src/features/viewer/components/StructureThumbnail';
 
 import type { TutorialVideo } from '../catalog';
@@ -34,6 +35,8 @@ export function VideoSurface({ video, playback, viewRef }: VideoSurfaceProps) {
       void viewRef.current?.exitFullscreen();
     }
   }, [isFullScreen, status, viewRef]);
+
+  const surfacePress = useGuardedPress(() => playback.togglePlayback());
 
   return (
     <Tile gradient={video.poster.gradient} width="100%" height="100%" style={styles.backdrop}>
@@ -70,7 +73,7 @@ export function VideoSurface({ video, playback, viewRef }: VideoSurfaceProps) {
       <Pressable
         aria-hidden
         testID="video-surface"
-        onPress={() => playback.togglePlayback()}
+        {...surfacePress}
         style={[StyleSheet.absoluteFill, styles.tapTarget]}
       />
     </Tile>

@@ -4,9 +4,12 @@ import type { ElementSymbol } from '@/src/chemistry/elements';
 
 import { getElementShade } from '../thumbnail/elementShades';
 
-/** Each stop is an offset and a lightness. */
+/**
+ * The highlight is the circle's centre, because Android ignores a gradient's `fx` and `fy`. Each
+ * stop is an offset and a lightness.
+ */
 const PLAIN_SHADING = {
-  focus: { fx: '34%', fy: '28%' },
+  circle: { cx: '35%', cy: '29%', r: '78%' },
   stops: [
     [0, 0.7],
     [0.2, 0.22],
@@ -16,7 +19,7 @@ const PLAIN_SHADING = {
 };
 
 const LABELLED_SHADING = {
-  focus: { fx: '28%', fy: '20%' },
+  circle: { cx: '29%', cy: '21%', r: '88%' },
   stops: [
     [0, 0.7],
     [0.1, 0.28],
@@ -35,10 +38,10 @@ interface BallGradientProps {
 
 /** Shades an SVG circle as a ball lit from the upper left, like the atoms in the 3D view. */
 export function BallGradient({ id, element, isLabelled }: BallGradientProps) {
-  const { focus, stops } = isLabelled ? LABELLED_SHADING : PLAIN_SHADING;
+  const { circle, stops } = isLabelled ? LABELLED_SHADING : PLAIN_SHADING;
 
   return (
-    <RadialGradient id={id} cx="42%" cy="38%" r="68%" {...focus}>
+    <RadialGradient id={id} {...circle}>
       {stops.map(([offset, lightness]) => (
         <Stop key={offset} offset={offset} stopColor={getElementShade(element, lightness)} />
       ))}

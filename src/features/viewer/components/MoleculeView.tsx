@@ -1,14 +1,15 @@
 import { GLView, type ExpoWebGLRenderingContext } from 'expo-gl';
-import { useImperativeHandle } from 'react';
+import { useImperativeHandle, useState } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { VIEWER_PALETTES } from '@/constants/ViewerColors';
+import { ScrollingEmptyState } from '@/src/components/ui/EmptyState';
 import { useTheme } from '@/src/context/theme';
 
 import { useViewController } from '../hooks/useViewController';
 import { useViewGesture } from '../hooks/useViewGesture';
-import { SceneRenderer } from '../rendering/SceneRenderer';
+import { createGuardedRenderer } from '../rendering/createGuardedRenderer';
 import type { MoleculeViewProps } from '../types';
 import type { ViewController } from '../ViewController';
 import { PushSpeedLabel } from './PushSpeedLabel';
@@ -27,20 +28,6 @@ const CAMERA_ACTIONS: Record<string, (controller: ViewController) => void> = {
 
 const ACCESSIBILITY_ACTIONS = Object.keys(CAMERA_ACTIONS).map(name => ({ name, label: name }));
 
-function attachContext(controller: ViewController, gl: ExpoWebGLRenderingContext): void {
-  try {
-    controller.setRenderer(new SceneRenderer(gl));
-  } catch (error) {
-    controller.setRenderer(null);
-    // A quick tab switch on Android destroys the context while its shaders compile. Every call then
-    // returns undefined, and a new context follows when the view is back on screen.
-    const isContextDestroyed = gl.getError() === undefined;
-    if (!isContextDestroyed) {
-      throw error;
-    }
-  }
-}
-
 /** Draws `sceneStore` in 3D, moves the camera, and reports taps and atom drags in world terms. */
 export function MoleculeView({
   sceneStore,
@@ -52,19 +39,46 @@ export function MoleculeView({
   const palette = VIEWER_PALETTES[useTheme().scheme];
   const controller = useViewController(sceneStore, palette, options);
   const gesture = useViewGesture(controller, options);
+  const [hasRendererFailed, setHasRendererFailed] = useState(false);
   useImperativeHandle(ref, () => controller, [controller]);
+
+  const handleContextCreate = (gl: ExpoWebGLRenderingContext) => {
+    controller.setRenderer(createGuardedRenderer(gl, () => setHasRendererFailed(true)));
+  };
 
   const handleAccessibilityAction = ({ nativeEvent }: AccessibilityActionEvent) => {
     CAMERA_ACTIONS[nativeEvent.actionName]?.(controller);
     controller.requestFrames();
   };
 
+  const containerStyle = [
+    StyleSheet.absoluteFill,
+    { backgroundColor: palette.backdropEdge },
+    style,
+  ];
+
+  if (hasRendererFailed) {
+    return (
+      <>
+        <View style={containerStyle} />
+        <View style={[containerStyle, styles.failure, { bottom: options.bottomInset ?? 0 }]}>
+          <ScrollingEmptyState
+            title="The 3D view stopped"
+            message="Your atoms are safe. Closing other apps may help."
+            action={{
+              label: 'Try again',
+              icon: 'rotate-cw',
+              onPress: () => setHasRendererFailed(false),
+            }}
+          />
+        </View>
+      </>
+    );
+  }
+
   // Flattening would reparent the GLView, which destroys its context on iOS.
   return (
-    <View
-      collapsable={false}
-      style={[StyleSheet.absoluteFill, { backgroundColor: palette.backdropEdge }, style]}
-    >
+    <View collapsable={false} style={containerStyle}>
       <GestureDetector gesture={gesture}>
         <View
           accessible
@@ -80,7 +94,7 @@ export function MoleculeView({
           <GLView
             collapsable={false}
             msaaSamples={0}
-            onContextCreate={gl => attachContext(controller, gl)}
+            onContextCreate={handleContextCreate}
             style={styles.surface}
             testID="molecule-surface"
           />
@@ -95,4 +109,6 @@ export function MoleculeView({
 
 const styles = StyleSheet.create({
   surface: { flex: 1 },
+  // Covers the screen's hints and labels, but not its controls at the bottom.
+  failure: { zIndex: 1 },
 });

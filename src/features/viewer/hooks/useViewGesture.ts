@@ -13,6 +13,8 @@ import {
   type TapGestureConfig,
 } from 'react-native-gesture-handler';
 
+import { acceptTap } from '@/src/components/ui/doubleTapGuard';
+
 import { TouchHandler } from '../TouchHandler';
 import type { InputOptions } from '../types';
 import type { ViewController } from '../ViewController';
@@ -35,7 +37,11 @@ function createGestureConfigs(handler: TouchHandler): GestureConfigs {
       disableReanimated: true,
       maxDistance: TAP_SLOP,
       onBegin: ({ x, y }) => handler.beginTap({ x, y }),
-      onActivate: () => handler.endTap(),
+      onActivate: event => {
+        if (acceptTap('molecule-view', event)) {
+          handler.endTap();
+        }
+      },
     },
     pan: {
       testID: 'view-pan',

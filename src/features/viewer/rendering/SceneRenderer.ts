@@ -1,9 +1,9 @@
 import type { ExpoWebGLRenderingContext } from 'expo-gl';
-// The package root installs browser polyfills and replaces `console.warn`.
-import Renderer from 'expo-three/build/Renderer';
+import type Renderer from 'expo-three/build/Renderer';
 import { Platform } from 'react-native';
 import { Camera, Scene, type IUniform } from 'three';
 
+import { createRenderer } from './createRenderer';
 import { LAYER_DEFINITIONS } from './layers';
 import { QuadLayer } from './QuadLayer';
 import {
@@ -28,7 +28,7 @@ export class SceneRenderer {
   private previousState: RenderState | null = null;
 
   constructor(private readonly gl: ExpoWebGLRenderingContext) {
-    this.renderer = new Renderer({ gl });
+    this.renderer = createRenderer(gl);
     this.renderer.sortObjects = false;
     this.atomBlock = gl.createBuffer();
     this.layers = LAYER_DEFINITIONS.map(

@@ -1,6 +1,6 @@
-import { selectionAsync } from 'expo-haptics';
 import { useRef, useState, type RefObject } from 'react';
 
+import { playSelectionHaptic } from '@/src/components/ui/haptics';
 import type { CameraHandle, InputOptions, ViewTap } from '@/src/features/viewer/types';
 import { beginAtomMove, pushAtom, type AtomMove } from '@/src/store/atomDrag';
 import { addAtom, addTemplate, deleteAtom } from '@/src/store/edits';
@@ -40,7 +40,7 @@ export function useTools(cameraRef: RefObject<CameraHandle | null>) {
     const target = isExistingAtom(tap.nearestAtomIndex)
       ? tap
       : { nearestAtomIndex: null, position: viewCenter };
-    void selectionAsync();
+    playSelectionHaptic();
     if (typeof paletteItem === 'string') {
       addAtom(paletteItem, target);
     } else {
@@ -50,14 +50,14 @@ export function useTools(cameraRef: RefObject<CameraHandle | null>) {
 
   function handleDeleteTap({ atomIndex }: ViewTap): void {
     if (isExistingAtom(atomIndex)) {
-      void selectionAsync();
+      playSelectionHaptic();
       deleteAtom(atomIndex);
     }
   }
 
   function handleMeasureTap({ atomIndex }: ViewTap): void {
     if (isExistingAtom(atomIndex)) {
-      void selectionAsync();
+      playSelectionHaptic();
       measurement.toggleAtom(atomIndex);
     } else {
       measurement.clearSelection();

@@ -7,7 +7,7 @@ import type { RenderState } from '@/src/features/viewer/rendering/uniforms';
 import type { InputOptions } from '@/src/features/viewer/types';
 import { createSceneStore } from '@/src/store/scene';
 import { fireViewPan, fireViewTap } from '@/test/support/gestures';
-import { advanceTime, emitAppState, renderScreen } from '@/test/support/render';
+import { advanceTime, emitAppState, pressButton, renderScreen } from '@/test/support/render';
 import { buildScene, VIEW_CENTER, VIEW_SIZE } from '@/test/support/viewer';
 
 const mockDrawFrame = jest.fn<void, [RenderState]>();
@@ -150,24 +150,61 @@ describe('while the app is inactive', () => {
   });
 });
 
-describe('an error in the first frame', () => {
-  function createFailingContext(gl: { getError: () => number | undefined }) {
+describe('a renderer error', () => {
+  const LIVE_CONTEXT = { getError: () => 0 };
+  const DESTROYED_CONTEXT = { getError: () => undefined };
+
+  function failNextFrame() {
     mockDrawFrame.mockImplementationOnce(() => {
       throw new TypeError('programLog is undefined');
     });
+  }
+
+  function createContext(gl: object) {
     fireEvent(screen.getByTestId('molecule-surface'), 'contextCreate', gl);
   }
 
-  it('is ignored when the context has been destroyed', async () => {
+  beforeEach(async () => {
     await renderView();
-
-    expect(() => createFailingContext({ getError: () => undefined })).not.toThrow();
+    jest.spyOn(console, 'error').mockImplementation();
   });
 
-  it('is rethrown when the context is alive', async () => {
-    await renderView();
+  afterEach(() => jest.mocked(console.error).mockRestore());
 
-    expect(() => createFailingContext({ getError: () => 0 })).toThrow('programLog is undefined');
+  it('is ignored when the context has been destroyed', () => {
+    failNextFrame();
+
+    createContext(DESTROYED_CONTEXT);
+
+    expect(screen.queryByText('The 3D view stopped')).toBeNull();
+  });
+
+  it('shows a notice when it occurs in the first frame', () => {
+    failNextFrame();
+
+    createContext(LIVE_CONTEXT);
+
+    expect(screen.getByText('The 3D view stopped')).toBeOnTheScreen();
+  });
+
+  it('shows a notice when it occurs in a later frame', async () => {
+    createContext(LIVE_CONTEXT);
+    failNextFrame();
+
+    await advanceTime(100);
+
+    expect(screen.getByText('The 3D view stopped')).toBeOnTheScreen();
+  });
+
+  it('is followed by frames on a new surface after Try again', () => {
+    failNextFrame();
+    createContext(LIVE_CONTEXT);
+    mockDrawFrame.mockClear();
+
+    pressButton('Try again');
+    createContext(LIVE_CONTEXT);
+
+    expect(mockDrawFrame).toHaveBeenCalled();
   });
 });
 
@@ -175,6 +212,6 @@ it('runs every gesture on the JavaScript thread', async () => {
   await renderView();
 
   for (const testId of ['view-tap', 'view-pan', 'view-pinch', 'view-twist']) {
-    expect(getByGestureTestId(testId)).toHaveProperty('config.runOnJS', true);
+    expect(getByGestureTestId(testId)).toHaveProperty('config.disableReanimated', true);
   }
 });

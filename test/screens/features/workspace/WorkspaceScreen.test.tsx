@@ -8,6 +8,7 @@ import { LAST_SYSTEM_KEY } from '@/src/storage/lastSystem';
 import { usePreferencesStore } from '@/src/store/preferences';
 import { getSystem } from '@/src/store/workspace';
 import { InProcessTransport } from '@/test/support/InProcessTransport';
+import { fireSliderChange } from '@/test/support/gestures';
 import { advanceTime, emitAppState, pressButton, setWindowSize } from '@/test/support/render';
 import { renderWorkspace } from '@/test/support/workspaceScreen';
 import { getElements, loadWater } from '@/test/support/workspaceStore';
@@ -162,7 +163,7 @@ describe('the dock', () => {
   beforeEach(() => renderWater());
 
   it('sets the target temperature', () => {
-    fireEvent(screen.getByLabelText('Temperature'), 'change', 2500);
+    fireSliderChange('Temperature', 2500);
 
     expect(screen.getByText('2500 K')).toBeVisible();
   });

@@ -3,6 +3,7 @@ import { State } from 'react-native-gesture-handler';
 
 import { computeDistance } from '@/src/chemistry/geometry';
 import { extractStructure } from '@/src/chemistry/system';
+import { MoleculeView } from '@/src/features/viewer/components/MoleculeView';
 import type { ScreenPoint } from '@/src/features/viewer/types';
 import { getSystem } from '@/src/store/workspace';
 import { fireViewPan, fireViewTap } from '@/test/support/gestures';
@@ -97,7 +98,7 @@ describe('Rotate view', () => {
     await tapView(EMPTY_SPACE);
     pressButton('Rotate view');
     [0, 1].forEach(atomIndex =>
-      fireEvent(screen.getByTestId('molecule-view'), 'tap', { atomIndex })
+      fireEvent(screen.UNSAFE_getByType(MoleculeView), 'tap', { atomIndex })
     );
   });
 

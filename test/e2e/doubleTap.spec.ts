@@ -1,0 +1,31 @@
+import { buildSystem } from '@/test/support/chemistry';
+import { expect, test } from '@/test/support/e2e/fixtures';
+import { getCenter, offsetPoint } from '@/test/support/e2e/touch';
+import { expectAtomCount, openWorkspace, saveCurrentStructure } from '@/test/support/e2e/workspace';
+
+test.beforeEach(async ({ page }) => {
+  await openWorkspace(page, buildSystem([['O', 0, 0, 0]]));
+});
+
+test('a double tap on a saved card adds no atom beneath it', async ({ page, touch }) => {
+  await saveCurrentStructure(page, 'Lesson 1');
+  const cardCenter = await getCenter(page.getByRole('button', { name: /^Load Lesson 1/ }));
+  const view = page.getByTestId('molecule-view');
+
+  await touch.tap(cardCenter);
+  await page.waitForTimeout(120);
+  await touch.tap(cardCenter);
+
+  await expect(page).toHaveURL('/');
+  await page.evaluate(() => new Promise(resolve => requestIdleCallback(resolve)));
+  await expect(view).toHaveAccessibleName(/^3D view, 1 atom/, { timeout: 1000 });
+});
+
+test('a double tap on the 3D view adds two atoms', async ({ page, touch }) => {
+  const point = offsetPoint(await getCenter(page.getByTestId('molecule-view')), -120, 0);
+
+  await touch.tap(point);
+  await touch.tap(point);
+
+  await expectAtomCount(page, 3);
+});

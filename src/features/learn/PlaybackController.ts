@@ -16,23 +16,30 @@ export interface PlaybackState {
   playbackRate: number;
 }
 
+/** Where and how fast a new player starts. */
+export type PlaybackStart = Pick<PlaybackState, 'positionSec' | 'playbackRate'>;
+
+export const DEFAULT_PLAYBACK_START: PlaybackStart = { positionSec: 0, playbackRate: 1 };
+
 /** Controls an expo-video player, and reduces its platform-specific events to one state. */
 export class PlaybackController {
   readonly store: StoreApi<PlaybackState>;
   readonly player: VideoPlayer;
 
+  private readonly durationSec: number;
   private hasLoaded = false;
   /** Null unless the user is dragging the scrubber. */
   private scrub: { wasPlaying: boolean } | null = null;
   private stallTimer: ReturnType<typeof setTimeout> | undefined;
 
-  constructor(player: VideoPlayer, startSec: number) {
+  constructor(player: VideoPlayer, durationSec: number, start: PlaybackStart) {
     this.player = player;
+    this.durationSec = durationSec;
     this.store = createStore<PlaybackState>(() => ({
       status: 'loading',
       isPlaying: true,
-      positionSec: startSec,
-      playbackRate: 1,
+      positionSec: start.positionSec,
+      playbackRate: start.playbackRate,
     }));
   }
 
@@ -90,6 +97,9 @@ export class PlaybackController {
     if (this.hasLoaded) {
       this.player.currentTime = positionSec;
     }
+    if (!this.scrub && this.isAtEnd()) {
+      this.handleEnd();
+    }
   }
 
   beginScrub(): void {
@@ -98,16 +108,21 @@ export class PlaybackController {
   }
 
   endScrub(): void {
-    if (this.scrub?.wasPlaying && this.getStatus() !== 'ended') {
+    if (this.isAtEnd()) {
+      this.handleEnd();
+    } else if (this.scrub?.wasPlaying && this.getStatus() !== 'ended') {
       this.play();
     }
     this.scrub = null;
   }
 
   cyclePlaybackRate(): void {
-    const { playbackRate: currentRate, isPlaying } = this.store.getState();
-    const nextIndex = (PLAYBACK_RATES.indexOf(currentRate) + 1) % PLAYBACK_RATES.length;
-    const playbackRate = PLAYBACK_RATES[nextIndex];
+    const currentIndex = PLAYBACK_RATES.indexOf(this.store.getState().playbackRate);
+    this.setPlaybackRate(PLAYBACK_RATES[(currentIndex + 1) % PLAYBACK_RATES.length]);
+  }
+
+  private setPlaybackRate(playbackRate: number): void {
+    const { isPlaying } = this.store.getState();
     this.store.setState({ playbackRate });
     this.player.playbackRate = playbackRate;
     // On iOS, setting a rate also starts playback.
@@ -118,6 +133,11 @@ export class PlaybackController {
 
   private getStatus(): PlaybackState['status'] {
     return this.store.getState().status;
+  }
+
+  /** A seek to the end emits no `playToEnd`, and playing from there would restart the video. */
+  private isAtEnd(): boolean {
+    return this.store.getState().positionSec >= this.durationSec;
   }
 
   private handleStatus(playerStatus: VideoPlayerStatus): void {
@@ -140,12 +160,13 @@ export class PlaybackController {
   }
 
   private handleReady(): void {
-    const { positionSec, isPlaying } = this.store.getState();
+    const { positionSec, isPlaying, playbackRate } = this.store.getState();
     this.store.setState({ status: 'ready' });
     if (this.hasLoaded) {
       return;
     }
     this.hasLoaded = true;
+    this.setPlaybackRate(playbackRate);
     if (positionSec > 0) {
       this.seekTo(positionSec);
     }
@@ -172,7 +193,7 @@ export class PlaybackController {
 
   private handleEnd(): void {
     clearTimeout(this.stallTimer);
-    this.store.setState({ status: 'ended', positionSec: this.player.duration });
+    this.store.setState({ status: 'ended', positionSec: this.durationSec });
     // Otherwise Android resumes at the next seek, and iOS does not.
     this.pause();
   }

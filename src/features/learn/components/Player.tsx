@@ -9,6 +9,7 @@ import { useTheme } from '@/src/context/theme';
 
 import type { TutorialVideo } from '../catalog';
 import { usePlayback } from '../hooks/usePlayback';
+import type { PlaybackStart } from '../PlaybackController';
 import { EndedOverlay } from './EndedOverlay';
 import { FailureOverlay } from './FailureOverlay';
 import { PlayerControls } from './PlayerControls';
@@ -17,20 +18,20 @@ import { VideoSurface } from './VideoSurface';
 
 interface PlayerProps {
   video: TutorialVideo;
-  startSec: number;
+  start: PlaybackStart;
   /** Pauses the video, because a dialog or another screen lies over it. */
   isCovered: boolean;
-  onRetry: (positionSec: number) => void;
+  onRetry: (start: PlaybackStart) => void;
   onTry: () => void;
 }
 
 /** The video above its controls and steps, or beside them in landscape. */
-export function Player({ video, startSec, isCovered, onRetry, onTry }: PlayerProps) {
+export function Player({ video, start, isCovered, onRetry, onTry }: PlayerProps) {
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const viewRef = useRef<VideoView>(null);
-  const playback = usePlayback(video, startSec);
+  const playback = usePlayback(video, start);
   const status = useStore(playback.store, state => state.status);
   const isLandscape = width > height;
 
@@ -50,7 +51,7 @@ export function Player({ video, startSec, isCovered, onRetry, onTry }: PlayerPro
         {status === 'failed' && (
           <FailureOverlay
             isStreamed={video.isStreamed}
-            onRetry={() => onRetry(playback.store.getState().positionSec)}
+            onRetry={() => onRetry(playback.store.getState())}
           />
         )}
       </View>

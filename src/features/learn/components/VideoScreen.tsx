@@ -12,11 +12,12 @@ import { loadSystem } from '@/src/store/history';
 import { setPreferences } from '@/src/store/preferences';
 
 import type { TutorialVideo } from '../catalog';
+import { DEFAULT_PLAYBACK_START } from '../PlaybackController';
 import { Player } from './Player';
 
 export function VideoScreen({ video }: { video: TutorialVideo }) {
   // A failed AVPlayer cannot be reused, so each retry mounts a new player.
-  const [attempt, setAttempt] = useState({ index: 0, startSec: 0 });
+  const [attempt, setAttempt] = useState({ index: 0, start: DEFAULT_PLAYBACK_START });
   const { requestReplace, replaceDialog } = useReplaceConfirmation();
   const isFocused = useIsFocused();
 
@@ -59,9 +60,9 @@ export function VideoScreen({ video }: { video: TutorialVideo }) {
         <Player
           key={attempt.index}
           video={video}
-          startSec={attempt.startSec}
+          start={attempt.start}
           isCovered={!isFocused || replaceDialog !== null}
-          onRetry={startSec => setAttempt({ index: attempt.index + 1, startSec })}
+          onRetry={start => setAttempt({ index: attempt.index + 1, start })}
           onTry={handleTry}
         />
       </FixedTextArea>

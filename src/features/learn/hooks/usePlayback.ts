@@ -5,15 +5,18 @@ import { AppState } from 'react-native';
 import { useServices } from '@/src/context/services';
 
 import type { TutorialVideo } from '../catalog';
-import { PlaybackController } from '../PlaybackController';
+import { PlaybackController, type PlaybackStart } from '../PlaybackController';
 
-/** Plays `video` from `startSec`, and pauses when the app goes to the background. */
-export function usePlayback(video: TutorialVideo, startSec: number): PlaybackController {
+/** Plays `video` from `start`, and pauses when the app goes to the background. */
+export function usePlayback(video: TutorialVideo, start: PlaybackStart): PlaybackController {
   const { videoBaseUrl } = useServices();
   const player = useVideoPlayer(
     video.isStreamed ? `${videoBaseUrl}/${video.source}` : video.source
   );
-  const playback = useMemo(() => new PlaybackController(player, startSec), [player, startSec]);
+  const playback = useMemo(
+    () => new PlaybackController(player, video.durationSec, start),
+    [player, video.durationSec, start]
+  );
 
   useEffect(() => playback.connectPlayer(), [playback]);
 

@@ -12,6 +12,7 @@ import { formatClockTime } from '@/src/features/learn/time';
 import { loadSystem, undo } from '@/src/store/history';
 import { getSystem } from '@/src/store/workspace';
 import type { FakeVideoPlayer } from '@/test/support/expoVideoMock';
+import { fireSliderChange } from '@/test/support/gestures';
 import { advanceTime, pressButton, renderRoutes } from '@/test/support/render';
 
 const [FIRST_MOLECULE, HEAT_IS_MOTION, BREAK_A_BOND] = TUTORIALS;
@@ -104,7 +105,7 @@ describe('the player', () => {
   it('seeks with the scrubber', async () => {
     await playVideo(FIRST_MOLECULE);
 
-    fireEvent(screen.getByLabelText('Video position'), 'change', 21);
+    fireSliderChange('Video position', 21);
 
     expect(getPlayer().currentTime).toBe(21);
   });
@@ -231,6 +232,18 @@ describe('a failure', () => {
     act(() => getPlayer().emitStatus('readyToPlay'));
 
     expect(getPlayer()).toMatchObject({ currentTime: 17, playing: true });
+  });
+
+  it('keeps the speed after Retry', async () => {
+    await playVideo(WATER_FORMATION);
+    pressButton('Video speed 1×');
+    act(() => getPlayer().emitStatus('error'));
+
+    pressButton('Retry');
+    act(() => getPlayer().emitStatus('readyToPlay'));
+
+    expect(getPlayer().playbackRate).toBe(1.5);
+    expect(screen.getByLabelText('Video speed 1.5×')).toBeOnTheScreen();
   });
 });
 

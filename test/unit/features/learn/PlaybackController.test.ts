@@ -1,10 +1,18 @@
 import type { VideoPlayer } from 'expo-video';
 
-import { PlaybackController, STALL_TIMEOUT_MS } from '@/src/features/learn/PlaybackController';
+import {
+  DEFAULT_PLAYBACK_START,
+  PlaybackController,
+  STALL_TIMEOUT_MS,
+} from '@/src/features/learn/PlaybackController';
 import { FakeVideoPlayer } from '@/test/support/expoVideoMock';
 
 function connectPlayback(player = new FakeVideoPlayer('video.mp4')) {
-  const playback = new PlaybackController(player as unknown as VideoPlayer, 0);
+  const playback = new PlaybackController(
+    player as unknown as VideoPlayer,
+    player.duration,
+    DEFAULT_PLAYBACK_START
+  );
   const disconnect = playback.connectPlayer();
   return { player, playback, disconnect, getState: playback.store.getState };
 }
@@ -148,6 +156,36 @@ describe('scrubbing', () => {
 });
 
 describe('the end', () => {
+  it('is reached by scrubbing there during playback', () => {
+    const { player, playback, getState } = startPlayback();
+
+    playback.beginScrub();
+    playback.seekTo(player.duration);
+    playback.endScrub();
+
+    expect(getState().status).toBe('ended');
+    expect(player.playing).toBe(false);
+  });
+
+  it('is not reached by a scrub that returns from there', () => {
+    const { player, playback } = startPlayback();
+
+    playback.beginScrub();
+    playback.seekTo(player.duration);
+    playback.seekTo(10);
+    playback.endScrub();
+
+    expect(player).toMatchObject({ playing: true, currentTime: 10 });
+  });
+
+  it('is reached by a seek without a scrub, as from a screen reader', () => {
+    const { player, playback, getState } = startPlayback();
+
+    playback.seekTo(player.duration);
+
+    expect(getState().status).toBe('ended');
+  });
+
   it.each(['idle', 'loading'] as const)('is not a stall when the status becomes %s', status => {
     const { player, getState } = startPlayback();
 

@@ -11,7 +11,7 @@ export function countNameCharacters(name: string): number {
 }
 
 export function isBlankName(name: string): boolean {
-  return normalizeName(name) === '';
+  return extractVisibleText(name) === '';
 }
 
 /** Ignores letter case, repeated spaces, invisible characters and Unicode composition. */
@@ -30,6 +30,9 @@ export const structureNameSchema = z
   );
 
 function normalizeName(name: string): string {
-  const visibleText = name.replace(INVISIBLE_CHARACTERS, '').replace(/\s+/g, ' ').trim();
-  return visibleText.normalize().toLowerCase();
+  return extractVisibleText(name).normalize().toLowerCase();
+}
+
+function extractVisibleText(name: string): string {
+  return name.replace(INVISIBLE_CHARACTERS, '').replace(/\s+/g, ' ').trim();
 }

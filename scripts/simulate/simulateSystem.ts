@@ -25,6 +25,8 @@ interface StageResult {
   firstFrame: SimulationFrame;
   lastFrame: SimulationFrame;
   temperatureK: number;
+  /** Null without a box or without dynamics. */
+  pressureBar: number | null;
   events: ReactionEvent[];
   elapsedMs: number;
 }
@@ -38,6 +40,7 @@ export function simulateSystem(potential: Potential, system: SystemState, plan: 
     status: lastFrame.status,
     timePs: lastFrame.timePs,
     temperatureK: stage.temperatureK,
+    pressureBar: stage.pressureBar,
     initialEnergyEv: firstFrame.potentialEnergyEv + firstFrame.kineticEnergyEv,
     energyEv: lastFrame.potentialEnergyEv + lastFrame.kineticEnergyEv,
     maxForce: lastFrame.maxForce,
@@ -73,6 +76,7 @@ function runRelaxation(potential: Potential, config: RunConfig): StageResult {
     firstFrame: driver.advance(0),
     lastFrame: driver.advance(Infinity),
     temperatureK: 0,
+    pressureBar: null,
     events: [],
     elapsedMs: performance.now() - startMs,
   };
@@ -90,6 +94,7 @@ function runDynamics(potential: Potential, config: RunConfig, plan: SimulationPl
   let frame = firstFrame;
   const events: ReactionEvent[] = [];
   let secondHalfTemperatureSumK = 0;
+  let secondHalfPressureSumBar = 0;
   while (frame.status === 'running') {
     const isSecondHalf = frame.step >= middleStep;
     const stepsToNextFrame = frameIntervalSteps - (frame.step % frameIntervalSteps);
@@ -98,6 +103,7 @@ function runDynamics(potential: Potential, config: RunConfig, plan: SimulationPl
     events.push(...frame.analysis.events);
     if (isSecondHalf) {
       secondHalfTemperatureSumK += frame.meanTemperatureK * frame.stepCount;
+      secondHalfPressureSumBar += frame.meanPressureBar * frame.stepCount;
     }
     if (frame.step % frameIntervalSteps === 0 || frame.status !== 'running') {
       onFrame?.(frame);
@@ -108,6 +114,10 @@ function runDynamics(potential: Potential, config: RunConfig, plan: SimulationPl
     frame.step > middleStep
       ? secondHalfTemperatureSumK / (frame.step - middleStep)
       : frame.meanTemperatureK;
+  const pressureBar =
+    config.settings.boxEnabled && frame.step > middleStep
+      ? secondHalfPressureSumBar / (frame.step - middleStep)
+      : null;
   const elapsedMs = performance.now() - startMs;
-  return { firstFrame, lastFrame: frame, temperatureK, events, elapsedMs };
+  return { firstFrame, lastFrame: frame, temperatureK, pressureBar, events, elapsedMs };
 }

@@ -14,6 +14,10 @@ export interface Atom {
   vx: number;
   vy: number;
   vz: number;
+  /** The id of the atom that Add or Add H bonded it to. Absent once the atom has moved. */
+  anchorId?: string;
+  /** The velocity is a push alone, so the next run adds a thermal velocity to it. */
+  isPushedFromRest?: boolean;
 }
 
 /** A cube that is centred on the origin. */

@@ -24,6 +24,8 @@ export interface EngineRun {
   resume(): void;
   setSpeed(speed: RunSpeed): void;
   setThermostat(settings: ThermostatSettings): void;
+  /** Starts to move the walls toward a box of `boxLength` Å. */
+  setTargetBoxLength(boxLength: number): void;
   /** Replaces one atom's velocity (Å/ps). */
   pushAtom(atomIndex: number, velocity: Vector3): void;
   /** Attaches, moves or (with null) releases the drag spring. */

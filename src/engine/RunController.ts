@@ -77,6 +77,11 @@ export class RunController implements EngineRun {
     this.sendRequest?.({ type: 'setThermostat', settings });
   }
 
+  setTargetBoxLength(boxLength: number): void {
+    this.config = { ...this.config, targetBoxLength: boxLength };
+    this.sendRequest?.({ type: 'setTargetBoxLength', boxLength });
+  }
+
   pushAtom(atomIndex: number, velocity: Vector3): void {
     this.sendRequest?.({ type: 'pushAtom', atomIndex, velocity });
   }
@@ -167,6 +172,8 @@ function continueFromFrame(config: RunConfig, frame: SimulationFrame): RunConfig
     ...config,
     structure: { elements: config.structure.elements, positions: frame.positions },
     velocities: frame.velocities,
+    pushedAtomIndices: [],
+    settings: { ...config.settings, boxLength: frame.boxLength },
     startStep: frame.step,
     molecules: frame.topology.molecules,
   };

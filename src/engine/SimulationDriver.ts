@@ -39,6 +39,7 @@ export class SimulationDriver {
     const deadlineMs = performance.now() + timeBudgetMs;
     let stepCount = 0;
     let kineticEnergySumEv = 0;
+    let pressureSumBar = 0;
     while (simulation.status === 'running' && stepCount < maxStepCount) {
       simulation.advanceStep();
       if (this.isUnstable()) {
@@ -46,6 +47,7 @@ export class SimulationDriver {
       }
       stepCount++;
       kineticEnergySumEv += simulation.state.kineticEnergyEv;
+      pressureSumBar += simulation.state.pressureBar;
       this.analyzer?.observeState(simulation.state);
       if (performance.now() >= deadlineMs) {
         break;
@@ -53,7 +55,11 @@ export class SimulationDriver {
     }
     const meanKineticEnergyEv =
       stepCount > 0 ? kineticEnergySumEv / stepCount : simulation.state.kineticEnergyEv;
-    return this.createFrame(stepCount, meanKineticEnergyEv);
+    return this.createFrame(
+      stepCount,
+      meanKineticEnergyEv,
+      pressureSumBar / Math.max(1, stepCount)
+    );
   }
 
   applyCommand(command: RunCommand): void {
@@ -61,6 +67,9 @@ export class SimulationDriver {
     switch (command.type) {
       case 'setThermostat':
         simulation.settings = { ...simulation.settings, ...command.settings };
+        break;
+      case 'setTargetBoxLength':
+        simulation.setTargetBoxLength(command.boxLength);
         break;
       case 'pushAtom':
         simulation.pushAtom(command.atomIndex, command.velocity);
@@ -82,7 +91,11 @@ export class SimulationDriver {
     return perceiveTopology({ elements, positions }, settings.charge, options);
   }
 
-  private createFrame(stepCount: number, meanKineticEnergyEv: number): SimulationFrame {
+  private createFrame(
+    stepCount: number,
+    meanKineticEnergyEv: number,
+    meanPressureBar: number
+  ): SimulationFrame {
     const { elements, state, status } = this.simulation;
     return {
       ...state,
@@ -94,6 +107,7 @@ export class SimulationDriver {
       velocities: state.velocities.slice(),
       partialCharges: state.partialCharges.slice(),
       meanTemperatureK: computeTemperature(meanKineticEnergyEv, elements.length),
+      meanPressureBar,
       analysis: this.analyzer?.drainReport() ?? { events: [], clips: [], samples: null },
     };
   }

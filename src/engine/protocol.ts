@@ -30,6 +30,8 @@ export interface SimulationFrame<TopologyForm = Topology> extends SimulationStat
   topology: TopologyForm;
   /** Mean over the `stepCount` steps of this frame. */
   meanTemperatureK: number;
+  /** Mean over the same steps. It is 0 without steps or without a box. */
+  meanPressureBar: number;
   /** Events, clips and samples since the previous frame. Empty in a relaxation. */
   analysis: AnalysisReport<TopologyForm>;
 }
@@ -46,6 +48,7 @@ export interface Evaluation {
 /** A change to the run that the engine holds. */
 export type RunCommand =
   | { type: 'setThermostat'; settings: ThermostatSettings }
+  | { type: 'setTargetBoxLength'; boxLength: number }
   | { type: 'pushAtom'; atomIndex: number; velocity: Vector3 }
   | { type: 'setDrag'; drag: AtomDrag | null };
 

@@ -1,57 +1,60 @@
-import { findBonds, listNeighbors } from '@/src/chemistry/bonds';
-import type { Vector3 } from '@/src/chemistry/vector';
+import { findCovalentPairs, listNeighbors, STRETCHED_BOND_FACTOR } from '@/src/chemistry/bonds';
+import { findConnectedComponents } from '@/src/chemistry/connectedComponents';
+import { getPosition } from '@/src/chemistry/structure';
+import { subtractVectors } from '@/src/chemistry/vector';
 
+import { BondCleavage } from './BondCleavage';
+import { addGroupSpringForces } from './groupSpring';
 import type { Particles } from './Particles';
 import type { AtomDrag } from './types';
 
-/** In eV/Å². */
-const STIFFNESS = 4;
-/** The largest steady bond tension in eV/Å, which is enough to break a single bond. */
-const MAX_TENSION = 8;
-/** Friction coefficient of the dragged atom in eV·ps/Å². It keeps that atom below 150 Å/ps. */
-const MIN_FRICTION = 0.1;
-/** Friction coefficient in eV·ps/Å² that the dragged atom's bonded neighbours share. */
-const NEIGHBOR_FRICTION = 0.12;
+const MOLECULE_SPRING = { stiffness: 4, maxForce: 12 };
+/** The dragged molecule can react, so its atoms are found again at this interval. */
+const MOLECULE_UPDATE_INTERVAL_STEPS = 20;
 
 /**
- * Pulls one atom towards `target` with a capped, damped spring. Friction on the atom's bonded
- * neighbours turns the drag speed into bond tension: a slow drag moves the whole molecule, and a
- * fast one pulls the atom off.
+ * The forces of the Move tool. A slow drag accelerates the atom's whole molecule, so it strains no
+ * bond at any run speed. A quick drag pulls the atom off instead.
  */
 export class DragSpring {
-  readonly atomIndex: number;
-  target: Vector3;
-  private readonly friction: number;
-  private readonly maxForce: number;
-  private readonly neighborIndices: readonly number[];
+  private drag: AtomDrag | null = null;
+  private cleavage: BondCleavage | null = null;
+  private moleculeIndices: readonly number[] = [];
 
-  constructor(drag: AtomDrag, particles: Particles) {
-    const { masses } = particles;
-    this.atomIndex = drag.atomIndex;
-    this.target = drag.target;
-    const criticalFriction = 2 * Math.sqrt(STIFFNESS * masses[drag.atomIndex]);
-    this.friction = Math.max(MIN_FRICTION, criticalFriction);
-    this.maxForce = MAX_TENSION * (1 + this.friction / NEIGHBOR_FRICTION);
-    this.neighborIndices = listNeighbors(masses.length, findBonds(particles).bonds)[drag.atomIndex];
+  constructor(private readonly particles: Particles) {}
+
+  setDrag(drag: AtomDrag | null): void {
+    if (drag?.cleavageDirection && !this.drag?.cleavageDirection) {
+      this.cleavage = new BondCleavage(this.particles, drag, drag.cleavageDirection);
+    }
+    if (drag && drag.atomIndex === this.cleavage?.atomIndex) {
+      this.cleavage.target = drag.target;
+    }
+    this.drag = drag;
   }
 
-  addForces({ positions, velocities, result: { forces } }: Particles): void {
-    const { target, neighborIndices } = this;
-    const offset = 3 * this.atomIndex;
-    let squaredDistance = 0;
-    for (let axis = 0; axis < 3; axis++) {
-      squaredDistance += (target[axis] - positions[offset + axis]) ** 2;
+  addForces(): void {
+    const { drag } = this;
+    if (this.cleavage?.isComplete() && !drag?.cleavageDirection) {
+      this.cleavage.releaseFragment();
+      this.cleavage = null;
+      this.moleculeIndices = [];
     }
-    const cappedStiffness = Math.min(STIFFNESS, this.maxForce / Math.sqrt(squaredDistance));
+    this.cleavage?.addForces();
+    if (drag && drag.atomIndex !== this.cleavage?.atomIndex) {
+      this.pullMolecule(drag);
+    }
+  }
 
-    for (let axis = 0; axis < 3; axis++) {
-      forces[offset + axis] +=
-        cappedStiffness * (target[axis] - positions[offset + axis]) -
-        this.friction * velocities[offset + axis];
-      for (const neighborIndex of neighborIndices) {
-        const index = 3 * neighborIndex + axis;
-        forces[index] -= (NEIGHBOR_FRICTION / neighborIndices.length) * velocities[index];
-      }
+  private pullMolecule({ atomIndex, target }: AtomDrag): void {
+    const { particles } = this;
+    const isUpdateDue = particles.step % MOLECULE_UPDATE_INTERVAL_STEPS === 0;
+    if (isUpdateDue || !this.moleculeIndices.includes(atomIndex)) {
+      const pairs = findCovalentPairs(particles, STRETCHED_BOND_FACTOR);
+      const molecules = findConnectedComponents(listNeighbors(particles.elements.length, pairs));
+      this.moleculeIndices = molecules.find(indices => indices.includes(atomIndex)) ?? [];
     }
+    const extension = subtractVectors(target, getPosition(particles.positions, atomIndex));
+    addGroupSpringForces(particles, this.moleculeIndices, extension, MOLECULE_SPRING);
   }
 }

@@ -9,7 +9,7 @@ import { scaleArray } from './vectorArrays';
  * meV for an atom of hot H₂, and thousands of reflections add up as a random walk.
  */
 export class ReflectionCorrector {
-  /** Å/ps, 3N. `reflectAtWalls` writes it at the start of a step. */
+  /** Å/ps, 3N. `Piston.reflectAtoms` writes it at the start of a step. */
   readonly incidentVelocities: Float64Array;
   /** A ring buffer of the forces at the last three steps. */
   private readonly forceHistory: Float64Array[];

@@ -10,13 +10,14 @@ import {
   addScaledArray,
   computeMaxNorm,
   createOrthonormalBasis,
+  listCoordinateIndices,
   zeroComponents,
 } from './vectorArrays';
 import { clampToWalls, findBlockedCoordinates } from './walls';
 
 /** In eV/Å. */
 const DEFAULT_FORCE_TOLERANCE = 0.05;
-export const RELAXATION_STEP_LIMIT = 1000;
+const DEFAULT_STEP_LIMIT = 1000;
 /** In Å. Energy changes below the work of the force tolerance over it, on every atom, are ignored. */
 const NEGLIGIBLE_DISPLACEMENT = 0.001;
 
@@ -26,6 +27,8 @@ const NEGLIGIBLE_DISPLACEMENT = 0.001;
  */
 export class Relaxation {
   private readonly constraints: readonly Constraint[];
+  private readonly fixedIndices: readonly number[];
+  private readonly endStep: number;
   private readonly forceTolerance: number;
   private readonly minimumCheckEnabled: boolean;
   private minimizer: FireMinimizer;
@@ -42,6 +45,8 @@ export class Relaxation {
     config: SimulationConfig
   ) {
     this.constraints = config.constraints ?? [];
+    this.fixedIndices = listCoordinateIndices(config.fixedAtomIndices ?? []);
+    this.endStep = config.endStep ?? DEFAULT_STEP_LIMIT;
     this.forceTolerance = config.forceTolerance ?? DEFAULT_FORCE_TOLERANCE;
     this.minimumCheckEnabled = config.minimumCheckEnabled ?? true;
     this.minimizer = new FireMinimizer(particles.elements);
@@ -65,7 +70,7 @@ export class Relaxation {
     if (this.isStationary() && !this.descentDisplacements) {
       return 'converged';
     }
-    return this.particles.step >= RELAXATION_STEP_LIMIT ? 'stepLimit' : 'running';
+    return this.particles.step >= this.endStep ? 'stepLimit' : 'running';
   }
 
   private isStationary(): boolean {
@@ -75,7 +80,7 @@ export class Relaxation {
   private evaluatePositions(settings: SimulationSettings): void {
     const { elements, positions, result } = this.particles;
     this.potential.evaluate(elements, positions, settings.charge, result);
-    const fixedIndices = findBlockedCoordinates(this.particles, settings);
+    const fixedIndices = this.fixedIndices.concat(findBlockedCoordinates(this.particles, settings));
     const gradients = computeConstraintGradients(positions, this.constraints);
     gradients.forEach(gradient => zeroComponents(gradient, fixedIndices));
     this.frozenSpace = { fixedIndices, excludedDirections: createOrthonormalBasis(gradients) };

@@ -42,6 +42,8 @@ export class Simulation {
       kineticEnergyEv: 0,
       restraintEnergyEv: 0,
       maxForce: 0,
+      boxLength: config.settings.boxLength,
+      pressureBar: 0,
     };
     this.task =
       config.task === 'dynamics'
@@ -67,7 +69,14 @@ export class Simulation {
   /** Attaches, moves or (with null) releases the drag spring. A relaxation ignores it. */
   setDrag(drag: AtomDrag | null): void {
     if (this.task instanceof Dynamics) {
-      this.task.setDrag(drag);
+      this.task.dragSpring.setDrag(drag);
+    }
+  }
+
+  /** Starts to move the walls toward a box of `boxLength` Å. A relaxation ignores it. */
+  setTargetBoxLength(boxLength: number): void {
+    if (this.task instanceof Dynamics) {
+      this.task.piston.targetLength = boxLength;
     }
   }
 
@@ -87,6 +96,10 @@ export class Simulation {
     state.kineticEnergyEv = observables.kineticEnergyEv;
     state.restraintEnergyEv = observables.restraintEnergyEv;
     state.maxForce = observables.maxForce;
+    if (this.task instanceof Dynamics) {
+      state.boxLength = this.task.piston.boxLength;
+      state.pressureBar = this.task.piston.pressureBar;
+    }
     this.status = this.task.determineStatus();
   }
 }

@@ -3,6 +3,7 @@ import type { Particles } from './Particles';
 import { RandomGenerator } from './random';
 import type { ThermostatSettings } from './types';
 import { BOLTZMANN_EV_PER_K, TIMESTEP_PS } from './units';
+import { computeSquaredNorm, listCoordinateIndices } from './vectorArrays';
 
 const COUPLING_TIME_PS = 0.1;
 const DECAY_PER_STEP = Math.exp(-TIMESTEP_PS / COUPLING_TIME_PS);
@@ -15,27 +16,38 @@ export class Thermostat {
   private readonly random: RandomGenerator;
   private readonly normal = new Float64Array(1);
   private readonly chiSquared = new Float64Array(1);
+  private previousTargetTemperature: number;
 
-  constructor(seed: number) {
+  constructor(seed: number, settings: ThermostatSettings) {
     this.random = new RandomGenerator(seed);
+    this.previousTargetTemperature = settings.targetTemperature;
   }
 
-  /** Replaces the velocities with a sample at the target temperature. */
-  drawVelocities({ step, velocities, masses }: Particles, settings: ThermostatSettings): void {
-    this.random.selectStream(step);
-    drawThermalVelocities(velocities, masses, settings.targetTemperature, this.random);
+  /** Call at the start of a run. Rescaling alone would give all heat to the atoms that move. */
+  thermalizeRestingAtoms(
+    particles: Particles,
+    settings: ThermostatSettings,
+    pushedAtomIndices: readonly number[]
+  ): void {
+    const atomIndices = [...particles.elements.keys()].filter(
+      index =>
+        computeSquaredNorm(particles.velocities, index) === 0 || pushedAtomIndices.includes(index)
+    );
+    this.addThermalVelocities(particles, settings, atomIndices);
   }
 
-  /** Applies one timestep of coupling. A system at rest gets new velocities instead. */
+  /** Applies one timestep of coupling. A system at rest or at 0 K gets thermal velocities instead. */
   rescaleVelocities(particles: Particles, settings: ThermostatSettings): void {
     const { random, normal, chiSquared } = this;
     const { step, velocities } = particles;
     const degreesOfFreedom = velocities.length;
     particles.updateObservables();
     const { kineticEnergyEv } = particles.observables;
-    if (kineticEnergyEv <= degreesOfFreedom * MIN_RESCALED_ENERGY_EV) {
+    const isLeavingZero = this.previousTargetTemperature === 0 && settings.targetTemperature > 0;
+    this.previousTargetTemperature = settings.targetTemperature;
+    if (isLeavingZero || kineticEnergyEv <= degreesOfFreedom * MIN_RESCALED_ENERGY_EV) {
       if (settings.targetTemperature > 0) {
-        this.drawVelocities(particles, settings);
+        this.addThermalVelocities(particles, settings, [...particles.elements.keys()]);
       }
       return;
     }
@@ -51,5 +63,19 @@ export class Thermostat {
     for (let index = 0; index < velocities.length; index++) {
       velocities[index] *= factor;
     }
+  }
+
+  private addThermalVelocities(
+    { step, velocities, masses }: Particles,
+    { targetTemperature }: ThermostatSettings,
+    atomIndices: readonly number[]
+  ): void {
+    const sample = new Float64Array(3 * atomIndices.length);
+    const sampleMasses = Float64Array.from(atomIndices, atomIndex => masses[atomIndex]);
+    this.random.selectStream(step);
+    drawThermalVelocities(sample, sampleMasses, targetTemperature, this.random);
+    listCoordinateIndices(atomIndices).forEach((index, sampleIndex) => {
+      velocities[index] += sample[sampleIndex];
+    });
   }
 }

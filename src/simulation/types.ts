@@ -29,19 +29,25 @@ export type SimulationStatus = 'running' | 'converged' | 'stepLimit' | 'complete
 export interface SimulationConfig {
   task: SimulationTask;
   structure: Structure;
-  /** In Å/ps, 3N. When absent or all zero, dynamics draws them at the target temperature. */
+  /** In Å/ps, 3N. Dynamics gives each atom at rest a velocity at the target temperature. */
   velocities?: Float64Array;
+  /** Atoms that were pushed from rest. Their thermal velocity is added to the push. */
+  pushedAtomIndices?: readonly number[];
   settings: SimulationSettings;
+  /** In Å. Dynamics moves the walls from `settings.boxLength` to this length. */
+  targetBoxLength?: number;
   /** A 32-bit integer. Default 0. */
   seed?: number;
   /** The step number of the given state. Default 0. */
   startStep?: number;
-  /** Dynamics completes at this step number. By default it never does. */
+  /** The step number at which dynamics completes (default never) or a relaxation stops (1000). */
   endStep?: number;
   /** They act in dynamics only. */
   restraints?: readonly DistanceRestraint[];
   /** They hold at every step of either task. The structure is first moved to satisfy them. */
   constraints?: readonly Constraint[];
+  /** Atoms that a relaxation does not move. */
+  fixedAtomIndices?: readonly number[];
   /** A relaxation converges below this largest force in eV/Å. Default 0.05. */
   forceTolerance?: number;
   /** When false, a relaxation also converges on a saddle point. Default true. */
@@ -63,10 +69,16 @@ export interface SimulationState {
   restraintEnergyEv: number;
   /** The largest net force on one atom, in eV/Å. */
   maxForce: number;
+  /** In Å. It changes while the walls move. */
+  boxLength: number;
+  /** From the momentum that the walls received in this one step, so only its mean is meaningful. */
+  pressureBar: number;
 }
 
 /** A spring from one atom to a point in Å. */
 export interface AtomDrag {
   atomIndex: number;
   target: Vector3;
+  /** The unit direction of a quick drag, which pulls the atom off its molecule. */
+  cleavageDirection?: Vector3;
 }

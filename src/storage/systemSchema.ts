@@ -19,6 +19,8 @@ const atomSchema = z.object({
   vx: z.number(),
   vy: z.number(),
   vz: z.number(),
+  anchorId: z.string().optional(),
+  isPushedFromRest: z.boolean().optional(),
 });
 
 export const setupSettingsSchema = z.object({

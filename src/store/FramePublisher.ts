@@ -1,18 +1,23 @@
 import type { ElementSymbol } from '@/src/chemistry/elements';
-import { updateAtoms } from '@/src/chemistry/system';
+import { getPosition } from '@/src/chemistry/structure';
+import { updateAtoms, type Atom } from '@/src/chemistry/system';
 import type { SimulationFrame } from '@/src/engine/protocol';
 import type { SimulationTask } from '@/src/simulation/types';
 import { convertStepsToPs } from '@/src/simulation/units';
 
+import { computeAtomsKineticEnergy } from './evaluation';
 import { runFrameChannel } from './runEvents';
 import { workspaceSceneStore } from './scene';
-import { useWorkspaceStore, type RunState } from './workspace';
+import { getSystem, useWorkspaceStore, type RunState } from './workspace';
 
 export const READOUT_INTERVAL_MS = 200;
 
+/** `preRelaxation` brings new atoms to their bond lengths at the start of Run MD. */
+export type RunPhase = SimulationTask | 'preRelaxation';
+
 /** Sends every frame of one run to the 3D view, and one frame per readout interval to the store. */
 export class FramePublisher {
-  private readonly task: SimulationTask;
+  private readonly phase: RunPhase;
   private readonly elements: readonly ElementSymbol[];
 
   // These describe the frames since the last flush.
@@ -21,8 +26,8 @@ export class FramePublisher {
   private temperatureSumK = 0;
   private intervalStartMs = performance.now();
 
-  constructor(task: SimulationTask, elements: readonly ElementSymbol[]) {
-    this.task = task;
+  constructor(phase: RunPhase, elements: readonly ElementSymbol[]) {
+    this.phase = phase;
     this.elements = elements;
   }
 
@@ -35,11 +40,12 @@ export class FramePublisher {
     workspaceSceneStore.setState({
       structure: { elements: this.elements, positions: frame.positions },
       topology: frame.topology,
-      velocities: frame.velocities,
+      ...(this.phase !== 'preRelaxation' && { velocities: frame.velocities }),
       partialCharges: frame.partialCharges,
+      boxLength: getSystem().boxEnabled ? frame.boxLength : null,
       transition: 'motion',
     });
-    if (this.task === 'dynamics') {
+    if (this.phase === 'dynamics') {
       runFrameChannel.emit(frame);
     }
 
@@ -49,7 +55,8 @@ export class FramePublisher {
 
     const elapsedMs = performance.now() - this.intervalStartMs;
     if (elapsedMs >= READOUT_INTERVAL_MS) {
-      this.flushFrame({ psPerSecond: convertStepsToPs(this.stepCount) / (elapsedMs / 1000) });
+      const psPerSecond = convertStepsToPs(this.stepCount) / (elapsedMs / 1000);
+      this.flushFrame(this.phase === 'dynamics' ? { psPerSecond } : {});
     }
   }
 
@@ -61,7 +68,11 @@ export class FramePublisher {
     }
     const { system, run } = useWorkspaceStore.getState();
     const nextState = {
-      system: { ...system, atoms: updateAtoms(system.atoms, frame.positions, frame.velocities) },
+      system: {
+        ...system,
+        atoms: this.computeAtoms(system.atoms, frame),
+        boxLength: frame.boxLength,
+      },
       molecules: frame.topology.molecules,
       run: { ...run, ...this.computeReadout(frame), ...runChanges },
     };
@@ -72,9 +83,23 @@ export class FramePublisher {
     useWorkspaceStore.setState(nextState);
   }
 
+  /** A pre-relaxation keeps the velocities, and the new atoms stay new until it has ended. */
+  private computeAtoms(atoms: readonly Atom[], frame: SimulationFrame): Atom[] {
+    if (this.phase !== 'preRelaxation') {
+      return updateAtoms(atoms, frame.positions, frame.velocities);
+    }
+    return atoms.map((atom, atomIndex) => {
+      const [x, y, z] = getPosition(frame.positions, atomIndex);
+      return { ...atom, x, y, z, anchorId: frame.status === 'running' ? atom.anchorId : undefined };
+    });
+  }
+
   private computeReadout(frame: SimulationFrame): Partial<RunState> {
+    if (this.phase === 'preRelaxation') {
+      return { energyEv: frame.potentialEnergyEv + computeAtomsKineticEnergy(getSystem().atoms) };
+    }
     const progress =
-      this.task === 'dynamics'
+      this.phase === 'dynamics'
         ? { step: frame.step, timePs: frame.timePs }
         : { relaxStepCount: frame.step };
     return {

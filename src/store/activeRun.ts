@@ -1,11 +1,12 @@
 import { extractStructure, extractVelocities } from '@/src/chemistry/system';
 import type { EngineRun } from '@/src/engine/EngineRun';
 import type { RunConfig, SimulationFrame } from '@/src/engine/protocol';
-import type { SimulationTask, ThermostatSettings } from '@/src/simulation/types';
+import { createPreRelaxationOptions } from '@/src/simulation/preRelaxation';
+import type { ThermostatSettings } from '@/src/simulation/types';
 
 import { getEngineSession, getEngineState } from './engineSession';
 import { computeAtomsTemperature, evaluateSystem } from './evaluation';
-import { FramePublisher } from './FramePublisher';
+import { FramePublisher, type RunPhase } from './FramePublisher';
 import { publishSystemScene } from './systemPublisher';
 import {
   getRunState,
@@ -18,6 +19,7 @@ import {
 const UNSTABLE_MESSAGE = 'Simulation became unstable — undo or lower temperature.';
 
 interface ActiveRun {
+  phase: RunPhase;
   engineRun: EngineRun;
   publisher: FramePublisher;
 }
@@ -27,6 +29,11 @@ let activeRun: ActiveRun | null = null;
 
 export function getEngineRun(): EngineRun | undefined {
   return activeRun?.engineRun;
+}
+
+/** False during the pre-relaxation, although the status is already `running`. */
+export function isDynamicsRunning(): boolean {
+  return getRunState().status === 'running' && activeRun?.phase === 'dynamics';
 }
 
 /** Pauses dynamics or cancels a relaxation. The system is then exactly the frame on display. */
@@ -66,13 +73,14 @@ export function launchDynamics(): void {
   if (recordedReadout) {
     publishSystemScene(system, 'edit', molecules);
   }
+  const preRelaxationOptions = createPreRelaxationOptions(system.atoms);
   if (activeRun) {
     activeRun.publisher.restartInterval();
     activeRun.engineRun.resume();
+  } else if (preRelaxationOptions) {
+    createActiveRun('preRelaxation', preRelaxationOptions);
   } else {
-    // The velocities that led to an instability would repeat it, so the engine draws new ones.
-    const velocities = run.status === 'error' ? undefined : extractVelocities(system.atoms);
-    createActiveRun('dynamics', { velocities, molecules, startStep: run.step });
+    createDynamicsRun();
   }
   useWorkspaceStore.setState({
     run: { ...run, status: 'running', errorMessage: null, relaxOutcome: null, psPerSecond: null },
@@ -107,10 +115,20 @@ function getThermostatSettings(): ThermostatSettings {
   };
 }
 
-function createActiveRun(
-  task: SimulationTask,
-  initialState: Pick<RunConfig, 'velocities' | 'molecules' | 'startStep'>
-): void {
+function createDynamicsRun(): void {
+  const { system, molecules, run } = useWorkspaceStore.getState();
+  const { atoms } = system;
+  createActiveRun('dynamics', {
+    // The velocities that led to an instability would repeat it, so the engine draws new ones.
+    velocities: run.status === 'error' ? undefined : extractVelocities(atoms),
+    pushedAtomIndices: [...atoms.keys()].filter(atomIndex => atoms[atomIndex].isPushedFromRest),
+    molecules,
+    startStep: run.step,
+  });
+}
+
+function createActiveRun(phase: RunPhase, options: Partial<RunConfig>): void {
+  const task = phase === 'dynamics' ? 'dynamics' : 'relaxation';
   const session = getEngineSession();
   if (!session) {
     throw new Error(`a "${task}" run needs an engine session; call connectEngine first`);
@@ -119,10 +137,10 @@ function createActiveRun(
   const structure = extractStructure(atoms);
   const settings = { charge, boxEnabled, boxLength, ...getThermostatSettings() };
   const engineRun = session.client.startRun(
-    { task, structure, settings, seed: session.nextSeed++, ...initialState },
-    { speed, onFrame: handleFrame }
+    { task, structure, settings, seed: session.nextSeed++, ...options },
+    { speed: phase === 'preRelaxation' ? 'slow' : speed, onFrame: handleFrame }
   );
-  activeRun = { engineRun, publisher: new FramePublisher(task, structure.elements) };
+  activeRun = { phase, engineRun, publisher: new FramePublisher(phase, structure.elements) };
 }
 
 function handleFrame(frame: SimulationFrame): void {
@@ -131,12 +149,15 @@ function handleFrame(frame: SimulationFrame): void {
     return;
   }
   syncSystem();
+  const phase = activeRun?.phase;
   activeRun = null;
-  if (frame.status === 'converged' || frame.status === 'stepLimit') {
-    updateRunState({ status: 'idle', relaxOutcome: frame.status });
-  } else {
-    // A Workspace run has no end step, so the only other final status is `unstable`.
+  // A Workspace run has no end step, so the only other final status is `unstable`.
+  if (frame.status !== 'converged' && frame.status !== 'stepLimit') {
     updateRunState({ status: 'error', errorMessage: UNSTABLE_MESSAGE });
     void evaluateSystem();
+  } else if (phase === 'preRelaxation') {
+    createDynamicsRun();
+  } else {
+    updateRunState({ status: 'idle', relaxOutcome: frame.status });
   }
 }

@@ -1,16 +1,15 @@
-import { moveAtom } from '@/src/chemistry/editing';
+import * as editing from '@/src/chemistry/editing';
 import { acceptEdit } from '@/src/chemistry/editing/result';
-import type { SystemState } from '@/src/chemistry/system';
 import type { Vector3 } from '@/src/chemistry/vector';
 
-import { getEngineRun } from './activeRun';
+import { getEngineRun, isDynamicsRunning } from './activeRun';
 import { applyEdit, canMergeEdit } from './applyEdit';
 import { getRunState, getSystem } from './workspace';
 
 /** One drag of the Move tool, which is one undo entry. */
 export interface AtomMove {
-  /** `target` is in Å. */
-  moveTo(target: Vector3): void;
+  /** `target` is in Å. During dynamics, a `cleavageDirection` pulls the atom off its molecule. */
+  moveTo(target: Vector3, cleavageDirection?: Vector3): void;
   releaseAtom(): void;
 }
 
@@ -27,14 +26,17 @@ export function beginAtomMove(atomIndex: number): AtomMove {
   }
 
   return {
-    moveTo(target) {
+    moveTo(target, cleavageDirection) {
       if (isOutdated()) {
         return;
       }
       if (usesSpring) {
-        getEngineRun()?.setDrag({ atomIndex, target });
+        getEngineRun()?.setDrag({ atomIndex, target, cleavageDirection });
       } else {
-        applyEdit(system => acceptEdit(moveAtom(system, atomIndex, target)), { label, mergeKey });
+        applyEdit(system => acceptEdit(editing.moveAtom(system, atomIndex, target)), {
+          label,
+          mergeKey,
+        });
       }
     },
     releaseAtom() {
@@ -46,22 +48,15 @@ export function beginAtomMove(atomIndex: number): AtomMove {
 /** Sets one atom's velocity in Å/ps, as one undoable step. Dynamics continues. */
 export function pushAtom(atomIndex: number, velocity: Vector3): void {
   const label = `Push ${getSystem().atoms[atomIndex].element}`;
-  if (isRunning()) {
+  if (isDynamicsRunning()) {
     applyEdit(acceptEdit, { label, scope: 'controls' });
     getEngineRun()?.pushAtom(atomIndex, velocity);
   } else {
-    applyEdit(system => acceptEdit(setVelocity(system, atomIndex, velocity)), {
+    applyEdit(system => acceptEdit(editing.pushAtom(system, atomIndex, velocity)), {
       label,
       scope: 'run',
     });
   }
-}
-
-function setVelocity(system: SystemState, atomIndex: number, [vx, vy, vz]: Vector3): SystemState {
-  const atoms = system.atoms.map((atom, index) =>
-    index === atomIndex ? { ...atom, vx, vy, vz } : atom
-  );
-  return { ...system, atoms };
 }
 
 function isRunning(): boolean {

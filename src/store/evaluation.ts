@@ -11,7 +11,7 @@ import { workspaceSceneStore } from './scene';
 import { getSystem, isSimulating, updateRunState, useWorkspaceStore } from './workspace';
 
 /** Returns the kinetic energy in eV. */
-function computeAtomsKineticEnergy(atoms: readonly Atom[]): number {
+export function computeAtomsKineticEnergy(atoms: readonly Atom[]): number {
   const masses = createMasses(atoms.map(atom => atom.element));
   return computeKineticEnergy(extractVelocities(atoms), masses);
 }

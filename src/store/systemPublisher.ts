@@ -1,3 +1,4 @@
+import { findNewBonds } from '@/src/chemistry/editing';
 import { extractStructure, extractVelocities, type SystemState } from '@/src/chemistry/system';
 import {
   createTopology,
@@ -30,7 +31,7 @@ export function publishSystemScene(
     topology:
       molecules && sumCharges(molecules) === system.charge
         ? createTopology(structure, molecules)
-        : perceiveTopology(structure, system.charge),
+        : perceiveTopology(structure, system.charge, { intendedBonds: findNewBonds(system.atoms) }),
     velocities: extractVelocities(system.atoms),
     // The previous charges stand until the evaluation, so that colours do not flicker in a drag.
     partialCharges: partialCharges?.length === system.atoms.length ? partialCharges : null,

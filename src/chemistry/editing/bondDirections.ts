@@ -105,10 +105,10 @@ function computeConeDirection(axis: Vector3, polarRadians: number, azimuthRadian
 }
 
 /** Rotates the unit vector `from` toward the unit vector `to`, which is perpendicular to it. */
-function rotateToward(from: Vector3, to: Vector3, angleRadians: number): Vector3 {
+export function rotateToward(from: Vector3, to: Vector3, angleRadians: number): Vector3 {
   return addScaledVector(scaleVector(from, Math.cos(angleRadians)), to, Math.sin(angleRadians));
 }
 
-function findPerpendicular([x, y]: Vector3): Vector3 {
+export function findPerpendicular([x, y]: Vector3): Vector3 {
   return normalizeVector([y, -x, 0], [1, 0, 0]);
 }

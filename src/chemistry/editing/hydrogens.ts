@@ -1,9 +1,8 @@
-import { BOND_FACTOR, findCovalentPairs, listNeighbors } from '../bonds';
+import { listNeighbors } from '../bonds';
 import { ELEMENTS, type ElementSymbol } from '../elements';
 import { formatFormula } from '../formula';
 import { MAX_ATOM_COUNT, MIN_ATOM_DISTANCE } from '../limits';
-import { createStructure } from '../structure';
-import { extractStructure, getAtomPosition, type SystemState } from '../system';
+import { getAtomPosition, type SystemState } from '../system';
 import {
   addScaledVector,
   computeSquaredDistance,
@@ -11,9 +10,12 @@ import {
   subtractVectors,
   type Vector3,
 } from '../vector';
-import { appendStructure } from './atoms';
+import { appendAnchoredAtoms } from './atoms';
+import type { AtomSite } from './atomSite';
 import { listBondArrangements, listConeDirections, TETRAHEDRAL, TRIGONAL } from './bondDirections';
 import { isInsideBox } from './box';
+import { findMinimum } from './findMinimum';
+import { findIntendedBonds } from './intendedBonds';
 import { refuseEdit, type EditResult } from './result';
 
 /** Atoms within this distance in Å of the heavy atom influence where its hydrogens go. */
@@ -29,8 +31,7 @@ const DEVIATION_RADIANS = Math.PI / 4;
 /** Adds hydrogens until every heavy atom has as many bonded neighbours as its usual valence. */
 export function addHydrogens(system: SystemState): EditResult {
   const { atoms } = system;
-  const bonds = findCovalentPairs(extractStructure(atoms), BOND_FACTOR);
-  const neighbors = listNeighbors(atoms.length, bonds);
+  const neighbors = listNeighbors(atoms.length, findIntendedBonds(atoms));
   const missingCounts = atoms.map(({ element }, atomIndex) =>
     element === 'H' ? 0 : Math.max(0, ELEMENTS[element].valence - neighbors[atomIndex].length)
   );
@@ -44,13 +45,20 @@ export function addHydrogens(system: SystemState): EditResult {
 
   // Each hydrogen joins `positions`, so the later ones avoid it.
   const positions = atoms.map(getAtomPosition);
-  missingCounts.forEach((missingCount, atomIndex) => {
+  const sites: AtomSite[] = [];
+  missingCounts.forEach((missingCount, anchorIndex) => {
     if (missingCount > 0) {
-      positions.push(...findHydrogenSites(system, atomIndex, neighbors[atomIndex], positions));
+      const addedPositions = findHydrogenSites(
+        system,
+        anchorIndex,
+        neighbors[anchorIndex],
+        positions
+      );
+      positions.push(...addedPositions);
+      sites.push(...addedPositions.map(position => ({ anchorIndex, position })));
     }
   });
-  const sites = positions.slice(atoms.length);
-  return appendStructure(system, createStructure(sites.map(([x, y, z]) => ['H', x, y, z])));
+  return appendAnchoredAtoms(system, 'H', sites);
 }
 
 /** Returns a message such as `Added 6 H: C₆H₆ → C₆H₁₂`. */
@@ -106,7 +114,7 @@ function findObstacles(center: Vector3, positions: readonly Vector3[]): Vector3[
   );
 }
 
-/** Returns a starting length within 1.0–1.1 Å for every element; Relax finds the true one. */
+/** Returns a starting length within 1.0–1.1 Å for every element; Relax or Run finds the true one. */
 function getHydrogenBondLength(element: ElementSymbol): number {
   return element === 'N' || element === 'O' || element === 'F' ? 1.01 : 1.09;
 }
@@ -118,10 +126,4 @@ function computeSiteCost(site: Vector3, obstacles: readonly Vector3[], system: S
     cost += 1 / (squaredDistance * squaredDistance);
   }
   return cost;
-}
-
-/** Returns the first of the candidates with the lowest cost. */
-function findMinimum<T>(candidates: readonly T[], computeCost: (candidate: T) => number): T {
-  const costs = candidates.map(computeCost);
-  return candidates[costs.indexOf(Math.min(...costs))];
 }

@@ -27,7 +27,7 @@ export function moveAtom(system: SystemState, atomIndex: number, target: Vector3
   );
   const [x, y, z] = isOccupied ? findFirstContact(start, end, obstacles) : end;
   const atoms = system.atoms.map((atom, index) =>
-    index === atomIndex ? { ...atom, x, y, z } : atom
+    index === atomIndex ? { ...atom, x, y, z, anchorId: undefined } : atom
   );
   return { ...system, atoms };
 }

@@ -10,6 +10,7 @@ const REFUSAL_MESSAGES = {
   chargeOutOfRange: `The charge must be a whole number within ±${CHARGE_RANGE.max}`,
   negativeElectronCount: 'There are no more electrons to remove',
   valencesFilled: 'No hydrogens to add: every atom already has its usual bonds',
+  noBonds: 'A spark splits bonds, and there are none here',
 } as const;
 
 export type EditRefusal = keyof typeof REFUSAL_MESSAGES;

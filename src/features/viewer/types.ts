@@ -53,6 +53,8 @@ export interface ViewTap {
    * plane through the nearest atom (or through the view centre when there are no atoms).
    */
   position: Vector3;
+  /** The unit vector from `position` toward the camera. */
+  viewDirection: Vector3;
 }
 
 export interface AtomDrag {

@@ -1,5 +1,5 @@
 import { createFakePotential } from '@/dev/potential.fake';
-import { computeTemperature } from '@/src/simulation/kinetics';
+import { computeKineticEnergy, computeTemperature, createMasses } from '@/src/simulation/kinetics';
 import { Simulation } from '@/src/simulation/Simulation';
 import { computeMean } from '@/src/simulation/statistics';
 import { convertPsToSteps } from '@/src/simulation/units';
@@ -76,5 +76,49 @@ describe('thermostat', () => {
     advanceSteps(simulation, 100);
 
     expect(getTemperature(simulation)).toBeCloseTo(300, 6);
+  });
+});
+
+describe('atoms at rest', () => {
+  /** Only the carbon atom moves. */
+  const velocities = new Float64Array(15).fill(2, 0, 1);
+
+  it('get a thermal velocity although another atom moves', () => {
+    const { state } = new Simulation(IDEAL_GAS_POTENTIAL, createConfig(METHANE, { velocities }));
+
+    const energyEv = computeKineticEnergy(
+      state.velocities.slice(3),
+      createMasses(METHANE.elements.slice(1))
+    );
+    expect(computeTemperature(energyEv, 4)).toBeCloseTo(300);
+  });
+
+  it('do not change the velocity of an atom that moves', () => {
+    const { state } = new Simulation(IDEAL_GAS_POTENTIAL, createConfig(METHANE, { velocities }));
+
+    expect([...state.velocities.slice(0, 3)]).toEqual([2, 0, 0]);
+  });
+
+  it('add their thermal velocity to a push', () => {
+    const unpushed = new Simulation(IDEAL_GAS_POTENTIAL, createConfig(METHANE));
+
+    const pushed = new Simulation(
+      IDEAL_GAS_POTENTIAL,
+      createConfig(METHANE, { velocities, pushedAtomIndices: [0] })
+    );
+
+    expect(pushed.state.velocities).toEqual(
+      unpushed.state.velocities.map((value, index) => value + velocities[index])
+    );
+  });
+
+  it('start to move when the target rises from 0 K', () => {
+    const config = createConfig(METHANE, { velocities, settings: { targetTemperature: 0 } });
+    const simulation = new Simulation(IDEAL_GAS_POTENTIAL, config);
+    setTargetTemperature(simulation, 300);
+
+    advanceSteps(simulation, 1);
+
+    expect([...simulation.state.velocities]).not.toContain(0);
   });
 });

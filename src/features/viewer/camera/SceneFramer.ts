@@ -57,6 +57,15 @@ function computeFollowedBounds(scene: Scene, padding: number): FramedBounds | nu
     : null;
 }
 
+function hasMovingWalls(scene: Scene, previous: Scene): boolean {
+  return (
+    scene.transition === 'motion' &&
+    scene.boxLength !== null &&
+    previous.boxLength !== null &&
+    scene.boxLength !== previous.boxLength
+  );
+}
+
 /** Decides what the camera frames as the scene changes. */
 export class SceneFramer {
   private escapeRadius = Infinity;
@@ -90,6 +99,10 @@ export class SceneFramer {
     if (isNewStructure && scene.transition === 'load') {
       this.orientCamera(scene, previous);
       this.fitScene(scene);
+    } else if (hasMovingWalls(scene, previous) && !scene.followedAtoms) {
+      // A camera that followed the walls would hide their motion.
+      const bounds = this.applyHysteresis(computeSystemBounds(scene, this.atomPadding));
+      this.camera.setTarget({ ...bounds, systemRadius: bounds.radius });
     } else if (
       scene.boxLength !== previous.boxLength ||
       scene.followedAtoms !== previous.followedAtoms ||

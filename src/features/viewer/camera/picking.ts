@@ -1,4 +1,5 @@
 import { getPosition, type Structure } from '@/src/chemistry/structure';
+import { normalizeVector, subtractVectors } from '@/src/chemistry/vector';
 
 import type { ScreenPoint, ViewTap } from '../types';
 import { NEAR_DEPTH_FRACTION, projectPoint, unprojectPoint, type Projection } from './projection';
@@ -41,10 +42,13 @@ export function pickAtom(
 
   const picked = findBestCandidate(candidates.filter(isWithinTouchTarget));
   const nearest = picked ?? findBestCandidate(candidates);
+  const position = unprojectPoint(projection, point, nearest?.depth ?? projection.distance);
+  const cameraPosition = unprojectPoint(projection, point, 0);
   return {
     atomIndex: picked?.atomIndex ?? null,
     nearestAtomIndex: nearest?.atomIndex ?? null,
-    position: unprojectPoint(projection, point, nearest?.depth ?? projection.distance),
+    position,
+    viewDirection: normalizeVector(subtractVectors(cameraPosition, position)),
   };
 }
 

@@ -6,6 +6,7 @@ import { beginAtomMove, pushAtom, type AtomMove } from '@/src/store/atomDrag';
 import { addAtom, addTemplate, deleteAtom } from '@/src/store/edits';
 import { getSystem } from '@/src/store/workspace';
 
+import { FlickDetector } from '../FlickDetector';
 import { computePushSpeed, computePushVelocity, type PaletteItem, type Tool } from '../tools';
 import { useMeasuredAtoms } from './useMeasuredAtoms';
 
@@ -20,6 +21,7 @@ export function useTools(cameraRef: RefObject<CameraHandle | null>) {
   const [paletteItem, setPaletteItem] = useState<PaletteItem>('C');
   const measurement = useMeasuredAtoms();
   const atomMoveRef = useRef<AtomMove | null>(null);
+  const flickDetectorRef = useRef<FlickDetector | null>(null);
 
   function selectTool(nextTool: Tool): void {
     atomMoveRef.current?.releaseAtom();
@@ -71,8 +73,12 @@ export function useTools(cameraRef: RefObject<CameraHandle | null>) {
       atomDragMode: 'move',
       onAtomDragStart: ({ atomIndex }) => {
         atomMoveRef.current = isExistingAtom(atomIndex) ? beginAtomMove(atomIndex) : null;
+        flickDetectorRef.current = new FlickDetector(performance.now());
       },
-      onAtomDragMove: drag => atomMoveRef.current?.moveTo(drag.position),
+      onAtomDragMove: drag => {
+        const flickDirection = flickDetectorRef.current?.trackDrag(drag, performance.now());
+        atomMoveRef.current?.moveTo(drag.position, flickDirection);
+      },
       onAtomDragEnd: () => atomMoveRef.current?.releaseAtom(),
     },
     push: {

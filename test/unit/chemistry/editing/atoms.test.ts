@@ -35,8 +35,13 @@ describe('addAtom', () => {
     expect(unwrapEdit(result).atoms[1]).toMatchObject({ x: 1.5, y: 0, z: 0 });
   });
 
-  it('refuses a position within 0.5 Å of another atom', () => {
-    const system = buildSystem(createLatticeRows(2, 1.9));
+  it('refuses a direction in which every depth is within 0.5 Å of another atom', () => {
+    const system = buildSystem([
+      ['C', 0, 0, 0],
+      ['H', 1.5, 0, 0],
+      ['H', 1.2, 0, 0.9],
+      ['H', 1.2, 0, -0.9],
+    ]);
 
     const result = addAtom(system, 'C', { nearestAtomIndex: 0, position: [0.5, 0, 0] });
 

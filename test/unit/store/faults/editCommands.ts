@@ -10,7 +10,14 @@ import { loadSystem } from '@/src/store/history';
 import { setBoxEnabled, setBoxLength, setCharge } from '@/src/store/settings';
 import { getRunState, getSystem } from '@/src/store/workspace';
 
-import { defineCommand, hasAtoms, recordChange, type Command, type Model } from './model';
+import {
+  defineCommand,
+  hasAtoms,
+  omitAtomMarks,
+  recordChange,
+  type Command,
+  type Model,
+} from './model';
 
 const coordinate = fc.integer({ min: -60, max: 60 }).map(value => value / 10);
 const vector = fc.tuple(coordinate, coordinate, coordinate);
@@ -31,7 +38,7 @@ function defineEdit(
     const expected = computeExpected(model.system);
     runAction();
     if (expected.ok) {
-      expect(omitIds(getSystem())).toEqual(omitIds(expected.system));
+      expect(omitIds(omitAtomMarks(getSystem()))).toEqual(omitIds(omitAtomMarks(expected.system)));
       recordChange(model);
       model.system = getSystem();
     }

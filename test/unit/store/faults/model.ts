@@ -67,11 +67,17 @@ export function getDisplayedSystem(): SystemState {
   return { ...system, atoms: updateAtoms(system.atoms, structure.positions, velocities ?? []) };
 }
 
+/** The model adopts frames from the 3D view, which has no `anchorId` or `isPushedFromRest`. */
+export function omitAtomMarks(system: SystemState): SystemState {
+  return { ...system, atoms: system.atoms.map(({ anchorId, isPushedFromRest, ...atom }) => atom) };
+}
+
 /** A stale frame or an inexact undo makes the app's system differ from the model's. */
 function assertInvariants(model: Model): void {
-  expect(getDisplayedSystem()).toEqual(model.system);
+  const expectedSystem = omitAtomMarks(model.system);
+  expect(omitAtomMarks(getDisplayedSystem())).toEqual(expectedSystem);
   if (!isSimulating(getRunState().status)) {
-    expect(getSystem()).toEqual(model.system);
+    expect(omitAtomMarks(getSystem())).toEqual(expectedSystem);
   }
   expect(systemSchema.safeParse(model.system).error).toBeUndefined();
   expect(useWorkspaceStore.getState().redoStack).toHaveLength(model.redoStack.length);

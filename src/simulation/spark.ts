@@ -1,0 +1,62 @@
+import { setAtomVelocity } from '@/src/chemistry/editing/push';
+import { ELEMENTS } from '@/src/chemistry/elements';
+import { clampToRange } from '@/src/chemistry/limits';
+import { getAtomPosition, type Atom, type SystemState } from '@/src/chemistry/system';
+import type { Molecule } from '@/src/chemistry/topology';
+import { addScaledVector, normalizeVector, subtractVectors } from '@/src/chemistry/vector';
+
+import { ATOMIC_MASS_UNIT } from './units';
+
+const SPARKED_FRACTION = 0.2;
+const SPARKED_COUNT_RANGE = { min: 2, max: 6 };
+/** Vibration, rotation and the thermostat each take a share while the bond stretches. */
+const ENERGY_FACTOR = 1.6;
+
+/** A bond, and the two fragments that breaking it gives. */
+export interface BondSplit {
+  /** Atom indices. Each fragment starts with its atom of the bond. */
+  fragments: [number[], number[]];
+  energyEv: number;
+}
+
+/** Returns a few molecules that have a bond, taking from each species in turn. */
+export function selectSparkedMolecules(molecules: readonly Molecule[]): Molecule[] {
+  const candidates = molecules.filter(molecule => molecule.bonds.length > 0);
+  const count = clampToRange(Math.round(SPARKED_FRACTION * candidates.length), SPARKED_COUNT_RANGE);
+  return candidates
+    .map((molecule, index) => ({
+      molecule,
+      rank: candidates.slice(0, index).filter(({ key }) => key === molecule.key).length,
+    }))
+    .sort((a, b) => a.rank - b.rank)
+    .slice(0, count)
+    .map(({ molecule }) => molecule);
+}
+
+/** Sends the fragments of each split apart along their bond, with no net momentum. */
+export function applySpark(system: SystemState, splits: readonly BondSplit[]): SystemState {
+  return { ...system, atoms: splits.reduce(addSplitVelocities, system.atoms) };
+}
+
+function addSplitVelocities(
+  atoms: readonly Atom[],
+  { fragments, energyEv }: BondSplit
+): readonly Atom[] {
+  const [start, end] = fragments.map(([atomIndex]) => getAtomPosition(atoms[atomIndex]));
+  const direction = normalizeVector(subtractVectors(end, start));
+  const masses = fragments.map(fragment =>
+    fragment.reduce((sum, index) => sum + ELEMENTS[atoms[index].element].mass * ATOMIC_MASS_UNIT, 0)
+  );
+  // E = p²/2m₁ + p²/2m₂
+  const momentum = Math.sqrt((2 * ENERGY_FACTOR * energyEv) / (1 / masses[0] + 1 / masses[1]));
+  const speeds = [-momentum / masses[0], momentum / masses[1]];
+  return atoms.map((atom, atomIndex) => {
+    const side = fragments.findIndex(fragment => fragment.includes(atomIndex));
+    return side < 0
+      ? atom
+      : setAtomVelocity(
+          atom,
+          addScaledVector([atom.vx, atom.vy, atom.vz], direction, speeds[side])
+        );
+  });
+}

@@ -6,6 +6,7 @@ import {
   computeTripleProduct,
   subtractVectors,
 } from '../vector';
+import { isSmallRingBond } from './rings';
 import type { Bond, MolecularGraph } from './types';
 
 /** Four atoms whose arrangement tells stereoisomers apart. */
@@ -107,7 +108,7 @@ export function findStereoUnits(
     const [b, c] = bond.atoms;
     const a = findReferenceAtom(b, c);
     const d = findReferenceAtom(c, b);
-    if (a !== undefined && d !== undefined) {
+    if (a !== undefined && d !== undefined && !isSmallRingBond(neighbors, b, c)) {
       const invariant = hashMultiset([invariants[b], invariants[c]]);
       units.push({ kind: 'doubleBond', atoms: [a, b, c, d], invariant });
     }

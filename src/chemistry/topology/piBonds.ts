@@ -1,5 +1,6 @@
 import { ELECTRONEGATIVITIES, ELEMENTS, type ElementSymbol } from '../elements';
 import { Matching } from './Matching';
+import { isSmallRingBond } from './rings';
 import type { MolecularGraph } from './types';
 
 /** An atom's capacity for one π bond. */
@@ -23,6 +24,10 @@ const LONE_PAIR_WEIGHTS: Partial<Record<ElementSymbol, number>> = {
   S: -1.3,
   O: -1.4,
 };
+
+/** A textbook puts a positive charge beside the negative end of an N-oxide or azide, or in a ring. */
+const OXIDE_DONOR_BONUS = 0.5;
+const RING_DONOR_BONUS = 0.45;
 
 /** A lone pair of an atom that is already a cation, as on the sulfur of SO₃, is used last. */
 const CATION_LONE_PAIR_WEIGHT = -3;
@@ -83,7 +88,8 @@ export class PiBondPlacements {
   }
 }
 
-function listOrbitals({ elements, neighbors }: MolecularGraph, atomIndex: number): Orbital[] {
+function listOrbitals(graph: MolecularGraph, atomIndex: number): Orbital[] {
+  const { elements, neighbors } = graph;
   const element = elements[atomIndex];
   const degree = neighbors[atomIndex].length;
   const freeValence = ELEMENTS[element].valence - degree;
@@ -93,9 +99,21 @@ function listOrbitals({ elements, neighbors }: MolecularGraph, atomIndex: number
   );
   const lonePairWeight = LONE_PAIR_WEIGHTS[element];
   if (lonePairWeight !== undefined && degree < 4) {
-    weights.push(freeValence < 0 ? CATION_LONE_PAIR_WEIGHT : lonePairWeight);
+    weights.push(
+      freeValence < 0 ? CATION_LONE_PAIR_WEIGHT : lonePairWeight + getDonorBonus(graph, atomIndex)
+    );
   }
   return weights.slice(0, MAX_PI_BONDS_PER_ATOM).map(weight => ({ atomIndex, weight }));
+}
+
+function getDonorBonus({ elements, neighbors }: MolecularGraph, atomIndex: number): number {
+  const partners = neighbors[atomIndex].filter(
+    atom => neighbors[atom].length < ELEMENTS[elements[atom]].valence
+  );
+  if (partners.some(atom => neighbors[atom].length === 1)) {
+    return OXIDE_DONOR_BONUS;
+  }
+  return partners.some(atom => isSmallRingBond(neighbors, atomIndex, atom)) ? RING_DONOR_BONUS : 0;
 }
 
 /** Returns the unordered pairs of the distinct `weights`, the largest sum first. */

@@ -6,7 +6,9 @@ import type { MolecularGraph } from './types';
 /** An atom's capacity for one π bond. */
 interface Orbital {
   atomIndex: number;
-  /** Positive for a free valence. Negative for a lone pair, whose atom becomes a cation. */
+  /** A free valence otherwise. An atom that shares a lone pair becomes a cation. */
+  isLonePair: boolean;
+  /** The heaviest orbitals are bonded first. */
   weight: number;
 }
 
@@ -25,12 +27,11 @@ const LONE_PAIR_WEIGHTS: Partial<Record<ElementSymbol, number>> = {
   O: -1.4,
 };
 
-/** A textbook puts a positive charge beside the negative end of an N-oxide or azide, or in a ring. */
-const OXIDE_DONOR_BONUS = 0.5;
-const RING_DONOR_BONUS = 0.45;
+/** A ring atom takes a positive charge before a substituent does, as in aminopyridinium. */
+const RING_LONE_PAIR_BONUS = 0.1;
 
-/** A lone pair of an atom that is already a cation, as on the sulfur of SO₃, is used last. */
-const CATION_LONE_PAIR_WEIGHT = -3;
+/** For the oxygen of an N-oxide, and the lone pair of a cation such as the sulfur of SO₃. */
+const LAST_RESORT_WEIGHT = -3;
 
 /**
  * The best placement of each possible number of π bonds: a maximum-weight matching of orbitals.
@@ -81,39 +82,63 @@ export class PiBondPlacements {
   }
 
   /** Two lone pairs form no bond with each other. */
-  private listPartners({ atomIndex, weight }: Orbital): number[] {
+  private listPartners({ atomIndex, isLonePair }: Orbital): number[] {
     return this.graph.neighbors[atomIndex]
       .flatMap(neighbor => this.orbitalsByAtom[neighbor])
-      .filter(partner => weight > 0 || this.orbitals[partner].weight > 0);
+      .filter(partner => !isLonePair || !this.orbitals[partner].isLonePair);
   }
 }
 
 function listOrbitals(graph: MolecularGraph, atomIndex: number): Orbital[] {
-  const { elements, neighbors } = graph;
-  const element = elements[atomIndex];
-  const degree = neighbors[atomIndex].length;
-  const freeValence = ELEMENTS[element].valence - degree;
-  const offsets = freeValence >= 2 ? DOUBLE_VALENCE_OFFSETS : freeValence === 1 ? [0] : [];
-  const weights = offsets.map(
-    offset => FREE_VALENCE_WEIGHT - ELECTRONEGATIVITIES[element] + offset
-  );
-  const lonePairWeight = LONE_PAIR_WEIGHTS[element];
-  if (lonePairWeight !== undefined && degree < 4) {
-    weights.push(
-      freeValence < 0 ? CATION_LONE_PAIR_WEIGHT : lonePairWeight + getDonorBonus(graph, atomIndex)
-    );
-  }
-  return weights.slice(0, MAX_PI_BONDS_PER_ATOM).map(weight => ({ atomIndex, weight }));
+  return [
+    ...weighFreeValences(graph, atomIndex).map(weight => ({
+      atomIndex,
+      weight,
+      isLonePair: false,
+    })),
+    ...weighLonePairs(graph, atomIndex).map(weight => ({ atomIndex, weight, isLonePair: true })),
+  ].slice(0, MAX_PI_BONDS_PER_ATOM);
 }
 
-function getDonorBonus({ elements, neighbors }: MolecularGraph, atomIndex: number): number {
-  const partners = neighbors[atomIndex].filter(
-    atom => neighbors[atom].length < ELEMENTS[elements[atom]].valence
-  );
-  if (partners.some(atom => neighbors[atom].length === 1)) {
-    return OXIDE_DONOR_BONUS;
+function weighFreeValences(graph: MolecularGraph, atomIndex: number): number[] {
+  if (isNitrogenOxideOxygen(graph, atomIndex)) {
+    return [LAST_RESORT_WEIGHT];
   }
-  return partners.some(atom => isSmallRingBond(neighbors, atomIndex, atom)) ? RING_DONOR_BONUS : 0;
+  const element = graph.elements[atomIndex];
+  const freeValence = ELEMENTS[element].valence - graph.neighbors[atomIndex].length;
+  const weight = FREE_VALENCE_WEIGHT - ELECTRONEGATIVITIES[element];
+  if (freeValence >= 2) {
+    return DOUBLE_VALENCE_OFFSETS.map(offset => weight + offset);
+  }
+  return freeValence === 1 ? [weight] : [];
+}
+
+function weighLonePairs({ elements, neighbors }: MolecularGraph, atomIndex: number): number[] {
+  const weight = LONE_PAIR_WEIGHTS[elements[atomIndex]];
+  const degree = neighbors[atomIndex].length;
+  if (weight === undefined || degree >= 4) {
+    return [];
+  }
+  if (degree > ELEMENTS[elements[atomIndex]].valence) {
+    return [LAST_RESORT_WEIGHT];
+  }
+  const isInRing = neighbors[atomIndex].some(atom => isSmallRingBond(neighbors, atomIndex, atom));
+  return [isInRing ? weight + RING_LONE_PAIR_BONUS : weight];
+}
+
+/** Returns whether the atom is the only terminal oxygen of a nitrogen with three neighbours. */
+function isNitrogenOxideOxygen(
+  { elements, neighbors }: MolecularGraph,
+  atomIndex: number
+): boolean {
+  const isTerminalOxygen = (atom: number) => elements[atom] === 'O' && neighbors[atom].length === 1;
+  const [center] = neighbors[atomIndex];
+  return (
+    isTerminalOxygen(atomIndex) &&
+    elements[center] === 'N' &&
+    neighbors[center].length === 3 &&
+    neighbors[center].filter(isTerminalOxygen).length === 1
+  );
 }
 
 /** Returns the unordered pairs of the distinct `weights`, the largest sum first. */

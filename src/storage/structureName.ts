@@ -2,8 +2,12 @@ import { z } from 'zod';
 
 export const MAX_NAME_LENGTH = 40;
 
-/** Characters that draw nothing, other than white space. U+2800 is the blank Braille pattern. */
-const INVISIBLE_CHARACTERS = /[\p{Default_Ignorable_Code_Point}\p{Control}\u2800]/gu;
+/**
+ * Unicode's control and default-ignorable characters, and the blank Braille pattern U+2800. They are
+ * listed because not every Hermes version has property escapes.
+ */
+const INVISIBLE_CHARACTERS =
+  /[\0-\x1f\x7f-\x9f\xad\u034f\u061c\u115f\u1160\u17b4\u17b5\u180b-\u180f\u200b-\u200f\u202a-\u202e\u2060-\u206f\u2800\u3164\ufe00-\ufe0f\ufeff\uffa0\ufff0-\ufff8\u{1bca0}-\u{1bca3}\u{1d173}-\u{1d17a}\u{e0000}-\u{e0fff}]/gu;
 
 /** Counts code points, so that an emoji is one character and not two. */
 export function countNameCharacters(name: string): number {

@@ -1,4 +1,4 @@
-import { isSameName, structureNameSchema } from '@/src/storage/structureName';
+import { isBlankName, isSameName, structureNameSchema } from '@/src/storage/structureName';
 
 it.each([
   ['only spaces', '   ', false],
@@ -10,6 +10,13 @@ it.each([
   ['41 characters', 'a'.repeat(41), false],
 ])('validates a name of %s', (_description, name, isValid) => {
   expect(structureNameSchema.safeParse(name).success).toBe(isValid);
+});
+
+it('treats every control and default-ignorable character as blank', () => {
+  const characters = Array.from({ length: 0x110000 }, (_, code) => String.fromCodePoint(code));
+  const invisible = characters.filter(character => /[\p{Cc}\p{DI}]/u.test(character));
+
+  expect(invisible.filter(character => !isBlankName(character))).toEqual([]);
 });
 
 it('keeps the zero-width joiner within an emoji', () => {

@@ -1,5 +1,3 @@
-import { STRETCHED_BOND_FACTOR } from '../bonds';
-import { ELEMENTS, type ElementSymbol } from '../elements';
 import { computeExtent } from '../geometry';
 import { MAX_ATOM_COUNT } from '../limits';
 import { translateStructure, type Structure } from '../structure';
@@ -7,6 +5,7 @@ import { extractStructure, type SystemState } from '../system';
 import { addScaledVector, normalizeVector, subtractVectors, type Vector3 } from '../vector';
 import { appendStructure, type PlacementTarget } from './atoms';
 import { clampToBox } from './box';
+import { getClearanceRadius } from './clearance';
 import { refuseEdit, type EditResult } from './result';
 import type { MoleculeTemplate } from './templates';
 
@@ -27,9 +26,6 @@ const SEARCH_DIRECTIONS: readonly Vector3[] = [
 
 /** Distances in Å from the requested position at which free space is searched. */
 const SEARCH_RADII = [0, 0.5, 1, 1.5, 2, 2.5, 3, 3.5, 4, 5, 6, 8, 10, 13, 16];
-
-/** Added in Å to each atom's stretched-bond radius, so that a placed molecule is clearly separate. */
-const CLEARANCE_MARGIN = 0.25;
 
 /** Adds a molecule at the target, or at the nearest position where it touches no other atom. */
 export function addTemplate(
@@ -103,8 +99,4 @@ function createCollisionTest(existing: Structure, addition: Structure) {
       }
       return false;
     });
-}
-
-function getClearanceRadius(element: ElementSymbol): number {
-  return STRETCHED_BOND_FACTOR * ELEMENTS[element].covalentRadius + CLEARANCE_MARGIN;
 }

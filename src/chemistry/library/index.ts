@@ -1,0 +1,10 @@
+export { getLibraryStructure, LIBRARY_CATEGORIES } from './entry';
+export type { LibraryCategory, LibraryEntry } from './entry';
+export {
+  findLibraryEntriesByFormula,
+  findLibraryEntry,
+  getLibraryEntry,
+  listLibraryEntries,
+} from './lookup';
+export { findMoleculeNames } from './moleculeNames';
+export type { MoleculeNames } from './moleculeNames';

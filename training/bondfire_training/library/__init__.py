@@ -1,0 +1,1 @@
+"""Geometries of the molecule library."""

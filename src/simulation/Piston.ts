@@ -33,7 +33,12 @@ export class Piston implements Box {
   advanceWalls(): void {
     const { boxLength, targetLength } = this;
     const maxChange = 2 * WALL_SPEED * TIMESTEP_PS;
-    this.boxLength = Math.min(boxLength + maxChange, Math.max(boxLength - maxChange, targetLength));
+    const nextLength = boxLength + Math.sign(targetLength - boxLength) * maxChange;
+    // A pause stores the length and shows it in XYZ, so it is kept to three decimals.
+    this.boxLength =
+      Math.abs(targetLength - boxLength) <= maxChange
+        ? targetLength
+        : Math.round(1000 * nextLength) / 1000;
     this.wallVelocity = (this.boxLength - boxLength) / (2 * TIMESTEP_PS);
     this.pressureBar = 0;
   }

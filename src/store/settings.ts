@@ -1,11 +1,18 @@
 import * as editing from '@/src/chemistry/editing';
 import { acceptEdit } from '@/src/chemistry/editing/result';
-import { clampToRange, TEMPERATURE_RANGE_K } from '@/src/chemistry/limits';
+import {
+  BOX_LENGTH_RANGE,
+  clampToRange,
+  isInRange,
+  TEMPERATURE_RANGE_K,
+} from '@/src/chemistry/limits';
 import type { SetupOptions } from '@/src/chemistry/system';
 
+import { getEngineRun, isDynamicsRunning } from './activeRun';
 import { applyEdit } from './applyEdit';
 import { reportRefusal } from './edits';
-import { getRunState, getSystem, isSimulating } from './workspace';
+import { showToast } from './toast';
+import { getRunState, getSystem, isSimulating, useWorkspaceStore } from './workspace';
 
 const TEMPERATURE_MERGE_KEY = Symbol('targetTemperature');
 
@@ -27,10 +34,37 @@ export function setBoxEnabled(boxEnabled: boolean): void {
 
 /** `boxLength` is in Å. The caller shows a refusal, beside the length field. */
 export function setBoxLength(boxLength: number): editing.EditResult {
+  if (isDynamicsRunning() && getSystem().boxEnabled && isInRange(boxLength, BOX_LENGTH_RANGE)) {
+    return moveWalls(boxLength);
+  }
   return applyEdit(system => editing.setBox(system, system.boxEnabled, boxLength), {
     label: 'Resize box',
     scope: 'run',
   });
+}
+
+/** The system's box length then follows the run's frames. */
+function moveWalls(boxLength: number): editing.EditResult {
+  const result = applyEdit(acceptEdit, {
+    label: 'Resize box',
+    scope: 'controls',
+    transition: 'load',
+  });
+  const targetLength = editing.limitCompression(getSystem(), boxLength);
+  getEngineRun()?.setTargetBoxLength(targetLength);
+  if (targetLength !== boxLength) {
+    showToast(`The walls stop at ${targetLength} Å, the density of a liquid`);
+  }
+  return result;
+}
+
+/** Brings scattered molecules into a small box, as one undoable step. Dynamics continues. */
+export function gatherInBox(): void {
+  const result = applyEdit(
+    system => editing.gatherInBox(system, useWorkspaceStore.getState().molecules),
+    { label: 'Gather in a box', scope: 'run' }
+  );
+  reportRefusal(result);
 }
 
 /**

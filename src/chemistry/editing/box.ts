@@ -2,6 +2,7 @@ import { computeExtent } from '../geometry';
 import { BOX_LENGTH_RANGE, clampToRange, isInRange } from '../limits';
 import { extractStructure, getAtomPosition, type Box, type SystemState } from '../system';
 import { subtractVectors, ZERO_VECTOR, type Vector3 } from '../vector';
+import { computeLiquidVolume } from './clearance';
 import { acceptEdit, refuseEdit, type EditResult } from './result';
 
 /** Every position is inside a box that is off. */
@@ -44,4 +45,10 @@ export function setBox(system: SystemState, boxEnabled: boolean, boxLength: numb
     return refuseEdit('boxLengthOutOfRange');
   }
   return fitInBox({ ...system, boxEnabled, boxLength });
+}
+
+/** Returns where walls that move toward `boxLength` Å stop: at most at about the density of a liquid. */
+export function limitCompression(system: SystemState, boxLength: number): number {
+  const liquidLength = Math.cbrt(computeLiquidVolume(system.atoms.map(atom => atom.element)));
+  return Math.max(boxLength, Math.min(system.boxLength, Math.ceil(10 * liquidLength) / 10));
 }

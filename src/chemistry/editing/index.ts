@@ -1,7 +1,8 @@
 export { addAtom, appendStructure, deleteAtom, replaceStructure } from './atoms';
 export type { PlacementTarget } from './atoms';
-export { setBox } from './box';
+export { limitCompression, setBox } from './box';
 export { setCharge } from './charge';
+export { gatherInBox, isDispersed } from './gather';
 export { addHydrogens, describeAddedHydrogens } from './hydrogens';
 export { findNewBonds } from './intendedBonds';
 export { moveAtom } from './move';

@@ -1,7 +1,7 @@
 import { computeExtent } from '../geometry';
 import { MAX_ATOM_COUNT } from '../limits';
 import { translateStructure, type Structure } from '../structure';
-import { extractStructure, type SystemState } from '../system';
+import { extractStructure, type Box, type SystemState } from '../system';
 import { addScaledVector, normalizeVector, subtractVectors, type Vector3 } from '../vector';
 import { appendStructure, type PlacementTarget } from './atoms';
 import { clampToBox } from './box';
@@ -60,22 +60,39 @@ export function placeBeside(system: SystemState, addition: Structure): EditResul
   return appendInFreeSpace(system, addition, existingExtent.center);
 }
 
-function appendInFreeSpace(system: SystemState, addition: Structure, origin: Vector3): EditResult {
+export function appendInFreeSpace(
+  system: SystemState,
+  addition: Structure,
+  origin: Vector3
+): EditResult {
   if (system.atoms.length + addition.elements.length > MAX_ATOM_COUNT) {
     return refuseEdit('tooManyAtoms');
   }
-  const hasCollision = createCollisionTest(extractStructure(system.atoms), addition);
+  const offset = findFreeOffset(extractStructure(system.atoms), addition, origin, system);
+  return offset
+    ? appendStructure(system, translateStructure(addition, offset))
+    : refuseEdit('noFreeSpace');
+}
+
+/** Returns the translation that puts `addition` in free space near `origin` in the box, if any. */
+export function findFreeOffset(
+  existing: Structure,
+  addition: Structure,
+  origin: Vector3,
+  box: Box
+): Vector3 | null {
+  const hasCollision = createCollisionTest(existing, addition);
   const extent = computeExtent(addition.positions);
   for (const radius of SEARCH_RADII) {
     for (const direction of SEARCH_DIRECTIONS) {
-      const center = clampToBox(addScaledVector(origin, direction, radius), system, extent.size);
+      const center = clampToBox(addScaledVector(origin, direction, radius), box, extent.size);
       const offset = subtractVectors(center, extent.center);
       if (!hasCollision(offset)) {
-        return appendStructure(system, translateStructure(addition, offset));
+        return offset;
       }
     }
   }
-  return refuseEdit('noFreeSpace');
+  return null;
 }
 
 /** Returns a predicate: whether `addition`, translated by an offset, touches an existing atom. */

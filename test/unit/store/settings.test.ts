@@ -88,3 +88,56 @@ describe('during a run', () => {
     expect(Math.max(...extractStructure(getSystem().atoms).positions)).toBeLessThan(10);
   });
 });
+
+describe('changing the box length during a run', () => {
+  beforeEach(async () => {
+    loadSystem(
+      buildSystem(
+        [
+          ['I', -4.5, 0, 0],
+          ['I', 4.5, 0, 0],
+        ],
+        { boxEnabled: true, boxLength: 10 }
+      ),
+      'Load pair'
+    );
+    startRun();
+    await jest.advanceTimersByTimeAsync(100);
+  });
+
+  it('moves the walls gradually', async () => {
+    setBoxLength(7);
+    await jest.advanceTimersByTimeAsync(2000);
+
+    expect(workspaceSceneStore.getState().boxLength).toBeCloseTo(8.5, 0);
+  });
+
+  it('ends at the new length', async () => {
+    setBoxLength(7.3);
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(getSystem().boxLength).toBe(7.3);
+  });
+
+  it('stops at the density of a liquid', async () => {
+    setBoxLength(5);
+    await jest.advanceTimersByTimeAsync(8000);
+
+    expect(getSystem().boxLength).toBe(5.8);
+  });
+
+  it('says where the walls stop', () => {
+    setBoxLength(5);
+
+    expect(getToastMessage()).toBe('The walls stop at 5.8 Å, the density of a liquid');
+  });
+
+  it('is undone in one step', async () => {
+    setBoxLength(7);
+    await jest.advanceTimersByTimeAsync(1000);
+
+    undo();
+
+    expect(getSystem().boxLength).toBe(10);
+  });
+});

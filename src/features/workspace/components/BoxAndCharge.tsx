@@ -18,7 +18,7 @@ import { BoxLengthDialog } from './BoxLengthDialog';
 export function BoxAndCharge() {
   const { colors } = useTheme();
   const boxEnabled = useWorkspaceStore(state => state.system.boxEnabled);
-  const boxLength = useWorkspaceStore(state => state.system.boxLength);
+  const boxLength = useWorkspaceStore(state => Number(state.system.boxLength.toPrecision(3)));
   const charge = useWorkspaceStore(state => state.system.charge);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const isCompact = useIsCompact();

@@ -37,7 +37,7 @@ export function BoxLengthDialog({ boxLength, onClose }: BoxLengthDialogProps) {
     <ConfirmDialog
       isOpen
       title="Box length"
-      message={`Atoms bounce off the walls of a cube, from ${BOX_LENGTH_RANGE.min} to ${BOX_LENGTH_RANGE.max} Å wide.`}
+      message={`Atoms bounce off the walls of a cube, from ${BOX_LENGTH_RANGE.min} to ${BOX_LENGTH_RANGE.max} Å wide. During a run the walls move like a piston.`}
       confirmLabel="Set"
       onConfirm={submitLength}
       onCancel={onClose}

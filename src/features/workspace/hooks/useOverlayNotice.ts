@@ -1,11 +1,18 @@
+import { formatCharge } from '@/src/chemistry/labels';
 import { dismissNote, useNote } from '@/src/store/note';
 import { useWorkspaceStore } from '@/src/store/workspace';
 
 import type { OverlayNoticeProps } from '../components/OverlayNotice';
+import { useGatherNotice } from './useGatherNotice';
 
 function useErrorNotice(): OverlayNoticeProps | null {
   const errorMessage = useWorkspaceStore(state => state.run.errorMessage);
-  return errorMessage === null ? null : { tone: 'error', title: errorMessage };
+  const charge = useWorkspaceStore(state => state.system.charge);
+  const message =
+    Math.abs(charge) > 1
+      ? `A charge of ${formatCharge(charge)} can blow atoms apart. Try a smaller one.`
+      : undefined;
+  return errorMessage === null ? null : { tone: 'error', title: errorMessage, message };
 }
 
 function useNoteNotice(): OverlayNoticeProps | null {
@@ -17,6 +24,6 @@ function useNoteNotice(): OverlayNoticeProps | null {
 
 /** Returns the one notice to show over the 3D view: the first that applies. */
 export function useOverlayNotice(): OverlayNoticeProps | undefined {
-  const notices = [useErrorNotice(), useNoteNotice()];
+  const notices = [useErrorNotice(), useGatherNotice(), useNoteNotice()];
   return notices.find(notice => notice !== null);
 }

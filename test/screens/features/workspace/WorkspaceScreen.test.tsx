@@ -5,8 +5,10 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { createFakePotential } from '@/dev/potential.fake';
 import type { SystemSettings } from '@/src/chemistry/system';
 import { LAST_SYSTEM_KEY } from '@/src/storage/lastSystem';
+import { loadSystem } from '@/src/store/history';
 import { usePreferencesStore } from '@/src/store/preferences';
 import { getSystem } from '@/src/store/workspace';
+import { buildSystem, createLatticeRows } from '@/test/support/chemistry';
 import { InProcessTransport } from '@/test/support/InProcessTransport';
 import { fireSliderChange } from '@/test/support/gestures';
 import { advanceTime, emitAppState, pressButton, setWindowSize } from '@/test/support/render';
@@ -106,6 +108,27 @@ describe('a run', () => {
       screen.getByText('Simulation became unstable — undo or lower temperature.')
     ).toBeVisible();
     expect(getButton('Run MD')).toBeEnabled();
+  });
+
+  it('names a large charge as a cause of an instability', async () => {
+    const { potential } = await renderWater({ charge: 5 });
+    pressButton('Run MD');
+
+    potential.returnsNaN = true;
+    await advanceTime(100);
+
+    expect(screen.getByText(/^A charge of \+5/)).toBeVisible();
+  });
+
+  it('offers to gather scattered atoms in a box', async () => {
+    await renderWater();
+    act(() => loadSystem(buildSystem(createLatticeRows(2, 30)), 'Load pair'));
+    pressButton('Run MD');
+    await advanceTime(500);
+
+    pressButton('Gather in a box');
+
+    expect(getSystem()).toMatchObject({ boxEnabled: true, boxLength: 10 });
   });
 });
 

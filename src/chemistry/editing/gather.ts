@@ -8,7 +8,7 @@ import {
   type SystemState,
 } from '../system';
 import type { Molecule } from '../topology';
-import { addVectors, scaleVector, subtractVectors } from '../vector';
+import { addVectors, scaleVector, subtractVectors, type Vector3 } from '../vector';
 import { clampToBox, isInsideBox } from './box';
 import { computeLiquidVolume } from './clearance';
 import { findMinimum } from './findMinimum';

@@ -1,7 +1,15 @@
 import { readFileSync } from 'node:fs';
 
+import {
+  completeContent,
+  describeFormatError,
+  parseText,
+  type ReadResult,
+} from '@/src/chemistry/formats';
 import { createSystem, type SystemState } from '@/src/chemistry/system';
-import { describeXyzError, parseXyz } from '@/src/chemistry/xyz';
+import { createNeuralPotential } from '@/src/potential/neuralPotential';
+import { buildMolecule } from '@/src/simulation/conformer/buildMolecule';
+import { runTask } from '@/src/simulation/task';
 
 /** `line` is 1-based, or 0 when the error concerns the whole input. */
 export interface InputError {
@@ -11,7 +19,7 @@ export interface InputError {
 
 export type SystemInput = { system: SystemState } | { errors: InputError[] };
 
-/** Reads an XYZ file with the app's parser. The settings other than charge are the defaults. */
+/** Reads a file as the Paste tab does. The settings that it does not hold are the defaults. */
 export function readSystem(filePath: string): SystemInput {
   let text: string;
   try {
@@ -19,14 +27,22 @@ export function readSystem(filePath: string): SystemInput {
   } catch (error) {
     return { errors: [{ line: 0, message: `Cannot read ${filePath}. ${String(error)}` }] };
   }
-  const result = parseXyz(text);
+  const result = readText(text);
   if (!result.ok) {
     return {
       errors: result.errors.map(error => ({
         line: error.line,
-        message: describeXyzError(error).message,
+        message: describeFormatError(error).message,
       })),
     };
   }
-  return { system: createSystem(result.structure, { charge: result.charge ?? 0 }) };
+  return { system: createSystem(result.structure, { ...result.settings, charge: result.charge }) };
+}
+
+/** Runs on this thread what the app leaves to the engine. */
+export function readText(text: string): ReadResult {
+  const parsed = parseText(text);
+  return 'notation' in parsed
+    ? completeContent(parsed, runTask(buildMolecule(createNeuralPotential(), parsed.notation)))
+    : parsed;
 }

@@ -1,7 +1,10 @@
 // The app imports only the types of this module, so the tasks' code ships in the engine alone.
 
+import { createSkeletalDrawing } from '@/src/chemistry/notation/skeletalDrawing';
 import type { Structure } from '@/src/chemistry/structure';
+import type { Molecule } from '@/src/chemistry/topology';
 import type { Potential } from '@/src/potential/potential';
+import { buildMolecule } from '@/src/simulation/conformer/buildMolecule';
 import type { Task } from '@/src/simulation/task';
 
 import { evaluateStructure } from './evaluateStructure';
@@ -10,12 +13,18 @@ function* evaluate(potential: Potential, input: { structure: Structure; charge: 
   return evaluateStructure(potential, input.structure, input.charge);
 }
 
+function* drawSkeleton(_potential: Potential, input: { structure: Structure; molecule: Molecule }) {
+  return createSkeletalDrawing(input.structure, input.molecule);
+}
+
 /**
  * The tasks that the engine runs. An input or result holds JSON values and the typed arrays of
  * codec.ts. A task must be deterministic, because it starts again after an engine restart.
  */
 const TASK_FUNCTIONS = {
   evaluate,
+  buildMolecule,
+  drawSkeleton,
 } satisfies Record<string, (potential: Potential, input: never) => Task<unknown>>;
 
 type TaskFunctions = typeof TASK_FUNCTIONS;

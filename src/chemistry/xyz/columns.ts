@@ -52,6 +52,10 @@ export function parseUndeclaredColumns(records: readonly AtomRecord[]): ParsedRo
   const parseFrom = (record: AtomRecord, xIndex: number) =>
     parseRecord(record, { elementIndex, xIndex });
 
+  const multiAtomRecord = records.find(({ tokens }) => mayHoldMoreAtoms(tokens, firstIndex));
+  if (multiAtomRecord !== undefined) {
+    return [{ code: 'ambiguousColumns', line: multiAtomRecord.line }];
+  }
   const rows = records.map(record => parseFrom(record, firstIndex));
   const wideRecords = records.filter(({ tokens }) => hasSurplusNumber(tokens, firstIndex));
   if (wideRecords.length === 0 || !rows.every(isAtomRow)) {
@@ -83,6 +87,17 @@ function findElementIndex(records: readonly AtomRecord[]): number {
         /^[1-9]\d*$/.test(tokens[1])
     );
   return isNumbered ? 1 : 0;
+}
+
+/** Whether the numbers after z may be atomic numbers with coordinates: `1 0 0 0 1 0 0 0.74`. */
+function mayHoldMoreAtoms(tokens: readonly string[], firstIndex: number): boolean {
+  const surplus = tokens.slice(firstIndex + 3);
+  return (
+    surplus.length > 0 &&
+    surplus.length % 4 === 0 &&
+    countNumbers(surplus, 0) === surplus.length &&
+    surplus.every((token, index) => index % 4 !== 0 || parseElement(token) !== null)
+  );
 }
 
 /** A multiple of three numbers is a position followed by other vectors. */

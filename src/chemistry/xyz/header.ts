@@ -61,7 +61,7 @@ function hasSymbol({ tokens }: AtomRecord): boolean {
   return tokens.slice(0, 2).some(token => isSymbolLike(token) && parseElement(token) !== null);
 }
 
-export function canRepairHeader(error: XyzError): error is RepairableError {
+export function canRepairHeader(error: { code: string }): error is RepairableError {
   return error.code === 'missingHeader' || error.code === 'missingComment';
 }
 

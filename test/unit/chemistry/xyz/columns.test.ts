@@ -49,6 +49,7 @@ it.each<[string, RowFormatter]>([
 
 it.each([
   ['whole numbers that may be flags', '2\n\nH 0 0 0 0.2\nCl 0 0 1.27 -0.2'],
+  ['numbers that may be a second atom', '1\n\n1 0 0 0 1 0 0 0.74'],
   ['a partial charge before x', '2\n\nH 0.9 0.0 0.0 0.0\nF -0.9 0.0 0.0 0.92'],
 ])('refuses %s as ambiguous', (_layout, text) => {
   expect(parseXyz(text)).toEqual({ ok: false, errors: [{ code: 'ambiguousColumns', line: 3 }] });

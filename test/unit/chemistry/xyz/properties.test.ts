@@ -4,22 +4,13 @@ import { findOverlaps } from '@/src/chemistry/contacts';
 import { describeXyzError, formatXyz, parseXyz } from '@/src/chemistry/xyz';
 import { WATER_XYZ } from '@/test/fixtures/xyz';
 import { generateStructures, SEEDED } from '@/test/support/chemistry';
+import { generateMutations } from '@/test/support/textMutations';
 
 // prettier-ignore
 const fragment = fc.constantFrom(
   '\n', '\r', ' ', '\t', '0', '1', '3', '-', '.', ',', 'e', '1e999', 'H', 'Xe', 'NaN', '\uFEFF',
   ' charge=', ' Properties=a:R:99999999999:pos:R:3'
 );
-
-const mutatedWater = fc
-  .array(fc.tuple(fc.nat(WATER_XYZ.length), fc.nat(3), fragment), { maxLength: 4 })
-  .map(edits =>
-    edits.reduce(
-      (text, [offset, deleteCount, insertion]) =>
-        text.slice(0, offset) + insertion + text.slice(offset + deleteCount),
-      WATER_XYZ
-    )
-  );
 
 it('parses formatted text back to the same structure and charge', () => {
   const charges = fc.integer({ min: -5, max: 1 });
@@ -37,7 +28,7 @@ it('parses formatted text back to the same structure and charge', () => {
 it.each([
   ['arbitrary Unicode', fc.string({ unit: 'binary' })],
   ['shuffled XYZ fragments', fc.string({ unit: fragment, size: 'medium' })],
-  ['a mutated file', mutatedWater],
+  ['a mutated file', generateMutations(WATER_XYZ, fragment)],
 ])('returns finite positions or described errors for %s', (_kind, texts) => {
   const property = fc.property(texts, text => {
     const result = parseXyz(text);

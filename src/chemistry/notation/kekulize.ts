@@ -1,0 +1,41 @@
+import { listNeighbors } from '../bonds';
+import type { FormatError } from '../formats/errors';
+import type { ConnectionTable, TableBond } from '../formats/types';
+import { Matching } from '../topology/Matching';
+import { createOclMolecule, listAtomIndices } from './openChemLib';
+
+/**
+ * Returns the bonds with alternate aromatic ones made double. Every carbon that has a free
+ * valence must get a double bond. A nitrogen that gets none takes a hydrogen, as in pyrrole.
+ */
+export function kekulizeBonds({ atoms, bonds }: ConnectionTable): TableBond[] | FormatError {
+  const aromaticBonds = bonds.filter(bond => bond.type === 'aromatic');
+  if (aromaticBonds.length === 0) {
+    return bonds;
+  }
+  const skeleton = createOclMolecule(atoms, bonds);
+  const unsaturatedIndices = listAtomIndices(skeleton)
+    .filter(index => skeleton.getImplicitHydrogens(index) > 0)
+    .map(index => skeleton.getAtomMapNo(index) - 1);
+  const pairs = aromaticBonds
+    .map(bond => bond.atomIndices)
+    .filter(pair => pair.every(index => unsaturatedIndices.includes(index)));
+  const matching = new Matching(listNeighbors(atoms.length, pairs.flat()));
+
+  const isCarbon = (index: number) => atoms[index].element === 'C';
+  const carbonIndices = unsaturatedIndices.filter(isCarbon);
+  for (const index of [...carbonIndices, ...unsaturatedIndices]) {
+    if (!matching.isMatched(index) && !matching.augmentFrom(index, isCarbon)) {
+      matching.augmentFrom(index, () => true);
+    }
+  }
+  const unmatchedIndex = carbonIndices.find(index => !matching.isMatched(index));
+  if (unmatchedIndex !== undefined) {
+    return { code: 'invalidAromaticRing', line: atoms[unmatchedIndex].line };
+  }
+  const mates = matching.copyMates();
+  return bonds.map(({ atomIndices, type }) => ({
+    atomIndices,
+    type: mates[atomIndices[0]] === atomIndices[1] ? 'double' : type,
+  }));
+}

@@ -15,7 +15,7 @@ import {
 /** One hydrogen lies on each side of the oxygen on screen. */
 const WATER_INPUT = '3\nwater\nO 0 0.117 0\nH 0.757 -0.469 0\nH -0.757 -0.469 0';
 const WATER_OUTPUT = `3
-H2O charge=0
+H2O charge=0 box_enabled=F box_length=20 target_temperature=300 insulated=F run_speed=normal
 O   0.000000  0.117000  0.000000
 H   0.757000 -0.469000  0.000000
 H  -0.757000 -0.469000  0.000000

@@ -4,6 +4,7 @@ import type { SystemState } from '../system';
 const REFUSAL_MESSAGES = {
   tooManyAtoms: `A structure can have at most ${MAX_ATOM_COUNT} atoms`,
   overlap: `Atoms cannot be closer than ${MIN_ATOM_DISTANCE} Å`,
+  wouldBond: 'The new atoms would bond to yours',
   noFreeSpace: 'There is no room for that molecule here',
   largerThanBox: 'Structure larger than box',
   boxLengthOutOfRange: `The box length must be from ${BOX_LENGTH_RANGE.min} to ${BOX_LENGTH_RANGE.max} Å`,

@@ -1,15 +1,18 @@
 /** A native text input stalls on longer text, so a trajectory gets a read-only preview. */
 const MAX_EDITABLE_LENGTH = 60_000;
 
+/** A count, or a symbol and numbers. Spaces matter elsewhere: in a note, and in PDB's fixed columns. */
+const ATOM_LINE = /^[ \t]*\w{1,5}([ \t][-+\d.eEdD \t]*)?$/gm;
+
 export function isEditableText(text: string): boolean {
   return text.length <= MAX_EDITABLE_LENGTH;
 }
 
-/** Narrows the wide columns that desktop programs write, which would wrap on a phone. */
+/** Narrows the wide atom lines that desktop programs write, which would wrap on a phone. */
 export function collapseColumnPadding(text: string): string {
-  return text
-    .replace(/^[ \t]+/gm, '')
-    .replace(/[ \t]{2,}(-?)/g, (_, minusSign) => (minusSign ? ' -' : '  '));
+  return text.replace(ATOM_LINE, line =>
+    line.trimStart().replace(/[ \t]{2,}(-?)/g, (_, minusSign) => (minusSign ? ' -' : '  '))
+  );
 }
 
 /** Returns the character offset at which the 1-based `line` ends, before its line break. */

@@ -1,11 +1,7 @@
 import { useState } from 'react';
 
-import {
-  canRepairHeader,
-  describeXyzError,
-  repairHeader,
-  type XyzError,
-} from '@/src/chemistry/xyz';
+import { describeFormatError, type FormatError } from '@/src/chemistry/formats';
+import { canRepairHeader, repairHeader } from '@/src/chemistry/xyz';
 import type { ButtonProps } from '@/src/components/ui/Button';
 import { Notice } from '@/src/components/ui/Notice';
 import { Text } from '@/src/components/ui/Text';
@@ -14,7 +10,7 @@ import { isEditableText } from '../draftText';
 
 interface ErrorNoticeProps {
   text: string;
-  errors: XyzError[];
+  errors: FormatError[];
   onRepair: (repairedText: string) => void;
   onFocusLine: (line: number) => void;
 }
@@ -23,7 +19,7 @@ interface ErrorNoticeProps {
 export function ErrorNotice({ text, errors, onRepair, onFocusLine }: ErrorNoticeProps) {
   const [isExpanded, setIsExpanded] = useState(false);
   const [firstError, ...otherErrors] = errors;
-  const { message, hint } = describeXyzError(firstError);
+  const { message, hint } = describeFormatError(firstError);
 
   const actions: ButtonProps[] = [];
   if (canRepairHeader(firstError)) {
@@ -31,7 +27,11 @@ export function ErrorNotice({ text, errors, onRepair, onFocusLine }: ErrorNotice
       label: firstError.code === 'missingHeader' ? 'Add header' : 'Add comment line',
       onPress: () => onRepair(repairHeader(text, firstError)),
     });
-  } else if (isEditableText(text)) {
+  } else if (firstError.code === 'ambiguousName') {
+    for (const interpretation of firstError.interpretations) {
+      actions.push({ label: interpretation.label, onPress: () => onRepair(interpretation.text) });
+    }
+  } else if (isEditableText(text) && /[\r\n]/.test(text.trim()) && message.startsWith('Line ')) {
     actions.push({
       label: `Go to line ${firstError.line}`,
       onPress: () => onFocusLine(firstError.line),
@@ -54,7 +54,7 @@ export function ErrorNotice({ text, errors, onRepair, onFocusLine }: ErrorNotice
       {isExpanded &&
         otherErrors.map(error => (
           <Text key={error.line} variant="label" font="medium" color="errorText">
-            {describeXyzError(error).message}
+            {describeFormatError(error).message}
           </Text>
         ))}
     </Notice>

@@ -1,24 +1,27 @@
-import { useMemo, useRef } from 'react';
+import { useRef } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/Layout';
-import { parseXyz } from '@/src/chemistry/xyz';
 import { Button } from '@/src/components/ui/Button';
+import { Notice } from '@/src/components/ui/Notice';
 import { useScreenLayout } from '@/src/components/ui/useScreenLayout';
 
 import { setDraftText, useDraftStore } from '../draftStore';
+import { useTextContent } from '../hooks/useTextContent';
 import { useXyzImport, type ImportRequest } from '../hooks/useXyzImport';
 import { DraftButtons } from './DraftButtons';
 import { ErrorNotice } from './ErrorNotice';
-import { ParsedPreview } from './ParsedPreview';
+import { ParsedPreview, PendingPreview } from './ParsedPreview';
 import { RefusalNotice } from './RefusalNotice';
 import { XyzEditor, type XyzEditorHandle } from './XyzEditor';
 import { xyzStyles } from './xyzStyles';
 
 export function PasteTab({ onImported }: { onImported: () => void }) {
   const text = useDraftStore(state => state.text);
-  const result = useMemo(() => (text.trim() === '' ? null : parseXyz(text)), [text]);
-  const { importXyz, refusedImport } = useXyzImport(result, onImported);
+  const reading = useTextContent(text);
+  const result = reading.status === 'succeeded' ? reading.result : null;
+  const content = result?.ok ? result : null;
+  const { importXyz, refusedImport } = useXyzImport(content, onImported);
   const { isPhoneLandscape } = useScreenLayout();
   const editorRef = useRef<XyzEditorHandle>(null);
 
@@ -51,20 +54,29 @@ export function PasteTab({ onImported }: { onImported: () => void }) {
             onFocusLine={line => editorRef.current?.focusLine(line)}
           />
         )}
-        {result?.ok && refusedImport === null && <ParsedPreview parsed={result} />}
+        {reading.status === 'running' && <PendingPreview />}
+        {reading.status === 'failed' && (
+          <Notice
+            tone="error"
+            title="Couldn’t build this molecule"
+            message="SMILES and MOL files need the simulator, which did not answer. Your structure is unchanged."
+            actions={[{ label: 'Retry', onPress: reading.retry }]}
+          />
+        )}
+        {content !== null && refusedImport === null && <ParsedPreview content={content} />}
         {refusedImport !== null && <RefusalNotice refused={refusedImport} onRetry={submitImport} />}
         <DraftButtons />
         <View style={xyzStyles.buttonRow}>
           <Button
             label="Append"
             variant="secondary"
-            disabled={!result?.ok}
+            disabled={content === null}
             onPress={() => submitImport({ mode: 'append' })}
             style={xyzStyles.button}
           />
           <Button
             label="Replace"
-            disabled={!result?.ok}
+            disabled={content === null}
             onPress={() => submitImport({ mode: 'replace' })}
             style={xyzStyles.button}
           />

@@ -7,8 +7,8 @@ import { RADII, SPACING } from '@/constants/Layout';
 import { MAX_FONT_SCALE } from '@/constants/Typography';
 import { formatFormula } from '@/src/chemistry/formula';
 import { formatAtomCount } from '@/src/chemistry/labels';
-import { extractStructure } from '@/src/chemistry/system';
-import { formatXyz } from '@/src/chemistry/xyz';
+import { extractSetup } from '@/src/chemistry/system';
+import { formatSetupXyz } from '@/src/chemistry/xyz';
 import { Button } from '@/src/components/ui/Button';
 import { ScrollingEmptyState } from '@/src/components/ui/EmptyState';
 import { ControlText, Text } from '@/src/components/ui/Text';
@@ -25,8 +25,9 @@ const SHARED_FILE_NAME = 'bondfire-structure.xyz';
 export function ShowTab({ onPasteRequest }: { onPasteRequest: () => void }) {
   const { colors } = useTheme();
   const { files } = useServices();
-  const { atoms, charge } = useWorkspaceStore(state => state.system);
-  const text = useMemo(() => formatXyz(extractStructure(atoms), { charge }), [atoms, charge]);
+  const system = useWorkspaceStore(state => state.system);
+  const { atoms } = system;
+  const text = useMemo(() => formatSetupXyz(extractSetup(system)), [system]);
 
   async function copyText() {
     const isCopied = await setStringAsync(text).catch(() => false);

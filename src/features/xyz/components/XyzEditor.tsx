@@ -13,7 +13,13 @@ import { findLineEnd, isEditableText } from '../draftText';
 import { xyzStyles } from './xyzStyles';
 
 const PREVIEW_LENGTH = 3_000;
-const PLACEHOLDER = 'Atom count\nComment\nSymbol  x  y  z\nSymbol  x  y  z\n…';
+const PLACEHOLDER = `Atom count
+Comment
+Symbol  x  y  z
+…
+or MOL, SDF or PDB text
+or a SMILES: CC(=O)O
+or a name: caffeine`;
 
 export interface XyzEditorHandle {
   /** Focuses the field with the cursor at the end of the 1-based `line`. */

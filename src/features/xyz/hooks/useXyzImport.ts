@@ -1,64 +1,54 @@
 import { useState } from 'react';
 
-import {
-  appendStructure,
-  placeBeside,
-  replaceStructure,
-  type EditRefusal,
-  type EditResult,
-} from '@/src/chemistry/editing';
-import type { SystemState } from '@/src/chemistry/system';
-import type { ParsedXyz, XyzResult } from '@/src/chemistry/xyz';
-import { loadSystem } from '@/src/store/history';
-import { getSystem } from '@/src/store/workspace';
+import type { EditRefusal } from '@/src/chemistry/editing';
+import { pasteContent, type PasteMode } from '@/src/chemistry/editing/paste';
+import type { TextContent } from '@/src/chemistry/formats';
+import { applyEdit } from '@/src/store/applyEdit';
+import { showNote } from '@/src/store/note';
 
 import { setDraftText } from '../draftStore';
 
 export interface ImportRequest {
-  mode: 'replace' | 'append' | 'placeBeside';
+  mode: PasteMode;
   /** Turns the box off as part of the same undoable edit. */
   disableBox?: boolean;
 }
 
 export interface RefusedImport {
-  parsed: ParsedXyz;
+  content: TextContent;
   request: ImportRequest;
   refusal: EditRefusal;
 }
 
-/** Applies `result` to the Workspace. A refusal is reported until `result` changes. */
-export function useXyzImport(result: XyzResult | null, onImported: () => void) {
+/** Applies `content` to the Workspace. A refusal is reported until `content` changes. */
+export function useXyzImport(content: TextContent | null, onImported: () => void) {
   const [lastRefused, setLastRefused] = useState<RefusedImport | null>(null);
 
   function importXyz(request: ImportRequest) {
-    if (!result?.ok) {
+    if (content === null) {
       return;
     }
-    const system = request.disableBox ? { ...getSystem(), boxEnabled: false } : getSystem();
-    const edit = computeEdit(system, result, request.mode);
-    if (!edit.ok) {
-      setLastRefused({ parsed: result, request, refusal: edit.refusal });
+    const { mode, disableBox } = request;
+    const override = disableBox ? { boxEnabled: false } : {};
+    const settings = { ...content.settings, ...override };
+    const result = applyEdit(
+      system => pasteContent({ ...system, ...override }, { ...content, settings }, mode),
+      {
+        label: mode === 'replace' ? 'Paste XYZ' : 'Append XYZ',
+        transition: 'load',
+        restoresOptions: mode === 'replace',
+      }
+    );
+    if (!result.ok) {
+      setLastRefused({ content, request, refusal: result.refusal });
       return;
     }
-    loadSystem(edit.system, request.mode === 'replace' ? 'Paste XYZ' : 'Append XYZ');
+    if (mode === 'replace') {
+      showNote();
+    }
     setDraftText('');
     onImported();
   }
 
-  return { importXyz, refusedImport: lastRefused?.parsed === result ? lastRefused : null };
-}
-
-function computeEdit(
-  system: SystemState,
-  { structure, charge }: ParsedXyz,
-  mode: ImportRequest['mode']
-): EditResult {
-  switch (mode) {
-    case 'replace':
-      return replaceStructure(system, structure, charge);
-    case 'append':
-      return appendStructure(system, structure);
-    case 'placeBeside':
-      return placeBeside(system, structure);
-  }
+  return { importXyz, refusedImport: lastRefused?.content === content ? lastRefused : null };
 }

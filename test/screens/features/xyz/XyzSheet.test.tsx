@@ -3,8 +3,8 @@ import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
 
 import { createStructure } from '@/src/chemistry/structure';
-import { createSystem, EMPTY_SYSTEM, type SystemState } from '@/src/chemistry/system';
-import { formatXyz, parseTrustedXyz } from '@/src/chemistry/xyz';
+import { createSystem, EMPTY_SYSTEM, extractSetup, type SystemState } from '@/src/chemistry/system';
+import { formatSetupXyz, formatXyz, parseTrustedXyz } from '@/src/chemistry/xyz';
 import type { PickedFile } from '@/src/context/services';
 import { XyzSheet } from '@/src/features/xyz/components/XyzSheet';
 import { loadSystem, undo } from '@/src/store/history';
@@ -22,7 +22,7 @@ import { pressAndFlush, renderRoutes } from '@/test/support/render';
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn(), setStringAsync: jest.fn() }));
 
 const water = createSystem(parseTrustedXyz(WATER_XYZ));
-const WATER_OUTPUT = formatXyz(parseTrustedXyz(WATER_XYZ), { charge: 0 });
+const WATER_OUTPUT = formatSetupXyz(extractSetup(water));
 
 async function openSheet(system: SystemState = EMPTY_SYSTEM) {
   loadSystem(system, 'Set up');
@@ -172,14 +172,14 @@ describe('Replace', () => {
 });
 
 describe('Append', () => {
-  it('keeps the existing atoms and charge', async () => {
+  it('keeps the existing atoms and adds the charge', async () => {
     await typeXyz(HYDROXIDE_XYZ, buildSystem([['Na', 4, 0, 0]]));
 
     await pressAndFlush('Append');
 
     expect(getSystem()).toMatchObject({
       atoms: [{ element: 'Na' }, { element: 'O' }, { element: 'H' }],
-      charge: 0,
+      charge: -1,
     });
   });
 

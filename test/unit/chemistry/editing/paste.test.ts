@@ -1,0 +1,63 @@
+import { pasteContent } from '@/src/chemistry/editing/paste';
+import { createStructure } from '@/src/chemistry/structure';
+import { buildSystem } from '@/test/support/chemistry';
+
+const cation = { ...buildSystem([['C', 0, 0, 0]]), charge: 1, targetTemperature: 900, note: 'Old' };
+
+function createFluoride(x: number, charge = -1) {
+  return { structure: createStructure([['F', x, 0, 0]]), charge };
+}
+
+describe('replace', () => {
+  it('takes the atoms and the charge of the text', () => {
+    expect(pasteContent(cation, createFluoride(0, 0), 'replace')).toMatchObject({
+      system: { atoms: [{ element: 'F' }], charge: 0 },
+    });
+  });
+
+  it('changes only the settings that the text has', () => {
+    const content = { ...createFluoride(0), settings: { isInsulated: true } };
+
+    expect(pasteContent(cation, content, 'replace')).toMatchObject({
+      system: { isInsulated: true, targetTemperature: 900 },
+    });
+  });
+
+  it('drops the note about the old atoms', () => {
+    expect(pasteContent(cation, createFluoride(0), 'replace')).toMatchObject({
+      system: { note: '' },
+    });
+  });
+});
+
+describe('append', () => {
+  it.each(['append', 'placeBeside'] as const)('adds the charges in the mode %s', mode => {
+    expect(pasteContent(cation, createFluoride(5), mode)).toMatchObject({ system: { charge: 0 } });
+  });
+
+  it('ignores the settings of the text', () => {
+    const content = { ...createFluoride(5), settings: { targetTemperature: 10 } };
+
+    expect(pasteContent(cation, content, 'append')).toMatchObject({
+      system: { targetTemperature: 900 },
+    });
+  });
+
+  it('refuses a total charge beyond the limit', () => {
+    expect(pasteContent(cation, createFluoride(5, 5), 'append')).toMatchObject({
+      refusal: 'chargeOutOfRange',
+    });
+  });
+
+  it('refuses a new atom that would bond to an old one', () => {
+    expect(pasteContent(cation, createFluoride(1.4), 'append')).toMatchObject({
+      refusal: 'wouldBond',
+    });
+  });
+
+  it('forms the bond on request', () => {
+    expect(pasteContent(cation, createFluoride(1.4), 'appendBonded')).toMatchObject({
+      system: { atoms: [{ x: 0 }, { x: 1.4 }] },
+    });
+  });
+});

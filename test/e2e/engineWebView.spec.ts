@@ -1,4 +1,5 @@
 import { computeAngleDegrees, computeDistance } from '@/src/chemistry/geometry';
+import { createFrameExpander } from '@/src/engine/frameDelta';
 import { createNeuralPotential } from '@/src/potential/neuralPotential';
 import { openEnginePage } from '@/test/support/e2e/enginePage';
 import { expect, test } from '@/test/support/e2e/fixtures';
@@ -20,7 +21,8 @@ test.describe('the production WebView page', () => {
       expect(revision).toBe(7);
       expect(frame).toMatchObject({ status: 'completed', timePs: 0.1 });
       expect(frame.positions).not.toEqual(METHANE.positions);
-      expect(frame.topology.molecules).toMatchObject([{ formula: 'CH4' }]);
+      const expandFrame = createFrameExpander();
+      expect(expandFrame(frame).topology.molecules).toMatchObject([{ formula: 'CH4' }]);
     });
   }
 

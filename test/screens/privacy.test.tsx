@@ -29,7 +29,7 @@ jest.mock('expo-file-system', () => ({
     return {
       uri,
       size: mockFileText.length,
-      text: async () => mockFileText,
+      bytes: async () => new TextEncoder().encode(mockFileText),
       create: () => {},
       write: () => mockWriteFile(uri),
     };

@@ -13,6 +13,13 @@ jest.mock('react-native-reanimated/mock', () => ({
   useReducedMotion: () => false,
 }));
 
+// jest-expo's native module lacks Android's system haptics.
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  selectionAsync: jest.fn(),
+  performAndroidHapticsAsync: jest.fn(),
+}));
+
 // These two have no native module under Jest. Tests reach their props through the host element.
 jest.mock('expo-gl', () => ({ GLView: 'GLView' }));
 jest.mock('react-native-webview', () => ({

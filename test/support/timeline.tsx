@@ -11,6 +11,7 @@ import { loadSystem } from '@/src/store/history';
 import { pauseRun, startRun } from '@/src/store/run';
 import { setSetupOptions } from '@/src/store/settings';
 
+import { fireSliderChange } from './gestures';
 import { advanceTime, renderScreen, setWindowSize } from './render';
 
 /** A distant Cl₂ at rest, and an H₂ with 1.5 eV of kinetic energy in the Morse well of 1 eV. */
@@ -64,5 +65,5 @@ export async function performAction(action: () => void): Promise<void> {
 }
 
 export function scrubToFrame(frameIndex: number): Promise<void> {
-  return performAction(() => fireEvent(screen.getByLabelText('Time'), 'change', frameIndex));
+  return performAction(() => fireSliderChange('Time', frameIndex));
 }

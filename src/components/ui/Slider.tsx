@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useId, useState } from 'react';
+import { useState } from 'react';
 import {
   StyleSheet,
   View,
@@ -7,25 +7,17 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import {
-  GestureDetector,
-  useCompetingGestures,
-  usePanGesture,
-  useTapGesture,
-} from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 
 import { SHADOWS, type Gradient } from '@/constants/Colors';
 import { DISABLED_OPACITY, MIN_TOUCH_SIZE } from '@/constants/Layout';
 import { clampToRange } from '@/src/chemistry/limits';
 import { useTheme } from '@/src/context/theme';
 
-import { acceptTap } from './doubleTapGuard';
+import { useSliderGesture } from './useSliderGesture';
 
 const TRACK_HEIGHT = 6;
 const THUMB_SIZE = 22;
-
-/** In pt: a touch that moves further sideways is a drag. A vertical one scrolls the parent. */
-const DRAG_SLOP = 4;
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 /** A screen reader crosses the range in this many actions. */
@@ -64,7 +56,6 @@ export function Slider({
   style,
 }: SliderProps) {
   const { colors } = useTheme();
-  const targetId = useId();
   const [width, setWidth] = useState(0);
   const fraction = max > min ? (clampToRange(value, { min, max }) - min) / (max - min) : 0;
   const percentage = `${100 * fraction}%` as const;
@@ -79,35 +70,11 @@ export function Slider({
     }
   }
 
-  function reportTouch({ x }: { x: number }) {
-    reportValue(min + ((max - min) * (x - THUMB_SIZE / 2)) / (width - THUMB_SIZE));
-  }
-
-  const drag = usePanGesture({
-    testID: `${accessibilityLabel}-drag`,
-    enabled: !disabled,
-    disableReanimated: true,
-    activeOffsetX: [-DRAG_SLOP, DRAG_SLOP],
-    onActivate: event => {
-      onSlidingStart?.();
-      reportTouch(event);
-    },
-    onUpdate: event => reportTouch(event),
-    onDeactivate: () => onSlidingComplete?.(),
+  const gesture = useSliderGesture(!disabled, {
+    onStart: onSlidingStart,
+    onMove: x => reportValue(min + ((max - min) * (x - THUMB_SIZE / 2)) / (width - THUMB_SIZE)),
+    onEnd: onSlidingComplete,
   });
-  const tap = useTapGesture({
-    testID: `${accessibilityLabel}-tap`,
-    enabled: !disabled,
-    disableReanimated: true,
-    onActivate: event => {
-      if (acceptTap(targetId, event)) {
-        onSlidingStart?.();
-        reportTouch(event);
-        onSlidingComplete?.();
-      }
-    },
-  });
-  const gesture = useCompetingGestures(drag, tap);
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent) {
     const increment = Math.max(step ?? 0, (max - min) / ACCESSIBILITY_ACTION_COUNT);

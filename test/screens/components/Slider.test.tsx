@@ -24,7 +24,7 @@ async function renderSlider({ value = 0, disabled = false } = {}) {
 }
 
 function dragThumb(x: number, endState: State = State.END) {
-  fireGestureHandler(getByGestureTestId('Time-drag'), [
+  fireGestureHandler(getByGestureTestId('slider-drag'), [
     { state: State.BEGAN, x: 11 },
     { state: State.ACTIVE, x: 16 },
     { x },
@@ -51,7 +51,7 @@ it('reports the maximum for a drag past the end', async () => {
 it('reports the value under a tap', async () => {
   const { onChange } = await renderSlider();
 
-  fireGestureHandler(getByGestureTestId('Time-tap'), [{ state: State.ACTIVE, x: 111 }]);
+  fireGestureHandler(getByGestureTestId('slider-tap'), [{ state: State.ACTIVE, x: 111 }]);
 
   expect(onChange.mock.calls).toEqual([[300]]);
 });

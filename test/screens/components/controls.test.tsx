@@ -11,12 +11,6 @@ import { Switch } from '@/src/components/ui/Switch';
 import { TextField } from '@/src/components/ui/TextField';
 import { renderScreen } from '@/test/support/render';
 
-jest.mock('expo-haptics', () => ({
-  ...jest.requireActual('expo-haptics'),
-  selectionAsync: jest.fn(),
-  performAndroidHapticsAsync: jest.fn(),
-}));
-
 describe('Button', () => {
   it('gives the platform’s own haptic on press', async () => {
     await renderScreen(<Button label="Relax" onPress={jest.fn()} />);

@@ -82,6 +82,16 @@ for (const [text, message] of [
   });
 }
 
+test('a pasted SMILES is built by the engine, with its charge', async ({ page }) => {
+  await openWorkspace(page);
+
+  await typeXyz(page, 'CC(=O)[O-]');
+  await expect(page.getByText('7 atoms · charge −1')).toBeVisible();
+  await tapButton(page, 'Replace');
+
+  await expectAtomCount(page, 7);
+});
+
 test('XYZ passes through the clipboard in both directions', async ({ page }) => {
   await openWorkspace(page);
   await page.evaluate(text => navigator.clipboard.writeText(text), WATER_INPUT);

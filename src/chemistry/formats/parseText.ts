@@ -24,6 +24,9 @@ const MAX_LINE_COUNT = 1_500;
 /** The element and x, y, z. */
 const XYZ_COLUMN_COUNT = 4;
 
+/** As in `1,1,1,2-tetrafluoroethane`, whose numbers are not a row of coordinates. */
+const LOCANT = /\d-[a-z]/i;
+
 const CODE_FENCE = /^[ \t\uFEFF]*```[\w-]*[ \t]*$/m;
 
 /**
@@ -57,7 +60,8 @@ export function completeContent(pending: PendingContent, result: BuildResult): R
 
 function parseFreeText(text: string): ReadResult | PendingContent {
   const lines = readNonBlankLines(text, MAX_LINE_COUNT);
-  const startIndex = lines.findIndex(resemblesAtom);
+  const isName = lines.length === 1 && LOCANT.test(lines[0].text);
+  const startIndex = isName ? -1 : lines.findIndex(resemblesAtom);
   // Bare `Symbol x y z` lines are XYZ without its header, for which there is a repair.
   if (startIndex === 0 && splitTokens(lines[0].text).length === XYZ_COLUMN_COUNT) {
     return parseXyzContent(text);

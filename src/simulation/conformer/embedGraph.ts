@@ -16,7 +16,12 @@ import { BondedTerms } from './bondedTerms';
 import { evaluateForceField, type ForceField } from './forceField';
 import { minimizeObjective, type Objective } from './lbfgs';
 import { matchesGraph } from './matchesGraph';
-import { listCohesions, listContacts, listExtensions } from './nonbondedTerms';
+import {
+  computeHydrogenBondEnergy,
+  listCohesions,
+  listContacts,
+  listExtensions,
+} from './nonbondedTerms';
 
 /** The number of conformers is this divided by the squared atom count, within the range below. */
 const PAIR_BUDGET = 40_000;
@@ -67,7 +72,8 @@ export function* embedGraph(graph: StereoGraph): Task<Float64Array | null> {
     }
     const positions = coordinates.slice(0, 3 * atomCount);
     const objective = createObjective(refinement, atomCount);
-    const energy = yield* minimizeObjective(objective, positions, FINE_LIMITS);
+    const strainEnergy = yield* minimizeObjective(objective, positions, FINE_LIMITS);
+    const energy = strainEnergy + computeHydrogenBondEnergy(graph, positions);
     if (energy < bestEnergy && matchesGraph(positions, graph)) {
       bestPositions = positions;
       bestEnergy = energy;

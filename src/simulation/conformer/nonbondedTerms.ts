@@ -1,6 +1,7 @@
 import { sumCovalentRadii } from '@/src/chemistry/bonds';
 import { findConnectedComponents } from '@/src/chemistry/connectedComponents';
 import { isMetal, type ElementSymbol } from '@/src/chemistry/elements';
+import { computeDistance } from '@/src/chemistry/geometry';
 import type { StereoGraph } from '@/src/chemistry/notation/stereoGraph';
 
 import type { DistanceTerm } from './forceField';
@@ -8,6 +9,10 @@ import type { DistanceTerm } from './forceField';
 /** In Å. Two van der Waals radii exceed the two covalent radii by about this much. */
 const CONTACT_MARGIN = 1.7;
 const CONTACT_WEIGHT = 3;
+
+/** In Å, from the hydrogen to the acceptor. */
+const HYDROGEN_BOND_RANGE = { min: 1.8, max: 2.6 };
+const HYDROGEN_BOND_ENERGY = -1;
 
 /** In Å: the length that each bond adds to a zigzag chain. */
 const CHAIN_RISE = 1.3;
@@ -49,9 +54,28 @@ export function listNonbondedPairs({ neighbors }: StereoGraph): NonbondedPair[] 
 export function listContacts(graph: StereoGraph): DistanceTerm[] {
   const { elements } = graph;
   return listNonbondedPairs(graph).map(({ first, second }) => {
-    const min = computeContactDistance(elements[first], elements[second]);
+    const min = canHydrogenBond(graph, first, second)
+      ? HYDROGEN_BOND_RANGE.min
+      : computeContactDistance(elements[first], elements[second]);
     return { first, second, min, max: Infinity, weight: CONTACT_WEIGHT };
   });
+}
+
+/** Returns the energy of a conformer's hydrogen bonds, which the force field leaves out. */
+export function computeHydrogenBondEnergy(graph: StereoGraph, positions: Float64Array): number {
+  const hydrogenBonds = listNonbondedPairs(graph).filter(
+    ({ first, second, pathLength }) =>
+      pathLength > 3 &&
+      canHydrogenBond(graph, first, second) &&
+      computeDistance(positions, first, second) < HYDROGEN_BOND_RANGE.max
+  );
+  return HYDROGEN_BOND_ENERGY * hydrogenBonds.length;
+}
+
+function canHydrogenBond({ elements, neighbors }: StereoGraph, a: number, b: number): boolean {
+  const isPolar = (index: number) => elements[index] === 'N' || elements[index] === 'O';
+  const isDonated = (index: number) => elements[index] === 'H' && neighbors[index].some(isPolar);
+  return (isDonated(a) && isPolar(b)) || (isDonated(b) && isPolar(a));
 }
 
 /** Stretches each molecule, which untangles it and favours anti chains and equatorial groups. */

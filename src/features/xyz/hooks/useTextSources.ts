@@ -31,7 +31,7 @@ export function useTextSources() {
       }
       replaceDraft(await file.readText(), 'That file is empty');
     } catch {
-      showToast('Couldn’t open that file. Choose an XYZ text file.', { tone: 'error' });
+      showToast('Couldn’t open that file. Choose an XYZ, MOL, SDF or PDB file.', { tone: 'error' });
     }
   }
 

@@ -158,17 +158,48 @@ describe('Replace', () => {
     expect(getSystem()).toEqual(water);
   });
 
-  it('turns off a box that is too small only on request', async () => {
-    const boxed = { ...water, boxEnabled: true, boxLength: 5 };
-    await typeXyz(formatXyz(createStructure(createLatticeRows(2, 6))), boxed);
+  it('applies a shared set-up', async () => {
+    const settings = {
+      boxEnabled: true,
+      boxLength: 12,
+      isInsulated: true,
+      note: 'Say "hot"\nthen run',
+    };
+    await typeXyz(formatSetupXyz({ ...extractSetup(water), ...settings }));
 
     await pressAndFlush('Replace');
-    expect(screen.getByText('Structure larger than box')).toBeOnTheScreen();
-    expect(getSystem()).toEqual(boxed);
 
-    await pressAndFlush('Continue without the box');
-    expect(getSystem()).toMatchObject({ atoms: [{ x: 0 }, { x: 6 }], boxEnabled: false });
+    expect(getSystem()).toMatchObject(settings);
   });
+
+  describe('with a box that is too small', () => {
+    const boxed = { ...water, boxEnabled: true, boxLength: 5 };
+
+    beforeEach(async () => {
+      await typeXyz(formatXyz(createStructure(createLatticeRows(2, 6))), boxed);
+      await pressAndFlush('Replace');
+    });
+
+    it('is refused', () => {
+      expect(screen.getByText('Structure larger than box')).toBeOnTheScreen();
+      expect(getSystem()).toEqual(boxed);
+    });
+
+    it('turns the box off on request', async () => {
+      await pressAndFlush('Continue without the box');
+
+      expect(getSystem()).toMatchObject({ atoms: [{ x: 0 }, { x: 6 }], boxEnabled: false });
+    });
+  });
+});
+
+it('builds the chosen meaning of an ambiguous text, and names its format', async () => {
+  await typeXyz('CO');
+
+  await pressAndFlush('Methanol (SMILES)');
+
+  expect(await screen.findByText('SMILES')).toBeOnTheScreen();
+  expect(screen.getByText('6 atoms · charge 0')).toBeOnTheScreen();
 });
 
 describe('Append', () => {

@@ -9,10 +9,18 @@ import {
   openWorkspace,
   readStoredSystem,
   saveCurrentStructure,
+  selectOption,
   tapButton,
 } from '@/test/support/e2e/workspace';
 
-const SETTINGS = { charge: -1, boxEnabled: true, boxLength: 12, targetTemperature: 800 };
+const SETTINGS = {
+  charge: -1,
+  boxEnabled: true,
+  boxLength: 12,
+  targetTemperature: 800,
+  isInsulated: true,
+  speed: 'fast',
+} as const;
 
 async function selectMenuAction(page: Page, action: string): Promise<void> {
   await tapButton(page, 'Options for Lesson 1');
@@ -46,6 +54,27 @@ test('Load restores the atoms, charge and box after Clear', async ({ page }) => 
       ],
       ...SETTINGS,
     });
+});
+
+test('a shared set-up opens whole on another device, with its note', async ({ page }) => {
+  const note = 'Heat it.\nIs "OH⁻" stable?';
+  await selectMenuAction(page, 'Share');
+  await page.getByLabel('Note (optional)').fill(note);
+  const download = page.waitForEvent('download');
+  await tapButton(page, 'Share');
+  const filePath = await (await download).path();
+  await page.addInitScript(() => localStorage.clear());
+  await openWorkspace(page);
+
+  await tapButton(page, 'XYZ');
+  await selectOption(page, 'Paste');
+  const fileChooser = page.waitForEvent('filechooser');
+  await tapButton(page, 'Open file');
+  await (await fileChooser).setFiles(filePath);
+  await tapButton(page, 'Replace');
+
+  await expect.poll(() => readStoredSystem(page)).toMatchObject({ ...SETTINGS, note });
+  await expect(page.getByText(note)).toBeVisible();
 });
 
 test('a new name survives a relaunch', async ({ page }) => {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { useEffect, useState } from 'react';
 
 import { createStructure } from '@/src/chemistry/structure';

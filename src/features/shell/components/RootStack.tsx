@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { THEME_COLORS } from '@/constants/Colors';
 import { ToastHost } from '@/src/components/ui/ToastHost';
@@ -30,16 +31,19 @@ export function RootStack() {
   }, [colors.background]);
 
   return (
-    <ThemeProvider value={NAVIGATION_THEMES[scheme]}>
-      <StatusBar style="auto" />
-      <Stack screenOptions={SCREEN_OPTIONS}>
-        <Stack.Screen name="(tabs)" />
-        <Stack.Screen
-          name="xyz"
-          options={{ presentation: 'transparentModal', animation: 'none' }}
-        />
-      </Stack>
-      <ToastHost />
-    </ThemeProvider>
+    // The router's own provider reports zero insets in a browser, where the layout is tested.
+    <SafeAreaProvider>
+      <ThemeProvider value={NAVIGATION_THEMES[scheme]}>
+        <StatusBar style="auto" />
+        <Stack screenOptions={SCREEN_OPTIONS}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen
+            name="xyz"
+            options={{ presentation: 'transparentModal', animation: 'none' }}
+          />
+        </Stack>
+        <ToastHost />
+      </ThemeProvider>
+    </SafeAreaProvider>
   );
 }

@@ -23,10 +23,13 @@ const DIAGONAL_STIFFNESS = 0.4;
 
 /** Stiffnesses are in eV/Å². */
 interface Spring {
-  firstIndex: number;
-  secondIndex: number;
-  /** A unit vector. */
-  axis: Vector3;
+  /** The indices of the two atoms' x components. */
+  firstOffset: number;
+  secondOffset: number;
+  /** A unit vector. Separate fields are faster to read than an array. */
+  axisX: number;
+  axisY: number;
+  axisZ: number;
   axialStiffness: number;
   transverseStiffness: number;
 }
@@ -65,20 +68,22 @@ export class ModelHessian {
       product[index] = DIAGONAL_STIFFNESS * vectors[index];
     }
     for (const spring of this.springs) {
-      const { axis, axialStiffness, transverseStiffness } = spring;
-      const first = 3 * spring.firstIndex;
-      const second = 3 * spring.secondIndex;
-      const extension =
-        axis[0] * (vectors[first] - vectors[second]) +
-        axis[1] * (vectors[first + 1] - vectors[second + 1]) +
-        axis[2] * (vectors[first + 2] - vectors[second + 2]);
-      for (let component = 0; component < 3; component++) {
-        const displacement = vectors[first + component] - vectors[second + component];
-        const axialPart = extension * axis[component];
-        const force = axialStiffness * axialPart + transverseStiffness * (displacement - axialPart);
-        product[first + component] += force;
-        product[second + component] -= force;
-      }
+      const { firstOffset, secondOffset, axisX, axisY, axisZ, transverseStiffness } = spring;
+      const dx = vectors[firstOffset] - vectors[secondOffset];
+      const dy = vectors[firstOffset + 1] - vectors[secondOffset + 1];
+      const dz = vectors[firstOffset + 2] - vectors[secondOffset + 2];
+      // F = k⊥·d + (k∥ − k⊥)·(d·u)·u
+      const tension =
+        (spring.axialStiffness - transverseStiffness) * (dx * axisX + dy * axisY + dz * axisZ);
+      const fx = transverseStiffness * dx + tension * axisX;
+      const fy = transverseStiffness * dy + tension * axisY;
+      const fz = transverseStiffness * dz + tension * axisZ;
+      product[firstOffset] += fx;
+      product[firstOffset + 1] += fy;
+      product[firstOffset + 2] += fz;
+      product[secondOffset] -= fx;
+      product[secondOffset + 1] -= fy;
+      product[secondOffset + 2] -= fz;
     }
   }
 
@@ -119,9 +124,17 @@ export class ModelHessian {
     transverseStiffness: number
   ): void {
     const { positions } = this.structure;
-    const axis = normalizeVector(
+    const [axisX, axisY, axisZ] = normalizeVector(
       subtractVectors(getPosition(positions, firstIndex), getPosition(positions, secondIndex))
     );
-    this.springs.push({ firstIndex, secondIndex, axis, axialStiffness, transverseStiffness });
+    this.springs.push({
+      firstOffset: 3 * firstIndex,
+      secondOffset: 3 * secondIndex,
+      axisX,
+      axisY,
+      axisZ,
+      axialStiffness,
+      transverseStiffness,
+    });
   }
 }

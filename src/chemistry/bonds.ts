@@ -1,6 +1,6 @@
 import { findContacts } from './contacts';
 import { ELEMENTS, type ElementSymbol } from './elements';
-import { computeDistance } from './geometry';
+import { computeDistance, computeSquaredAtomDistance } from './geometry';
 import type { Structure } from './structure';
 
 /** Two atoms are bonded below this multiple of the sum of their covalent radii. */
@@ -28,7 +28,10 @@ export function findCovalentPairs(structure: Structure, factor: number): number[
 
 /** Returns the adjacency list of the graph whose edges are the flat index `pairs`. */
 export function listNeighbors(atomCount: number, pairs: ArrayLike<number>): number[][] {
-  const neighbors = Array.from({ length: atomCount }, (): number[] => []);
+  const neighbors: number[][] = [];
+  for (let atomIndex = 0; atomIndex < atomCount; atomIndex++) {
+    neighbors.push([]);
+  }
   for (let index = 0; index < pairs.length; index += 2) {
     neighbors[pairs[index]].push(pairs[index + 1]);
     neighbors[pairs[index + 1]].push(pairs[index]);
@@ -58,10 +61,11 @@ export function findBonds(
   for (let index = 0; index < pairs.length; index += 2) {
     const a = pairs[index];
     const b = pairs[index + 1];
-    const distance = computeDistance(positions, a, b);
-    if (distance < BOND_FACTOR * (radii[a] + radii[b])) {
+    const radiusSum = radii[a] + radii[b];
+    const squaredFactor = computeSquaredAtomDistance(positions, a, b) / (radiusSum * radiusSum);
+    if (squaredFactor < BOND_FACTOR * BOND_FACTOR) {
       bonds.push(a, b);
-    } else if (distance < STRETCHED_BOND_FACTOR * (radii[a] + radii[b])) {
+    } else if (squaredFactor < STRETCHED_BOND_FACTOR * STRETCHED_BOND_FACTOR) {
       longPairs.push(a, b);
     }
   }

@@ -5,6 +5,14 @@ import type { Bond, Molecule, Topology } from './types';
 
 type AtomElectrons = Pick<Topology, 'formalCharges' | 'lonePairCounts' | 'unpairedElectronCounts'>;
 
+interface MoleculeIndex {
+  bondsByPair: Map<number, Bond>;
+  electrons: AtomElectrons;
+}
+
+/** The molecules of a run last for many frames. */
+const indexCache = new WeakMap<Molecule[], MoleculeIndex>();
+
 /**
  * Returns the topology of `structure` whose `molecules` are known. Distances decide which pairs it
  * lists, and the molecules decide their orders. A close pair that no molecule bonds has order 1.
@@ -15,12 +23,7 @@ export function createTopology(
   proximity: Proximity = measureProximity(structure)
 ): Topology {
   const { elements } = structure;
-  const getPairKey = (a: number, b: number) => Math.min(a, b) * elements.length + Math.max(a, b);
-  const bondsByPair = new Map<number, Bond>();
-  for (const molecule of molecules) {
-    molecule.bonds.forEach(bond => bondsByPair.set(getPairKey(bond.atoms[0], bond.atoms[1]), bond));
-  }
-  const electrons = collectAtomElectrons(elements.length, molecules);
+  const { bondsByPair, electrons } = getMoleculeIndex(elements.length, molecules);
   const metalFlags = elements.map(isMetal);
   const isIonic = (a: number, b: number) =>
     (metalFlags[a] || metalFlags[b]) && !bondsByPair.has(getPairKey(a, b));
@@ -34,7 +37,7 @@ export function createTopology(
     const selectedPairs: number[] = [];
     for (let index = 0; index < pairs.length; index += 2) {
       const pairKey = getPairKey(pairs[index], pairs[index + 1]);
-      if (!listedPairs.has(pairKey) && accepts(pairs[index], pairs[index + 1])) {
+      if (accepts(pairs[index], pairs[index + 1]) && !listedPairs.has(pairKey)) {
         listedPairs.add(pairKey);
         selectedPairs.push(pairs[index], pairs[index + 1]);
       }
@@ -63,6 +66,23 @@ export function createTopology(
     ...electrons,
     molecules,
   };
+}
+
+function getPairKey(a: number, b: number): number {
+  return a < b ? (a << 16) | b : (b << 16) | a;
+}
+
+function getMoleculeIndex(atomCount: number, molecules: Molecule[]): MoleculeIndex {
+  let index = indexCache.get(molecules);
+  if (!index) {
+    const bondsByPair = new Map<number, Bond>();
+    for (const { bonds } of molecules) {
+      bonds.forEach(bond => bondsByPair.set(getPairKey(bond.atoms[0], bond.atoms[1]), bond));
+    }
+    index = { bondsByPair, electrons: collectAtomElectrons(atomCount, molecules) };
+    indexCache.set(molecules, index);
+  }
+  return index;
 }
 
 function collectAtomElectrons(atomCount: number, molecules: readonly Molecule[]): AtomElectrons {

@@ -49,11 +49,19 @@ export function subtractMolecules(
   const excludedByAtom = indexByAtom(excluded);
   return molecules.filter(molecule => {
     const other = excludedByAtom[molecule.atomIndices[0]];
-    return (
-      other !== molecule &&
-      (!other || getMoleculeSignature(other) !== getMoleculeSignature(molecule))
-    );
+    return other !== molecule && !(other && haveSameSignature(molecule, other));
   });
+}
+
+function haveSameSignature(first: Molecule, second: Molecule): boolean {
+  const areEqual = (a: readonly number[], b: readonly number[]) =>
+    a.every((value, index) => value === b[index]);
+  // Equal keys imply equal numbers of atoms and bonds.
+  return (
+    first.key === second.key &&
+    areEqual(first.atomIndices, second.atomIndices) &&
+    first.bonds.every((bond, index) => areEqual(bond.atoms, second.bonds[index].atoms))
+  );
 }
 
 /** Returns `molecules` with `replacements` for those of the same atoms, or itself without any. */

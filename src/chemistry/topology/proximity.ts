@@ -18,17 +18,15 @@ export const HYDROGEN_BONDING_ELEMENTS: readonly ElementSymbol[] = ['N', 'O', 'F
 const MAX_HYDROGEN_BOND_LENGTHS: Partial<Record<ElementSymbol, number>> =
   { N: 2.45, O: 2.4, F: 2.3, S: 2.7, Cl: 2.7, Br: 2.9, I: 3.1 };
 
-/** In Å. With an acceptor's search radius, it covers each of MAX_HYDROGEN_BOND_LENGTHS. */
-const HYDROGEN_SEARCH_RADIUS = 1.35;
-
 /** The angle donor–H–acceptor is at least 130°. */
 const MAX_HYDROGEN_BOND_COSINE = Math.cos((130 * Math.PI) / 180);
 
 /** In Å. Two atoms can be in a `Proximity` only within the sum of their search radii. */
 export function getSearchRadius(element: ElementSymbol): number {
-  return element === 'H'
-    ? HYDROGEN_SEARCH_RADIUS
-    : STRETCHED_BOND_FACTOR * ELEMENTS[element].covalentRadius;
+  const getStretchedRadius = (symbol: ElementSymbol) =>
+    STRETCHED_BOND_FACTOR * ELEMENTS[symbol].covalentRadius;
+  const acceptorRadius = (MAX_HYDROGEN_BOND_LENGTHS[element] ?? 0) - getStretchedRadius('H');
+  return Math.max(getStretchedRadius(element), acceptorRadius);
 }
 
 /** `candidatePairs` must include every pair within the sum of its search radii. */

@@ -29,7 +29,7 @@ export class ClipRecorder {
 
   /** `maxEventAgeSteps` is the longest delay between an event's step and its `addEvent` call. */
   constructor(atomCount: number, maxEventAgeSteps: number) {
-    const frameCount = Math.ceil((maxEventAgeSteps + CLIP_MARGIN_STEPS) / CLIP_INTERVAL_STEPS) + 1;
+    const frameCount = Math.ceil((maxEventAgeSteps + CLIP_MARGIN_STEPS) / CLIP_INTERVAL_STEPS) + 2;
     this.frames = Array.from({ length: frameCount }, () => ({
       positions: new Float32Array(3 * atomCount),
       potentialEnergyEv: 0,
@@ -80,8 +80,9 @@ export class ClipRecorder {
     const atomIndices = listAtomIndices(reactants);
     const isLarge = atomIndices.length > MAX_FULL_RATE_ATOM_COUNT;
     const intervalSteps = isLarge ? LARGE_CLIP_INTERVAL_STEPS : CLIP_INTERVAL_STEPS;
-    const firstStep = Math.max(step - CLIP_MARGIN_STEPS, this.firstStep);
-    const lastStep = Math.min(step + CLIP_MARGIN_STEPS, this.lastStep);
+    const centerStep = step - (step % CLIP_INTERVAL_STEPS);
+    const firstStep = Math.max(centerStep - CLIP_MARGIN_STEPS, this.firstStep);
+    const lastStep = Math.min(centerStep + CLIP_MARGIN_STEPS, this.lastStep);
 
     const frames: ClipFrame[] = [];
     for (let frameStep = firstStep; frameStep <= lastStep; frameStep += intervalSteps) {

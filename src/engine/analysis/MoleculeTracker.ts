@@ -78,6 +78,9 @@ export class MoleculeTracker {
   private groupChangedMolecules(): Molecule[][] {
     const { covalentNeighbors } = this;
     const changed = this.molecules.filter(molecule => !hasBonds(molecule, covalentNeighbors));
+    if (changed.length === 0) {
+      return [];
+    }
     const fragments = findConnectedComponents(covalentNeighbors, listAtomIndices(changed)).map(
       atomIndices => ({ atomIndices })
     );

@@ -1,7 +1,7 @@
-import { computeSquaredAtomDistance } from '@/src/chemistry/geometry';
+import { getPosition } from '@/src/chemistry/structure';
 
 /** In Å. The pairs stay valid until an atom has moved half this far. */
-const SKIN = 1.2;
+const SKIN = 1;
 
 /** A Verlet list of the pairs of atoms that may be within the sum of their `radii` (Å). */
 export class NeighborList {
@@ -36,15 +36,21 @@ export class NeighborList {
 
   private selectPairs(positions: Float64Array): void {
     const { radii } = this;
-    this.pairs = [];
+    const pairs: number[] = [];
     for (let a = 0; a < radii.length; a++) {
+      const [x, y, z] = getPosition(positions, a);
+      const reach = radii[a] + SKIN;
       for (let b = a + 1; b < radii.length; b++) {
-        const cutoff = radii[a] + radii[b] + SKIN;
-        if (computeSquaredAtomDistance(positions, a, b) < cutoff * cutoff) {
-          this.pairs.push(a, b);
+        const dx = positions[3 * b] - x;
+        const dy = positions[3 * b + 1] - y;
+        const dz = positions[3 * b + 2] - z;
+        const cutoff = reach + radii[b];
+        if (dx * dx + dy * dy + dz * dz < cutoff * cutoff) {
+          pairs.push(a, b);
         }
       }
     }
+    this.pairs = pairs;
     this.referencePositions.set(positions);
   }
 }

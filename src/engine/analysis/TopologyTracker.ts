@@ -45,33 +45,29 @@ export class TopologyTracker {
     this.reactionDetector = new ReactionDetector(initialMolecules, REACTION_TIMING);
   }
 
-  /** Updates the molecules, and returns the reactions that are confirmed at this step. */
-  detectReactions({ step, positions, partialCharges }: ObservedState): Reaction[] {
-    const { moleculeTracker, reactionDetector } = this;
-    const structure = { elements: this.elements, positions };
+  /** Returns the topology of the state, and the reactions that are confirmed at its step. */
+  updateTopology(state: ObservedState): { topology: Topology; reactions: Reaction[] } {
+    const { elements, moleculeTracker, reactionDetector } = this;
+    const { step, positions, partialCharges } = state;
+    const proximity = this.findClosePairs(positions);
     const previousMolecules = moleculeTracker.molecules;
-    moleculeTracker.updateMolecules(
-      step,
-      structure,
-      this.findClosePairs(structure),
-      partialCharges
-    );
+    moleculeTracker.updateMolecules(step, { elements, positions }, proximity, partialCharges);
     if (moleculeTracker.molecules !== previousMolecules) {
       reactionDetector.observeMolecules(step, moleculeTracker.molecules);
     }
-    return reactionDetector.confirmReactions(step);
+    const reactions = reactionDetector.confirmReactions(step);
+    return { topology: this.getTopology(positions, proximity), reactions };
   }
 
-  /** Bond orders and charges change at once. The molecules change when a reaction is confirmed. */
-  getTopology(positions: Float64Array): Topology {
-    const structure = { elements: this.elements, positions };
-    return {
-      ...createTopology(structure, this.moleculeTracker.molecules, this.findClosePairs(structure)),
-      molecules: this.reactionDetector.molecules,
-    };
+  /** Bond orders and charges follow each update. The molecules wait for a confirmed reaction. */
+  getTopology(positions: Float64Array, proximity = this.findClosePairs(positions)): Topology {
+    const { elements, moleculeTracker, reactionDetector } = this;
+    const topology = createTopology({ elements, positions }, moleculeTracker.molecules, proximity);
+    return { ...topology, molecules: reactionDetector.molecules };
   }
 
-  private findClosePairs(structure: Structure): Proximity {
-    return measureProximity(structure, this.neighborList.listPairs(structure.positions));
+  private findClosePairs(positions: Float64Array): Proximity {
+    const { elements, neighborList } = this;
+    return measureProximity({ elements, positions }, neighborList.listPairs(positions));
   }
 }

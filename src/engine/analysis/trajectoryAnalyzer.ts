@@ -28,13 +28,14 @@ export function createTrajectoryAnalyzer(
   function observeState(state: ObservedState): void {
     if (state.step % CLIP_INTERVAL_STEPS === 0) {
       clipRecorder.addFrame(state);
-      for (const event of topologyTracker.detectReactions(state).map(createEvent)) {
+    }
+    if (state.step % SAMPLE_INTERVAL_STEPS === 0) {
+      const { topology, reactions } = topologyTracker.updateTopology(state);
+      sampleCollector.addSample(state, topology);
+      for (const event of reactions.map(createEvent)) {
         events.push(event);
         clipRecorder.addEvent(event);
       }
-    }
-    if (state.step % SAMPLE_INTERVAL_STEPS === 0) {
-      sampleCollector.addSample(state, topologyTracker.getTopology(state.positions));
     }
   }
 

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 
 import { ELEMENT_SYMBOLS } from '@/src/chemistry/elements';
+import { getLibraryStructure, listLibraryEntries } from '@/src/chemistry/library';
 
 import type { ReferenceMolecule } from './lewisScore';
 
@@ -12,6 +13,10 @@ const recordSchema = z.object({
   elements: z.array(z.enum(ELEMENT_SYMBOLS)),
   positions: z.array(z.number()),
 });
+
+export function listLibraryMolecules(): ReferenceMolecule[] {
+  return listLibraryEntries().map(entry => ({ ...entry, structure: getLibraryStructure(entry) }));
+}
 
 /** Reads the JSON lines that training/generate_drug_like.py prints. */
 export function readReferenceMolecules(filePath: string): ReferenceMolecule[] {

@@ -33,6 +33,10 @@ export function listFormulaElements(hillFormula: string): ElementSymbol[] {
     .filter(isElementSymbol);
 }
 
+export function countAtoms(elements: readonly ElementSymbol[], symbol: ElementSymbol): number {
+  return elements.filter(element => element === symbol).length;
+}
+
 /** Returns the mass in g/mol. */
 export function computeMolarMass(elements: readonly ElementSymbol[]): number {
   return sumValues(elements.map(element => ELEMENTS[element].mass));
@@ -58,8 +62,8 @@ export function convertToSubscripts(formula: string): string {
 }
 
 function selectConventionalOrder(elements: readonly ElementSymbol[]): ElementOrder {
-  const hydrogenCount = elements.filter(symbol => symbol === 'H').length;
-  const oxygenCount = elements.filter(symbol => symbol === 'O').length;
+  const hydrogenCount = countAtoms(elements, 'H');
+  const oxygenCount = countAtoms(elements, 'O');
   const others = elements.filter(symbol => symbol !== 'H' && symbol !== 'O' && !isMetal(symbol));
   if (hydrogenCount > 0 && others.includes('C')) {
     return ORGANIC_ORDER;

@@ -6,6 +6,7 @@ import {
   sumCharges,
   type Molecule,
 } from '@/src/chemistry/topology';
+import { MoleculePerceiver } from '@/src/chemistry/topology/MoleculePerceiver';
 import { convertStepsToPs } from '@/src/simulation/units';
 
 import { getEngineState } from './engineSession';
@@ -13,6 +14,9 @@ import { computeAtomsTemperature, evaluateSystem } from './evaluation';
 import { recordingResetChannel } from './runEvents';
 import { workspaceSceneStore, type SceneTransition } from './scene';
 import { getRunState, IDLE_RUN, useWorkspaceStore, type RunState } from './workspace';
+
+/** An edit or a drag leaves most molecules as they were, and those are not solved again. */
+const perceiver = new MoleculePerceiver();
 
 export function getSceneBoxLength(system: SystemState): number | null {
   return system.boxEnabled ? system.boxLength : null;
@@ -31,7 +35,10 @@ export function publishSystemScene(
     topology:
       molecules && sumCharges(molecules) === system.charge
         ? createTopology(structure, molecules)
-        : perceiveTopology(structure, system.charge, { intendedBonds: findNewBonds(system.atoms) }),
+        : perceiveTopology(structure, system.charge, {
+            intendedBonds: findNewBonds(system.atoms),
+            perceiver,
+          }),
     velocities: extractVelocities(system.atoms),
     // The previous charges stand until the evaluation, so that colours do not flicker in a drag.
     partialCharges: partialCharges?.length === system.atoms.length ? partialCharges : null,

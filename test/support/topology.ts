@@ -1,8 +1,9 @@
 import { Molecule as SmilesMolecule } from 'openchemlib';
 
 import type { ElementSymbol } from '@/src/chemistry/elements';
+import { getLibraryEntry, getLibraryStructure } from '@/src/chemistry/library';
 import { createStructure } from '@/src/chemistry/structure';
-import { perceiveTopology, type Molecule } from '@/src/chemistry/topology';
+import { perceiveTopology, type Molecule, type Topology } from '@/src/chemistry/topology';
 
 /** Returns the molecules of atoms that have the flat index pairs `bonds`, and no other contact. */
 export function perceiveGraph(
@@ -25,4 +26,9 @@ export function perceiveSmiles(smiles: string): Molecule[] {
     bonds.flatMap(bond => [molecule.getBondAtom(0, bond), molecule.getBondAtom(1, bond)]),
     atoms.reduce((sum, atom) => sum + molecule.getAtomCharge(atom), 0)
   );
+}
+
+export function perceiveLibraryEntry(name: string): Topology {
+  const entry = getLibraryEntry(name);
+  return perceiveTopology(getLibraryStructure(entry), entry.charge);
 }

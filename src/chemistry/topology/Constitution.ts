@@ -1,14 +1,8 @@
 import { formatHillFormula } from '../formula';
-import {
-  computeAtomInvariants,
-  findStereoUnits,
-  formatConstitutionKey,
-  formatStereoKey,
-  measureStereoSign,
-  type StereoUnit,
-} from './canonicalKey';
+import { computeAtomInvariants, formatConstitutionKey } from './canonicalKey';
 import { formatLabel } from './label';
 import { LewisSolver } from './LewisSolver';
+import { findStereoUnits, formatStereoKey, measureStereoSign, type StereoUnit } from './stereo';
 import type { MolecularGraph, Molecule } from './types';
 
 /** A molecule in the atom indices of its graph, whose key lacks the stereochemistry. */

@@ -36,10 +36,7 @@ const NO_LEWIS_STRUCTURE_PENALTY = 12;
 const ISOLATED_ION_PENALTY = 3;
 /** An ionic contact screens a charge like this many hydrogen bonds. */
 const IONIC_CONTACT_SCREENING = 5;
-/** O=O hides two unpaired electrons, so it takes a metal's electron as readily as a radical does. */
-const DIOXYGEN_PENALTY = 5;
-/** NO₂⁺ and HO₂⁺ have full octets, but their atoms hold electrons far better than alkyl groups. */
-const CATION_PENALTY_PER_ELECTRONEGATIVITY = 5;
+const ELECTRON_AFFINITY_PER_ELECTRONEGATIVITY = 5;
 const ALKYL_ELECTRONEGATIVITY = 2.35;
 const CHARGE_CHANGE_PENALTY = 0.15;
 /**
@@ -119,7 +116,7 @@ function computeChargePenalty(fragment: ChargeEvidence, charge: number): number 
   const { constitution, partialCharge, previousCharge = charge } = fragment;
   return (
     computeLewisPenalty(constitution, charge) +
-    (charge > 0 ? charge * computeCationPenalty(constitution) : 0) +
+    (charge > 0 ? charge * computeElectronAffinity(constitution) : 0) +
     computeEnvironmentPenalty(fragment, charge) +
     (charge === previousCharge ? 0 : CHARGE_CHANGE_PENALTY) +
     (partialCharge === undefined ? 0 : computeDeviationPenalty(partialCharge, charge))
@@ -132,15 +129,19 @@ function computeLewisPenalty({ solver, graph }: Constitution, charge: number): n
   return solver.getPenalty(charge) ?? NO_LEWIS_STRUCTURE_PENALTY * (1 + 10 * missingElectronCount);
 }
 
-function computeCationPenalty({ graph: { elements } }: Constitution): number {
+/**
+ * Returns how much more than an alkyl group a fragment attracts electrons, whatever its octets say.
+ * It keeps NO₂ and HO₂ from reading as cations, and lets O₂ and SO₃ take a metal's electrons.
+ */
+function computeElectronAffinity({ graph: { elements } }: Constitution): number {
   const mean = sumValues(elements.map(element => ELECTRONEGATIVITIES[element])) / elements.length;
-  return CATION_PENALTY_PER_ELECTRONEGATIVITY * Math.max(0, mean - ALKYL_ELECTRONEGATIVITY);
+  return ELECTRON_AFFINITY_PER_ELECTRONEGATIVITY * Math.max(0, mean - ALKYL_ELECTRONEGATIVITY);
 }
 
 function computeEnvironmentPenalty(fragment: ChargeEvidence, charge: number): number {
   const { constitution, ionicContactCount } = fragment;
   if (charge === 0) {
-    return constitution.formula === 'O2' && ionicContactCount > 0 ? DIOXYGEN_PENALTY : 0;
+    return ionicContactCount > 0 ? computeElectronAffinity(constitution) : 0;
   }
   const hydrogenBondCount =
     charge > 0 ? fragment.donatedHydrogenBondCount : fragment.acceptedHydrogenBondCount;

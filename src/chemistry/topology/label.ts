@@ -1,5 +1,5 @@
 import { isMetal, type ElementSymbol } from '../elements';
-import { convertToSubscripts, formatFormula, joinElementCounts } from '../formula';
+import { convertToSubscripts, countAtoms, formatFormula, joinElementCounts } from '../formula';
 import { sumValues } from '../sum';
 import { formatCondensedFormula } from './condensedFormula';
 import type { LewisStructure, MolecularGraph, Molecule } from './types';
@@ -25,27 +25,37 @@ export function formatSaltLabel(metals: readonly ElementSymbol[], anion: Molecul
 }
 
 function formatAtoms(graph: MolecularGraph, lewisStructure: LewisStructure): string {
-  const { elements, neighbors } = graph;
-  const countAtoms = (symbol: ElementSymbol) => elements.filter(other => other === symbol).length;
-  const hydrogenPartners = new Set(
-    neighbors
-      .flatMap((adjacent, atom) => (elements[atom] === 'H' ? adjacent : []))
-      .map(atom => elements[atom])
-  );
-  const elementCount = new Set(elements).size;
-  const carbonCount = countAtoms('C');
-  const isOxoacid = hydrogenPartners.has('O') && countAtoms('O') >= carbonCount + 2;
-
-  if (carbonCount > 0 && elementCount === 3 && isOxoacid && hydrogenPartners.size === 1) {
+  const { elements } = graph;
+  const isCarbonOxoacid =
+    elements.includes('C') && new Set(elements).size === 3 && isOxoacid(graph);
+  if (isCarbonOxoacid) {
     return convertToSubscripts(joinElementCounts(elements, ['H', 'C', 'O']));
   }
-  // The molecular formula serves C₂H₄, CCl₄, N₂H₄ and H₃PO₃, but not CH₃OH or NH₂OH.
-  const needsStructure =
-    carbonCount > 0 ? carbonCount > 2 || elementCount > 2 : hydrogenPartners.size > 1 && !isOxoacid;
-  const isBareSkeleton = elementCount <= 2 && hydrogenPartners.size === 0;
-  const condensedFormula =
-    needsStructure && !isBareSkeleton && formatCondensedFormula(graph, lewisStructure);
+  const condensedFormula = needsStructure(graph) && formatCondensedFormula(graph, lewisStructure);
   return condensedFormula ? convertToSubscripts(condensedFormula) : formatFormula(elements);
+}
+
+/** Holds for HNO₂, H₃PO₃, HCO₃⁻ and H₂C₂O₄, which are written with H first, but not for HCOOH. */
+function isOxoacid({ elements, neighbors }: MolecularGraph): boolean {
+  const hydrogenPartners = neighbors
+    .flatMap((adjacent, atom) => (elements[atom] === 'H' ? adjacent : []))
+    .map(atom => elements[atom]);
+  return (
+    hydrogenPartners.includes('O') &&
+    !hydrogenPartners.includes('C') &&
+    countAtoms(elements, 'O') >= countAtoms(elements, 'C') + 2
+  );
+}
+
+/** The molecular formula serves C₂H₄, CCl₄, N₂H₄ and H₂SO₄, but not CH₃OH or NH₂OH. */
+function needsStructure(graph: MolecularGraph): boolean {
+  const { elements, neighbors } = graph;
+  const hasHydrogen = elements.includes('H');
+  if (elements.includes('C')) {
+    return new Set(elements).size > 2 || (hasHydrogen && countAtoms(elements, 'C') > 2);
+  }
+  const centerElements = new Set(elements.filter((_, atom) => neighbors[atom].length > 1));
+  return hasHydrogen && centerElements.size > 1 && !isOxoacid(graph);
 }
 
 /** Returns `⁺`, `²⁻`, or nothing for 0. */

@@ -1,8 +1,11 @@
 import type { MolecularGraph } from './types';
 import { computeFormalCharge, type ValenceShell } from './valenceShells';
 
-/** In bonds: the aromatic circuit of a porphyrin. */
-const MAX_PATH_LENGTH = 18;
+/** In bonds, up to a porphyrin's. The short searches leave few bonds for the costly long ones. */
+const RING_SEARCH_LENGTHS = [6, 10, 18];
+
+/** In bonds: how far a charge or an unpaired electron is followed. */
+const MAX_SHIFT_LENGTH = 10;
 
 /** The change of a bond's order when electron pairs shift along a path. */
 type OrderChange = 1 | -1;
@@ -24,7 +27,12 @@ export function findDelocalizedEdges(
   const isOnPath = graph.elements.map(() => false);
 
   /** Depth-first search over the paths whose bonds alternately gain and lose an order. */
-  function extendPath(startAtom: number, atom: number, change: OrderChange): void {
+  function extendPath(
+    startAtom: number,
+    atom: number,
+    change: OrderChange,
+    maxLength: number
+  ): void {
     isOnPath[atom] = true;
     for (const edge of edgesByAtom[atom]) {
       const order = bondOrders[edge] + change;
@@ -41,8 +49,8 @@ export function findDelocalizedEdges(
       if (isEquivalentForm) {
         pathEdges.forEach(pathEdge => delocalizedEdges.add(pathEdge));
       }
-      if (!isOnPath[nextAtom] && pathLength < MAX_PATH_LENGTH) {
-        extendPath(startAtom, nextAtom, change === 1 ? -1 : 1);
+      if (!isOnPath[nextAtom] && pathLength < maxLength) {
+        extendPath(startAtom, nextAtom, change === 1 ? -1 : 1, maxLength);
       }
       pathEdges.pop();
     }
@@ -50,14 +58,19 @@ export function findDelocalizedEdges(
   }
 
   shells.forEach((shell, atom) => {
-    const isOpenSite = isChargedOrRadical(shell);
-    if (isOpenSite) {
-      extendPath(atom, atom, 1);
-    }
-    if (isOpenSite || edgesByAtom[atom].some(edge => !delocalizedEdges.has(edge))) {
-      extendPath(atom, atom, -1);
+    if (isChargedOrRadical(shell)) {
+      extendPath(atom, atom, 1, MAX_SHIFT_LENGTH);
+      extendPath(atom, atom, -1, MAX_SHIFT_LENGTH);
     }
   });
+  const hasPiBond = (atom: number) => edgesByAtom[atom].some(edge => bondOrders[edge] > 1);
+  for (const maxLength of RING_SEARCH_LENGTHS) {
+    graph.edges.forEach(([a, b], edge) => {
+      if (!delocalizedEdges.has(edge) && hasPiBond(a) && hasPiBond(b)) {
+        extendPath(a, a, -1, maxLength);
+      }
+    });
+  }
   return delocalizedEdges;
 }
 

@@ -1,4 +1,4 @@
-import type { ElementSymbol } from '../elements';
+import { ELEMENTS, type ElementSymbol } from '../elements';
 import { joinElementCounts } from '../formula';
 import { sumValues } from '../sum';
 import type { LewisStructure, MolecularGraph } from './types';
@@ -95,7 +95,8 @@ function formatGroup(
     (charge > 0 ? '⁺' : '⁻').repeat(Math.abs(charge));
   const text = center + hydrogens + ending;
 
-  if (hydrogens === 'H' && degree < 4 && atoms.length === 1) {
+  const monovalentCount = terminals.filter(symbol => ELEMENTS[symbol].valence === 1).length;
+  if (hydrogens === 'H' && monovalentCount === 1 && atoms.length === 1) {
     return { text, leadingText: hydrogens + center + ending };
   }
   const ends = TERMINAL_ORDER.filter(symbol => terminals.includes(symbol));

@@ -143,13 +143,13 @@ function findCheapestTransfer(
   let cheapestTransfer = null;
   let minPenalty = Infinity;
   for (const shell of shells) {
+    const currentPenalty = computeShellPenalty(shell);
     for (const count of counts) {
       const nonbondingCount = shell.nonbondingCount + count;
       if (nonbondingCount < 0 || nonbondingCount > shell.maxNonbondingCount) {
         continue;
       }
-      const change =
-        computeShellPenalty({ ...shell, nonbondingCount }) - computeShellPenalty(shell);
+      const change = computeShellPenalty({ ...shell, nonbondingCount }) - currentPenalty;
       const penaltyPerElectron = change / Math.abs(count);
       if (penaltyPerElectron < minPenalty) {
         minPenalty = penaltyPerElectron;

@@ -1,3 +1,4 @@
+import { findMoleculeNames } from '@/src/chemistry/library';
 import { groupBySpecies, labelSpecies } from '@/src/chemistry/species';
 import { listAtomIndices, type Molecule } from '@/src/chemistry/topology';
 
@@ -17,7 +18,7 @@ export function listSpecies(
   molecules: readonly Molecule[],
   initialMolecules: readonly Molecule[] | null
 ): Species[] {
-  const labels = labelSpecies(molecules);
+  const labels = labelSpecies(molecules, key => findMoleculeNames(key)?.name);
   const speciesList = groupBySpecies(molecules).map(group => {
     const { key } = group[0];
     return {

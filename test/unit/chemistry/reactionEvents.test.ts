@@ -2,7 +2,8 @@ import fc from 'fast-check';
 
 import type { ElementSymbol } from '@/src/chemistry/elements';
 import { ReactionDetector, type Reaction } from '@/src/chemistry/reactionEvents';
-import { listAtomIndices, replaceMolecules } from '@/src/chemistry/topology';
+import { createStructure } from '@/src/chemistry/structure';
+import { listAtomIndices, perceiveTopology, replaceMolecules } from '@/src/chemistry/topology';
 import { SEEDED } from '@/test/support/chemistry';
 import { perceiveGraph } from '@/test/support/topology';
 
@@ -58,6 +59,26 @@ describe('ReactionDetector', () => {
     detector.observeMolecules(90, pairHydrogens());
 
     expect(detector.confirmReactions(100)).toMatchObject([{ step: 0 }]);
+  });
+
+  it('ignores a rebound of heavy atoms that outlasts the minimum lifetime', () => {
+    const detector = new ReactionDetector(perceiveGraph(['I', 'I'], []), TIMING);
+    detector.observeMolecules(0, perceiveGraph(['I', 'I'], [0, 1]));
+
+    expect(detector.confirmReactions(300)).toEqual([]);
+  });
+
+  it('joins both halves of an electron transfer in one reaction', () => {
+    const structure = createStructure([
+      ['Na', 0, 0, 0],
+      ['Cl', 9, 0, 0],
+    ]);
+    const atoms = perceiveTopology(structure, 0).molecules;
+    const ions = perceiveTopology(structure, 0, { partialCharges: [1, -1] }).molecules;
+    const detector = new ReactionDetector(atoms, TIMING);
+    detector.observeMolecules(0, ions);
+
+    expect(detector.confirmReactions(100)).toMatchObject([{ reactants: atoms, products: ions }]);
   });
 
   it('confirms products that never settle after maxPendingSteps', () => {

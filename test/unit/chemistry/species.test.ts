@@ -1,10 +1,11 @@
-import { findSpecies } from '@/src/chemistry/species';
+import { findSpecies, labelSpecies } from '@/src/chemistry/species';
 import {
   concatenateStructures,
   EMPTY_STRUCTURE,
   translateStructure,
 } from '@/src/chemistry/structure';
 import { METHANE, WATER } from '@/test/support/simulation';
+import { perceiveSmiles } from '@/test/support/topology';
 
 describe('findSpecies', () => {
   it('counts molecules by Hill formula', () => {
@@ -17,5 +18,16 @@ describe('findSpecies', () => {
 
   it('finds nothing in an empty structure', () => {
     expect(findSpecies(EMPTY_STRUCTURE)).toEqual({});
+  });
+});
+
+describe('labelSpecies', () => {
+  it('adds a name only to isomers that share a label', () => {
+    const molecules = perceiveSmiles('C1CCCCC1.CC1CCCC1.O');
+    const names = { [molecules[0].key]: 'Cyclohexane', [molecules[2].key]: 'Water' };
+
+    const labels = labelSpecies(molecules, key => names[key]);
+
+    expect(Object.values(labels)).toEqual(['C₆H₁₂ (Cyclohexane)', 'C₆H₁₂ (isomer 2)', 'H₂O']);
   });
 });

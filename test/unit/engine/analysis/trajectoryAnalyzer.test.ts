@@ -41,6 +41,33 @@ describe('events', () => {
     expect(equations).toEqual(['H₂ → 2 H•', '2 H• → H₂']);
   });
 
+  it('logs no collision complex, even one that outlasts 30 fs', () => {
+    const getCoordinates = (step: number) => [step < 500 ? -2 : -6, 0, step < 100 ? 5 : 1.3];
+
+    const [{ events }] = analyzeTrajectory({ elements: ['Cl', 'Cl', 'H'], getCoordinates }, 1000);
+
+    expect(events).toMatchObject([{ equation: 'Cl₂ + H• → HCl + Cl•' }]);
+  });
+
+  it('logs an isomerisation', () => {
+    const getCoordinates = (step: number) => [step < 100 ? -1.07 : 2.16, 0, 1.16];
+
+    const [{ events }] = analyzeTrajectory({ elements: ['H', 'C', 'N'], getCoordinates }, 1000);
+
+    expect(events).toMatchObject([{ equation: 'HCN → HNC' }]);
+  });
+
+  it('logs nothing when the ions of a salt change partners', () => {
+    const getCoordinates = (step: number) => (step < 100 ? [0, 2.4, 9, 11.4] : [0, 11.4, 9, 2.4]);
+
+    const [{ events }] = analyzeTrajectory(
+      { elements: ['Na', 'Cl', 'Na', 'Cl'], getCoordinates },
+      1000
+    );
+
+    expect(events).toEqual([]);
+  });
+
   it('completes a reaction that was pending when the previous analyzer stopped', () => {
     const analyzer = createTrajectoryAnalyzer(['H', 'H'], perceiveGraph(['H', 'H'], [0, 1]));
     const state = {

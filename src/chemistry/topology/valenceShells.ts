@@ -52,10 +52,15 @@ export function computeShellPenalty(shell: ValenceShell): number {
   const electronegativity = ELECTRONEGATIVITIES[element];
   const charge = computeFormalCharge(shell);
   const shellSize = 2 * bondOrderSum + nonbondingCount;
-  const missingCount = Math.max(0, getClosedShellSize(element, bondOrderSum) - shellSize);
+  const unpairedCount = nonbondingCount % 2;
+  // An unpaired electron lacks its partner in an expanded octet too.
+  const missingCount = Math.max(
+    unpairedCount,
+    getClosedShellSize(element, bondOrderSum) - shellSize
+  );
   return (
     MISSING_ELECTRON_PENALTY_PER_ELECTRONEGATIVITY * electronegativity * missingCount +
-    UNPAIRED_ELECTRON_PENALTY * (nonbondingCount % 2) +
+    UNPAIRED_ELECTRON_PENALTY * unpairedCount +
     LINEAR_CHARGE_PENALTY * Math.abs(charge) +
     QUADRATIC_CHARGE_PENALTY * charge * charge +
     CHARGE_PENALTY_PER_ELECTRONEGATIVITY * (electronegativity - ELECTRONEGATIVITIES.C) * charge

@@ -1,9 +1,9 @@
 /**
  * Writes assets/fonts from the font packages.
  *
- * Open Sauce One has no subscripts, superscript signs or arrows, and React Native cannot shift the
- * baseline of nested text. This script adds those glyphs, so formulas are plain Unicode strings.
- * The Open Font License allows the change, and the font reserves no name.
+ * The fonts lack subscripts, superscript signs, an arrow or a triple bond, and React Native cannot
+ * shift the baseline of nested text. This script adds those glyphs, so formulas are plain Unicode
+ * strings. The Open Font License allows the change, and neither font reserves a name.
  */
 import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
@@ -21,21 +21,25 @@ const SANS_WEIGHTS = {
   [FONT_FAMILIES.bold]: 700,
 };
 
-const COPIED_FILES = {
-  [`${FONT_FAMILIES.mono}.ttf`]:
-    '@expo-google-fonts/space-mono/400Regular/SpaceMono_400Regular.ttf',
-  [`${FONT_FAMILIES.monoBold}.ttf`]: '@expo-google-fonts/space-mono/700Bold/SpaceMono_700Bold.ttf',
+const MONO_FILES = {
+  [FONT_FAMILIES.mono]: '@expo-google-fonts/space-mono/400Regular/SpaceMono_400Regular.ttf',
+  [FONT_FAMILIES.monoBold]: '@expo-google-fonts/space-mono/700Bold/SpaceMono_700Bold.ttf',
+};
+
+const LICENSE_FILES = {
   'SpaceMono-OFL.txt': '@expo-google-fonts/space-mono/LICENSE_FONT',
   'OpenSauceOne-OFL.txt': '@fontsource/open-sauce-one/LICENSE',
 };
 
 const SCRIPT_SCALE = 0.7;
+const SUPERSCRIPT_BASELINE_EM = 0.36;
 const SCRIPT_SETS = [
   { sources: '0123456789', targets: '₀₁₂₃₄₅₆₇₈₉', baselineEm: -0.17 },
-  { sources: '0123456789+−', targets: '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻', baselineEm: 0.36 },
+  { sources: '0123456789+−', targets: '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻', baselineEm: SUPERSCRIPT_BASELINE_EM },
 ];
 
 const ARROW_ADVANCE_EM = 0.9;
+const TRIPLE_BOND_SPACING_EM = 0.21;
 
 type Outline = Pick<TTF.Glyph, 'contours' | 'advanceWidth'>;
 
@@ -80,6 +84,21 @@ function createScriptOutline(source: Outline, baseline: number): Outline {
   };
 }
 
+function translateContours({ contours }: Outline, deltaX: number, deltaY: number): TTF.Contour[] {
+  return contours.map(contour =>
+    contour.map(({ x, y, onCurve }) => ({
+      x: Math.round(x + deltaX),
+      y: Math.round(y + deltaY),
+      onCurve,
+    }))
+  );
+}
+
+function createTripleBondOutline(minus: Outline, spacing: number): Outline {
+  const contours = [-spacing, 0, spacing].flatMap(deltaY => translateContours(minus, 0, deltaY));
+  return { advanceWidth: minus.advanceWidth, contours };
+}
+
 /** Returns a right arrow with the axis and the stroke width of `minus`. */
 function createArrowOutline(minus: TTF.Glyph, advanceWidth: number): Outline {
   const axisY = (minus.yMin + minus.yMax) / 2;
@@ -112,7 +131,9 @@ function addFormulaGlyphs(font: TTF.TTFObject): void {
     });
   }
   const arrowAdvance = Math.round(ARROW_ADVANCE_EM * unitsPerEm);
-  addGlyph(font, '→', createArrowOutline(findGlyph(font, '−'), arrowAdvance));
+  const minus = findGlyph(font, '−');
+  addGlyph(font, '→', createArrowOutline(minus, arrowAdvance));
+  addGlyph(font, '≡', createTripleBondOutline(minus, TRIPLE_BOND_SPACING_EM * unitsPerEm));
 }
 
 function buildSansFont(weight: number): Buffer {
@@ -129,9 +150,26 @@ function buildSansFont(weight: number): Buffer {
   return font.write({ type: 'ttf', kerning: true, toBuffer: true });
 }
 
+/** Adds the superscript signs, each centred in a whole character cell. */
+function buildMonoFont(modulePath: string): Buffer {
+  const file = readFileSync(require.resolve(modulePath));
+  const font = createFont(file, { type: 'ttf', compound2simple: true });
+  const tables = font.get();
+  for (const [source, target] of ['+⁺', '−⁻']) {
+    const glyph = findGlyph(tables, source);
+    const script = createScriptOutline(glyph, SUPERSCRIPT_BASELINE_EM * tables.head.unitsPerEm);
+    const contours = translateContours(script, (glyph.advanceWidth - script.advanceWidth) / 2, 0);
+    addGlyph(tables, target, { contours, advanceWidth: glyph.advanceWidth });
+  }
+  return font.write({ type: 'ttf', toBuffer: true });
+}
+
 for (const [family, weight] of Object.entries(SANS_WEIGHTS)) {
   writeFileSync(path.join(OUTPUT_DIRECTORY, `${family}.ttf`), buildSansFont(weight));
 }
-for (const [fileName, modulePath] of Object.entries(COPIED_FILES)) {
+for (const [family, modulePath] of Object.entries(MONO_FILES)) {
+  writeFileSync(path.join(OUTPUT_DIRECTORY, `${family}.ttf`), buildMonoFont(modulePath));
+}
+for (const [fileName, modulePath] of Object.entries(LICENSE_FILES)) {
   copyFileSync(require.resolve(modulePath), path.join(OUTPUT_DIRECTORY, fileName));
 }

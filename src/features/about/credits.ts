@@ -78,9 +78,12 @@ export const LICENCE_CREDITS: CreditGroup[] = [
       {
         title: 'Open Sauce One',
         description:
-          '© 2020 The Open Sauce One Authors. We added subscripts, superscripts and an arrow.',
+          '© 2020 The Open Sauce One Authors. We added subscripts, superscripts and two symbols.',
       },
-      { title: 'Space Mono', description: '© 2016 The Space Mono Project Authors' },
+      {
+        title: 'Space Mono',
+        description: '© 2016 The Space Mono Project Authors. We added superscript signs.',
+      },
     ],
     note: 'The full licence is at openfontlicense.org.',
   },

@@ -1,9 +1,13 @@
-import { computeAngleDegrees, computeDistance } from '@/src/chemistry/geometry';
+import {
+  computeAngleDegrees,
+  computeDihedralDegrees,
+  computeDistance,
+} from '@/src/chemistry/geometry';
 import { extractStructure, type Atom } from '@/src/chemistry/system';
 
-const MAX_MEASURED_COUNT = 3;
+const MAX_MEASURED_COUNT = 4;
 
-/** Deselects a selected atom and selects any other. A fourth atom starts a new measurement. */
+/** Deselects a selected atom and selects any other. A fifth atom starts a new measurement. */
 export function toggleMeasuredAtom(atomIds: readonly string[], atomId: string): string[] {
   if (atomIds.includes(atomId)) {
     return atomIds.filter(id => id !== atomId);
@@ -11,7 +15,13 @@ export function toggleMeasuredAtom(atomIds: readonly string[], atomId: string): 
   return atomIds.length < MAX_MEASURED_COUNT ? [...atomIds, atomId] : [atomId];
 }
 
-/** Describes the distance between two atoms, or the angle at the second of three. */
+/** 0° and 180° have no sign. */
+function formatDegrees(degrees: number): string {
+  const magnitude = Math.abs(degrees).toFixed(1);
+  return degrees < 0 && Number(magnitude) % 180 !== 0 ? `−${magnitude}°` : `${magnitude}°`;
+}
+
+/** Describes the distance of two atoms, the angle at the second of three, or the dihedral of four. */
 export function describeMeasurement(atoms: readonly Atom[]): string {
   const { elements, positions } = extractStructure(atoms);
   const symbols = elements.join('–');
@@ -19,7 +29,9 @@ export function describeMeasurement(atoms: readonly Atom[]): string {
     case 2:
       return `${symbols} ${computeDistance(positions, 0, 1).toFixed(2)} Å`;
     case 3:
-      return `${symbols} ${computeAngleDegrees(positions, 0, 1, 2).toFixed(1)}°`;
+      return `${symbols} ${formatDegrees(computeAngleDegrees(positions, 0, 1, 2))}`;
+    case 4:
+      return `${symbols} ${formatDegrees(computeDihedralDegrees(positions, [0, 1, 2, 3]))}`;
     default:
       return `${symbols} · tap another atom`;
   }

@@ -9,7 +9,7 @@ const TOOL_HINTS: Record<Tool, string> = {
   delete: 'Tap an atom to delete it',
   move: 'Drag an atom to move it',
   push: 'Drag from an atom to give it speed',
-  rotate: 'Drag to rotate. Tap 2 or 3 atoms to measure',
+  rotate: 'Drag to rotate. Tap 2 to 4 atoms to measure',
 };
 
 /** Returns the explanation of `tool` for a moment after it has changed, and otherwise null. */

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import type { AtomRow } from '@/src/chemistry/structure';
 import { buildSystem, createLatticeRows } from '@/test/support/chemistry';
 import { expect, test } from '@/test/support/e2e/fixtures';
 import {
@@ -9,7 +10,7 @@ import {
   type Pixel,
 } from '@/test/support/e2e/pixels';
 import { offsetPoint, type Point } from '@/test/support/e2e/touch';
-import { openWorkspace, selectOption } from '@/test/support/e2e/workspace';
+import { openWorkspace, selectOption, tapButton } from '@/test/support/e2e/workspace';
 
 /** Two atoms in colours that nothing else in the view has. */
 const HYPOCHLORITE = buildSystem(
@@ -20,9 +21,18 @@ const HYPOCHLORITE = buildSystem(
   { charge: -1 }
 );
 
+const FORMALDEHYDE = buildSystem([
+  ['C', 0, 0, 0],
+  ['O', 1.3, 0, 0],
+  ['H', -0.8, 0.75, 0],
+  ['H', -0.8, -0.75, 0],
+]);
+
 /** The recognizer activates after about 50 px, so this pinch magnifies about 1.9 times. */
 const PINCH_START_SPAN = 80;
 const PINCH_END_SPAN = 260;
+
+const DARK_BACKDROP_MAX_RED = 50;
 
 const isRed = ({ red, green, blue }: Pixel) => red - Math.max(green, blue) > 50;
 const isGreen = ({ red, green, blue }: Pixel) => green - Math.max(red, blue) > 25;
@@ -50,6 +60,34 @@ async function openHypochlorite(page: Page) {
   return locateAtoms(page);
 }
 
+/** Returns a handle to the number of draw calls in the latest frame. */
+function observeDrawCalls(page: Page) {
+  return page.evaluateHandle(() => {
+    const counter = { drawCallCount: 0 };
+    const { prototype } = WebGL2RenderingContext;
+    const { clear, drawElementsInstanced } = prototype;
+    prototype.clear = function (mask) {
+      counter.drawCallCount = 0;
+      clear.call(this, mask);
+    };
+    prototype.drawElementsInstanced = function (...parameters) {
+      counter.drawCallCount++;
+      drawElementsInstanced.apply(this, parameters);
+    };
+    return counter;
+  });
+}
+
+/** Counts the pixel columns through the O atom and its bond that cross two separate shapes. */
+async function countTwoStickColumns(page: Page): Promise<number> {
+  const pixels = await readCanvasPixels(page.getByTestId('molecule-view'));
+  const shapePixels = pixels.filter(pixel => pixel.red > DARK_BACKDROP_MAX_RED);
+  return [...new Set(pixels.filter(isRed).map(pixel => pixel.x))].filter(x => {
+    const column = shapePixels.filter(pixel => pixel.x === x);
+    return column.filter((pixel, index) => pixel.y - 1 !== column[index - 1]?.y).length === 2;
+  }).length;
+}
+
 test.use({
   deviceScaleFactor: 1,
   // Without easing and inertia, every frame after a gesture is final.
@@ -65,6 +103,17 @@ test('joins bonded atoms with a stick in both of their colours', async ({ page }
   const stickPixels = pixels.filter(pixel => measureDistance(pixel, midpoint) < 15);
   expect(stickPixels.filter(isRed).length).toBeGreaterThan(30);
   expect(stickPixels.filter(isGreen).length).toBeGreaterThan(30);
+});
+
+test('shows both sticks of a double bond as its plane turns edge-on', async ({ page, touch }) => {
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await openWorkspace(page, FORMALDEHYDE);
+  const emptySpace = { x: 30, y: 160 };
+
+  for (let dragIndex = 0; dragIndex < 6; dragIndex++) {
+    await touch.drag(emptySpace, offsetPoint(emptySpace, 0, 45));
+    await expect.poll(() => countTwoStickColumns(page)).toBeGreaterThan(8);
+  }
 });
 
 test('zooms with a pinch', async ({ page, touch }) => {
@@ -130,22 +179,25 @@ test('redraws after the phone is turned', async ({ page }) => {
 
 test('draws 300 atoms and their bonds in five draw calls', async ({ page }) => {
   await openWorkspace(page, buildSystem(createLatticeRows(300, 0.8)));
-  const frame = await page.evaluateHandle(() => {
-    const counter = { drawCallCount: 0 };
-    const { prototype } = WebGL2RenderingContext;
-    const { clear, drawElementsInstanced } = prototype;
-    prototype.clear = function (mask) {
-      counter.drawCallCount = 0;
-      clear.call(this, mask);
-    };
-    prototype.drawElementsInstanced = function (...parameters) {
-      counter.drawCallCount++;
-      drawElementsInstanced.apply(this, parameters);
-    };
-    return counter;
-  });
+  const frame = await observeDrawCalls(page);
 
   await page.emulateMedia({ colorScheme: 'dark' });
 
   await expect.poll(() => frame.jsonValue()).toEqual({ drawCallCount: 5 });
+});
+
+test('draws 300 atoms with every option on in nine draw calls', async ({ page }) => {
+  const hydroxylRows = createLatticeRows(150, 2.8).flatMap(([, x, y, z]): AtomRow[] => [
+    ['O', x, y, z],
+    ['H', x + 0.97, y, z],
+  ]);
+  await openWorkspace(page, buildSystem(hydroxylRows));
+  const frame = await observeDrawCalls(page);
+
+  await tapButton(page, 'View options');
+  for (const name of ['Lone pairs', 'Dipole arrows', 'Element labels']) {
+    await page.getByRole('switch', { name }).tap();
+  }
+
+  await expect.poll(() => frame.jsonValue()).toEqual({ drawCallCount: 9 });
 });

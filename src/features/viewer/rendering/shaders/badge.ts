@@ -19,11 +19,13 @@ flat out float vCharge, vDimming;
 
 const float CHARGE_ANGLE = radians(45.0);
 const float DOT_ANGLE = radians(135.0);
+// In angstrom. The rim of a larger ball lies inside its neighbours.
+const float MAX_ORBIT_RADIUS = 0.72;
 
 void main() {
   int atomIndex = int(instanceData.x);
   vec4 sphere = getAtomSphere(atomIndex);
-  float ballRadius = sphere.w * getPixelsPerAngstrom(sphere.xyz);
+  float ballRadius = min(sphere.w, MAX_ORBIT_RADIUS) * getPixelsPerAngstrom(sphere.xyz);
   float ballPoints = ballRadius / uPixelRatio;
   vCharge = clamp(instanceData.y, -${MAX_CHARGE}.0, ${MAX_CHARGE}.0);
   vDimming = atomTraits[atomIndex].y;
@@ -34,7 +36,7 @@ void main() {
   float orbitRadius = ballRadius + 0.3 * radius;
   float angle = CHARGE_ANGLE;
   if (vCharge == 0.0) {
-    radius *= 0.42;
+    radius *= 0.46;
     orbitRadius = ballRadius + 1.45 * radius;
     float spacing = 2.5 * radius / orbitRadius;
     angle = DOT_ANGLE + spacing * (instanceData.z - 0.5 * (instanceData.w - 1.0));

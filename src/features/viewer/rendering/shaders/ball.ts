@@ -53,6 +53,10 @@ float measureContact(vec3 point, vec3 normal, vec4 sphere) {
   return sine * sine * max(elevation, 0.0);
 }
 
+float measureGap(vec3 point, vec4 sphere) {
+  return distance(point, sphere.xyz) - sphere.w;
+}
+
 void main() {
   vec3 ray = getRay();
   float pixelsPerAngstrom = getPixelsPerAngstrom(vSphere.xyz);
@@ -62,6 +66,7 @@ void main() {
   }
   vec3 point = intersectSphere(ray, vSphere.xyz, vSphere.w);
   vec3 normal = normalize(point - vSphere.xyz);
+  float outlineDistance = edgeDistance;
 
 #ifdef EDGE_PASS
   vec3 color = 0.6 * vAlbedo;
@@ -71,9 +76,15 @@ void main() {
     measureContact(point, normal, vOccluder2) + measureContact(point, normal, vOccluder3);
   float occlusion = evaluateCrowding(vCrowding, normal) + 1.6 * contact;
   vec3 color = applyLighting(vAlbedo, normal, ray, occlusion);
+
+  // Where two balls intersect, an outline hides the jagged edge that the depth test leaves.
+  float gap = min(
+    min(measureGap(point, vOccluder0), measureGap(point, vOccluder1)),
+    min(measureGap(point, vOccluder2), measureGap(point, vOccluder3)));
+  outlineDistance = min(outlineDistance, gap * pixelsPerAngstrom);
 #endif
 
-  color = applyOutline(color, vAlbedo, edgeDistance, vSphere.w * pixelsPerAngstrom);
+  color = applyOutline(color, vAlbedo, outlineDistance, vSphere.w * pixelsPerAngstrom);
   writeSurface(color, point, edgeDistance, vDimming);
 }
 `;

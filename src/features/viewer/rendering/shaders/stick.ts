@@ -1,5 +1,6 @@
+import { STICK_RADIUS } from '../../scene/radii';
 import { STICK_PATTERNS } from '../../scene/stickStyles';
-import { FRAGMENT_HEADER, VERTEX_HEADER, type ShaderSource } from './common';
+import { formatFloat, FRAGMENT_HEADER, VERTEX_HEADER, type ShaderSource } from './common';
 import { NEIGHBORHOOD, SURFACE_SHADING } from './surface';
 
 const vertexShader = /* glsl */ `
@@ -20,6 +21,7 @@ flat out vec3 vStartAlbedo, vEndAlbedo;
 // Radius, pattern, emissive fraction and dimming.
 flat out vec4 vStyle;
 
+const float STICK_RADIUS = ${formatFloat(STICK_RADIUS)};
 const float EMISSIVE_FRACTION = 0.65;
 const float MIN_RADIUS_POINTS = 0.55;
 const float MIN_DOT_RADIUS_POINTS = 1.0;
@@ -77,7 +79,9 @@ void main() {
     getPixelsPerAngstrom(vStart.xyz);
   float radius = max(scale * instanceShape.x, minRadius) * min(presence, 1.0);
   float dimming = max(atomTraits[atoms.x].y, atomTraits[atoms.y].y);
-  vStyle = vec4(radius, pattern, isMarked || !isSolid ? EMISSIVE_FRACTION : 0.0, dimming);
+  // Shade and outline would leave little colour on a thin stick.
+  float thinness = 1.0 - instanceShape.x / STICK_RADIUS;
+  vStyle = vec4(radius, pattern, isMarked || !isSolid ? EMISSIVE_FRACTION : thinness, dimming);
   gl_Position = coverCapsule(vStart.xyz + vOffset, vEnd.xyz + vOffset, radius);
 
 #ifdef EDGE_PASS

@@ -1,3 +1,5 @@
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
 import { RootStack } from '@/src/features/shell/components/RootStack';
 import { useWorkspaceLifecycle } from '@/src/features/workspace/hooks/useWorkspaceLifecycle';
 
@@ -7,5 +9,10 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 export default function RootLayout() {
   useWorkspaceLifecycle();
-  return <RootStack />;
+  // expo-router's own provider reports zero insets in a browser, even under system bars.
+  return (
+    <SafeAreaProvider>
+      <RootStack />
+    </SafeAreaProvider>
+  );
 }

@@ -24,10 +24,11 @@ const UNSHIPPED_DIRECTORIES = ['dev', 'scripts', 'test'];
 
 /** The other features that each feature may import. */
 const FEATURE_DEPENDENCIES = {
-  workspace: ['timeline', 'viewer'],
+  workspace: ['library', 'timeline', 'viewer'],
   reactions: ['examples', 'viewer'],
   learn: ['examples', 'viewer'],
   examples: ['viewer'],
+  library: ['viewer'],
   saved: ['examples', 'setup', 'viewer'],
   timeline: ['viewer'],
   xyz: ['viewer'],

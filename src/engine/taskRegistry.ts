@@ -5,6 +5,7 @@ import type { Structure } from '@/src/chemistry/structure';
 import type { Molecule } from '@/src/chemistry/topology';
 import type { Potential } from '@/src/potential/potential';
 import { buildMolecule } from '@/src/simulation/conformer/buildMolecule';
+import { packMolecules } from '@/src/simulation/packing/packMolecules';
 import type { Task } from '@/src/simulation/task';
 
 import { evaluateStructure } from './evaluateStructure';
@@ -25,6 +26,7 @@ const TASK_FUNCTIONS = {
   evaluate,
   buildMolecule,
   drawSkeleton,
+  packMolecules,
 } satisfies Record<string, (potential: Potential, input: never) => Task<unknown>>;
 
 type TaskFunctions = typeof TASK_FUNCTIONS;

@@ -5,6 +5,19 @@ import { ENERGY_UNITS } from '@/src/simulation/energyUnits';
 
 export const ATOM_SCALE_RANGE: NumericRange = { min: 0.6, max: 3 };
 
+const INITIAL_RECENT_MOLECULES = [
+  'Hydrogen',
+  'Oxygen',
+  'Nitrogen',
+  'Water',
+  'Methane',
+  'Ammonia',
+  'Carbon dioxide',
+  'Hydrogen chloride',
+  'Ethene',
+  'Benzene',
+];
+
 /** Every field has a default, so a record that was stored before the field existed still opens. */
 export const preferencesSchema = z.object({
   showBox: z.boolean().default(true),
@@ -17,6 +30,8 @@ export const preferencesSchema = z.object({
   atomScale: z.number().min(ATOM_SCALE_RANGE.min).max(ATOM_SCALE_RANGE.max).default(1),
   colorMode: z.enum(['element', 'speed', 'charge']).default('element'),
   energyUnit: z.enum(ENERGY_UNITS).default('eV'),
+  /** Names of library entries, newest first. */
+  recentMolecules: z.array(z.string()).default(INITIAL_RECENT_MOLECULES),
 });
 
 export type Preferences = z.infer<typeof preferencesSchema>;

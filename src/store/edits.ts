@@ -1,6 +1,7 @@
 import * as editing from '@/src/chemistry/editing';
 import { acceptEdit } from '@/src/chemistry/editing/result';
 import type { ElementSymbol } from '@/src/chemistry/elements';
+import { getLibraryStructure, type LibraryEntry } from '@/src/chemistry/library';
 
 import { applyEdit } from './applyEdit';
 import { loadSystem, undo } from './history';
@@ -12,12 +13,10 @@ export function addAtom(element: ElementSymbol, target: editing.PlacementTarget)
   reportRefusal(applyEdit(system => editing.addAtom(system, element, target), { label }));
 }
 
-export function addTemplate(
-  template: editing.MoleculeTemplate,
-  target: editing.PlacementTarget
-): void {
-  const label = `Add ${template.label}`;
-  reportRefusal(applyEdit(system => editing.addTemplate(system, template, target), { label }));
+export function addMolecule(entry: LibraryEntry, { position }: editing.PlacementTarget): void {
+  const molecule = { structure: getLibraryStructure(entry), charge: entry.charge };
+  const label = `Add ${entry.formula}`;
+  reportRefusal(applyEdit(system => editing.addMolecule(system, molecule, position), { label }));
 }
 
 export function deleteAtom(atomIndex: number): void {

@@ -3,6 +3,7 @@ import { Profiler } from 'react';
 import TabsLayout from '@/app/(tabs)/_layout';
 import WorkspaceRoute from '@/app/(tabs)/index';
 import RootLayout from '@/app/_layout';
+import LibraryRoute from '@/app/library';
 import type { Services } from '@/src/context/services';
 import { TABS } from '@/src/features/shell/tabs';
 
@@ -21,6 +22,7 @@ export function renderWorkspace(services?: Partial<Services>, onCommit = () => {
       ),
       '(tabs)/_layout': TabsLayout,
       '(tabs)/index': WorkspaceRoute,
+      library: LibraryRoute,
       xyz: () => null,
     },
     { services }

@@ -1,3 +1,5 @@
+export { addMolecule, planAddition } from './addition';
+export type { AdditionOptions, AdditionPlan, ChargedStructure } from './addition';
 export { addAtom, appendStructure, deleteAtom, replaceStructure } from './atoms';
 export type { PlacementTarget } from './atoms';
 export { limitCompression, setBox } from './box';
@@ -6,9 +8,7 @@ export { gatherInBox, isDispersed } from './gather';
 export { addHydrogens, describeAddedHydrogens } from './hydrogens';
 export { findNewBonds } from './intendedBonds';
 export { moveAtom } from './move';
-export { addTemplate, placeBeside } from './placement';
+export { placeBeside } from './placement';
 export { pushAtom } from './push';
 export { describeRefusal } from './result';
 export type { EditRefusal, EditResult } from './result';
-export { MOLECULE_TEMPLATES } from './templates';
-export type { MoleculeTemplate } from './templates';

@@ -3,11 +3,10 @@ import { MAX_ATOM_COUNT } from '../limits';
 import { translateStructure, type Structure } from '../structure';
 import { extractStructure, type Box, type SystemState } from '../system';
 import { addScaledVector, normalizeVector, subtractVectors, type Vector3 } from '../vector';
-import { appendStructure, type PlacementTarget } from './atoms';
+import { appendStructure } from './atoms';
 import { clampToBox } from './box';
 import { getClearanceRadius } from './clearance';
 import { refuseEdit, type EditResult } from './result';
-import type { MoleculeTemplate } from './templates';
 
 const AXES: readonly Vector3[] = [
   [1, 0, 0],
@@ -26,15 +25,6 @@ const SEARCH_DIRECTIONS: readonly Vector3[] = [
 
 /** Distances in Å from the requested position at which free space is searched. */
 const SEARCH_RADII = [0, 0.5, 1, 1.5, 2, 2.5, 3, 3.5, 4, 5, 6, 8, 10, 13, 16];
-
-/** Adds a molecule at the target, or at the nearest position where it touches no other atom. */
-export function addTemplate(
-  system: SystemState,
-  template: MoleculeTemplate,
-  target: Pick<PlacementTarget, 'position'>
-): EditResult {
-  return appendInFreeSpace(system, template.structure, target.position);
-}
 
 /**
  * Appends `addition` next to the existing atoms, along the first axis on which both fit in the box.

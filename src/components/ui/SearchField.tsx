@@ -12,10 +12,19 @@ interface SearchFieldProps {
   onChangeText: (text: string) => void;
   /** Also the accessibility label. */
   placeholder: string;
+  autoFocus?: boolean;
+  onFocus?: () => void;
+  onSubmitEditing?: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
-export function SearchField({ value, onChangeText, placeholder, style }: SearchFieldProps) {
+export function SearchField({
+  value,
+  onChangeText,
+  placeholder,
+  style,
+  ...inputProps
+}: SearchFieldProps) {
   const { colors } = useTheme();
 
   return (
@@ -30,6 +39,7 @@ export function SearchField({ value, onChangeText, placeholder, style }: SearchF
         autoCorrect={false}
         enterKeyHint="search"
         style={styles.input}
+        {...inputProps}
       />
       {value !== '' && (
         <IconButton

@@ -1,18 +1,11 @@
 import type { TileGradientName } from '@/constants/Colors';
-import { MOLECULE_TEMPLATES } from '@/src/chemistry/editing';
+import { getLibraryEntry, getLibraryStructure } from '@/src/chemistry/library';
 import type { Structure } from '@/src/chemistry/structure';
 import { createSystem, EMPTY_SYSTEM, type SystemState } from '@/src/chemistry/system';
 import { getExample } from '@/src/features/examples/catalog';
 import { createExampleSystem } from '@/src/features/examples/example';
 
-import {
-  CHLOROMETHANE,
-  CYCLOHEXENE,
-  ETHANOL,
-  HYDROGEN_AND_CHLORINE,
-  LACTIDE,
-  WATER_PAIR,
-} from './structures';
+import { CHLOROMETHANE, HYDROGEN_AND_CHLORINE, WATER_PAIR } from './structures';
 
 /** What is known about a video before it is recorded. The recording script also reads this. */
 export interface VideoDefinition {
@@ -24,12 +17,8 @@ export interface VideoDefinition {
   createStartingSystem(): SystemState;
 }
 
-function getTemplateStructure(templateId: string): Structure {
-  const template = MOLECULE_TEMPLATES.find(({ id }) => id === templateId);
-  if (!template) {
-    throw new RangeError(`templateId must be an id of MOLECULE_TEMPLATES, got ${templateId}`);
-  }
-  return template.structure;
+function getMolecule(name: string): Structure {
+  return getLibraryStructure(getLibraryEntry(name));
 }
 
 /** Bundled from assets/videos. */
@@ -37,7 +26,7 @@ export const TUTORIAL_DEFINITIONS = [
   {
     id: 'first-molecule',
     title: 'Build your first molecule',
-    poster: { gradient: 'blue', structure: ETHANOL },
+    poster: { gradient: 'blue', structure: getMolecule('Ethanol') },
     createStartingSystem: () => EMPTY_SYSTEM,
   },
   {
@@ -66,7 +55,7 @@ export const TUTORIAL_DEFINITIONS = [
   {
     id: 'prepare-a-lesson',
     title: 'Prepare a lesson',
-    poster: { gradient: 'green', structure: getTemplateStructure('benzene') },
+    poster: { gradient: 'green', structure: getMolecule('Benzene') },
     createStartingSystem: () => createExampleSystem(getExample('benzene')),
   },
 ] as const satisfies readonly VideoDefinition[];
@@ -76,19 +65,19 @@ export const WALKTHROUGH_DEFINITIONS = [
   {
     id: 'water-formation',
     title: 'How water forms',
-    poster: { gradient: 'cyan', structure: getTemplateStructure('water') },
+    poster: { gradient: 'cyan', structure: getMolecule('Water') },
     createStartingSystem: () => createExampleSystem(getExample('water-formation')),
   },
   {
     id: 'diels-alder',
     title: 'Diels-Alder reaction',
-    poster: { gradient: 'purple', structure: CYCLOHEXENE },
+    poster: { gradient: 'purple', structure: getMolecule('Cyclohexene') },
     createStartingSystem: () => createExampleSystem(getExample('diels-alder')),
   },
   {
     id: 'lactide-formation',
     title: 'Lactic acid to lactide',
-    poster: { gradient: 'green', structure: LACTIDE },
+    poster: { gradient: 'green', structure: getMolecule('Lactide') },
     createStartingSystem: () => createExampleSystem(getExample('lactide-formation')),
   },
 ] as const satisfies readonly VideoDefinition[];

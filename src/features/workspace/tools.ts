@@ -1,12 +1,12 @@
-import type { MoleculeTemplate } from '@/src/chemistry/editing';
 import type { ElementSymbol } from '@/src/chemistry/elements';
+import type { LibraryEntry } from '@/src/chemistry/library';
 import { normalizeVector, scaleVector, ZERO_VECTOR, type Vector3 } from '@/src/chemistry/vector';
 import type { AtomDrag } from '@/src/features/viewer/types';
 
 export type Tool = 'add' | 'delete' | 'move' | 'push' | 'rotate';
 
 /** What the Add tool adds. */
-export type PaletteItem = ElementSymbol | MoleculeTemplate;
+export type PaletteItem = ElementSymbol | LibraryEntry;
 
 /** In Å/ps. */
 const MAX_PUSH_SPEED = 50;

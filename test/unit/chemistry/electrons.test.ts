@@ -1,8 +1,8 @@
 import { countElectrons, isChargeQualitative, isOpenShell } from '@/src/chemistry/electrons';
 import { createSystem } from '@/src/chemistry/system';
-import { buildSystem, getTemplate } from '@/test/support/chemistry';
+import { buildSystem, getMolecule } from '@/test/support/chemistry';
 
-const water = getTemplate('water').structure;
+const water = getMolecule('water').structure;
 
 it('subtracts the charge from the nuclear charge', () => {
   expect(countElectrons(createSystem(water, { charge: -2 }))).toBe(12);

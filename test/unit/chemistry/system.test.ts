@@ -4,9 +4,9 @@ import {
   extractVelocities,
   updateAtoms,
 } from '@/src/chemistry/system';
-import { getTemplate } from '@/test/support/chemistry';
+import { getMolecule } from '@/test/support/chemistry';
 
-const { structure } = getTemplate('hydrogen');
+const { structure } = getMolecule('hydrogen');
 const velocities = Float64Array.of(1, 2, 3, 4, 5, 6);
 
 it('converts a structure and velocities to atoms and back', () => {

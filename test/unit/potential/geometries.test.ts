@@ -11,7 +11,7 @@ import {
   normalizeVector,
   subtractVectors,
 } from '@/src/chemistry/vector';
-import { getTemplate } from '@/test/support/chemistry';
+import { getMolecule } from '@/test/support/chemistry';
 import { createPyramid, expectBetween, relaxStructure } from '@/test/support/potential';
 import { METHANE } from '@/test/support/simulation';
 
@@ -60,7 +60,7 @@ describe('relaxation with the trained model', () => {
   });
 
   it('makes benzene planar', () => {
-    const { elements, positions } = getTemplate('benzene').structure;
+    const { elements, positions } = getMolecule('benzene').structure;
     const puckered = positions.map((value, index) => value + 0.15 * Math.sin(index * index));
 
     const relaxed = relaxStructure({ elements, positions: puckered }).positions;

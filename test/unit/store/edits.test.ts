@@ -1,10 +1,11 @@
-import { addAtom, addHydrogens, addTemplate, clearAtoms, deleteAtom } from '@/src/store/edits';
+import { getLibraryEntry } from '@/src/chemistry/library';
+import { addAtom, addHydrogens, addMolecule, clearAtoms, deleteAtom } from '@/src/store/edits';
 import { loadSystem } from '@/src/store/history';
 import { startRun } from '@/src/store/run';
 import { workspaceSceneStore } from '@/src/store/scene';
 import { useToastStore } from '@/src/store/toast';
 import { getRunState, getSystem } from '@/src/store/workspace';
-import { buildSystem, createLatticeRows, getTemplate } from '@/test/support/chemistry';
+import { buildSystem, createLatticeRows } from '@/test/support/chemistry';
 import {
   AT_ORIGIN,
   getElements,
@@ -19,7 +20,7 @@ setUpStore();
 it('records one labelled undo entry per edit', () => {
   addAtom('C', AT_ORIGIN);
   addHydrogens();
-  addTemplate(getTemplate('water'), AT_ORIGIN);
+  addMolecule(getLibraryEntry('Water'), AT_ORIGIN);
   deleteAtom(0);
   clearAtoms();
 

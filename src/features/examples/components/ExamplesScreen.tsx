@@ -4,16 +4,18 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { CardList } from '@/src/components/ui/CardList';
 import { EmptyState } from '@/src/components/ui/EmptyState';
+import { FilterChips } from '@/src/components/ui/FilterChips';
 import { ScreenHeader } from '@/src/components/ui/ScreenHeader';
 import { SearchField } from '@/src/components/ui/SearchField';
 
 import { EXAMPLES } from '../catalog';
-import type { Example, ExampleGroup } from '../example';
+import { EXAMPLE_GROUPS, type Example, type ExampleGroup } from '../example';
 import { useReplaceConfirmation } from '../hooks/useReplaceConfirmation';
 import { loadExample } from '../loadExample';
 import { searchExamples } from '../search';
 import { ExampleCard } from './ExampleCard';
-import { GroupFilter } from './GroupFilter';
+
+const GROUP_OPTIONS = EXAMPLE_GROUPS.map(group => ({ value: group, label: group }));
 
 interface ExamplesScreenProps {
   /** Maps the id of each example that has a guided reaction to its number of steps. */
@@ -55,7 +57,7 @@ export function ExamplesScreen({ guidedStepCounts }: ExamplesScreenProps) {
         header={
           <>
             <SearchField value={query} onChangeText={setQuery} placeholder="Search examples" />
-            <GroupFilter value={group} onChange={setGroup} />
+            <FilterChips options={GROUP_OPTIONS} value={group} onChange={setGroup} />
           </>
         }
         emptyState={

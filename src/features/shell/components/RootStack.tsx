@@ -21,6 +21,7 @@ const NAVIGATION_THEMES = {
 
 // From iOS 26, a swipe anywhere goes back by default, as would a drag on a 3D view or a scrubber.
 const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+const SHEET_OPTIONS = { presentation: 'transparentModal', animation: 'none' } as const;
 
 export function RootStack() {
   const { scheme, colors } = useTheme();
@@ -37,10 +38,8 @@ export function RootStack() {
         <StatusBar style="auto" />
         <Stack screenOptions={SCREEN_OPTIONS}>
           <Stack.Screen name="(tabs)" />
-          <Stack.Screen
-            name="xyz"
-            options={{ presentation: 'transparentModal', animation: 'none' }}
-          />
+          <Stack.Screen name="xyz" options={SHEET_OPTIONS} />
+          <Stack.Screen name="library" options={SHEET_OPTIONS} />
         </Stack>
         <ToastHost />
       </ThemeProvider>

@@ -1,12 +1,16 @@
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { SPACING } from '@/constants/Layout';
-import { MOLECULE_TEMPLATES } from '@/src/chemistry/editing';
+import { RADII, SPACING } from '@/constants/Layout';
 import { ELEMENT_SYMBOLS, ELEMENTS } from '@/src/chemistry/elements';
+import type { LibraryEntry } from '@/src/chemistry/library';
+import { Icon } from '@/src/components/ui/Icon';
 import { SpringPressable } from '@/src/components/ui/SpringPressable';
 import { ControlText } from '@/src/components/ui/Text';
 import { useTheme } from '@/src/context/theme';
+import { formatShortLabel } from '@/src/features/library/labels';
+import { useRecentEntries } from '@/src/features/library/recents';
 import { AtomBall } from '@/src/features/viewer/components/AtomBall';
 
 import type { PaletteItem } from '../tools';
@@ -23,28 +27,30 @@ export interface PaletteProps {
 
 /** Returns the gap at which the bar's edge cuts a ball in half, which shows that it scrolls. */
 function computeButtonGap(barWidth: number): number {
-  const wholeButtonsWidth = barWidth - SPACING.sm - BUTTON_SIZE / 2;
+  const wholeButtonsWidth = barWidth - BUTTON_SIZE / 2;
   const buttonCount = Math.floor(wholeButtonsWidth / BUTTON_SIZE);
   return buttonCount > 0 ? wholeButtonsWidth / buttonCount - BUTTON_SIZE : 0;
 }
 
-/** The 14 elements and then the molecule templates, in one scrolling row. */
+/** The library button, and a scrolling row of the 14 elements and then the recent molecules. */
 export function ElementBar(props: PaletteProps) {
   const { colors } = useTheme();
-  const [width, setWidth] = useState(useWindowDimensions().width);
+  const [width, setWidth] = useState(useWindowDimensions().width - SPACING.sm - BUTTON_SIZE);
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      onLayout={event => setWidth(event.nativeEvent.layout.width)}
-      style={styles.bar}
-      contentContainerStyle={[styles.barContent, { gap: computeButtonGap(width) }]}
-    >
-      <ElementButtons {...props} />
-      <View style={[styles.divider, { backgroundColor: colors.switchTrack }]} />
-      <TemplateButtons {...props} />
-    </ScrollView>
+    <View style={styles.bar}>
+      <LibraryButton />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        onLayout={event => setWidth(event.nativeEvent.layout.width)}
+        contentContainerStyle={[styles.barContent, { gap: computeButtonGap(width) }]}
+      >
+        <ElementButtons {...props} />
+        <View style={[styles.divider, { backgroundColor: colors.switchTrack }]} />
+        <RecentButtons {...props} />
+      </ScrollView>
+    </View>
   );
 }
 
@@ -58,7 +64,8 @@ export function ElementGrid(props: PaletteProps) {
       </View>
       <SectionLabel>Molecules</SectionLabel>
       <View style={styles.grid}>
-        <TemplateButtons {...props} />
+        <LibraryButton />
+        <RecentButtons {...props} />
       </View>
     </>
   );
@@ -72,16 +79,41 @@ function ElementButtons(props: PaletteProps) {
   ));
 }
 
-function TemplateButtons(props: PaletteProps) {
+function LibraryButton() {
   const { colors } = useTheme();
 
-  return MOLECULE_TEMPLATES.map(template => (
-    <PaletteButton key={template.id} item={template} name={template.name} {...props}>
-      <View style={[styles.template, { backgroundColor: colors.raised }]}>
-        <ControlText font="bold">{template.label}</ControlText>
+  return (
+    <SpringPressable
+      accessibilityLabel="Molecule library"
+      onPress={() => router.navigate('/library')}
+      style={styles.libraryButton}
+    >
+      <View style={[styles.libraryIcon, { backgroundColor: colors.raised }]}>
+        <Icon name="search" color="accentText" />
+      </View>
+    </SpringPressable>
+  );
+}
+
+function RecentButtons(props: PaletteProps) {
+  const { colors } = useTheme();
+  const recentEntries = useRecentEntries();
+  // The selected molecule stays after newer ones have displaced it from the recents.
+  const selectedEntries = typeof props.selectedItem === 'string' ? [] : [props.selectedItem];
+  const entries = [...new Set([...recentEntries, ...selectedEntries])];
+
+  return entries.map(entry => (
+    <PaletteButton key={entry.name} item={entry} name={formatButtonName(entry)} {...props}>
+      <View style={[styles.molecule, { backgroundColor: colors.raised }]}>
+        <ControlText font="bold">{formatShortLabel(entry, entries)}</ControlText>
       </View>
     </PaletteButton>
   ));
+}
+
+/** Tells the molecule H₂ from the element's button for a screen reader. */
+function formatButtonName({ name }: LibraryEntry): string {
+  return ELEMENT_SYMBOLS.some(symbol => ELEMENTS[symbol].name === name) ? `${name} molecule` : name;
 }
 
 interface PaletteButtonProps extends PaletteProps {
@@ -108,13 +140,21 @@ function PaletteButton({ item, name, selectedItem, onSelectItem, children }: Pal
 }
 
 const styles = StyleSheet.create({
-  // The row scrolls under its parent's gutters.
-  bar: { flexGrow: 0, marginHorizontal: -SPACING.md },
-  barContent: { alignItems: 'center', paddingHorizontal: SPACING.sm },
+  // The row scrolls under its parent's right gutter.
+  bar: { flexDirection: 'row', marginLeft: -SPACING.xs, marginRight: -SPACING.md },
+  barContent: { alignItems: 'center', paddingRight: SPACING.sm },
+  libraryButton: { width: BUTTON_SIZE, height: BUTTON_SIZE, alignItems: 'center' },
+  libraryIcon: {
+    width: ITEM_SIZE,
+    height: ITEM_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.tile,
+  },
   grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 3, marginHorizontal: -SPACING.xs },
   divider: { width: 1, height: 28, marginHorizontal: 6 },
   button: { padding: 2, borderWidth: 2, borderRadius: ITEM_SIZE },
-  template: {
+  molecule: {
     minWidth: 61,
     height: ITEM_SIZE,
     alignItems: 'center',

@@ -3,7 +3,7 @@ import { useRef, useState, type RefObject } from 'react';
 import { playSelectionHaptic } from '@/src/components/ui/haptics';
 import type { CameraHandle, InputOptions, ViewTap } from '@/src/features/viewer/types';
 import { beginAtomMove, pushAtom, type AtomMove } from '@/src/store/atomDrag';
-import { addAtom, addTemplate, deleteAtom } from '@/src/store/edits';
+import { addAtom, addMolecule, deleteAtom } from '@/src/store/edits';
 import { getSystem } from '@/src/store/workspace';
 
 import { FlickDetector } from '../FlickDetector';
@@ -46,7 +46,7 @@ export function useTools(cameraRef: RefObject<CameraHandle | null>) {
     if (typeof paletteItem === 'string') {
       addAtom(paletteItem, target);
     } else {
-      addTemplate(paletteItem, target);
+      addMolecule(paletteItem, target);
     }
   }
 

@@ -6,9 +6,9 @@ import {
   setCharge,
 } from '@/src/chemistry/editing';
 import { EMPTY_SYSTEM } from '@/src/chemistry/system';
-import { buildSystem, createLatticeRows, getTemplate, unwrapEdit } from '@/test/support/chemistry';
+import { buildSystem, createLatticeRows, getMolecule, unwrapEdit } from '@/test/support/chemistry';
 
-const water = getTemplate('water').structure;
+const water = getMolecule('water').structure;
 
 describe('addAtom', () => {
   it('puts the first atom at the target, at rest', () => {

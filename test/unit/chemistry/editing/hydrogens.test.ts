@@ -11,7 +11,7 @@ import {
   buildSystem,
   createLatticeRows,
   generateStructures,
-  getTemplate,
+  getMolecule,
   SEEDED,
   unwrapEdit,
 } from '@/test/support/chemistry';
@@ -64,14 +64,14 @@ it.each([
   ['benzene', 'C6H12'],
   ['carbon-dioxide', 'CH4O2'],
   ['nitrogen', 'H4N2'],
-])('saturates the multiple bonds of %s', (templateId, expectedFormula) => {
-  const { atoms } = unwrapEdit(addHydrogens(createSystem(getTemplate(templateId).structure)));
+])('saturates the multiple bonds of %s', (name, expectedFormula) => {
+  const { atoms } = unwrapEdit(addHydrogens(createSystem(getMolecule(name).structure)));
 
   expect(findSpecies(extractStructure(atoms))).toEqual({ [expectedFormula]: 1 });
 });
 
 it('restores the hydrogen that was removed from methane', () => {
-  const methane = createSystem(getTemplate('methane').structure);
+  const methane = createSystem(getMolecule('methane').structure);
 
   const { atoms } = unwrapEdit(addHydrogens({ ...methane, atoms: methane.atoms.slice(0, 4) }));
 
@@ -129,7 +129,7 @@ it('adds nothing on a second press, for any structure', () => {
 });
 
 it('describes the change in formula', () => {
-  const benzene = createSystem(getTemplate('benzene').structure);
+  const benzene = createSystem(getMolecule('benzene').structure);
 
   const message = describeAddedHydrogens(benzene, unwrapEdit(addHydrogens(benzene)));
 

@@ -1,35 +1,38 @@
 import { findBonds } from '@/src/chemistry/bonds';
-import { addTemplate, MOLECULE_TEMPLATES, placeBeside, setBox } from '@/src/chemistry/editing';
+import { addMolecule, placeBeside, setBox } from '@/src/chemistry/editing';
 import { formatHillFormula } from '@/src/chemistry/formula';
 import { computeExtent } from '@/src/chemistry/geometry';
 import { findSpecies } from '@/src/chemistry/species';
 import { createSystem, EMPTY_SYSTEM, extractStructure } from '@/src/chemistry/system';
-import { buildSystem, createLatticeRows, getTemplate, unwrapEdit } from '@/test/support/chemistry';
+import { DEFAULT_PREFERENCES } from '@/src/storage/preferencesSchema';
+import { buildSystem, createLatticeRows, getMolecule, unwrapEdit } from '@/test/support/chemistry';
 
-const water = getTemplate('water');
-const ORIGIN_TARGET = { position: [0, 0, 0] } as const;
+const water = getMolecule('water');
+const ORIGIN = [0, 0, 0] as const;
 
-describe('addTemplate', () => {
+describe('addMolecule', () => {
   it('centres the molecule on a free target', () => {
-    const { atoms } = unwrapEdit(addTemplate(EMPTY_SYSTEM, water, { position: [1, 2, 3] }));
+    const { atoms } = unwrapEdit(addMolecule(EMPTY_SYSTEM, water, [1, 2, 3]));
 
     expect(computeExtent(extractStructure(atoms).positions).center).toEqual(
       [1, 2, 3].map(coordinate => expect.closeTo(coordinate))
     );
   });
 
-  it.each(MOLECULE_TEMPLATES)('adds a separate $label on an occupied target', template => {
-    const result = addTemplate(createSystem(template.structure), template, ORIGIN_TARGET);
+  it.each(DEFAULT_PREFERENCES.recentMolecules)('adds a separate %s on an occupied target', name => {
+    const molecule = getMolecule(name);
+
+    const result = addMolecule(createSystem(molecule.structure), molecule, ORIGIN);
 
     const structure = extractStructure(unwrapEdit(result).atoms);
-    expect(findSpecies(structure)).toEqual({ [formatHillFormula(template.structure.elements)]: 2 });
+    expect(findSpecies(structure)).toEqual({ [formatHillFormula(molecule.structure.elements)]: 2 });
     expect(findBonds(structure).stretchedBonds).toHaveLength(0);
   });
 
   it('puts the molecule at the wall for a target outside the box', () => {
     const system = buildSystem([['C', -5, 0, 0]], { boxEnabled: true, boxLength: 10 });
 
-    const { atoms } = unwrapEdit(addTemplate(system, water, { position: [30, 0, 0] }));
+    const { atoms } = unwrapEdit(addMolecule(system, water, [30, 0, 0]));
 
     expect(computeExtent(extractStructure(atoms).positions).max[0]).toBeCloseTo(5);
   });
@@ -37,14 +40,14 @@ describe('addTemplate', () => {
   it('refuses when the box has no free space', () => {
     const fullBox = unwrapEdit(setBox(buildSystem(createLatticeRows(64, 1.5)), true, 5));
 
-    expect(addTemplate(fullBox, water, ORIGIN_TARGET)).toEqual({
+    expect(addMolecule(fullBox, water, ORIGIN)).toEqual({
       ok: false,
       refusal: 'noFreeSpace',
     });
   });
 
   it('refuses to exceed 300 atoms', () => {
-    const result = addTemplate(buildSystem(createLatticeRows(298)), water, ORIGIN_TARGET);
+    const result = addMolecule(buildSystem(createLatticeRows(298)), water, ORIGIN);
 
     expect(result).toEqual({ ok: false, refusal: 'tooManyAtoms' });
   });
@@ -58,7 +61,7 @@ describe('placeBeside', () => {
   });
 
   it('stacks flat molecules when they do not fit side by side in the box', () => {
-    const benzene = getTemplate('benzene').structure;
+    const benzene = getMolecule('benzene').structure;
     const system = createSystem(benzene, { boxEnabled: true, boxLength: 5.5 });
 
     const { atoms } = unwrapEdit(placeBeside(system, benzene));

@@ -3,12 +3,15 @@ import fc from 'fast-check';
 import * as editing from '@/src/chemistry/editing';
 import { acceptEdit } from '@/src/chemistry/editing/result';
 import { ELEMENT_SYMBOLS } from '@/src/chemistry/elements';
+import { getLibraryEntry } from '@/src/chemistry/library';
 import { createSystem, type SystemState } from '@/src/chemistry/system';
+import { DEFAULT_PREFERENCES } from '@/src/storage/preferencesSchema';
 import { beginAtomMove, pushAtom } from '@/src/store/atomDrag';
-import { addAtom, addHydrogens, addTemplate, clearAtoms, deleteAtom } from '@/src/store/edits';
+import { addAtom, addHydrogens, addMolecule, clearAtoms, deleteAtom } from '@/src/store/edits';
 import { loadSystem } from '@/src/store/history';
 import { setBoxEnabled, setBoxLength, setCharge } from '@/src/store/settings';
 import { getRunState, getSystem } from '@/src/store/workspace';
+import { getMolecule } from '@/test/support/chemistry';
 
 import {
   defineCommand,
@@ -71,18 +74,18 @@ export const EDIT_COMMANDS: fc.Arbitrary<Command>[] = [
     )
   ),
   fc
-    .tuple(fc.constantFrom(...editing.MOLECULE_TEMPLATES), placementTarget)
-    .map(([template, target]) =>
+    .tuple(fc.constantFrom(...DEFAULT_PREFERENCES.recentMolecules), placementTarget)
+    .map(([name, target]) =>
       defineEdit(
-        `addTemplate(${template.id}, [${target.position}])`,
-        system => editing.addTemplate(system, template, target),
-        () => addTemplate(template, target)
+        `addMolecule(${name}, [${target.position}])`,
+        system => editing.addMolecule(system, getMolecule(name), target.position),
+        () => addMolecule(getLibraryEntry(name), target)
       )
     ),
-  fc.constantFrom(...editing.MOLECULE_TEMPLATES).map(({ id, structure }) => {
-    const system = createSystem(structure, { targetTemperature: 3000 });
+  fc.constantFrom(...DEFAULT_PREFERENCES.recentMolecules).map(name => {
+    const system = createSystem(getMolecule(name).structure, { targetTemperature: 3000 });
     return defineEdit(
-      `loadSystem(${id})`,
+      `loadSystem(${name})`,
       () => acceptEdit(system),
       () => loadSystem(system, 'Load')
     );

@@ -1,0 +1,1 @@
+export { LibrarySheet as default } from '@/src/features/library/components/LibrarySheet';

@@ -32,7 +32,7 @@ program
   .description(
     'Prints one JSON line per file: its energy (eV), forces (eV/Å), bonds and molecules, or its errors.'
   )
-  .argument('<files...>', 'XYZ files')
+  .argument('<files...>', 'files in any format of docs/formats.md')
   .action((filePaths: string[]) => {
     const potential = createNeuralPotential();
     for (const filePath of filePaths) {

@@ -101,7 +101,7 @@ function simulateInputs(filePaths: string[], options: Options): void {
 program
   .name('simulate')
   .description('Relaxes each input, runs dynamics on it, or both, and prints one JSON line for it.')
-  .argument('[files...]', 'XYZ files')
+  .argument('[files...]', 'files in any format of docs/formats.md')
   .option('--example <id>', 'a bundled example, whose settings are the defaults')
   .option('--relax', 'relax first')
   .option('--duration <ps>', 'run dynamics for this time', parseDuration)

@@ -37,15 +37,6 @@ function appendAtoms(system: SystemState, addedAtoms: readonly Atom[]): EditResu
   return fitInBox(clampCharge({ ...system, atoms }));
 }
 
-/** Replaces every atom and keeps the settings. A `charge` of `null` keeps the charge too. */
-export function replaceStructure(
-  system: SystemState,
-  structure: Structure,
-  charge: number | null = null
-): EditResult {
-  return appendStructure({ ...system, atoms: [], charge: charge ?? system.charge }, structure);
-}
-
 /** Adds an atom beside the nearest atom toward the target, or at the target in an empty system. */
 export function addAtom(
   system: SystemState,

@@ -1,6 +1,6 @@
 export { addMolecule, planAddition } from './addition';
 export type { AdditionOptions, AdditionPlan, ChargedStructure } from './addition';
-export { addAtom, appendStructure, deleteAtom, replaceStructure } from './atoms';
+export { addAtom, appendStructure, deleteAtom } from './atoms';
 export type { PlacementTarget } from './atoms';
 export { limitCompression, setBox } from './box';
 export { setCharge } from './charge';

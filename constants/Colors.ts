@@ -44,6 +44,10 @@ const LIGHT_COLORS = {
   success: '#28A745',
   warning: '#FFC107',
   orange: '#FF7F50',
+  teal: '#00939A',
+  purple: '#8A2BE2',
+  pink: '#D6338A',
+  gold: '#B88600',
 
   accentTint: '#E1ECFC',
   errorTint: '#F6E1E5',
@@ -80,6 +84,10 @@ const DARK_COLORS: ThemeColors = {
   orangeText: '#FF8F66',
 
   accent: '#0A84FF',
+  teal: '#00CED1',
+  purple: '#B784F5',
+  pink: '#FF7AB8',
+  gold: '#FFC107',
 
   accentTint: '#182C47',
   errorTint: '#3D2125',

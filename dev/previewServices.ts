@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { html2canvas } from 'html2canvas-pro';
 
-import type { FileService, Services } from '@/src/context/services';
+import { FILE_TYPES, type FileService, type FileType, type Services } from '@/src/context/services';
 
 import { WorkerTransport } from './WorkerTransport';
 
@@ -11,15 +12,38 @@ const browserFiles: FileService = {
     return file ? { sizeBytes: file.size, readText: () => file.text() } : null;
   },
 
-  /** A download stands in for the share sheet. */
-  async shareTextFile(fileName, text) {
-    const link = document.createElement('a');
-    link.href = URL.createObjectURL(new Blob([text], { type: 'text/plain' }));
-    link.download = fileName;
-    link.click();
-    URL.revokeObjectURL(link.href);
+  shareTextFile: async (fileName, text, type = 'text') => downloadFile(fileName, text, type),
+
+  async sharePicture(fileName, viewRef) {
+    // In a browser, a view's ref is its element.
+    const element = viewRef.current as unknown as HTMLElement;
+    const canvas = await html2canvas(element, {
+      logging: false,
+      onclone: removeAncestorTransforms,
+    });
+    const blob = await new Promise<Blob | null>(resolve => canvas.toBlob(resolve));
+    if (blob === null) {
+      throw new Error(`cannot encode a canvas of ${canvas.width} × ${canvas.height} pixels`);
+    }
+    downloadFile(fileName, blob, 'png');
   },
 };
+
+/** A phone captures a view at its own size, however its ancestors scale it. */
+function removeAncestorTransforms(_document: Document, element: HTMLElement): void {
+  for (let ancestor = element.parentElement; ancestor; ancestor = ancestor.parentElement) {
+    ancestor.style.transform = 'none';
+  }
+}
+
+/** A download stands in for the share sheet. */
+function downloadFile(fileName: string, content: BlobPart, type: FileType): void {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([content], { type: FILE_TYPES[type].mimeType }));
+  link.download = fileName;
+  link.click();
+  URL.revokeObjectURL(link.href);
+}
 
 /** Creates the browser's services. The query `?videoBaseUrl=URL` selects another video server. */
 export function createPreviewServices(): Services {

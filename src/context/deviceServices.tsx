@@ -1,12 +1,14 @@
+import { toByteArray } from 'base64-js';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
 
 import { EngineWebView } from '@/src/engine/webview/EngineWebView';
 import { WebViewTransport } from '@/src/engine/webview/WebViewTransport';
 
-import type { FileService, Services } from './services';
+import { FILE_TYPES, type FileService, type FileType, type Services } from './services';
 
 const deviceFiles: FileService = {
   async pickFile() {
@@ -21,13 +23,25 @@ const deviceFiles: FileService = {
     return { sizeBytes: file.size, readText };
   },
 
-  async shareTextFile(fileName, text) {
-    const file = new File(Paths.cache, fileName);
-    file.create({ overwrite: true });
-    await file.write(text);
-    await shareAsync(file.uri, { mimeType: 'text/plain', UTI: 'public.plain-text' });
+  shareTextFile: (fileName, text, type = 'text') => shareFile(fileName, text, type),
+
+  async sharePicture(fileName, viewRef) {
+    // iOS's default method can return a blank image for a view that is larger than the screen.
+    const base64 = await captureRef(viewRef, { result: 'base64', useRenderInContext: true });
+    await shareFile(fileName, toByteArray(base64), 'png');
   },
 };
+
+async function shareFile(
+  fileName: string,
+  content: string | Uint8Array,
+  type: FileType
+): Promise<void> {
+  const file = new File(Paths.cache, fileName);
+  file.create({ overwrite: true });
+  await file.write(content);
+  await shareAsync(file.uri, FILE_TYPES[type]);
+}
 
 /** Creates the services of an iOS or Android device. */
 export function createDeviceServices(videoBaseUrl: string): Services {

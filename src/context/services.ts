@@ -1,4 +1,5 @@
-import { createContext, use, type ComponentType } from 'react';
+import { createContext, use, type ComponentType, type RefObject } from 'react';
+import type { ViewInstance } from 'react-native';
 
 import type { EngineTransport } from '@/src/engine/EngineTransport';
 
@@ -8,11 +9,21 @@ export interface PickedFile {
   readText(): Promise<string>;
 }
 
+/** How each kind of file is declared to the share sheets of Android and iOS. */
+export const FILE_TYPES = {
+  text: { mimeType: 'text/plain', UTI: 'public.plain-text' },
+  csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
+  png: { mimeType: 'image/png', UTI: 'public.png' },
+};
+export type FileType = keyof typeof FILE_TYPES;
+
 export interface FileService {
   /** Opens the system's file picker. Resolves to `null` when the user cancels. */
   pickFile(): Promise<PickedFile | null>;
   /** Offers `text` as a file in the share sheet. `fileName` must never hold user input. */
-  shareTextFile(fileName: string, text: string): Promise<void>;
+  shareTextFile(fileName: string, text: string, type?: 'text' | 'csv'): Promise<void>;
+  /** Like `shareTextFile`, for a PNG of a mounted view at the screen's pixel ratio. */
+  sharePicture(fileName: string, viewRef: RefObject<ViewInstance | null>): Promise<void>;
 }
 
 /** The platform-dependent parts of the app. An entry point creates them and hands them in. */

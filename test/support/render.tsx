@@ -49,7 +49,11 @@ export async function renderRoutes(
   const services: Services = {
     engineTransport: new InProcessTransport(createFakePotential()),
     videoBaseUrl: 'https://videos.test',
-    files: { pickFile: jest.fn(async () => null), shareTextFile: jest.fn(async () => {}) },
+    files: {
+      pickFile: jest.fn(async () => null),
+      shareTextFile: jest.fn(async () => {}),
+      sharePicture: jest.fn(async () => {}),
+    },
     ...options.services,
   };
   const { getPathname, unmount } = await renderRouter(routes, {

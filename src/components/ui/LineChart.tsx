@@ -1,100 +1,47 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import Svg, { Circle, G, Line, Polyline, Text as SvgText } from 'react-native-svg';
+import Svg, { Line, Path } from 'react-native-svg';
 
-import { FONT_FAMILIES } from '@/constants/Typography';
-import { isInRange, type NumericRange } from '@/src/chemistry/limits';
 import { useTheme } from '@/src/context/theme';
 
-import { computeRange, computeTicks, createScale } from './chartScale';
+import type { ChartData, ChartSeries } from './chartData';
+import {
+  computeChartLayout,
+  LABEL_FONT_SIZE,
+  type ChartLabel,
+  type ChartLayout,
+} from './chartLayout';
+import { ControlText } from './Text';
 
-export interface ChartPoint {
-  x: number;
-  y: number;
-}
-
-export interface ChartSeries {
-  id: string;
-  color: string;
-  points: readonly ChartPoint[];
-}
+const MARKER_RADIUS = 5;
+const BAR_OPACITY = 0.45;
 
 interface LineChartProps {
-  /** Keep its identity while only `cursorX` or `marker` changes, and the curves are not rebuilt. */
-  series: readonly ChartSeries[];
-  accessibilityLabel: string;
-  /** Defaults to the range of the points. */
-  xRange?: NumericRange;
-  /** Labels the x axis, with this unit after the first tick. */
-  xUnit?: string;
-  /** The y axis spans at least this much, so that a flat curve stays flat. */
-  minYSpan?: number;
+  /** Keep its identity while only `cursorX` or `marker` changes, and the curves are not redrawn. */
+  chart: ChartData;
   /** Draws a vertical line. */
   cursorX?: number;
   /** Draws a dot. */
-  marker?: ChartPoint;
-  /** Draws a dotted horizontal line, and keeps it in view. */
-  baselineY?: number;
-  /** Writes a plus before positive y ticks. */
-  signed?: boolean;
+  marker?: { x: number; y: number };
+  /** Defaults to the chart's title and unit. */
+  accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-const MARKER_RADIUS = 5;
-const LABEL_FONT_SIZE = 11;
-const CHARACTER_WIDTH = 0.62 * LABEL_FONT_SIZE;
-const LABEL_GAP = 6;
-const Y_AXIS_WIDTH = 48;
-const X_AXIS_HEIGHT = 20;
-const PLOT_PADDING = 7;
-const MIN_X_TICK_SPACING = 56;
-const MIN_Y_TICK_SPACING = 17;
-const MAX_Y_TICK_COUNT = 8;
-
-/** Curves over shared axes with round ticks. It fills the space that its parent leaves. */
+/** Curves or bars over shared axes, for a `raised` surface. It fills the space that its parent leaves. */
 export function LineChart({
-  series,
-  accessibilityLabel,
-  xRange,
-  xUnit,
-  minYSpan = 0.1,
+  chart,
   cursorX,
   marker,
-  baselineY,
-  signed = false,
+  accessibilityLabel = `${chart.title}, in ${chart.yAxis.unit}`,
   style,
 }: LineChartProps) {
   const { colors } = useTheme();
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
-  const right = width - PLOT_PADDING;
-  const bottom = height - (xUnit === undefined ? PLOT_PADDING : X_AXIS_HEIGHT);
-
-  const { xDomain, yDomain, scaleX, scaleY, polylines } = useMemo(() => {
-    const points = series.flatMap(curve => curve.points);
-    const xValues = points.map(point => point.x);
-    const yValues = points.map(point => point.y).concat(baselineY ?? []);
-    const xDomain = xRange ?? computeRange(xValues, 0);
-    const yDomain = computeRange(yValues, minYSpan);
-    const scaleX = createScale(xDomain, Y_AXIS_WIDTH, right);
-    const scaleY = createScale(yDomain, bottom, PLOT_PADDING);
-    // The first curve is drawn last, on top.
-    const polylines = [...series]
-      .reverse()
-      .map(curve => (
-        <Polyline
-          key={curve.id}
-          points={curve.points.map(({ x, y }) => `${scaleX(x)},${scaleY(y)}`).join(' ')}
-          stroke={curve.color}
-        />
-      ));
-    return { xDomain, yDomain, scaleX, scaleY, polylines };
-  }, [series, xRange, minYSpan, baselineY, right, bottom]);
-
-  const yTickCount = Math.min(MAX_Y_TICK_COUNT, (bottom - PLOT_PADDING) / MIN_Y_TICK_SPACING);
-  const yTicks = computeTicks(yDomain, yTickCount, signed);
-  const xTicks =
-    xUnit === undefined ? [] : computeTicks(xDomain, (right - Y_AXIS_WIDTH) / MIN_X_TICK_SPACING);
-  const getHorizontalLine = (y: number) => ({ x1: Y_AXIS_WIDTH, x2: right, y1: y, y2: y });
+  const layout = useMemo(
+    () => (width > 0 ? computeChartLayout(chart, width, height) : null),
+    [chart, width, height]
+  );
 
   return (
     <View
@@ -104,55 +51,109 @@ export function LineChart({
       onLayout={event => setSize(event.nativeEvent.layout)}
       style={[styles.chart, style]}
     >
-      {width > 0 && (
-        <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
-          <G fill={colors.textMuted} fontFamily={FONT_FAMILIES.mono} fontSize={LABEL_FONT_SIZE}>
-            {yTicks.map(({ value, label }) => (
-              <G key={label}>
-                <Line {...getHorizontalLine(scaleY(value))} stroke={colors.track} />
-                <SvgText x={Y_AXIS_WIDTH - LABEL_GAP} y={scaleY(value)} dy={4} textAnchor="end">
-                  {label}
-                </SvgText>
-              </G>
-            ))}
-            {xTicks.map(({ value, label }, index) => {
-              const text = index === 0 ? `${label} ${xUnit}` : label;
-              const centeredX = scaleX(value) - (text.length * CHARACTER_WIDTH) / 2;
-              const x = Math.min(centeredX, width - text.length * CHARACTER_WIDTH);
-              return (
-                <SvgText key={label} x={x} y={height - 3}>
-                  {text}
-                </SvgText>
-              );
-            })}
-          </G>
-          {baselineY !== undefined && (
-            <Line
-              {...getHorizontalLine(scaleY(baselineY))}
-              stroke={colors.textMuted}
-              strokeDasharray="1 4"
-            />
-          )}
-          <G fill="none" strokeWidth={2} strokeLinejoin="round" strokeLinecap="round">
-            {polylines}
-          </G>
-          {cursorX !== undefined && isInRange(cursorX, xDomain) && (
-            <Line x1={scaleX(cursorX)} x2={scaleX(cursorX)} y2={bottom + 4} stroke={colors.text} />
-          )}
-          {marker && (
-            <Circle
-              cx={scaleX(marker.x)}
-              cy={scaleY(marker.y)}
-              r={MARKER_RADIUS}
-              fill={colors.warning}
-            />
-          )}
-        </Svg>
+      {layout && <Plot chart={chart} layout={layout} width={width} height={height} />}
+      {layout && cursorX !== undefined && (
+        <View
+          style={[
+            styles.cursor,
+            { left: layout.scaleX(cursorX), height: layout.plot.bottom },
+            { backgroundColor: colors.text },
+          ]}
+        />
+      )}
+      {layout && marker && (
+        <View
+          style={[
+            styles.marker,
+            { left: layout.scaleX(marker.x), top: layout.scaleY(marker.y) },
+            { backgroundColor: colors.warning },
+          ]}
+        />
       )}
     </View>
   );
 }
 
+interface PlotProps {
+  chart: ChartData;
+  layout: ChartLayout;
+  width: number;
+  height: number;
+}
+
+const Plot = memo(function Plot({ chart, layout, width, height }: PlotProps) {
+  const { colors } = useTheme();
+  const { plot, scaleX, scaleY } = layout;
+  const getHorizontalLine = (y: number) => ({ x1: plot.left, x2: plot.right, y1: y, y2: y });
+  const dottedStroke = { stroke: colors.textMuted, strokeDasharray: '2 4' };
+
+  return (
+    <>
+      <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
+        {layout.gridLines.map((y, index) => (
+          <Line key={index} {...getHorizontalLine(y)} stroke={colors.border} />
+        ))}
+        {chart.baselineY !== undefined && (
+          <Line {...getHorizontalLine(scaleY(chart.baselineY))} stroke={colors.switchTrack} />
+        )}
+        {chart.marks?.map(({ x }, index) => (
+          <Line key={index} x1={scaleX(x)} x2={scaleX(x)} y2={plot.bottom} {...dottedStroke} />
+        ))}
+        {chart.series
+          .map((series, index) => <Curve key={index} series={series} path={layout.paths[index]} />)
+          .reverse()}
+      </Svg>
+      {layout.tickLabels.map((label, index) => (
+        <Label key={index} {...label} />
+      ))}
+      {layout.markLabels.map((label, index) => (
+        <Label key={index} {...label} backgroundColor={colors.raised} />
+      ))}
+    </>
+  );
+});
+
+function Curve({ series, path }: { series: ChartSeries; path: string }) {
+  const color = useTheme().colors[series.color];
+
+  if (series.shape === 'bars') {
+    return <Path d={path} fill={color} fillOpacity={BAR_OPACITY} />;
+  }
+  return (
+    <Path
+      d={path}
+      fill="none"
+      stroke={color}
+      strokeWidth={2}
+      strokeLinejoin="round"
+      strokeLinecap="round"
+      strokeDasharray={series.isDashed ? '3 5' : undefined}
+    />
+  );
+}
+
+function Label({ text, ...style }: ChartLabel & { backgroundColor?: string }) {
+  return (
+    <ControlText
+      allowFontScaling={false}
+      variant="monoSmall"
+      color="textMuted"
+      style={[styles.label, style]}
+    >
+      {text}
+    </ControlText>
+  );
+}
+
 const styles = StyleSheet.create({
   chart: { flexGrow: 1 },
+  label: { position: 'absolute', fontSize: LABEL_FONT_SIZE, textAlign: 'center' },
+  cursor: { position: 'absolute', width: 1 },
+  marker: {
+    position: 'absolute',
+    width: 2 * MARKER_RADIUS,
+    height: 2 * MARKER_RADIUS,
+    margin: -MARKER_RADIUS,
+    borderRadius: MARKER_RADIUS,
+  },
 });

@@ -1,3 +1,5 @@
+import { scaleLinear } from 'd3-scale';
+
 import type { NumericRange } from '@/src/chemistry/limits';
 
 export interface AxisTick {
@@ -16,33 +18,25 @@ export function computeRange(values: readonly number[], minSpan: number): Numeri
   return { min: min - padding, max: max + padding };
 }
 
-/** Returns the linear map from `range` to the coordinates `start`…`end`. */
-export function createScale(range: NumericRange, start: number, end: number) {
-  const span = range.max - range.min;
-  return (value: number) =>
-    span > 0 ? start + ((value - range.min) / span) * (end - start) : start;
-}
-
-/** Returns ticks at multiples of 1, 2 or 5 times a power of ten, at most `maxTickCount` of them. */
+/** Returns ticks at round values, at most `maxTickCount` of them if two or more are allowed. */
 export function computeTicks(
-  range: NumericRange,
+  { min, max }: NumericRange,
   maxTickCount: number,
-  signed = false
+  { isSigned = false, isInteger = false } = {}
 ): AxisTick[] {
-  const minInterval = (range.max - range.min) / maxTickCount;
-  if (!(minInterval > 0)) {
+  if (min === max) {
     return [];
   }
-  const magnitude = 10 ** Math.floor(Math.log10(minInterval));
-  const interval = magnitude * ([1, 2, 5].find(factor => factor * magnitude > minInterval) ?? 10);
-  const decimalCount = Math.max(0, -Math.floor(Math.log10(interval)));
-
-  const ticks: AxisTick[] = [];
-  for (let index = Math.ceil(range.min / interval); index * interval <= range.max; index++) {
-    const value = index * interval;
-    ticks.push({ value, label: index === 0 ? '0' : formatChartValue(value, decimalCount, signed) });
+  const scale = scaleLinear().domain([min, max]);
+  // d3 takes the count as a hint, which it may exceed.
+  let countHint = Math.max(1, Math.min(maxTickCount, isInteger ? max - min : Infinity));
+  while (countHint > 1 && scale.ticks(countHint).length > maxTickCount) {
+    countHint -= 0.5;
   }
-  return ticks;
+  const formatTick = scale.tickFormat(countHint, isSigned ? '+f' : 'f');
+  return scale
+    .ticks(countHint)
+    .map(value => ({ value, label: value === 0 ? '0' : formatTick(value) }));
 }
 
 /** Uses a typographic minus, and a plus when `signed`. A value that rounds to zero has no sign. */

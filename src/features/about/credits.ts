@@ -103,6 +103,8 @@ export const LICENCE_CREDITS: CreditGroup[] = [
       { title: 'Zod', description: '© Colin McDonnell' },
       { title: 'date-fns', description: '© Sasha Koss and Lesha Koss' },
       { title: 'base64-js', description: '© Jameson Little' },
+      { title: 'View Shot', description: '© Gaëtan Renaudeau' },
+      { title: 'Papa Parse', description: '© Matthew Holt' },
       { title: 'ml-matrix', description: '© Michaël Zasso' },
       { title: 'MiniSearch', description: '© Luca Ongaro' },
       { title: 'fastest-levenshtein', description: '© Kasper Unn Weihe' },

@@ -1,10 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { RADII, SPACING } from '@/constants/Layout';
+import { ChartCard } from '@/src/components/ui/ChartCard';
+import type { ChartData } from '@/src/components/ui/chartData';
 import { formatChartValue } from '@/src/components/ui/chartScale';
-import { LineChart } from '@/src/components/ui/LineChart';
 import { ControlText } from '@/src/components/ui/Text';
-import { useTheme } from '@/src/context/theme';
 import { convertEnergy, type EnergyUnit } from '@/src/simulation/energyUnits';
 import { usePreferencesStore } from '@/src/store/preferences';
 
@@ -23,7 +22,6 @@ interface EnergyCardProps {
 
 /** The model's potential energy so far, without the restraints, relative to the reactants. */
 export function EnergyCard({ energiesEv, durationPs }: EnergyCardProps) {
-  const { colors } = useTheme();
   const unit = usePreferencesStore(state => state.energyUnit);
   const points = computeEnergyCurve(energiesEv).map(({ timePs, energyEv }) => ({
     x: timePs,
@@ -31,40 +29,35 @@ export function EnergyCard({ energiesEv, durationPs }: EnergyCardProps) {
   }));
   const marker = points[points.length - 1] ?? { x: 0, y: 0 };
   const energyText = `${formatChartValue(marker.y, DECIMAL_COUNTS[unit], true)} ${unit}`;
+  const chart: ChartData = {
+    title: 'Potential energy curve',
+    xAxis: { label: 'Time', unit: 'ps', range: { min: 0, max: durationPs }, ticks: [] },
+    yAxis: {
+      label: 'Potential energy',
+      unit,
+      minSpan: convertEnergy(MIN_ENERGY_SPAN_EV, unit),
+      isSigned: true,
+    },
+    series: [{ label: 'Potential energy', color: 'accent', points }],
+    baselineY: 0,
+  };
 
   return (
-    <View style={[styles.card, { backgroundColor: colors.raised }]}>
-      <View style={styles.header}>
-        <ControlText variant="caption" color="textMuted" style={styles.title}>
-          Potential energy, reactants = 0
-        </ControlText>
+    <ChartCard
+      chart={chart}
+      title="Potential energy, reactants = 0"
+      accessory={
         <ControlText testID="reaction-energy" variant="monoSmall" font="monoBold">
           {energyText}
         </ControlText>
-      </View>
-      <LineChart
-        accessibilityLabel={`Potential energy curve, now at ${energyText}`}
-        series={[{ id: 'potential', color: colors.accent, points }]}
-        xRange={{ min: 0, max: durationPs }}
-        minYSpan={convertEnergy(MIN_ENERGY_SPAN_EV, unit)}
-        marker={marker}
-        baselineY={0}
-        signed
-        style={styles.chart}
-      />
-    </View>
+      }
+      marker={marker}
+      accessibilityLabel={`${chart.title}, now at ${energyText}`}
+      style={styles.card}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexGrow: 1,
-    maxHeight: 280,
-    paddingTop: SPACING.sm,
-    paddingBottom: SPACING.xs,
-    borderRadius: RADII.tile,
-  },
-  header: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.md },
-  title: { flex: 1 },
-  chart: { minHeight: 54, marginRight: SPACING.xs },
+  card: { maxHeight: 280, paddingBottom: 0 },
 });

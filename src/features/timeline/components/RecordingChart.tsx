@@ -38,7 +38,10 @@ export function RecordingChart({
   curves,
   formatValue,
   children,
-  ...chartProps
+  accessibilityLabel,
+  minYSpan,
+  baselineY,
+  signed,
 }: RecordingChartProps) {
   const { recording } = snapshot;
   const { colors } = useTheme();
@@ -53,20 +56,24 @@ export function RecordingChart({
     return {
       xRange: { min: convertStepsToPs(firstStep), max: convertStepsToPs(lastStep) },
       series: curves.map(({ label, lineColor, getValue }) => ({
-        id: label,
-        color: colors[lineColor],
+        label,
+        color: lineColor,
         points: points.map(point => ({ x: point.timePs, y: getValue(point) })),
       })),
     };
-  }, [snapshot, curves, colors]);
+  }, [snapshot, curves]);
 
   return (
     <>
       <LineChart
-        {...chartProps}
-        series={series}
-        xRange={xRange}
-        xUnit="ps"
+        accessibilityLabel={accessibilityLabel}
+        chart={{
+          title: accessibilityLabel,
+          xAxis: { label: 'Time', unit: 'ps', range: xRange },
+          yAxis: { label: '', unit: '', minSpan: minYSpan, isSigned: signed },
+          series,
+          baselineY,
+        }}
         cursorX={cursorStep === null ? undefined : convertStepsToPs(cursorStep)}
       />
       <View style={styles.legend}>

@@ -1,0 +1,106 @@
+// A string only suggests a path. These functions accept one when free descents confirm its ends.
+
+import type { Task } from '../../task';
+import { combineArrays } from '../../vectorArrays';
+import type { SurfacePoint } from '../EnergySurface';
+import { DESCENT_STEP_LENGTH, descendToMinimum } from './descent';
+import type { ReactionPlan, ReactionSide } from './ReactionPlan';
+import type { SaddlePoint } from './saddleSearch';
+import { hasSameSpecies, separateMolecules, type SeparatedState } from './separation';
+
+/** A rise of up to about kT at room temperature is no barrier. */
+const BARRIER_TOLERANCE_EV = 0.03;
+/** The attraction can be too weak to start a descent at the first images of a string. */
+const MAX_APPROACH_IMAGE_COUNT = 4;
+
+export interface ConnectedPath {
+  reactants: SeparatedState;
+  /** From the reactants in contact to the products in contact. */
+  points: SurfacePoint[];
+  products: SeparatedState;
+  /** One of `points`, or null when there is no barrier. */
+  saddle: SaddlePoint | null;
+  hasExpectedProducts: boolean;
+}
+
+/** Descends on both sides of `saddle`. Returns null unless that joins the reactants to products. */
+export function* connectThroughSaddle(
+  plan: ReactionPlan,
+  saddle: SaddlePoint
+): Task<ConnectedPath | null> {
+  const descendAlongMode = (step: number) =>
+    descendToMinimum(plan.surface, combineArrays([saddle.positions, saddle.direction], [1, step]));
+  const backward = yield* descendAlongMode(-DESCENT_STEP_LENGTH);
+  const forward = yield* descendAlongMode(DESCENT_STEP_LENGTH);
+  return yield* completePath(plan, [...backward.reverse(), saddle, ...forward], saddle);
+}
+
+/** Returns the path on which the molecules of `side` react by themselves, or null. */
+export function* connectDownhill(
+  plan: ReactionPlan,
+  images: readonly SurfacePoint[],
+  side: ReactionSide
+): Task<ConnectedPath | null> {
+  const orderedImages = side === 'reactants' ? images : [...images].reverse();
+  for (const [index, image] of orderedImages.slice(0, MAX_APPROACH_IMAGE_COUNT).entries()) {
+    const approach = orderedImages.slice(0, index);
+    if (approach.some(point => image.energyEv - point.energyEv > BARRIER_TOLERANCE_EV)) {
+      return null;
+    }
+    const descent = yield* descendToMinimum(plan.surface, image.positions);
+    const endTopology = plan.surface.perceiveTopology(descent[descent.length - 1].positions);
+    if (plan.identifySide(endTopology) !== side) {
+      const path = yield* completePath(plan, [...approach, ...descent], null);
+      return path && !risesAboveEnds(path) ? path : null;
+    }
+  }
+  return null;
+}
+
+function risesAboveEnds({ reactants, points, products }: ConnectedPath): boolean {
+  const maxEnergyEv = Math.max(reactants.energyEv, products.energyEv) + BARRIER_TOLERANCE_EV;
+  return points.some(point => point.energyEv > maxEnergyEv);
+}
+
+/** Separates the molecules at both ends of `points`, which may run in either direction. */
+function* completePath(
+  plan: ReactionPlan,
+  points: SurfacePoint[],
+  saddle: SaddlePoint | null
+): Task<ConnectedPath | null> {
+  const first = yield* separateEnd(plan, points[0], saddle !== null);
+  const last = yield* separateEnd(plan, points[points.length - 1], saddle !== null);
+  const isReversed = isReactantState(plan, last);
+  const [reactants, products] = isReversed ? [last, first] : [first, last];
+  if (!isReactantState(plan, reactants) || !plan.hasChangedBond(products.topology)) {
+    return null;
+  }
+  return {
+    reactants,
+    points: isReversed ? [...points].reverse() : points,
+    products,
+    saddle,
+    hasExpectedProducts: plan.identifySide(products.topology) === 'products',
+  };
+}
+
+/** Product ions that attract each other stay together as a salt when they are at a minimum. */
+function separateEnd(
+  plan: ReactionPlan,
+  { positions }: SurfacePoint,
+  isMinimum: boolean
+): Task<SeparatedState> {
+  const { surface } = plan;
+  const topology = surface.perceiveTopology(positions);
+  if (plan.identifySide(topology) === 'reactants') {
+    return separateMolecules(surface, positions, plan.reactants.topology.molecules);
+  }
+  const charges = topology.molecules.map(molecule => molecule.charge);
+  const isIonPair = isMinimum && Math.min(...charges) < 0 && Math.max(...charges) > 0;
+  const wholeSystem = { atomIndices: [...surface.elements.keys()], charge: surface.charge };
+  return separateMolecules(surface, positions, isIonPair ? [wholeSystem] : topology.molecules);
+}
+
+function isReactantState(plan: ReactionPlan, state: SeparatedState): boolean {
+  return plan.identifySide(state.topology) === 'reactants' && hasSameSpecies(state, plan.reactants);
+}

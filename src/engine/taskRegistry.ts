@@ -7,6 +7,7 @@ import type { Potential } from '@/src/potential/potential';
 import { buildMolecule } from '@/src/simulation/conformer/buildMolecule';
 import { packMolecules } from '@/src/simulation/packing/packMolecules';
 import type { Task } from '@/src/simulation/task';
+import { findWeakestBonds } from '@/src/simulation/weakestBonds';
 
 import { evaluateStructure } from './evaluateStructure';
 
@@ -27,6 +28,7 @@ const TASK_FUNCTIONS = {
   buildMolecule,
   drawSkeleton,
   packMolecules,
+  findWeakestBonds,
 } satisfies Record<string, (potential: Potential, input: never) => Task<unknown>>;
 
 type TaskFunctions = typeof TASK_FUNCTIONS;

@@ -1,0 +1,34 @@
+import { acceptEdit, refuseEdit } from '@/src/chemistry/editing/result';
+import { extractStructure } from '@/src/chemistry/system';
+import { applySpark, selectSparkedMolecules } from '@/src/simulation/spark';
+
+import { launchDynamics, syncSystem } from './activeRun';
+import { applyEdit } from './applyEdit';
+import { reportRefusal } from './edits';
+import { getEngineSession } from './engineSession';
+import { showToast } from './toast';
+import { useWorkspaceStore } from './workspace';
+
+/** Splits the weakest bond of a few molecules and runs dynamics, as one undoable step. */
+export async function triggerSpark(): Promise<void> {
+  syncSystem();
+  const { system, molecules: allMolecules, undoStack } = useWorkspaceStore.getState();
+  const molecules = selectSparkedMolecules(allMolecules);
+  if (molecules.length === 0) {
+    reportRefusal(refuseEdit('noBonds'));
+    return;
+  }
+
+  const input = { structure: extractStructure(system.atoms), molecules };
+  const task = getEngineSession()?.client.startTask('findWeakestBonds', input);
+  const splits = await task?.result.catch(() => null);
+  if (!splits) {
+    showToast('The spark needs the simulation, which is not available', { tone: 'error' });
+    return;
+  }
+  // An edit, Undo or Redo in the meantime may have changed the atom indices.
+  if (useWorkspaceStore.getState().undoStack === undoStack) {
+    applyEdit(current => acceptEdit(applySpark(current, splits)), { label: 'Spark', scope: 'run' });
+    launchDynamics();
+  }
+}

@@ -40,11 +40,11 @@ const ELECTRON_AFFINITY_PER_ELECTRONEGATIVITY = 5;
 const ALKYL_ELECTRONEGATIVITY = 2.35;
 const CHARGE_CHANGE_PENALTY = 0.15;
 /**
- * Per squared deviation from the partial charges. A sum near a whole charge decides. A sum near 0
- * only breaks ties, because an ion can share its charge with its solvent.
+ * Per squared deviation from the sum of the partial charges. An ion shares its charge with what it
+ * touches, so it has at least the whole charge of that sum. Having more only loses a tie.
  */
-const WHOLE_CHARGE_DEVIATION_PENALTY = 8;
-const ZERO_CHARGE_DEVIATION_PENALTY = 0.15;
+const CHARGE_DEFICIT_PENALTY = 8;
+const CHARGE_DEVIATION_PENALTY = 0.15;
 
 /** Returns the whole charge of each fragment: those with the least penalty that sum to the total. */
 export function assignCharges(fragments: readonly ChargeEvidence[], totalCharge: number): number[] {
@@ -94,7 +94,7 @@ export function contradictsPartialCharges(
 ): boolean {
   return molecules.some(({ atomIndices, charge }) => {
     const wholeCharge = Math.round(sumValues(atomIndices.map(atom => partialCharges[atom])));
-    return wholeCharge !== 0 && wholeCharge !== charge;
+    return Math.sign(wholeCharge) * (wholeCharge - charge) > 0;
   });
 }
 
@@ -151,6 +151,9 @@ function computeEnvironmentPenalty(fragment: ChargeEvidence, charge: number): nu
 
 function computeDeviationPenalty(partialCharge: number, charge: number): number {
   const confidence = clampToRange(2 * Math.abs(partialCharge) - 1, { min: 0, max: 1 });
-  const weight = ZERO_CHARGE_DEVIATION_PENALTY + WHOLE_CHARGE_DEVIATION_PENALTY * confidence;
-  return weight * (charge - partialCharge) ** 2;
+  const deficit = Math.max(0, Math.sign(partialCharge) * (partialCharge - charge));
+  return (
+    CHARGE_DEFICIT_PENALTY * confidence * deficit ** 2 +
+    CHARGE_DEVIATION_PENALTY * (charge - partialCharge) ** 2
+  );
 }

@@ -54,8 +54,9 @@ export function computeShellPenalty(shell: ValenceShell): number {
   const shellSize = 2 * bondOrderSum + nonbondingCount;
   const unpairedCount = nonbondingCount % 2;
   // An unpaired electron lacks its partner in an expanded octet too.
+  const minMissingCount = canExpandOctet(element) ? unpairedCount : 0;
   const missingCount = Math.max(
-    unpairedCount,
+    minMissingCount,
     getClosedShellSize(element, bondOrderSum) - shellSize
   );
   return (

@@ -19,6 +19,8 @@ import { convertPsToSteps } from '@/src/simulation/units';
 
 /** A complex is a collision of its parts until it is this old. */
 const MAX_COLLISION_STEPS = convertPsToSteps(0.5);
+/** The same limit for a complex whose parts keep changing. */
+const MAX_COLLISION_SERIES_STEPS = convertPsToSteps(2);
 
 /**
  * Electron transfer, solvation and cis–trans changes alter no bond, so all molecules are checked at
@@ -66,7 +68,9 @@ export class MoleculeTracker {
     for (const group of this.groupChangedMolecules()) {
       const products = this.perceiveAgain(observation, group);
       const startSteps = group.map(molecule => previousCollisionSteps.get(molecule) ?? step);
-      const isLongLived = step - Math.min(...startSteps) >= MAX_COLLISION_STEPS;
+      const isLongLived =
+        step - Math.max(...startSteps) >= MAX_COLLISION_STEPS ||
+        step - Math.min(...startSteps) >= MAX_COLLISION_SERIES_STEPS;
       if (isLongLived || !includesComplex(observation.structure, group, products)) {
         this.acceptMolecules(products);
       } else {
@@ -102,19 +106,25 @@ export class MoleculeTracker {
 }
 
 /**
- * A complex has no Lewis structure, or has one only as a new cation that owes its charge to neither
- * a proton nor a metal, as when two colliding I₂ read as I₃⁺ and I⁻.
+ * A complex has no Lewis structure, or has one only as a pair of new ions that are not an acid and a
+ * base with closed shells, as when two colliding I₂ read as I₃⁺ and I⁻. A bare proton is part of one.
  */
 function includesComplex(
   { elements }: Structure,
   reactants: Molecule[],
   products: Molecule[]
 ): boolean {
-  const hadCation = reactants.some(reactant => reactant.charge > 0);
-  const canCarryCharge = (atom: number) => elements[atom] === 'H' || isMetal(elements[atom]);
+  const canFormAnyIon = reactants.some(
+    ({ charge, atomIndices }) => charge !== 0 || atomIndices.some(atom => isMetal(elements[atom]))
+  );
+  const isAcidOrBase = ({ charge, atomIndices, unpairedElectronCounts }: Molecule) =>
+    unpairedElectronCounts.every(count => count === 0) &&
+    (charge < 0 || atomIndices.some(atom => elements[atom] === 'H'));
   return products.some(
-    ({ hasLewisStructure, charge, atomIndices }) =>
-      !hasLewisStructure || (charge > 0 && !hadCation && !atomIndices.some(canCarryCharge))
+    product =>
+      !product.hasLewisStructure ||
+      (product.formula === 'H' && product.charge > 0) ||
+      (product.charge !== 0 && !canFormAnyIon && !isAcidOrBase(product))
   );
 }
 

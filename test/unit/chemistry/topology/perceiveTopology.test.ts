@@ -58,6 +58,13 @@ describe('molecules', () => {
     expect(new Set(labels)).toEqual(new Set(['Na⁺', 'Cl⁻', 'H₂O']));
   });
 
+  it('keep a doubly charged anion whose partial charges sum to −1', () => {
+    const structure = getLibraryStructure(getLibraryEntry('Sodium carbonate'));
+    const partialCharges = structure.elements.map(element => (element === 'O' ? -0.5 : 0.5));
+
+    expect(listLabels(perceiveTopology(structure, 0, { partialCharges }))).toEqual(['Na₂CO₃']);
+  });
+
   it('are formula units for a salt crystal', () => {
     expect(listLabels(perceiveExample('melting-salt'))).toEqual(new Array(18).fill('NaCl'));
   });

@@ -5,6 +5,10 @@ import type { Structure } from '@/src/chemistry/structure';
 import type { Molecule } from '@/src/chemistry/topology';
 import type { Potential } from '@/src/potential/potential';
 import { buildMolecule } from '@/src/simulation/conformer/buildMolecule';
+import { guideReaction } from '@/src/simulation/experiments/path/guideReaction';
+import { scanCoordinate } from '@/src/simulation/experiments/scan/scanCoordinate';
+import { analyzeVibrations } from '@/src/simulation/experiments/vibrations/analyzeVibrations';
+import { computeReactionEnthalpy } from '@/src/simulation/experiments/vibrations/reactionEnthalpy';
 import { packMolecules } from '@/src/simulation/packing/packMolecules';
 import type { Task } from '@/src/simulation/task';
 import { findWeakestBonds } from '@/src/simulation/weakestBonds';
@@ -29,6 +33,10 @@ const TASK_FUNCTIONS = {
   drawSkeleton,
   packMolecules,
   findWeakestBonds,
+  scanCoordinate,
+  guideReaction,
+  analyzeVibrations,
+  computeReactionEnthalpy,
 } satisfies Record<string, (potential: Potential, input: never) => Task<unknown>>;
 
 type TaskFunctions = typeof TASK_FUNCTIONS;

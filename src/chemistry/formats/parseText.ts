@@ -12,6 +12,7 @@ import { parseCoordinateBlock, resemblesAtom } from './coordinateBlock';
 import { parseIdentifier } from './identifier';
 import { findCountsLine, parseMolfile } from './molfile/parseMolfile';
 import { isPdb, parsePdb } from './pdb';
+import { applyTableHeading } from './tableHeading';
 import type { BuildResult, PendingContent, ReadResult } from './types';
 import { identifyUnsupportedFormat } from './unsupportedFormats';
 
@@ -59,7 +60,7 @@ export function completeContent(pending: PendingContent, result: BuildResult): R
 }
 
 function parseFreeText(text: string): ReadResult | PendingContent {
-  const lines = readNonBlankLines(text, MAX_LINE_COUNT);
+  const lines = applyTableHeading(readNonBlankLines(text, MAX_LINE_COUNT));
   const isName = lines.length === 1 && LOCANT.test(lines[0].text);
   const startIndex = isName ? -1 : lines.findIndex(resemblesAtom);
   // Bare `Symbol x y z` lines are XYZ without its header, for which there is a repair.

@@ -53,7 +53,8 @@ function listParity1Quads(center: number, neighbors: AdjacencyList): AtomQuad[] 
   switch (neighbors[center].length) {
     case 2: {
       const [first, last] = [a, b].map(end => neighbors[end].filter(index => index !== center)[0]);
-      return [[first, a, b, last]];
+      const isAllene = [a, b].every(end => neighbors[end].length === 3);
+      return isAllene ? [[first, b, a, last]] : [];
     }
     case 3:
       return [[center, a, c, b]];

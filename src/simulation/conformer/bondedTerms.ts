@@ -29,6 +29,7 @@ const STAGGERED_AMPLITUDES: Vector3 = [0, 0, 1.5];
 const SKEW_AMPLITUDES: Vector3 = [0.5, 2, 0];
 const CONJUGATED_AMPLITUDES: Vector3 = [0, -2, 0];
 const DOUBLE_BOND_AMPLITUDES: Vector3 = [0, -10, 0];
+const CIS_AMPLITUDES: Vector3 = [-2, 0, 0];
 const ALLENE_AMPLITUDES: Vector3 = [0, 10, 0];
 
 /** In Å. The sum of the covalent radii overestimates these. */
@@ -122,7 +123,11 @@ export class BondedTerms {
         ends.filter(end => this.bondsByAtom[center][end].order === 2).length === 2;
       return isAllene ? this.createTorsions([ends[0], center, ends[1]], ALLENE_AMPLITUDES) : [];
     });
-    return [...bondTorsions, ...alleneTorsions];
+    const acylTorsions = this.listAcylConfigurations().map(({ atoms }) => ({
+      atoms,
+      amplitudes: CIS_AMPLITUDES,
+    }));
+    return [...bondTorsions, ...alleneTorsions, ...acylTorsions];
   }
 
   private selectAmplitudes({ atoms, order, isDelocalized }: Bond): Vector3 | null {

@@ -27,8 +27,8 @@ import {
 const PAIR_BUDGET = 40_000;
 const CONFORMER_COUNT_RANGE = { min: 2, max: 12 };
 
-/** While no start has given the right bonds and stereochemistry, up to this many are tried. */
-const MAX_ATTEMPT_COUNT = 30;
+/** While no start has given the right bonds and stereochemistry, the count grows by this factor. */
+const RETRY_FACTOR = 4;
 
 /** In Å: the standard deviation of the random starting coordinates. */
 const START_SPREAD = 3;
@@ -60,7 +60,7 @@ export function* embedGraph(graph: StereoGraph): Task<Float64Array | null> {
   let bestPositions: Float64Array | null = null;
   let bestEnergy = Infinity;
 
-  for (let index = 0; index < (bestPositions ? conformerCount : MAX_ATTEMPT_COUNT); index++) {
+  for (let index = 0; index < conformerCount * (bestPositions ? 1 : RETRY_FACTOR); index++) {
     const coordinates = new Float64Array(4 * atomCount);
     random.fillNormal(coordinates);
     scaleArray(coordinates, START_SPREAD);

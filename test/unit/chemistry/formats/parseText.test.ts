@@ -34,6 +34,10 @@ describe.each([
 it.each([
   ['a code block within a message', `Here it is:\n${FENCE}xyz\n${WATER_XYZ}${FENCE}\nEnjoy!`],
   ['a title above the count', `Lesson 3\n\n${WATER_XYZ}`],
+  [
+    'headed columns in another order',
+    `X (Å),Y (Å),Z (Å),Element\n${HEADERLESS_XYZ.replace(/(\w) (.*)/g, '$2 $1').replaceAll(' ', ',')}`,
+  ],
   ['lost line breaks', HEADERLESS_XYZ.replaceAll('\n', ' ')],
 ])('reads water from text with %s', (_variant, text) => {
   expect(parseText(text)).toMatchObject({ structure: parseTrustedXyz(WATER_XYZ), charge: 0 });

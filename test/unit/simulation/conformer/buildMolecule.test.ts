@@ -64,6 +64,13 @@ it.each([
   expect(Math.abs(degrees - expectedDegrees)).toBeLessThan(15);
 });
 
+it('gives an allene’s substituents the handedness of a stereocentre with the same mark', () => {
+  const allene = computeDihedralDegrees(buildPositions('FC(Cl)=[C@]=C(Br)I'), [0, 2, 5, 6]);
+  const center = computeDihedralDegrees(buildPositions('F[C@](Cl)(Br)I'), [0, 2, 3, 4]);
+
+  expect(Math.sign(allene)).toBe(Math.sign(center));
+});
+
 it('builds cyclohexane as a chair', () => {
   const positions = buildPositions('C1CCCCC1');
 

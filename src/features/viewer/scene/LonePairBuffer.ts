@@ -88,7 +88,7 @@ function selectHypervalentCone(
 export class LonePairBuffer {
   /** The atom, then its frame atoms. */
   readonly atoms = new InstanceList();
-  /** A value of LOBE_FRAMES, then the polar angle and the azimuth in degrees. */
+  /** A value of LOBE_FRAMES, the polar angle and azimuth in degrees, and the atom's lobe count. */
   readonly shapes = new InstanceList();
   /** Whether the positions chose any frame atoms, so that motion outdates the instances. */
   dependsOnPositions = false;
@@ -125,7 +125,7 @@ export class LonePairBuffer {
         frameAtoms[1] ?? NO_ATOM,
         frameAtoms[2] ?? NO_ATOM
       );
-      this.shapes.push(frame, polarAngle, firstAzimuth + (360 * index) / pairCount, 0);
+      this.shapes.push(frame, polarAngle, firstAzimuth + (360 * index) / pairCount, pairCount);
     }
   }
 }

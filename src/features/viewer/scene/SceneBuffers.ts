@@ -34,7 +34,7 @@ export class SceneBuffers {
   readonly sticks = new StickBuffer();
   readonly lonePairs = new LonePairBuffer();
   readonly dipoles = new DipoleBuffer();
-  /** Atom index and charge. A radical dot has charge 0, then its index and the atom's dot count. */
+  /** Atom index and charge. A radical dot has charge 0, then its index among the atom's dots. */
   readonly badges = new InstanceList();
   /** First atom, second atom, a value of GLOW_KINDS, progress. */
   readonly glows = new InstanceList();

@@ -28,9 +28,8 @@ export function writeBadges(
     if (charges[atom] !== 0) {
       badges.push(atom, charges[atom], 0, 0);
     }
-    const dotCount = unpairedElectronCounts[atom];
-    for (let dotIndex = 0; dotIndex < dotCount; dotIndex++) {
-      badges.push(atom, 0, dotIndex, dotCount);
+    for (let dotIndex = 0; dotIndex < unpairedElectronCounts[atom]; dotIndex++) {
+      badges.push(atom, 0, dotIndex, 0);
     }
   }
 }

@@ -1,6 +1,7 @@
 import { FRAGMENT_HEADER, VERTEX_HEADER, type ShaderSource } from './common';
 import { FLAT_SHADING } from './flat';
 import { createStrokeFont } from './strokeFont';
+import { NEIGHBORHOOD } from './surface';
 
 const MAX_CHARGE = 5;
 
@@ -9,6 +10,7 @@ const CHARGE_TEXTS = ['5−', '4−', '3−', '2−', '−', '', '+', '2+', '3+'
 
 const vertexShader = /* glsl */ `
 ${VERTEX_HEADER}
+${NEIGHBORHOOD}
 // SceneBuffers.badges documents the components.
 in vec4 instanceData;
 
@@ -17,8 +19,8 @@ flat out vec3 vDisc;
 flat out vec3 vFront;
 flat out float vCharge, vDimming;
 
-const float CHARGE_ANGLE = radians(45.0);
-const float DOT_ANGLE = radians(135.0);
+// In units of crowding, of which one bonded neighbour has about 0.1.
+const vec2 UPPER_RIGHT_BIAS = vec2(0.03);
 // In angstrom. The rim of a larger ball lies inside its neighbours.
 const float MAX_ORBIT_RADIUS = 0.72;
 
@@ -34,12 +36,13 @@ void main() {
   // The size follows the ball's between limits that keep a sign legible and small.
   float radius = uPixelRatio * clamp(2.6 + 0.36 * ballPoints, 4.0, 12.0);
   float orbitRadius = ballRadius + 0.3 * radius;
-  float angle = CHARGE_ANGLE;
+  vec4 crowding = scanNeighborhood(atomSpheres[atomIndex].xyz, ivec2(atomIndex)).crowding;
+  vec2 freeSide = UPPER_RIGHT_BIAS - crowding.xy;
+  float angle = atan(freeSide.y, freeSide.x);
   if (vCharge == 0.0) {
     radius *= 0.46;
     orbitRadius = ballRadius + 1.45 * radius;
-    float spacing = 2.5 * radius / orbitRadius;
-    angle = DOT_ANGLE + spacing * (instanceData.z - 0.5 * (instanceData.w - 1.0));
+    angle += radians(90.0) * (1.0 + instanceData.z);
   }
   radius *= min(getAtomPresence(atomIndex, sphere.xyz), 1.0);
   vDisc = vec3(projectToPixel(sphere.xyz) + orbitRadius * vec2(cos(angle), sin(angle)), radius);
@@ -74,5 +77,5 @@ void main() {
 }
 `;
 
-/** The charge at an ion's upper right, and a radical's dots at its upper left. */
+/** An ion's charge, on the side away from its neighbours, and a radical's dots at right angles. */
 export const BADGE_SHADER: ShaderSource = { vertexShader, fragmentShader };

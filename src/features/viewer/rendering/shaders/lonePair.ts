@@ -2,9 +2,11 @@ import { LOBE_FRAMES } from '../../scene/LonePairBuffer';
 import { LOBE_LENGTH } from '../../scene/radii';
 import { formatFloat, FRAGMENT_HEADER, VERTEX_HEADER, type ShaderSource } from './common';
 import { FLAT_SHADING } from './flat';
+import { SPREAD_DIRECTION } from './spread';
 
 const vertexShader = /* glsl */ `
 ${VERTEX_HEADER}
+${SPREAD_DIRECTION}
 // LonePairBuffer documents the components.
 in vec4 instanceAtoms, instanceShape;
 
@@ -17,12 +19,14 @@ const float LOBE_LENGTH = ${formatFloat(LOBE_LENGTH)};
 const float BASE_RADIUS = 0.06;
 const float TIP_RADIUS = 0.22;
 
+const float MIN_SPREAD_COSINE = 0.7;
+
 // The sum of three unit bonds along their normal, beyond which the lobe changes sides. The planar
 // N of an amide vibrates within it, and the pyramidal N of ammonia is at 1.1.
 const float INVERSION_THRESHOLD = 0.65;
 
 vec3 getBondDirection(vec3 center, float atomIndex) {
-  return normalize(getAtomCenter(int(atomIndex)) - center);
+  return normalize(getAtomCenter(max(int(atomIndex), 0)) - center);
 }
 
 // Returns the directions of azimuth 0, azimuth 90 degrees and the polar axis.
@@ -51,12 +55,23 @@ mat3 computeFrame(vec3 center) {
   return mat3(cross(across, axis), across, axis);
 }
 
+vec3 computeLobeDirection(vec3 center) {
+  mat3 frame = computeFrame(center);
+  float polarAngle = radians(instanceShape.y);
+  // The second of two lobes mirrors the first, so that rounding cannot put both on one side.
+  bool isMirrored = instanceShape.z >= 180.0;
+  float azimuth = radians(instanceShape.z - (isMirrored ? 180.0 : 0.0));
+  vec3 side = frame * vec3(cos(azimuth), sin(azimuth), 0.0);
+  if (instanceShape.w == 2.0) {
+    side = computeSpreadDirection(center, frame[2], side, MIN_SPREAD_COSINE, true);
+  }
+  return cos(polarAngle) * frame[2] + sin(polarAngle) * (isMirrored ? -side : side);
+}
+
 void main() {
   int atomIndex = int(instanceAtoms.x);
   vec4 sphere = getAtomSphere(atomIndex);
-  vec2 angles = radians(instanceShape.yz);
-  vec3 direction =
-    computeFrame(sphere.xyz) * vec3(sin(angles.x) * vec2(cos(angles.y), sin(angles.y)), cos(angles.x));
+  vec3 direction = computeLobeDirection(sphere.xyz);
   float scale = getAtomPresence(atomIndex, sphere.xyz);
   float tipDistance = sphere.w + scale * (LOBE_LENGTH - TIP_RADIUS);
   vBase = vec4(sphere.xyz + (sphere.w - BASE_RADIUS) * direction, scale * BASE_RADIUS);

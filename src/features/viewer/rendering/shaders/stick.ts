@@ -1,11 +1,13 @@
 import { STICK_RADIUS } from '../../scene/radii';
 import { STICK_PATTERNS } from '../../scene/stickStyles';
 import { formatFloat, FRAGMENT_HEADER, VERTEX_HEADER, type ShaderSource } from './common';
+import { SPREAD_DIRECTION } from './spread';
 import { NEIGHBORHOOD, SURFACE_SHADING } from './surface';
 
 const vertexShader = /* glsl */ `
 ${VERTEX_HEADER}
 ${NEIGHBORHOOD}
+${SPREAD_DIRECTION}
 // StickBuffer documents the components.
 in vec4 instanceAtoms, instanceShape;
 
@@ -25,28 +27,13 @@ const float STICK_RADIUS = ${formatFloat(STICK_RADIUS)};
 const float EMISSIVE_FRACTION = 0.65;
 const float MIN_RADIUS_POINTS = 0.55;
 const float MIN_DOT_RADIUS_POINTS = 1.0;
+const float MIN_SPREAD_COSINE = 0.9;
 
-// Cosines of the angle between the molecule's plane and the screen, about the bond.
-const float MIN_FACING_COSINE = 0.9;
-const float EDGE_ON_COSINE = 0.12;
-
-// Returns the direction in which the sticks of a multiple bond are spread. It lies in the molecule's
-// plane, but turns toward the screen before one stick would hide another. It is continuous through
-// the edge-on view, where a symmetric pair lies in the screen and a dashed twin rolls over its bond.
-vec3 computeSpreadDirection(vec3 start, vec3 end, int planeAtom, bool isSymmetric) {
+// Without a plane atom, the sticks are spread in the screen.
+vec3 computeOffsetDirection(vec3 start, vec3 end, int planeAtom, bool isSymmetric) {
   vec3 axis = normalize(end - start);
-  vec3 screenSide = normalize(cross(axis, start) + 1e-6);
-  if (planeAtom < 0) {
-    return screenSide;
-  }
-  vec3 depthSide = cross(axis, screenSide);
-  vec3 inPlane = getAtomCenter(planeAtom) - start;
-  vec2 direction = normalize(vec2(dot(inPlane, screenSide), dot(inPlane, depthSide)) + 1e-6);
-  float cosine = clamp(abs(direction.x), MIN_FACING_COSINE, 1.0);
-  vec2 spread = (2.0 * step(0.0, direction) - 1.0) * vec2(cosine, sqrt(1.0 - cosine * cosine));
-  float openness = min(abs(direction.x) / EDGE_ON_COSINE, 1.0);
-  spread = normalize(spread * (isSymmetric ? vec2(1.0, openness) : vec2(openness, 1.0)));
-  return spread.x * screenSide + spread.y * depthSide;
+  vec3 inPlane = planeAtom < 0 ? cross(axis, start) : getAtomCenter(max(planeAtom, 0)) - start;
+  return computeSpreadDirection(start, axis, inPlane, MIN_SPREAD_COSINE, isSymmetric);
 }
 
 // Dashes are too small to stand out from the backdrop in an atom's own colour.
@@ -72,7 +59,7 @@ void main() {
   // Parallel sticks must still end inside balls that are scaled down.
   float scale = min(sqrt(uAtomScale), 1.1 * uAtomScale);
   vOffset = scale * instanceShape.y *
-    computeSpreadDirection(vStart.xyz, vEnd.xyz, int(instanceAtoms.z), isSolid);
+    computeOffsetDirection(vStart.xyz, vEnd.xyz, int(instanceAtoms.z), isSolid);
 
   float presence = min(getAtomPresence(atoms.x, vStart.xyz), getAtomPresence(atoms.y, vEnd.xyz));
   float minRadius = (isDotted ? MIN_DOT_RADIUS_POINTS : MIN_RADIUS_POINTS) * uPixelRatio /

@@ -177,13 +177,13 @@ test('redraws after the phone is turned', async ({ page }) => {
     .toBeGreaterThan(midpoint.x + 20);
 });
 
-test('draws 300 atoms and their bonds in five draw calls', async ({ page }) => {
+test('draws 300 atoms, their bonds and radical dots in six draw calls', async ({ page }) => {
   await openWorkspace(page, buildSystem(createLatticeRows(300, 0.8)));
   const frame = await observeDrawCalls(page);
 
   await page.emulateMedia({ colorScheme: 'dark' });
 
-  await expect.poll(() => frame.jsonValue()).toEqual({ drawCallCount: 5 });
+  await expect.poll(() => frame.jsonValue()).toEqual({ drawCallCount: 6 });
 });
 
 test('draws 300 atoms with every option on in nine draw calls', async ({ page }) => {

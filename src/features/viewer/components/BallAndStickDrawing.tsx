@@ -31,10 +31,11 @@ const SHADED_STROKES = [
   { widthFraction: 0.34, lightness: 0.14 },
 ];
 const FLAT_STROKES = [{ widthFraction: 1, lightness: 0.12 }];
+const DASHED_STROKES = [{ widthFraction: 1, lightness: 0.6 }];
 
 function Stick({ element, start, end, width, isDashed }: HalfStick) {
-  const strokes = width < MIN_SHADED_STICK_WIDTH ? FLAT_STROKES : SHADED_STROKES;
-  return strokes.map(({ widthFraction, lightness }) => (
+  const solidStrokes = width < MIN_SHADED_STICK_WIDTH ? FLAT_STROKES : SHADED_STROKES;
+  return (isDashed ? DASHED_STROKES : solidStrokes).map(({ widthFraction, lightness }) => (
     <Line
       key={widthFraction}
       x1={start.x}

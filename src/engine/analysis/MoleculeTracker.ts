@@ -1,7 +1,7 @@
 import { listNeighbors } from '@/src/chemistry/bonds';
 import { findConnectedComponents } from '@/src/chemistry/connectedComponents';
-import { isMetal } from '@/src/chemistry/elements';
 import type { Structure } from '@/src/chemistry/structure';
+import { includesComplex } from '@/src/chemistry/topology/complexes';
 import { findConnectivity } from '@/src/chemistry/topology/connectivity';
 import { MoleculePerceiver, type Observation } from '@/src/chemistry/topology/MoleculePerceiver';
 import {
@@ -71,7 +71,7 @@ export class MoleculeTracker {
       const isLongLived =
         step - Math.max(...startSteps) >= MAX_COLLISION_STEPS ||
         step - Math.min(...startSteps) >= MAX_COLLISION_SERIES_STEPS;
-      if (isLongLived || !includesComplex(observation.structure, group, products)) {
+      if (isLongLived || !includesComplex(observation.structure.elements, group, products)) {
         this.acceptMolecules(products);
       } else {
         group.forEach((molecule, index) => this.collisionSteps.set(molecule, startSteps[index]));
@@ -103,29 +103,6 @@ export class MoleculeTracker {
     const newMolecules = subtractMolecules(molecules, this.molecules);
     this.currentMolecules = replaceMolecules(this.molecules, newMolecules);
   }
-}
-
-/**
- * A complex has no Lewis structure, or has one only as a pair of new ions that are not an acid and a
- * base with closed shells, as when two colliding I₂ read as I₃⁺ and I⁻. A bare proton is part of one.
- */
-function includesComplex(
-  { elements }: Structure,
-  reactants: Molecule[],
-  products: Molecule[]
-): boolean {
-  const canFormAnyIon = reactants.some(
-    ({ charge, atomIndices }) => charge !== 0 || atomIndices.some(atom => isMetal(elements[atom]))
-  );
-  const isAcidOrBase = ({ charge, atomIndices, unpairedElectronCounts }: Molecule) =>
-    unpairedElectronCounts.every(count => count === 0) &&
-    (charge < 0 || atomIndices.some(atom => elements[atom] === 'H'));
-  return products.some(
-    product =>
-      !product.hasLewisStructure ||
-      (product.formula === 'H' && product.charge > 0) ||
-      (product.charge !== 0 && !canFormAnyIon && !isAcidOrBase(product))
-  );
 }
 
 /** Returns whether the bonds of the molecule's atoms in `neighbors` are exactly its own. */

@@ -48,6 +48,9 @@ describe('evaluate', () => {
         charge: -1,
         energyEv: expect.any(Number),
         forces: [force, force],
+        partialCharges: [expect.any(Number), expect.any(Number)],
+        bonds: [{ atoms: [0, 1], order: 1 }],
+        molecules: [{ formula: 'HO', charge: -1, label: 'OH⁻', atomIndices: [0, 1] }],
       },
     ]);
   });
@@ -58,6 +61,14 @@ describe('simulate', () => {
     const { records } = runScript('simulate', '--example', 'water-formation', '--duration', '0.01');
 
     expect(records).toMatchObject([{ status: 'completed', timePs: 0.01 }]);
+  });
+
+  it('prints the events as the Timeline writes them', () => {
+    const { records } = runScript('simulate', '--example', 'neutralisation', '--duration', '0.5');
+
+    expect(records).toMatchObject([
+      { events: [{ timePs: expect.any(Number), equation: 'H₃O⁺ + OH⁻ → 2 H₂O' }] },
+    ]);
   });
 
   it('writes the trajectory at the given interval', () => {

@@ -17,7 +17,7 @@ import {
 
 /** The fraction of a step that carries over to the next one. */
 const MOMENTUM = 0.85;
-/** In Å per unit of mean force. It is stable for stiffnesses up to 12 per Å. */
+/** In Å²/eV. The descent is stable for stiffnesses up to 12 eV/Å² per atom. */
 const STEP_SIZE = 0.3;
 /** In Å per step, for the translation and for the rotation of the outermost atom. */
 const MAX_DISPLACEMENT = 0.2;
@@ -74,9 +74,12 @@ export class RigidBody {
     this.setCenter(subtractVectors(extentCenter, extent.center));
   }
 
-  /** Takes one step of gradient descent with momentum. `forces` has the layout of `positions`. */
-  advanceStep(forces: Float64Array): void {
-    let netForce = ZERO_VECTOR;
+  /**
+   * Takes one step of gradient descent with momentum. `forces` act on the atoms and have the layout
+   * of `positions`. `centerForce` acts on the body as a whole.
+   */
+  advanceStep(forces: Float64Array, centerForce: Vector3): void {
+    let netForce = centerForce;
     let torque = ZERO_VECTOR;
     this.offsets.forEach((offset, index) => {
       const force = getPosition(forces, this.atomIndices[index]);

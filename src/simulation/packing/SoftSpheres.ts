@@ -7,16 +7,12 @@ import {
   addScaledVector,
   computeLength,
   normalizeVector,
+  scaleVector,
   subtractVectors,
   type Vector3,
 } from '@/src/chemistry/vector';
 
 import { WALL_CLEARANCE, type RigidBody } from './RigidBody';
-
-export interface Sphere {
-  center: Vector3;
-  radius: number;
-}
 
 /** Forces of unit stiffness that push overlapping atoms apart and keep them inside the box. */
 export class SoftSpheres {
@@ -47,22 +43,13 @@ export class SoftSpheres {
         const offset = subtractVectors(getPosition(positions, a), getPosition(positions, b));
         const overlap = radii[a] + radii[b] - computeLength(offset);
         this.addRepulsion(a, offset, overlap);
-        this.addRepulsion(b, offset, -overlap);
+        this.addRepulsion(b, scaleVector(offset, -1), overlap);
       }
     }
     for (let atomIndex = 0; atomIndex < radii.length; atomIndex++) {
       const position = getPosition(positions, atomIndex);
       const offset = subtractVectors(clampToBox(position, this.box, WALL_CLEARANCE), position);
       this.addRepulsion(atomIndex, offset, computeLength(offset));
-    }
-  }
-
-  /** Adds a force that pulls the centre of `body` into `sphere`. It does not count as an overlap. */
-  addConfinement(body: RigidBody, sphere: Sphere, stiffness: number): void {
-    const offset = subtractVectors(sphere.center, body.center);
-    const excess = Math.max(0, computeLength(offset) - sphere.radius);
-    for (const atomIndex of body.atomIndices) {
-      this.addForce(atomIndex, offset, (stiffness * excess) / body.atomIndices.length);
     }
   }
 
@@ -84,12 +71,8 @@ export class SoftSpheres {
   }
 
   private addRepulsion(atomIndex: number, direction: Vector3, overlap: number): void {
-    this.addForce(atomIndex, direction, overlap);
-    this.overlaps[atomIndex] = Math.max(this.overlaps[atomIndex], Math.abs(overlap));
-  }
-
-  private addForce(atomIndex: number, direction: Vector3, magnitude: number): void {
     const force = getPosition(this.forces, atomIndex);
-    this.forces.set(addScaledVector(force, normalizeVector(direction), magnitude), 3 * atomIndex);
+    this.forces.set(addScaledVector(force, normalizeVector(direction), overlap), 3 * atomIndex);
+    this.overlaps[atomIndex] = Math.max(this.overlaps[atomIndex], overlap);
   }
 }

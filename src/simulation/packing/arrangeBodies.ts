@@ -5,22 +5,30 @@ import { concatenateStructures, getPosition, type Structure } from '@/src/chemis
 import type { Box } from '@/src/chemistry/system';
 import {
   addScaledVector,
+  computeLength,
   computeSquaredDistance,
   normalizeVector,
   scaleVector,
+  subtractVectors,
+  ZERO_VECTOR,
   type Vector3,
 } from '@/src/chemistry/vector';
 
 import type { RandomGenerator } from '../random';
 import type { Task } from '../task';
 import { RigidBody } from './RigidBody';
-import { SoftSpheres, type Sphere } from './SoftSpheres';
+import { SoftSpheres } from './SoftSpheres';
 
 const TRIAL_POSITION_COUNT = 30;
 const MAX_STEP_COUNT = 150;
 /** In Å. It is less than twice the margin of a clearance radius, so no bond is drawn. */
 const OVERLAP_TOLERANCE = 0.2;
 const CONFINEMENT_STIFFNESS = 0.1;
+
+interface Sphere {
+  center: Vector3;
+  radius: number;
+}
 
 export interface ArrangementOptions {
   /** Atoms that do not move. */
@@ -68,15 +76,21 @@ export function* arrangeBodies(
     if (bodies.every(body => softSpheres.getOverlap(body) < OVERLAP_TOLERANCE)) {
       return { structure, bodies };
     }
-    bodies.forEach((body, index) => {
-      if (regions[index]) {
-        softSpheres.addConfinement(body, regions[index], CONFINEMENT_STIFFNESS);
-      }
-      body.advanceStep(softSpheres.forces);
-    });
+    bodies.forEach((body, index) =>
+      body.advanceStep(softSpheres.forces, computeConfiningForce(body.center, regions[index]))
+    );
     yield;
   }
   return null;
+}
+
+function computeConfiningForce(position: Vector3, region: Sphere | null): Vector3 {
+  if (!region) {
+    return ZERO_VECTOR;
+  }
+  const offset = subtractVectors(region.center, position);
+  const excessDistance = Math.max(0, computeLength(offset) - region.radius);
+  return scaleVector(normalizeVector(offset), CONFINEMENT_STIFFNESS * excessDistance);
 }
 
 /** Returns the sphere that holds the centre of each molecule, or `null` for the whole box. */
@@ -94,10 +108,11 @@ function computeRegions(options: ArrangementOptions): (Sphere | null)[] {
   return groups.flatMap((group, groupIndex) => {
     const volume = computeLiquidVolume(listElements(groupIndex + 1), padding);
     const radius = clusterScale * computeEnclosingRadius(center, volume, options);
-    return group.map(({ elements }) => ({
-      center,
-      radius: radius - computeRadius(computeLiquidVolume(elements, padding)) / 2,
-    }));
+    return group.map(({ elements }) => {
+      // A molecule of the first group lies wholly inside its sphere, so a lone solute is centred.
+      const inset = groupIndex === 0 ? computeRadius(computeLiquidVolume(elements, padding)) : 0;
+      return { center, radius: radius - inset };
+    });
   });
 }
 

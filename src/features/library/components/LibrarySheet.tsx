@@ -6,6 +6,7 @@ import { SPACING } from '@/constants/Layout';
 import type { AdditionOptions } from '@/src/chemistry/editing';
 import { RouteSheet } from '@/src/components/ui/RouteSheet';
 import { useScreenLayout } from '@/src/components/ui/useScreenLayout';
+import { useTheme } from '@/src/context/theme';
 import { getSystem } from '@/src/store/workspace';
 
 import type { PickedMolecule } from '../pickedMolecule';
@@ -13,6 +14,7 @@ import { AdditionPanel } from './AdditionPanel';
 import { MoleculePicker } from './MoleculePicker';
 
 export function LibrarySheet() {
+  const { colors } = useTheme();
   const { isPhoneLandscape } = useScreenLayout();
   const [molecule, setMolecule] = useState<PickedMolecule>();
   const [options, setOptions] = useState<AdditionOptions>(() => ({
@@ -36,7 +38,9 @@ export function LibrarySheet() {
             options={options}
             onChangeOptions={setOptions}
             onAdded={router.back}
-            style={isPhoneLandscape && styles.column}
+            style={
+              isPhoneLandscape ? styles.column : [styles.footer, { borderColor: colors.border }]
+            }
           />
         )}
       </View>
@@ -45,7 +49,13 @@ export function LibrarySheet() {
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, gap: SPACING.sm },
+  content: { flex: 1 },
   columns: { flexDirection: 'row', gap: SPACING.lg },
   column: { flex: 1 },
+  footer: {
+    marginHorizontal: -SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+    borderTopWidth: 1,
+  },
 });

@@ -3,13 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/Layout';
 import { MAX_ATOM_COUNT } from '@/src/chemistry/limits';
-import { Chip } from '@/src/components/ui/Chip';
+import { SpringPressable } from '@/src/components/ui/SpringPressable';
 import { Stepper } from '@/src/components/ui/Stepper';
 import { Switch } from '@/src/components/ui/Switch';
 import { ControlText } from '@/src/components/ui/Text';
 import { useTheme } from '@/src/context/theme';
 
 const PRESET_COUNTS = [10, 20, 50];
+const PRESET_SIZE = 34;
 
 interface ValueProps<Value> {
   value: Value;
@@ -18,16 +19,32 @@ interface ValueProps<Value> {
 
 /** A second tap on a preset returns to one molecule. */
 export function CountRow({ value, onChange }: ValueProps<number>) {
+  const { colors } = useTheme();
+
   return (
     <OptionRow label="How many">
       {PRESET_COUNTS.map(count => (
-        <Chip
+        <SpringPressable
           key={count}
-          label={String(count)}
           accessibilityLabel={`${count} molecules`}
-          selected={count === value}
+          aria-selected={count === value}
           onPress={() => onChange(count === value ? 1 : count)}
-        />
+        >
+          <View
+            style={[
+              styles.preset,
+              { backgroundColor: count === value ? colors.text : colors.chrome },
+            ]}
+          >
+            <ControlText
+              variant="label"
+              font="medium"
+              color={count === value ? 'background' : 'text'}
+            >
+              {count}
+            </ControlText>
+          </View>
+        </SpringPressable>
       ))}
       <Stepper label="Count" value={value} min={1} max={MAX_ATOM_COUNT} onChange={onChange} />
     </OptionRow>
@@ -76,5 +93,13 @@ const styles = StyleSheet.create({
     borderRadius: RADII.button,
   },
   label: { flex: 1 },
+  preset: {
+    width: PRESET_SIZE,
+    height: PRESET_SIZE,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+  },
   switch: { marginHorizontal: SPACING.md },
 });

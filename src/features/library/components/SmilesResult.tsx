@@ -36,7 +36,8 @@ export function SmilesResult(props: SmilesResultProps) {
   }
   if (!build.result.ok) {
     const { message, hint } = describeFormatError(build.result.errors[0]);
-    return <Notice tone="warning" title={message} message={hint} style={styles.notice} />;
+    const title = message.replace(/^Line 1/, 'SMILES');
+    return <Notice tone="warning" title={title} message={hint} style={styles.notice} />;
   }
   const { structure, charge } = build.result;
   return <BuiltRow structure={structure} charge={charge} {...props} />;
@@ -50,7 +51,7 @@ function BuiltRow({ smiles, structure, charge, ...props }: SmilesResultProps & C
   return (
     <MoleculeRow
       molecule={{ name: smiles, formula, structure, charge }}
-      description={`${formula} · ${names?.name ?? 'built from your SMILES'}`}
+      description={`${formula} · ${names?.name ?? 'from SMILES'}`}
       {...props}
     />
   );

@@ -1,11 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import {
-  addMolecule,
-  appendStructure,
-  type AdditionPlan,
-  type EditResult,
-} from '@/src/chemistry/editing';
+import { appendStructure, type AdditionPlan, type EditResult } from '@/src/chemistry/editing';
+import { appendInFreeSpace } from '@/src/chemistry/editing/placement';
 import { computeCentroid } from '@/src/chemistry/geometry';
 import type { Structure } from '@/src/chemistry/structure';
 import type { SystemState } from '@/src/chemistry/system';
@@ -60,9 +56,10 @@ export function useAddition(molecule: PickedMolecule, plan: AdditionPlan, onAdde
       const input = createPackingInput(system, molecule.structure, plan);
       // One molecule needs no engine, unless it has to turn to fit.
       const result =
-        plan.count + plan.waterCount === 1 &&
-        addMolecule(system, molecule, computeCentroid(input.existing.positions));
-      if (result && result.ok) {
+        plan.count + plan.waterCount === 1
+          ? appendInFreeSpace(system, molecule.structure, computeCentroid(input.existing.positions))
+          : null;
+      if (result?.ok) {
         commitEdit(result);
       } else {
         setRequest({ plan, system, input });

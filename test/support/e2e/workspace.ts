@@ -30,7 +30,7 @@ export async function tapButton(page: Page, name: string | RegExp): Promise<void
   await tapControl(page.getByRole('button', { name, exact: true }));
 }
 
-/** Selects a tool, an element, a template or a segment. */
+/** Selects a tool, an element, a molecule or a segment. */
 export async function selectOption(page: Page, name: string): Promise<void> {
   await tapControl(page.getByRole('radio', { name, exact: true }));
 }

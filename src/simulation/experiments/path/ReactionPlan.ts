@@ -1,7 +1,11 @@
-import { sumCovalentRadii } from '@/src/chemistry/bonds';
+import { listNeighbors, sumCovalentRadii } from '@/src/chemistry/bonds';
 import { isMetal } from '@/src/chemistry/elements';
 import { computeDistance } from '@/src/chemistry/geometry';
 import type { Topology } from '@/src/chemistry/topology';
+import {
+  computeAtomInvariants,
+  formatConstitutionKey,
+} from '@/src/chemistry/topology/canonicalKey';
 import type { AtomPair } from '@/src/chemistry/topology/types';
 
 import type { Constraint } from '../../constraints';
@@ -96,16 +100,19 @@ export class ReactionPlan {
     return restrainSurface(this.surface, [...this.bondGuards, ...springs]);
   }
 
-  /** Returns the side whose bonds `topology` has, or null. Only guided contacts of Li and Na count. */
-  identifySide(topology: Topology): ReactionSide | null {
+  /** Returns whether `topology` has exactly the bonds of `side`. */
+  matchesSide(topology: Topology, side: ReactionSide): boolean {
+    return this.countDifferences(listBondedPairs(topology), this.bondedPairs[side]) === 0;
+  }
+
+  /** Also accepts as many changes on equivalent atoms, such as another hydrogen of a methyl group. */
+  hasExpectedProducts(topology: Topology): boolean {
     const pairs = listBondedPairs(topology);
-    const isSignificant = (pair: AtomPair) =>
-      includesPair(this.guidedPairs, pair) ||
-      !pair.some(index => isMetal(this.surface.elements[index]));
-    const matchesSide = (side: ReactionSide) =>
-      !removePairs(pairs, this.bondedPairs[side]).some(isSignificant) &&
-      !removePairs(this.bondedPairs[side], pairs).some(isSignificant);
-    return (['reactants', 'products'] as const).find(matchesSide) ?? null;
+    const { reactants, products } = this.bondedPairs;
+    return (
+      this.countDifferences(pairs, reactants) === this.guidedBonds.length &&
+      this.computeGraphKey(pairs) === this.computeGraphKey(products)
+    );
   }
 
   /** Returns whether any guided bond has changed in `topology`. */
@@ -114,5 +121,23 @@ export class ReactionPlan {
     return this.guidedBonds.some(
       ({ kind, atoms }) => includesPair(pairs, atoms) === (kind === 'form')
     );
+  }
+
+  private countDifferences(first: AtomPair[], second: AtomPair[]): number {
+    const differences = [...removePairs(first, second), ...removePairs(second, first)];
+    return this.removeFreeContacts(differences).length;
+  }
+
+  private computeGraphKey(pairs: AtomPair[]): string {
+    const { elements } = this.surface;
+    const edges = this.removeFreeContacts(pairs);
+    const neighbors = listNeighbors(elements.length, edges.flat());
+    return formatConstitutionKey(computeAtomInvariants({ elements, edges, neighbors }));
+  }
+
+  /** A contact of Li or Na counts as a bond only when it is guided. */
+  private removeFreeContacts(pairs: AtomPair[]): AtomPair[] {
+    const hasMetal = (pair: AtomPair) => pair.some(index => isMetal(this.surface.elements[index]));
+    return pairs.filter(pair => !hasMetal(pair) || includesPair(this.guidedPairs, pair));
   }
 }

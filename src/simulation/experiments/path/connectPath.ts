@@ -49,7 +49,7 @@ export function* connectDownhill(
     }
     const descent = yield* descendToMinimum(plan.surface, image.positions);
     const endTopology = plan.surface.perceiveTopology(descent[descent.length - 1].positions);
-    if (plan.identifySide(endTopology) !== side) {
+    if (!plan.matchesSide(endTopology, side)) {
       const path = yield* completePath(plan, [...approach, ...descent], null);
       return path && !risesAboveEnds(path) ? path : null;
     }
@@ -72,7 +72,9 @@ function* completePath(
   const last = yield* separateEnd(plan, points[points.length - 1], saddle !== null);
   const isReversed = isReactantState(plan, last);
   const [reactants, products] = isReversed ? [last, first] : [first, last];
-  if (!isReactantState(plan, reactants) || !plan.hasChangedBond(products.topology)) {
+  const hasExpectedProducts = plan.hasExpectedProducts(products.topology);
+  const isRelevant = hasExpectedProducts || plan.hasChangedBond(products.topology);
+  if (!isReactantState(plan, reactants) || !isRelevant) {
     return null;
   }
   return {
@@ -80,7 +82,7 @@ function* completePath(
     points: isReversed ? [...points].reverse() : points,
     products,
     saddle,
-    hasExpectedProducts: plan.identifySide(products.topology) === 'products',
+    hasExpectedProducts,
   };
 }
 
@@ -92,7 +94,7 @@ function separateEnd(
 ): Task<SeparatedState> {
   const { surface } = plan;
   const topology = surface.perceiveTopology(positions);
-  if (plan.identifySide(topology) === 'reactants') {
+  if (plan.matchesSide(topology, 'reactants')) {
     return separateMolecules(surface, positions, plan.reactants.topology.molecules);
   }
   const charges = topology.molecules.map(molecule => molecule.charge);
@@ -102,5 +104,5 @@ function separateEnd(
 }
 
 function isReactantState(plan: ReactionPlan, state: SeparatedState): boolean {
-  return plan.identifySide(state.topology) === 'reactants' && hasSameSpecies(state, plan.reactants);
+  return plan.matchesSide(state.topology, 'reactants') && hasSameSpecies(state, plan.reactants);
 }

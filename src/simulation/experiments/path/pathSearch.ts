@@ -11,7 +11,7 @@ import { findSaddlePoint } from './saddleSearch';
 const MIDPOINT_BOND_ORDERS = [0.45, 0.25, 0.7];
 const MAX_MIDPOINT_COUNT = 4;
 /** Once there is a path, the search for a lower one goes on to this many midpoints times atoms. */
-const COMPARISON_BUDGET = 60;
+const COMPARISON_BUDGET = 50;
 const MAX_PEAK_COUNT = 2;
 /** Saddle points this close in energy count as the same. */
 const ENERGY_RESOLUTION_EV = 0.002;
@@ -29,7 +29,7 @@ export class PathSearch {
   *findPath(): Task<ConnectedPath | null> {
     const { plan } = this;
     const sampler = new PoseSampler(plan);
-    const comparisonCount = Math.round(COMPARISON_BUDGET / plan.surface.elements.length);
+    const comparisonCount = Math.floor(COMPARISON_BUDGET / plan.surface.elements.length);
     for (const bondOrder of MIDPOINT_BOND_ORDERS) {
       const midpoints = yield* this.runStage(findMidpoints(plan, sampler, bondOrder));
       for (const [index, midpoint] of midpoints.slice(0, MAX_MIDPOINT_COUNT).entries()) {

@@ -28,7 +28,7 @@ export function describeContent(
   const { format, structure, charge, frameCount } = content;
   const lines = [`${formatAtomCount(structure.elements.length)} · charge ${formatCharge(charge)}`];
   if (system.charge !== 0) {
-    lines.push(`Append makes the total charge ${formatCharge(system.charge + charge)}`);
+    lines.push(`Append gives charge ${formatCharge(system.charge + charge)}`);
   }
   const settings = listSettings(content);
   if (settings.length > 0) {

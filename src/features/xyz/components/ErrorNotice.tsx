@@ -21,6 +21,8 @@ export function ErrorNotice({ text, errors, onRepair, onFocusLine }: ErrorNotice
   const [firstError, ...otherErrors] = errors;
   const { message, hint } = describeFormatError(firstError);
 
+  const namesOneOfSeveralLines = message.startsWith('Line ') && /[\r\n]/.test(text.trim());
+
   const actions: ButtonProps[] = [];
   if (canRepairHeader(firstError)) {
     actions.push({
@@ -31,7 +33,7 @@ export function ErrorNotice({ text, errors, onRepair, onFocusLine }: ErrorNotice
     for (const interpretation of firstError.interpretations) {
       actions.push({ label: interpretation.label, onPress: () => onRepair(interpretation.text) });
     }
-  } else if (isEditableText(text) && /[\r\n]/.test(text.trim()) && message.startsWith('Line ')) {
+  } else if (namesOneOfSeveralLines && isEditableText(text)) {
     actions.push({
       label: `Go to line ${firstError.line}`,
       onPress: () => onFocusLine(firstError.line),
@@ -46,7 +48,7 @@ export function ErrorNotice({ text, errors, onRepair, onFocusLine }: ErrorNotice
 
   return (
     <Notice
-      tone="error"
+      tone={firstError.code === 'ambiguousName' ? 'warning' : 'error'}
       title={message}
       message={`${hint} Your structure is unchanged.`}
       actions={actions}

@@ -39,7 +39,7 @@ export function ParsedPreview({ content }: { content: TextContent }) {
       </Tile>
       <View style={styles.texts}>
         <View style={styles.titleRow}>
-          <Text font="bold" numberOfLines={2} style={styles.texts}>
+          <Text font="bold" numberOfLines={2} style={styles.title}>
             {title}
           </Text>
           <View style={[styles.badge, { backgroundColor: colors.successTint }]}>
@@ -104,7 +104,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADII.tile,
   },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
   badge: {
     flexDirection: 'row',
     alignItems: 'center',

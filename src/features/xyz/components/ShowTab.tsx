@@ -22,6 +22,8 @@ import { xyzStyles } from './xyzStyles';
 /** A constant, so that no user text ever becomes part of a path. */
 const SHARED_FILE_NAME = 'bondfire-structure.xyz';
 
+const COMMENT_LINE_INDEX = 1;
+
 export function ShowTab({ onPasteRequest }: { onPasteRequest: () => void }) {
   const { colors } = useTheme();
   const { files } = useServices();
@@ -86,9 +88,14 @@ export function ShowTab({ onPasteRequest }: { onPasteRequest: () => void }) {
   );
 }
 
-function renderLine({ item }: { item: string }) {
+function renderLine({ item, index }: { item: string; index: number }) {
   return (
-    <Text variant="mono" maxFontSizeMultiplier={MAX_FONT_SCALE.control} style={xyzStyles.code}>
+    <Text
+      variant="mono"
+      color={index === COMMENT_LINE_INDEX ? 'textMuted' : 'text'}
+      maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+      style={xyzStyles.code}
+    >
       {item}
     </Text>
   );

@@ -88,3 +88,9 @@ def test_a_long_alkane_is_generated_all_anti():
 
 def test_a_salt_is_generated_as_a_contact_ion_pair():
     assert generate_geometry("[Na+].[Cl-]").get_distance(0, 1) == pytest.approx(2.36, abs=0.15)
+
+
+def test_hydrogen_peroxide_is_skewed():
+    dihedral = GEOMETRIES[SMILES_BY_NAME["Hydrogen peroxide"]].get_dihedral(2, 0, 1, 3)
+
+    assert 100 < min(dihedral, 360 - dihedral) < 135

@@ -29,10 +29,14 @@ ION_CONTACT_DISTANCE = 2.2
 ION_SEPARATION_STEP = 0.1
 # MMFF94 was not fitted to molecules as small as CO₂ and HCN.
 MINIMUM_MMFF_ATOM_COUNT = 5
+# GFN2-xTB makes hydrogen peroxide planar.
+HYDROPEROXIDE_PATTERN = Chem.MolFromSmarts("[#1][OX2][OX2]")
 
 
 def is_mmff_applicable(graph: Chem.Mol) -> bool:
-    """Return whether `graph` is a closed-shell organic species with MMFF94 parameters."""
+    """Return whether `graph` is a hydroperoxide, or closed-shell, organic and parametrised."""
+    if graph.HasSubstructMatch(HYDROPEROXIDE_PATTERN):
+        return True
     carbons = [atom for atom in graph.GetAtoms() if atom.GetSymbol() == "C"]
     return bool(
         carbons

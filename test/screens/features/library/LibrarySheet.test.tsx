@@ -1,0 +1,87 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { findSpecies } from '@/src/chemistry/species';
+import { extractStructure } from '@/src/chemistry/system';
+import { getSystem } from '@/src/store/workspace';
+import { advanceTime, pressButton } from '@/test/support/render';
+import { renderWorkspace } from '@/test/support/workspaceScreen';
+
+/** Longer than the double-tap guard and than the in-process engine needs for a task. */
+const SETTLE_TIME_MS = 1000;
+
+async function pressAndSettle(label: string | RegExp) {
+  pressButton(label);
+  await advanceTime(SETTLE_TIME_MS);
+}
+
+async function openAndSearch(query: string) {
+  const app = await renderWorkspace();
+  await pressAndSettle('Molecule library');
+  fireEvent.changeText(screen.getByLabelText('Name, formula or SMILES'), query);
+  await advanceTime(SETTLE_TIME_MS);
+  return app;
+}
+
+const countSpecies = () => findSpecies(extractStructure(getSystem().atoms));
+
+it('adds 20 ethanol and their box as one undo entry', async () => {
+  await openAndSearch('ethanol');
+  for (const label of [/^Ethanol,/, '20 molecules', 'In a box', 'Add · 180 atoms']) {
+    await pressAndSettle(label);
+  }
+  expect(countSpecies()).toEqual({ C2H6O: 20 });
+  expect(getSystem().boxEnabled).toBe(true);
+
+  await pressAndSettle(/^Undo/);
+
+  expect(getSystem()).toMatchObject({ atoms: [], boxEnabled: false });
+});
+
+it('offers an added molecule in the element bar', async () => {
+  const app = await openAndSearch('asprin');
+  await pressAndSettle(/^Aspirin,/);
+
+  await pressAndSettle('Add · 21 atoms');
+
+  expect(app.getPathname()).toBe('/');
+  expect(screen.getByRole('radio', { name: 'Aspirin' })).toBeOnTheScreen();
+});
+
+it("adds each ion's charge once", async () => {
+  await openAndSearch('Na+');
+  await pressAndSettle(/^Sodium ion,/);
+  await pressAndSettle('Add · 1 atom');
+
+  for (const label of ['Molecule library', 'Recent', /^Sodium ion,/, 'Add · 1 atom']) {
+    await pressAndSettle(label);
+  }
+
+  expect(getSystem().charge).toBe(2);
+});
+
+it('states the charge limit beforehand', async () => {
+  await openAndSearch('Na+');
+  await pressAndSettle(/^Sodium ion,/);
+
+  await pressAndSettle('10 molecules');
+
+  expect(screen.getByText('That makes a charge of +10. The limit is ±5.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Add · 10 atoms')).toBeDisabled();
+});
+
+it('builds a SMILES that is not in the library', async () => {
+  await openAndSearch('FCCBr');
+  await pressAndSettle(/^FCCBr,/);
+
+  await pressAndSettle('Add · 8 atoms');
+
+  expect(countSpecies()).toEqual({ C2H4BrF: 1 });
+});
+
+it('offers the whole library when nothing matches', async () => {
+  await openAndSearch('uranium');
+
+  await pressAndSettle('Show all');
+
+  expect(screen.getByLabelText(/^Water,/)).toBeOnTheScreen();
+});

@@ -7,9 +7,9 @@ import { describeRefusal, setBox } from '@/src/chemistry/editing';
 import { BOX_LENGTH_RANGE } from '@/src/chemistry/limits';
 import type { SystemState } from '@/src/chemistry/system';
 import type { SimulationFrame } from '@/src/engine/protocol';
+import { formatTrajectoryFrame } from '@/src/engine/recording/trajectoryXyz';
 import { getExample } from '@/src/features/examples/catalog';
 import { createExampleSystem } from '@/src/features/examples/example';
-import { formatTrajectoryFrame } from '@/src/features/timeline/recording/trajectoryXyz';
 import { createNeuralPotential } from '@/src/potential/neuralPotential';
 
 import { printJsonLine } from './cli/jsonOutput';

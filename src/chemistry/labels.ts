@@ -10,3 +10,8 @@ export function formatCharge(charge: number): string {
   }
   return charge > 0 ? `+${charge}` : `−${-charge}`;
 }
+
+/** Returns `350 bar`, or `4.2 bar` below 10. */
+export function formatPressure(pressureBar: number): string {
+  return `${pressureBar.toFixed(pressureBar < 10 ? 1 : 0)} bar`;
+}

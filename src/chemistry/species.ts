@@ -25,8 +25,10 @@ export function formatStructureLabel(structure: Structure, charge: number): stri
 }
 
 /** Returns one list of molecules per key, in order of first occurrence. */
-export function groupBySpecies(molecules: readonly Molecule[]): Molecule[][] {
-  const groups: Record<string, Molecule[]> = {};
+export function groupBySpecies<Item extends Pick<Molecule, 'key'>>(
+  molecules: readonly Item[]
+): Item[][] {
+  const groups: Record<string, Item[]> = {};
   for (const molecule of molecules) {
     (groups[molecule.key] ??= []).push(molecule);
   }
@@ -38,7 +40,7 @@ export function groupBySpecies(molecules: readonly Molecule[]): Molecule[][] {
  * from `findName`, as in `C₆H₁₂ (cyclohexane)`, or else a number, as in `C₆H₁₂ (isomer 2)`.
  */
 export function labelSpecies(
-  molecules: readonly Molecule[],
+  molecules: readonly Pick<Molecule, 'key' | 'label'>[],
   findName?: (key: string) => string | undefined
 ): Record<string, string> {
   const species = groupBySpecies(molecules).map(([molecule]) => molecule);

@@ -2,11 +2,11 @@ import type { ElementSymbol } from '@/src/chemistry/elements';
 import { getPosition } from '@/src/chemistry/structure';
 import { updateAtoms, type Atom } from '@/src/chemistry/system';
 import type { SimulationFrame } from '@/src/engine/protocol';
+import { recordReport, type Recording } from '@/src/engine/recording/recording';
 import type { SimulationTask } from '@/src/simulation/types';
 import { convertStepsToPs } from '@/src/simulation/units';
 
 import { computeAtomsKineticEnergy } from './evaluation';
-import { runFrameChannel } from './runEvents';
 import { workspaceSceneStore } from './scene';
 import { getSystem, useWorkspaceStore, type RunState } from './workspace';
 
@@ -15,10 +15,12 @@ export const READOUT_INTERVAL_MS = 200;
 /** `preRelaxation` brings new atoms to their bond lengths at the start of Run MD. */
 export type RunPhase = SimulationTask | 'preRelaxation';
 
-/** Sends every frame of one run to the 3D view, and one frame per readout interval to the store. */
+/** Draws and records every frame of one run, and writes one per readout interval to the store. */
 export class FramePublisher {
   private readonly phase: RunPhase;
   private readonly elements: readonly ElementSymbol[];
+  /** Ahead of the store's by the frames since the last flush. */
+  private recording: Recording | null = useWorkspaceStore.getState().recording;
 
   // These describe the frames since the last flush.
   private pendingFrame: SimulationFrame | null = null;
@@ -46,7 +48,7 @@ export class FramePublisher {
       transition: 'motion',
     });
     if (this.phase === 'dynamics') {
-      runFrameChannel.emit(frame);
+      this.recording = recordReport(this.recording, this.elements, frame.analysis, getSystem());
     }
 
     this.pendingFrame = frame;
@@ -74,6 +76,7 @@ export class FramePublisher {
         boxLength: frame.boxLength,
       },
       molecules: frame.topology.molecules,
+      recording: this.recording,
       run: { ...run, ...this.computeReadout(frame), ...runChanges },
     };
     this.pendingFrame = null;

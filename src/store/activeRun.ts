@@ -69,8 +69,8 @@ export function launchDynamics(): void {
   if (!canStartSimulation()) {
     return;
   }
-  const { system, molecules, run, recordedReadout } = useWorkspaceStore.getState();
-  if (recordedReadout) {
+  const { system, molecules, run, recordedFrame } = useWorkspaceStore.getState();
+  if (recordedFrame) {
     publishSystemScene(system, 'edit', molecules);
   }
   const preRelaxationOptions = createPreRelaxationOptions(system.atoms);
@@ -84,7 +84,7 @@ export function launchDynamics(): void {
   }
   useWorkspaceStore.setState({
     run: { ...run, status: 'running', errorMessage: null, relaxOutcome: null, psPerSecond: null },
-    recordedReadout: null,
+    recordedFrame: null,
   });
 }
 

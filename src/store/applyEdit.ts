@@ -2,8 +2,10 @@ import type { EditResult } from '@/src/chemistry/editing';
 import type { SystemState } from '@/src/chemistry/system';
 
 import { applyRunSettings, launchDynamics, pauseRun, stopRun, syncSystem } from './activeRun';
+import { dropOldestRecordings } from './historyMemory';
 import type { SceneTransition } from './scene';
-import { getSceneBoxLength, publishSystem, resetTrajectory } from './systemPublisher';
+import { getSceneBoxLength, publishSystem } from './systemPublisher';
+import { resetTrajectory } from './trajectoryReset';
 import {
   captureSnapshot,
   getNewestEntry,
@@ -21,7 +23,7 @@ export type EditRule = (system: SystemState) => EditResult;
 
 /**
  * What an edit invalidates:
- * - `trajectory`: the run pauses, the time returns to 0 and the recording is discarded.
+ * - `trajectory`: the run pauses, the time returns to 0 and only Undo keeps the recording.
  * - `run`: the time and the recording stay, and running dynamics continues in a new engine run.
  * - `controls`: nothing. The engine run receives the new settings, and the scene is unchanged.
  */
@@ -83,7 +85,7 @@ export function canMergeEdit(mergeKey: symbol): boolean {
 function recordUndoEntry(entry: HistoryEntry): void {
   if (entry.mergeKey === undefined || !canMergeEdit(entry.mergeKey)) {
     useWorkspaceStore.setState(({ undoStack }) => ({
-      undoStack: [...undoStack, entry].slice(-MAX_HISTORY_LENGTH),
+      undoStack: dropOldestRecordings([...undoStack, entry].slice(-MAX_HISTORY_LENGTH)),
       redoStack: [],
     }));
   }
@@ -100,7 +102,7 @@ function replaceSystem(
 ): void {
   const wasRunning = getRunState().status === 'running';
   stopRun();
-  publishSystem(system, point.step, transition, point.molecules);
+  publishSystem(system, point, transition);
   if (wasRunning) {
     launchDynamics();
   }

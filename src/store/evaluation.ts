@@ -39,7 +39,7 @@ export async function evaluateSystem(): Promise<void> {
     .catch(() => null);
   session.isEvaluating = false;
 
-  const { system, run, recordedReadout } = useWorkspaceStore.getState();
+  const { system, run, recordedFrame } = useWorkspaceStore.getState();
   if (isSimulating(run.status)) {
     return;
   }
@@ -55,7 +55,7 @@ export async function evaluateSystem(): Promise<void> {
     energyEv: evaluation.energyEv + computeAtomsKineticEnergy(atoms),
     maxForce: evaluation.maxForce,
   });
-  if (!recordedReadout) {
+  if (!recordedFrame) {
     publishPartialCharges(evaluation.partialCharges);
   }
 }

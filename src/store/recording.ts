@@ -1,91 +1,120 @@
-import { setBox, type EditResult } from '@/src/chemistry/editing';
-import type { Structure } from '@/src/chemistry/structure';
-import { updateAtoms, type SystemState } from '@/src/chemistry/system';
-import type { Molecule, Topology } from '@/src/chemistry/topology';
-import { convertStepsToPs } from '@/src/simulation/units';
+import { acceptEdit } from '@/src/chemistry/editing/result';
+import {
+  createSetup,
+  extractSetup,
+  updateAtoms,
+  type Setup,
+  type SystemState,
+} from '@/src/chemistry/system';
+import { computeMeanPressure } from '@/src/engine/recording/averages';
+import { findSummary, truncateRecording, type Recording } from '@/src/engine/recording/recording';
+import { getSample } from '@/src/engine/recording/sampleChunks';
 
 import { launchDynamics, pauseRun } from './activeRun';
 import { applyEdit } from './applyEdit';
-import { reportRefusal } from './edits';
 import { evaluateSystem } from './evaluation';
-import { recordingResetChannel, runFrameChannel } from './runEvents';
 import { workspaceSceneStore, type SceneTransition } from './scene';
-import { publishSystemScene } from './systemPublisher';
-import { useWorkspaceStore } from './workspace';
+import { getSceneBoxLength, publishSystemScene } from './systemPublisher';
+import { useWorkspaceStore, type RecordedFrame, type WorkspaceState } from './workspace';
 
-export interface RecordedFrame extends Structure {
-  topology: Topology;
-  /** In Å/ps, 3N. */
-  velocities: ArrayLike<number> | null;
-  step: number;
-  energyEv: number | null;
-  temperatureK: number;
+/** In Å. The piston changes the box by less than this between two samples. */
+const BOX_LENGTH_TOLERANCE = 0.05;
+
+/** Pauses, so that the recording is complete, and returns it. */
+export function pauseRecording(): Recording {
+  pauseRun();
+  const { recording } = useWorkspaceStore.getState();
+  if (recording === null) {
+    throw new Error('recording is null; call pauseRecording only after a run');
+  }
+  return recording;
 }
-
-/** A recorded state of every atom of the current system. */
-export interface RestartFrame {
-  positions: ArrayLike<number>;
-  velocities: ArrayLike<number>;
-  step: number;
-  molecules: Molecule[];
-}
-
-/** Calls the listener with every dynamics frame of the Workspace, in order. */
-export const subscribeToRunFrames = runFrameChannel.subscribe;
-
-/** Calls the listener when the frames so far no longer lead to the current atoms. */
-export const subscribeToRecordingReset = recordingResetChannel.subscribe;
 
 /**
- * Pauses, and shows `frame` in the 3D view and the readout without changing the system. The frame
- * may hold a subset of the atoms. Any edit or run start shows the system again.
+ * Pauses, and shows `frame` in the 3D view and the readout without changing the system. Any edit or
+ * run start shows the system again.
  */
 export function showRecordedFrame(
   frame: RecordedFrame,
   transition: SceneTransition = 'motion'
 ): void {
   pauseRun();
-  const { elements, positions, topology, velocities, step, energyEv, temperatureK } = frame;
-  const structure = { elements, positions };
+  const { structure, topology, velocities, settings } = frame;
   workspaceSceneStore.setState({
     structure,
     topology,
     velocities,
     partialCharges: null,
+    boxLength: getSceneBoxLength(settings),
     transition,
   });
-  useWorkspaceStore.setState({
-    recordedReadout: { energyEv, temperatureK, timePs: convertStepsToPs(step) },
-  });
+  useWorkspaceStore.setState({ recordedFrame: frame });
 }
 
 /** Shows the current system again after `showRecordedFrame`. */
 export function showLiveSystem(): void {
-  const { system, molecules, recordedReadout } = useWorkspaceStore.getState();
-  if (recordedReadout) {
+  const { system, molecules, recordedFrame } = useWorkspaceStore.getState();
+  if (recordedFrame) {
     publishSystemScene(system, 'edit', molecules);
-    useWorkspaceStore.setState({ recordedReadout: null });
+    useWorkspaceStore.setState({ recordedFrame: null });
     void evaluateSystem();
   }
 }
 
-/** Runs on from `frame`, as one undoable step. Returns false when the frame exceeds the box. */
-export function continueFromFrame(frame: RestartFrame): boolean {
-  const result = applyEdit(system => restoreFrame(system, frame), {
+/** Runs on from the sample at `step` with its settings, and cuts the recording there. Undoable. */
+export function continueFromSample(step: number): void {
+  const recording = pauseRecording();
+  const { positions, velocities, topology, summary } = getSample(recording.chunks, step);
+  const restoreSample = (system: SystemState) =>
+    acceptEdit({
+      ...system,
+      ...summary.settings,
+      atoms: updateAtoms(system.atoms, positions, velocities),
+    });
+  applyEdit(restoreSample, {
     label: 'Continue from here',
     scope: 'run',
     transition: 'motion',
-    point: { step: frame.step, molecules: frame.molecules },
+    restoresOptions: true,
+    point: { step, molecules: topology.molecules, recording: truncateRecording(recording, step) },
   });
-  reportRefusal(result);
-  if (result.ok) {
-    launchDynamics();
-  }
-  return result.ok;
+  launchDynamics();
 }
 
-function restoreFrame(system: SystemState, frame: RestartFrame): EditResult {
-  const atoms = updateAtoms(system.atoms, frame.positions, frame.velocities);
-  // The box may have been turned on or shrunk since the frame was recorded.
-  return setBox({ ...system, atoms }, system.boxEnabled, system.boxLength);
+/** Returns the set-up in the 3D view. */
+export function extractDisplayedSetup(
+  system: SystemState,
+  recordedFrame: RecordedFrame | null
+): Setup {
+  return recordedFrame
+    ? createSetup(recordedFrame.structure, { ...system, ...recordedFrame.settings })
+    : extractSetup(system);
+}
+
+/** Returns the charge of the whole system at the frame on display. */
+export function selectDisplayedCharge({
+  system,
+  recording,
+  recordedFrame,
+}: WorkspaceState): number {
+  return recording && recordedFrame
+    ? findSummary(recording, recordedFrame.step).settings.charge
+    : system.charge;
+}
+
+/** Returns the mean pressure at the frame on display, or null while its box has no measurement. */
+export function selectPressureBar({
+  system,
+  recording,
+  recordedFrame,
+}: WorkspaceState): number | null {
+  const box = recordedFrame?.settings ?? system;
+  if (recording === null || !box.boxEnabled) {
+    return null;
+  }
+  const summary = findSummary(recording, recordedFrame?.step ?? recording.lastStep);
+  if (Math.abs(summary.settings.boxLength - box.boxLength) > BOX_LENGTH_TOLERANCE) {
+    return null;
+  }
+  return computeMeanPressure(recording, summary)?.measuredBar ?? null;
 }

@@ -1,5 +1,10 @@
 import { findNewBonds } from '@/src/chemistry/editing';
-import { extractStructure, extractVelocities, type SystemState } from '@/src/chemistry/system';
+import {
+  extractStructure,
+  extractVelocities,
+  type Box,
+  type SystemState,
+} from '@/src/chemistry/system';
 import {
   createTopology,
   perceiveTopology,
@@ -11,15 +16,20 @@ import { convertStepsToPs } from '@/src/simulation/units';
 
 import { getEngineState } from './engineSession';
 import { computeAtomsTemperature, evaluateSystem } from './evaluation';
-import { recordingResetChannel } from './runEvents';
 import { workspaceSceneStore, type SceneTransition } from './scene';
-import { getRunState, IDLE_RUN, useWorkspaceStore, type RunState } from './workspace';
+import {
+  getRunState,
+  IDLE_RUN,
+  useWorkspaceStore,
+  type RunState,
+  type TrajectoryPoint,
+} from './workspace';
 
 /** An edit or a drag leaves most molecules as they were, and those are not solved again. */
 const perceiver = new MoleculePerceiver();
 
-export function getSceneBoxLength(system: SystemState): number | null {
-  return system.boxEnabled ? system.boxLength : null;
+export function getSceneBoxLength({ boxEnabled, boxLength }: Box): number | null {
+  return boxEnabled ? boxLength : null;
 }
 
 /** Shows `system` in the 3D view. Known `molecules` stand while their charges sum to its charge. */
@@ -53,24 +63,18 @@ export function publishSystemScene(
  */
 export function publishSystem(
   system: SystemState,
-  step: number,
-  transition: SceneTransition,
-  molecules?: Molecule[]
+  { step, molecules, recording }: TrajectoryPoint,
+  transition: SceneTransition
 ): void {
   publishSystemScene(system, transition, molecules);
   useWorkspaceStore.setState({
     system,
     molecules: workspaceSceneStore.getState().topology.molecules,
     run: createStoppedRunState(system, step),
-    recordedReadout: null,
+    recording,
+    recordedFrame: null,
   });
   void evaluateSystem();
-}
-
-/** Discards everything that refers to the previous trajectory or to its atom indices. */
-export function resetTrajectory(): void {
-  workspaceSceneStore.setState({ highlightedAtoms: [], followedAtoms: null });
-  recordingResetChannel.emit();
 }
 
 function createStoppedRunState({ atoms }: SystemState, step: number): RunState {

@@ -1,7 +1,10 @@
 import { create } from 'zustand';
 
+import type { Structure } from '@/src/chemistry/structure';
 import { EMPTY_SYSTEM, type SystemState } from '@/src/chemistry/system';
-import type { Molecule } from '@/src/chemistry/topology';
+import type { Molecule, Topology } from '@/src/chemistry/topology';
+import type { Recording } from '@/src/engine/recording/recording';
+import type { RecordedSettings } from '@/src/engine/recording/sample';
 
 import type { SceneTransition } from './scene';
 
@@ -32,15 +35,27 @@ export interface RunState extends Readout {
   relaxOutcome: RelaxOutcome | null;
 }
 
+/** It may hold a subset of the atoms. Its readout is always that of the whole system. */
+export interface RecordedFrame extends Readout {
+  step: number;
+  structure: Structure;
+  topology: Topology;
+  /** In Å/ps, 3N. */
+  velocities: ArrayLike<number> | null;
+  settings: RecordedSettings;
+}
+
 /** What a run knows about a system besides its atoms. */
 export interface TrajectoryPoint {
   /** The dynamics step. */
   step: number;
   /** Absent when they follow from the positions. A run also knows which long bonds are intact. */
   molecules?: Molecule[];
+  /** The trajectory up to `step`. */
+  recording: Recording | null;
 }
 
-export const TRAJECTORY_START: TrajectoryPoint = { step: 0 };
+export const TRAJECTORY_START: TrajectoryPoint = { step: 0, recording: null };
 
 /** Everything that Undo and Redo restore. */
 export interface Snapshot {
@@ -64,11 +79,13 @@ export interface WorkspaceState {
   system: SystemState;
   molecules: Molecule[];
   run: RunState;
+  /** The trajectory that led to `system`, which it follows at the same rate. */
+  recording: Recording | null;
   /** The newest entry is last in both stacks. */
   undoStack: readonly HistoryEntry[];
   redoStack: readonly HistoryEntry[];
-  /** The readout of the recorded frame on display, or null while `system` is on display. */
-  recordedReadout: Readout | null;
+  /** The recorded frame on display, or null while `system` is on display. */
+  recordedFrame: RecordedFrame | null;
   /** False until the first read of the stored system has finished. */
   isRestored: boolean;
   /** False until a read of the stored system has succeeded. */
@@ -93,9 +110,10 @@ export const useWorkspaceStore = create<WorkspaceState>()(() => ({
   system: EMPTY_SYSTEM,
   molecules: [],
   run: IDLE_RUN,
+  recording: null,
   undoStack: [],
   redoStack: [],
-  recordedReadout: null,
+  recordedFrame: null,
   isRestored: false,
   hasReadStoredSystem: false,
 }));
@@ -108,6 +126,11 @@ export function getRunState(): RunState {
   return useWorkspaceStore.getState().run;
 }
 
+/** Returns the readout of the frame on display. */
+export function selectReadout({ recordedFrame, run }: WorkspaceState): Readout {
+  return recordedFrame ?? run;
+}
+
 export function updateRunState(changes: Partial<RunState>): void {
   useWorkspaceStore.setState({ run: { ...getRunState(), ...changes } });
 }
@@ -118,8 +141,8 @@ export function isSimulating(status: RunStatus): boolean {
 }
 
 export function captureSnapshot(): Snapshot {
-  const { system, molecules, run } = useWorkspaceStore.getState();
-  return { system, point: { step: run.step, molecules } };
+  const { system, molecules, run, recording } = useWorkspaceStore.getState();
+  return { system, point: { step: run.step, molecules, recording } };
 }
 
 export function getNewestEntry(stack: readonly HistoryEntry[]): HistoryEntry | undefined {

@@ -1,11 +1,22 @@
 import { readFile } from 'node:fs/promises';
 
+import type { Page } from '@playwright/test';
+import { PNG } from 'pngjs';
+
+import { THEME_COLORS } from '@/constants/Colors';
 import { parseXyz } from '@/src/chemistry/xyz';
 import { getExample } from '@/src/features/examples/catalog';
 import { createExampleSystem } from '@/src/features/examples/example';
 import { expect, test } from '@/test/support/e2e/fixtures';
 import { getCenter, offsetPoint } from '@/test/support/e2e/touch';
 import { openWorkspace, readReadout, selectSpeed, tapButton } from '@/test/support/e2e/workspace';
+
+async function downloadFile(page: Page, buttonName: string): Promise<Buffer> {
+  await tapButton(page, 'Share this run');
+  const download = page.waitForEvent('download');
+  await tapButton(page, buttonName);
+  return readFile(await (await download).path());
+}
 
 test.beforeEach('record H₂ + O₂ until it has reacted', async ({ page }) => {
   await openWorkspace(page, createExampleSystem(getExample('water-formation')));
@@ -36,7 +47,7 @@ test('an event replays to the end of its clip', async ({ page }) => {
 test('Undo reverses "Continue from here"', async ({ page, touch }) => {
   const pausedTimePs = (await readReadout(page)).timePs;
   const sliderCenter = await getCenter(page.getByRole('slider', { name: 'Time', exact: true }));
-  await touch.drag(offsetPoint(sliderCenter, 100, 0), sliderCenter);
+  await touch.drag(offsetPoint(sliderCenter, 70, 0), sliderCenter);
   expect((await readReadout(page)).timePs / pausedTimePs).toBeLessThan(0.7);
   await tapButton(page, 'Continue from here');
 
@@ -47,11 +58,37 @@ test('Undo reverses "Continue from here"', async ({ page, touch }) => {
 
 test('the shared trajectory has a frame for every 5 fs', async ({ page }) => {
   const { timePs } = await readReadout(page);
-  const download = page.waitForEvent('download');
 
-  await tapButton(page, 'Share trajectory');
+  const result = parseXyz(String(await downloadFile(page, 'Share trajectory')));
 
-  const result = parseXyz(await readFile(await (await download).path(), 'utf8'));
   const durationPs = result.ok ? 0.005 * (result.frameCount - 1) : NaN;
   expect(Math.abs(durationPs - timePs)).toBeLessThan(0.006);
+});
+
+test('the shared picture shows the first curve', async ({ page }) => {
+  const { data } = PNG.sync.read(await downloadFile(page, 'Share picture'));
+
+  const curvePixel = Buffer.from(`${THEME_COLORS.light.orange.slice(1)}FF`, 'hex').readUInt32LE();
+  const pixels = new Uint32Array(Uint8Array.from(data).buffer);
+  // The legend's dot alone covers 0.03% of the picture.
+  expect(pixels.filter(pixel => pixel === curvePixel).length / pixels.length).toBeGreaterThan(
+    0.002
+  );
+});
+
+test('XYZ shows the rewound frame, and returns to it', async ({ page }) => {
+  async function readXyz(): Promise<string> {
+    await tapButton(page, 'XYZ');
+    const output = page.getByTestId('xyz-output');
+    await expect(output).toContainText(/H +-?\d/);
+    const text = await output.innerText();
+    await page.goBack();
+    return text;
+  }
+  const liveXyz = await readXyz();
+  await tapButton(page, 'Previous frame');
+  const { timePs } = await readReadout(page);
+
+  expect(await readXyz()).not.toBe(liveXyz);
+  expect((await readReadout(page)).timePs).toBe(timePs);
 });

@@ -1,6 +1,5 @@
 import { useSavedStore } from '@/src/features/saved/savedStore';
 import { subscribeToLiveSystem, usePlaybackStore } from '@/src/features/timeline/playbackStore';
-import { startRecording } from '@/src/features/timeline/recordingStore';
 import { startPersistence } from '@/src/store/persistence';
 
 import { launchStore } from './workspaceStore';
@@ -9,13 +8,13 @@ import { launchStore } from './workspaceStore';
 export class HeadlessApp {
   engine = launchStore();
   persistence = startPersistence();
-  private timelineSubscriptions = [startRecording(), subscribeToLiveSystem()];
+  private unsubscribeFromLiveSystem = subscribeToLiveSystem();
 
   /** Ends the app without a chance to save. */
   forceQuit(): void {
     this.persistence.stop();
     this.engine.disconnect();
-    this.timelineSubscriptions.forEach(unsubscribe => unsubscribe());
+    this.unsubscribeFromLiveSystem();
     usePlaybackStore.setState(usePlaybackStore.getInitialState(), true);
     useSavedStore.setState(useSavedStore.getInitialState(), true);
   }
@@ -26,7 +25,7 @@ export class HeadlessApp {
     this.forceQuit();
     this.engine = launchStore();
     this.persistence = startPersistence();
-    this.timelineSubscriptions = [startRecording(), subscribeToLiveSystem()];
+    this.unsubscribeFromLiveSystem = subscribeToLiveSystem();
     await jest.advanceTimersByTimeAsync(20);
   }
 }

@@ -1,8 +1,6 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { SPACING } from '@/constants/Layout';
-
-import { Chip } from './Chip';
+import { ChipRow } from './ChipRow';
 
 interface FilterChipsProps<Value> {
   /** They follow an "All" chip, whose value is `null`. */
@@ -11,29 +9,17 @@ interface FilterChipsProps<Value> {
   onChange: (value: Value | null) => void;
 }
 
-/** A row of chips above a list. It scrolls under its parent's gutters. */
-export function FilterChips<Value>({ options, value, onChange }: FilterChipsProps<Value>) {
+/** A row of chips above a list. */
+export function FilterChips<Value>({ options, ...props }: FilterChipsProps<Value>) {
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.row}
-      contentContainerStyle={styles.chips}
-    >
-      {[{ value: null, label: 'All' }, ...options].map(option => (
-        <Chip
-          key={option.label}
-          label={option.label}
-          selected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
-    </ScrollView>
+    <ChipRow<Value | null>
+      {...props}
+      options={[{ value: null, label: 'All' }, ...options]}
+      contentStyle={styles.chips}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
-  chips: { gap: 6, paddingHorizontal: SPACING.lg, paddingTop: 7, paddingBottom: 1 },
+  chips: { gap: 6, paddingTop: 7, paddingBottom: 1 },
 });

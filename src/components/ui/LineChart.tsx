@@ -56,7 +56,10 @@ export function LineChart({
         <View
           style={[
             styles.cursor,
-            { left: layout.scaleX(cursorX), height: layout.plot.bottom },
+            {
+              left: Math.min(layout.scaleX(cursorX), layout.plot.right),
+              height: layout.plot.bottom,
+            },
             { backgroundColor: colors.text },
           ]}
         />

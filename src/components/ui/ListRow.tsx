@@ -13,6 +13,8 @@ interface ListRowProps {
   title: string;
   subtitle?: string;
   icon?: IconName;
+  /** A short tinted label before `detail`, such as a count. */
+  badge?: string;
   /** A monospace value at the end of the row. */
   detail?: string;
   trailing?: ReactNode;
@@ -30,12 +32,13 @@ export function ListRow({
   title,
   subtitle,
   icon,
+  badge,
   detail,
   trailing,
   isAccented,
   isDestructive,
   onPress,
-  accessibilityLabel = [title, subtitle, detail].filter(Boolean).join(', '),
+  accessibilityLabel = [title, subtitle, badge, detail].filter(Boolean).join(', '),
   style,
 }: ListRowProps) {
   const { colors } = useTheme();
@@ -58,6 +61,13 @@ export function ListRow({
           </Text>
         )}
       </View>
+      {badge !== undefined && (
+        <View style={[styles.badge, { backgroundColor: colors.accentTint }]}>
+          <Text variant="caption" font="bold" color="accentText">
+            {badge}
+          </Text>
+        </View>
+      )}
       {detail !== undefined && (
         <Text variant="mono" color="textMuted">
           {detail}
@@ -95,4 +105,10 @@ const styles = StyleSheet.create({
     borderRadius: RADII.button,
   },
   texts: { flex: 1 },
+  badge: {
+    marginHorizontal: -SPACING.xs,
+    paddingHorizontal: 6,
+    paddingVertical: SPACING.xxs,
+    borderRadius: RADII.button,
+  },
 });

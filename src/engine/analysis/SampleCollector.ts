@@ -1,6 +1,6 @@
 import type { Topology } from '@/src/chemistry/topology';
 
-import type { ObservedState, SampleBlock } from './types';
+import { SAMPLE_INTERVAL_STEPS, type ObservedState, type SampleBlock } from './types';
 
 /** Concatenates the samples taken between two reports. It reuses its buffers for the next report. */
 export class SampleCollector {
@@ -8,9 +8,15 @@ export class SampleCollector {
   private readonly topologies: Topology[] = [];
   private firstStep = 0;
   private sampleCount = 0;
+  private pressureSumBar = 0;
 
   constructor(private readonly atomCount: number) {
     this.buffers = this.createBuffers(1);
+  }
+
+  /** Call after every step, before `addSample`. */
+  addPressure(pressureBar: number): void {
+    this.pressureSumBar += pressureBar;
   }
 
   addSample(state: ObservedState, topology: Topology): void {
@@ -25,6 +31,9 @@ export class SampleCollector {
     buffers.velocities.set(state.velocities, 3 * atomCount * sampleIndex);
     buffers.potentialEnergiesEv[sampleIndex] = state.potentialEnergyEv;
     buffers.kineticEnergiesEv[sampleIndex] = state.kineticEnergyEv;
+    buffers.boxLengths[sampleIndex] = state.boxLength;
+    buffers.pressuresBar[sampleIndex] = this.pressureSumBar / SAMPLE_INTERVAL_STEPS;
+    this.pressureSumBar = 0;
     this.topologies.push(topology);
   }
 
@@ -41,6 +50,8 @@ export class SampleCollector {
       velocities: buffers.velocities.slice(0, 3 * atomCount * sampleCount),
       potentialEnergiesEv: buffers.potentialEnergiesEv.slice(0, sampleCount),
       kineticEnergiesEv: buffers.kineticEnergiesEv.slice(0, sampleCount),
+      boxLengths: buffers.boxLengths.slice(0, sampleCount),
+      pressuresBar: buffers.pressuresBar.slice(0, sampleCount),
       topologies: this.topologies.splice(0),
     };
   }
@@ -51,6 +62,8 @@ export class SampleCollector {
       velocities: new Float32Array(3 * this.atomCount * sampleCapacity),
       potentialEnergiesEv: new Float64Array(sampleCapacity),
       kineticEnergiesEv: new Float64Array(sampleCapacity),
+      boxLengths: new Float64Array(sampleCapacity),
+      pressuresBar: new Float64Array(sampleCapacity),
     };
   }
 
@@ -61,5 +74,7 @@ export class SampleCollector {
     this.buffers.velocities.set(previous.velocities);
     this.buffers.potentialEnergiesEv.set(previous.potentialEnergiesEv);
     this.buffers.kineticEnergiesEv.set(previous.kineticEnergiesEv);
+    this.buffers.boxLengths.set(previous.boxLengths);
+    this.buffers.pressuresBar.set(previous.pressuresBar);
   }
 }

@@ -26,6 +26,7 @@ export function createTrajectoryAnalyzer(
   const events: ReactionEvent[] = [];
 
   function observeState(state: ObservedState): void {
+    sampleCollector.addPressure(state.pressureBar);
     if (state.step % CLIP_INTERVAL_STEPS === 0) {
       clipRecorder.addFrame(state);
     }

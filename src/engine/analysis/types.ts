@@ -14,6 +14,10 @@ export interface ObservedState {
   partialCharges: Float64Array;
   potentialEnergyEv: number;
   kineticEnergyEv: number;
+  /** Å. */
+  boxLength: number;
+  /** Of this step alone. */
+  pressureBar: number;
 }
 
 /** Consecutive samples, `SAMPLE_INTERVAL_STEPS` apart, concatenated in time order. */
@@ -25,6 +29,10 @@ export interface SampleBlock<TopologyForm = Topology> {
   velocities: Float32Array;
   potentialEnergiesEv: Float64Array;
   kineticEnergiesEv: Float64Array;
+  /** Å. */
+  boxLengths: Float64Array;
+  /** Each is the mean over the steps since the previous sample. */
+  pressuresBar: Float64Array;
   /** A sample's molecules follow from exactly the events confirmed up to its step. */
   topologies: TopologyForm[];
 }

@@ -13,10 +13,10 @@ export interface Species {
   atomIndices: number[];
 }
 
-/** Returns the species with the most atoms first. `initialMolecules` is null before a run. */
+/** Returns the species with the most atoms first. `initialSpecies` is null before a run. */
 export function listSpecies(
   molecules: readonly Molecule[],
-  initialMolecules: readonly Molecule[] | null
+  initialSpecies: readonly Pick<Molecule, 'key'>[] | null
 ): Species[] {
   const labels = labelSpecies(molecules, key => findMoleculeNames(key)?.name);
   const speciesList = groupBySpecies(molecules).map(group => {
@@ -24,7 +24,7 @@ export function listSpecies(
     return {
       key,
       label: group.length === 1 ? labels[key] : `${group.length} ${labels[key]}`,
-      isProduct: initialMolecules?.every(molecule => molecule.key !== key) ?? false,
+      isProduct: initialSpecies?.every(species => species.key !== key) ?? false,
       atomIndices: listAtomIndices(group),
     };
   });

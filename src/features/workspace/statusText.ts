@@ -1,4 +1,4 @@
-import { formatAtomCount } from '@/src/chemistry/labels';
+import { formatAtomCount, formatPressure } from '@/src/chemistry/labels';
 import type { EngineStatus } from '@/src/engine/engineStatus';
 import type { RelaxOutcome, RunState } from '@/src/store/workspace';
 
@@ -14,10 +14,16 @@ export interface StatusInput {
   engineState: EngineStatus['state'];
   /** A recorded frame is on display. */
   isReplaying?: boolean;
+  pressureBar?: number | null;
 }
 
 /** Returns the text of the status line, or null when there is nothing to report. */
-export function describeStatus({
+export function describeStatus({ pressureBar = null, ...input }: StatusInput): string | null {
+  const text = describeActivity(input);
+  return text !== null && pressureBar !== null ? `${text} · ${formatPressure(pressureBar)}` : text;
+}
+
+function describeActivity({
   run,
   atomCount,
   engineState,

@@ -1,12 +1,12 @@
 import { computeDistance } from '@/src/chemistry/geometry';
 import { extractStructure } from '@/src/chemistry/system';
+import { getFirstSample } from '@/src/engine/recording/sampleChunks';
 import { beginAtomMove, pushAtom } from '@/src/store/atomDrag';
 import { addAtom } from '@/src/store/edits';
 import { undo } from '@/src/store/history';
-import { subscribeToRunFrames } from '@/src/store/recording';
+import { pauseRecording } from '@/src/store/recording';
 import { pauseRun, startRun } from '@/src/store/run';
 import { getRunState, getSystem, useWorkspaceStore } from '@/src/store/workspace';
-import type { SimulationFrame } from '@/src/engine/protocol';
 import { AT_ORIGIN, setUpStore } from '@/test/support/workspaceStore';
 
 setUpStore();
@@ -20,13 +20,10 @@ function tapChlorine(): void {
   addAtom('Cl', BESIDE_FIRST_ATOM);
 }
 
-async function recordFirstDynamicsFrame(): Promise<SimulationFrame> {
-  const frames: SimulationFrame[] = [];
-  const unsubscribe = subscribeToRunFrames(frame => frames.push(frame));
+async function recordFirstDynamicsFrame() {
   startRun();
   await jest.advanceTimersByTimeAsync(1000);
-  unsubscribe();
-  return frames[0];
+  return getFirstSample(pauseRecording().chunks);
 }
 
 it('counts a tapped atom as part of the molecule of its anchor', () => {

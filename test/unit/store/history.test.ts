@@ -1,13 +1,15 @@
+import { acceptEdit } from '@/src/chemistry/editing/result';
 import {
   createSetup,
   EMPTY_SYSTEM,
   extractSetup,
   extractStructure,
   extractVelocities,
+  updateAtoms,
 } from '@/src/chemistry/system';
+import { applyEdit } from '@/src/store/applyEdit';
 import { addAtom, clearAtoms } from '@/src/store/edits';
 import { loadSetup, redo, undo } from '@/src/store/history';
-import { continueFromFrame } from '@/src/store/recording';
 import { pauseRun, startRun } from '@/src/store/run';
 import { workspaceSceneStore } from '@/src/store/scene';
 import { setSetupOptions } from '@/src/store/settings';
@@ -135,7 +137,11 @@ it('restores a molecule whose bond a vibration has stretched', () => {
   const { atoms } = loadWater();
   const { molecules } = useWorkspaceStore.getState();
   const positions = extractStructure(atoms).positions.map(coordinate => 1.5 * coordinate);
-  continueFromFrame({ positions, velocities: extractVelocities(atoms), step: 10, molecules });
+  const stretchedAtoms = updateAtoms(atoms, positions, extractVelocities(atoms));
+  applyEdit(system => acceptEdit({ ...system, atoms: stretchedAtoms }), {
+    label: null,
+    point: { step: 10, molecules, recording: null },
+  });
   clearAtoms();
 
   undo();

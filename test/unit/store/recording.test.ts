@@ -1,61 +1,75 @@
-import { perceiveTopology } from '@/src/chemistry/topology';
-import { deleteAtom } from '@/src/store/edits';
-import { undo } from '@/src/store/history';
+import { extractStructure } from '@/src/chemistry/system';
+import { createRunTrack } from '@/src/features/timeline/tracks';
+import { pushAtom } from '@/src/store/atomDrag';
+import { addAtom, clearAtoms, deleteAtom } from '@/src/store/edits';
+import { redo, undo } from '@/src/store/history';
 import {
-  continueFromFrame,
+  continueFromSample,
+  extractDisplayedSetup,
+  pauseRecording,
+  selectPressureBar,
   showLiveSystem,
   showRecordedFrame,
-  subscribeToRecordingReset,
 } from '@/src/store/recording';
 import { pauseRun, startRelax, startRun } from '@/src/store/run';
 import { workspaceSceneStore } from '@/src/store/scene';
-import { setCharge } from '@/src/store/settings';
-import { getRunState, getSystem, useWorkspaceStore } from '@/src/store/workspace';
-import { WATER } from '@/test/support/simulation';
+import {
+  setBoxEnabled,
+  setBoxLength,
+  setCharge,
+  setSetupOptions,
+  setTargetTemperature,
+} from '@/src/store/settings';
+import { getRunState, getSystem, selectReadout, useWorkspaceStore } from '@/src/store/workspace';
 import { loadWater, setUpStore } from '@/test/support/workspaceStore';
 
-const TOPOLOGY = perceiveTopology(WATER, 0);
-const FRAME = {
-  elements: WATER.elements,
-  positions: WATER.positions.map(coordinate => coordinate + 1),
-  velocities: new Float64Array(9).fill(2),
-  topology: TOPOLOGY,
-  molecules: TOPOLOGY.molecules,
-  step: 500,
-  energyEv: -3,
-  temperatureK: 250,
+const INITIAL_SETTINGS = {
+  charge: 0,
+  boxEnabled: true,
+  boxLength: 10,
+  targetTemperature: 300,
+  isInsulated: false,
 };
 
-function countResets(action: () => void): number {
-  const listener = jest.fn();
-  const unsubscribe = subscribeToRecordingReset(listener);
-  action();
-  unsubscribe();
-  return listener.mock.calls.length;
+async function simulateDuration(durationMs: number) {
+  startRun();
+  await jest.advanceTimersByTimeAsync(durationMs);
+  pauseRun();
+}
+
+async function simulateOtherSettings() {
+  setCharge(1);
+  setBoxEnabled(false);
+  setTargetTemperature(900);
+  setSetupOptions({ isInsulated: true });
+  await simulateDuration(300);
+}
+
+function showStep(step: number) {
+  const frame = createRunTrack(pauseRecording()).getFrame(step);
+  showRecordedFrame(frame);
+  return frame;
 }
 
 setUpStore();
 
-beforeEach(() => {
-  loadWater();
+beforeEach(async () => {
+  loadWater(INITIAL_SETTINGS);
+  await simulateDuration(300);
 });
 
 describe('a recorded frame', () => {
   it('appears in the scene and the readout', () => {
-    showRecordedFrame(FRAME);
+    const frame = showStep(50);
 
-    expect(workspaceSceneStore.getState().structure.positions).toBe(FRAME.positions);
-    expect(useWorkspaceStore.getState().recordedReadout).toEqual({
-      energyEv: -3,
-      timePs: 0.25,
-      temperatureK: 250,
-    });
+    expect(workspaceSceneStore.getState().structure).toBe(frame.structure);
+    expect(selectReadout(useWorkspaceStore.getState()).timePs).toBe(0.025);
   });
 
   it('leaves the system unchanged', () => {
     const system = getSystem();
 
-    showRecordedFrame(FRAME);
+    showStep(50);
 
     expect(getSystem()).toBe(system);
   });
@@ -65,58 +79,127 @@ describe('a recorded frame', () => {
     ['a run start', startRun],
     ['an edit', () => setCharge(1)],
   ])('is replaced by the live system on %s', (_name, action) => {
-    showRecordedFrame(FRAME);
+    const structure = extractStructure(getSystem().atoms);
+    showStep(50);
 
     action();
 
-    expect(workspaceSceneStore.getState().structure).toEqual(WATER);
-    expect(useWorkspaceStore.getState().recordedReadout).toBeNull();
+    expect(workspaceSceneStore.getState().structure).toEqual(structure);
+    expect(useWorkspaceStore.getState().recordedFrame).toBeNull();
+  });
+
+  it('keeps its own settings', async () => {
+    await simulateOtherSettings();
+
+    expect(extractDisplayedSetup(getSystem(), showStep(50))).toMatchObject(INITIAL_SETTINGS);
+  });
+
+  it('has the box that the piston had reached', async () => {
+    startRun();
+    setBoxLength(8);
+    await jest.advanceTimersByTimeAsync(1000);
+
+    showStep(pauseRecording().lastStep - 200);
+
+    expect(workspaceSceneStore.getState().boxLength).toBeCloseTo(getSystem().boxLength + 0.4, 1);
   });
 });
 
-describe('continuing from a frame', () => {
+describe('continuing from a sample', () => {
   it('runs from its step', () => {
-    continueFromFrame(FRAME);
+    continueFromSample(50);
 
-    expect(getRunState()).toMatchObject({ status: 'running', step: 500 });
+    expect(getRunState()).toMatchObject({ status: 'running', step: 50 });
   });
 
-  it('is one undo step', () => {
+  it('cuts the recording there', () => {
+    continueFromSample(50);
+
+    expect(pauseRecording().lastStep).toBe(50);
+  });
+
+  it('takes its settings', async () => {
+    await simulateOtherSettings();
+
+    continueFromSample(50);
+
+    expect(getSystem()).toMatchObject(INITIAL_SETTINGS);
+  });
+
+  it('is one undo step', async () => {
+    await simulateOtherSettings();
     const system = getSystem();
-    continueFromFrame(FRAME);
+    continueFromSample(50);
 
     undo();
 
     expect(getSystem()).toBe(system);
   });
-
-  it('is refused when the frame is wider than the box', () => {
-    loadWater({ boxEnabled: true, boxLength: 5 });
-    const positions = WATER.positions.map(coordinate => 10 * coordinate);
-
-    expect(continueFromFrame({ ...FRAME, positions })).toBe(false);
-  });
 });
 
 describe('the recording', () => {
-  beforeEach(async () => {
-    startRun();
-    await jest.advanceTimersByTimeAsync(300);
-    pauseRun();
-  });
-
   it.each([
     ['an edit of the atoms', () => deleteAtom(0)],
     ['an undo of the run', undo],
     ['a relaxation', startRelax],
   ])('is reset by %s', (_name, action) => {
-    expect(countResets(action)).toBe(1);
+    action();
+
+    expect(useWorkspaceStore.getState().recording).toBeNull();
+  });
+
+  it('continues over a change of settings', async () => {
+    const { lastStep } = pauseRecording();
+
+    await simulateOtherSettings();
+
+    expect(pauseRecording().firstStep).toBe(0);
+    expect(pauseRecording().lastStep).toBeGreaterThan(lastStep);
   });
 
   it.each([
-    ['a resumed run', startRun],
-    ['a change of settings', () => setCharge(1)],
-  ])('continues over %s', (_name, action) => {
-    expect(countResets(action)).toBe(0);
+    ['Continue from here', () => continueFromSample(50)],
+    ['Resume', startRun],
+    ['Add', () => addAtom('C', { nearestAtomIndex: 0, position: [0, 0, 3] })],
+    ['Push', () => pushAtom(0, [9, 0, 0])],
+    ['Clear', clearAtoms],
+    ['Relax', startRelax],
+  ])('is restored by undoing %s', async (_name, action) => {
+    const recording = pauseRecording();
+    action();
+    await jest.advanceTimersByTimeAsync(300);
+
+    undo();
+
+    expect(pauseRecording()).toBe(recording);
+  });
+
+  it('is restored by redoing the run', () => {
+    const recording = pauseRecording();
+    undo();
+
+    redo();
+
+    expect(pauseRecording()).toBe(recording);
+  });
+});
+
+describe('the pressure', () => {
+  beforeEach(async () => {
+    pushAtom(0, [20, 0, 0]);
+    await simulateDuration(6000);
+  });
+
+  it('is measured in a box', () => {
+    expect(selectPressureBar(useWorkspaceStore.getState())).toBeGreaterThan(0);
+  });
+
+  it.each([
+    ['turned off', () => setBoxEnabled(false)],
+    ['resized in a pause', () => setBoxLength(30)],
+  ])('is unknown once the box is %s', (_name, action) => {
+    action();
+
+    expect(selectPressureBar(useWorkspaceStore.getState())).toBeNull();
   });
 });

@@ -1,9 +1,8 @@
 import { extractStructure, extractVelocities } from '@/src/chemistry/system';
-import type { SimulationFrame } from '@/src/engine/protocol';
 import { computeTemperature } from '@/src/simulation/kinetics';
 import { computeMean } from '@/src/simulation/statistics';
+import { FramePublisher } from '@/src/store/FramePublisher';
 import { undo } from '@/src/store/history';
-import { subscribeToRunFrames } from '@/src/store/recording';
 import { pauseRun, startRelax, startRun } from '@/src/store/run';
 import { workspaceSceneStore } from '@/src/store/scene';
 import { setSetupOptions, setTargetTemperature } from '@/src/store/settings';
@@ -11,6 +10,12 @@ import { getRunState, getSystem, useWorkspaceStore } from '@/src/store/workspace
 import { loadWater, setUpStore } from '@/test/support/workspaceStore';
 
 const getEngine = setUpStore();
+
+/** Returns a function that lists the frames from now on. */
+function observeFrames() {
+  const spy = jest.spyOn(FramePublisher.prototype, 'publishFrame');
+  return () => spy.mock.calls.map(([frame]) => frame);
+}
 
 it('starts nothing without atoms', () => {
   startRun();
@@ -46,13 +51,11 @@ describe('dynamics', () => {
   });
 
   it('reports the mean temperature since the previous readout', async () => {
-    const frames: SimulationFrame[] = [];
-    const unsubscribe = subscribeToRunFrames(frame => frames.push(frame));
+    const listFrames = observeFrames();
 
     await jest.advanceTimersByTimeAsync(210);
 
-    unsubscribe();
-    const expectedTemperatureK = computeMean(frames.map(frame => frame.meanTemperatureK));
+    const expectedTemperatureK = computeMean(listFrames().map(frame => frame.meanTemperatureK));
     expect(getRunState().temperatureK).toBeCloseTo(expectedTemperatureK);
   });
 
@@ -66,13 +69,12 @@ describe('dynamics', () => {
   });
 
   it('reports the temperature of the frame on display when paused', async () => {
-    let kineticEnergyEv = NaN;
-    const unsubscribe = subscribeToRunFrames(frame => (kineticEnergyEv = frame.kineticEnergyEv));
+    const listFrames = observeFrames();
     await jest.advanceTimersByTimeAsync(330);
 
     pauseRun();
 
-    unsubscribe();
+    const { kineticEnergyEv } = listFrames().at(-1)!;
     expect(getRunState().temperatureK).toBeCloseTo(computeTemperature(kineticEnergyEv, 3));
   });
 

@@ -25,7 +25,7 @@ export function NoRunState({ isCompact, onClose }: NoRunStateProps) {
     <ScrollingEmptyState
       icon={isCompact ? undefined : 'activity'}
       title="No run yet"
-      message="Runs are recorded here. Rewind one, replay its reactions and follow its energy."
+      message="Runs are recorded here. Rewind one, replay its reactions and chart its amounts, energy and pressure."
       action={action}
       style={{ paddingTop: 0, paddingBottom }}
     />

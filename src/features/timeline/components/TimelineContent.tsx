@@ -1,43 +1,55 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/Layout';
+import { ChipRow } from '@/src/components/ui/ChipRow';
+import type { Recording } from '@/src/engine/recording/recording';
 
+import { CHART_NAMES, type ChartName } from '../charts/createChart';
 import { usePlaybackLoop } from '../hooks/usePlaybackLoop';
-import type { RecordingSnapshot } from '../recordingStore';
-import { EnergyCurves } from './EnergyCurves';
-import { EventList } from './EventList';
+import { ChartPanel } from './ChartPanel';
+import { ReactionLog } from './ReactionLog';
 import { Scrubber } from './Scrubber';
-import { TemperatureCurve } from './TemperatureCurve';
-import { TimelineActions } from './TimelineActions';
 
-export type TimelineTab = 'events' | 'energy' | 'temperature';
+export type TimelineTab = ChartName | 'Log';
+
+const CHART_TABS = CHART_NAMES.map(name => ({ value: name, label: name }));
+const COMPACT_TABS = [{ value: 'Log', label: 'Log' } as const, ...CHART_TABS];
 
 interface TimelineContentProps {
-  snapshot: RecordingSnapshot;
+  recording: Recording;
   tab: TimelineTab;
-  /** A compact sheet shows the events in their tab only. */
+  onSelectTab: (tab: TimelineTab) => void;
+  /** A compact sheet has no room for the log under the chart, and gives it a tab. */
   isCompact: boolean;
 }
 
-export function TimelineContent({ snapshot, tab, isCompact }: TimelineContentProps) {
+export function TimelineContent({ recording, tab, onSelectTab, isCompact }: TimelineContentProps) {
   usePlaybackLoop();
-  const bottomInset = Math.max(useSafeAreaInsets().bottom, SPACING.md);
+  const bottomInset = useSafeAreaInsets().bottom;
 
   return (
     <>
-      <View style={isCompact ? styles.fill : styles.curves}>
-        {tab === 'events' && <EventList snapshot={snapshot} />}
-        {tab === 'energy' && <EnergyCurves snapshot={snapshot} />}
-        {tab === 'temperature' && <TemperatureCurve snapshot={snapshot} />}
+      <ChipRow<TimelineTab>
+        options={isCompact ? COMPACT_TABS : CHART_TABS}
+        value={tab}
+        onChange={onSelectTab}
+      />
+      <View style={isCompact ? styles.fill : styles.chart}>
+        {tab === 'Log' ? (
+          <ReactionLog recording={recording} />
+        ) : (
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.scrollContent}>
+            <ChartPanel name={tab} recording={recording} />
+          </ScrollView>
+        )}
       </View>
-      <Scrubber snapshot={snapshot} />
-      <TimelineActions snapshot={snapshot} />
+      <Scrubber recording={recording} />
       {isCompact ? (
         <View style={{ height: bottomInset }} />
       ) : (
-        <View style={styles.events}>
-          <EventList snapshot={snapshot} bottomInset={bottomInset} />
+        <View style={styles.fill}>
+          <ReactionLog recording={recording} bottomInset={bottomInset} />
         </View>
       )}
     </>
@@ -46,6 +58,6 @@ export function TimelineContent({ snapshot, tab, isCompact }: TimelineContentPro
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  curves: { height: '40%', minHeight: 156, maxHeight: 320 },
-  events: { flex: 1, marginTop: SPACING.md },
+  chart: { height: '43%', maxHeight: 320 },
+  scrollContent: { flexGrow: 1 },
 });

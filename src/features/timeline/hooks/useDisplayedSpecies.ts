@@ -3,14 +3,13 @@ import { useMemo } from 'react';
 import { useWorkspaceStore } from '@/src/store/workspace';
 
 import { selectReadoutStep, usePlaybackStore } from '../playbackStore';
-import { useRecordingStore } from '../recordingStore';
 import { listSpecies, type Species } from '../speciesList';
 
 /** Returns the species in the 3D view: those of the live system, or of the recorded frame. */
 export function useDisplayedSpecies(): Species[] {
   const liveMolecules = useWorkspaceStore(state => state.molecules);
-  const initialMolecules = useRecordingStore(
-    state => state.snapshot?.recording.initialMolecules ?? null
+  const initialSpecies = useWorkspaceStore(
+    state => state.recording?.checkpoints[0].amounts ?? null
   );
   const track = usePlaybackStore(state => state.track);
   const step = usePlaybackStore(selectReadoutStep);
@@ -18,6 +17,6 @@ export function useDisplayedSpecies(): Species[] {
   return useMemo(() => {
     const isLive = track === null || step === null;
     const molecules = isLive ? liveMolecules : track.getFrame(step).topology.molecules;
-    return listSpecies(molecules, initialMolecules);
-  }, [liveMolecules, initialMolecules, track, step]);
+    return listSpecies(molecules, initialSpecies);
+  }, [liveMolecules, initialSpecies, track, step]);
 }

@@ -3,12 +3,12 @@ import { useCallback, useEffect } from 'react';
 
 import { showLiveSystem } from '@/src/store/recording';
 
-import { advancePlayback, usePlaybackStore } from '../playbackStore';
+import { advancePlayback, pausePlayback, usePlaybackStore } from '../playbackStore';
 
 /** After a longer gap, as when the app was in the background, playback resumes without a jump. */
 const MAX_FRAME_INTERVAL_MS = 100;
 
-/** Drives playback, and returns to the live system when the caller unmounts or loses focus. */
+/** Drives playback. Losing the focus pauses it, and unmounting returns to the live system. */
 export function usePlaybackLoop(): void {
   const isPlaying = usePlaybackStore(state => state.isPlaying);
 
@@ -25,5 +25,6 @@ export function usePlaybackLoop(): void {
     return () => cancelAnimationFrame(requestId);
   }, [isPlaying]);
 
-  useFocusEffect(useCallback(() => showLiveSystem, []));
+  useFocusEffect(useCallback(() => pausePlayback, []));
+  useEffect(() => showLiveSystem, []);
 }

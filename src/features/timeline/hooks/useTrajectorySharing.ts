@@ -1,13 +1,12 @@
 import { useState } from 'react';
 
+import { shareWithRetry } from '@/src/components/ui/shareWithRetry';
 import { useServices } from '@/src/context/services';
-import { pauseRun } from '@/src/store/run';
+import { SAMPLE_INTERVAL_STEPS } from '@/src/engine/analysis/types';
+import type { Recording } from '@/src/engine/recording/recording';
+import { formatSample, selectExportSteps } from '@/src/engine/recording/trajectoryXyz';
 import { showToast } from '@/src/store/toast';
-import { getSystem } from '@/src/store/workspace';
 
-import type { Recording } from '../recording/Recording';
-import type { Sample } from '../recording/SampleBuffer';
-import { formatTrajectoryFrame, selectExportSamples } from '../recording/trajectoryXyz';
 import { convertStepsToFs } from '../time';
 
 const FILE_NAME = 'bondfire-trajectory.xyz';
@@ -19,37 +18,28 @@ export function useTrajectorySharing(recording: Recording) {
   const { files } = useServices();
   const [isSharing, setIsSharing] = useState(false);
 
-  async function shareTrajectory(): Promise<void> {
-    pauseRun();
+  async function shareFile(): Promise<void> {
     setIsSharing(true);
     try {
-      const samples = selectExportSamples(recording);
-      if (samples.length < recording.samples.sampleCount) {
-        const intervalFs = convertStepsToFs(samples[1].step - samples[0].step);
-        showToast(
-          `Sharing ${samples.length} frames, ${intervalFs} fs apart, to keep the file small`
-        );
+      const steps = selectExportSteps(recording);
+      if (steps[1] - steps[0] > SAMPLE_INTERVAL_STEPS) {
+        const intervalFs = convertStepsToFs(steps[1] - steps[0]);
+        showToast(`Sharing ${steps.length} frames, ${intervalFs} fs apart, to keep the file small`);
       }
-      await files.shareTextFile(FILE_NAME, await formatTrajectory(recording, samples));
-    } catch {
-      showToast('Couldn’t share the trajectory', {
-        tone: 'error',
-        action: { label: 'Retry', onPress: shareTrajectory },
-      });
+      await files.shareTextFile(FILE_NAME, await formatTrajectory(recording, steps));
     } finally {
       setIsSharing(false);
     }
   }
 
-  return { isSharing, shareTrajectory };
+  return { isSharing, shareTrajectory: () => shareWithRetry('trajectory', shareFile) };
 }
 
-async function formatTrajectory({ elements }: Recording, samples: Sample[]): Promise<string> {
-  const settings = getSystem();
-  const framesPerChunk = Math.ceil(LINES_PER_CHUNK / elements.length);
+async function formatTrajectory(recording: Recording, steps: number[]): Promise<string> {
+  const framesPerChunk = Math.ceil(LINES_PER_CHUNK / recording.elements.length);
   const frames: string[] = [];
-  for (const sample of samples) {
-    frames.push(formatTrajectoryFrame(elements, sample, settings));
+  for (const step of steps) {
+    frames.push(formatSample(recording, step));
     if (frames.length % framesPerChunk === 0) {
       await new Promise(resolve => setTimeout(resolve));
     }

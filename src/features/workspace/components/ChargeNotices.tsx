@@ -5,15 +5,20 @@ import { isChargeQualitative, isOpenShell } from '@/src/chemistry/electrons';
 import { ControlText } from '@/src/components/ui/Text';
 import { useAnnouncement } from '@/src/components/ui/useAnnouncement';
 import { useTheme } from '@/src/context/theme';
+import { selectDisplayedCharge } from '@/src/store/recording';
 import { useWorkspaceStore } from '@/src/store/workspace';
 
 export function OpenShellNotice() {
-  const hasOddElectronCount = useWorkspaceStore(state => isOpenShell(state.system));
+  const hasOddElectronCount = useWorkspaceStore(state =>
+    isOpenShell({ ...state.system, charge: selectDisplayedCharge(state) })
+  );
   return hasOddElectronCount && <NoticeBadge label="Open-shell system" />;
 }
 
 export function HighChargeNotice() {
-  const hasHighCharge = useWorkspaceStore(state => isChargeQualitative(state.system.charge));
+  const hasHighCharge = useWorkspaceStore(state =>
+    isChargeQualitative(selectDisplayedCharge(state))
+  );
   return hasHighCharge && <NoticeBadge label="Beyond charge ±2, results are qualitative" />;
 }
 

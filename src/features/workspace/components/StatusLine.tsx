@@ -4,6 +4,7 @@ import type { ColorName } from '@/constants/Colors';
 import { ControlText } from '@/src/components/ui/Text';
 import { useTheme } from '@/src/context/theme';
 import { useEngineStatus } from '@/src/context/useEngineStatus';
+import { selectPressureBar } from '@/src/store/recording';
 import { useWorkspaceStore, type RunStatus } from '@/src/store/workspace';
 
 import { describeStatus } from '../statusText';
@@ -18,15 +19,17 @@ const DOT_COLORS: Partial<Record<RunStatus, ColorName>> = {
 export function StatusLine() {
   const { colors } = useTheme();
   const engineState = useEngineStatus().state;
-  const dotColor = useWorkspaceStore(({ run, recordedReadout }) =>
-    recordedReadout ? 'accent' : DOT_COLORS[run.status]
+  const dotColor = useWorkspaceStore(({ run, recordedFrame }) =>
+    recordedFrame ? 'accent' : DOT_COLORS[run.status]
   );
-  const text = useWorkspaceStore(({ run, system, recordedReadout }) =>
+  const pressureBar = useWorkspaceStore(selectPressureBar);
+  const text = useWorkspaceStore(({ run, system, recordedFrame }) =>
     describeStatus({
       run,
       atomCount: system.atoms.length,
       engineState,
-      isReplaying: recordedReadout !== null,
+      pressureBar,
+      isReplaying: recordedFrame !== null,
     })
   );
 

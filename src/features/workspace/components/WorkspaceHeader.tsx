@@ -6,7 +6,7 @@ import { ScreenHeader } from '@/src/components/ui/ScreenHeader';
 import { SpringPressable } from '@/src/components/ui/SpringPressable';
 import { ControlText } from '@/src/components/ui/Text';
 import { useScreenLayout } from '@/src/components/ui/useScreenLayout';
-import { useWorkspaceStore } from '@/src/store/workspace';
+import { selectReadout, useWorkspaceStore } from '@/src/store/workspace';
 
 import { HistoryButtons } from './HistoryButtons';
 
@@ -36,9 +36,7 @@ export function WorkspaceHeader() {
 }
 
 function LiveReadout() {
-  const { energyEv, timePs, temperatureK } = useWorkspaceStore(
-    state => state.recordedReadout ?? state.run
-  );
+  const { energyEv, timePs, temperatureK } = useWorkspaceStore(selectReadout);
   return <ReadoutPill energyEv={energyEv} timePs={timePs} temperatureK={temperatureK} />;
 }
 

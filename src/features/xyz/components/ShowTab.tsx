@@ -7,13 +7,13 @@ import { RADII, SPACING } from '@/constants/Layout';
 import { MAX_FONT_SCALE } from '@/constants/Typography';
 import { formatFormula } from '@/src/chemistry/formula';
 import { formatAtomCount } from '@/src/chemistry/labels';
-import { extractSetup } from '@/src/chemistry/system';
 import { formatSetupXyz } from '@/src/chemistry/xyz';
 import { Button } from '@/src/components/ui/Button';
 import { ScrollingEmptyState } from '@/src/components/ui/EmptyState';
 import { ControlText, Text } from '@/src/components/ui/Text';
 import { useServices } from '@/src/context/services';
 import { useTheme } from '@/src/context/theme';
+import { extractDisplayedSetup } from '@/src/store/recording';
 import { showToast } from '@/src/store/toast';
 import { useWorkspaceStore } from '@/src/store/workspace';
 
@@ -28,8 +28,13 @@ export function ShowTab({ onPasteRequest }: { onPasteRequest: () => void }) {
   const { colors } = useTheme();
   const { files } = useServices();
   const system = useWorkspaceStore(state => state.system);
-  const { atoms } = system;
-  const text = useMemo(() => formatSetupXyz(extractSetup(system)), [system]);
+  const recordedFrame = useWorkspaceStore(state => state.recordedFrame);
+  const setup = useMemo(
+    () => extractDisplayedSetup(system, recordedFrame),
+    [system, recordedFrame]
+  );
+  const text = useMemo(() => formatSetupXyz(setup), [setup]);
+  const { elements } = setup.structure;
 
   async function copyText() {
     const isCopied = await setStringAsync(text).catch(() => false);
@@ -48,7 +53,7 @@ export function ShowTab({ onPasteRequest }: { onPasteRequest: () => void }) {
     }
   }
 
-  if (atoms.length === 0) {
+  if (elements.length === 0) {
     return (
       <ScrollingEmptyState
         icon="file-text"
@@ -71,8 +76,7 @@ export function ShowTab({ onPasteRequest }: { onPasteRequest: () => void }) {
         />
       </View>
       <ControlText variant="label" color="textMuted" numberOfLines={2} style={styles.summary}>
-        {formatFormula(atoms.map(atom => atom.element))} · {formatAtomCount(atoms.length)} ·
-        coordinates in Å
+        {formatFormula(elements)} · {formatAtomCount(elements.length)} · coordinates in Å
       </ControlText>
       <View style={xyzStyles.buttonRow}>
         <Button

@@ -20,7 +20,7 @@ describe('SpeciesChips', () => {
   it('marks a product as new', async () => {
     await renderRecordedRun();
 
-    expect(screen.getByRole('button', { name: '2 H, new' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: '2 H•, new' })).toBeOnTheScreen();
   });
 
   it('shows the species at the scrubber', async () => {

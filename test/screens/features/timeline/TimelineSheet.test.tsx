@@ -18,11 +18,11 @@ import {
 const EVENT_ROW = /^H₂ → 2 H/;
 
 function getDisplayedTimePs(): number | undefined {
-  return useWorkspaceStore.getState().recordedReadout?.timePs;
+  return useWorkspaceStore.getState().recordedFrame?.timePs;
 }
 
 function selectTab(name: string): void {
-  fireEvent.press(screen.getByRole('radio', { name }));
+  fireEvent.press(screen.getByRole('button', { name }));
 }
 
 describe('states', () => {
@@ -45,6 +45,29 @@ describe('states', () => {
     await renderRecordedRun(createSystem(HYDROGEN));
 
     expect(screen.getByText('No reactions yet')).toBeOnTheScreen();
+  });
+
+  it('opens the log with the net equation', async () => {
+    await renderRecordedRun();
+
+    expect(screen.getAllByText(/→/)[0]).toHaveTextContent('Overall: H₂ → 2 H•');
+  });
+
+  it('offers a box in place of the pressure', async () => {
+    await renderRecordedRun();
+    selectTab('Pressure');
+
+    await pressAndFlush('Add a box');
+
+    expect(getSystem().boxEnabled).toBe(true);
+  });
+
+  it('says that three molecules are too few for a histogram', async () => {
+    await renderRecordedRun();
+
+    selectTab('Speeds');
+
+    expect(screen.getByText('Too few molecules')).toBeOnTheScreen();
   });
 
   it('says how far back a long run can be rewound', async () => {
@@ -107,6 +130,25 @@ describe('event replay', () => {
 
     expect(getDisplayedTimePs()).toBe(0.02);
     expect(workspaceSceneStore.getState().structure.elements).toHaveLength(4);
+  });
+
+  it('dims no atom for a highlighted species', async () => {
+    await renderRecordedRun();
+    await scrubToFrame(0);
+    await pressAndFlush('H₂');
+
+    await pressAndFlush(EVENT_ROW);
+
+    expect(workspaceSceneStore.getState().highlightedAtoms).toEqual([]);
+  });
+
+  it('leaves the playback speed of the run unchanged', async () => {
+    await renderRecordedRun();
+    await pressAndFlush(EVENT_ROW);
+
+    await pressAndFlush('Show all atoms');
+
+    expect(screen.getByLabelText('Playback speed 1×')).toBeOnTheScreen();
   });
 
   it('ends when the sheet closes', async () => {
@@ -211,6 +253,7 @@ describe('Continue from here', () => {
 describe('curves', () => {
   it('give the bond energy in kJ/mol after a unit switch', async () => {
     await renderRecordedRun();
+    selectTab('Energy');
 
     await pressAndFlush('Show energy in kJ/mol');
 
@@ -219,6 +262,7 @@ describe('curves', () => {
 
   it('give their values at the cursor', async () => {
     await renderRecordedRun();
+    selectTab('Energy');
 
     await scrubToFrame(0);
 
@@ -238,6 +282,7 @@ describe('curves', () => {
 describe('sharing', () => {
   it('hands every sample to the share sheet', async () => {
     const { services } = await renderRecordedRun();
+    await pressAndFlush('Share this run');
 
     await pressAndFlush('Share trajectory');
 
@@ -249,6 +294,7 @@ describe('sharing', () => {
   it('reports a failure', async () => {
     const { services } = await renderRecordedRun();
     jest.mocked(services.files.shareTextFile).mockRejectedValue(new Error('disk full'));
+    await pressAndFlush('Share this run');
 
     await pressAndFlush('Share trajectory');
 

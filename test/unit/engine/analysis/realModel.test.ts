@@ -8,9 +8,10 @@ import { extractStructure } from '@/src/chemistry/system';
 import type { Vector3 } from '@/src/chemistry/vector';
 import { SimulationDriver } from '@/src/engine/SimulationDriver';
 import type { SimulationFrame } from '@/src/engine/protocol';
+import { listMeanEnergies } from '@/src/engine/recording/averages';
 import { getExample } from '@/src/features/examples/catalog';
 import { createExampleSystem } from '@/src/features/examples/example';
-import { computeCurves, type CurvePoint } from '@/src/features/timeline/recording/curves';
+import { computeTemperature } from '@/src/simulation/kinetics';
 import { computeMean } from '@/src/simulation/statistics';
 import { convertPsToSteps } from '@/src/simulation/units';
 import { ETHANOL, NEURAL_POTENTIAL, relaxStructure } from '@/test/support/potential';
@@ -47,13 +48,19 @@ describe('3 ps of the insulated H₂ + O₂ box', () => {
   const { atoms, ...settings } = createExampleSystem(getExample('water-formation'));
   const structure = extractStructure(atoms);
   let frame: SimulationFrame;
-  let lastPoints: CurvePoint[];
+  let lastPoints: { totalEnergyEv: number; temperatureK: number }[];
 
   beforeAll(() => {
     const config = createConfig(structure, { settings: { ...settings, thermostatEnabled: false } });
     frame = new SimulationDriver(NEURAL_POTENTIAL, config).advance(convertPsToSteps(3));
-    const points = computeCurves(recordReports(structure.elements, [frame.analysis]));
-    lastPoints = points.filter(point => point.timePs > 2.5);
+    const [start, ...means] = listMeanEnergies(recordReports(structure.elements, [frame.analysis]));
+    lastPoints = means
+      .filter(mean => mean.step > convertPsToSteps(2.5))
+      .map(({ potentialEnergyEv, kineticEnergyEv }) => ({
+        totalEnergyEv:
+          potentialEnergyEv + kineticEnergyEv - start.potentialEnergyEv - start.kineticEnergyEv,
+        temperatureK: computeTemperature(kineticEnergyEv, atoms.length),
+      }));
   });
 
   it('logs events that add up to the final species', () => {

@@ -76,6 +76,8 @@ describe('events', () => {
       partialCharges: new Float64Array(2),
       potentialEnergyEv: 0,
       kineticEnergyEv: 0,
+      boxLength: 20,
+      pressureBar: 0,
     };
     for (let step = 33; step < 200; step++) {
       analyzer.observeState({ ...state, step });

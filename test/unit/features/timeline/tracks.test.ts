@@ -3,8 +3,12 @@ import {
   createRunTrack,
   findNearestFrameStep,
   interpolateFrame,
-} from '@/src/features/timeline/recording/tracks';
-import { analyzeTrajectory, recordHydrogenTransfer } from '@/test/support/trajectories';
+} from '@/src/features/timeline/tracks';
+import {
+  analyzeTrajectory,
+  recordHydrogenTransfer,
+  recordReports,
+} from '@/test/support/trajectories';
 
 describe('a run track', () => {
   const track = createRunTrack(recordHydrogenTransfer(1000));
@@ -19,7 +23,7 @@ describe('a run track', () => {
   });
 
   it('interpolates positions between two samples', () => {
-    expect(interpolateFrame(track, 395).positions[3]).toBe((0.75 + 2) / 2);
+    expect(interpolateFrame(track, 395).structure.positions[3]).toBe((0.75 + 2) / 2);
   });
 
   it('gives a frame the total energy', () => {
@@ -29,18 +33,22 @@ describe('a run track', () => {
 
 describe('an event track', () => {
   const elements = ['Cl', 'H', 'H'] as const;
-  const [{ events, clips }] = analyzeTrajectory(
+  const [report] = analyzeTrajectory(
     { elements: [...elements], getCoordinates: step => [-9, 0, step < 400 ? 0.75 : 2] },
     1000
   );
-  const track = createEventTrack(elements, events[0], clips[0]);
+  const track = createEventTrack(
+    recordReports(elements, [report]),
+    report.events[0],
+    report.clips[0]
+  );
 
   it('spans the clip', () => {
     expect([track.firstStep, track.lastStep]).toEqual([200, 600]);
   });
 
   it('holds only the atoms of the event', () => {
-    expect(track.getFrame(600)).toMatchObject({
+    expect(track.getFrame(600).structure).toMatchObject({
       elements: ['H', 'H'],
       positions: new Float64Array([0, 0, 0, 2, 0, 0]),
     });

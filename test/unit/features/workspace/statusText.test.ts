@@ -23,3 +23,11 @@ it('never rounds a converged force up to the tolerance', () => {
     'Converged · max force 0.049 eV/Å'
   );
 });
+
+it('ends with the pressure when there is one', () => {
+  const run: RunState = { ...IDLE_RUN, status: 'running' };
+
+  expect(describeStatus({ run, atomCount: 3, engineState: 'ready', pressureBar: 349.7 })).toBe(
+    'Running · 350 bar'
+  );
+});

@@ -59,8 +59,8 @@ export function recordChange(model: Model, { isTemperatureChange = false } = {})
 
 /** Returns the live system as the 3D view shows it, which during a run is ahead of the store. */
 export function getDisplayedSystem(): SystemState {
-  const { system, recordedReadout } = useWorkspaceStore.getState();
-  if (recordedReadout) {
+  const { system, recordedFrame } = useWorkspaceStore.getState();
+  if (recordedFrame) {
     return system;
   }
   const { structure, velocities } = workspaceSceneStore.getState();

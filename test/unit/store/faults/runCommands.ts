@@ -6,11 +6,10 @@ import {
   seekToStep,
   usePlaybackStore,
 } from '@/src/features/timeline/playbackStore';
-import { useRecordingStore } from '@/src/features/timeline/recordingStore';
 import { redo, undo } from '@/src/store/history';
 import { pauseRun, startRelax, startRun } from '@/src/store/run';
 import { setTargetTemperature } from '@/src/store/settings';
-import { getRunState, getSystem, isSimulating } from '@/src/store/workspace';
+import { getRunState, getSystem, isSimulating, useWorkspaceStore } from '@/src/store/workspace';
 
 import { defineCommand, hasAtoms, recordChange, type Command, type Model } from './model';
 
@@ -57,21 +56,17 @@ function changeTemperature(model: Model, targetTemperature: number): void {
 
 /** Shows the recorded frame at `percentage` of the run, which must leave the system unchanged. */
 function seekInRecording(percentage: number): void {
-  const { snapshot } = useRecordingStore.getState();
-  if (snapshot) {
-    seekToStep(snapshot.recording, (snapshot.runTrack.lastStep * percentage) / 100);
+  const { recording } = useWorkspaceStore.getState();
+  if (recording) {
+    seekToStep((recording.lastStep * percentage) / 100);
   }
 }
 
-/** The model has no recording, so it adopts the frame. A frame that exceeds the box is refused. */
+/** The model has no recording, so it adopts the frame. */
 function continueFromRecordedFrame(model: Model, percentage: number): void {
   seekInRecording(percentage);
-  const { snapshot } = useRecordingStore.getState();
-  const previousSystem = getSystem();
-  if (snapshot && usePlaybackStore.getState().track) {
-    continueFromCursor(snapshot.recording);
-  }
-  if (getSystem() !== previousSystem) {
+  if (usePlaybackStore.getState().track) {
+    continueFromCursor();
     recordChange(model);
     model.system = getSystem();
   }

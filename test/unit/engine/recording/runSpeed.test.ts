@@ -1,5 +1,6 @@
 import type { RunSpeed } from '@/src/chemistry/system';
 import { createStructure } from '@/src/chemistry/structure';
+import type { Recording } from '@/src/engine/recording/recording';
 import { createLatticeRows } from '@/test/support/chemistry';
 import { advanceDisplayFrames, connectClient, recordRun } from '@/test/support/engineClient';
 import { createConfig } from '@/test/support/simulation';
@@ -17,7 +18,12 @@ function recordAtSpeed(speed: RunSpeed) {
   const { frames } = recordRun(connectClient().client, speed, HOT_ATOMS);
   advanceDisplayFrames(2 * END_STEP);
   const reports = frames.map(frame => frame.analysis);
-  return recordReports(HOT_ATOMS.structure.elements, reports, 200);
+  return recordReports(HOT_ATOMS.structure.elements, reports);
+}
+
+/** Omits the memory size, which depends on the arrays that consecutive frames share. */
+function listSamples({ chunks }: Recording) {
+  return chunks.flatMap(chunk => chunk.samples).map(({ byteLength, ...sample }) => sample);
 }
 
 describe('a seeded run at Slow and at Fast', () => {
@@ -32,9 +38,9 @@ describe('a seeded run at Slow and at Fast', () => {
   });
 
   it('has the same samples', () => {
-    const { samples } = recordAtSpeed('slow');
+    const recording = recordAtSpeed('slow');
 
-    expect(samples.lastStep).toBe(END_STEP);
-    expect(recordAtSpeed('fast').samples).toEqual(samples);
+    expect(recording.lastStep).toBe(END_STEP);
+    expect(listSamples(recordAtSpeed('fast'))).toEqual(listSamples(recording));
   });
 });

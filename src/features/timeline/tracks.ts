@@ -1,19 +1,21 @@
-import type { ElementSymbol } from '@/src/chemistry/elements';
 import { clampToRange } from '@/src/chemistry/limits';
-import { createTopology, listAtomIndices, renumberAtoms } from '@/src/chemistry/topology';
+import {
+  createTopology,
+  listAtomIndices,
+  renumberAtoms,
+  sumCharges,
+} from '@/src/chemistry/topology';
 import {
   SAMPLE_INTERVAL_STEPS,
   type EventClip,
   type ReactionEvent,
 } from '@/src/engine/analysis/types';
+import { findSummary, type Recording } from '@/src/engine/recording/recording';
+import type { SampleEnergies } from '@/src/engine/recording/sample';
+import { getSample } from '@/src/engine/recording/sampleChunks';
 import { computeTemperature } from '@/src/simulation/kinetics';
-import type { RecordedFrame } from '@/src/store/recording';
-
-import type { Recording } from './Recording';
-import type { SampleEnergies } from './SampleBuffer';
-
-/** Its energies and temperature are always those of the whole system. */
-export type TrackFrame = RecordedFrame & SampleEnergies;
+import { convertStepsToPs } from '@/src/simulation/units';
+import type { RecordedFrame } from '@/src/store/workspace';
 
 /** What the scrubber plays: frames at a fixed interval, of the whole run or of one event. */
 export interface Track {
@@ -23,36 +25,40 @@ export interface Track {
   lastStep: number;
   intervalSteps: number;
   /** `step` must be the step of a frame. */
-  getFrame(step: number): TrackFrame;
+  getFrame(step: number): RecordedFrame;
 }
 
-/** Returns the samples that `recording` holds now. Its frames are valid until the run goes on. */
-export function createRunTrack(recording: Recording): Track {
-  const { elements, samples } = recording;
+export function createRunTrack({ elements, chunks, firstStep, lastStep }: Recording): Track {
   return {
     event: null,
-    firstStep: samples.firstStep,
-    lastStep: samples.lastStep,
+    firstStep,
+    lastStep,
     intervalSteps: SAMPLE_INTERVAL_STEPS,
     getFrame(step) {
-      const sample = samples.getSample(step);
-      return { ...sample, elements, ...computeReadout(sample, elements.length) };
+      const { positions, velocities, topology, summary } = getSample(chunks, step);
+      return {
+        ...computeReadout(step, summary, elements.length),
+        structure: { elements, positions: new Float64Array(positions) },
+        topology,
+        velocities,
+        settings: summary.settings,
+      };
     },
   };
 }
 
-/** Returns a track of the atoms of `event` only. `elements` are those of the whole system. */
+/** Returns a track of the atoms of `event` only. */
 export function createEventTrack(
-  elements: readonly ElementSymbol[],
+  recording: Recording,
   event: ReactionEvent,
   clip: EventClip
 ): Track {
   const { firstStep, intervalSteps, potentialEnergiesEv, kineticEnergiesEv } = clip;
   const eventAtoms = listAtomIndices(event.reactants);
-  const eventElements = eventAtoms.map(atomIndex => elements[atomIndex]);
+  const elements = eventAtoms.map(atomIndex => recording.elements[atomIndex]);
   const reactants = renumberAtoms(event.reactants, eventAtoms);
   const products = renumberAtoms(event.products, eventAtoms);
-  const coordinateCount = 3 * eventElements.length;
+  const coordinateCount = 3 * elements.length;
   return {
     event,
     firstStep,
@@ -65,17 +71,14 @@ export function createEventTrack(
         potentialEnergyEv: potentialEnergiesEv[frameIndex],
         kineticEnergyEv: kineticEnergiesEv[frameIndex],
       };
-      const structure = {
-        elements: eventElements,
-        positions: new Float64Array(clip.positions.subarray(start, start + coordinateCount)),
-      };
+      const positions = new Float64Array(clip.positions.subarray(start, start + coordinateCount));
+      const structure = { elements, positions };
       return {
-        step,
-        ...structure,
+        ...computeReadout(step, energies, recording.elements.length),
+        structure,
         topology: createTopology(structure, step < event.step ? reactants : products),
         velocities: null,
-        ...energies,
-        ...computeReadout(energies, elements.length),
+        settings: { ...findSummary(recording, step).settings, charge: sumCharges(reactants) },
       };
     },
   };
@@ -88,24 +91,26 @@ export function findNearestFrameStep(track: Track, step: number): number {
 }
 
 /** Returns the frame before `step`, with its positions moved linearly toward the next frame. */
-export function interpolateFrame(track: Track, step: number): TrackFrame {
+export function interpolateFrame(track: Track, step: number): RecordedFrame {
   const { firstStep, intervalSteps } = track;
   const previousStep = firstStep + Math.floor((step - firstStep) / intervalSteps) * intervalSteps;
   const previous = track.getFrame(previousStep);
   if (step === previousStep) {
     return previous;
   }
-  const next = track.getFrame(previousStep + intervalSteps);
+  const nextPositions = track.getFrame(previousStep + intervalSteps).structure.positions;
   const fraction = (step - previousStep) / intervalSteps;
-  const positions = previous.positions.map(
-    (coordinate, index) => coordinate + fraction * (next.positions[index] - coordinate)
+  const positions = previous.structure.positions.map(
+    (coordinate, index) => coordinate + fraction * (nextPositions[index] - coordinate)
   );
-  return { ...previous, positions };
+  return { ...previous, structure: { ...previous.structure, positions } };
 }
 
-function computeReadout({ potentialEnergyEv, kineticEnergyEv }: SampleEnergies, atomCount: number) {
+function computeReadout(step: number, energies: SampleEnergies, atomCount: number) {
   return {
-    energyEv: potentialEnergyEv + kineticEnergyEv,
-    temperatureK: computeTemperature(kineticEnergyEv, atomCount),
+    step,
+    timePs: convertStepsToPs(step),
+    energyEv: energies.potentialEnergyEv + energies.kineticEnergyEv,
+    temperatureK: computeTemperature(energies.kineticEnergyEv, atomCount),
   };
 }

@@ -1,25 +1,42 @@
+import { range } from 'd3-array';
+
 import type { ElementSymbol } from '@/src/chemistry/elements';
 import type { SystemSettings } from '@/src/chemistry/system';
 import { formatXyz } from '@/src/chemistry/xyz';
-import { SAMPLE_INTERVAL_STEPS } from '@/src/engine/analysis/types';
 import { computeTemperature } from '@/src/simulation/kinetics';
 import { convertStepsToPs } from '@/src/simulation/units';
 
-import type { Recording } from './Recording';
-import type { Sample } from './SampleBuffer';
+import { SAMPLE_INTERVAL_STEPS } from '../analysis/types';
+import type { Recording } from './recording';
+import type { SampleEnergies } from './sample';
+import { getSample } from './sampleChunks';
 
 /** About 4 MB, which mail accepts and the XYZ sheet can read back. */
 export const MAX_ATOM_LINE_COUNT = 50_000;
 
-/** Returns evenly spaced samples that end with the newest and fit in MAX_ATOM_LINE_COUNT lines. */
-export function selectExportSamples({ samples, elements }: Recording): Sample[] {
+interface TrajectoryFrame extends SampleEnergies {
+  step: number;
+  positions: Float64Array;
+  velocities: Float64Array;
+}
+
+/** Returns the steps of evenly spaced samples that end with the newest and fit in MAX_ATOM_LINE_COUNT lines. */
+export function selectExportSteps({ firstStep, lastStep, elements }: Recording): number[] {
+  const sampleCount = (lastStep - firstStep) / SAMPLE_INTERVAL_STEPS + 1;
   const maxFrameCount = Math.floor(MAX_ATOM_LINE_COUNT / elements.length);
-  const intervalSteps = Math.ceil(samples.sampleCount / maxFrameCount) * SAMPLE_INTERVAL_STEPS;
-  const selection: Sample[] = [];
-  for (let step = samples.lastStep; step >= samples.firstStep; step -= intervalSteps) {
-    selection.push(samples.getSample(step));
-  }
-  return selection.reverse();
+  const intervalSteps = Math.ceil(sampleCount / maxFrameCount) * SAMPLE_INTERVAL_STEPS;
+  return range(lastStep, firstStep - 1, -intervalSteps).reverse();
+}
+
+/** Returns the sample at `step` as a frame, with the settings that it was recorded with. */
+export function formatSample({ elements, chunks }: Recording, step: number): string {
+  const { summary, positions, velocities } = getSample(chunks, step);
+  const frame = {
+    ...summary,
+    positions: new Float64Array(positions),
+    velocities: new Float64Array(velocities),
+  };
+  return formatTrajectoryFrame(elements, frame, summary.settings);
 }
 
 /**
@@ -28,7 +45,7 @@ export function selectExportSamples({ samples, elements }: Recording): Sample[] 
  */
 export function formatTrajectoryFrame(
   elements: readonly ElementSymbol[],
-  { step, positions, velocities, potentialEnergyEv, kineticEnergyEv }: Sample,
+  { step, positions, velocities, potentialEnergyEv, kineticEnergyEv }: TrajectoryFrame,
   { charge, boxEnabled, boxLength }: SystemSettings
 ): string {
   const fields = [

@@ -1,22 +1,20 @@
 import type { ElementSymbol } from '@/src/chemistry/elements';
-import { EMPTY_SYSTEM } from '@/src/chemistry/system';
 import { parseXyz } from '@/src/chemistry/xyz';
 import {
-  formatTrajectoryFrame,
+  formatSample,
   MAX_ATOM_LINE_COUNT,
-  selectExportSamples,
-} from '@/src/features/timeline/recording/trajectoryXyz';
+  selectExportSteps,
+} from '@/src/engine/recording/trajectoryXyz';
 import {
   analyzeTrajectory,
+  HYDROGEN_TRANSFER,
   recordHydrogenTransfer,
   recordReports,
 } from '@/test/support/trajectories';
 
-describe('selectExportSamples', () => {
+describe('selectExportSteps', () => {
   it('selects every sample of a short recording, oldest first', () => {
-    const samples = selectExportSamples(recordHydrogenTransfer(30));
-
-    expect(samples.map(sample => sample.step)).toEqual([0, 10, 20, 30]);
+    expect(selectExportSteps(recordHydrogenTransfer(30))).toEqual([0, 10, 20, 30]);
   });
 
   it('skips samples evenly to stay within the line limit', () => {
@@ -25,16 +23,28 @@ describe('selectExportSamples', () => {
     const lastStep = (10 * MAX_ATOM_LINE_COUNT) / elements.length;
     const recording = recordReports(elements, analyzeTrajectory(trajectory, lastStep));
 
-    const steps = selectExportSamples(recording).map(sample => sample.step);
+    const steps = selectExportSteps(recording);
 
     expect(steps).toEqual(Array.from({ length: 251 }, (_, index) => 20 * index));
   });
 });
 
-describe('formatTrajectoryFrame', () => {
-  const recording = recordHydrogenTransfer(30);
-  const formatFrame = (step: number, settings = EMPTY_SYSTEM) =>
-    formatTrajectoryFrame(recording.elements, recording.samples.getSample(step), settings);
+describe('formatSample', () => {
+  const { elements } = HYDROGEN_TRANSFER;
+  const reports = analyzeTrajectory(HYDROGEN_TRANSFER, 30, 5);
+  const formatFrame = (step: number, settings = {}) =>
+    formatSample(
+      recordReports(elements, reports, () => settings),
+      step
+    );
+
+  it('gives each frame the charge that it was recorded with', () => {
+    const recording = recordReports(elements, reports, step => ({ charge: step < 20 ? 0 : 1 }));
+
+    const frames = [10, 20].map(step => parseXyz(formatSample(recording, step)));
+
+    expect(frames).toMatchObject([{ charge: 0 }, { charge: 1 }]);
+  });
 
   it('describes the columns and the sample in the comment line', () => {
     expect(formatFrame(10).split('\n')[1]).toBe(
@@ -50,13 +60,13 @@ describe('formatTrajectoryFrame', () => {
   });
 
   it('writes the box as a cell centred on the origin', () => {
-    const text = formatFrame(0, { ...EMPTY_SYSTEM, boxEnabled: true, boxLength: 8 });
+    const text = formatFrame(0, { boxEnabled: true });
 
-    expect(text).toContain('Lattice="8 0 0 0 8 0 0 0 8" Origin="-4 -4 -4"');
+    expect(text).toContain('Lattice="20 0 0 0 20 0 0 0 20" Origin="-10 -10 -10"');
   });
 
   it('gives frames that the XYZ parser reads back', () => {
-    const text = [0, 10].map(step => formatFrame(step, { ...EMPTY_SYSTEM, charge: -1 })).join('');
+    const text = [0, 10].map(step => formatFrame(step, { charge: -1 })).join('');
 
     expect(parseXyz(text)).toMatchObject({ ok: true, frameCount: 2, charge: -1 });
   });

@@ -1,0 +1,59 @@
+import { StyleSheet } from 'react-native';
+
+import { RADII } from '@/constants/Layout';
+import { setBox } from '@/src/chemistry/editing';
+import { useTheme } from '@/src/context/theme';
+import { gatherInBox, setBoxEnabled } from '@/src/store/settings';
+import { getSystem, useWorkspaceStore } from '@/src/store/workspace';
+
+import { MIN_MOLECULE_COUNT } from '../charts/speedsChart';
+import { EmptySection, type EmptySectionProps } from './EmptySection';
+
+export function NoPressureState() {
+  const boxEnabled = useWorkspaceStore(state => state.system.boxEnabled);
+
+  if (boxEnabled) {
+    return (
+      <EmptyChart
+        title="No pressure yet"
+        message="It appears after half a picosecond of running in the box."
+      />
+    );
+  }
+  return (
+    <EmptyChart
+      title="No box, no pressure"
+      message="Pressure is the push of molecules on walls."
+      action={{ label: 'Add a box', icon: 'box', onPress: addBox }}
+    />
+  );
+}
+
+export function TooFewMoleculesState() {
+  return (
+    <EmptyChart
+      title="Too few molecules"
+      message={`Add at least ${MIN_MOLECULE_COUNT} molecules of one kind and run again to see how their speeds spread.`}
+    />
+  );
+}
+
+function EmptyChart(props: EmptySectionProps) {
+  return (
+    <EmptySection {...props} style={[styles.card, { backgroundColor: useTheme().colors.raised }]} />
+  );
+}
+
+/** Molecules that have drifted farther apart than the box is wide are gathered. */
+function addBox(): void {
+  const system = getSystem();
+  if (setBox(system, true, system.boxLength).ok) {
+    setBoxEnabled(true);
+  } else {
+    gatherInBox();
+  }
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, borderRadius: RADII.tile },
+});

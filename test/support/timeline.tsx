@@ -9,7 +9,6 @@ import { TimelineSheet } from '@/src/features/timeline/components/TimelineSheet'
 import { connectEngine } from '@/src/store/connectEngine';
 import { loadSystem } from '@/src/store/history';
 import { pauseRun, startRun } from '@/src/store/run';
-import { setSetupOptions } from '@/src/store/settings';
 
 import { fireSliderChange } from './gestures';
 import { advanceTime, renderScreen, setWindowSize } from './render';
@@ -44,10 +43,7 @@ function TimelineScreen() {
 export async function renderTimeline(system = DISSOCIATING_SYSTEM, windowHeight = 844) {
   setWindowSize(390, windowHeight);
   const view = await renderScreen(<TimelineScreen />);
-  await performAction(() => {
-    setSetupOptions({ isInsulated: true });
-    loadSystem(system, 'Load');
-  });
+  await performAction(() => loadSystem({ ...system, isInsulated: true }, 'Load'));
   return view;
 }
 

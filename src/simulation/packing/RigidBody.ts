@@ -6,7 +6,6 @@ import {
   addScaledVector,
   addVectors,
   computeCrossProduct,
-  computeDotProduct,
   computeLength,
   normalizeVector,
   scaleVector,

@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import { acceptEdit } from '@/src/chemistry/editing/result';
 import {
   createSetup,
@@ -81,11 +83,20 @@ export function continueFromSample(step: number): void {
   launchDynamics();
 }
 
-/** Returns the set-up in the 3D view. */
-export function extractDisplayedSetup(
-  system: SystemState,
-  recordedFrame: RecordedFrame | null
-): Setup {
+/** Returns the set-up in the 3D view: the recorded frame if there is one, or else the system. */
+export function getDisplayedSetup(): Setup {
+  const { system, recordedFrame } = useWorkspaceStore.getState();
+  return extractDisplayedSetup(system, recordedFrame);
+}
+
+/** Like `getDisplayedSetup`, for a component. */
+export function useDisplayedSetup(): Setup {
+  const system = useWorkspaceStore(state => state.system);
+  const recordedFrame = useWorkspaceStore(state => state.recordedFrame);
+  return useMemo(() => extractDisplayedSetup(system, recordedFrame), [system, recordedFrame]);
+}
+
+function extractDisplayedSetup(system: SystemState, recordedFrame: RecordedFrame | null): Setup {
   return recordedFrame
     ? createSetup(recordedFrame.structure, { ...system, ...recordedFrame.settings })
     : extractSetup(system);

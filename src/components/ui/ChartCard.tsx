@@ -20,6 +20,7 @@ interface ChartCardProps extends ComponentProps<typeof LineChart> {
 /** A chart between its title and its legend. It fills the height that its parent leaves. */
 export function ChartCard({ title, accessory, legend, style, ...chartProps }: ChartCardProps) {
   const { colors } = useTheme();
+  const hasXAxis = chartProps.chart.xAxis.ticks?.length !== 0;
 
   return (
     <View style={[styles.card, { backgroundColor: colors.raised }, style]}>
@@ -29,7 +30,7 @@ export function ChartCard({ title, accessory, legend, style, ...chartProps }: Ch
         </ControlText>
         {accessory}
       </View>
-      <LineChart {...chartProps} style={styles.chart} />
+      <LineChart {...chartProps} style={hasXAxis ? styles.chartWithXAxis : styles.chart} />
       {legend && <ChartLegend entries={legend} />}
     </View>
   );
@@ -55,4 +56,5 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   chart: { minHeight: 54 },
+  chartWithXAxis: { minHeight: 72 },
 });

@@ -1,8 +1,8 @@
-import { extractSetup, type Setup } from '@/src/chemistry/system';
+import type { Setup } from '@/src/chemistry/system';
 import type { SavedStructure } from '@/src/storage/savedStructures';
+import { getDisplayedSetup } from '@/src/store/recording';
 import { setSetupOptions } from '@/src/store/settings';
 import { showToast } from '@/src/store/toast';
-import { getSystem } from '@/src/store/workspace';
 
 import { saveStructure, updateStructure, type UpdateResult } from './savedStore';
 
@@ -27,7 +27,7 @@ async function storeWorkspace(
   note: string,
   storeSetup: (setup: Setup) => Promise<UpdateResult>
 ): Promise<UpdateResult> {
-  const result = await storeSetup({ ...extractSetup(getSystem()), note });
+  const result = await storeSetup({ ...getDisplayedSetup(), note });
   if (result.ok) {
     setSetupOptions({ note });
   }

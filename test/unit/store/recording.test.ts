@@ -5,7 +5,7 @@ import { addAtom, clearAtoms, deleteAtom } from '@/src/store/edits';
 import { redo, undo } from '@/src/store/history';
 import {
   continueFromSample,
-  extractDisplayedSetup,
+  getDisplayedSetup,
   pauseRecording,
   selectPressureBar,
   showLiveSystem,
@@ -91,7 +91,9 @@ describe('a recorded frame', () => {
   it('keeps its own settings', async () => {
     await simulateOtherSettings();
 
-    expect(extractDisplayedSetup(getSystem(), showStep(50))).toMatchObject(INITIAL_SETTINGS);
+    showStep(50);
+
+    expect(getDisplayedSetup()).toMatchObject(INITIAL_SETTINGS);
   });
 
   it('has the box that the piston had reached', async () => {

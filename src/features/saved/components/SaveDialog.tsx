@@ -1,12 +1,11 @@
 import { useState } from 'react';
 
-import { extractSetup } from '@/src/chemistry/system';
 import { ConfirmDialog } from '@/src/components/ui/ConfirmDialog';
 import { SetupDialog } from '@/src/features/setup/components/SetupDialog';
 import { describeSetup } from '@/src/features/setup/labels';
 import type { SavedStructure } from '@/src/storage/savedStructures';
 import { showToast } from '@/src/store/toast';
-import { useWorkspaceStore } from '@/src/store/workspace';
+import { useDisplayedSetup } from '@/src/store/recording';
 
 import { saveWorkspace, updateFromWorkspace } from '../saveWorkspace';
 
@@ -17,7 +16,7 @@ interface UpdateOffer {
 
 /** Saves the Workspace's set-up. When the name is taken, it offers to update that structure. */
 export function SaveDialog({ onClose }: { onClose: () => void }) {
-  const system = useWorkspaceStore(state => state.system);
+  const setup = useDisplayedSetup();
   const [offer, setOffer] = useState<UpdateOffer | null>(null);
 
   async function handleSave({ name, note }: { name: string; note: string }) {
@@ -40,9 +39,9 @@ export function SaveDialog({ onClose }: { onClose: () => void }) {
   return (
     <SetupDialog
       title="Save structure"
-      message={describeSetup(extractSetup(system))}
+      message={describeSetup(setup)}
       confirmLabel="Save"
-      initialValues={{ name: '', note: system.note }}
+      initialValues={{ name: '', note: setup.note }}
       onSubmit={handleSave}
       onClose={onClose}
       confirmation={

@@ -1,10 +1,9 @@
-import { extractSetup } from '@/src/chemistry/system';
 import { ConfirmDialog } from '@/src/components/ui/ConfirmDialog';
 import { SetupDialog } from '@/src/features/setup/components/SetupDialog';
 import { describeSetup } from '@/src/features/setup/labels';
 import type { SavedStructure } from '@/src/storage/savedStructures';
 import { showToast } from '@/src/store/toast';
-import { useWorkspaceStore } from '@/src/store/workspace';
+import { useDisplayedSetup } from '@/src/store/recording';
 
 import { deleteStructure, renameStructure, setStructureNote } from '../savedStore';
 import { updateFromWorkspace } from '../saveWorkspace';
@@ -19,7 +18,7 @@ interface SavedDialogProps {
 
 /** The dialog of an action that changes a saved structure. */
 export function SavedDialog({ action, saved, onClose }: SavedDialogProps) {
-  const system = useWorkspaceStore(state => state.system);
+  const setup = useDisplayedSetup();
 
   async function handleDelete() {
     onClose();
@@ -34,9 +33,9 @@ export function SavedDialog({ action, saved, onClose }: SavedDialogProps) {
       return (
         <SetupDialog
           title={`Update “${saved.name}”?`}
-          message={`The Workspace replaces it:\n${describeSetup(extractSetup(system))}`}
+          message={`The Workspace replaces it:\n${describeSetup(setup)}`}
           confirmLabel="Update"
-          initialValues={{ note: saved.note || system.note }}
+          initialValues={{ note: saved.note || setup.note }}
           onSubmit={({ note }) => updateFromWorkspace(saved, note)}
           onClose={onClose}
         />

@@ -40,19 +40,17 @@ export function createSpeedsChart(recording: Recording, step: number): TimelineC
   const maxSpeed = Math.max(MIN_SPEED_SCALE, ...speciesList.map(computeMaxSpeed));
   const binWidth = tickStep(0, maxSpeed, BIN_COUNT_HINT);
   const binCount = Math.floor(maxSpeed / binWidth) + 1;
-  const legend = [
-    ...speciesList.map(({ label, color, speeds }) => ({
-      label: `${label} rms`,
-      color,
-      valueText: formatRmsSpeed(speeds),
-    })),
-    { label: 'Curves: Maxwell–Boltzmann', valueText: `${temperatureK.toFixed(0)} K` },
-  ];
+  const legend = speciesList.map(({ label, color, speeds }) => ({
+    label: `${label} rms`,
+    color,
+    valueText: formatRmsSpeed(speeds),
+  }));
 
   return {
     title: 'Speeds of the molecules',
+    note: `Maxwell–Boltzmann at ${temperatureK.toFixed(0)} K`,
     xAxis: { label: 'Speed', unit: 'm/s', range: { min: 0, max: binCount * binWidth } },
-    yAxis: { label: 'Share of molecules', unit: '%' },
+    yAxis: { label: 'Molecules', unit: '%' },
     baselineY: 0,
     series: speciesList.flatMap(species => createSeries(species, binCount, binWidth)),
     getLegend: () => legend,

@@ -7,6 +7,8 @@ import type { Readout } from '@/src/store/workspace';
 import { listSettingMarks } from './settingMarks';
 
 export interface TimelineChart extends ChartData {
+  /** Explains curves that the legend does not list. */
+  note?: string;
   /** Returns the legend for the moment of `readout`, which is the header's. */
   getLegend(readout: Readout): LegendEntry[];
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { ChartCard } from '@/src/components/ui/ChartCard';
+import { formatAxisTitle } from '@/src/components/ui/chartData';
 import type { Recording } from '@/src/engine/recording/recording';
 import { selectReadout, useWorkspaceStore } from '@/src/store/workspace';
 
@@ -25,6 +26,7 @@ export function ChartPanel({ name, recording }: { name: ChartName; recording: Re
   return (
     <ChartCard
       chart={chart}
+      title={chart.note && `${formatAxisTitle(chart.yAxis)} · ${chart.note}`}
       legend={chart.getLegend(readout)}
       cursorX={name === 'Speeds' ? undefined : cursorTimePs}
       accessory={CONTROLS[name]}

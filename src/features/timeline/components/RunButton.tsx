@@ -9,14 +9,14 @@ import { closeReplay, continueFromCursor, usePlaybackStore } from '../playbackSt
 import type { Track } from '../tracks';
 
 /** The Timeline's main action. */
-export function RunButton() {
+export function RunButton({ isNarrow }: { isNarrow: boolean }) {
   const runStatus = useWorkspaceStore(state => state.run.status);
   const isEngineUnavailable = useEngineStatus().state === 'unavailable';
   const track = usePlaybackStore(state => state.track);
 
   return (
     <Button
-      {...getAction(track, runStatus)}
+      {...getAction(track, runStatus, isNarrow)}
       shape="pill"
       size="small"
       disabled={isEngineUnavailable && !track?.event}
@@ -25,12 +25,17 @@ export function RunButton() {
   );
 }
 
-function getAction(track: Track | null, status: RunStatus): ButtonProps {
+function getAction(track: Track | null, status: RunStatus, isNarrow: boolean): ButtonProps {
   if (track?.event) {
     return { label: 'Show all atoms', onPress: closeReplay };
   }
   if (track) {
-    return { label: 'Continue from here', onPress: continueFromCursor };
+    const fullLabel = 'Continue from here';
+    return {
+      label: isNarrow ? 'Continue' : fullLabel,
+      accessibilityLabel: fullLabel,
+      onPress: continueFromCursor,
+    };
   }
   if (status === 'running') {
     return { label: 'Pause run', onPress: pauseRun };

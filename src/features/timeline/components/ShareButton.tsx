@@ -45,12 +45,13 @@ export function ShareButton(props: ShareButtonProps) {
 function ChartOptions({ recording, chartName }: ShareButtonProps) {
   const chart = useChart(chartName, recording);
   const readout = useWorkspaceStore(selectReadout);
+  const subject = describeNetReaction(recording) ?? describeMixture(recording);
 
   return (
     chart && (
       <ChartExport
         chart={chart}
-        caption={describeNetReaction(recording) ?? describeMixture(recording)}
+        caption={chart.note ? `${subject} · Curves: ${chart.note}` : subject}
         // The other legends give values at the cursor, which the picture does not show.
         legend={chartName === 'Speeds' ? chart.getLegend(readout) : undefined}
         baseName={`bondfire-${chartName.toLowerCase()}`}

@@ -15,15 +15,19 @@ import { TimelineContent, type TimelineTab } from './TimelineContent';
 const HEIGHT_FRACTIONS = { regular: 0.6, compact: 0.55 };
 const MAX_HEIGHT = 560;
 
+/** In pt. A narrower header has no room for the main action's longest label. */
+const MIN_REGULAR_WIDTH = 375;
+
 export function TimelineSheet(sheetProps: SheetHostProps) {
   useEffect(() => subscribeToLiveSystem(), []);
   const recording = useWorkspaceStore(({ recording }) =>
     sheetProps.isOpen && recording && recording.lastStep > recording.firstStep ? recording : null
   );
   const [selectedTab, setSelectedTab] = useState<TimelineTab>('Log');
+  const window = useWindowDimensions();
   const isCompact = useScreenLayout().isShort;
   const heightFraction = HEIGHT_FRACTIONS[isCompact ? 'compact' : 'regular'];
-  const height = Math.min(MAX_HEIGHT, heightFraction * useWindowDimensions().height);
+  const height = Math.min(MAX_HEIGHT, heightFraction * window.height);
   const tab = selectedTab === 'Log' && !isCompact ? 'Amounts' : selectedTab;
 
   return (
@@ -34,7 +38,7 @@ export function TimelineSheet(sheetProps: SheetHostProps) {
       headerAccessory={
         recording && (
           <>
-            <RunButton />
+            <RunButton isNarrow={sheetProps.isPanel || window.width < MIN_REGULAR_WIDTH} />
             <ShareButton recording={recording} chartName={tab === 'Log' ? 'Amounts' : tab} />
           </>
         )

@@ -13,9 +13,8 @@ import { ScrollingEmptyState } from '@/src/components/ui/EmptyState';
 import { ControlText, Text } from '@/src/components/ui/Text';
 import { useServices } from '@/src/context/services';
 import { useTheme } from '@/src/context/theme';
-import { extractDisplayedSetup } from '@/src/store/recording';
+import { useDisplayedSetup } from '@/src/store/recording';
 import { showToast } from '@/src/store/toast';
-import { useWorkspaceStore } from '@/src/store/workspace';
 
 import { xyzStyles } from './xyzStyles';
 
@@ -27,12 +26,7 @@ const COMMENT_LINE_INDEX = 1;
 export function ShowTab({ onPasteRequest }: { onPasteRequest: () => void }) {
   const { colors } = useTheme();
   const { files } = useServices();
-  const system = useWorkspaceStore(state => state.system);
-  const recordedFrame = useWorkspaceStore(state => state.recordedFrame);
-  const setup = useMemo(
-    () => extractDisplayedSetup(system, recordedFrame),
-    [system, recordedFrame]
-  );
+  const setup = useDisplayedSetup();
   const text = useMemo(() => formatSetupXyz(setup), [setup]);
   const { elements } = setup.structure;
 

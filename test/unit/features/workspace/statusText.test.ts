@@ -24,8 +24,8 @@ it('never rounds a converged force up to the tolerance', () => {
   );
 });
 
-it('ends with the pressure when there is one', () => {
-  const run: RunState = { ...IDLE_RUN, status: 'running' };
+it('gives the pressure in place of the rate', () => {
+  const run: RunState = { ...IDLE_RUN, status: 'running', psPerSecond: 1 };
 
   expect(describeStatus({ run, atomCount: 3, engineState: 'ready', pressureBar: 349.7 })).toBe(
     'Running · 350 bar'

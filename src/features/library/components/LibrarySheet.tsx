@@ -51,7 +51,7 @@ export function LibrarySheet() {
 const styles = StyleSheet.create({
   content: { flex: 1 },
   columns: { flexDirection: 'row', gap: SPACING.lg },
-  column: { flex: 1 },
+  column: { flex: 1.2 },
   footer: {
     marginHorizontal: -SPACING.lg,
     paddingHorizontal: SPACING.lg,

@@ -9,7 +9,7 @@ import { createMixture } from './gases/mixture';
 
 const IGNITION_SEEDS = [...Array(10).keys()];
 const MIN_IGNITION_RATE = 0.9;
-const FLAME_SETTINGS = { boxLength: 10, targetTemperature: 3000 };
+const FLAME_SETTINGS = { boxLength: 8, targetTemperature: 3000 };
 
 const potential = createNeuralPotential();
 
@@ -34,8 +34,8 @@ const speedResults = measureSpeedRatios(
 ).map(([formula, ratio]) => checkRatio(`Rms speed of ${formula} over √(3kT/m)`, ratio, 0.1));
 
 const ignitionResults = Object.entries({
-  '4 CH₄ + 8 O₂': createMixture(['methane', 'oxygen', 'oxygen'], 4, FLAME_SETTINGS),
-  '12 H₂ + 6 O₂': createMixture(['hydrogen', 'hydrogen', 'oxygen'], 6, FLAME_SETTINGS),
+  '3 CH₄ + 6 O₂': createMixture(['methane', 'oxygen', 'oxygen'], 3, FLAME_SETTINGS),
+  '8 H₂ + 4 O₂': createMixture(['hydrogen', 'hydrogen', 'oxygen'], 4, FLAME_SETTINGS),
 }).map(([name, system]) => {
   const timesPs = IGNITION_SEEDS.map(seed => measureIgnitionTime(potential, system, seed));
   const successCount = timesPs.filter(timePs => timePs !== null).length;

@@ -35,11 +35,12 @@ export function buildHydrides(): SystemState[] {
 export function survivesFirstRun(potential: Potential, system: SystemState): boolean {
   const config = createRunConfig(system);
   const { elements } = config.structure;
-  const { positions } = new SimulationDriver(potential, {
-    ...config,
-    ...createPreRelaxationOptions(system.atoms),
-    task: 'relaxation',
-  }).advance(Infinity);
+  const options = createPreRelaxationOptions(system.atoms);
+  const { positions } = options
+    ? new SimulationDriver(potential, { ...config, ...options, task: 'relaxation' }).advance(
+        Infinity
+      )
+    : config.structure;
   const lastFrame = new SimulationDriver(potential, {
     ...config,
     structure: { elements, positions },

@@ -1,13 +1,10 @@
 import type { SystemState } from '@/src/chemistry/system';
 import { SimulationDriver } from '@/src/engine/SimulationDriver';
 import type { Potential } from '@/src/potential/potential';
+import { computeIdealPressure, computeMoleculeSpeed } from '@/src/simulation/idealGas';
 import { createMasses } from '@/src/simulation/kinetics';
 import { computeMean } from '@/src/simulation/statistics';
-import {
-  BAR_PER_EV_PER_CUBIC_ANGSTROM,
-  BOLTZMANN_EV_PER_K,
-  convertPsToSteps,
-} from '@/src/simulation/units';
+import { BOLTZMANN_EV_PER_K, convertPsToSteps } from '@/src/simulation/units';
 
 import { createRunConfig } from '../cli/runConfig';
 import { simulateSystem } from '../simulate/simulateSystem';
@@ -26,8 +23,10 @@ export function measureCompressibility(potential: Potential, system: SystemState
     thermostatEnabled: true,
     frameIntervalSteps: SAMPLE_INTERVAL_STEPS,
   });
-  const workEv = ((pressureBar ?? NaN) / BAR_PER_EV_PER_CUBIC_ANGSTROM) * system.boxLength ** 3;
-  return workEv / (molecules.length * BOLTZMANN_EV_PER_K * system.targetTemperature);
+  const { targetTemperature, boxLength } = system;
+  return (
+    (pressureBar ?? NaN) / computeIdealPressure(molecules.length, targetTemperature, boxLength)
+  );
 }
 
 /** Returns each formula's rms speed over the second half of a run, divided by √(3kT/m). */
@@ -40,9 +39,9 @@ export function measureSpeedRatios(potential: Potential, system: SystemState): [
   while (frame.status === 'running') {
     frame = driver.advance(SAMPLE_INTERVAL_STEPS);
     for (const { formula, atomIndices } of frame.topology.molecules) {
-      (energiesByFormula[formula] ??= []).push(
-        computeTranslationalEnergy(frame.velocities, masses, atomIndices)
-      );
+      const mass = atomIndices.reduce((sum, atomIndex) => sum + masses[atomIndex], 0);
+      const speed = computeMoleculeSpeed(frame.velocities, masses, atomIndices);
+      (energiesByFormula[formula] ??= []).push(0.5 * mass * speed ** 2);
     }
   }
   const expectedEnergyEv = 1.5 * BOLTZMANN_EV_PER_K * system.targetTemperature;
@@ -50,17 +49,4 @@ export function measureSpeedRatios(potential: Potential, system: SystemState): [
     formula,
     Math.sqrt(computeMean(energiesEv) / expectedEnergyEv),
   ]);
-}
-
-/** Returns p²/2m in eV for the centre of mass of `atomIndices`. */
-function computeTranslationalEnergy(
-  velocities: Float64Array,
-  masses: Float64Array,
-  atomIndices: readonly number[]
-): number {
-  const mass = atomIndices.reduce((sum, index) => sum + masses[index], 0);
-  const momentum = [0, 1, 2].map(axis =>
-    atomIndices.reduce((sum, index) => sum + masses[index] * velocities[3 * index + axis], 0)
-  );
-  return Math.hypot(...momentum) ** 2 / (2 * mass);
 }

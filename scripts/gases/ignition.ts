@@ -1,6 +1,10 @@
 import { countSpecies } from '@/src/chemistry/species';
-import { extractVelocities, type SystemState } from '@/src/chemistry/system';
-import { perceiveTopology } from '@/src/chemistry/topology';
+import {
+  extractStructure,
+  extractVelocities,
+  updateAtoms,
+  type SystemState,
+} from '@/src/chemistry/system';
 import { SimulationDriver } from '@/src/engine/SimulationDriver';
 import type { Potential } from '@/src/potential/potential';
 import { applySpark, selectSparkedMolecules } from '@/src/simulation/spark';
@@ -10,6 +14,8 @@ import { findWeakestBonds } from '@/src/simulation/weakestBonds';
 
 import { createRunConfig } from '../cli/runConfig';
 
+/** The molecules start parallel on a grid, where their fragments would meet head on. */
+const MIXING_TIME_PS = 0.5;
 const TIME_LIMIT_PS = 50;
 const SAMPLE_INTERVAL_STEPS = 200;
 
@@ -19,15 +25,16 @@ export function measureIgnitionTime(
   system: SystemState,
   seed: number
 ): number | null {
-  const config = createRunConfig(system);
-  const { structure } = config;
-  const molecules = selectSparkedMolecules(perceiveTopology(structure, system.charge).molecules);
+  const config = { ...createRunConfig(system), seed };
+  const mixed = new SimulationDriver(potential, config).advance(convertPsToSteps(MIXING_TIME_PS));
+  const atoms = updateAtoms(system.atoms, mixed.positions, mixed.velocities);
+  const structure = extractStructure(atoms);
+  const molecules = selectSparkedMolecules(mixed.topology.molecules);
   const splits = runTask(findWeakestBonds(potential, { structure, molecules }));
   const driver = new SimulationDriver(potential, {
     ...config,
-    velocities: extractVelocities(applySpark(system, splits).atoms),
-    pushedAtomIndices: molecules.flatMap(molecule => molecule.atomIndices),
-    seed,
+    structure,
+    velocities: extractVelocities(applySpark({ ...system, atoms }, splits).atoms),
     endStep: convertPsToSteps(TIME_LIMIT_PS),
   });
 

@@ -1,14 +1,13 @@
 import { setAtomVelocity } from '@/src/chemistry/editing/push';
 import { ELEMENTS } from '@/src/chemistry/elements';
-import { clampToRange } from '@/src/chemistry/limits';
 import { getAtomPosition, type Atom, type SystemState } from '@/src/chemistry/system';
 import type { Molecule } from '@/src/chemistry/topology';
 import { addScaledVector, normalizeVector, subtractVectors } from '@/src/chemistry/vector';
 
 import { ATOMIC_MASS_UNIT } from './units';
 
-const SPARKED_FRACTION = 0.2;
-const SPARKED_COUNT_RANGE = { min: 2, max: 6 };
+/** The radicals of fewer molecules recombine in a small box before methane ignites. */
+const MAX_SPARKED_COUNT = 6;
 /** Vibration, rotation and the thermostat each take a share while the bond stretches. */
 const ENERGY_FACTOR = 1.6;
 
@@ -19,17 +18,19 @@ export interface BondSplit {
   energyEv: number;
 }
 
-/** Returns a few molecules that have a bond, taking from each species in turn. */
+/** Returns a few molecules that have a bond, with the species in their present proportions. */
 export function selectSparkedMolecules(molecules: readonly Molecule[]): Molecule[] {
   const candidates = molecules.filter(molecule => molecule.bonds.length > 0);
-  const count = clampToRange(Math.round(SPARKED_FRACTION * candidates.length), SPARKED_COUNT_RANGE);
   return candidates
-    .map((molecule, index) => ({
-      molecule,
-      rank: candidates.slice(0, index).filter(({ key }) => key === molecule.key).length,
-    }))
+    .map(molecule => {
+      const speciesMolecules = candidates.filter(({ key }) => key === molecule.key);
+      return {
+        molecule,
+        rank: (speciesMolecules.indexOf(molecule) + 0.5) / speciesMolecules.length,
+      };
+    })
     .sort((a, b) => a.rank - b.rank)
-    .slice(0, count)
+    .slice(0, MAX_SPARKED_COUNT)
     .map(({ molecule }) => molecule);
 }
 

@@ -33,7 +33,7 @@ const TILTS_RADIANS = [0, 20, -20, 35, -35, 45, -45, 55, -55].map(
 );
 const AZIMUTHS_RADIANS = Array.from({ length: 12 }, (_, index) => (index * Math.PI) / 6);
 
-// The terms of a site's cost. A bond angle of 90° costs 0.25.
+// The terms of a site's cost. A bond angle of 90° costs 0.11.
 const TILT_COST = 0.1;
 const CONTACT_COST = 1;
 const HIDDEN_COST = 1;

@@ -23,7 +23,7 @@ export function useGatherNotice(): OverlayNoticeProps | null {
   return {
     tone: 'info',
     title: 'Drifting apart',
-    message: 'A box keeps them together.',
+    message: 'Put them in a box?',
     action: { label: 'Gather', accessibilityLabel: 'Gather in a box', onPress: gatherInBox },
     onDismiss: () => setIsDismissed(true),
   };

@@ -4,8 +4,10 @@ import * as editing from '@/src/chemistry/editing';
 import { acceptEdit } from '@/src/chemistry/editing/result';
 import { ELEMENT_SYMBOLS } from '@/src/chemistry/elements';
 import { getLibraryEntry } from '@/src/chemistry/library';
+import { BOX_LENGTH_RANGE, isInRange } from '@/src/chemistry/limits';
 import { createSystem, type SystemState } from '@/src/chemistry/system';
 import { DEFAULT_PREFERENCES } from '@/src/storage/preferencesSchema';
+import { isDynamicsRunning } from '@/src/store/activeRun';
 import { beginAtomMove, pushAtom } from '@/src/store/atomDrag';
 import { addAtom, addHydrogens, addMolecule, clearAtoms, deleteAtom } from '@/src/store/edits';
 import { loadSystem } from '@/src/store/history';
@@ -49,20 +51,28 @@ function defineEdit(
   return defineCommand(description, executeEdit, check);
 }
 
-/** During dynamics a drag takes effect in later frames. Otherwise it gives `computeExpected`'s result. */
+/** While `isDeferred`, a drag takes effect in later frames. Otherwise it gives `computeExpected`'s result. */
 function defineDrag(
   description: string,
   computeExpected: (system: SystemState) => SystemState,
-  runAction: () => void
+  runAction: () => void,
+  isDeferred: () => boolean
 ): Command {
   function executeDrag(model: Model): void {
     recordChange(model);
-    if (getRunState().status !== 'running') {
+    if (!isDeferred()) {
       model.system = computeExpected(model.system);
     }
     runAction();
   }
   return defineCommand(description, executeDrag, hasAtoms);
+}
+
+/** During dynamics the walls reach the new length in later frames. */
+function resizeBox(system: SystemState, boxLength: number): editing.EditResult {
+  return isDynamicsRunning() && system.boxEnabled && isInRange(boxLength, BOX_LENGTH_RANGE)
+    ? acceptEdit(system)
+    : editing.setBox(system, system.boxEnabled, boxLength);
 }
 
 export const EDIT_COMMANDS: fc.Arbitrary<Command>[] = [
@@ -117,7 +127,7 @@ export const EDIT_COMMANDS: fc.Arbitrary<Command>[] = [
   fc.integer({ min: 4, max: 20 }).map(boxLength =>
     defineEdit(
       `setBoxLength(${boxLength})`,
-      system => editing.setBox(system, system.boxEnabled, boxLength),
+      system => resizeBox(system, boxLength),
       () => setBoxLength(boxLength)
     )
   ),
@@ -125,7 +135,8 @@ export const EDIT_COMMANDS: fc.Arbitrary<Command>[] = [
     defineDrag(
       `moveTo([${target}])`,
       system => editing.moveAtom(system, 0, target),
-      () => beginAtomMove(0).moveTo(target)
+      () => beginAtomMove(0).moveTo(target),
+      () => getRunState().status === 'running'
     )
   ),
   vector.map(([vx, vy, vz]) =>
@@ -135,7 +146,8 @@ export const EDIT_COMMANDS: fc.Arbitrary<Command>[] = [
         ...settings,
         atoms: [{ ...first, vx, vy, vz }, ...others],
       }),
-      () => pushAtom(0, [vx, vy, vz])
+      () => pushAtom(0, [vx, vy, vz]),
+      isDynamicsRunning
     )
   ),
 ];

@@ -8,12 +8,13 @@ import type { HeadlessApp } from '@/test/support/HeadlessApp';
 import { defineCommand, getDisplayedSystem, type Command, type Model } from './model';
 import { assertSavedSystems } from './savedCommands';
 
-/** Only a simulation that is in progress may move the atoms. */
+/** Only a simulation that is in progress may move the atoms and the walls. */
 async function advanceTime(model: Model, durationMs: number): Promise<void> {
   const wasSimulating = isSimulating(getRunState().status);
   await jest.advanceTimersByTimeAsync(durationMs);
   if (wasSimulating) {
-    model.system = { ...model.system, atoms: getDisplayedSystem().atoms };
+    const { atoms, boxLength } = getDisplayedSystem();
+    model.system = { ...model.system, atoms, boxLength };
   }
 }
 

@@ -63,8 +63,12 @@ export function getDisplayedSystem(): SystemState {
   if (recordedFrame) {
     return system;
   }
-  const { structure, velocities } = workspaceSceneStore.getState();
-  return { ...system, atoms: updateAtoms(system.atoms, structure.positions, velocities ?? []) };
+  const { structure, velocities, boxLength } = workspaceSceneStore.getState();
+  return {
+    ...system,
+    atoms: updateAtoms(system.atoms, structure.positions, velocities ?? []),
+    boxLength: boxLength ?? system.boxLength,
+  };
 }
 
 /** The model adopts frames from the 3D view, which has no `anchorId` or `isPushedFromRest`. */

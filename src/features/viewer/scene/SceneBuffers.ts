@@ -4,7 +4,7 @@ import { EMPTY_SCENE, type Scene } from '@/src/store/scene';
 import { DEFAULT_DISPLAY_OPTIONS } from '../displayOptions';
 import type { DisplayOptions } from '../types';
 import { AtomBuffer } from './AtomBuffer';
-import { computeIonicCharges, writeBadges } from './badges';
+import { writeBadges } from './badges';
 import { BondGraph } from './BondGraph';
 import { DipoleBuffer } from './DipoleBuffer';
 import { InstanceList } from './InstanceList';
@@ -34,7 +34,7 @@ export class SceneBuffers {
   readonly sticks = new StickBuffer();
   readonly lonePairs = new LonePairBuffer();
   readonly dipoles = new DipoleBuffer();
-  /** Atom index and charge. A radical dot has charge 0, then its index among the atom's dots. */
+  /** Atom index, charge (0 for a radical dot), dot index, and 1 for a sign on the ball itself. */
   readonly badges = new InstanceList();
   /** First atom, second atom, a value of GLOW_KINDS, progress. */
   readonly glows = new InstanceList();
@@ -102,11 +102,7 @@ export class SceneBuffers {
     if (isOutdated) {
       this.graph = new BondGraph(topology);
       this.sticks.writeBonds(topology, this.graph);
-      // With its lone pairs, a Lewis structure needs every formal charge to add up.
-      const charges = options.showLonePairs
-        ? topology.formalCharges
-        : computeIonicCharges(topology);
-      writeBadges(this.badges, charges, topology.unpairedElectronCounts);
+      writeBadges(this.badges, topology, options);
     }
     if (!options.showLonePairs) {
       this.lonePairs.clear();

@@ -1,3 +1,4 @@
+import type { AtomRow } from '@/src/chemistry/structure';
 import { LOBE_FRAMES } from '@/src/features/viewer/scene/LonePairBuffer';
 import type { Scene } from '@/src/store/scene';
 import { listVectors, writeBuffers } from '@/test/support/sceneBuffers';
@@ -23,6 +24,19 @@ describe('badges', () => {
       [0, 1, 0, 0],
       [1, -1, 0, 0],
     ]);
+  });
+
+  it('become signs on the balls among many ions', () => {
+    const rows = Array.from({ length: 10 }, (_, index): AtomRow => [
+      index % 2 === 0 ? 'Na' : 'Cl',
+      2.6 * index,
+      0,
+      0,
+    ]);
+
+    const { badges } = writeBuffers(buildScene(rows));
+
+    expect(listVectors(badges).map(([, , , onBallFlag]) => onBallFlag)).toEqual(Array(10).fill(1));
   });
 
   it('put one dot on the O of OH', () => {

@@ -17,7 +17,7 @@ in vec4 instanceData;
 // The centre and radius in pixels.
 flat out vec3 vDisc;
 flat out vec3 vFront;
-flat out float vCharge, vDimming;
+flat out float vCharge, vDimming, vOnBallFlag;
 
 // In units of crowding, of which one bonded neighbour has about 0.1.
 const vec2 UPPER_RIGHT_BIAS = vec2(0.03);
@@ -31,7 +31,8 @@ void main() {
   float ballPoints = ballRadius / uPixelRatio;
   vCharge = clamp(instanceData.y, -${MAX_CHARGE}.0, ${MAX_CHARGE}.0);
   vDimming = atomTraits[atomIndex].y;
-  vFront = sphere.xyz + vec3(0.0, 0.0, sphere.w + 0.6);
+  vOnBallFlag = instanceData.w;
+  vFront = sphere.xyz + vec3(0.0, 0.0, sphere.w + (vOnBallFlag > 0.5 ? 0.05 : 0.6));
 
   // The size follows the ball's between limits that keep a sign legible and small.
   float radius = uPixelRatio * clamp(2.6 + 0.36 * ballPoints, 4.0, 12.0);
@@ -43,6 +44,9 @@ void main() {
     radius *= 0.46;
     orbitRadius = ballRadius + 1.45 * radius;
     angle += radians(90.0) * (1.0 + instanceData.z);
+  } else if (vOnBallFlag > 0.5) {
+    radius *= 1.35;
+    orbitRadius = 0.0;
   }
   radius *= min(getAtomPresence(atomIndex, sphere.xyz), 1.0);
   vDisc = vec3(projectToPixel(sphere.xyz) + orbitRadius * vec2(cos(angle), sin(angle)), radius);
@@ -59,7 +63,7 @@ uniform vec3 uSymbolOutlineColor;
 
 flat in vec3 vDisc;
 flat in vec3 vFront;
-flat in float vCharge, vDimming;
+flat in float vCharge, vDimming, vOnBallFlag;
 
 const float OUTLINE_WIDTH_POINTS = 0.75;
 
@@ -71,8 +75,10 @@ void main() {
   float strokeDistance = measureText(offset / pixelsPerUnit, int(vCharge + ${MAX_CHARGE}.5));
   float textDistance = (strokeDistance - (hasDigit ? 0.2 : 0.15)) * pixelsPerUnit;
 
-  float fill = getCoverage(discDistance) * (1.0 - getCoverage(textDistance));
-  float opacity = getCoverage(discDistance - OUTLINE_WIDTH_POINTS * uPixelRatio);
+  bool isOnBall = vOnBallFlag > 0.5;
+  float fill = getCoverage(isOnBall ? textDistance : max(discDistance, -textDistance));
+  float silhouetteDistance = isOnBall ? textDistance : discDistance;
+  float opacity = getCoverage(silhouetteDistance - OUTLINE_WIDTH_POINTS * uPixelRatio);
   writeSymbol(mix(uSymbolOutlineColor, uSymbolColor, fill), opacity, vFront, vDimming);
 }
 `;

@@ -5,7 +5,6 @@ import {
   type Reaction,
   type ReactionTiming,
 } from '@/src/chemistry/reactionEvents';
-import type { Structure } from '@/src/chemistry/structure';
 import { createTopology, type Molecule, type Topology } from '@/src/chemistry/topology';
 import {
   getSearchRadius,

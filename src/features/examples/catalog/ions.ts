@@ -8,6 +8,8 @@ export const ION_EXAMPLES = defineExamples('Ions', [
     keywords: 'hydronium Grotthuss acid',
     gradient: 'blue',
     suggestedTemperature: 600,
+    // Without walls the outer water evaporates, and the proton stays on one oxygen.
+    boxLength: 8,
     charge: 1,
   },
   {

@@ -16,7 +16,8 @@ export function kekulizeBonds({ atoms, bonds }: ConnectionTable): TableBond[] | 
   const skeleton = createOclMolecule(atoms, bonds);
   const unsaturatedIndices = listAtomIndices(skeleton)
     .filter(index => skeleton.getImplicitHydrogens(index) > 0)
-    .map(index => skeleton.getAtomMapNo(index) - 1);
+    .map(index => skeleton.getAtomMapNo(index) - 1)
+    .filter(index => aromaticBonds.some(bond => bond.atomIndices.includes(index)));
   const pairs = aromaticBonds
     .map(bond => bond.atomIndices)
     .filter(pair => pair.every(index => unsaturatedIndices.includes(index)));

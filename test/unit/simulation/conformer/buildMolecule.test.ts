@@ -8,7 +8,7 @@ import {
   computeDihedralDegrees,
   computeDistance,
 } from '@/src/chemistry/geometry';
-import { LACTATE_MOL } from '@/test/fixtures/formats';
+import { LACTATE_MOL, METHYLPYRROLE_MOL } from '@/test/fixtures/formats';
 import { SEEDED } from '@/test/support/chemistry';
 
 function buildContent(text: string): TextContent {
@@ -32,6 +32,7 @@ it.each([
   ['[H][H]', 'H2', 0],
   ['[Cl-]', 'Cl', -1],
   [LACTATE_MOL, 'C3H5O3', -1],
+  [METHYLPYRROLE_MOL, 'C5H7N', 0],
 ])('gives input %# its hydrogens and its charge', (text, formula, charge) => {
   const content = buildContent(text);
 

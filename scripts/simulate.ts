@@ -64,7 +64,7 @@ function createPlan(system: SystemState, options: Options): SimulationPlan {
     relax: options.relax ?? false,
     durationPs: options.duration,
     seed: options.seed,
-    thermostatEnabled: options.thermostat,
+    thermostatEnabled: options.thermostat && !system.isInsulated,
     frameIntervalSteps: options.trajectoryInterval,
     onFrame: options.trajectory ? createFrameWriter(options.trajectory, system) : undefined,
   };

@@ -24,11 +24,13 @@ const UNSHIPPED_DIRECTORIES = ['dev', 'scripts', 'test'];
 
 /** The other features that each feature may import. */
 const FEATURE_DEPENDENCIES = {
-  workspace: ['library', 'timeline', 'viewer'],
+  workspace: ['experiments', 'library', 'molecule', 'timeline', 'viewer'],
   reactions: ['examples', 'viewer'],
   learn: ['examples', 'viewer'],
   examples: ['viewer'],
+  experiments: ['library', 'molecule', 'viewer'],
   library: ['viewer'],
+  molecule: ['viewer'],
   saved: ['examples', 'setup', 'viewer'],
   timeline: ['viewer'],
   xyz: ['viewer'],

@@ -11,6 +11,9 @@ import {
 
 const BOND_TYPES = ['single', 'double', 'triple'] as const;
 
+/** A molecule this small has no skeleton to speak of, so its hydrogens are drawn too. */
+const MAX_DISPLAYED_HEAVY_ATOM_COUNT = 2;
+
 export interface DrawnAtom {
   /** The index in the structure. */
   atomIndex: number;
@@ -56,7 +59,11 @@ export function createSkeletalDrawing(structure: Structure, molecule: Molecule):
       type: BOND_TYPES[order - 1],
     }))
   );
-  layout.inventCoordinates({ skipDefaultTemplates: true });
+  const heavyAtomCount = atomIndices.filter(index => structure.elements[index] !== 'H').length;
+  layout.inventCoordinates({
+    skipDefaultTemplates: true,
+    keepHydrogens: heavyAtomCount <= MAX_DISPLAYED_HEAVY_ATOM_COUNT,
+  });
 
   const layoutIndices = listAtomIndices(layout);
   const memberIndices = layoutIndices.map(index => layout.getAtomMapNo(index) - 1);

@@ -39,7 +39,7 @@ function OpenInlineSheet({
   const insets = useSafeAreaInsets();
   const sizeStyle = isPanel ? [styles.sidePanel, { paddingRight: insets.right }] : style;
   const motion = useSheetMotion(onClose);
-  useAndroidBack(motion.dismiss);
+  useAndroidBack(props.onBack ?? motion.dismiss);
 
   const reportClosed = useEffectEvent(() => props.onHeightChange?.(0));
   useEffect(() => () => reportClosed(), []);

@@ -11,6 +11,7 @@ import {
   type ChartLabel,
   type ChartLayout,
 } from './chartLayout';
+import { ChartTouchArea } from './ChartTouchArea';
 import { ControlText } from './Text';
 
 const MARKER_RADIUS = 5;
@@ -23,6 +24,8 @@ interface LineChartProps {
   cursorX?: number;
   /** Draws a dot. */
   marker?: { x: number; y: number };
+  /** Receives the x value of a tap or a sideways drag. */
+  onSelectX?: (x: number) => void;
   /** Defaults to the chart's title and unit. */
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
@@ -33,6 +36,7 @@ export function LineChart({
   chart,
   cursorX,
   marker,
+  onSelectX,
   accessibilityLabel = `${chart.title}, in ${chart.yAxis.unit}`,
   style,
 }: LineChartProps) {
@@ -73,6 +77,7 @@ export function LineChart({
           ]}
         />
       )}
+      {layout && onSelectX && <ChartTouchArea layout={layout} onSelectX={onSelectX} />}
     </View>
   );
 }

@@ -19,7 +19,10 @@ import type { SheetMotion } from './useSheetMotion';
 /** The props that every kind of sheet takes. */
 export interface SheetProps {
   title: string;
+  subtitle?: string;
   onClose: () => void;
+  /** Adds a Back button before the title. */
+  onBack?: () => void;
   /** Shown between the title and the Close button. */
   headerAccessory?: ReactNode;
   children: ReactNode;
@@ -34,6 +37,8 @@ interface SheetPanelProps extends Omit<SheetProps, 'onClose'> {
 /** The surface of a sheet, with its draggable header. */
 export function SheetPanel({
   title,
+  subtitle,
+  onBack,
   headerAccessory,
   children,
   motion,
@@ -62,14 +67,25 @@ export function SheetPanel({
         <View collapsable={false}>
           <View style={[styles.handle, { backgroundColor: colors.switchTrack }]} />
           <View style={styles.header}>
-            <ControlText
-              role="heading"
-              variant="heading"
-              numberOfLines={headerAccessory ? 1 : 2}
-              style={styles.title}
-            >
-              {title}
-            </ControlText>
+            {onBack && (
+              <IconButton
+                icon="chevron-left"
+                iconSize={24}
+                accessibilityLabel="Back"
+                onPress={onBack}
+                style={styles.backButton}
+              />
+            )}
+            <View style={styles.title}>
+              <ControlText role="heading" variant="heading" numberOfLines={headerAccessory ? 1 : 2}>
+                {title}
+              </ControlText>
+              {subtitle !== undefined && (
+                <ControlText variant="label" color="textMuted">
+                  {subtitle}
+                </ControlText>
+              )}
+            </View>
             {headerAccessory}
             <IconButton
               icon="x"
@@ -103,5 +119,6 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.xs,
     paddingVertical: 6,
   },
+  backButton: { marginLeft: -SPACING.md, marginRight: -SPACING.xs },
   title: { flexGrow: 1, flexShrink: 1, marginRight: SPACING.sm },
 });

@@ -34,6 +34,8 @@ export interface ChartAxis {
   isSigned?: boolean;
   /** Omits fractional ticks. */
   isInteger?: boolean;
+  /** Values descend along the axis. */
+  isReversed?: boolean;
 }
 
 /** A dotted vertical line with a label. */
@@ -62,6 +64,12 @@ export interface LegendEntry extends Partial<SeriesStyle> {
   label: string;
   /** The series' value at the cursor. */
   valueText?: string;
+}
+
+/** Returns the point of `series` at exactly `x`, for use as a marker. */
+export function findPointAt(series: ChartSeries, x: number): { x: number; y: number } | undefined {
+  const y = series.points.find(point => point.x === x)?.y;
+  return typeof y === 'number' ? { x, y } : undefined;
 }
 
 /** Returns a title such as `Time (ps)`. */

@@ -91,7 +91,7 @@ function resolveAxis(
 ): { domain: number[]; ticks: readonly AxisTick[] } {
   const range = axis.range ?? computeRange(values, axis.minSpan ?? 0);
   const ticks = axis.ticks ?? computeTicks(range, maxTickCount, axis);
-  return { domain: [range.min, range.max], ticks };
+  return { domain: axis.isReversed ? [range.max, range.min] : [range.min, range.max], ticks };
 }
 
 function createPath({ points, shape = 'line' }: ChartSeries, scaleX: Scale, scaleY: Scale): string {

@@ -11,16 +11,26 @@ import { SpeciesSheet } from './SpeciesSheet';
 
 /** The row's width in pt on a small phone, assumed until it has been measured. */
 const INITIAL_WIDTH = 280;
+/** In pt, with its gap. */
+const DETAILS_CHIP_WIDTH = 100;
 
-/** A live count of the molecules in the 3D view by species. `children` follow the chips. */
-export function SpeciesChips({ children }: { children?: ReactNode }) {
+interface SpeciesChipsProps {
+  /** Receives an atom of the highlighted species. */
+  onOpenCard?: (atomIndex: number) => void;
+  /** They follow the chips. */
+  children?: ReactNode;
+}
+
+/** A live count of the molecules in the 3D view by species. */
+export function SpeciesChips({ onOpenCard, children }: SpeciesChipsProps) {
   const speciesList = useDisplayedSpecies();
   const { selectedSpecies, toggleSpecies } = useSpeciesHighlight(speciesList);
   const [isListOpen, setIsListOpen] = useState(false);
   const [width, setWidth] = useState(INITIAL_WIDTH);
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.control);
 
-  const visibleSpecies = selectVisibleSpecies(speciesList, width / fontScale, selectedSpecies);
+  const freeWidth = width / fontScale - (selectedSpecies ? DETAILS_CHIP_WIDTH : 0);
+  const visibleSpecies = selectVisibleSpecies(speciesList, freeWidth, selectedSpecies);
   const hiddenCount = speciesList.length - visibleSpecies.length;
 
   return (
@@ -43,6 +53,15 @@ export function SpeciesChips({ children }: { children?: ReactNode }) {
           accessibilityLabel={`Show all ${speciesList.length} species`}
           color="textMuted"
           onPress={() => setIsListOpen(true)}
+        />
+      )}
+      {selectedSpecies && onOpenCard && (
+        <Chip
+          variant="overlay"
+          icon="info"
+          label="Details"
+          color="accentText"
+          onPress={() => onOpenCard(selectedSpecies.atomIndices[0])}
         />
       )}
       {children}

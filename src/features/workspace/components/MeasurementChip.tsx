@@ -1,7 +1,6 @@
+import { describeMeasurement } from '@/src/chemistry/measurement';
 import { Chip } from '@/src/components/ui/Chip';
 import { useWorkspaceStore } from '@/src/store/workspace';
-
-import { describeMeasurement } from '../measurement';
 
 export function MeasurementChip({ atomIndices }: { atomIndices: readonly number[] }) {
   const atoms = useWorkspaceStore(state => (atomIndices.length > 0 ? state.system.atoms : null));

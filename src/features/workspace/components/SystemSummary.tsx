@@ -21,6 +21,7 @@ interface SystemSummaryProps {
   /** Shown in place of the status. */
   toolHint: string | null;
   onShowUnavailableNotice: () => void;
+  onOpenCard: (atomIndex: number) => void;
 }
 
 /** The status and species at the top of the 3D view. On a short phone, a notice replaces them. */
@@ -28,6 +29,7 @@ export function SystemSummary({
   measuredAtoms,
   toolHint,
   onShowUnavailableNotice,
+  onOpenCard,
 }: SystemSummaryProps) {
   const notice = useOverlayNotice();
   const { isShort, isPhoneLandscape } = useScreenLayout();
@@ -47,7 +49,7 @@ export function SystemSummary({
       {toolHint !== null && <ToolHint text={toolHint} style={styles.toolHint} />}
       <View style={[styles.chips, isPhoneLandscape && styles.wrapping]}>
         <View style={styles.species}>
-          <SpeciesChips>
+          <SpeciesChips onOpenCard={onOpenCard}>
             {isEngineUnavailable && (
               <Chip
                 label="Simulation unavailable"

@@ -7,12 +7,13 @@ import { FixedTextArea } from '@/src/components/ui/Text';
 import { LocalToastHost } from '@/src/components/ui/ToastHost';
 import { useScreenLayout } from '@/src/components/ui/useScreenLayout';
 import { useEngineStatus } from '@/src/context/useEngineStatus';
+import { useSheetViewStore } from '@/src/features/molecule/sheetScene';
 import type { ViewInsets } from '@/src/features/viewer/types';
 
 import { useIsCompact } from '../hooks/useIsCompact';
 import { useToolHint } from '../hooks/useToolHint';
 import type { Tool } from '../tools';
-import { ActionRail } from './ActionRail';
+import { ActionRail, type RailAction } from './ActionRail';
 import { HighChargeNotice } from './ChargeNotices';
 import { EmptyHint } from './EmptyHint';
 import { OverlayFrame } from './OverlayFrame';
@@ -32,7 +33,9 @@ interface ViewOverlayProps {
   /** The height in pt that the toolbar, the legend or a sheet covers. */
   bottomInset: number;
   toolbar: ReactNode;
+  railActions: readonly RailAction[];
   onInsetsChange: (changes: Partial<ViewInsets>) => void;
+  onOpenCard: (atomIndex: number) => void;
 }
 
 /**
@@ -45,13 +48,16 @@ export function ViewOverlay({
   isSheetOpen,
   bottomInset,
   toolbar,
+  railActions,
   onInsetsChange,
+  onOpenCard,
 }: ViewOverlayProps) {
   const { isPhoneLandscape } = useScreenLayout();
   const isCompact = useIsCompact();
   const safeArea = useSafeAreaInsets();
   const toolHint = useToolHint(tool);
   const engineStatus = useEngineStatus();
+  const sheetView = useSheetViewStore();
   const [isNoticeHidden, setIsNoticeHidden] = useState(false);
   const hasUnavailableNotice = engineStatus.state === 'unavailable' && !isNoticeHidden;
   const aboveBottomEdge = { bottom: bottomInset + SPACING.sm };
@@ -63,6 +69,7 @@ export function ViewOverlay({
       measuredAtoms={measuredAtoms}
       toolHint={isCompact ? toolHint : null}
       onShowUnavailableNotice={() => setIsNoticeHidden(false)}
+      onOpenCard={onOpenCard}
     />
   );
   const left = isCompact && !hasUnavailableNotice && (
@@ -80,18 +87,15 @@ export function ViewOverlay({
       {toolbar}
     </View>
   );
+  const edges = sheetView.viewProps
+    ? { top: sheetView.overlay, right: null, bottom: null, left: null }
+    : { top, right: <ActionRail actions={railActions} />, bottom, left };
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
       <FixedTextArea>
         {!isSheetOpen && !hasUnavailableNotice && <EmptyHint bottomInset={bottomInset} />}
-        <OverlayFrame
-          top={top}
-          right={<ActionRail />}
-          bottom={bottom}
-          left={left}
-          onInsetsChange={onInsetsChange}
-        />
+        <OverlayFrame {...edges} onInsetsChange={onInsetsChange} />
         {!isCompact && toolHint !== null && (
           <ToolHint text={toolHint} style={[styles.toolHint, aboveBottomEdge]} />
         )}

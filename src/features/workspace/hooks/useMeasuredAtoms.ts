@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
+import { toggleMeasuredAtom } from '@/src/chemistry/measurement';
 import { getSystem, useWorkspaceStore } from '@/src/store/workspace';
-
-import { toggleMeasuredAtom } from '../measurement';
 
 /** Selects atoms by id, so that a selection survives a run or an undo but not a deleted atom. */
 export function useMeasuredAtoms() {

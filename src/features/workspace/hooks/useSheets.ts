@@ -4,7 +4,7 @@ import { useLayoutEffect, useState } from 'react';
 
 import { useScreenLayout } from '@/src/components/ui/useScreenLayout';
 
-export type SheetName = 'timeline' | 'viewOptions';
+export type SheetName = 'timeline' | 'viewOptions' | 'molecule' | 'experiments';
 
 /** Tracks the one open sheet, which replaces the tab bar unless it is in the side panel. */
 export function useSheets() {

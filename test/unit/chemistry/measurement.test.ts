@@ -1,4 +1,4 @@
-import { describeMeasurement, toggleMeasuredAtom } from '@/src/features/workspace/measurement';
+import { describeMeasurement, toggleMeasuredAtom } from '@/src/chemistry/measurement';
 import { buildSystem } from '@/test/support/chemistry';
 
 const { atoms } = buildSystem([

@@ -1,14 +1,10 @@
-import {
-  computeAngleDegrees,
-  computeDihedralDegrees,
-  computeDistance,
-} from '@/src/chemistry/geometry';
-import { extractStructure, type Atom } from '@/src/chemistry/system';
+import { computeAngleDegrees, computeDihedralDegrees, computeDistance } from './geometry';
+import { extractStructure, type Atom } from './system';
 
 const MAX_MEASURED_COUNT = 4;
 
 /** Deselects a selected atom and selects any other. A fifth atom starts a new measurement. */
-export function toggleMeasuredAtom(atomIds: readonly string[], atomId: string): string[] {
+export function toggleMeasuredAtom<Id>(atomIds: readonly Id[], atomId: Id): Id[] {
   if (atomIds.includes(atomId)) {
     return atomIds.filter(id => id !== atomId);
   }

@@ -1,0 +1,42 @@
+import { useMemo } from 'react';
+
+import { ResultChart } from '@/src/features/molecule/components/ResultChart';
+import { formatMolarEnergy } from '@/src/features/molecule/labels';
+import type { PathProfile } from '@/src/simulation/experiments/path/pathProfile';
+
+import { createPathChart, createPathCurve, formatActivationEnergy } from '../charts';
+import { useComparisonStore } from '../comparisonStore';
+import type { ProfilePlayback } from '../hooks/useProfilePlayback';
+
+interface PathChartProps {
+  path: PathProfile;
+  playback: ProfilePlayback;
+}
+
+/** The profile of `path`, in front of the one that Compare kept. */
+export function PathChart({ path, playback }: PathChartProps) {
+  const { points, transitionState } = path;
+  const { value, energyKjPerMol } = playback.point;
+  const reference = useComparisonStore(state => state.reference);
+  const chart = useMemo(() => createPathChart(createPathCurve(path), reference), [path, reference]);
+  const isAtPeak = transitionState !== null && points[transitionState.pointIndex].value === value;
+  const legend = reference
+    ? [path, reference].map(({ activationEnergyKjPerMol }, index) => ({
+        ...chart.series[index],
+        valueText: formatActivationEnergy(activationEnergyKjPerMol),
+      }))
+    : chart.series;
+
+  return (
+    <ResultChart
+      chart={chart}
+      title={isAtPeak ? 'Transition state' : chart.title}
+      valueText={formatMolarEnergy(energyKjPerMol, true)}
+      marker={{ x: 100 * value, y: energyKjPerMol }}
+      legend={legend}
+      onSelectX={percentage => playback.pauseAt(percentage / 100)}
+      caption={path.equation}
+      baseName="bondfire-reaction-path"
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import { useEffect } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING } from '@/constants/Layout';
+import { InlineSheet, type SheetHostProps } from '@/src/components/ui/InlineSheet';
+import type { SheetProps } from '@/src/components/ui/SheetPanel';
+import { useWorkspaceStore } from '@/src/store/workspace';
+
+/** The rest of the window shows the molecule. */
+const MAX_HEIGHT_FRACTION = 0.59;
+
+export interface AnalysisSheetHostProps extends SheetHostProps {
+  /** The height in pt of the controls that the sheet must cover. */
+  minHeight: number;
+}
+
+interface AnalysisSheetProps extends SheetProps, AnalysisSheetHostProps {
+  /** Keeps the greatest height whatever the content. */
+  isExpanded?: boolean;
+}
+
+/** A scrolling sheet about a copy of the Workspace's atoms. It closes when those atoms change. */
+export function AnalysisSheet({ minHeight, isExpanded, children, ...props }: AnalysisSheetProps) {
+  const maxHeight = Math.max(minHeight, MAX_HEIGHT_FRACTION * useWindowDimensions().height);
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.md);
+  const { onClose } = props;
+
+  useEffect(
+    () =>
+      useWorkspaceStore.subscribe(({ system }, previous) => {
+        if (system.atoms !== previous.system.atoms) {
+          onClose();
+        }
+      }),
+    [onClose]
+  );
+
+  return (
+    <InlineSheet {...props} style={{ minHeight: isExpanded ? maxHeight : minHeight, maxHeight }}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrollView}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+      >
+        {children}
+      </ScrollView>
+    </InlineSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { marginHorizontal: -SPACING.lg },
+  content: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+});

@@ -66,3 +66,7 @@ export function isElementSymbol(text: string): text is ElementSymbol {
 export function isMetal(symbol: ElementSymbol): boolean {
   return symbol === 'Li' || symbol === 'Na';
 }
+
+export function isHalogen(symbol: ElementSymbol): boolean {
+  return VALENCE_ELECTRON_COUNTS[symbol] === 7;
+}

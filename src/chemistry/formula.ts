@@ -2,6 +2,7 @@ import {
   ELEMENT_SYMBOLS,
   ELEMENTS,
   isElementSymbol,
+  isHalogen,
   isMetal,
   type ElementSymbol,
 } from './elements';
@@ -71,8 +72,7 @@ function selectConventionalOrder(elements: readonly ElementSymbol[]): ElementOrd
   if (hydrogenCount === 1 && oxygenCount === 1 && others.length === 0) {
     return HYDROXIDE_ORDER;
   }
-  const hasOnlyHalogens = others.every(symbol => ELEMENTS[symbol].valence === 1);
-  const order = hasOnlyHalogens ? HALOGEN_OXIDE_ORDER : INORGANIC_ORDER;
+  const order = others.every(isHalogen) ? HALOGEN_OXIDE_ORDER : INORGANIC_ORDER;
   const isAcid = oxygenCount >= hydrogenCount || others.length > 2 * hydrogenCount;
   return isAcid ? moveToFront(['Na', 'Li', 'H'], order) : order;
 }

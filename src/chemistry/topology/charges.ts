@@ -1,5 +1,5 @@
 import { sumAtomicNumbers } from '../electrons';
-import { ELECTRONEGATIVITIES } from '../elements';
+import { ELECTRONEGATIVITIES, isHalogen } from '../elements';
 import { clampToRange } from '../limits';
 import { sumValues } from '../sum';
 import type { Constitution } from './Constitution';
@@ -38,6 +38,10 @@ const ISOLATED_ION_PENALTY = 3;
 const IONIC_CONTACT_SCREENING = 5;
 const ELECTRON_AFFINITY_PER_ELECTRONEGATIVITY = 5;
 const ALKYL_ELECTRONEGATIVITY = 2.35;
+/** Of two otherwise equal fragments, the larger one takes a charge. */
+const SCREENING_PER_ATOM = 0.001;
+/** Cl⁻, Br⁻ and I⁻ keep their electron beside an oxygen radical, though O is more electronegative. */
+const HALOGEN_ATOM_PENALTY = 1.3;
 const CHARGE_CHANGE_PENALTY = 0.15;
 /**
  * Per squared deviation from the sum of the partial charges. An ion shares its charge with what it
@@ -114,9 +118,12 @@ function listOptions(
 
 function computeChargePenalty(fragment: ChargeEvidence, charge: number): number {
   const { constitution, partialCharge, previousCharge = charge } = fragment;
+  const { elements } = constitution.graph;
+  const isHalogenAtom = charge === 0 && elements.length === 1 && isHalogen(elements[0]);
   return (
     computeLewisPenalty(constitution, charge) +
     (charge > 0 ? charge * computeElectronAffinity(constitution) : 0) +
+    (isHalogenAtom ? HALOGEN_ATOM_PENALTY : 0) +
     computeEnvironmentPenalty(fragment, charge) +
     (charge === previousCharge ? 0 : CHARGE_CHANGE_PENALTY) +
     (partialCharge === undefined ? 0 : computeDeviationPenalty(partialCharge, charge))
@@ -145,7 +152,11 @@ function computeEnvironmentPenalty(fragment: ChargeEvidence, charge: number): nu
   }
   const hydrogenBondCount =
     charge > 0 ? fragment.donatedHydrogenBondCount : fragment.acceptedHydrogenBondCount;
-  const screening = 1 + hydrogenBondCount + IONIC_CONTACT_SCREENING * ionicContactCount;
+  const screening =
+    1 +
+    hydrogenBondCount +
+    IONIC_CONTACT_SCREENING * ionicContactCount +
+    SCREENING_PER_ATOM * constitution.graph.elements.length;
   return (ISOLATED_ION_PENALTY * charge ** 2) / screening;
 }
 

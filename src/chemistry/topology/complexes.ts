@@ -1,4 +1,4 @@
-import { isMetal, VALENCE_ELECTRON_COUNTS, type ElementSymbol } from '../elements';
+import { isHalogen, isMetal, type ElementSymbol } from '../elements';
 import type { Molecule } from './types';
 
 /**
@@ -35,6 +35,5 @@ function hasPositiveHalogen(
   elements: readonly ElementSymbol[],
   { atomIndices, formalCharges }: Molecule
 ): boolean {
-  const isHalogen = (atom: number) => VALENCE_ELECTRON_COUNTS[elements[atom]] === 7;
-  return atomIndices.some((atom, index) => isHalogen(atom) && formalCharges[index] > 0);
+  return atomIndices.some((atom, index) => isHalogen(elements[atom]) && formalCharges[index] > 0);
 }

@@ -75,6 +75,8 @@ describe('molecules', () => {
     ['O.[Na+]', ['H₂O', 'Na⁺']],
     ['O.C[C+](C)C', ['H₂O', '(CH₃)₃C⁺']],
     ['[O]N=O.[O]N=O', ['NO₂•', 'NO₂•']],
+    ['[O]N=O.CC([O-])=O', ['NO₂•', 'CH₃COO⁻']],
+    ['[OH].[Cl-]', ['OH•', 'Cl⁻']],
     ['O[O].[OH]', ['HO₂•', 'OH•']],
   ])('share the total charge of %s as %j', (smiles, expected) => {
     expect(listLabels({ molecules: perceiveSmiles(smiles) })).toEqual(expected);

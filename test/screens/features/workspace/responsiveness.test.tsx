@@ -1,10 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { createSystem } from '@/src/chemistry/system';
+import { loadSystem } from '@/src/store/history';
 import { fireViewTap } from '@/test/support/gestures';
 import { advanceTime, pressButton, setWindowSize } from '@/test/support/render';
+import { HYDROGEN } from '@/test/support/simulation';
 import { VIEW_CENTER, VIEW_SIZE } from '@/test/support/viewer';
 import { renderWorkspace } from '@/test/support/workspaceScreen';
-import { getElements, loadWater } from '@/test/support/workspaceStore';
+import { getElements } from '@/test/support/workspaceStore';
 
 beforeEach(() => setWindowSize(390, 844));
 
@@ -32,7 +35,8 @@ describe('a second of a run', () => {
 
   beforeEach(async () => {
     await renderWorkspace({}, onCommit);
-    act(() => void loadWater());
+    // Water reacts on the fake potential, and a new row of the log has commits of its own.
+    act(() => loadSystem(createSystem(HYDROGEN), 'Load'));
     pressButton('Run MD');
     await advanceTime(300);
   });

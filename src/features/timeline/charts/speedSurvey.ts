@@ -10,7 +10,8 @@ import { computeMoleculeSpeed, computeMostProbableSpeed } from '@/src/simulation
 import { computeTemperature, createMasses } from '@/src/simulation/kinetics';
 import { computeMean } from '@/src/simulation/statistics';
 
-/** Limits the work of one survey. */
+/** They limit the work of one survey. */
+const MAX_SAMPLE_COUNT = 100;
 const MAX_VELOCITY_COUNT = 4000;
 
 /** In m/s. */
@@ -52,8 +53,9 @@ export function surveySpeeds(recording: Recording, lastSample: Sample): SpeedSur
 function selectSamples({ chunks, firstStep, elements }: Recording, lastSample: Sample): Sample[] {
   const lastStep = lastSample.summary.step;
   const startStep = Math.max(firstStep, computeWindowStartStep(lastSample.summary));
+  const maxSampleCount = Math.min(MAX_SAMPLE_COUNT, MAX_VELOCITY_COUNT / elements.length);
   let intervalSteps = SAMPLE_INTERVAL_STEPS;
-  while (((lastStep - startStep) / intervalSteps) * elements.length > MAX_VELOCITY_COUNT) {
+  while ((lastStep - startStep) / intervalSteps > maxSampleCount) {
     intervalSteps *= 2;
   }
   const steps = range(

@@ -1,7 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACING } from '@/constants/Layout';
 import { ChipRow } from '@/src/components/ui/ChipRow';
 import type { Recording } from '@/src/engine/recording/recording';
 

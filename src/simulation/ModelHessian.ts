@@ -1,7 +1,7 @@
 import { BOND_FACTOR, findCovalentPairs, sumCovalentRadii } from '@/src/chemistry/bonds';
 import { computeDistance } from '@/src/chemistry/geometry';
 import { getPosition, type Structure } from '@/src/chemistry/structure';
-import { normalizeVector, subtractVectors, type Vector3 } from '@/src/chemistry/vector';
+import { normalizeVector, subtractVectors } from '@/src/chemistry/vector';
 
 import { solveByConjugateGradient } from './conjugateGradient';
 import { removeFrozenComponents, type FrozenSpace } from './frozenSpace';

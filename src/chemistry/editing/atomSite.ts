@@ -36,6 +36,7 @@ const AZIMUTHS_RADIANS = Array.from({ length: 12 }, (_, index) => (index * Math.
 // The terms of a site's cost. A bond angle of 90° costs 0.11.
 const TILT_COST = 0.1;
 const CONTACT_COST = 1;
+const RING_CLOSURE_COST = -1;
 const HIDDEN_COST = 1;
 const OUTSIDE_BOX_COST = 10;
 const IDEAL_ANGLE_COSINE = -1 / 3;
@@ -47,6 +48,7 @@ export interface AtomTap {
   position: Vector3;
   /** The unit vector from the tap toward the camera. */
   viewDirection: Vector3;
+  screenNormal: Vector3;
 }
 
 export interface AtomSite {
@@ -62,18 +64,18 @@ export function findAtomSite(system: SystemState, element: ElementSymbol, tap: A
   const neighbors = listNeighbors(system.atoms.length, findIntendedBonds(system.atoms));
   const anchorIndex = selectAnchor(system, neighbors, tap);
   const anchor = getAtomPosition(system.atoms[anchorIndex]);
-  const toTap = projectOntoScreen(subtractVectors(tap.position, anchor), tap.viewDirection);
+  const toTap = projectOntoScreen(subtractVectors(tap.position, anchor), tap);
   const hasDirection = computeLength(toTap) >= CENTER_TAP_RADIUS;
   const canJoinRing = hasDirection && ELEMENTS[element].valence > 1;
   const obstacles = listObstacles(system, neighbors, anchorIndex, canJoinRing);
   const computeSite = (direction: Vector3) =>
     addScaledVector(anchor, direction, PLACEMENT_DISTANCE);
   const bestDirection = findMinimum(
-    listDirections(toTap, tap.viewDirection, hasDirection ? [0] : AZIMUTHS_RADIANS),
+    listDirections(toTap, tap, hasDirection ? [0] : AZIMUTHS_RADIANS),
     direction =>
       computeAngleCost(direction, obstacles) +
       computeContactCost(direction, obstacles) +
-      computeViewCost(direction, obstacles, tap.viewDirection) +
+      computeViewCost(direction, obstacles, tap) +
       (isInsideBox(computeSite(direction), system) ? 0 : OUTSIDE_BOX_COST)
   );
   return { anchorIndex, position: computeSite(bestDirection) };
@@ -94,7 +96,7 @@ function selectAnchor({ atoms }: SystemState, neighbors: number[][], tap: AtomTa
     return nearestAtomIndex;
   }
   const center = getAtomPosition(atoms[centerIndex]);
-  const toTap = projectOntoScreen(subtractVectors(tap.position, center), tap.viewDirection);
+  const toTap = projectOntoScreen(subtractVectors(tap.position, center), tap);
   const toLigand = subtractVectors(getAtomPosition(atoms[nearestAtomIndex]), center);
   const ligandDistance = computeLength(subtractVectors(toTap, toLigand));
   return ligandDistance + TERMINAL_ATOM_MARGIN < computeLength(toTap)
@@ -102,16 +104,19 @@ function selectAnchor({ atoms }: SystemState, neighbors: number[][], tap: AtomTa
     : centerIndex;
 }
 
+/** Without a tilt, a direction is parallel to the screen, so a drawn ring is exactly planar. */
 function listDirections(
   toTap: Vector3,
-  viewDirection: Vector3,
+  { viewDirection, screenNormal }: AtomTap,
   azimuths: readonly number[]
 ): Vector3[] {
-  const tapDirection = normalizeVector(toTap, findPerpendicular(viewDirection));
-  const sideDirection = computeCrossProduct(viewDirection, tapDirection);
+  const tapDirection = normalizeVector(toTap, findPerpendicular(screenNormal));
+  const sideDirection = computeCrossProduct(screenNormal, tapDirection);
   return azimuths
     .map(azimuth => rotateToward(tapDirection, sideDirection, azimuth))
-    .flatMap(direction => TILTS_RADIANS.map(tilt => rotateToward(direction, viewDirection, tilt)));
+    .flatMap(direction =>
+      TILTS_RADIANS.map(tilt => normalizeVector(rotateToward(direction, viewDirection, tilt)))
+    );
 }
 
 interface Obstacle {
@@ -156,31 +161,31 @@ function computeAngleCost(direction: Vector3, obstacles: readonly Obstacle[]): n
 
 function computeContactCost(direction: Vector3, obstacles: readonly Obstacle[]): number {
   let cost = 0;
+  let closesRing = false;
   for (const { offset, isBondedToAnchor, canCloseRing } of obstacles) {
     const distance = computeLength(addScaledVector(offset, direction, -PLACEMENT_DISTANCE));
     if (!canCloseRing || distance < MIN_RING_BOND_LENGTH) {
       cost += CONTACT_COST * (PLACEMENT_DISTANCE / distance) ** 6;
     } else if (distance < (isBondedToAnchor ? MAX_TRIANGLE_BOND_LENGTH : MAX_NEW_BOND_LENGTH)) {
-      cost -= CONTACT_COST;
+      closesRing = true;
     }
   }
-  return cost;
+  return closesRing ? cost + RING_CLOSURE_COST : cost;
 }
 
-function computeViewCost(
-  direction: Vector3,
-  obstacles: readonly Obstacle[],
-  viewDirection: Vector3
-): number {
+function computeViewCost(direction: Vector3, obstacles: readonly Obstacle[], tap: AtomTap): number {
   const isHidden = obstacles.some(({ offset }) => {
     const separation = addScaledVector(offset, direction, -PLACEMENT_DISTANCE);
-    return computeLength(projectOntoScreen(separation, viewDirection)) < MIN_SCREEN_SEPARATION;
+    return computeLength(projectOntoScreen(separation, tap)) < MIN_SCREEN_SEPARATION;
   });
   return (
-    TILT_COST * computeDotProduct(direction, viewDirection) ** 2 + (isHidden ? HIDDEN_COST : 0)
+    TILT_COST * computeDotProduct(direction, tap.screenNormal) ** 2 + (isHidden ? HIDDEN_COST : 0)
   );
 }
 
-function projectOntoScreen(vector: Vector3, viewDirection: Vector3): Vector3 {
-  return addScaledVector(vector, viewDirection, -computeDotProduct(vector, viewDirection));
+/** Projects along the line of sight. */
+function projectOntoScreen(vector: Vector3, { viewDirection, screenNormal }: AtomTap): Vector3 {
+  const depth =
+    computeDotProduct(vector, screenNormal) / computeDotProduct(viewDirection, screenNormal);
+  return addScaledVector(vector, viewDirection, -depth);
 }

@@ -16,6 +16,8 @@ export interface PlacementTarget {
   position: Vector3;
   /** The unit vector from the tap toward the camera. Default +z. */
   viewDirection?: Vector3;
+  /** The screen's unit normal. Default `viewDirection`. */
+  screenNormal?: Vector3;
 }
 
 /** Adds the atoms of `addition` at rest, within the atom limit, minimum distance and box. */
@@ -43,11 +45,21 @@ export function addAtom(
   element: ElementSymbol,
   target: PlacementTarget
 ): EditResult {
-  const { nearestAtomIndex, position, viewDirection = [0, 0, 1] } = target;
+  const {
+    nearestAtomIndex,
+    position,
+    viewDirection = [0, 0, 1],
+    screenNormal = viewDirection,
+  } = target;
   if (nearestAtomIndex === null) {
     return appendStructure(system, createStructure([[element, ...position]]));
   }
-  const site = findAtomSite(system, element, { nearestAtomIndex, position, viewDirection });
+  const site = findAtomSite(system, element, {
+    nearestAtomIndex,
+    position,
+    viewDirection,
+    screenNormal,
+  });
   return appendAnchoredAtoms(system, element, [site]);
 }
 

@@ -55,6 +55,8 @@ export interface ViewTap {
   position: Vector3;
   /** The unit vector from `position` toward the camera. */
   viewDirection: Vector3;
+  /** The screen's unit normal. With perspective it equals `viewDirection` only at the centre. */
+  screenNormal: Vector3;
 }
 
 export interface AtomDrag {

@@ -49,6 +49,7 @@ export function pickAtom(
     nearestAtomIndex: nearest?.atomIndex ?? null,
     position,
     viewDirection: normalizeVector(subtractVectors(cameraPosition, position)),
+    screenNormal: projection.orientation.back,
   };
 }
 

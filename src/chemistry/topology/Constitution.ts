@@ -35,9 +35,10 @@ export class Constitution {
       key: molecule.key + formatStereoKey(stereoUnits, signs),
       label: hasCisTransPrefix ? prefix + molecule.label : molecule.label,
       atomIndices,
-      bonds: molecule.bonds.map(bond => ({
-        ...bond,
-        atoms: [atomIndices[bond.atoms[0]], atomIndices[bond.atoms[1]]],
+      bonds: molecule.bonds.map(({ atoms, order, isDelocalized }) => ({
+        atoms: [atomIndices[atoms[0]], atomIndices[atoms[1]]],
+        order,
+        isDelocalized,
       })),
     };
   }

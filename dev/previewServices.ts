@@ -5,6 +5,9 @@ import { FILE_TYPES, type FileService, type FileType, type Services } from '@/sr
 
 import { WorkerTransport } from './WorkerTransport';
 
+/** A picture is as sharp as a phone's, whatever the browser's screen. */
+const PHONE_PIXEL_RATIO = 3;
+
 const browserFiles: FileService = {
   async pickFile() {
     const { assets } = await getDocumentAsync({ base64: false });
@@ -18,6 +21,7 @@ const browserFiles: FileService = {
     // In a browser, a view's ref is its element.
     const element = viewRef.current as unknown as HTMLElement;
     const canvas = await html2canvas(element, {
+      scale: PHONE_PIXEL_RATIO,
       logging: false,
       onclone: removeAncestorTransforms,
     });

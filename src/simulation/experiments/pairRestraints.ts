@@ -8,8 +8,8 @@ import type { Potential, PotentialResult } from '@/src/potential/potential';
 import { includesPair } from './bondGraph';
 import { EnergySurface } from './EnergySurface';
 
-/** In eV/Å². It exceeds the downward curvature of a reaction's barrier. */
-const STIFFNESS = 8;
+/** In eV/Å². */
+const DEFAULT_STIFFNESS = 8;
 /** In Å. It lets a double bond become a single one. */
 const MAX_BOND_ELONGATION = 0.3;
 /** Atoms without a bond stay beyond this multiple of their covalent radii. */
@@ -20,6 +20,8 @@ export interface PairRestraint {
   atoms: AtomPair;
   minDistance: number;
   maxDistance: number;
+  /** In eV/Å². */
+  stiffness?: number;
   /** In eV/Å. There is no cap by default. */
   maxForce?: number;
 }
@@ -64,19 +66,25 @@ export function createBondGuards(
 function addRestraint(
   result: PotentialResult,
   positions: Float64Array,
-  { atoms, minDistance, maxDistance, maxForce = Infinity }: PairRestraint
+  {
+    atoms,
+    minDistance,
+    maxDistance,
+    stiffness = DEFAULT_STIFFNESS,
+    maxForce = Infinity,
+  }: PairRestraint
 ): void {
   const distance = computeDistance(positions, atoms[0], atoms[1]);
   const extension = Math.max(0, distance - maxDistance) + Math.min(0, distance - minDistance);
   if (extension === 0) {
     return;
   }
-  const tension = Math.min(maxForce, Math.max(-maxForce, STIFFNESS * extension));
+  const tension = Math.min(maxForce, Math.max(-maxForce, stiffness * extension));
   const [a, b] = atoms;
   for (let axis = 0; axis < 3; axis++) {
     const force = (tension * (positions[3 * b + axis] - positions[3 * a + axis])) / distance;
     result.forces[3 * a + axis] += force;
     result.forces[3 * b + axis] -= force;
   }
-  result.energy += tension * (extension - tension / (2 * STIFFNESS));
+  result.energy += tension * (extension - tension / (2 * stiffness));
 }

@@ -70,6 +70,14 @@ export class ReactionPlan {
     });
   }
 
+  /** Returns the orders of the forming bonds less those of the breaking ones. */
+  measureExtent(positions: Float64Array): number {
+    return this.measureBondOrders(positions).reduce(
+      (sum, order, index) => sum + (this.guidedBonds[index].kind === 'form' ? order : -order),
+      0
+    );
+  }
+
   /** Returns one distance per guided bond, at the length of its entry in `bondOrders`. */
   createConstraints(bondOrders: ArrayLike<number>): Constraint[] {
     return this.guidedPairs.map((atomIndices, index) => ({

@@ -5,11 +5,14 @@ import { combineArrays } from '../../vectorArrays';
 import type { SurfacePoint } from '../EnergySurface';
 import { DESCENT_STEP_LENGTH, descendToMinimum } from './descent';
 import type { ReactionPlan, ReactionSide } from './ReactionPlan';
+import { growString } from './reactionString';
 import type { SaddlePoint } from './saddleSearch';
 import { hasSameSpecies, separateMolecules, type SeparatedState } from './separation';
 
 /** A rise of up to about kT at room temperature is no barrier. */
 const BARRIER_TOLERANCE_EV = 0.03;
+/** About 20 kJ/mol, which holds a molecule for under a nanosecond at room temperature. */
+const MAX_SHALLOW_WELL_DEPTH_EV = 0.2;
 /** The attraction can be too weak to start a descent at the first images of a string. */
 const MAX_APPROACH_IMAGE_COUNT = 4;
 
@@ -30,9 +33,42 @@ export function* connectThroughSaddle(
 ): Task<ConnectedPath | null> {
   const descendAlongMode = (step: number) =>
     descendToMinimum(plan.surface, combineArrays([saddle.positions, saddle.direction], [1, step]));
-  const backward = yield* descendAlongMode(-DESCENT_STEP_LENGTH);
-  const forward = yield* descendAlongMode(DESCENT_STEP_LENGTH);
+  const first = yield* descendAlongMode(-DESCENT_STEP_LENGTH);
+  const second = yield* descendAlongMode(DESCENT_STEP_LENGTH);
+  const measureExtent = (branch: SurfacePoint[]) => plan.measureExtent(getEnd(branch).positions);
+  const [backward, forward] = [first, second].sort((a, b) => measureExtent(a) - measureExtent(b));
+  backward.push(...(yield* leaveShallowWell(plan, getEnd(backward), 'reactants', saddle)));
+  forward.push(...(yield* leaveShallowWell(plan, getEnd(forward), 'products', saddle)));
   return yield* completePath(plan, [...backward.reverse(), saddle, ...forward], saddle);
+}
+
+/**
+ * A descent can stop in a well that is too shallow to be a product, such as a π complex. Returns the
+ * points from there to `side`, or none when `minimum` is on that side or the way is too high.
+ */
+function* leaveShallowWell(
+  plan: ReactionPlan,
+  minimum: SurfacePoint,
+  side: ReactionSide,
+  saddle: SaddlePoint
+): Task<SurfacePoint[]> {
+  if (isOnSide(plan, minimum, side)) {
+    return [];
+  }
+  const maxEnergyEv = Math.min(saddle.energyEv, minimum.energyEv + MAX_SHALLOW_WELL_DEPTH_EV);
+  const ascent: SurfacePoint[] = [];
+  for (const positions of yield* growString(plan, minimum.positions, side)) {
+    const image = plan.surface.createPoint(positions);
+    if (image.energyEv > maxEnergyEv) {
+      break;
+    }
+    const descent = yield* descendToMinimum(plan.surface, positions);
+    if (isOnSide(plan, getEnd(descent), side)) {
+      return [...ascent, ...descent];
+    }
+    ascent.push(image);
+  }
+  return [];
 }
 
 /** Returns the path on which the molecules of `side` react by themselves, or null. */
@@ -48,8 +84,7 @@ export function* connectDownhill(
       return null;
     }
     const descent = yield* descendToMinimum(plan.surface, image.positions);
-    const endTopology = plan.surface.perceiveTopology(descent[descent.length - 1].positions);
-    if (!plan.matchesSide(endTopology, side)) {
+    if (!isOnSide(plan, getEnd(descent), side)) {
       const path = yield* completePath(plan, [...approach, ...descent], null);
       return path && !risesAboveEnds(path) ? path : null;
     }
@@ -69,7 +104,7 @@ function* completePath(
   saddle: SaddlePoint | null
 ): Task<ConnectedPath | null> {
   const first = yield* separateEnd(plan, points[0], saddle !== null);
-  const last = yield* separateEnd(plan, points[points.length - 1], saddle !== null);
+  const last = yield* separateEnd(plan, getEnd(points), saddle !== null);
   const isReversed = isReactantState(plan, last);
   const [reactants, products] = isReversed ? [last, first] : [first, last];
   const hasExpectedProducts = plan.hasExpectedProducts(products.topology);
@@ -101,6 +136,14 @@ function separateEnd(
   const isIonPair = isMinimum && Math.min(...charges) < 0 && Math.max(...charges) > 0;
   const wholeSystem = { atomIndices: [...surface.elements.keys()], charge: surface.charge };
   return separateMolecules(surface, positions, isIonPair ? [wholeSystem] : topology.molecules);
+}
+
+function getEnd(points: readonly SurfacePoint[]): SurfacePoint {
+  return points[points.length - 1];
+}
+
+function isOnSide(plan: ReactionPlan, { positions }: SurfacePoint, side: ReactionSide): boolean {
+  return plan.matchesSide(plan.surface.perceiveTopology(positions), side);
 }
 
 function isReactantState(plan: ReactionPlan, state: SeparatedState): boolean {

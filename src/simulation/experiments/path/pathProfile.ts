@@ -11,6 +11,8 @@ import type { SeparatedState } from './separation';
 
 /** The least spacing of the profile's points, as a fraction of the path. */
 const MIN_POINT_SPACING = 0.012;
+/** In Å. The move between contact and isolation counts as no longer than this. */
+const MAX_SEGMENT_LENGTH = 2;
 
 export interface PathProfile {
   /** False when the path leads to other bonds than the guided ones. */
@@ -99,7 +101,7 @@ function samplePoints(
   requiredPoints: unknown[]
 ) {
   const geometries = points.map(point => point.positions);
-  const motionFractions = computeArcFractions(geometries);
+  const motionFractions = computeArcFractions(geometries, MAX_SEGMENT_LENGTH);
   const bondFractions = computeArcFractions(geometries.map(item => plan.measureBondOrders(item)));
   const samples = [{ value: 0, point: points[0] }];
   points.forEach((point, index) => {

@@ -12,6 +12,8 @@ const MIDPOINT_BOND_ORDERS = [0.45, 0.25, 0.7];
 const MAX_MIDPOINT_COUNT = 4;
 /** Once there is a path, the search for a lower one goes on to this many midpoints times atoms. */
 const COMPARISON_BUDGET = 50;
+/** Without a path, each bond order gets this many midpoints times atoms. */
+const SEARCH_BUDGET = 80;
 const MAX_PEAK_COUNT = 2;
 /** Saddle points this close in energy count as the same. */
 const ENERGY_RESOLUTION_EV = 0.002;
@@ -29,10 +31,12 @@ export class PathSearch {
   *findPath(): Task<ConnectedPath | null> {
     const { plan } = this;
     const sampler = new PoseSampler(plan);
-    const comparisonCount = Math.floor(COMPARISON_BUDGET / plan.surface.elements.length);
+    const atomCount = plan.surface.elements.length;
+    const midpointCount = Math.min(MAX_MIDPOINT_COUNT, Math.round(SEARCH_BUDGET / atomCount));
+    const comparisonCount = Math.floor(COMPARISON_BUDGET / atomCount);
     for (const bondOrder of MIDPOINT_BOND_ORDERS) {
       const midpoints = yield* this.runStage(findMidpoints(plan, sampler, bondOrder));
-      for (const [index, midpoint] of midpoints.slice(0, MAX_MIDPOINT_COUNT).entries()) {
+      for (const [index, midpoint] of midpoints.slice(0, midpointCount).entries()) {
         if (index < comparisonCount || !this.bestPath?.hasExpectedProducts) {
           yield* this.searchString(yield* this.runStage(relaxString(plan, midpoint.positions)));
         }

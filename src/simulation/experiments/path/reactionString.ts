@@ -21,6 +21,8 @@ import type { BondOrderSegment, ReactionPlan, ReactionSide } from './ReactionPla
 const SEGMENT_COUNT = 14;
 const SWEEP_COUNT = 5;
 const IMAGE_RELAXATION = { forceTolerance: 0.08, maxStepCount: 15 };
+/** In eV/Å². Springs slow an image's sideways drift. Stiffer ones would upset the minimiser. */
+const STIFFNESS_PER_BOND_ORDER = 12;
 const END_RELAXATION = { forceTolerance: 0.05, maxStepCount: 40 };
 /** The order that stands for an absent bond, at 1.8 Å beyond its length. */
 const ABSENT_BOND_ORDER = 0.04;
@@ -29,12 +31,10 @@ const MAX_INTRAMOLECULAR_ORDER = 0.25;
 
 /** Returns images from the reactants to the products, in the valley that holds `midpoint`. */
 export function* relaxString(plan: ReactionPlan, midpoint: Float64Array): Task<SurfacePoint[]> {
-  const reactantEnd = yield* findStringEnd(plan, midpoint, 'reactants');
-  const productEnd = yield* findStringEnd(plan, midpoint, 'products');
   let images = [
-    ...(yield* growString(plan, midpoint, reactantEnd)).reverse(),
+    ...(yield* growString(plan, midpoint, 'reactants')).reverse(),
     midpoint,
-    ...(yield* growString(plan, midpoint, productEnd)),
+    ...(yield* growString(plan, midpoint, 'products')),
   ];
   for (let sweepIndex = 0; sweepIndex < SWEEP_COUNT; sweepIndex++) {
     yield (sweepIndex + 1) / (SWEEP_COUNT + 1);
@@ -80,12 +80,13 @@ function* findStringEnd(
   return plan.measureBondOrders(positions);
 }
 
-/** Returns half of the images, each relaxed from the previous one, from `midpoint` outward. */
-function* growString(
+/** Returns the images from after `midpoint` to `side`, each relaxed from the previous one. */
+export function* growString(
   plan: ReactionPlan,
   midpoint: Float64Array,
-  endOrders: Float64Array
+  side: ReactionSide
 ): Task<Float64Array[]> {
+  const endOrders = yield* findStringEnd(plan, midpoint, side);
   const midpointOrders = plan.measureBondOrders(midpoint);
   const images = [midpoint];
   for (let index = 1; index <= SEGMENT_COUNT / 2; index++) {
@@ -124,7 +125,14 @@ function* relaxImage(
   bondOrders: Float64Array,
   tangent: BondOrderSegment
 ): Task<Float64Array> {
-  const surface = plan.restrainSurface(plan.createSprings(bondOrders));
+  const surface = plan.restrainSurface(
+    plan
+      .createSprings(bondOrders)
+      .map((spring, index) => ({
+        ...spring,
+        stiffness: STIFFNESS_PER_BOND_ORDER * bondOrders[index],
+      }))
+  );
   const positions = initialPositions.slice();
   moveOntoConstraints(
     { elements: surface.elements, positions },

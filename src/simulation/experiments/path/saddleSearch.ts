@@ -19,8 +19,10 @@ import { computeNormalModes, listRigidMotions } from '../vibrations/normalModes'
 /** In eV/Å. */
 const FORCE_TOLERANCE = 0.01;
 /** Each round starts from an exact Hessian, and updates it after every step. */
-const MAX_ROUND_COUNT = 8;
+const MAX_ROUND_COUNT = 6;
 const MAX_STEPS_PER_ROUND = 12;
+/** A search that falls this far below its start has lost the barrier. */
+const MAX_ENERGY_DROP_EV = 0.6;
 /** In Å, for the whole 3N-vector. */
 const TRUST_RADIUS = { min: 0.03, initial: 0.15, max: 0.4 };
 /** In eV/Å. The trust radius grows after a step whose forces were predicted this well. */
@@ -49,6 +51,7 @@ export function* findSaddlePoint(
   initialPositions: Float64Array,
   computeReactionDirection: (positions: Float64Array) => Float64Array
 ): Task<SaddlePoint | null> {
+  const minEnergyEv = surface.evaluatePositions(initialPositions).energy - MAX_ENERGY_DROP_EV;
   let positions = initialPositions;
   for (let roundIndex = 0; roundIndex < MAX_ROUND_COUNT; roundIndex++) {
     const { hessian } = yield* scaleProgress(
@@ -73,6 +76,9 @@ export function* findSaddlePoint(
       positions = combineArrays([positions, second.direction], [1, TRUST_RADIUS.initial]);
     }
     positions = yield* followEigenvector(surface, positions, hessian, computeReactionDirection);
+    if (surface.evaluatePositions(positions).energy < minEnergyEv) {
+      return null;
+    }
   }
   return null;
 }

@@ -3,13 +3,14 @@ import type { Topology } from '@/src/chemistry/topology';
 import type { AtomPair } from '@/src/chemistry/topology/types';
 
 import type { Constraint } from '../../constraints';
-import { computeCoordinate } from '../../internalCoordinates';
+import { computeCoordinate, computeCoordinateDeviation } from '../../internalCoordinates';
 import { RandomGenerator } from '../../random';
 import { scaleProgress, type Task } from '../../task';
 import { findComponentsByAtom, includesPair, listBondedPairs, removePairs } from '../bondGraph';
 import type { EnergySurface, SurfacePoint } from '../EnergySurface';
 import { createBondGuards, restrainSurface } from '../pairRestraints';
 import { convertToKjPerMol, type ProfilePoint } from '../profile';
+import { findRotors, turnRotor, type Rotor } from '../rotors';
 import {
   createAngleSweeps,
   createDihedralSweeps,
@@ -18,7 +19,7 @@ import {
   type ScanSweeps,
 } from './scanGrid';
 
-const POINT_RELAXATION = { forceTolerance: 0.02, maxStepCount: 60 };
+const POINT_RELAXATION = { forceTolerance: 0.03, maxStepCount: 40 };
 /** A sweep that bends or compresses ends above this strain. */
 const MAX_STRAIN_EV = 4;
 /** A sweep that stretches ends above this energy, which exceeds that of any bond. */
@@ -41,6 +42,7 @@ export class CoordinateScanner {
   private readonly topology: Topology;
   private readonly bondedPairs: AtomPair[];
   private readonly firstPair: AtomPair;
+  private readonly rotor: Rotor | undefined;
   private readonly startValue: number;
 
   constructor(
@@ -53,7 +55,11 @@ export class CoordinateScanner {
     this.bondedPairs = listBondedPairs(this.topology);
     this.firstPair = [atomIndices[0], atomIndices[1]];
     this.startValue = computeCoordinate(start.positions, atomIndices);
-    if (kind !== 'dihedral') {
+    if (kind === 'dihedral') {
+      this.rotor = findRotors(this.topology).find(({ atoms }) =>
+        includesPair([atoms], atomIndices.slice(1))
+      );
+    } else {
       this.pointsByValue.set(this.startValue, start);
     }
   }
@@ -84,7 +90,9 @@ export class CoordinateScanner {
     let point = start;
     for (const [index, value] of values.entries()) {
       const { positions } = yield* guardedSurface.relaxPositions(
-        point.positions.map(coordinate => coordinate + NOISE_AMPLITUDE * random.drawNormal()),
+        this.turnToValue(point.positions, value).map(
+          coordinate => coordinate + NOISE_AMPLITUDE * random.drawNormal()
+        ),
         { ...POINT_RELAXATION, constraints: this.createConstraints(value) }
       );
       point = this.surface.createPoint(positions);
@@ -113,6 +121,16 @@ export class CoordinateScanner {
     }));
     const minimumIndex = energies.indexOf(minEnergyEv);
     return { kind: this.kind, points, minimumIndex, marker: this.findMarker(energies) };
+  }
+
+  /** Turns one side of a dihedral's bond as a rigid body, which leaves little to relax. */
+  private turnToValue(initialPositions: Float64Array, value: number): Float64Array {
+    const positions = initialPositions.slice();
+    if (this.rotor) {
+      const deviation = computeCoordinateDeviation(positions, this.atomIndices, value);
+      turnRotor(positions, this.rotor, (-deviation * Math.PI) / 180);
+    }
+    return positions;
   }
 
   /** A double bond twists with all its substituents, or its ends would fold instead of turning. */

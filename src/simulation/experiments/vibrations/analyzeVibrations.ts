@@ -8,12 +8,7 @@ import type { Task } from '../../task';
 import { computeMaxNorm } from '../../vectorArrays';
 import type { ChargedStructure, EnergySurface } from '../EnergySurface';
 import { computeDipole } from '../hessian';
-import {
-  checkAtomCount,
-  MAX_VIBRATION_ATOM_COUNT,
-  WAVENUMBER_SCALE_FACTOR,
-  type ExperimentResult,
-} from '../limits';
+import { WAVENUMBER_SCALE_FACTOR, type ExperimentResult } from '../limits';
 import { analyzeSpecies } from './enthalpy';
 import { ModeNamer } from './modeNames';
 
@@ -49,13 +44,11 @@ export function* analyzeVibrations(
   input: ChargedStructure
 ): Task<ExperimentResult<VibrationAnalysis>> {
   const { elements } = input.structure;
-  const failure = checkAtomCount(elements.length, MAX_VIBRATION_ATOM_COUNT);
-  if (failure) {
-    return failure;
-  }
   const minimum = yield* analyzeSpecies(potential, input);
-  const { surface, positions, dipoleDerivatives } = minimum;
-  const topology = surface.perceiveTopology(positions);
+  if (!minimum.ok) {
+    return minimum;
+  }
+  const { surface, positions, topology, dipoleDerivatives } = minimum;
   const namer = new ModeNamer({ elements, positions }, topology);
   const modes = minimum.modes.map(({ harmonicWavenumber, displacements }) => {
     const maxDisplacement = computeMaxNorm(displacements);

@@ -1,5 +1,6 @@
 import { ELEMENTS, type ElementSymbol } from '@/src/chemistry/elements';
 import { createStructure } from '@/src/chemistry/structure';
+import type { Topology } from '@/src/chemistry/topology';
 import type { Vector3 } from '@/src/chemistry/vector';
 import type { Potential } from '@/src/potential/potential';
 
@@ -7,7 +8,13 @@ import { mapTasks, scaleProgress, type Task } from '../../task';
 import { BOLTZMANN_EV_PER_K } from '../../units';
 import { EnergySurface, type ChargedStructure } from '../EnergySurface';
 import { computeSecondDerivatives } from '../hessian';
-import { WAVENUMBER_SCALE_FACTOR } from '../limits';
+import {
+  checkAtomCount,
+  createFailure,
+  MAX_VIBRATION_ATOM_COUNT,
+  WAVENUMBER_SCALE_FACTOR,
+  type ExperimentResult,
+} from '../limits';
 import { convertToKjPerMol } from '../profile';
 import { computeNormalModes, type NormalMode } from './normalModes';
 
@@ -45,16 +52,32 @@ interface HarmonicAnalysis {
   enthalpyKjPerMol: number;
 }
 
+export interface SpeciesAnalysis extends HarmonicAnalysis {
+  topology: Topology;
+  formationEnthalpyKjPerMol: number;
+}
+
 /** Relaxes `species`, and adds its enthalpy of formation to the analysis of that minimum. */
 export function* analyzeSpecies(
   potential: Potential,
   species: ChargedStructure
-): Task<HarmonicAnalysis & { formationEnthalpyKjPerMol: number }> {
+): Task<ExperimentResult<SpeciesAnalysis>> {
+  const failure = checkAtomCount(species.structure.elements.length, MAX_VIBRATION_ATOM_COUNT);
+  if (failure) {
+    return failure;
+  }
   const standardState = computeStandardStateEnthalpy(potential, species.structure.elements);
   const standardStateKjPerMol = yield* scaleProgress(standardState, 0, 0.05);
   const minimum = yield* scaleProgress(analyzeMinimum(potential, species), 0.2, 0.9);
+  const topology = minimum.surface.perceiveTopology(minimum.positions);
+  const initialMolecules = minimum.surface.perceiveTopology(species.structure.positions).molecules;
+  if (initialMolecules.length === 1 && topology.molecules.length > 1) {
+    return createFailure(`${initialMolecules[0].label} falls apart as a gas.`);
+  }
   return {
+    ok: true,
     ...minimum,
+    topology,
     formationEnthalpyKjPerMol: minimum.enthalpyKjPerMol - standardStateKjPerMol,
   };
 }

@@ -2,14 +2,9 @@ import { balanceEquation } from '@/src/chemistry/balanceEquation';
 import { ELEMENTS, type ElementSymbol } from '@/src/chemistry/elements';
 import type { Potential } from '@/src/potential/potential';
 
-import { mapTasks, type Task } from '../../task';
+import { scaleProgress, type Task } from '../../task';
 import type { ChargedStructure } from '../EnergySurface';
-import {
-  checkAtomCount,
-  createFailure,
-  MAX_VIBRATION_ATOM_COUNT,
-  type ExperimentResult,
-} from '../limits';
+import { createFailure, type ExperimentResult } from '../limits';
 import { analyzeSpecies } from './enthalpy';
 
 /** Each side lists each of its species once. */
@@ -35,12 +30,6 @@ export function* computeReactionEnthalpy(
   potential: Potential,
   input: ReactionEnthalpyInput
 ): Task<ExperimentResult<ReactionEnthalpy>> {
-  const species = [...input.reactants, ...input.products];
-  const maxAtomCount = Math.max(0, ...species.map(({ structure }) => structure.elements.length));
-  const failure = checkAtomCount(maxAtomCount, MAX_VIBRATION_ATOM_COUNT);
-  if (failure) {
-    return failure;
-  }
   const listCompositions = (side: readonly ChargedStructure[]) =>
     side.map(({ structure, charge }) => ({ elements: structure.elements, charge }));
   const balance = balanceEquation(
@@ -51,13 +40,20 @@ export function* computeReactionEnthalpy(
     return createFailure(describeImbalance(balance.unmatchedElements));
   }
 
-  const analyses = yield* mapTasks(species, item => analyzeSpecies(potential, item));
-  const terms = [...balance.reactantCoefficients, ...balance.productCoefficients].map(
-    (coefficient, index) => ({
-      coefficient,
-      formationEnthalpyKjPerMol: analyses[index].formationEnthalpyKjPerMol,
-    })
-  );
+  const species = [...input.reactants, ...input.products];
+  const coefficients = [...balance.reactantCoefficients, ...balance.productCoefficients];
+  const terms: EquationTerm[] = [];
+  for (const [index, coefficient] of coefficients.entries()) {
+    const analysis = yield* scaleProgress(
+      analyzeSpecies(potential, species[index]),
+      index / species.length,
+      (index + 1) / species.length
+    );
+    if (!analysis.ok) {
+      return analysis;
+    }
+    terms.push({ coefficient, formationEnthalpyKjPerMol: analysis.formationEnthalpyKjPerMol });
+  }
   const reactants = terms.slice(0, input.reactants.length);
   const products = terms.slice(input.reactants.length);
   return {

@@ -59,6 +59,15 @@ describe('vibrations', () => {
     expect(dipoleDebye).toBeCloseTo(analyzeMolecule('Hydroxide').dipoleDebye, 2);
   });
 
+  it('has no result for a molecule that falls apart', () => {
+    const input = { ...loadSpecies('Water'), charge: 5 };
+
+    expect(runTask(analyzeVibrations(NEURAL_POTENTIAL, input))).toEqual({
+      ok: false,
+      message: expect.stringContaining('falls apart'),
+    });
+  });
+
   it('states its atom limit', () => {
     const structure = createStructure(
       Array.from({ length: MAX_VIBRATION_ATOM_COUNT + 1 }, (_, index) => ['H', index, 0, 0])

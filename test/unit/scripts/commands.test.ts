@@ -100,3 +100,21 @@ describe('simulate', () => {
     });
   });
 });
+
+describe('experiment', () => {
+  it('prints a path or the errors for each file, in order', () => {
+    const atomPath = writeInput('atom.xyz', '1\n\nH 0 0 0\n');
+
+    const { records } = runScript('experiment', 'path', atomPath, waterPath, '--break', '0,1');
+
+    expect(records).toMatchObject([
+      { errors: [{ line: 0, message: expect.stringContaining('no atom 1') }] },
+      {
+        equation: 'H₂O → OH• + H•',
+        activationEnergyKjPerMol: expect.closeTo(525, -2),
+        reactionEnergyKjPerMol: expect.closeTo(525, -2),
+        points: expect.arrayContaining([{ value: 0, energyKjPerMol: 0 }]),
+      },
+    ]);
+  });
+});

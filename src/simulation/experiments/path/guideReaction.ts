@@ -73,13 +73,17 @@ export function* guideReaction(
   }
 
   const plan = new ReactionPlan(surface, reactants, localBonds);
-  const path = yield* scaleProgress(new PathSearch(plan).findPath(), 0.02, 0.95);
+  const path = yield* scaleProgress(new PathSearch(plan).findPath(), 0.02, 0.9);
   if (!path) {
     return createFailure(
       'No path was found. These products may be unstable, or need more than one step.'
     );
   }
-  return { ok: true, atomIndices, ...(yield* createPathProfile(plan, path)) };
+  return {
+    ok: true,
+    atomIndices,
+    ...(yield* scaleProgress(createPathProfile(plan, path), 0.9, 1)),
+  };
 }
 
 function checkSelection(bonds: readonly GuidedBond[], atomCount: number): ExperimentFailure | null {

@@ -2,12 +2,11 @@ import { formatEquation } from '@/src/chemistry/equation';
 
 import type { Task } from '../../task';
 import type { SurfacePoint } from '../EnergySurface';
-import { convertToKjPerMol, type ProfilePoint } from '../profile';
+import { createProfilePoints, type ProfilePoint, type ProfileSample } from '../profile';
 import { computeArcFractions } from './arcLength';
 import { findLowerConformer, rotateToConformer } from './conformerChange';
 import type { ConnectedPath } from './connectPath';
 import type { ReactionPlan } from './ReactionPlan';
-import type { SeparatedState } from './separation';
 
 /** The least spacing of the profile's points, as a fraction of the path. */
 const MIN_POINT_SPACING = 0.012;
@@ -49,12 +48,7 @@ export function* createPathProfile(plan: ReactionPlan, path: ConnectedPath): Tas
   ];
   const requiredPoints = [path.points[0], saddle, ...path.points.slice(-1), ...allPoints.slice(-1)];
   const samples = samplePoints(plan, allPoints, requiredPoints);
-  const points = samples.map(({ value, point }) => ({
-    value,
-    energyKjPerMol: convertToKjPerMol(point.energyEv - allPoints[0].energyEv),
-    positions: point.positions,
-    topology: 'topology' in point ? point.topology : plan.surface.perceiveTopology(point.positions),
-  }));
+  const points = yield* createProfilePoints(plan.surface, samples, allPoints[0].energyEv);
   const reactionEnergyKjPerMol = points[points.length - 1].energyKjPerMol;
   const profile = {
     hasExpectedProducts: path.hasExpectedProducts,
@@ -97,9 +91,9 @@ function findBaselineIndex(ascent: ProfilePoint[]): number {
  */
 function samplePoints(
   plan: ReactionPlan,
-  points: (SurfacePoint | SeparatedState)[],
-  requiredPoints: unknown[]
-) {
+  points: SurfacePoint[],
+  requiredPoints: (SurfacePoint | null)[]
+): ProfileSample[] {
   const geometries = points.map(point => point.positions);
   const motionFractions = computeArcFractions(geometries, MAX_SEGMENT_LENGTH);
   const bondFractions = computeArcFractions(geometries.map(item => plan.measureBondOrders(item)));

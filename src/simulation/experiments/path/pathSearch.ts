@@ -18,7 +18,7 @@ const MAX_PEAK_COUNT = 2;
 /** Saddle points this close in energy count as the same. */
 const ENERGY_RESOLUTION_EV = 0.002;
 /** The number of stages is not known in advance, so each takes this share of the remaining progress. */
-const STAGE_PROGRESS_SHARE = 0.25;
+const STAGE_PROGRESS_SHARE = 0.35;
 
 /** Searches from several midpoints for the lowest path, preferring one to the expected products. */
 export class PathSearch {

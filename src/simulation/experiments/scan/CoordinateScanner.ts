@@ -9,7 +9,7 @@ import { scaleProgress, type Task } from '../../task';
 import { findComponentsByAtom, includesPair, listBondedPairs, removePairs } from '../bondGraph';
 import type { EnergySurface, SurfacePoint } from '../EnergySurface';
 import { createBondGuards, restrainSurface } from '../pairRestraints';
-import { convertToKjPerMol, type ProfilePoint } from '../profile';
+import { createProfilePoints, type ProfilePoint } from '../profile';
 import { findRotors, turnRotor, type Rotor } from '../rotors';
 import {
   createAngleSweeps,
@@ -66,10 +66,10 @@ export class CoordinateScanner {
 
   *runScan(): Task<Scan> {
     const [downward, upward] = this.createSweeps();
-    yield* scaleProgress(this.sweepValues(downward, MAX_STRAIN_EV), 0, 0.5);
+    yield* scaleProgress(this.sweepValues(downward, MAX_STRAIN_EV), 0, 0.45);
     const maxEnergyEv = this.kind === 'distance' ? MAX_STRETCH_ENERGY_EV : MAX_STRAIN_EV;
-    yield* scaleProgress(this.sweepValues(upward, maxEnergyEv), 0.5, 1);
-    return this.createScan();
+    yield* scaleProgress(this.sweepValues(upward, maxEnergyEv), 0.45, 0.9);
+    return yield* scaleProgress(this.createScan(), 0.9, 1);
   }
 
   private createSweeps(): ScanSweeps {
@@ -106,19 +106,15 @@ export class CoordinateScanner {
     }
   }
 
-  private createScan(): Scan {
+  private *createScan(): Task<Scan> {
     const entries = [...this.pointsByValue].sort(([a], [b]) => a - b);
     if (entries[0][0] === -180) {
       entries.push([180, entries[0][1]]);
     }
     const energies = entries.map(([, point]) => point.energyEv);
     const minEnergyEv = Math.min(...energies);
-    const points = entries.map(([value, { positions, energyEv }]) => ({
-      value,
-      energyKjPerMol: convertToKjPerMol(energyEv - minEnergyEv),
-      positions,
-      topology: this.surface.perceiveTopology(positions),
-    }));
+    const samples = entries.map(([value, point]) => ({ value, point }));
+    const points = yield* createProfilePoints(this.surface, samples, minEnergyEv);
     const minimumIndex = energies.indexOf(minEnergyEv);
     return { kind: this.kind, points, minimumIndex, marker: this.findMarker(energies) };
   }

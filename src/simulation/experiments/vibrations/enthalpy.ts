@@ -6,7 +6,7 @@ import type { Potential } from '@/src/potential/potential';
 
 import { mapTasks, scaleProgress, type Task } from '../../task';
 import { BOLTZMANN_EV_PER_K } from '../../units';
-import { EnergySurface, type ChargedStructure } from '../EnergySurface';
+import { EnergySurface, type ChargedStructure, type SurfacePoint } from '../EnergySurface';
 import { computeSecondDerivatives } from '../hessian';
 import {
   checkAtomCount,
@@ -86,11 +86,23 @@ function* analyzeMinimum(
   potential: Potential,
   { structure, charge }: ChargedStructure
 ): Task<HarmonicAnalysis> {
-  const { elements } = structure;
-  const surface = new EnergySurface(potential, elements, charge);
-  const { positions, energyEv } = yield* surface.findMinimum(structure.positions);
+  const surface = new EnergySurface(potential, structure.elements, charge);
+  // The modes reveal a saddle point anyway, so only such a start pays for the minimum check.
+  const stationary = yield* surface.findMinimum(structure.positions, {
+    minimumCheckEnabled: false,
+  });
+  const analysis = yield* analyzeStationaryPoint(surface, stationary);
+  return analysis.modes.some(mode => mode.harmonicWavenumber < 0)
+    ? yield* analyzeStationaryPoint(surface, yield* surface.findMinimum(stationary.positions))
+    : analysis;
+}
+
+function* analyzeStationaryPoint(
+  surface: EnergySurface,
+  { positions, energyEv }: SurfacePoint
+): Task<HarmonicAnalysis> {
   const { hessian, dipoleDerivatives } = yield* computeSecondDerivatives(surface, positions);
-  const modes = computeNormalModes({ elements, positions }, hessian);
+  const modes = computeNormalModes({ elements: surface.elements, positions }, hessian);
   const rigidMotionCount = positions.length - modes.length;
   // H = E + vibrations + ½·kT per translation and rotation + pV
   const enthalpyEv =

@@ -33,6 +33,16 @@ describe('vibrations', () => {
     expect(modes.filter(mode => mode.name === 'C=O bend')).toHaveLength(2);
   });
 
+  it('bends water that starts linear', () => {
+    const structure = createStructure([
+      ['H', -1, 0, 0],
+      ['O', 0, 0, 0],
+      ['H', 1, 0, 0],
+    ]);
+
+    expect(runExperiment(analyzeVibrations, { structure, charge: 0 }).modes).toHaveLength(3);
+  });
+
   it('gives the symmetric stretch of CO₂ alone no infrared peak', () => {
     const { modes } = analyzeMolecule('Carbon dioxide');
 

@@ -1,4 +1,5 @@
 import type { ElementSymbol } from '../elements';
+import { countAtoms } from '../formula';
 import { getPosition, type Structure } from '../structure';
 import type { AtomPair, Molecule } from '../topology/types';
 import {
@@ -10,9 +11,6 @@ import {
 } from './openChemLib';
 
 const BOND_TYPES = ['single', 'double', 'triple'] as const;
-
-/** A molecule this small has no skeleton to speak of, so its hydrogens are drawn too. */
-const MAX_DISPLAYED_HEAVY_ATOM_COUNT = 2;
 
 export interface DrawnAtom {
   /** The index in the structure. */
@@ -39,6 +37,8 @@ export interface SkeletalDrawing {
   bonds: DrawnBond[];
   /** The rings of up to seven atoms, as indices into `atoms`. A double bond's twin goes inside. */
   rings: number[][];
+  /** A molecule without a carbon skeleton is drawn with every C and H. */
+  showsAllAtoms: boolean;
   /** In bond lengths, between the outermost atoms' centres. */
   width: number;
   height: number;
@@ -59,11 +59,13 @@ export function createSkeletalDrawing(structure: Structure, molecule: Molecule):
       type: BOND_TYPES[order - 1],
     }))
   );
-  const heavyAtomCount = atomIndices.filter(index => structure.elements[index] !== 'H').length;
-  layout.inventCoordinates({
-    skipDefaultTemplates: true,
-    keepHydrogens: heavyAtomCount <= MAX_DISPLAYED_HEAVY_ATOM_COUNT,
-  });
+  const elements = atomIndices.map(index => structure.elements[index]);
+  const heavyAtomCount = elements.length - countAtoms(elements, 'H');
+  const showsAllAtoms = heavyAtomCount <= 2 || countAtoms(elements, 'C') <= 1;
+  layout.inventCoordinates({ skipDefaultTemplates: true, keepHydrogens: showsAllAtoms });
+  if (heavyAtomCount === 2) {
+    levelHeavyAtoms(layout);
+  }
 
   const layoutIndices = listAtomIndices(layout);
   const memberIndices = layoutIndices.map(index => layout.getAtomMapNo(index) - 1);
@@ -89,9 +91,21 @@ export function createSkeletalDrawing(structure: Structure, molecule: Molecule):
     atoms,
     bonds: listDrawnBonds(layout),
     rings: listRings(layout),
+    showsAllAtoms,
     width: Math.max(...atoms.map(({ x }) => x)),
     height: Math.max(...atoms.map(({ y }) => y)),
   };
+}
+
+/** Rotates `layout` until its two heavy atoms lie side by side. */
+function levelHeavyAtoms(layout: OclMolecule): void {
+  const [a, b] = listAtomIndices(layout).filter(index => layout.getAtomicNo(index) !== 1);
+  const angleRadians = Math.atan2(
+    layout.getAtomY(b) - layout.getAtomY(a),
+    layout.getAtomX(b) - layout.getAtomX(a)
+  );
+  layout.zoomAndRotateInit(0, 0);
+  layout.zoomAndRotate(1, -angleRadians, false);
 }
 
 function listDrawnBonds(layout: OclMolecule): DrawnBond[] {

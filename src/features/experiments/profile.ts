@@ -1,8 +1,9 @@
 import type { NumericRange } from '@/src/chemistry/limits';
 import type { ProfilePoint } from '@/src/simulation/experiments/profile';
 
-/** As a fraction of the profile's range. */
+/** As fractions of the profile's range. */
 const SNAP_DISTANCE = 0.015;
+const PEAK_SNAP_DISTANCE = 0.025;
 
 export function getValueRange(points: readonly ProfilePoint[]): NumericRange {
   return { min: points[0].value, max: points[points.length - 1].value };
@@ -14,9 +15,16 @@ function findNearestPoint(points: readonly ProfilePoint[], value: number): Profi
   );
 }
 
-/** Returns the value of a computed point near `value`, so that a finger can select the peak. */
-export function snapToPoint(points: readonly ProfilePoint[], value: number): number {
+/** Returns the value of a computed point near `value`, if any. `peak` attracts from farther away. */
+export function snapToPoint(
+  points: readonly ProfilePoint[],
+  value: number,
+  peak?: ProfilePoint
+): number {
   const { min, max } = getValueRange(points);
+  if (peak && Math.abs(peak.value - value) <= PEAK_SNAP_DISTANCE * (max - min)) {
+    return peak.value;
+  }
   const nearestValue = findNearestPoint(points, value).value;
   return Math.abs(nearestValue - value) <= SNAP_DISTANCE * (max - min) ? nearestValue : value;
 }

@@ -62,11 +62,13 @@ export function labelSubstance(substance: Substance, sides: EquationSides): stri
   return isAmbiguous ? substance.name : substance.formula;
 }
 
-export function formatBalancedEquation(sides: EquationSides, result: ReactionEnthalpy): string {
-  const formatSide = (sideName: SideName) =>
-    sides[sideName].map((substance, index) => {
+/** Returns the texts of the reactants and the products. No line breaks after a coefficient. */
+export function formatBalancedSides(sides: EquationSides, result: ReactionEnthalpy): string[] {
+  return SIDE_NAMES.map(sideName => {
+    const terms = sides[sideName].map((substance, index) => {
       const { coefficient } = result[sideName][index];
-      return (coefficient === 1 ? '' : `${coefficient} `) + labelSubstance(substance, sides);
+      return (coefficient === 1 ? '' : `${coefficient}\u00A0`) + labelSubstance(substance, sides);
     });
-  return SIDE_NAMES.map(sideName => formatSide(sideName).join(' + ')).join(' → ');
+    return terms.join(' + ');
+  });
 }

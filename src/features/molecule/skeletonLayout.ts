@@ -17,8 +17,8 @@ const SECOND_LETTER_CLEARANCE = 3;
 const INNER_LINE_INSET = 4.5;
 const WEDGE_HALF_WIDTH = 3.6;
 const HASH_COUNT = 6;
-/** A molecule with no more heavy atoms than this shows its carbons, as in O=C=O. */
-const MAX_EXPLICIT_HEAVY_ATOM_COUNT = 2;
+/** In bond lengths: a smaller offset along an axis does not count as leaving in that direction. */
+const MIN_BOND_OFFSET = 0.3;
 
 export interface AtomLabel {
   element: ElementSymbol;
@@ -30,6 +30,7 @@ export interface AtomLabel {
   hydrogenSide: 'left' | 'right' | 'above' | 'below';
   /** The radical dots and the charge, or empty. */
   superscript: string;
+  superscriptSide: 'left' | 'right' | 'above';
 }
 
 export interface SkeletonLayout {
@@ -60,7 +61,7 @@ function listNeighborAtoms({ atoms, bonds }: SkeletalDrawing, atomIndex: number)
     .map(({ atoms: [a, b] }) => atoms[a === atomIndex ? b : a]);
 }
 
-function needsLabel({ atoms, bonds }: SkeletalDrawing, atomIndex: number): boolean {
+function needsLabel({ atoms, bonds, showsAllAtoms }: SkeletalDrawing, atomIndex: number): boolean {
   const { element, formalCharge, unpairedElectronCount } = atoms[atomIndex];
   const doubleBonds = bonds.filter(bond => bond.order === 2 && bond.atoms.includes(atomIndex));
   return (
@@ -68,14 +69,14 @@ function needsLabel({ atoms, bonds }: SkeletalDrawing, atomIndex: number): boole
     formalCharge !== 0 ||
     unpairedElectronCount > 0 ||
     doubleBonds.length === 2 ||
-    atoms.filter(atom => atom.element === 'C').length === 1 ||
-    atoms.filter(atom => atom.element !== 'H').length <= MAX_EXPLICIT_HEAVY_ATOM_COUNT
+    showsAllAtoms
   );
 }
 
 function createLabel(drawing: SkeletalDrawing, atomIndex: number): AtomLabel {
   const atom = drawing.atoms[atomIndex];
   const { element, hydrogenCount, formalCharge } = atom;
+  const neighbors = listNeighborAtoms(drawing, atomIndex);
   const magnitude = Math.abs(formalCharge);
   const sign = formalCharge > 0 ? '+' : '−';
   const charge = magnitude > 1 ? `${magnitude}${sign}` : sign.repeat(magnitude);
@@ -85,21 +86,32 @@ function createLabel(drawing: SkeletalDrawing, atomIndex: number): AtomLabel {
     y: BOND_LENGTH * atom.y,
     hydrogens:
       hydrogenCount > 1 ? convertToSubscripts(`H${hydrogenCount}`) : 'H'.repeat(hydrogenCount),
-    hydrogenSide: selectHydrogenSide(atom, listNeighborAtoms(drawing, atomIndex)),
+    hydrogenSide: selectHydrogenSide(atom, neighbors),
     superscript: '•'.repeat(atom.unpairedElectronCount) + charge,
+    superscriptSide: selectSuperscriptSide(atom, neighbors),
   };
+}
+
+/** A superscript stands in an upper corner through which no bond leaves. */
+function selectSuperscriptSide(
+  atom: DrawnAtom,
+  neighbors: DrawnAtom[]
+): AtomLabel['superscriptSide'] {
+  const upperNeighbors = neighbors.filter(({ y }) => atom.y - y > MIN_BOND_OFFSET);
+  return findFreeSide(atom, upperNeighbors) ?? 'above';
+}
+
+function findFreeSide(atom: DrawnAtom, neighbors: DrawnAtom[]): 'left' | 'right' | null {
+  if (neighbors.every(({ x }) => x - atom.x <= MIN_BOND_OFFSET)) {
+    return 'right';
+  }
+  return neighbors.every(({ x }) => atom.x - x <= MIN_BOND_OFFSET) ? 'left' : null;
 }
 
 /** Hydrogens stand beside the symbol, unless bonds leave it on both sides. */
 function selectHydrogenSide(atom: DrawnAtom, neighbors: DrawnAtom[]): AtomLabel['hydrogenSide'] {
-  const hasBondToward = (sign: number) => neighbors.some(({ x }) => sign * (x - atom.x) > 0.3);
-  if (!hasBondToward(1)) {
-    return 'right';
-  }
-  if (!hasBondToward(-1)) {
-    return 'left';
-  }
-  return sumValues(neighbors.map(({ y }) => y - atom.y)) > 0 ? 'above' : 'below';
+  const hasBondsBelow = sumValues(neighbors.map(({ y }) => y - atom.y)) > 0;
+  return findFreeSide(atom, neighbors) ?? (hasBondsBelow ? 'above' : 'below');
 }
 
 function createBondPath(drawing: SkeletalDrawing, bond: DrawnBond, labelFlags: boolean[]): string {

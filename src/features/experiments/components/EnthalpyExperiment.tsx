@@ -47,7 +47,7 @@ export function EnthalpyExperiment(props: ExperimentProps) {
     <>
       <SheetScene scene={workspace} />
       {isStarted ? (
-        <ExperimentStatus state={state} activity="Weighing up both sides…" onCancel={onReset} />
+        <ExperimentStatus state={state} activity="Adding up both sides…" onCancel={onReset} />
       ) : (
         <SelectionForm
           instruction="Choose the reactants and products."

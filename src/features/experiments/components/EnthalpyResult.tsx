@@ -1,4 +1,5 @@
 import { useLayoutEffect, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ListRow } from '@/src/components/ui/ListRow';
 import { Text } from '@/src/components/ui/Text';
@@ -9,7 +10,7 @@ import { formatMolarEnergy } from '@/src/features/molecule/labels';
 import type { ReactionEnthalpy } from '@/src/simulation/experiments/vibrations/reactionEnthalpy';
 
 import { createLevelChart } from '../charts';
-import { formatBalancedEquation, type EquationSides } from '../substances';
+import { formatBalancedSides, type EquationSides } from '../substances';
 
 const EXOTHERMIC_FACT = { label: 'Gives out heat', value: 'Exothermic' };
 const ENDOTHERMIC_FACT = { label: 'Takes in heat', value: 'Endothermic' };
@@ -24,7 +25,8 @@ interface EnthalpyResultProps {
 export function EnthalpyResult({ result, sides, onTitleChange }: EnthalpyResultProps) {
   const [displayedSubstance, setDisplayedSubstance] = useState(sides.products[0]);
   const chart = useMemo(() => createLevelChart(result), [result]);
-  const equation = formatBalancedEquation(sides, result);
+  const sideTexts = formatBalancedSides(sides, result);
+  const equation = sideTexts.join(' → ');
   const enthalpyText = formatMolarEnergy(result.enthalpyKjPerMol, true);
   const terms = [...result.reactants, ...result.products];
 
@@ -45,8 +47,10 @@ export function EnthalpyResult({ result, sides, onTitleChange }: EnthalpyResultP
       />
       <ResultChart
         chart={chart}
+        legend={sideTexts.map((label, index) => ({ label, color: chart.series[index].color }))}
         caption={`${equation} · ΔH = ${enthalpyText} (gases, 298 K)`}
         baseName="bondfire-reaction-energy"
+        style={styles.chart}
       />
       <Text variant="caption" color="textMuted">
         Enthalpies of formation
@@ -63,3 +67,7 @@ export function EnthalpyResult({ result, sides, onTitleChange }: EnthalpyResultP
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  chart: { minHeight: 190 },
+});

@@ -43,6 +43,11 @@ export function GuidedBondChips({ bonds, elements, onRemove }: GuidedBondChipsPr
 }
 
 const styles = StyleSheet.create({
-  row: { height: MIN_TOUCH_SIZE, flexGrow: 0, marginVertical: -SPACING.sm },
-  chips: { alignItems: 'center', gap: 6 },
+  row: {
+    height: MIN_TOUCH_SIZE,
+    flexGrow: 0,
+    marginVertical: -SPACING.sm,
+    marginHorizontal: -SPACING.md,
+  },
+  chips: { alignItems: 'center', gap: 6, paddingHorizontal: SPACING.md },
 });

@@ -8,6 +8,8 @@ import { createPathChart, createPathCurve, formatActivationEnergy } from '../cha
 import { useComparisonStore } from '../comparisonStore';
 import type { ProfilePlayback } from '../hooks/useProfilePlayback';
 
+const COMPLEX_NOTE = { label: 'Activation energy counts from the first dip' };
+
 interface PathChartProps {
   path: PathProfile;
   playback: ProfilePlayback;
@@ -15,11 +17,10 @@ interface PathChartProps {
 
 /** The profile of `path`, in front of the one that Compare kept. */
 export function PathChart({ path, playback }: PathChartProps) {
-  const { points, transitionState } = path;
   const { value, energyKjPerMol } = playback.point;
   const reference = useComparisonStore(state => state.reference);
   const chart = useMemo(() => createPathChart(createPathCurve(path), reference), [path, reference]);
-  const isAtPeak = transitionState !== null && points[transitionState.pointIndex].value === value;
+  const startsAtComplex = (path.transitionState?.baselineIndex ?? 0) > 0;
   const legend = reference
     ? [path, reference].map(({ activationEnergyKjPerMol }, index) => ({
         ...chart.series[index],
@@ -30,10 +31,10 @@ export function PathChart({ path, playback }: PathChartProps) {
   return (
     <ResultChart
       chart={chart}
-      title={isAtPeak ? 'Transition state' : chart.title}
+      title={playback.isAtPeak ? 'Transition state' : chart.title}
       valueText={formatMolarEnergy(energyKjPerMol, true)}
       marker={{ x: 100 * value, y: energyKjPerMol }}
-      legend={legend}
+      legend={startsAtComplex ? [...legend, COMPLEX_NOTE] : legend}
       onSelectX={percentage => playback.pauseAt(percentage / 100)}
       caption={path.equation}
       baseName="bondfire-reaction-path"

@@ -29,7 +29,7 @@ interface PathResultProps {
 
 export function PathResult(props: PathResultProps) {
   const { path, subsystem, guidedBonds, onTitleChange, onCompare } = props;
-  const { points, atomIndices, equation } = path;
+  const { points, atomIndices, equation, transitionState } = path;
   const bonds = useMemo(() => renumberBonds(guidedBonds, atomIndices), [guidedBonds, atomIndices]);
   const scene = useMemo(() => {
     const [{ positions, topology }] = points;
@@ -37,7 +37,10 @@ export function PathResult(props: PathResultProps) {
     const facedAtoms = [...new Set(bonds.flatMap(bond => bond.atoms))];
     return { structure: { elements, positions }, topology, facedAtoms };
   }, [points, atomIndices, subsystem, bonds]);
-  const playback = useProfilePlayback(points, points[0], !useReducedMotion());
+  const playback = useProfilePlayback(points, {
+    peak: transitionState ? points[transitionState.pointIndex] : undefined,
+    autoplays: !useReducedMotion(),
+  });
   const { value, energyKjPerMol } = playback.point;
   const markedBonds = value > 0 && value < 1 ? bonds.map(bond => bond.atoms) : [];
   const keepAtoms = () =>

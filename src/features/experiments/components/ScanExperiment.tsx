@@ -18,6 +18,15 @@ const VERBS_BY_ATOM_COUNT: Partial<Record<number, string>> = {
   4: 'Twist',
 };
 
+/** By the number of selected atoms. */
+const INSTRUCTIONS = [
+  'Tap two atoms to stretch their bond.',
+  'Now tap the other atom.',
+  'Or tap a third atom to bend an angle.',
+  'Or tap a fourth atom to twist a bond.',
+  'This twists the bond in the middle.',
+];
+
 export function ScanExperiment(props: ExperimentProps) {
   const { workspace, isStarted, onStart, onReset, onTitleChange } = props;
   const { elements } = workspace.structure;
@@ -70,7 +79,7 @@ export function ScanExperiment(props: ExperimentProps) {
         <ExperimentStatus state={state} activity="Measuring the curve…" onCancel={onReset} />
       ) : (
         <SelectionForm
-          instruction="Tap 2, 3 or 4 atoms along a chain."
+          instruction={INSTRUCTIONS[selectedAtoms.length]}
           atomCount={subsystem.sourceIndices.length}
           maxAtomCount={MAX_SCAN_ATOM_COUNT}
           limitScope="in their molecules"

@@ -30,7 +30,7 @@ export function ScanResult({ scan, subsystem, scannedAtoms, title, onNewScan }: 
     [elements, minimum]
   );
   const chart = useMemo(() => createScanChart(scan), [scan]);
-  const playback = useProfilePlayback(scan.points, minimum);
+  const playback = useProfilePlayback(scan.points, { initialPoint: minimum });
   const { value, energyKjPerMol } = playback.point;
   const valueText = `${formatScanValue(scan.kind, value)} · ${formatMolarEnergy(energyKjPerMol)}`;
 

@@ -10,13 +10,20 @@ const PLAYBACK_DURATION_MS = 4000;
 /** The atoms move on every frame, and the marker and the slider at this interval. */
 const RENDER_INTERVAL_MS = 60;
 
+interface PlaybackOptions {
+  /** The point that the `SheetScene` shows. Defaults to the first. */
+  initialPoint?: ProfilePoint;
+  /** A drag snaps to it. */
+  peak?: ProfilePoint;
+  autoplays?: boolean;
+}
+
 export type ProfilePlayback = ReturnType<typeof useProfilePlayback>;
 
 /** Moves the atoms of the mounted `SheetScene` along `points`. */
 export function useProfilePlayback(
   points: readonly ProfilePoint[],
-  initialPoint: ProfilePoint,
-  autoplays = false
+  { initialPoint = points[0], peak, autoplays = false }: PlaybackOptions
 ) {
   const [point, setPoint] = useState(initialPoint);
   const [isPlaying, setIsPlaying] = useState(autoplays);
@@ -33,7 +40,7 @@ export function useProfilePlayback(
 
   function pauseAt(value: number): void {
     setIsPlaying(false);
-    setPoint(showValue(snapToPoint(points, value)));
+    setPoint(showValue(snapToPoint(points, value, peak)));
   }
 
   function togglePlayback(): void {
@@ -57,5 +64,12 @@ export function useProfilePlayback(
     }
   });
 
-  return { point, range, isPlaying, pauseAt, togglePlayback };
+  return {
+    point,
+    isAtPeak: point.value === peak?.value,
+    range,
+    isPlaying,
+    pauseAt,
+    togglePlayback,
+  };
 }

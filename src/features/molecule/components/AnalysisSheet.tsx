@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACING } from '@/constants/Layout';
+import { RADII, SPACING } from '@/constants/Layout';
 import { InlineSheet, type SheetHostProps } from '@/src/components/ui/InlineSheet';
 import type { SheetProps } from '@/src/components/ui/SheetPanel';
 import { useWorkspaceStore } from '@/src/store/workspace';
@@ -22,7 +22,9 @@ interface AnalysisSheetProps extends SheetProps, AnalysisSheetHostProps {
 
 /** A scrolling sheet about a copy of the Workspace's atoms. It closes when those atoms change. */
 export function AnalysisSheet({ minHeight, isExpanded, children, ...props }: AnalysisSheetProps) {
-  const maxHeight = Math.max(minHeight, MAX_HEIGHT_FRACTION * useWindowDimensions().height);
+  // The rounded corners must also clear the controls.
+  const collapsedHeight = minHeight + RADII.sheet;
+  const maxHeight = Math.max(collapsedHeight, MAX_HEIGHT_FRACTION * useWindowDimensions().height);
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.md);
   const { onClose } = props;
 
@@ -37,7 +39,10 @@ export function AnalysisSheet({ minHeight, isExpanded, children, ...props }: Ana
   );
 
   return (
-    <InlineSheet {...props} style={{ minHeight: isExpanded ? maxHeight : minHeight, maxHeight }}>
+    <InlineSheet
+      {...props}
+      style={{ minHeight: isExpanded ? maxHeight : collapsedHeight, maxHeight }}
+    >
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"

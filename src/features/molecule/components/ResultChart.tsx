@@ -10,7 +10,7 @@ import { ControlText } from '@/src/components/ui/Text';
 
 type ExportProps = Pick<ComponentProps<typeof ChartExport>, 'caption' | 'baseName'>;
 
-export interface ResultChartProps extends ComponentProps<typeof ChartCard>, ExportProps {
+interface ResultChartProps extends ComponentProps<typeof ChartCard>, ExportProps {
   /** The value at the marker. */
   valueText?: string;
 }
@@ -24,7 +24,7 @@ export function ResultChart({ valueText, caption, baseName, ...cardProps }: Resu
     <>
       <ChartCard
         {...cardProps}
-        style={styles.card}
+        style={[styles.card, cardProps.style]}
         accessory={
           <>
             <ControlText variant="monoSmall">{valueText}</ControlText>

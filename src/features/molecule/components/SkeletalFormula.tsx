@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { G, Path, Text as SvgText } from 'react-native-svg';
+import Svg, { G, Path, Text as SvgText, type TextAnchor } from 'react-native-svg';
 
 import type { ColorName } from '@/constants/Colors';
 import { FONT_FAMILIES } from '@/constants/Typography';
@@ -66,16 +66,26 @@ function estimateWidth(text: string): number {
   return text === '' ? 0 : CAPITAL_WIDTH + SMALL_CHARACTER_WIDTH * (text.length - 1);
 }
 
-function Label({ element, x, y, hydrogens, hydrogenSide, superscript }: AtomLabel) {
+function Label({
+  element,
+  x,
+  y,
+  hydrogens,
+  hydrogenSide,
+  superscript,
+  superscriptSide,
+}: AtomLabel) {
   const fill = useTheme().colors[ELEMENT_TEXT_COLORS[element] ?? 'text'];
   const halfWidth = estimateWidth(element) / 2;
-  const rightEdge = halfWidth + (hydrogenSide === 'right' ? estimateWidth(hydrogens) : 0);
+  const measureExtent = (side: 'left' | 'right') =>
+    halfWidth + (hydrogenSide === side ? estimateWidth(hydrogens) : 0);
 
   /** The offsets are in em from the middle of the symbol's baseline. */
-  function getTextProps(offsetX: number, offsetY: number) {
+  function getTextProps(offsetX: number, offsetY: number, textAnchor: TextAnchor = 'start') {
     return {
       x: x + SYMBOL_FONT_SIZE * offsetX,
       y: y + SYMBOL_FONT_SIZE * (offsetY + CAPITAL_HEIGHT / 2),
+      textAnchor,
       fill,
       fontFamily: FONT_FAMILIES.medium,
       fontSize: SYMBOL_FONT_SIZE,
@@ -83,20 +93,23 @@ function Label({ element, x, y, hydrogens, hydrogenSide, superscript }: AtomLabe
   }
   const hydrogenProps = {
     right: getTextProps(halfWidth, 0),
-    left: { ...getTextProps(-halfWidth, 0), textAnchor: 'end' as const },
+    left: getTextProps(-halfWidth, 0, 'end'),
     above: getTextProps(-CAPITAL_WIDTH / 2, -LINE_HEIGHT),
     below: getTextProps(-CAPITAL_WIDTH / 2, LINE_HEIGHT),
+  };
+  const superscriptProps = {
+    right: getTextProps(measureExtent('right'), -LINE_HEIGHT / 2),
+    left: getTextProps(-measureExtent('left'), -LINE_HEIGHT / 2, 'end'),
+    above: getTextProps(0, -CAPITAL_HEIGHT, 'middle'),
   };
 
   return (
     <>
-      <SvgText {...getTextProps(0, 0)} textAnchor="middle">
-        {element}
-      </SvgText>
+      <SvgText {...getTextProps(0, 0, 'middle')}>{element}</SvgText>
       {hydrogens !== '' && <SvgText {...hydrogenProps[hydrogenSide]}>{hydrogens}</SvgText>}
       {superscript !== '' && (
         <SvgText
-          {...getTextProps(rightEdge, -LINE_HEIGHT / 2)}
+          {...superscriptProps[superscriptSide]}
           fontSize={SUPERSCRIPT_SCALE * SYMBOL_FONT_SIZE}
         >
           {superscript}

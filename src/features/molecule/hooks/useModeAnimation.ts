@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 
 import { useFrameLoop } from '@/src/features/viewer/hooks/useFrameLoop';
 import type {
@@ -14,13 +14,14 @@ const AMPLITUDE = 0.2;
 const BASE_FREQUENCY_HZ = 0.7;
 const FREQUENCY_HZ_PER_WAVENUMBER = 0.0004;
 
-/** Oscillates the atoms of the mounted `SheetScene` along `mode`. */
+/** Oscillates the atoms of the mounted `SheetScene` along `mode`. Unmounting centres them. */
 export function useModeAnimation(
   { positions, topology }: VibrationAnalysis,
   mode: Vibration,
   isPlaying: boolean
 ): void {
   const phaseRef = useRef(0);
+  useLayoutEffect(() => () => showSheetFrame(positions, topology), [positions, topology]);
 
   useFrameLoop(isPlaying, elapsedMs => {
     const frequencyHz = BASE_FREQUENCY_HZ + FREQUENCY_HZ_PER_WAVENUMBER * mode.wavenumber;

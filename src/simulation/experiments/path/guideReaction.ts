@@ -1,13 +1,8 @@
-import {
-  listAtomIndices,
-  renumberAtoms,
-  sumCharges,
-  type Topology,
-} from '@/src/chemistry/topology';
+import { extractSubsystem } from '@/src/chemistry/subsystem';
+import type { Topology } from '@/src/chemistry/topology';
 import type { Potential } from '@/src/potential/potential';
 
 import { scaleProgress, type Task } from '../../task';
-import { selectPositions } from '../atomGroups';
 import { includesPair, listBondedPairs } from '../bondGraph';
 import { EnergySurface, type ChargedStructure } from '../EnergySurface';
 import {
@@ -44,30 +39,26 @@ export function* guideReaction(
     return selectionFailure;
   }
   const guidedIndices = guidedBonds.flatMap(bond => bond.atoms);
-  const molecules = new EnergySurface(potential, elements, charge)
-    .perceiveTopology(positions)
-    .molecules.filter(molecule =>
-      molecule.atomIndices.some(index => guidedIndices.includes(index))
-    );
-  const atomIndices = listAtomIndices(molecules);
+  const topology = new EnergySurface(potential, elements, charge).perceiveTopology(positions);
+  const subsystem = extractSubsystem({ structure, topology }, guidedIndices);
+  const atomIndices = subsystem.sourceIndices;
   const sizeFailure = checkAtomCount(atomIndices.length, MAX_PATH_ATOM_COUNT);
   if (sizeFailure) {
     return sizeFailure;
   }
 
   const findLocalIndex = (atomIndex: number) => atomIndices.indexOf(atomIndex);
-  const localElements = atomIndices.map(index => elements[index]);
-  const surface = new EnergySurface(potential, localElements, sumCharges(molecules));
+  const surface = new EnergySurface(potential, subsystem.structure.elements, subsystem.charge);
   const reactants = yield* separateMolecules(
     surface,
-    selectPositions(positions, atomIndices),
-    renumberAtoms(molecules, atomIndices)
+    subsystem.structure.positions,
+    subsystem.topology.molecules
   );
   const localBonds = guidedBonds.map(({ kind, atoms: [a, b] }): GuidedBond => ({
     kind,
     atoms: [findLocalIndex(a), findLocalIndex(b)],
   }));
-  const bondFailure = checkBondStates(localBonds, reactants.topology, localElements);
+  const bondFailure = checkBondStates(localBonds, reactants.topology, surface.elements);
   if (bondFailure) {
     return bondFailure;
   }

@@ -24,13 +24,14 @@ const UNSHIPPED_DIRECTORIES = ['dev', 'scripts', 'test'];
 
 /** The other features that each feature may import. */
 const FEATURE_DEPENDENCIES = {
-  workspace: ['experiments', 'library', 'molecule', 'timeline', 'viewer'],
-  reactions: ['examples', 'viewer'],
+  workspace: ['experiments', 'library', 'molecule', 'presentation', 'setup', 'timeline', 'viewer'],
+  reactions: ['examples', 'presentation', 'viewer'],
   learn: ['examples', 'viewer'],
   examples: ['viewer'],
   experiments: ['library', 'molecule', 'viewer'],
   library: ['viewer'],
   molecule: ['viewer'],
+  presentation: ['viewer'],
   saved: ['examples', 'setup', 'viewer'],
   timeline: ['viewer'],
   xyz: ['viewer'],

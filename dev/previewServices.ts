@@ -1,7 +1,13 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { html2canvas } from 'html2canvas-pro';
 
-import { FILE_TYPES, type FileService, type FileType, type Services } from '@/src/context/services';
+import {
+  FILE_TYPES,
+  type FileService,
+  type FileType,
+  type OffscreenFrame,
+  type Services,
+} from '@/src/context/services';
 
 import { WorkerTransport } from './WorkerTransport';
 
@@ -23,7 +29,10 @@ const browserFiles: FileService = {
     const canvas = await html2canvas(element, {
       scale: PHONE_PIXEL_RATIO,
       logging: false,
-      onclone: removeAncestorTransforms,
+      onclone: (_document, clone) => {
+        removeAncestorTransforms(clone);
+        showImageElements(clone);
+      },
     });
     const blob = await new Promise<Blob | null>(resolve => canvas.toBlob(resolve));
     if (blob === null) {
@@ -34,10 +43,28 @@ const browserFiles: FileService = {
 };
 
 /** A phone captures a view at its own size, however its ancestors scale it. */
-function removeAncestorTransforms(_document: Document, element: HTMLElement): void {
+function removeAncestorTransforms(element: HTMLElement): void {
   for (let ancestor = element.parentElement; ancestor; ancestor = ancestor.parentElement) {
     ancestor.style.transform = 'none';
   }
+}
+
+/** React Native Web shows an image as a CSS background, which html2canvas would downsample. */
+function showImageElements(element: HTMLElement): void {
+  for (const image of element.querySelectorAll('img')) {
+    image.style.opacity = '1';
+  }
+}
+
+/** In a browser, expo-gl's snapshot ignores its framebuffer option. */
+async function encodeFrame({ gl, framebuffer, width, height }: OffscreenFrame): Promise<string> {
+  const pixels = new ImageData(width, height);
+  gl.bindFramebuffer(gl.FRAMEBUFFER, framebuffer);
+  gl.readPixels(0, 0, width, height, gl.RGBA, gl.UNSIGNED_BYTE, pixels.data);
+  const bitmap = await createImageBitmap(pixels, { imageOrientation: 'flipY' });
+  const canvas = Object.assign(document.createElement('canvas'), { width, height });
+  canvas.getContext('2d')?.drawImage(bitmap, 0, 0);
+  return canvas.toDataURL();
 }
 
 /** A download stands in for the share sheet. */
@@ -56,5 +83,6 @@ export function createPreviewServices(): Services {
     engineTransport: new WorkerTransport(),
     videoBaseUrl: query.get('videoBaseUrl') ?? `${location.origin}/videos`,
     files: browserFiles,
+    encodeFrame,
   };
 }

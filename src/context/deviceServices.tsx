@@ -1,6 +1,7 @@
 import { toByteArray } from 'base64-js';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
+import { GLView } from 'expo-gl';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
@@ -8,7 +9,13 @@ import { captureRef } from 'react-native-view-shot';
 import { EngineWebView } from '@/src/engine/webview/EngineWebView';
 import { WebViewTransport } from '@/src/engine/webview/WebViewTransport';
 
-import { FILE_TYPES, type FileService, type FileType, type Services } from './services';
+import {
+  FILE_TYPES,
+  type FileService,
+  type FileType,
+  type OffscreenFrame,
+  type Services,
+} from './services';
 
 const deviceFiles: FileService = {
   async pickFile() {
@@ -43,6 +50,13 @@ async function shareFile(
   await shareAsync(file.uri, FILE_TYPES[type]);
 }
 
+/** Writes the PNG to the app's cache, which needs no permission. */
+async function encodeFrame({ gl, framebuffer, width, height }: OffscreenFrame): Promise<string> {
+  const rect = { x: 0, y: 0, width, height };
+  const snapshot = await GLView.takeSnapshotAsync(gl, { framebuffer, rect, format: 'png' });
+  return snapshot.localUri;
+}
+
 /** Creates the services of an iOS or Android device. */
 export function createDeviceServices(videoBaseUrl: string): Services {
   const engineTransport = new WebViewTransport();
@@ -51,5 +65,6 @@ export function createDeviceServices(videoBaseUrl: string): Services {
     EngineHost: () => <EngineWebView transport={engineTransport} />,
     videoBaseUrl,
     files: deviceFiles,
+    encodeFrame,
   };
 }

@@ -1,3 +1,4 @@
+import type { ExpoWebGLRenderingContext } from 'expo-gl';
 import { createContext, use, type ComponentType, type RefObject } from 'react';
 import type { ViewInstance } from 'react-native';
 
@@ -26,6 +27,17 @@ export interface FileService {
   sharePicture(fileName: string, viewRef: RefObject<ViewInstance | null>): Promise<void>;
 }
 
+/** A framebuffer that holds a drawn frame, with its size in pixels. */
+export interface OffscreenFrame {
+  gl: ExpoWebGLRenderingContext;
+  framebuffer: WebGLFramebuffer;
+  width: number;
+  height: number;
+}
+
+/** Resolves to the URI of a PNG of `frame`. */
+export type FrameEncoder = (frame: OffscreenFrame) => Promise<string>;
+
 /** The platform-dependent parts of the app. An entry point creates them and hands them in. */
 export interface Services {
   engineTransport: EngineTransport;
@@ -34,6 +46,7 @@ export interface Services {
   /** The directory URL of the streamed videos, without a trailing slash. */
   videoBaseUrl: string;
   files: FileService;
+  encodeFrame: FrameEncoder;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

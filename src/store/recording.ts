@@ -102,6 +102,11 @@ function extractDisplayedSetup(system: SystemState, recordedFrame: RecordedFrame
     : extractSetup(system);
 }
 
+/** Returns the recording once it spans some time, and otherwise null. */
+export function selectChartableRecording({ recording }: WorkspaceState): Recording | null {
+  return recording && recording.lastStep > recording.firstStep ? recording : null;
+}
+
 /** Returns the charge of the whole system at the frame on display. */
 export function selectDisplayedCharge({
   system,

@@ -54,6 +54,7 @@ export async function renderRoutes(
       shareTextFile: jest.fn(async () => {}),
       sharePicture: jest.fn(async () => {}),
     },
+    encodeFrame: jest.fn(async () => 'file:///cache/frame.png'),
     ...options.services,
   };
   const { getPathname, unmount } = await renderRouter(routes, {

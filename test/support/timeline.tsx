@@ -14,7 +14,7 @@ import { fireSliderChange } from './gestures';
 import { advanceTime, renderScreen, setWindowSize } from './render';
 
 /** A distant Cl₂ at rest, and an H₂ with 1.5 eV of kinetic energy in the Morse well of 1 eV. */
-const DISSOCIATING_SYSTEM: SystemState = {
+export const DISSOCIATING_SYSTEM: SystemState = {
   ...EMPTY_SYSTEM,
   targetTemperature: 0,
   atoms: createAtoms(

@@ -8,7 +8,7 @@ import { BondfireMark } from './BondfireMark';
 import { ControlText } from './Text';
 
 /** In pt. A capture has the screen's pixel ratio: 1620 × 1080 pixels at 3×. */
-const PICTURE_SIZE = { width: 540, height: 360 };
+export const PICTURE_SIZE = { width: 540, height: 360 };
 
 const MAX_WINDOW_HEIGHT_FRACTION = 0.35;
 

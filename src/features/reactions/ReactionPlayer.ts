@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Structure } from '@/src/chemistry/structure';
 import type { RunSpeed } from '@/src/chemistry/system';
 import { perceiveTopology } from '@/src/chemistry/topology';
 import type { EngineClient } from '@/src/engine/EngineClient';
@@ -65,7 +66,8 @@ export class ReactionPlayer {
       totalEnergyEv: null,
       temperatureK: reaction.temperatureK,
     }));
-    this.showStepStart(0);
+    this.showStructure(this.reactionState.structure);
+    this.frameStep(0);
   }
 
   playCurrentStep(): void {
@@ -121,22 +123,28 @@ export class ReactionPlayer {
     this.store.setState({ speed });
   }
 
-  private showStepStart(stepIndex: number): void {
-    const { structure } = this.stepInputs[stepIndex].start;
+  /** Fits the camera to the atoms of the step, which resets the user's zoom. */
+  private frameStep(stepIndex: number): void {
     const { departedAtoms = [], facedAtoms = null } = this.reaction.steps[stepIndex];
+    const atomIndices = [...this.reactionState.structure.elements.keys()];
     this.sceneStore.setState({
-      structure,
-      topology: perceiveTopology(structure, this.reaction.example.charge),
-      transition: 'load',
-      followedAtoms: [...structure.elements.keys()].filter(index => !departedAtoms.includes(index)),
+      followedAtoms: atomIndices.filter(index => !departedAtoms.includes(index)),
       facedAtoms,
     });
+  }
+
+  private showStructure(structure: Structure): void {
+    const topology = perceiveTopology(structure, this.reaction.example.charge);
+    this.sceneStore.setState({ structure, topology, transition: 'edit' });
   }
 
   private playStep(stepIndex: number): void {
     const { start, seed } = this.stepInputs[stepIndex];
     this.reactionState = start;
-    this.showStepStart(stepIndex);
+    this.showStructure(start.structure);
+    if (stepIndex !== this.store.getState().stepIndex) {
+      this.frameStep(stepIndex);
+    }
     this.refreshStore({ stepIndex, status: 'running', failure: null });
     this.run = this.client.startRun(createStepConfig(this.reaction, stepIndex, start, seed), {
       speed: this.store.getState().speed,

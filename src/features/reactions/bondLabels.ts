@@ -14,7 +14,11 @@ export function isBondMarked({ kind, atomIndices }: BondChange, { positions }: S
 }
 
 /** Returns one label for each kind of change, such as `Forming C···O 1.80 Å, O–H 1.02 Å`. */
-export function formatBondLabels(changes: readonly BondChange[], structure: Structure): string[] {
+export function formatBondLabels(
+  changes: readonly BondChange[],
+  structure: Structure,
+  formatBond = formatBondLength
+): string[] {
   return Object.entries(KIND_LABELS).flatMap(([kind, kindLabel]) => {
     const bonds = changes
       .filter(change => change.kind === kind)
@@ -23,12 +27,17 @@ export function formatBondLabels(changes: readonly BondChange[], structure: Stru
   });
 }
 
-function formatBond(change: BondChange, structure: Structure): string {
-  const [first, second] = change.atomIndices.map(atomIndex => structure.elements[atomIndex]);
-  const length = computeDistance(structure.positions, ...change.atomIndices);
+/** Returns `O–H`, or `C···O` beyond the length of a bond. */
+export function formatBondSymbols({ atomIndices }: BondChange, structure: Structure): string {
+  const [first, second] = atomIndices.map(atomIndex => structure.elements[atomIndex]);
+  const length = computeDistance(structure.positions, ...atomIndices);
   const separator = length < BOND_FACTOR * sumCovalentRadii(first, second) ? '–' : '···';
+  return `${first}${separator}${second}`;
+}
+
+function formatBondLength(change: BondChange, structure: Structure): string {
   const lengthText = isBondMarked(change, structure)
-    ? length.toFixed(2)
+    ? computeDistance(structure.positions, ...change.atomIndices).toFixed(2)
     : `over ${MAX_MARKED_LENGTH}`;
-  return `${first}${separator}${second} ${lengthText} Å`;
+  return `${formatBondSymbols(change, structure)} ${lengthText} Å`;
 }

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { VIEWER_PALETTES, type ViewerPalette } from '@/constants/ViewerColors';
 import type { Vector3 } from '@/src/chemistry/vector';
+import type { FrameEncoder } from '@/src/context/services';
 import { EMPTY_SCENE, type Scene, type SceneStore } from '@/src/store/scene';
 
 import type { ViewSize } from './camera/framing';
@@ -10,14 +11,24 @@ import { WORLD_ORIENTATION } from './camera/orientation';
 import { pickAtom } from './camera/picking';
 import { SceneFramer } from './camera/SceneFramer';
 import { DEFAULT_DISPLAY_OPTIONS } from './displayOptions';
+import type { OffscreenTarget } from './rendering/OffscreenTarget';
 import type { RenderState } from './rendering/uniforms';
 import { getAtomPadding, getDrawnRadius } from './scene/radii';
 import { SceneAnimations } from './scene/SceneAnimations';
 import { SceneBuffers } from './scene/SceneBuffers';
-import type { CameraHandle, DisplayOptions, DragMarker, ScreenPoint, ViewTap } from './types';
+import type {
+  CameraHandle,
+  DisplayOptions,
+  DragMarker,
+  ImageLayout,
+  ScreenPoint,
+  ViewTap,
+} from './types';
 
 export interface FrameRenderer {
   drawFrame(state: RenderState): void;
+  /** Returns undefined after a failure. */
+  drawOffscreen(state: RenderState): OffscreenTarget | undefined;
 }
 
 export interface ViewEnvironment {
@@ -145,23 +156,47 @@ export class ViewController implements CameraHandle {
   /** Advances the camera and the animations, draws, and returns whether either is still moving. */
   drawFrame(elapsedMs: number): boolean {
     const { camera, animations, buffers, options, scene } = this;
-    const { palette, pixelRatio, isMotionReduced } = this.environment;
-    const stepMs = isMotionReduced ? Infinity : elapsedMs;
+    const stepMs = this.environment.isMotionReduced ? Infinity : elapsedMs;
     const isCameraMoving = camera.advanceTime(stepMs);
     const isAnimating = animations.advanceTime(stepMs);
     buffers.writeScene(scene, options, animations.glows);
-    this.renderer?.drawFrame({
+    this.renderer?.drawFrame(this.getRenderState());
+    return isCameraMoving || isAnimating;
+  }
+
+  async captureImage(layout: ImageLayout, encodeFrame: FrameEncoder): Promise<string> {
+    this.buffers.writeScene(this.scene, this.options, this.animations.glows);
+    const target = this.renderer?.drawOffscreen({
+      ...this.getRenderState(),
+      projection: this.camera.getImageProjection(layout),
+      size: layout.size,
+    });
+    if (target === undefined) {
+      throw new Error('captureImage requires a working renderer');
+    }
+    // Submits the queued calls. Ending a frame without drawing it would blank the view on Android.
+    this.drawFrame(0);
+    try {
+      return await encodeFrame(target);
+    } finally {
+      target.dispose();
+      this.requestFrames();
+    }
+  }
+
+  private getRenderState(): RenderState {
+    const { buffers, animations, options, camera, environment } = this;
+    return {
       buffers,
       animations,
       options,
-      palette,
-      pixelRatio,
-      boxLength: scene.boxLength,
+      palette: environment.palette,
+      pixelRatio: environment.pixelRatio,
+      boxLength: this.scene.boxLength,
       dragMarker: this.dragMarkerStore.getState(),
       projection: camera.getProjection(),
       size: camera.size,
-    });
-    return isCameraMoving || isAnimating;
+    };
   }
 
   private updateScene(scene: Scene): void {

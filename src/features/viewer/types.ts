@@ -2,6 +2,7 @@ import type { Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { Vector3 } from '@/src/chemistry/vector';
+import type { FrameEncoder } from '@/src/context/services';
 import type { ColorMode, SceneStore } from '@/src/store/scene';
 
 /** A position or displacement in the view, in points, with `y` pointing down. */
@@ -90,6 +91,12 @@ export interface InputOptions {
   onAtomDragEnd?: (drag: AtomDrag, isCancelled: boolean) => void;
 }
 
+/** In points. An image has the screen's pixel ratio. */
+export interface ImageLayout {
+  size: { width: number; height: number };
+  insets: ViewInsets;
+}
+
 export interface CameraHandle {
   /** Eases to show the box, or all atoms when there is none. Resets the zoom and stops following. */
   fitView(): void;
@@ -97,6 +104,8 @@ export interface CameraHandle {
   alignWithAxes(): void;
   /** Returns the point in Å at the centre of the view. */
   getViewCenter(): Vector3;
+  /** Draws the view again in `layout`, and resolves to the URI from `encodeFrame`. */
+  captureImage(layout: ImageLayout, encodeFrame: FrameEncoder): Promise<string>;
 }
 
 export interface MoleculeViewProps extends Partial<DisplayOptions>, InputOptions {

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -30,6 +31,7 @@ export function GuidedReactionView({ reaction, onClose }: GuidedReactionViewProp
   const player = useReactionPlayer(reaction);
   const { stepIndex, status, reactionState, totalEnergyEv, temperatureK } = useStore(player.store);
   const { requestReplace, replaceDialog } = useReplaceConfirmation();
+  const [isPresenting, setIsPresenting] = useState(false);
   const timePs = convertStepsToPs(reactionState.timestep);
 
   function requestWorkspace() {
@@ -40,25 +42,38 @@ export function GuidedReactionView({ reaction, onClose }: GuidedReactionViewProp
   return (
     <View style={[styles.fill, { backgroundColor: colors.chrome }]}>
       {status === 'running' && <WakeLock />}
-      <ScreenHeader
-        left={<IconButton icon="x" iconSize={24} accessibilityLabel="Close" onPress={onClose} />}
-        center={
-          <ReadoutPill energyEv={totalEnergyEv} timePs={timePs} temperatureK={temperatureK} />
-        }
-        right={
-          <ProgressRing
-            progress={timePs / computeDurationPs(reaction.steps)}
-            label={`${stepIndex + 1}/${reaction.steps.length}`}
-            accessibilityLabel="Reaction progress"
-            style={styles.ring}
-          />
-        }
-      />
+      {!isPresenting && (
+        <ScreenHeader
+          left={<IconButton icon="x" iconSize={24} accessibilityLabel="Close" onPress={onClose} />}
+          center={
+            <ReadoutPill energyEv={totalEnergyEv} timePs={timePs} temperatureK={temperatureK} />
+          }
+          right={
+            <ProgressRing
+              progress={timePs / computeDurationPs(reaction.steps)}
+              label={`${stepIndex + 1}/${reaction.steps.length}`}
+              accessibilityLabel="Reaction progress"
+              style={styles.ring}
+            />
+          }
+        />
+      )}
       <View style={[styles.fill, hasSidePanel && styles.row]}>
-        <ReactionScene player={player} onOpenInWorkspace={requestWorkspace} />
-        <StepPanel reaction={reaction} stepIndex={stepIndex} energiesEv={reactionState.energiesEv}>
-          <StepControls player={player} onDone={onClose} />
-        </StepPanel>
+        <ReactionScene
+          player={player}
+          isPresenting={isPresenting}
+          onPresentingChange={setIsPresenting}
+          onOpenInWorkspace={requestWorkspace}
+        />
+        {!isPresenting && (
+          <StepPanel
+            reaction={reaction}
+            stepIndex={stepIndex}
+            energiesEv={reactionState.energiesEv}
+          >
+            <StepControls player={player} onDone={onClose} />
+          </StepPanel>
+        )}
       </View>
       {replaceDialog}
     </View>

@@ -1,8 +1,15 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ScrollViewInstance,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/Layout';
+import { MAX_FONT_SCALE } from '@/constants/Typography';
 import { ControlText, FixedTextArea, Text } from '@/src/components/ui/Text';
 import { useAnnouncement } from '@/src/components/ui/useAnnouncement';
 import { useScreenLayout } from '@/src/components/ui/useScreenLayout';
@@ -12,7 +19,7 @@ import { computeDurationPs, type GuidedReaction } from '../guidedReaction';
 import { EnergyCard } from './EnergyCard';
 import { StepList } from './StepList';
 
-/** In pt. The height is fixed, so that a longer caption scrolls and never resizes the 3D view. */
+/** In pt. A longer caption scrolls above the curve, and never resizes the 3D view. */
 const PANEL_HEIGHTS = { regular: 294, short: 268 };
 
 /** Holds a caption of three lines, so that the curve keeps its size from step to step. */
@@ -36,6 +43,8 @@ export function StepPanel({ reaction, stepIndex, energiesEv, children }: StepPan
   const isTablet = hasSidePanel && !isShort;
   const size = isShort ? 'short' : 'regular';
   const paddingBottom = Math.max(insets.bottom, SPACING.md);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.fixedArea);
+  const largeTextHeight = Math.max(fontScale - 1, 0) * MIN_TEXT_HEIGHTS[size];
 
   const scrollRef = useRef<ScrollViewInstance>(null);
   useEffect(() => {
@@ -49,28 +58,30 @@ export function StepPanel({ reaction, stepIndex, energiesEv, children }: StepPan
         { borderColor: colors.border, paddingBottom },
         hasSidePanel
           ? [styles.sidePanel, { width: sidePanelWidth, paddingRight: insets.right }]
-          : [styles.bottomPanel, { height: PANEL_HEIGHTS[size] + paddingBottom }],
+          : [styles.bottomPanel, { height: PANEL_HEIGHTS[size] + largeTextHeight + paddingBottom }],
       ]}
     >
-      <ScrollView
-        ref={scrollRef}
-        alwaysBounceVertical={false}
-        contentContainerStyle={[styles.content, isTablet && styles.tabletContent]}
-      >
+      <View style={[styles.content, isTablet && styles.tabletContent]}>
         <FixedTextArea>
-          <View aria-live="polite" style={[styles.texts, { minHeight: MIN_TEXT_HEIGHTS[size] }]}>
-            <ControlText variant="label" color="textMuted">
-              {`${example.title} · Step ${stepIndex + 1} of ${steps.length}`}
-            </ControlText>
-            <Text role="heading" variant={isShort ? 'subheading' : 'heading'} font="bold">
-              {title}
-            </Text>
-            <Text variant={isShort ? 'label' : 'body'}>{caption}</Text>
-          </View>
+          <ScrollView ref={scrollRef} alwaysBounceVertical={false} style={styles.scrollArea}>
+            <View aria-live="polite" style={[styles.texts, { minHeight: MIN_TEXT_HEIGHTS[size] }]}>
+              <ControlText variant="label" color="textMuted">
+                {`${example.title} · Step ${stepIndex + 1} of ${steps.length}`}
+              </ControlText>
+              <Text role="heading" variant={isShort ? 'subheading' : 'heading'} font="bold">
+                {title}
+              </Text>
+              <Text variant={isShort ? 'label' : 'body'}>{caption}</Text>
+            </View>
+          </ScrollView>
           <EnergyCard energiesEv={energiesEv} durationPs={computeDurationPs(steps)} />
-          {isTablet && <StepList steps={steps} currentIndex={stepIndex} />}
+          {isTablet && (
+            <ScrollView alwaysBounceVertical={false} style={styles.scrollArea}>
+              <StepList steps={steps} currentIndex={stepIndex} />
+            </ScrollView>
+          )}
         </FixedTextArea>
-      </ScrollView>
+      </View>
       {children}
     </View>
   );
@@ -79,7 +90,8 @@ export function StepPanel({ reaction, stepIndex, energiesEv, children }: StepPan
 const styles = StyleSheet.create({
   bottomPanel: { borderTopWidth: StyleSheet.hairlineWidth },
   sidePanel: { borderLeftWidth: StyleSheet.hairlineWidth },
-  content: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  content: { flex: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
   tabletContent: { gap: SPACING.xl, paddingTop: SPACING.lg, paddingBottom: SPACING.lg },
+  scrollArea: { flexGrow: 0 },
   texts: { gap: SPACING.xxs },
 });

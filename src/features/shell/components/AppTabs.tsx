@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import { useMemo, type PropsWithChildren } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { HIDDEN_TAB_BAR_STYLE } from '@/src/components/ui/tabBarStyle';
 import { useScreenLayout } from '@/src/components/ui/useScreenLayout';
 
 import { TABS } from '../tabs';
@@ -11,7 +12,11 @@ export function AppTabs() {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <TabSafeArea>{children}</TabSafeArea>}
+      screenLayout={({ children, options }) => (
+        <TabSafeArea isTabBarHidden={options.tabBarStyle === HIDDEN_TAB_BAR_STYLE}>
+          {children}
+        </TabSafeArea>
+      )}
       tabBar={props => <TabBar {...props} />}
     >
       {TABS.map(({ name, title }) => (
@@ -22,9 +27,9 @@ export function AppTabs() {
 }
 
 /** Adds the tab rail to the left inset, so that a screen avoids it as it avoids a notch. */
-function TabSafeArea({ children }: PropsWithChildren) {
+function TabSafeArea({ isTabBarHidden, children }: PropsWithChildren<{ isTabBarHidden: boolean }>) {
   const insets = useSafeAreaInsets();
-  const railWidth = useScreenLayout().isPhoneLandscape ? TAB_RAIL_WIDTH : 0;
+  const railWidth = useScreenLayout().isPhoneLandscape && !isTabBarHidden ? TAB_RAIL_WIDTH : 0;
   const screenInsets = useMemo(
     () => ({ ...insets, left: insets.left + railWidth }),
     [insets, railWidth]

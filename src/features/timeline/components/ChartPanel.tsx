@@ -8,7 +8,7 @@ import { selectReadout, useWorkspaceStore } from '@/src/store/workspace';
 import type { ChartName } from '../charts/createChart';
 import { useChart } from '../hooks/useChart';
 import { EnergyUnitButton, InsulatedSwitch } from './ChartControls';
-import { NoPressureState, TooFewMoleculesState } from './ChartStates';
+import { MissingChartState } from './ChartStates';
 
 const CONTROLS: Partial<Record<ChartName, ReactNode>> = {
   Energy: <EnergyUnitButton />,
@@ -21,7 +21,7 @@ export function ChartPanel({ name, recording }: { name: ChartName; recording: Re
   const cursorTimePs = useWorkspaceStore(state => state.recordedFrame?.timePs);
 
   if (chart === null) {
-    return name === 'Pressure' ? <NoPressureState /> : <TooFewMoleculesState />;
+    return <MissingChartState name={name} />;
   }
   return (
     <ChartCard

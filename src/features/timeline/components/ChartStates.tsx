@@ -6,10 +6,16 @@ import { useTheme } from '@/src/context/theme';
 import { gatherInBox, setBoxEnabled } from '@/src/store/settings';
 import { getSystem, useWorkspaceStore } from '@/src/store/workspace';
 
+import type { ChartName } from '../charts/createChart';
 import { MIN_MOLECULE_COUNT } from '../charts/speedsChart';
 import { EmptySection, type EmptySectionProps } from './EmptySection';
 
-export function NoPressureState() {
+/** Says why the run has no data for the chart `name`. */
+export function MissingChartState({ name }: { name: ChartName }) {
+  return name === 'Pressure' ? <NoPressureState /> : <TooFewMoleculesState />;
+}
+
+function NoPressureState() {
   const boxEnabled = useWorkspaceStore(state => state.system.boxEnabled);
 
   if (boxEnabled) {
@@ -29,7 +35,7 @@ export function NoPressureState() {
   );
 }
 
-export function TooFewMoleculesState() {
+function TooFewMoleculesState() {
   return (
     <EmptyChart
       title="Too few molecules"

@@ -2,19 +2,16 @@ import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { BottomSheet } from '@/src/components/ui/BottomSheet';
-import { ChartExport } from '@/src/components/ui/ChartExport';
 import { IconButton } from '@/src/components/ui/IconButton';
 import { ListRow } from '@/src/components/ui/ListRow';
 import { useTheme } from '@/src/context/theme';
 import type { Recording } from '@/src/engine/recording/recording';
 import { pauseRun } from '@/src/store/run';
-import { selectReadout, useWorkspaceStore } from '@/src/store/workspace';
 
 import type { ChartName } from '../charts/createChart';
-import { useChart } from '../hooks/useChart';
 import { useTrajectorySharing } from '../hooks/useTrajectorySharing';
-import { describeMixture, describeNetReaction } from '../logRows';
 import { pausePlayback } from '../playbackStore';
+import { RunChartExport } from './RunChartExport';
 
 interface ShareButtonProps {
   recording: Recording;
@@ -35,28 +32,10 @@ export function ShareButton(props: ShareButtonProps) {
     <>
       <IconButton icon="share" accessibilityLabel="Share this run" onPress={openSheet} />
       <BottomSheet isOpen={isOpen} title="Share this run" onClose={() => setIsOpen(false)}>
-        <ChartOptions {...props} />
+        <RunChartExport {...props} />
         <TrajectoryOption recording={props.recording} />
       </BottomSheet>
     </>
-  );
-}
-
-function ChartOptions({ recording, chartName }: ShareButtonProps) {
-  const chart = useChart(chartName, recording);
-  const readout = useWorkspaceStore(selectReadout);
-  const subject = describeNetReaction(recording) ?? describeMixture(recording);
-
-  return (
-    chart && (
-      <ChartExport
-        chart={chart}
-        caption={chart.note ? `${subject} · Curves: ${chart.note}` : subject}
-        // The other legends give values at the cursor, which the picture does not show.
-        legend={chartName === 'Speeds' ? chart.getLegend(readout) : undefined}
-        baseName={`bondfire-${chartName.toLowerCase()}`}
-      />
-    )
   );
 }
 

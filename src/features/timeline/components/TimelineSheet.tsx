@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { InlineSheet, type SheetHostProps } from '@/src/components/ui/InlineSheet';
 import { useScreenLayout } from '@/src/components/ui/useScreenLayout';
+import { selectChartableRecording } from '@/src/store/recording';
 import { useWorkspaceStore } from '@/src/store/workspace';
 
 import { subscribeToLiveSystem } from '../playbackStore';
@@ -20,8 +21,8 @@ const MIN_REGULAR_WIDTH = 375;
 
 export function TimelineSheet(sheetProps: SheetHostProps) {
   useEffect(() => subscribeToLiveSystem(), []);
-  const recording = useWorkspaceStore(({ recording }) =>
-    sheetProps.isOpen && recording && recording.lastStep > recording.firstStep ? recording : null
+  const recording = useWorkspaceStore(state =>
+    sheetProps.isOpen ? selectChartableRecording(state) : null
   );
   const [selectedTab, setSelectedTab] = useState<TimelineTab>('Log');
   const window = useWindowDimensions();

@@ -28,6 +28,7 @@ export function useSpeciesHighlight(speciesList: readonly Species[]) {
 
   useEffect(() => {
     workspaceSceneStore.setState({ highlightedAtoms: selectedSpecies?.atomIndices ?? [] });
+    return () => workspaceSceneStore.setState({ highlightedAtoms: [] });
   }, [selectedSpecies]);
 
   function toggleSpecies({ key }: Species): void {

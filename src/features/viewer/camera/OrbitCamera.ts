@@ -7,7 +7,7 @@ import {
   ZERO_VECTOR,
 } from '@/src/chemistry/vector';
 
-import type { ScreenPoint } from '../types';
+import type { ImageLayout, ScreenPoint } from '../types';
 import {
   createProjection,
   EMPTY_FRAMING,
@@ -50,6 +50,11 @@ export class OrbitCamera {
 
   getProjection(): Projection {
     return createProjection(this.getZoomedFraming(), this.orientation, this.size);
+  }
+
+  /** Returns the projection that shows the same sphere, from the same side, in another layout. */
+  getImageProjection({ size, insets }: ImageLayout): Projection {
+    return createProjection({ ...this.getZoomedFraming(), ...insets }, this.orientation, size);
   }
 
   /** Returns the projection after easing, had the user not zoomed in. */

@@ -5,8 +5,10 @@ import { Camera, Scene, type IUniform } from 'three';
 
 import { createRenderer } from './createRenderer';
 import { LAYER_DEFINITIONS } from './layers';
+import { OffscreenTarget } from './OffscreenTarget';
 import { QuadLayer } from './QuadLayer';
 import {
+  computeResolution,
   getFrameUniforms,
   getPaletteUniforms,
   type RenderState,
@@ -38,13 +40,26 @@ export class SceneRenderer {
   }
 
   drawFrame(state: RenderState): void {
+    this.beginFrame();
+    this.renderScene(state);
+    this.gl.endFrameEXP();
+  }
+
+  /** Queues a frame in a new target. expo-gl runs the queue when the next `drawFrame` ends. */
+  drawOffscreen(state: RenderState): OffscreenTarget {
+    const target = new OffscreenTarget(this.gl, ...computeResolution(state));
+    this.gl.bindFramebuffer(this.gl.FRAMEBUFFER, target.framebuffer);
+    this.renderScene(state);
+    return target;
+  }
+
+  /** Draws into the bound framebuffer. */
+  private renderScene(state: RenderState): void {
     const { size, pixelRatio, palette } = state;
     const previous = this.previousState;
-    this.beginFrame();
     if (size !== previous?.size || pixelRatio !== previous.pixelRatio) {
       // expo-gl never updates `drawingBufferWidth`, so the size comes from the layout.
-      const width = Math.round(size.width * pixelRatio);
-      this.renderer.setSize(width, Math.round(size.height * pixelRatio), false);
+      this.renderer.setSize(...computeResolution(state), false);
     }
     if (palette !== previous?.palette) {
       this.setUniforms(getPaletteUniforms(palette));
@@ -58,7 +73,6 @@ export class SceneRenderer {
       layer.mesh.visible ||= previous === null;
     });
     this.renderer.render(this.scene, this.camera);
-    this.gl.endFrameEXP();
     this.previousState = state;
   }
 

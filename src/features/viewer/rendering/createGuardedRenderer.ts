@@ -34,5 +34,9 @@ export function createGuardedRenderer(
         }
       }
     },
+
+    drawOffscreen(state) {
+      return hasFailed ? undefined : renderer?.drawOffscreen(state);
+    },
   };
 }

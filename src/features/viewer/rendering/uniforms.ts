@@ -23,6 +23,11 @@ export interface RenderState {
 
 export type UniformValues = Record<string, number | boolean | readonly number[]>;
 
+/** Returns the frame's width and height in pixels. */
+export function computeResolution({ size, pixelRatio }: RenderState): [number, number] {
+  return [Math.round(size.width * pixelRatio), Math.round(size.height * pixelRatio)];
+}
+
 export function getFrameUniforms(state: RenderState): UniformValues {
   const { projection, size, pixelRatio, animations, dragMarker } = state;
   const { orientation, origin } = projection;
@@ -33,7 +38,7 @@ export function getFrameUniforms(state: RenderState): UniformValues {
     uDistance: projection.distance,
     uFocalLength: projection.focalLength * pixelRatio,
     uOrigin: [origin.x * pixelRatio, (size.height - origin.y) * pixelRatio],
-    uResolution: [Math.round(size.width * pixelRatio), Math.round(size.height * pixelRatio)],
+    uResolution: computeResolution(state),
     uPixelRatio: pixelRatio,
     uAtomCount: state.buffers.atoms.count,
     uAtomScale: state.options.atomScale,

@@ -1,11 +1,9 @@
-import { useState, type PropsWithChildren } from 'react';
+import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADII } from '@/constants/Layout';
-import { BottomSheet } from '@/src/components/ui/BottomSheet';
 import type { IconName } from '@/src/components/ui/Icon';
 import { IconButton } from '@/src/components/ui/IconButton';
-import { ListRow } from '@/src/components/ui/ListRow';
 import { useOverlayStyle } from '@/src/components/ui/useOverlayStyle';
 import { useScreenLayout } from '@/src/components/ui/useScreenLayout';
 import { useWorkspaceStore } from '@/src/store/workspace';
@@ -20,12 +18,14 @@ export interface RailAction {
   onPress: () => void;
 }
 
-interface ActionListProps {
+interface ActionRailProps {
   actions: readonly RailAction[];
+  /** A short phone has one button, which opens a menu of the actions. */
+  onOpenMenu: () => void;
 }
 
 /** The capsules at the right edge of the 3D view. In landscape, the header holds the history. */
-export function ActionRail({ actions }: ActionListProps) {
+export function ActionRail({ actions, onOpenMenu }: ActionRailProps) {
   const { isPhoneLandscape, isShort } = useScreenLayout();
   const hasAtoms = useWorkspaceStore(state => state.system.atoms.length > 0);
   const isFolded = isShort && !isPhoneLandscape && actions.length > 1;
@@ -39,46 +39,15 @@ export function ActionRail({ actions }: ActionListProps) {
       )}
       {hasAtoms && (
         <Capsule>
-          {isFolded ? <ActionMenu actions={actions} /> : <ActionButtons actions={actions} />}
+          {isFolded ? (
+            <IconButton icon="more-horizontal" accessibilityLabel="More" onPress={onOpenMenu} />
+          ) : (
+            actions.map(({ icon, label, onPress }) => (
+              <IconButton key={label} icon={icon} accessibilityLabel={label} onPress={onPress} />
+            ))
+          )}
         </Capsule>
       )}
-    </>
-  );
-}
-
-function ActionButtons({ actions }: ActionListProps) {
-  return actions.map(({ icon, label, onPress }) => (
-    <IconButton key={label} icon={icon} accessibilityLabel={label} onPress={onPress} />
-  ));
-}
-
-function ActionMenu({ actions }: ActionListProps) {
-  const [isOpen, setIsOpen] = useState(false);
-
-  function runAction(action: RailAction): void {
-    setIsOpen(false);
-    action.onPress();
-  }
-
-  return (
-    <>
-      <IconButton
-        icon="more-horizontal"
-        accessibilityLabel="More"
-        onPress={() => setIsOpen(true)}
-      />
-      <BottomSheet isOpen={isOpen} title="More" onClose={() => setIsOpen(false)}>
-        {actions.map(action => (
-          <ListRow
-            key={action.label}
-            icon={action.icon}
-            title={action.label}
-            subtitle={action.description}
-            accessibilityLabel={action.label}
-            onPress={() => runAction(action)}
-          />
-        ))}
-      </BottomSheet>
     </>
   );
 }

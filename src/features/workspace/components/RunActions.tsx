@@ -2,15 +2,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/Layout';
 import { Button } from '@/src/components/ui/Button';
-import { useEngineStatus } from '@/src/context/useEngineStatus';
 import { addHydrogens } from '@/src/store/edits';
-import { pauseRun, startRelax, startRun } from '@/src/store/run';
+import { pauseRun, startRelax } from '@/src/store/run';
 import { useWorkspaceStore } from '@/src/store/workspace';
+
+import { useCanSimulate, useRunAction } from '../hooks/useRunAction';
 
 export function RunActions() {
   const status = useWorkspaceStore(state => state.run.status);
   const hasAtoms = useWorkspaceStore(state => state.system.atoms.length > 0);
-  const canSimulate = useEngineStatus().state !== 'unavailable' && hasAtoms;
+  const canSimulate = useCanSimulate();
+  const runAction = useRunAction();
   const isRunning = status === 'running';
   const isRelaxing = status === 'relaxing';
 
@@ -33,13 +35,7 @@ export function RunActions() {
         onPress={isRelaxing ? pauseRun : startRelax}
         style={styles.secondary}
       />
-      <Button
-        label={isRunning ? 'Pause' : 'Run MD'}
-        icon={isRunning ? 'pause' : 'play'}
-        disabled={!canSimulate || isRelaxing}
-        onPress={isRunning ? pauseRun : startRun}
-        style={styles.primary}
-      />
+      <Button {...runAction} style={styles.primary} />
     </View>
   );
 }

@@ -13,7 +13,6 @@ import type { ViewInsets } from '@/src/features/viewer/types';
 import { useIsCompact } from '../hooks/useIsCompact';
 import { useToolHint } from '../hooks/useToolHint';
 import type { Tool } from '../tools';
-import { ActionRail, type RailAction } from './ActionRail';
 import { HighChargeNotice } from './ChargeNotices';
 import { EmptyHint } from './EmptyHint';
 import { OverlayFrame } from './OverlayFrame';
@@ -33,7 +32,7 @@ interface ViewOverlayProps {
   /** The height in pt that the toolbar, the legend or a sheet covers. */
   bottomInset: number;
   toolbar: ReactNode;
-  railActions: readonly RailAction[];
+  actionRail: ReactNode;
   onInsetsChange: (changes: Partial<ViewInsets>) => void;
   onOpenCard: (atomIndex: number) => void;
 }
@@ -48,7 +47,7 @@ export function ViewOverlay({
   isSheetOpen,
   bottomInset,
   toolbar,
-  railActions,
+  actionRail,
   onInsetsChange,
   onOpenCard,
 }: ViewOverlayProps) {
@@ -89,7 +88,7 @@ export function ViewOverlay({
   );
   const edges = sheetView.viewProps
     ? { top: sheetView.overlay, right: null, bottom: null, left: null }
-    : { top, right: <ActionRail actions={railActions} />, bottom, left };
+    : { top, right: actionRail, bottom, left };
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>

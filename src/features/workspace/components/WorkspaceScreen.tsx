@@ -10,7 +10,8 @@ import { useTheme } from '@/src/context/theme';
 import { ExperimentsSheet } from '@/src/features/experiments/components/ExperimentsSheet';
 import { MoleculeSheet } from '@/src/features/molecule/components/MoleculeSheet';
 import { TimelineSheet } from '@/src/features/timeline/components/TimelineSheet';
-import { ZERO_INSETS } from '@/src/features/viewer/displayOptions';
+import { pausePlayback } from '@/src/features/timeline/playbackStore';
+import { useViewInsets } from '@/src/features/viewer/hooks/useViewInsets';
 import type { CameraHandle } from '@/src/features/viewer/types';
 import { showLiveSystem } from '@/src/store/recording';
 import { pauseRun } from '@/src/store/run';
@@ -19,7 +20,7 @@ import { workspaceSceneStore } from '@/src/store/scene';
 import { useIsCompact } from '../hooks/useIsCompact';
 import { useSheets } from '../hooks/useSheets';
 import { useTools } from '../hooks/useTools';
-import type { RailAction } from './ActionRail';
+import { ActionRail, type RailAction } from './ActionRail';
 import { Dock } from './Dock';
 import { KeepAwake } from './KeepAwake';
 import { SidePanel } from './SidePanel';
@@ -27,6 +28,8 @@ import { Toolbar } from './Toolbar';
 import { ViewOptionsSheet } from './ViewOptionsSheet';
 import { ViewOverlay } from './ViewOverlay';
 import { WorkspaceHeader } from './WorkspaceHeader';
+import { WorkspaceModal, type ModalName } from './WorkspaceModal';
+import { WorkspacePresentation } from './WorkspacePresentation';
 import { WorkspaceView } from './WorkspaceView';
 
 export function WorkspaceScreen() {
@@ -35,11 +38,13 @@ export function WorkspaceScreen() {
   const insets = useSafeAreaInsets();
   const cameraRef = useRef<CameraHandle>(null);
   const tools = useTools(cameraRef);
-  const sheets = useSheets();
+  const [isPresenting, setIsPresenting] = useState(false);
+  const sheets = useSheets(isPresenting);
   const isCompact = useIsCompact();
-  const [overlayInsets, setOverlayInsets] = useState(ZERO_INSETS);
+  const [overlayInsets, updateInsets] = useViewInsets();
   const [dockHeight, setDockHeight] = useState(0);
   const [cardMolecule, setCardMolecule] = useState<Subsystem | null>(null);
+  const [modalName, setModalName] = useState<ModalName | null>(null);
 
   // The returned function runs when another tab or screen takes the focus.
   useFocusEffect(useCallback(() => pauseRun, []));
@@ -56,6 +61,17 @@ export function WorkspaceScreen() {
     sheets.openSheet('experiments');
   }
 
+  function openShare(): void {
+    pauseRun();
+    pausePlayback();
+    setModalName('share');
+  }
+
+  function startPresenting(): void {
+    sheets.closeSheet();
+    setIsPresenting(true);
+  }
+
   const railActions: RailAction[] = [
     {
       icon: 'zap',
@@ -63,8 +79,21 @@ export function WorkspaceScreen() {
       description: 'Barriers, heats of reaction and spectra',
       onPress: openExperiments,
     },
+    {
+      icon: 'share',
+      label: 'Share',
+      description: 'A picture, a chart or the set-up',
+      onPress: openShare,
+    },
+    {
+      icon: 'maximize',
+      label: 'Present',
+      description: 'Full screen, with large text for a class',
+      onPress: startPresenting,
+    },
   ];
   const isTimelineOpen = sheets.activeSheet === 'timeline';
+  const measuredAtoms = isTimelineOpen ? [] : tools.measuredAtoms;
   const controlsHeight = dockHeight + sheets.hiddenTabBarHeight;
   const sheetOverlap = sheets.sheetHeight - controlsHeight;
   const bottomInset = Math.max(overlayInsets.bottomInset, hasSidePanel ? 0 : sheetOverlap);
@@ -73,13 +102,13 @@ export function WorkspaceScreen() {
     <Toolbar tool={tools.tool} onSelectTool={tools.selectTool} onOpenSheet={sheets.openSheet} />
   );
 
-  // Both layouts share one tree, so that a rotation keeps the GL context and the recording.
+  // All layouts share one tree, so that a rotation and Present keep the GL context and the camera.
   return (
     <View style={[styles.fill, { backgroundColor: colors.chrome }]}>
       <KeepAwake />
-      <WorkspaceHeader />
+      {!isPresenting && <WorkspaceHeader />}
       <View style={[styles.fill, hasSidePanel && styles.row]}>
-        <View style={[styles.fill, { marginLeft: insets.left }]}>
+        <View style={[styles.fill, !isPresenting && { marginLeft: insets.left }]}>
           <WorkspaceView
             ref={cameraRef}
             {...overlayInsets}
@@ -89,21 +118,32 @@ export function WorkspaceScreen() {
               ringedAtoms: tools.measuredAtoms,
             })}
           />
-          <ViewOverlay
-            tool={tools.tool}
-            measuredAtoms={isTimelineOpen ? [] : tools.measuredAtoms}
-            isSheetOpen={sheets.activeSheet !== null}
-            bottomInset={bottomInset}
-            toolbar={hasSidePanel ? null : toolbar}
-            railActions={railActions}
-            onInsetsChange={changes => setOverlayInsets(current => ({ ...current, ...changes }))}
-            onOpenCard={openCard}
-          />
+          {isPresenting ? (
+            <WorkspacePresentation
+              tool={tools.tool}
+              measuredAtoms={measuredAtoms}
+              onExit={() => setIsPresenting(false)}
+              onInsetsChange={updateInsets}
+            />
+          ) : (
+            <ViewOverlay
+              tool={tools.tool}
+              measuredAtoms={measuredAtoms}
+              isSheetOpen={sheets.activeSheet !== null}
+              bottomInset={bottomInset}
+              toolbar={hasSidePanel ? null : toolbar}
+              actionRail={
+                <ActionRail actions={railActions} onOpenMenu={() => setModalName('menu')} />
+              }
+              onInsetsChange={updateInsets}
+              onOpenCard={openCard}
+            />
+          )}
         </View>
         <View
           aria-hidden={sheets.activeSheet !== null}
           onLayout={event => setDockHeight(event.nativeEvent.layout.height)}
-          style={{ marginBottom: sheets.hiddenTabBarHeight }}
+          style={[{ marginBottom: sheets.hiddenTabBarHeight }, isPresenting && styles.hidden]}
         >
           {hasSidePanel ? (
             <SidePanel toolbar={toolbar} {...paletteProps} />
@@ -130,12 +170,22 @@ export function WorkspaceScreen() {
         </View>
       </View>
       {isCompact && <LocalToastHost style={[styles.headerToast, { top: insets.top }]} />}
+      {modalName && (
+        <WorkspaceModal
+          name={modalName}
+          menuActions={railActions}
+          cameraRef={cameraRef}
+          measuredAtoms={measuredAtoms}
+          onChange={setModalName}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  hidden: { display: 'none' },
   row: { flexDirection: 'row' },
   headerToast: { paddingHorizontal: 6 },
   sheetHost: {

@@ -5,7 +5,7 @@ import { useWorkspaceStore } from '@/src/store/workspace';
 import type { OverlayNoticeProps } from '../components/OverlayNotice';
 import { useGatherNotice } from './useGatherNotice';
 
-function useErrorNotice(): OverlayNoticeProps | null {
+export function useErrorNotice(): OverlayNoticeProps | null {
   const errorMessage = useWorkspaceStore(state => state.run.errorMessage);
   const charge = useWorkspaceStore(state => state.system.charge);
   const message =

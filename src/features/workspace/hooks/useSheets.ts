@@ -2,28 +2,31 @@ import { useNavigation } from 'expo-router';
 import { useBottomTabBarHeight } from 'expo-router/js-tabs';
 import { useLayoutEffect, useState } from 'react';
 
+import { HIDDEN_TAB_BAR_STYLE } from '@/src/components/ui/tabBarStyle';
 import { useScreenLayout } from '@/src/components/ui/useScreenLayout';
 
 export type SheetName = 'timeline' | 'viewOptions' | 'molecule' | 'experiments';
 
-/** Tracks the one open sheet, which replaces the tab bar unless it is in the side panel. */
-export function useSheets() {
+/** Tracks the one open sheet. A sheet outside the side panel hides the tab bar, as Present does. */
+export function useSheets(isPresenting: boolean) {
   const { hasSidePanel } = useScreenLayout();
   const navigation = useNavigation();
   const tabBarHeight = useBottomTabBarHeight();
   const [activeSheet, setActiveSheet] = useState<SheetName | null>(null);
   const [sheetHeight, setSheetHeight] = useState(0);
-  const isTabBarHidden = activeSheet !== null && !hasSidePanel;
+  const isTabBarReplaced = activeSheet !== null && !hasSidePanel;
+  const isTabBarHidden = isTabBarReplaced || isPresenting;
+  const closeSheet = () => setActiveSheet(null);
 
   useLayoutEffect(() => {
-    navigation.setOptions({ tabBarStyle: { display: isTabBarHidden ? 'none' : 'flex' } });
+    navigation.setOptions({ tabBarStyle: isTabBarHidden ? HIDDEN_TAB_BAR_STYLE : undefined });
   }, [navigation, isTabBarHidden]);
 
   function getSheetProps(name: SheetName) {
     return {
       isOpen: activeSheet === name,
       isPanel: hasSidePanel,
-      onClose: () => setActiveSheet(null),
+      onClose: closeSheet,
       onHeightChange: setSheetHeight,
     };
   }
@@ -31,9 +34,10 @@ export function useSheets() {
   return {
     activeSheet,
     openSheet: (name: SheetName) => setActiveSheet(name),
+    closeSheet,
     getSheetProps,
     sheetHeight,
     /** Reserving this height keeps the 3D view's size, whose change would reallocate GL buffers. */
-    hiddenTabBarHeight: isTabBarHidden ? tabBarHeight : 0,
+    hiddenTabBarHeight: isTabBarReplaced ? tabBarHeight : 0,
   };
 }

@@ -13,8 +13,8 @@ const TOOL_HINTS: Record<Tool, string> = {
 };
 
 /** Returns the explanation of `tool` for a moment after it has changed, and otherwise null. */
-export function useToolHint(tool: Tool): string | null {
-  const [explainedTool, setExplainedTool] = useState(tool);
+export function useToolHint(tool: Tool, { isShownOnMount = false } = {}): string | null {
+  const [explainedTool, setExplainedTool] = useState(isShownOnMount ? null : tool);
   const isVisible = tool !== explainedTool;
 
   useEffect(() => {

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { createFakePotential } from '@/dev/potential.fake';
@@ -6,6 +6,7 @@ import { findSpecies } from '@/src/chemistry/species';
 import { extractStructure } from '@/src/chemistry/system';
 import { GuidedReactionView } from '@/src/features/reactions/components/GuidedReactionView';
 import { ReactionScreen } from '@/src/features/reactions/components/ReactionScreen';
+import { MoleculeView } from '@/src/features/viewer/components/MoleculeView';
 import { setPreferences } from '@/src/store/preferences';
 import { getSystem } from '@/src/store/workspace';
 import { EXCHANGE, STEP_TIMEOUT_MS, UNDERPOWERED_EXCHANGE } from '@/test/fixtures/guidedReaction';
@@ -70,7 +71,12 @@ describe('a running step', () => {
 
   it('shows the length of the changing bond', async () => {
     await renderReaction();
+
     expect(screen.getByText('Breaking F–H 1.08 Å')).toBeOnTheScreen();
+  });
+
+  it('updates that length as the bond breaks', async () => {
+    await renderReaction();
 
     await advanceTime(STEP_TIMEOUT_MS);
 
@@ -85,15 +91,23 @@ describe('a running step', () => {
     expect(screen.getByTestId('reaction-energy')).toHaveTextContent('0 kJ/mol');
   });
 
-  it('waits on Pause, and finishes on Resume', async () => {
+  it('waits on Pause', async () => {
     await renderReaction();
 
     pressButton('Pause');
     await advanceTime(STEP_TIMEOUT_MS);
+
     expect(screen.queryByLabelText('Next step')).toBeNull();
+  });
+
+  it('finishes on Resume', async () => {
+    await renderReaction();
+    pressButton('Pause');
+    await advanceTime(STEP_TIMEOUT_MS);
 
     pressButton('Resume');
     await advanceTime(STEP_TIMEOUT_MS);
+
     expect(screen.getByLabelText('Next step')).toBeOnTheScreen();
   });
 
@@ -149,6 +163,17 @@ describe('a complete reaction', () => {
     expect(screen.getByText(EXCHANGE.equation)).toBeOnTheScreen();
   });
 
+  it('frames the product below its notice', async () => {
+    await renderReaction();
+    await completeReaction();
+
+    fireEvent(screen.getByTestId('step-status'), 'layout', {
+      nativeEvent: { layout: { height: 96 } },
+    });
+
+    expect(screen.UNSAFE_getByType(MoleculeView).props.topInset).toBe(96);
+  });
+
   it('closes on Done', async () => {
     const { onClose } = await renderReaction();
     await completeReaction();
@@ -165,6 +190,27 @@ describe('a complete reaction', () => {
     pressButton('Back');
 
     expect(screen.getByText('Exchange · Step 1 of 2')).toBeOnTheScreen();
+  });
+});
+
+describe('Present', () => {
+  it('plays the steps through to the equation', async () => {
+    await renderReaction();
+    pressButton('Present');
+
+    await completeReaction();
+
+    expect(screen.getByTestId('presentation-headline')).toHaveTextContent(EXCHANGE.equation);
+  });
+
+  it('returns to the step that it reached', async () => {
+    await renderReaction();
+    pressButton('Present');
+    await completeReaction();
+
+    pressButton('Stop presenting');
+
+    expect(screen.getByText('Exchange · Step 2 of 2')).toBeOnTheScreen();
   });
 });
 

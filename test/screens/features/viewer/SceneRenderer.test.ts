@@ -1,43 +1,24 @@
-import type { ExpoWebGLRenderingContext } from 'expo-gl';
 import { Platform } from 'react-native';
 
+import { ZERO_INSETS } from '@/src/features/viewer/displayOptions';
 import { SceneRenderer } from '@/src/features/viewer/rendering/SceneRenderer';
-import { buildScene, createTestView, WATER_ROWS } from '@/test/support/viewer';
+import { createRecordingContext } from '@/test/support/glContext';
+import { buildScene, createTestView, VIEW_SIZE, WATER_ROWS } from '@/test/support/viewer';
 
-/** What three needs to hear from the context. Every other method returns null. */
-const QUERY_RESULTS: Record<string, (...parameters: unknown[]) => unknown> = {
-  getContextAttributes: () => ({ alpha: true }),
-  getParameter: name => (name === 'VERSION' ? 'OpenGL ES 3.0' : 16),
-  getShaderPrecisionFormat: () => ({ precision: 23 }),
-  getProgramParameter: (_program, name) => (name === 'LINK_STATUS' ? true : 0),
-  getProgramInfoLog: () => '',
-  getShaderInfoLog: () => '',
-};
-
-/** Returns a context without a canvas, like expo-gl's. The value of a constant is its name. */
-function createRecordingContext(methodNames: string[]): ExpoWebGLRenderingContext {
-  function getProperty(_target: object, name: string) {
-    if (/^[A-Z]/.test(name)) {
-      return name;
-    }
-    return (...parameters: unknown[]) => {
-      methodNames.push(name);
-      return QUERY_RESULTS[name]?.(...parameters) ?? null;
-    };
-  }
-  const prototype = new Proxy({}, { get: getProperty });
-  return Object.assign(Object.create(prototype), { drawingBufferWidth: 1, drawingBufferHeight: 1 });
-}
-
-/** Returns the GL methods that the second frame of a water molecule calls, in order. */
-function recordFrame(): string[] {
+/** Returns a view of a water molecule, and the GL methods that it calls after its first frame. */
+function createRecordingView() {
   const methodNames: string[] = [];
   const { controller } = createTestView(buildScene(WATER_ROWS));
   controller.setEnvironment({ ...controller.environment, isVisible: false });
   controller.setRenderer(new SceneRenderer(createRecordingContext(methodNames)));
-  const firstFrameCallCount = methodNames.length;
+  methodNames.length = 0;
+  return { controller, methodNames };
+}
+
+function recordFrame(): string[] {
+  const { controller, methodNames } = createRecordingView();
   controller.drawFrame(0);
-  return methodNames.slice(firstFrameCallCount);
+  return methodNames;
 }
 
 it('draws with three in an environment without a DOM', () => {
@@ -58,4 +39,25 @@ it('waits for the previous frame only on Android', () => {
 
 it('makes no blocking query after the first frame', () => {
   expect(recordFrame().filter(name => name.startsWith('get'))).toEqual([]);
+});
+
+describe('captureImage', () => {
+  const layout = { size: VIEW_SIZE, insets: ZERO_INSETS };
+
+  it('submits every GL call before the frame is encoded', async () => {
+    const { controller, methodNames } = createRecordingView();
+
+    const lastMethodName = await controller.captureImage(layout, async () => methodNames.at(-1)!);
+
+    expect(lastMethodName).toBe('endFrameEXP');
+  });
+
+  it('deletes its framebuffer when the encoding fails', async () => {
+    const { controller, methodNames } = createRecordingView();
+
+    const capture = controller.captureImage(layout, () => Promise.reject(new Error('ENOSPC')));
+
+    await expect(capture).rejects.toThrow('ENOSPC');
+    expect(methodNames).toContain('deleteFramebuffer');
+  });
 });

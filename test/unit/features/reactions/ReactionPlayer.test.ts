@@ -1,6 +1,7 @@
 import { createFakePotential } from '@/dev/potential.fake';
 import { runGuidedReaction } from '@/scripts/examples/runGuidedReaction';
 import { ReactionPlayer } from '@/src/features/reactions/ReactionPlayer';
+import { ViewController } from '@/src/features/viewer/ViewController';
 import { EXCHANGE, STEP_TIMEOUT_MS, UNDERPOWERED_EXCHANGE } from '@/test/fixtures/guidedReaction';
 import { advanceDisplayFrames, connectClient } from '@/test/support/engineClient';
 
@@ -39,6 +40,20 @@ it('follows the same trajectory as the check script', () => {
   const { status, reactionState } = finishStep(player);
   expect(status).toBe('reactionComplete');
   expect(reactionState).toEqual(runGuidedReaction(createFakePotential(), EXCHANGE, 0).state);
+});
+
+it('keeps the zoom of the 3D view on a replay', () => {
+  const { player } = startPlayer();
+  const controller = new ViewController();
+  controller.connectStore(player.sceneStore);
+  controller.camera.zoomByFactor(2);
+  const zoomedProjection = controller.camera.getProjection();
+  advanceDisplayFrames(5);
+
+  player.playCurrentStep();
+
+  controller.camera.finishEasing();
+  expect(controller.camera.getProjection().focalLength).toBeCloseTo(zoomedProjection.focalLength);
 });
 
 it('records each energy sample once across steps', () => {

@@ -4,7 +4,7 @@ import { createLatticeRows } from '@/test/support/chemistry';
 import { buildScene, createTestView, WATER_ROWS } from '@/test/support/viewer';
 
 function createRenderer() {
-  return { drawFrame: jest.fn<void, [RenderState]>() };
+  return { drawFrame: jest.fn<void, [RenderState]>(), drawOffscreen: jest.fn() };
 }
 
 function createIdleView() {

@@ -1,0 +1,30 @@
+import { StyleSheet } from 'react-native';
+
+import { PresentationText } from './PresentationText';
+import { TextPanel } from './TextPanel';
+
+/** A longer text takes the smaller size. Both sizes fill the same height. */
+const MAX_SHORT_TEXT_LENGTH = 30;
+const TEXT_SIZES = { short: { size: 28, numberOfLines: 2 }, long: { size: 20, numberOfLines: 3 } };
+
+/** An equation, or the title of a step. */
+export function PresentationHeadline({ text }: { text: string }) {
+  const sizeProps = TEXT_SIZES[text.length > MAX_SHORT_TEXT_LENGTH ? 'long' : 'short'];
+
+  return (
+    <TextPanel>
+      <PresentationText testID="presentation-headline" {...sizeProps} style={styles.text}>
+        {joinCoefficients(text)}
+      </PresentationText>
+    </TextPanel>
+  );
+}
+
+/** Keeps a coefficient on the line of its formula. */
+function joinCoefficients(text: string): string {
+  return text.replace(/(\d) /g, '$1\u00A0');
+}
+
+const styles = StyleSheet.create({
+  text: { textAlign: 'center' },
+});

@@ -33,10 +33,12 @@ export type FormatError =
       | { code: 'truncatedMolfile' }
       | { code: 'invalidBond' }
       | { code: 'invalidAromaticRing' }
+      | { code: 'ambiguousAromaticRing' }
       | { code: 'invalidProperty' }
       | { code: 'unknownName'; text: string }
       | { code: 'unknownFormula'; text: string }
       | { code: 'ambiguousName'; text: string; interpretations: Interpretation[] }
+      | { code: 'unknownIsomer'; text: string; interpretations: Interpretation[] }
       | { code: 'smilesTooLong' }
       | { code: 'invalidSmiles'; problem: SmilesProblem }
       | { code: 'valenceExceeded'; element: ElementSymbol }
@@ -76,6 +78,11 @@ export function describeFormatError(error: FormatError): ErrorDescription {
         message: `Line ${error.line}: this atom’s aromatic bonds cannot alternate`,
         hint: 'Draw the ring with single and double bonds.',
       };
+    case 'ambiguousAromaticRing':
+      return {
+        message: `Line ${error.line}: aromatic bonds do not show if this nitrogen has a hydrogen`,
+        hint: 'Export the file with single and double bonds, or paste a SMILES.',
+      };
     case 'invalidProperty':
       return {
         message: `Line ${error.line}: unreadable charge, radical or valence`,
@@ -95,6 +102,11 @@ export function describeFormatError(error: FormatError): ErrorDescription {
       return {
         message: `${quoteText(error.text)} is ambiguous: it could be ${listLabels(error.interpretations)}`,
         hint: 'Choose one.',
+      };
+    case 'unknownIsomer':
+      return {
+        message: `The library has no molecule written as ${quoteText(error.text)}`,
+        hint: 'Choose one with the same atoms, or paste a SMILES.',
       };
     case 'smilesTooLong':
       return {

@@ -9,9 +9,11 @@ import {
   type OclMolecule,
 } from './openChemLib';
 
-/** A bracket atom's optional class and its closing bracket. */
-const BRACKET_END = /(:\d+)?\]/g;
-const BRACKET_MAP_NUMBER = 1;
+/** Captures a bracket atom's text without its class, and within it the hydrogens: `H` or `H3`. */
+const BRACKET_ATOM = /\[(\d*[A-Za-z][a-z]?@*(H\d?)?[^:\]]*)(?::\d+)?\]/g;
+
+/** A hydrogen with a directional bond, as in the imine `[H]/N=C(/C)CC`. */
+const DIRECTIONAL_HYDROGEN = /\[H\][/\\]|[/\\]\[H\]/g;
 
 /** Both arrays follow the atoms of `molecule`, in which openchemlib moves hydrogens to the end. */
 export interface ParsedNotation {
@@ -29,12 +31,10 @@ export function parseNotation(notation: MoleculeNotation): ParsedNotation | Form
 
 function parseSmiles(smiles: string): ParsedNotation | FormatError {
   const { Molecule, SmilesParser } = loadOpenChemLib();
-  // A bracket atom has exactly the hydrogens that it lists, but openchemlib gives O=[N]=O another.
-  const markedSmiles = smiles.replace(BRACKET_END, `:${BRACKET_MAP_NUMBER}]`);
   let molecule: OclMolecule;
   try {
-    const parser = new SmilesParser({ makeHydrogenExplicit: true, noCactvs: true });
-    molecule = parser.parseMolecule(markedSmiles, { noCoordinates: true });
+    const parser = new SmilesParser({ noCactvs: true });
+    molecule = parser.parseMolecule(markHydrogens(smiles), { noCoordinates: true });
     molecule.ensureHelperArrays(Molecule.cHelperRings);
   } catch {
     return { code: 'invalidSmiles', line: 1, problem: 'invalidSyntax' };
@@ -44,15 +44,28 @@ function parseSmiles(smiles: string): ParsedNotation | FormatError {
     return { code: 'invalidSmiles', line: 1, problem: 'unexpectedCharacter' };
   }
   const atomIndices = listAtomIndices(molecule);
-  const isBracketAtom = (index: number) => molecule.getAtomMapNo(index) === BRACKET_MAP_NUMBER;
+  const isBracketAtom = (index: number) => molecule.getAtomMapNo(index) !== 0;
   // openchemlib makes a radical of an aromatic atom for which it finds no double bond.
   if (atomIndices.some(index => !isBracketAtom(index) && molecule.getAtomRadical(index) !== 0)) {
     return { code: 'invalidSmiles', line: 1, problem: 'invalidAromaticity' };
   }
   const implicitHydrogenCounts = atomIndices.map(index =>
-    isBracketAtom(index) ? 0 : molecule.getImplicitHydrogens(index)
+    isBracketAtom(index) ? molecule.getAtomMapNo(index) - 1 : molecule.getImplicitHydrogens(index)
   );
   return { molecule, implicitHydrogenCounts, outputIndices: atomIndices };
+}
+
+/**
+ * Gives each bracket atom the map number 1 + its hydrogen count, because openchemlib would give
+ * `O=[N]=O` a hydrogen. A directional hydrogen becomes deuterium, whose direction the library keeps.
+ */
+function markHydrogens(smiles: string): string {
+  return smiles
+    .replace(DIRECTIONAL_HYDROGEN, text => text.replace('H', '2H'))
+    .replace(BRACKET_ATOM, (_, atom: string, hydrogens?: string) => {
+      const hydrogenCount = hydrogens ? Number(hydrogens.slice(1) || '1') : 0;
+      return `[${atom}:${1 + hydrogenCount}]`;
+    });
 }
 
 function convertTable(table: ConnectionTable): ParsedNotation | FormatError {

@@ -57,6 +57,8 @@ it.each([
 it.each([
   ['trans-but-2-ene', 'C/C=C/C', 180],
   ['cis-but-2-ene', 'C/C=C\\C', 0],
+  ['an (E)-imine', '[H]/N=C/C', 180],
+  ['a (Z)-imine', '[H]/N=C\\C', 0],
   ['anti butane', 'CCCC', 180],
   ['a trans amide', 'CNC(C)=O', 180],
 ])('builds %s', (_name, smiles, expectedDegrees) => {

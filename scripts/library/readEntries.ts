@@ -51,6 +51,7 @@ export function createEntry(row: MoleculeRow, geometryRow: GeometryRow): Library
     );
   }
 
+  const ionNames = names.filter(name => charge !== 0 && !name.endsWith('ion'));
   const { molecules } = perceiveTopology(structure, charge);
   return {
     name: names[0],
@@ -62,7 +63,7 @@ export function createEntry(row: MoleculeRow, geometryRow: GeometryRow): Library
     atomCount: structure.elements.length,
     categories: categoriesSchema.parse(row.categories.split(' ')),
     moleculeKey: molecules.length === 1 ? molecules[0].key : null,
-    nameKeys: names.map(normalizeName),
+    nameKeys: [...names, ...ionNames.map(name => `${name} ion`)].map(normalizeName),
     formulaKeys: [row.formula, hillFormula].map(normalizeFormula),
     geometry,
   };

@@ -35,7 +35,7 @@ export interface LibraryEntry {
   categories: LibraryCategory[];
   /** The `key` that `perceiveTopology` gives it, or `null` if it is several molecules. */
   moleculeKey: string | null;
-  /** `name` and `synonyms` after `normalizeName`. */
+  /** `name` and `synonyms` after `normalizeName`. An ion also has each with the suffix `ion`. */
   nameKeys: string[];
   /** `formula` and `hillFormula` after `normalizeFormula`. */
   formulaKeys: string[];

@@ -3,6 +3,7 @@ export type { LibraryCategory, LibraryEntry } from './entry';
 export {
   findLibraryEntriesByFormula,
   findLibraryEntry,
+  findLibraryIsomers,
   getLibraryEntry,
   listLibraryEntries,
 } from './lookup';

@@ -1,8 +1,9 @@
 import { formatHillFormula } from '../formula';
-import type { LibraryEntry } from './entry';
+import { matchesCondensedFormula } from './condensedFormula';
+import { getLibraryStructure, type LibraryEntry } from './entry';
 import { convertToAsciiFormula, parseFormula } from './formulaText';
 import { ENTRIES_JSON } from './generated/entries';
-import { normalizeName } from './names';
+import { normalizeFormula, normalizeName } from './names';
 
 let entries: readonly LibraryEntry[] | undefined;
 
@@ -28,10 +29,10 @@ export function getLibraryEntry(name: string): LibraryEntry {
 }
 
 /**
- * Returns the entries that `text` is a formula of: ethanol for `C2H5OH`, and every isomer for
- * `C2H6O`. A formula without a charge matches ions only when it matches nothing neutral.
+ * Returns the entries that have the atoms of the formula `text`, however they are bonded. A formula
+ * without a charge matches ions only when it matches nothing neutral.
  */
-export function findLibraryEntriesByFormula(text: string): LibraryEntry[] {
+export function findLibraryIsomers(text: string): LibraryEntry[] {
   const formula = parseFormula(text);
   if (!formula) {
     return [];
@@ -39,12 +40,31 @@ export function findLibraryEntriesByFormula(text: string): LibraryEntry[] {
   const hillFormula = formatHillFormula(formula.elements);
   const candidates = listLibraryEntries().filter(entry => entry.hillFormula === hillFormula);
   const isomers = candidates.filter(entry => entry.charge === (formula.charge ?? 0));
-  if (isomers.length === 0) {
-    return formula.charge === null ? candidates : [];
-  }
+  return isomers.length === 0 && formula.charge === null ? candidates : isomers;
+}
+
+/**
+ * Returns the entries that `text` is a formula of: every isomer for `C2H6O`, ethanol for `C2H5OH`
+ * and `CH3CH2OH`, and not ethanenitrile for `CH3NC`.
+ */
+export function findLibraryEntriesByFormula(text: string): LibraryEntry[] {
+  const isomers = findLibraryIsomers(text);
   const asciiFormula = convertToAsciiFormula(text.trim());
-  const exactMatches = isomers.filter(
-    entry => convertToAsciiFormula(entry.formula) === asciiFormula
+  if (isomers.every(entry => entry.hillFormula === asciiFormula)) {
+    return isomers;
+  }
+  const writtenElements = parseFormula(text)?.elements ?? [];
+  const matches = isomers.filter(
+    entry =>
+      normalizeFormula(entry.formula) === normalizeFormula(text) ||
+      matchesCondensedFormula(getLibraryStructure(entry), writtenElements)
   );
-  return asciiFormula !== hillFormula && exactMatches.length > 0 ? exactMatches : isomers;
+  return matches.length > 0 || impliesBonds(asciiFormula) ? matches : isomers;
+}
+
+/** True when `asciiFormula` repeats an element, or is a chain such as `HNC`. False for `NaClO`. */
+function impliesBonds(asciiFormula: string): boolean {
+  const symbols: string[] = asciiFormula.match(/[A-Z][a-z]?/g) ?? [];
+  const isCarbonChain = symbols.includes('C') && !/\d/.test(asciiFormula);
+  return isCarbonChain || new Set(symbols).size < symbols.length;
 }

@@ -1,7 +1,7 @@
 import { distance as computeEditDistance } from 'fastest-levenshtein';
 
 import type { LibraryEntry } from './entry';
-import { findLibraryEntriesByFormula, listLibraryEntries } from './lookup';
+import { findLibraryEntriesByFormula, findLibraryIsomers, listLibraryEntries } from './lookup';
 import { normalizeFormula, normalizeName } from './names';
 
 const MIN_SUBSTRING_LENGTH = 3;
@@ -29,7 +29,8 @@ export function searchLibrary(query: string): readonly LibraryEntry[] {
 
 /** Returns the kinds of match in descending rank. */
 function createMatchers(query: string, queryKey: string): Matcher[] {
-  const isomers = findLibraryEntriesByFormula(query);
+  const formulaMatches = findLibraryEntriesByFormula(query);
+  const isomers = formulaMatches.length > 0 ? formulaMatches : findLibraryIsomers(query);
   const formulaKey = normalizeFormula(query);
   const wordKeys = query.split(/\s+/).map(normalizeName);
   const hasAllWords = (nameKey: string) =>

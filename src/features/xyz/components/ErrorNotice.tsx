@@ -29,7 +29,7 @@ export function ErrorNotice({ text, errors, onRepair, onFocusLine }: ErrorNotice
       label: firstError.code === 'missingHeader' ? 'Add header' : 'Add comment line',
       onPress: () => onRepair(repairHeader(text, firstError)),
     });
-  } else if (firstError.code === 'ambiguousName') {
+  } else if ('interpretations' in firstError) {
     for (const interpretation of firstError.interpretations) {
       actions.push({ label: interpretation.label, onPress: () => onRepair(interpretation.text) });
     }
@@ -48,7 +48,7 @@ export function ErrorNotice({ text, errors, onRepair, onFocusLine }: ErrorNotice
 
   return (
     <Notice
-      tone={firstError.code === 'ambiguousName' ? 'warning' : 'error'}
+      tone={'interpretations' in firstError ? 'warning' : 'error'}
       title={message}
       message={`${hint} Your structure is unchanged.`}
       actions={actions}

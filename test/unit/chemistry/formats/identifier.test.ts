@@ -8,6 +8,9 @@ it.each([
   ['"nacl"', 'Sodium chloride', 0],
   ['1,1,1,2-tetrafluoroethane', '1,1,1,2-Tetrafluoroethane', 0],
   ['NH4+', 'Ammonium', 1],
+  ['CH3CH2OH', 'Ethanol', 0],
+  ['SO42-', 'Sulfate', -2],
+  ['NaCl(aq)', 'Sodium chloride', 0],
 ])('reads %j as the library’s %s', (text, name, charge) => {
   expect(parseText(text)).toMatchObject({ format: 'library', name, charge });
 });
@@ -30,6 +33,7 @@ it.each([
 it.each([
   ['CO', ['Carbon monoxide', 'SMILES: CO']],
   ['NO', [expect.stringMatching(/^Nitr.* (mon)?oxide$/), 'SMILES: NO']],
+  ['O2-', ['Oxide', 'Superoxide']],
   ['C2H6O', ['Ethanol', expect.stringMatching(/ether|methoxy/i)]],
 ])('offers each meaning of %s', (text, choices) => {
   expect(parseText(text)).toMatchObject({
@@ -42,6 +46,7 @@ it.each([
   ['I like water', { code: 'unknownName' }],
   ['Co', { code: 'unknownElement' }],
   ['C31H7N5', { code: 'unknownFormula' }],
+  ['NH4OCN', { code: 'unknownIsomer', interpretations: [{ text: 'Urea' }] }],
   ['CC(C', { problem: 'unbalancedBranch' }],
   ['C1CCC', { problem: 'unclosedRing' }],
   ['CC=', { problem: 'invalidSyntax' }],

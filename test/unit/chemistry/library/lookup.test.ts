@@ -27,6 +27,8 @@ describe('findLibraryEntry', () => {
     ['sodium hydrogen carbonate', 'Sodium hydrogencarbonate'],
     ['alpha-glucose', 'α-Glucose'],
     ['bisulphate', 'Hydrogensulfate'],
+    ['hydroxide ion', 'Hydroxide'],
+    ['(-)-limonene', '(S)-Limonene'],
   ])('reads "%s" as %s', (text, expectedName) => {
     expect(findLibraryEntry(text)?.name).toBe(expectedName);
   });
@@ -46,6 +48,14 @@ describe('findLibraryEntriesByFormula', () => {
     ['SO₄²⁻', ['Sulfate']],
     ['SO4', ['Sulfate']],
     ['(CH3)3C+', ['tert-Butyl cation']],
+    ['CH3CH2CHO', ['Propanal']],
+    ['CH3COOCH2CH3', ['Ethyl ethanoate']],
+    ['CH3CH2COOCH3', ['Methyl propanoate']],
+    ['CH3CH(CH3)CH2OH', ['2-Methylpropan-1-ol']],
+    ['NaClO', ['Sodium hypochlorite']],
+    ['CH3NC', []],
+    ['HNC', []],
+    ['C6H5CH2CHO', []],
     ['H2O+', []],
     ['(H2O', []],
     ['XeF4', []],

@@ -55,7 +55,7 @@ export function parseCoordinateBlock(
   if (!rows.every(isAtomRow)) {
     return createFailure(rows.filter(row => 'code' in row));
   }
-  const { token, line } = findChargeToken(preamble);
+  const { token, line } = findChargeToken(preamble, section.slice(atomLines.length));
   const elements = rows.map(([element]) => element);
   const { charge, errors } = parseCharge(token, line, elements);
   errors.push(...validateUnits(lines));
@@ -87,9 +87,13 @@ function readGaussianSection(lines: readonly NumberedLine[], startIndex: number)
   return lines.slice(startIndex, endIndex);
 }
 
-/** The line nearest to the atoms counts. */
-function findChargeToken(preamble: readonly NumberedLine[]): { token?: string; line: number } {
-  for (const { line, text } of [...preamble].reverse()) {
+/** The line nearest to the atoms counts, and one of `preamble` before one of `footer`. */
+function findChargeToken(
+  preamble: readonly NumberedLine[],
+  footer: readonly NumberedLine[]
+): { token?: string; line: number } {
+  const footerFields = footer.filter(({ text }) => CHARGE_FIELD.test(text));
+  for (const { line, text } of [...preamble].reverse().concat(footerFields)) {
     const match =
       ORCA_BLOCK_START.exec(text) ?? CHARGE_AND_MULTIPLICITY.exec(text) ?? CHARGE_FIELD.exec(text);
     if (match !== null) {

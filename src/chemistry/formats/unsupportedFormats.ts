@@ -12,6 +12,15 @@ const SIGNATURES: readonly (readonly [formatName: string, signature: RegExp])[] 
   ['rich text', /^\{\\rtf/],
   ['PDF files', /^%PDF/],
   ['JSON', /^(\[\s*)?\{\s*"/],
+  ['Turbomole files', /^\$coord\b/m],
+  // These would pass as a table, and give wrong positions or too few atoms.
+  ['MOPAC input', /^[ \t]*[A-Z][a-z]?([ \t]+-?\d*\.\d+[ \t]+[+-]?[01]){3}[ \t]*$/m],
+  ['GAMESS input with symmetry', /\$DATA.*\r?\n.*\r?\n[ \t]*(C[INS]|DN|S2N|T[DH]?\b|OH\b)/i],
+  ['coordinates in pm or nm', /\b([xyz]|coordinates|units?)[ ([/:=]{1,3}(in )?[pn]m\b/i],
+  [
+    'fractional coordinates',
+    /\bfractional (atomic )?coordinates|\bx\/a\W+y\/b\b|ATOMIC_POSITIONS\W+(crystal|alat)/i,
+  ],
   [
     'a Z-matrix',
     /^[ \t]*[A-Z][a-z]?\d*[ \t]*\r?\n[ \t]*[A-Z][a-z]?\d*[ \t,]+[A-Za-z]*1[ \t,]+[^\s,]+[ \t]*$/m,

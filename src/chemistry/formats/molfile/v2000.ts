@@ -13,6 +13,9 @@ const WEDGES_BY_CODE: Record<number, BondEntry['wedge']> = { 1: 'wedgeUp', 6: 'w
 
 const PROPERTY_LINE = /^M\s+(CHG|RAD)\b/;
 
+/** The next line is the text that is drawn in place of this atom's symbol, such as `NO2`. */
+const ALIAS_LINE = /^A\s+(\d+)$/;
+
 /** Returns the atom count and the bond count of the counts line. */
 export function readV2000Counts(lines: readonly NumberedLine[]): number[] {
   return splitIntegers(lines[0].text);
@@ -31,6 +34,7 @@ export function readV2000Entries(lines: readonly NumberedLine[]): TableEntries {
     atoms.forEach(atom => Object.assign(atom, { formalCharge: 0, radicalCode: 0 }));
   }
   propertyLines.forEach(({ text }) => applyProperty(atoms, text));
+  applyAliases(atoms, lines);
   return { atoms, bonds };
 }
 
@@ -65,6 +69,17 @@ function applyProperty(atoms: AtomEntry[], text: string): void {
     const atom: AtomEntry | undefined = atoms[parseCode(pairs[index]) - 1];
     if (atom !== undefined) {
       atom[name === 'CHG' ? 'formalCharge' : 'radicalCode'] = parseCode(pairs[index + 1]);
+    }
+  }
+}
+
+/** An abbreviated group then fails as an unknown element. Its placeholder would pass as a carbon. */
+function applyAliases(atoms: AtomEntry[], lines: readonly NumberedLine[]): void {
+  for (let index = 1; index < lines.length; index++) {
+    const atomNumber = parseCode(ALIAS_LINE.exec(lines[index - 1].text)?.[1]);
+    const atom: AtomEntry | undefined = atoms[atomNumber - 1];
+    if (atom !== undefined) {
+      atom.tokens[0] = lines[index].text;
     }
   }
 }

@@ -57,6 +57,7 @@ it.each([
   ['truncatedMolfile', 4, LACTATE_MOL.replace('  4  6  1  0\n', '')],
   ['tooManyAtoms', 4, LACTATE_MOL.replace('  6  5', '301305')],
   ['unknownElement', 7, LACTATE_MOL.replace(' O ', ' Fe')],
+  ['unknownElement', 5, LACTATE_MOL.replace('M  CHG', 'A    1\nNO2\nM  CHG')],
   ['invalidBond', 15, LACTATE_MOL.replace('  4  6  1', '  4  7  1')],
   ['invalidBond', 15, LACTATE_MOL.replace('  4  6  1', '  4  6  8')],
   ['invalidProperty', 13, LACTATE_V3000.replace('CHG=-1', 'CHG=x')],

@@ -43,6 +43,10 @@ it.each([
   expect(parseText(text)).toMatchObject({ structure: parseTrustedXyz(WATER_XYZ), charge: 0 });
 });
 
+it('reads a charge that follows the atoms', () => {
+  expect(parseText('geometry\nO 0 0 0\nH 0 0 0.97\nend\ncharge -1')).toMatchObject({ charge: -1 });
+});
+
 it.each([
   ['Line 1: the header is missing', HEADERLESS_XYZ],
   ['Line 2: count mismatch, says 4 atoms but lists 3', `Lesson 3\n${COUNT_MISMATCH_XYZ}`],
@@ -61,6 +65,11 @@ it.each([
   ['Bondfire cannot read MOL2 files', '@<TRIPOS>MOLECULE\nwater\n 3 2 0 0 0'],
   ['Bondfire cannot read CIF files', 'data_ice\nloop_\n_atom_site_label\nO1 0.33 0.67 0.06'],
   ['Bondfire cannot read a Z-matrix', 'O\nH 1 0.96\nH 1 0.96 2 104.5'],
+  ['Bondfire cannot read Turbomole files', '$coord\n0 0 0 h\n0 0 1.4 h\n$end'],
+  ['Bondfire cannot read MOPAC input', 'PM7\nhydrogen\n\nH 0.0 1 0.0 1 0.0 1\nH 0.0 1 0.6 1 0.4 1'],
+  ['Bondfire cannot read GAMESS input with symmetry', ' $DATA\nH2\nDnh 4\n\nH 1.0 0.0 0.0 0.37'],
+  ['Bondfire cannot read coordinates in pm or nm', 'Atom x/pm y/pm z/pm\nH 0 0 0\nH 0 0 74'],
+  ['Bondfire cannot read fractional coordinates', 'Atom x/a y/b z/c\nNa 0 0 0\nCl 0.5 0.5 0.5'],
 ])('reports "%s"', (message, text) => {
   const result = parseText(text);
 

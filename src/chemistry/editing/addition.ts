@@ -5,6 +5,7 @@ import type { Structure } from '../structure';
 import { extractStructure, type SystemState } from '../system';
 import type { Vector3 } from '../vector';
 import { fitInBox } from './box';
+import { computeTotalCharge } from './charge';
 import { computeLiquidVolume } from './clearance';
 import { appendInFreeSpace } from './placement';
 import { refuseEdit, type EditResult } from './result';
@@ -80,11 +81,6 @@ export function planAddition(
   }
   const preparation = fitInBox({ ...system, charge, boxEnabled: isInBox, boxLength });
   return { ...figures, preparation };
-}
-
-/** Clear keeps the charge setting, which must not pass to the next molecule. */
-function computeTotalCharge(system: SystemState, addedCharge: number): number {
-  return (system.atoms.length === 0 ? 0 : system.charge) + addedCharge;
 }
 
 /** The atom limit can shrink a drop, but not below MIN_WATER_COUNT. */

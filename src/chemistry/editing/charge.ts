@@ -17,6 +17,11 @@ export function clampCharge(system: SystemState): SystemState {
   return { ...system, charge: system.charge - countExcessCharge(system) };
 }
 
+/** Clear keeps the charge setting, which must not pass to the next molecule. */
+export function computeTotalCharge(system: SystemState, addedCharge: number): number {
+  return (system.atoms.length === 0 ? 0 : system.charge) + addedCharge;
+}
+
 function countExcessCharge(system: SystemState): number {
   return system.atoms.length === 0 ? 0 : Math.max(0, -countElectrons(system));
 }

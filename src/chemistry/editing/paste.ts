@@ -3,7 +3,7 @@ import type { TextContent } from '../formats/types';
 import { concatenateStructures, type Structure } from '../structure';
 import { extractStructure, type SystemState } from '../system';
 import { appendStructure } from './atoms';
-import { setCharge } from './charge';
+import { computeTotalCharge, setCharge } from './charge';
 import { placeBeside } from './placement';
 import { refuseEdit, type EditResult } from './result';
 
@@ -32,7 +32,7 @@ export function pasteContent(
   if (mode === 'append' && formsBond(extractStructure(system.atoms), structure)) {
     return refuseEdit('wouldBond');
   }
-  return setCharge(result.system, system.charge + charge);
+  return setCharge(result.system, computeTotalCharge(system, charge));
 }
 
 function formsBond(existing: Structure, addition: Structure): boolean {

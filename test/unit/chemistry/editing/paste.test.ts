@@ -35,6 +35,12 @@ describe('append', () => {
     expect(pasteContent(cation, createFluoride(5), mode)).toMatchObject({ system: { charge: 0 } });
   });
 
+  it('ignores the charge that Clear left', () => {
+    expect(pasteContent({ ...cation, atoms: [] }, createFluoride(0), 'append')).toMatchObject({
+      system: { charge: -1 },
+    });
+  });
+
   it('ignores the settings of the text', () => {
     const content = { ...createFluoride(5), settings: { targetTemperature: 10 } };
 

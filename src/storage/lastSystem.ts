@@ -1,11 +1,8 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
 import { DEFAULT_SETUP_OPTIONS, EMPTY_SYSTEM, type SystemState } from '@/src/chemistry/system';
 
-import { parseJson } from './json';
-import { PREFERENCES_KEY } from './preferences';
+import { readInitialOptions } from './preferences';
 import { createStoredRecord } from './storedRecord';
-import type { StoredValue } from './storedValue';
+import type { ReadResult, StoredValue } from './storedValue';
 import { systemSchema } from './systemSchema';
 import type { RecordFields } from './versioning';
 
@@ -13,17 +10,25 @@ export const LAST_SYSTEM_KEY = 'lastSystem';
 
 /** The autosaved Workspace system. */
 export function createLastSystemRecord(): StoredValue<SystemState> {
-  return createStoredRecord<SystemState>({
+  const record = createStoredRecord<SystemState>({
     key: LAST_SYSTEM_KEY,
     migrations: [migrateFromVersion1],
     schema: systemSchema,
     fallback: EMPTY_SYSTEM,
   });
+
+  async function readSystem(): Promise<ReadResult<SystemState>> {
+    const result = await record.read();
+    const isFallback = result.status !== 'failed' && result.value === EMPTY_SYSTEM;
+    // The preferences' own read reports a rejection.
+    const options = isFallback ? await readInitialOptions().catch(() => undefined) : undefined;
+    return options ? { ...result, value: { ...EMPTY_SYSTEM, ...options } } : result;
+  }
+
+  return { ...record, read: readSystem };
 }
 
 /** Version 1 stores `speed` and `isInsulated` in the preferences record. */
 async function migrateFromVersion1(system: RecordFields): Promise<RecordFields> {
-  const preferences = parseJson((await AsyncStorage.getItem(PREFERENCES_KEY)) ?? '');
-  const options = systemSchema.pick({ speed: true, isInsulated: true }).safeParse(preferences).data;
-  return { ...system, ...DEFAULT_SETUP_OPTIONS, ...options };
+  return { ...system, ...DEFAULT_SETUP_OPTIONS, ...(await readInitialOptions()) };
 }

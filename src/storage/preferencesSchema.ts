@@ -3,6 +3,8 @@ import { z } from 'zod';
 import type { NumericRange } from '@/src/chemistry/limits';
 import { ENERGY_UNITS } from '@/src/simulation/energyUnits';
 
+import { setupSettingsSchema } from './systemSchema';
+
 export const ATOM_SCALE_RANGE: NumericRange = { min: 0.6, max: 3 };
 
 const INITIAL_RECENT_MOLECULES = [
@@ -18,7 +20,7 @@ const INITIAL_RECENT_MOLECULES = [
   'Benzene',
 ];
 
-/** Every field has a default, so a record that was stored before the field existed still opens. */
+/** No field is required, so a record that was stored before the field existed still opens. */
 export const preferencesSchema = z.object({
   showBox: z.boolean().default(true),
   showLabels: z.boolean().default(false),
@@ -32,6 +34,8 @@ export const preferencesSchema = z.object({
   energyUnit: z.enum(ENERGY_UNITS).default('eV'),
   /** Names of library entries, newest first. */
   recentMolecules: z.array(z.string()).default(INITIAL_RECENT_MOLECULES),
+  /** The preferences of version 1 that apply until a system is stored with its own. */
+  initialOptions: setupSettingsSchema.pick({ speed: true, isInsulated: true }).optional(),
 });
 
 export type Preferences = z.infer<typeof preferencesSchema>;

@@ -5,6 +5,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { restoreSavedStructures, useSavedStore } from '@/src/features/saved/savedStore';
 import { parseSavedSetup } from '@/src/features/saved/savedSetup';
+import { createLastSystemRecord } from '@/src/storage/lastSystem';
+import { createPreferencesRecord } from '@/src/storage/preferences';
 import { usePreferencesStore } from '@/src/store/preferences';
 import { getSystem } from '@/src/store/workspace';
 import lastSystem from '@/test/fixtures/storage/v1/lastSystem.json';
@@ -76,5 +78,28 @@ describe('a launch with the records of version 1', () => {
 
   it('reports no damage', () => {
     expect(getToastMessage()).toBeUndefined();
+  });
+});
+
+describe('the speed and Insulated of version 1, after the preferences have been rewritten', () => {
+  beforeEach(async () => {
+    await AsyncStorage.clear();
+    await AsyncStorage.setItem('preferences', JSON.stringify(preferences));
+    const record = createPreferencesRecord();
+    await record.write((await record.read()).value);
+  });
+
+  it('reach a last system that is read later', async () => {
+    await AsyncStorage.setItem('lastSystem', JSON.stringify(lastSystem));
+
+    const { value } = await createLastSystemRecord().read();
+
+    expect(value).toMatchObject({ speed: 'fast', isInsulated: true });
+  });
+
+  it('reach the empty system when none is stored', async () => {
+    const { value } = await createLastSystemRecord().read();
+
+    expect(value).toMatchObject({ atoms: [], speed: 'fast', isInsulated: true });
   });
 });

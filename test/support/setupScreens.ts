@@ -28,11 +28,10 @@ jest.mock('react-native-webview', () => ({
   default: 'WebView',
 }));
 
-// Jest has no layout, so FlashList gets a viewport that holds every row.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 5000 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 5000 }),
+  measureParentSize: () => jest.requireActual('./listViewport').listViewport,
+  measureFirstChildLayout: () => jest.requireActual('./listViewport').listViewport,
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
 

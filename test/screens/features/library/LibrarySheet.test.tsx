@@ -1,10 +1,18 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { createFakePotential } from '@/dev/potential.fake';
 import { findSpecies } from '@/src/chemistry/species';
 import { extractStructure } from '@/src/chemistry/system';
 import { getSystem } from '@/src/store/workspace';
+import { InProcessTransport } from '@/test/support/InProcessTransport';
+import { listViewport } from '@/test/support/listViewport';
 import { advanceTime, pressButton } from '@/test/support/render';
 import { renderWorkspace } from '@/test/support/workspaceScreen';
+
+beforeAll(() => {
+  // Each row draws a thumbnail, and the default viewport would render 50 of them.
+  listViewport.height = 300;
+});
 
 /** Longer than the double-tap guard and than the in-process engine needs for a task. */
 const SETTLE_TIME_MS = 1000;
@@ -14,12 +22,17 @@ async function pressAndSettle(label: string | RegExp) {
   await advanceTime(SETTLE_TIME_MS);
 }
 
-async function openAndSearch(query: string) {
-  const app = await renderWorkspace();
-  await pressAndSettle('Molecule library');
+async function enterQuery(query: string) {
   fireEvent.changeText(screen.getByLabelText('Name, formula or SMILES'), query);
   await advanceTime(SETTLE_TIME_MS);
-  return app;
+}
+
+async function openAndSearch(query: string) {
+  const engineTransport = new InProcessTransport(createFakePotential());
+  const app = await renderWorkspace({ engineTransport });
+  await pressAndSettle('Molecule library');
+  await enterQuery(query);
+  return { ...app, engineTransport };
 }
 
 const countSpecies = () => findSpecies(extractStructure(getSystem().atoms));
@@ -76,6 +89,17 @@ it('builds a SMILES that is not in the library', async () => {
   await pressAndSettle('Add · 8 atoms');
 
   expect(countSpecies()).toEqual({ C2H4BrF: 1 });
+});
+
+it('builds a SMILES on Retry after the engine has failed', async () => {
+  const { engineTransport } = await openAndSearch('uranium');
+  act(() => engineTransport.exhaustRestarts());
+  await enterQuery('FCCBr');
+  expect(screen.getByText('This SMILES could not be built')).toBeOnTheScreen();
+
+  await pressAndSettle('Retry');
+
+  expect(screen.getByLabelText(/^FCCBr,/)).toBeOnTheScreen();
 });
 
 it('offers the whole library when nothing matches', async () => {

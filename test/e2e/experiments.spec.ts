@@ -21,7 +21,7 @@ test('guides the addition of HCl to ethene, and keeps the product', async ({ pag
   await expect(page.getByRole('button', { name: 'Play the curve' })).toBeVisible();
   await tapButton(page, 'Keep these atoms');
 
-  await expect(page.getByRole('button', { name: 'CH₃CH₂Cl' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'C₂H₅Cl' })).toBeVisible();
 });
 
 test("balances the Workspace's species with a product from the library", async ({ page }) => {

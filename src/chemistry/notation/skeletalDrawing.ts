@@ -12,6 +12,11 @@ import {
 
 const BOND_TYPES = ['single', 'double', 'triple'] as const;
 
+/** Multiples of 30° keep the bonds on the usual grid. */
+const ROTATIONS_RADIANS = [0, 1, 2, 3, 4, 5].map(index => (index * Math.PI) / 6);
+/** From this size, the height of a drawing limits its scale on a phone. */
+const LARGE_HEAVY_ATOM_COUNT = 10;
+
 export interface DrawnAtom {
   /** The index in the structure. */
   atomIndex: number;
@@ -63,8 +68,8 @@ export function createSkeletalDrawing(structure: Structure, molecule: Molecule):
   const heavyAtomCount = elements.length - countAtoms(elements, 'H');
   const showsAllAtoms = heavyAtomCount <= 2 || countAtoms(elements, 'C') <= 1;
   layout.inventCoordinates({ skipDefaultTemplates: true, keepHydrogens: showsAllAtoms });
-  if (heavyAtomCount === 2) {
-    levelHeavyAtoms(layout);
+  if (heavyAtomCount === 2 || heavyAtomCount >= LARGE_HEAVY_ATOM_COUNT) {
+    minimizeHeight(layout);
   }
 
   const layoutIndices = listAtomIndices(layout);
@@ -97,15 +102,17 @@ export function createSkeletalDrawing(structure: Structure, molecule: Molecule):
   };
 }
 
-/** Rotates `layout` until its two heavy atoms lie side by side. */
-function levelHeavyAtoms(layout: OclMolecule): void {
-  const [a, b] = listAtomIndices(layout).filter(index => layout.getAtomicNo(index) !== 1);
-  const angleRadians = Math.atan2(
-    layout.getAtomY(b) - layout.getAtomY(a),
-    layout.getAtomX(b) - layout.getAtomX(a)
-  );
+/** Rotates `layout` until its heavy atoms take the least height, which lays a chain flat. */
+function minimizeHeight(layout: OclMolecule): void {
+  const heavyIndices = listAtomIndices(layout).filter(index => layout.getAtomicNo(index) !== 1);
+  const heights = ROTATIONS_RADIANS.map(angle => {
+    const yValues = heavyIndices.map(
+      index => layout.getAtomX(index) * Math.sin(angle) + layout.getAtomY(index) * Math.cos(angle)
+    );
+    return Math.max(...yValues) - Math.min(...yValues);
+  });
   layout.zoomAndRotateInit(0, 0);
-  layout.zoomAndRotate(1, -angleRadians, false);
+  layout.zoomAndRotate(1, ROTATIONS_RADIANS[heights.indexOf(Math.min(...heights))], false);
 }
 
 function listDrawnBonds(layout: OclMolecule): DrawnBond[] {

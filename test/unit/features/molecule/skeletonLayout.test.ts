@@ -43,3 +43,9 @@ it.each(['Ethene', 'Methanol'])('draws the two heavy atoms of %s side by side', 
 
   expect(first.y).toBeCloseTo(second.y);
 });
+
+it('lays a large molecule on its side', () => {
+  const { width, height } = drawMolecule('Cholesterol');
+
+  expect(width).toBeGreaterThan(1.5 * height);
+});

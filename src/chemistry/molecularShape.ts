@@ -53,7 +53,8 @@ export function findMolecularShape(
 
   // VSEPR does not say whether an odd electron is a domain: NO₂ is bent, and CH₃ is planar.
   const isRadical = molecule.unpairedElectronCounts.some(count => count > 0);
-  const isFlat = computeMean(angles) > 360 / bondedAtomCount - ANGLE_TOLERANCE_DEGREES;
+  const flatAngleSum = bondedAtomCount === 2 ? 180 : 360;
+  const isFlat = flatAngleSum - sumValues(angles) < angles.length * ANGLE_TOLERANCE_DEGREES;
   const oddDomainCount = isRadical && bondedAtomCount <= 3 && !isFlat ? 1 : 0;
   const lonePairCount = molecule.lonePairCounts[atomIndices.indexOf(centerIndex)];
   const name = SHAPE_NAMES[bondedAtomCount]?.[Math.max(lonePairCount, oddDomainCount)];
@@ -72,9 +73,5 @@ function mergeAngles(angles: readonly number[]): number[] {
       groups.push([angle]);
     }
   }
-  return groups.map(computeMean);
-}
-
-function computeMean(values: readonly number[]): number {
-  return sumValues(values) / values.length;
+  return groups.map(group => sumValues(group) / group.length);
 }

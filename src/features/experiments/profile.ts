@@ -1,3 +1,4 @@
+import { findMinimum } from '@/src/chemistry/editing/findMinimum';
 import type { NumericRange } from '@/src/chemistry/limits';
 import type { ProfilePoint } from '@/src/simulation/experiments/profile';
 
@@ -7,12 +8,6 @@ const PEAK_SNAP_DISTANCE = 0.025;
 
 export function getValueRange(points: readonly ProfilePoint[]): NumericRange {
   return { min: points[0].value, max: points[points.length - 1].value };
-}
-
-function findNearestPoint(points: readonly ProfilePoint[], value: number): ProfilePoint {
-  return points.reduce((nearest, point) =>
-    Math.abs(point.value - value) < Math.abs(nearest.value - value) ? point : nearest
-  );
 }
 
 /** Returns the value of a computed point near `value`, if any. `peak` attracts from farther away. */
@@ -25,7 +20,7 @@ export function snapToPoint(
   if (peak && Math.abs(peak.value - value) <= PEAK_SNAP_DISTANCE * (max - min)) {
     return peak.value;
   }
-  const nearestValue = findNearestPoint(points, value).value;
+  const nearestValue = findMinimum(points, point => Math.abs(point.value - value)).value;
   return Math.abs(nearestValue - value) <= SNAP_DISTANCE * (max - min) ? nearestValue : value;
 }
 

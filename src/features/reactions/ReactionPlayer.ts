@@ -125,10 +125,10 @@ export class ReactionPlayer {
 
   /** Fits the camera to the atoms of the step, which resets the user's zoom. */
   private frameStep(stepIndex: number): void {
-    const { departedAtoms = [], facedAtoms = null } = this.reaction.steps[stepIndex];
+    const { unframedAtoms = [], facedAtoms = null } = this.reaction.steps[stepIndex];
     const atomIndices = [...this.reactionState.structure.elements.keys()];
     this.sceneStore.setState({
-      followedAtoms: atomIndices.filter(index => !departedAtoms.includes(index)),
+      followedAtoms: atomIndices.filter(index => !unframedAtoms.includes(index)),
       facedAtoms,
     });
   }

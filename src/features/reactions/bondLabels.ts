@@ -2,20 +2,23 @@ import { BOND_FACTOR, sumCovalentRadii } from '@/src/chemistry/bonds';
 import { computeDistance } from '@/src/chemistry/geometry';
 import type { Structure } from '@/src/chemistry/structure';
 
-import type { BondChange } from './guidedReaction';
+import type { SteeredBond } from './guidedReaction';
 
 /** Beyond this length in Å a breaking bond is no longer marked, because its atom leaves the view. */
 const MAX_MARKED_LENGTH = 6;
 
 const KIND_LABELS = { forming: 'Forming', breaking: 'Breaking' };
 
-export function isBondMarked({ kind, atomIndices }: BondChange, { positions }: Structure): boolean {
+export function isBondMarked(
+  { kind, atomIndices }: SteeredBond,
+  { positions }: Structure
+): boolean {
   return kind === 'forming' || computeDistance(positions, ...atomIndices) < MAX_MARKED_LENGTH;
 }
 
 /** Returns one label for each kind of change, such as `Forming C···O 1.80 Å, O–H 1.02 Å`. */
 export function formatBondLabels(
-  changes: readonly BondChange[],
+  changes: readonly SteeredBond[],
   structure: Structure,
   formatBond = formatBondLength
 ): string[] {
@@ -28,14 +31,14 @@ export function formatBondLabels(
 }
 
 /** Returns `O–H`, or `C···O` beyond the length of a bond. */
-export function formatBondSymbols({ atomIndices }: BondChange, structure: Structure): string {
+export function formatBondSymbols({ atomIndices }: SteeredBond, structure: Structure): string {
   const [first, second] = atomIndices.map(atomIndex => structure.elements[atomIndex]);
   const length = computeDistance(structure.positions, ...atomIndices);
   const separator = length < BOND_FACTOR * sumCovalentRadii(first, second) ? '–' : '···';
   return `${first}${separator}${second}`;
 }
 
-function formatBondLength(change: BondChange, structure: Structure): string {
+function formatBondLength(change: SteeredBond, structure: Structure): string {
   const lengthText = isBondMarked(change, structure)
     ? computeDistance(structure.positions, ...change.atomIndices).toFixed(2)
     : `over ${MAX_MARKED_LENGTH}`;

@@ -12,7 +12,7 @@ export interface BondRestraint {
 }
 
 /** A bond that a step forms or breaks. The screen marks it and shows its length. */
-export interface BondChange extends BondRestraint {
+export interface SteeredBond extends BondRestraint {
   kind: 'forming' | 'breaking';
   /** In Å. The step completes if a forming bond ends shorter, and a breaking bond longer. */
   completionLength: number;
@@ -28,11 +28,11 @@ export interface ReactionStep {
   rampPs: number;
   /** At least `rampPs`. The remainder lets the thermostat remove the heat of reaction. */
   durationPs: number;
-  changes: readonly BondChange[];
+  changes: readonly SteeredBond[];
   /** Bonds of other steps. They keep a later reactant nearby, or an earlier product away. */
   heldBonds?: readonly BondRestraint[];
   /** Atoms that have left or leave in this step. The camera follows the others. */
-  departedAtoms?: readonly number[];
+  unframedAtoms?: readonly number[];
   /** Two or more atoms whose plane the camera turns to face. By default it does not turn. */
   facedAtoms?: readonly number[];
 }

@@ -16,8 +16,8 @@ export function openInWorkspace({ reaction, store, sceneStore }: ReactionPlayer)
     atoms: createAtoms(structure, velocities),
   };
   loadSystem(system, `Load ${reaction.example.title}`);
-  if (reaction.steps[store.getState().stepIndex].departedAtoms) {
-    // Framing the departed atoms too would shrink the product to a dot.
+  if (reaction.steps[store.getState().stepIndex].unframedAtoms) {
+    // Framing every atom would shrink the product to a dot.
     workspaceSceneStore.setState({ followedAtoms: sceneStore.getState().followedAtoms });
   }
   router.dismissTo('/');

@@ -7,7 +7,7 @@ import type { DistanceRestraint } from '@/src/simulation/restraints';
 import { convertPsToSteps, convertStepsToPs } from '@/src/simulation/units';
 
 import { appendEnergies } from './energyCurve';
-import type { BondChange, BondRestraint, GuidedReaction } from './guidedReaction';
+import type { BondRestraint, GuidedReaction, SteeredBond } from './guidedReaction';
 import { drawInitialVelocities } from './initialVelocities';
 
 /** In eV/Å². It exceeds the negative curvature of a barrier, so a spring can hold a bond on top. */
@@ -19,7 +19,7 @@ export interface ReactionState {
   /** In Å/ps, 3N. */
   velocities: Float64Array;
   /** The number of integration steps since the start of the reaction. */
-  timestep: number;
+  timestepCount: number;
   /** The model's potential energy at each sample since the start of the reaction. */
   energiesEv: readonly number[];
 }
@@ -28,7 +28,7 @@ export function createInitialState(reaction: GuidedReaction, seed: number): Reac
   const structure = parseTrustedXyz(reaction.xyz);
   // From an energy minimum, half of the kinetic energy becomes potential energy.
   const velocities = drawInitialVelocities(structure, 2 * reaction.temperatureK, seed);
-  return { structure, velocities, timestep: 0, energiesEv: [] };
+  return { structure, velocities, timestepCount: 0, energiesEv: [] };
 }
 
 /** Returns the state at `frame`, which must be the frame after `state`. */
@@ -36,7 +36,7 @@ export function advanceState(state: ReactionState, frame: SimulationFrame): Reac
   return {
     structure: { elements: state.structure.elements, positions: frame.positions },
     velocities: frame.velocities,
-    timestep: frame.step,
+    timestepCount: frame.step,
     energiesEv: appendEnergies(state.energiesEv, frame.analysis.samples),
   };
 }
@@ -54,7 +54,7 @@ export function createStepConfig(
   seed: number
 ): RunConfig {
   const { changes, heldBonds = [], rampPs, durationPs } = reaction.steps[stepIndex];
-  const startTimePs = convertStepsToPs(start.timestep);
+  const startTimePs = convertStepsToPs(start.timestepCount);
   const createRestraint = (
     bond: BondRestraint,
     kind: DistanceRestraint['kind']
@@ -75,8 +75,8 @@ export function createStepConfig(
     velocities: start.velocities,
     settings: { ...getReactionSettings(reaction), thermostatEnabled: true },
     seed,
-    startStep: start.timestep,
-    endStep: start.timestep + convertPsToSteps(durationPs),
+    startStep: start.timestepCount,
+    endStep: start.timestepCount + convertPsToSteps(durationPs),
     restraints: [
       ...changes.map(change => createRestraint(change, selectRestraintKind(change))),
       ...heldBonds.map(bond => createRestraint(bond, 'harmonic')),
@@ -84,7 +84,7 @@ export function createStepConfig(
   };
 }
 
-function selectRestraintKind({ kind, isOneSided }: BondChange): DistanceRestraint['kind'] {
+function selectRestraintKind({ kind, isOneSided }: SteeredBond): DistanceRestraint['kind'] {
   if (!isOneSided) {
     return 'harmonic';
   }

@@ -4,7 +4,7 @@ import { parseTrustedXyz } from '@/src/chemistry/xyz';
 import type { SimulationFrame } from '@/src/engine/protocol';
 import type { AtomPair } from '@/src/features/viewer/types';
 
-import type { BondChange, GuidedReaction } from './guidedReaction';
+import type { GuidedReaction, SteeredBond } from './guidedReaction';
 
 /**
  * - `incomplete`: a bond of the step did not reach its completion length.
@@ -56,7 +56,7 @@ export function findBondMismatches(
   return [...expected, ...actual].filter(bond => expected.has(bond) !== actual.has(bond));
 }
 
-function isChangeComplete(change: BondChange, positions: Float64Array): boolean {
+function isChangeComplete(change: SteeredBond, positions: Float64Array): boolean {
   const length = computeDistance(positions, ...change.atomIndices);
   return change.kind === 'forming'
     ? length < change.completionLength

@@ -1,13 +1,13 @@
 import type { AtomPair } from '@/src/features/viewer/types';
 
-import type { BondChange } from '../guidedReaction';
+import type { SteeredBond } from '../guidedReaction';
 
-type BondOptions = Omit<BondChange, 'kind' | 'atomIndices'>;
+type BondOptions = Omit<SteeredBond, 'kind' | 'atomIndices'>;
 
-export function formBond(atomIndices: AtomPair, options: BondOptions): BondChange {
+export function formBond(atomIndices: AtomPair, options: BondOptions): SteeredBond {
   return { kind: 'forming', atomIndices, ...options };
 }
 
-export function breakBond(atomIndices: AtomPair, options: BondOptions): BondChange {
+export function breakBond(atomIndices: AtomPair, options: BondOptions): SteeredBond {
   return { kind: 'breaking', atomIndices, ...options };
 }

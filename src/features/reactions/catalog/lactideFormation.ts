@@ -68,9 +68,9 @@ const FIRST_ESTER = defineEsterification({ acidC: 0, acidO: 2, alcoholO: 16, alc
 const SECOND_ESTER = defineEsterification({ acidC: 12, acidO: 14, alcoholO: 4, alcoholH: 8 });
 const RING_ATOMS = [0, 3, 4, 12, 15, 16];
 
-const FIRST_WATER_DEPARTED: Pick<ReactionStep, 'heldBonds' | 'departedAtoms'> = {
+const FIRST_WATER_ELIMINATED: Pick<ReactionStep, 'heldBonds' | 'unframedAtoms'> = {
   heldBonds: [{ atomIndices: [0, 2], targetLength: 12, maxForce: 1 }],
-  departedAtoms: [2, 6, 20],
+  unframedAtoms: [2, 6, 20],
 };
 
 export const LACTIDE_FORMATION: GuidedReaction = {
@@ -104,14 +104,14 @@ export const LACTIDE_FORMATION: GuidedReaction = {
         'The chain still has an alcohol at one end and an acid at the other. It twists until the two meet.',
       ...SECOND_ESTER.approach,
       facedAtoms: RING_ATOMS,
-      ...FIRST_WATER_DEPARTED,
+      ...FIRST_WATER_ELIMINATED,
     },
     {
       title: 'The same swap again',
       caption:
         'Oxygen reaches for carbon, and hydrogen crosses over. Factories use a catalyst to lower this high barrier.',
       ...SECOND_ESTER.transfer,
-      ...FIRST_WATER_DEPARTED,
+      ...FIRST_WATER_ELIMINATED,
     },
     {
       title: 'The ring closes',
@@ -119,7 +119,7 @@ export const LACTIDE_FORMATION: GuidedReaction = {
         'A second water leaves. The ring is lactide, the building block of the compostable plastic PLA.',
       ...SECOND_ESTER.departure,
       facedAtoms: RING_ATOMS,
-      ...FIRST_WATER_DEPARTED,
+      ...FIRST_WATER_ELIMINATED,
     },
   ],
 };

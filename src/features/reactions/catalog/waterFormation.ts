@@ -2,7 +2,7 @@ import { getExample } from '@/src/features/examples/catalog';
 import { XYZ_FILES } from '@/src/features/examples/generated/xyzFiles';
 import type { AtomPair } from '@/src/features/viewer/types';
 
-import type { BondChange, GuidedReaction } from '../guidedReaction';
+import type { GuidedReaction, SteeredBond } from '../guidedReaction';
 import { breakBond, formBond } from './bondChanges';
 
 // Atoms 0 and 1 are O₂, atom 2 is the H radical, and atoms 3 to 6 are two H₂.
@@ -18,7 +18,7 @@ const SECOND_H2_WAITING = { atomIndices: SECOND_O_H, targetLength: 4.2, maxForce
 const FIRST_OH_DEPARTED = { atomIndices: O_O, targetLength: 16, maxForce: 1 };
 
 /** O takes one atom of H₂. The H–H spring is too weak to break that bond on its own. */
-function defineAbstraction(oxygenHydrogen: AtomPair, hydrogenHydrogen: AtomPair): BondChange[] {
+function defineAbstraction(oxygenHydrogen: AtomPair, hydrogenHydrogen: AtomPair): SteeredBond[] {
   return [
     formBond(oxygenHydrogen, {
       targetLength: 1,
@@ -70,7 +70,7 @@ export const WATER_FORMATION: GuidedReaction = {
       durationPs: 0.85,
       changes: defineAbstraction(FIRST_O_H, FIRST_H_H),
       heldBonds: [SECOND_H2_WAITING, FIRST_OH_DEPARTED],
-      departedAtoms: [0, 2, 4],
+      unframedAtoms: [0, 2, 4],
       facedAtoms: [1, 3, 4],
     },
     {
@@ -81,7 +81,7 @@ export const WATER_FORMATION: GuidedReaction = {
       durationPs: 1.2,
       changes: defineAbstraction(SECOND_O_H, SECOND_H_H),
       heldBonds: [FIRST_OH_DEPARTED],
-      departedAtoms: [0, 2, 4, 6],
+      unframedAtoms: [0, 2, 4, 6],
       facedAtoms: [1, 3, 5],
     },
   ],

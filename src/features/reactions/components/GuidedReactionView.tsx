@@ -32,7 +32,7 @@ export function GuidedReactionView({ reaction, onClose }: GuidedReactionViewProp
   const { stepIndex, status, reactionState, totalEnergyEv, temperatureK } = useStore(player.store);
   const { requestReplace, replaceDialog } = useReplaceConfirmation();
   const [isPresenting, setIsPresenting] = useState(false);
-  const timePs = convertStepsToPs(reactionState.timestep);
+  const timePs = convertStepsToPs(reactionState.timestepCount);
 
   function requestWorkspace() {
     player.pauseStep();

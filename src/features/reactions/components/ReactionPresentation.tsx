@@ -58,7 +58,7 @@ function Summary({ player }: { player: ReactionPlayer }) {
     <>
       <PresentationReadout
         energyEv={totalEnergyEv}
-        timePs={convertStepsToPs(reactionState.timestep)}
+        timePs={convertStepsToPs(reactionState.timestepCount)}
         temperatureK={temperatureK}
       />
       <PresentationChips chips={chips} />

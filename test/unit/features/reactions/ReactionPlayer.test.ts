@@ -27,7 +27,7 @@ it('waits at the end of a step', () => {
   expect(finishStep(player)).toMatchObject({
     stepIndex: 0,
     status: 'stepComplete',
-    reactionState: { timestep: 200 },
+    reactionState: { timestepCount: 200 },
   });
 });
 

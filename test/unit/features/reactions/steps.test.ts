@@ -32,7 +32,7 @@ function createLastFrame(fluorineDistance: number, oxygenDistance: number) {
 }
 
 describe('the run of a step', () => {
-  const start = { ...createInitialState(EXCHANGE, 0), timestep: 200 };
+  const start = { ...createInitialState(EXCHANGE, 0), timestepCount: 200 };
 
   it('moves each rest length from the current bond length, on the reaction’s clock', () => {
     const { restraints } = createStepConfig(EXCHANGE, 0, start, 0);

@@ -28,16 +28,17 @@ export function formatPictureCaption(
   const { timePs, temperatureK } = selectReadout(state);
   const pressureBar = selectPressureBar(state);
 
-  return [
+  const conditions = [
     timePs > 0
       ? `${timePs.toFixed(2)} ps · ${temperatureK.toFixed(0)} K`
       : formatAtomCount(system.atoms.length),
     pressureBar !== null && formatPressure(pressureBar),
     measuredAtoms.length > 0 &&
       describeMeasurement(measuredAtoms.map(index => system.atoms[index])),
-    // The net reaction describes the end of the run, not an earlier frame.
-    recording && !recordedFrame && describeNetReaction(recording),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ];
+  const firstLine = conditions.filter(Boolean).join(' · ');
+
+  // The net reaction describes the end of the run, not an earlier frame.
+  const netReaction = recording && !recordedFrame && describeNetReaction(recording);
+  return netReaction ? `${firstLine}\n${netReaction}` : firstLine;
 }

@@ -13,7 +13,7 @@ import type { ViewInsets } from '@/src/features/viewer/types';
 import { usePresentationLayout } from '../hooks/usePresentationLayout';
 
 /** In pt. It is kept without a headline, so that the camera does not move when one appears. */
-const HEADLINE_HEIGHT = 78;
+const HEADLINE_HEIGHT = 83;
 const GAP = 6;
 
 interface PresentationFrameProps {

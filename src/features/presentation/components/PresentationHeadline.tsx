@@ -1,5 +1,7 @@
 import { StyleSheet } from 'react-native';
 
+import { SPACING } from '@/constants/Layout';
+
 import { PresentationText } from './PresentationText';
 import { TextPanel } from './TextPanel';
 
@@ -12,7 +14,7 @@ export function PresentationHeadline({ text }: { text: string }) {
   const sizeProps = TEXT_SIZES[text.length > MAX_SHORT_TEXT_LENGTH ? 'long' : 'short'];
 
   return (
-    <TextPanel>
+    <TextPanel style={styles.panel}>
       <PresentationText testID="presentation-headline" {...sizeProps} style={styles.text}>
         {joinCoefficients(text)}
       </PresentationText>
@@ -26,5 +28,6 @@ function joinCoefficients(text: string): string {
 }
 
 const styles = StyleSheet.create({
+  panel: { paddingVertical: SPACING.xs },
   text: { textAlign: 'center' },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/constants/Colors';
+import { SPACING } from '@/constants/Layout';
 import { formatPressure } from '@/src/chemistry/labels';
 import { formatChartValue } from '@/src/components/ui/chartScale';
 import type { Readout } from '@/src/store/workspace';
@@ -66,7 +67,7 @@ function ReadoutRow({ name, symbol, color, value }: ReadoutRowProps) {
 }
 
 const styles = StyleSheet.create({
-  panel: { alignSelf: 'flex-start' },
+  panel: { alignSelf: 'flex-start', paddingVertical: SPACING.xs },
   row: { flexDirection: 'row' },
   value: { letterSpacing: -1 },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
+import { SPACING } from '@/constants/Layout';
 import { Button, type ButtonProps } from '@/src/components/ui/Button';
 import type { IconName } from '@/src/components/ui/Icon';
 import { IconButton } from '@/src/components/ui/IconButton';
@@ -95,5 +96,5 @@ function IconAction({ label, icon, disabled, onPress }: ButtonProps & { icon: Ic
 
 const styles = StyleSheet.create({
   mainAction: { flex: 1 },
-  progress: { marginBottom: 4, textAlign: 'center', pointerEvents: 'none' },
+  progress: { marginBottom: SPACING.xs, textAlign: 'center', pointerEvents: 'none' },
 });

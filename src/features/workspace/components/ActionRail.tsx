@@ -13,22 +13,22 @@ import { HistoryButtons } from './HistoryButtons';
 export interface RailAction {
   icon: IconName;
   label: string;
-  /** Shown in the menu of a short phone. */
+  /** Shown in the menu of the folded rail. */
   description: string;
   onPress: () => void;
 }
 
 interface ActionRailProps {
   actions: readonly RailAction[];
-  /** A short phone has one button, which opens a menu of the actions. */
+  /** Shows one button for a menu of the actions, where the 3D view is too short for all. */
+  isFolded: boolean;
   onOpenMenu: () => void;
 }
 
 /** The capsules at the right edge of the 3D view. In landscape, the header holds the history. */
-export function ActionRail({ actions, onOpenMenu }: ActionRailProps) {
-  const { isPhoneLandscape, isShort } = useScreenLayout();
+export function ActionRail({ actions, isFolded, onOpenMenu }: ActionRailProps) {
+  const { isPhoneLandscape } = useScreenLayout();
   const hasAtoms = useWorkspaceStore(state => state.system.atoms.length > 0);
-  const isFolded = isShort && !isPhoneLandscape && actions.length > 1;
 
   return (
     <>

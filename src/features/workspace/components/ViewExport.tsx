@@ -23,7 +23,7 @@ import { formatPictureCaption, formatPictureTitle } from '../pictureCaption';
 /** The image fills the picture, and frames the atoms under the title and the caption. */
 const IMAGE_LAYOUT: ImageLayout = {
   size: PICTURE_SIZE,
-  insets: { ...ZERO_INSETS, topInset: 64, bottomInset: SPACING.sm },
+  insets: { ...ZERO_INSETS, topInset: 72, bottomInset: SPACING.sm },
 };
 
 export interface ViewExportProps {

@@ -101,6 +101,13 @@ export function WorkspaceScreen() {
   const toolbar = (
     <Toolbar tool={tools.tool} onSelectTool={tools.selectTool} onOpenSheet={sheets.openSheet} />
   );
+  const actionRail = (
+    <ActionRail
+      actions={railActions}
+      isFolded={isCompact || (sheets.activeSheet !== null && !hasSidePanel)}
+      onOpenMenu={() => setModalName('menu')}
+    />
+  );
 
   // All layouts share one tree, so that a rotation and Present keep the GL context and the camera.
   return (
@@ -132,9 +139,7 @@ export function WorkspaceScreen() {
               isSheetOpen={sheets.activeSheet !== null}
               bottomInset={bottomInset}
               toolbar={hasSidePanel ? null : toolbar}
-              actionRail={
-                <ActionRail actions={railActions} onOpenMenu={() => setModalName('menu')} />
-              }
+              actionRail={actionRail}
               onInsetsChange={updateInsets}
               onOpenCard={openCard}
             />

@@ -9,6 +9,9 @@ const MIN_TYPO_QUERY_LENGTH = 4;
 /** From this length, a query may be two edits away, as it is after swapping two letters. */
 const MIN_TWO_EDIT_QUERY_LENGTH = 5;
 
+/** As in `20 water molecules` and `oxygen gas`. A single leading digit may be a locant. */
+const SURPLUS_WORDS = /^\d{2,}\s*(?=[a-z])|\s(gas|molecules?)$/gi;
+
 type Matcher = (entry: LibraryEntry) => boolean;
 
 /**
@@ -24,7 +27,17 @@ export function searchLibrary(query: string): readonly LibraryEntry[] {
   const matches = createMatchers(query.trim(), queryKey).flatMap(matcher =>
     entries.filter(matcher)
   );
-  return matches.length > 0 ? [...new Set(matches)] : findNearestNames(queryKey);
+  if (matches.length > 0) {
+    return [...new Set(matches)];
+  }
+  const correctedQuery = correctQuery(query);
+  return correctedQuery === query ? findNearestNames(queryKey) : searchLibrary(correctedQuery);
+}
+
+/** Drops surplus words, or else replaces the zero in a formula such as `H20` by the letter O. */
+function correctQuery(query: string): string {
+  const substance = query.trim().replace(SURPLUS_WORDS, '');
+  return substance === query && /^[a-z]/i.test(query) ? query.replace(/0/g, 'O') : substance;
 }
 
 /** Returns the kinds of match in descending rank. */

@@ -12,6 +12,8 @@ it('lists every entry for an empty query', () => {
 
 it.each([
   ['ethanol', 'Ethanol'],
+  ['20 ethanol', 'Ethanol'],
+  ['oxygen gas', 'Oxygen'],
   ['acet', 'Acetic acid'],
   ['acetaminophen', 'Paracetamol'],
   ['acid sulphuric', 'Sulfuric acid'],
@@ -37,6 +39,9 @@ it.each([
   ['asprin', 'Aspirin'],
   ['caffiene', 'Caffeine'],
   ['ehtanol', 'Ethanol'],
+  ['ethnol', 'Ethanol'],
+  ['H20', 'Water'],
+  ['c02', 'Carbon dioxide'],
   ['amonia', 'Ammonia'],
   ['flourine', 'Fluorine'],
   ['klucose', 'Glucose'],

@@ -32,8 +32,13 @@ const MAX_ION_CHARGE = 4;
 
 // On the scale of the penalties in valenceShells.ts.
 const NO_LEWIS_STRUCTURE_PENALTY = 12;
-/** Per squared charge. It makes a distant Na and Cl atoms, and a touching or dissolved pair ions. */
-const ISOLATED_ION_PENALTY = 3;
+/** Per pair of charges. It makes a distant Na and Cl atoms, and a touching or dissolved pair ions. */
+const CHARGE_SEPARATION_PENALTY = 6;
+/**
+ * The part of that penalty on an ion with the sign of the total charge. Some fragment must carry the
+ * total, so only a counter-ion shows a separation, and it takes the rest.
+ */
+const MAJORITY_ION_FRACTION = 0.1;
 /** An ionic contact screens a charge like this many hydrogen bonds. */
 const IONIC_CONTACT_SCREENING = 5;
 const ELECTRON_AFFINITY_PER_ELECTRONEGATIVITY = 5;
@@ -47,7 +52,7 @@ const CHARGE_CHANGE_PENALTY = 0.15;
  * Per squared deviation from the sum of the partial charges. An ion shares its charge with what it
  * touches, so it has at least the whole charge of that sum. Having more only loses a tie.
  */
-const CHARGE_DEFICIT_PENALTY = 8;
+const CHARGE_DEFICIT_PENALTY = 10;
 const CHARGE_DEVIATION_PENALTY = 0.15;
 
 /** Returns the whole charge of each fragment: those with the least penalty that sum to the total. */
@@ -58,12 +63,11 @@ export function assignCharges(fragments: readonly ChargeEvidence[], totalCharge:
   if (totalCharge === 0 && fragments.every(isNeutralClosedShell)) {
     return fragments.map(() => 0);
   }
-  const maxCharge = Math.max(MAX_ION_CHARGE, Math.abs(totalCharge));
 
   // Dynamic programming over the fragments, keyed by the sum of the charges so far.
   let assignments = new Map<number, Assignment | null>([[0, null]]);
   let preferredSum = 0;
-  const optionLists = fragments.map(fragment => listOptions(fragment, maxCharge));
+  const optionLists = fragments.map(fragment => listOptions(fragment, totalCharge));
   const imbalance = optionLists.reduce((sum, [best]) => sum - best.charge, totalCharge);
   for (const options of optionLists) {
     preferredSum += options[0].charge;
@@ -106,17 +110,22 @@ function isNeutralClosedShell({ constitution, partialCharge = 0 }: ChargeEvidenc
   return constitution.solver.getPenalty(0) === 0 && Math.abs(partialCharge) < 0.5;
 }
 
-/** Returns each charge up to ±`maxCharge` with its penalty, the best first. */
+/** Returns each possible charge with its penalty, the best first. */
 function listOptions(
   fragment: ChargeEvidence,
-  maxCharge: number
+  totalCharge: number
 ): { charge: number; penalty: number }[] {
+  const maxCharge = Math.max(MAX_ION_CHARGE, Math.abs(totalCharge));
   return Array.from({ length: 2 * maxCharge + 1 }, (_, index) => index - maxCharge)
-    .map(charge => ({ charge, penalty: computeChargePenalty(fragment, charge) }))
+    .map(charge => ({ charge, penalty: computeChargePenalty(fragment, charge, totalCharge) }))
     .sort((a, b) => a.penalty - b.penalty);
 }
 
-function computeChargePenalty(fragment: ChargeEvidence, charge: number): number {
+function computeChargePenalty(
+  fragment: ChargeEvidence,
+  charge: number,
+  totalCharge: number
+): number {
   const { constitution, partialCharge, previousCharge = charge } = fragment;
   const { elements } = constitution.graph;
   const isHalogenAtom = charge === 0 && elements.length === 1 && isHalogen(elements[0]);
@@ -124,7 +133,7 @@ function computeChargePenalty(fragment: ChargeEvidence, charge: number): number 
     computeLewisPenalty(constitution, charge) +
     (charge > 0 ? charge * computeElectronAffinity(constitution) : 0) +
     (isHalogenAtom ? HALOGEN_ATOM_PENALTY : 0) +
-    computeEnvironmentPenalty(fragment, charge) +
+    computeEnvironmentPenalty(fragment, charge, totalCharge) +
     (charge === previousCharge ? 0 : CHARGE_CHANGE_PENALTY) +
     (partialCharge === undefined ? 0 : computeDeviationPenalty(partialCharge, charge))
   );
@@ -145,7 +154,11 @@ function computeElectronAffinity({ graph: { elements } }: Constitution): number 
   return ELECTRON_AFFINITY_PER_ELECTRONEGATIVITY * Math.max(0, mean - ALKYL_ELECTRONEGATIVITY);
 }
 
-function computeEnvironmentPenalty(fragment: ChargeEvidence, charge: number): number {
+function computeEnvironmentPenalty(
+  fragment: ChargeEvidence,
+  charge: number,
+  totalCharge: number
+): number {
   const { constitution, ionicContactCount } = fragment;
   if (charge === 0) {
     return ionicContactCount > 0 ? computeElectronAffinity(constitution) : 0;
@@ -157,7 +170,15 @@ function computeEnvironmentPenalty(fragment: ChargeEvidence, charge: number): nu
     hydrogenBondCount +
     IONIC_CONTACT_SCREENING * ionicContactCount +
     SCREENING_PER_ATOM * constitution.graph.elements.length;
-  return (ISOLATED_ION_PENALTY * charge ** 2) / screening;
+  const fraction = getSeparationFraction(charge, totalCharge);
+  return (CHARGE_SEPARATION_PENALTY * fraction * charge ** 2) / screening;
+}
+
+function getSeparationFraction(charge: number, totalCharge: number): number {
+  if (totalCharge === 0) {
+    return 0.5;
+  }
+  return charge * totalCharge > 0 ? MAJORITY_ION_FRACTION : 1 - MAJORITY_ION_FRACTION;
 }
 
 function computeDeviationPenalty(partialCharge: number, charge: number): number {

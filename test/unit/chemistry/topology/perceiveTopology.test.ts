@@ -78,8 +78,22 @@ describe('molecules', () => {
     ['[O]N=O.CC([O-])=O', ['NO₂•', 'CH₃COO⁻']],
     ['[OH].[Cl-]', ['OH•', 'Cl⁻']],
     ['O[O].[OH]', ['HO₂•', 'OH•']],
+    ['CC(O)=O.[O-]S([O-])(=O)=O', ['CH₃COOH', 'SO₄²⁻']],
+    ['O=C=O.[O-]C([O-])=O', ['CO₂', 'CO₃²⁻']],
+    ['[O-][N+]([O-])=O.[O-]P([O-])([O-])=O', ['NO₃⁻', 'PO₄³⁻']],
   ])('share the total charge of %s as %j', (smiles, expected) => {
     expect(listLabels({ molecules: perceiveSmiles(smiles) })).toEqual(expected);
+  });
+
+  it('keep a salt and a distant anion as ions', () => {
+    const structure = createStructure([
+      ['Na', 0, 0, 0],
+      ['Cl', 2.4, 0, 0],
+      ['O', 0, 8, 0],
+      ['H', 0, 9, 0],
+    ]);
+
+    expect(listLabels(perceiveTopology(structure, -1))).toEqual(['NaCl', 'OH⁻']);
   });
 
   it('give a shared proton to its nearest atom', () => {

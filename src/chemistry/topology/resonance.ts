@@ -24,7 +24,7 @@ export function findDelocalizedEdges(
   graph.edges.forEach((atoms, edge) => atoms.forEach(atom => edgesByAtom[atom].push(edge)));
   const delocalizedEdges = new Set<number>();
   const pathEdges: number[] = [];
-  const isOnPath = graph.elements.map(() => false);
+  const isBlocked = graph.elements.map(() => false);
 
   /** Depth-first search over the paths whose bonds alternately gain and lose an order. */
   function extendPath(
@@ -33,7 +33,7 @@ export function findDelocalizedEdges(
     change: OrderChange,
     maxLength: number
   ): void {
-    isOnPath[atom] = true;
+    isBlocked[atom] = true;
     for (const edge of edgesByAtom[atom]) {
       const order = bondOrders[edge] + change;
       if (order < 1 || order > 3) {
@@ -41,7 +41,7 @@ export function findDelocalizedEdges(
       }
       const nextAtom = graph.edges[edge][0] + graph.edges[edge][1] - atom;
       const pathLength = pathEdges.push(edge);
-      const isEquivalentForm = isOnPath[nextAtom]
+      const isEquivalentForm = isBlocked[nextAtom]
         ? nextAtom === startAtom && pathLength > 2 && pathLength % 4 === 2
         : pathLength % 2 === 0 &&
           graph.neighbors[startAtom].length === graph.neighbors[nextAtom].length &&
@@ -49,12 +49,12 @@ export function findDelocalizedEdges(
       if (isEquivalentForm) {
         pathEdges.forEach(pathEdge => delocalizedEdges.add(pathEdge));
       }
-      if (!isOnPath[nextAtom] && pathLength < maxLength) {
+      if (!isBlocked[nextAtom] && pathLength < maxLength) {
         extendPath(startAtom, nextAtom, change === 1 ? -1 : 1, maxLength);
       }
       pathEdges.pop();
     }
-    isOnPath[atom] = false;
+    isBlocked[atom] = false;
   }
 
   shells.forEach((shell, atom) => {
@@ -63,11 +63,15 @@ export function findDelocalizedEdges(
       extendPath(atom, atom, -1, MAX_SHIFT_LENGTH);
     }
   });
-  const hasPiBond = (atom: number) => edgesByAtom[atom].some(edge => bondOrders[edge] > 1);
+  const isRingCandidate = (atom: number) =>
+    !isBlocked[atom] && edgesByAtom[atom].some(edge => bondOrders[edge] > 1);
   for (const maxLength of RING_SEARCH_LENGTHS) {
+    isBlocked.fill(false);
     graph.edges.forEach(([a, b], edge) => {
-      if (!delocalizedEdges.has(edge) && hasPiBond(a) && hasPiBond(b)) {
+      if (!delocalizedEdges.has(edge) && isRingCandidate(a) && isRingCandidate(b)) {
         extendPath(a, a, -1, maxLength);
+        // Every ring through `a` is now known, so the later searches skip it.
+        isBlocked[a] = true;
       }
     });
   }

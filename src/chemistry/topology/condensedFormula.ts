@@ -7,7 +7,7 @@ const MAX_LENGTH = 18;
 const MAX_ATOM_COUNT = 64;
 
 /** A formula preferably starts with a phenyl, then an alkyl, another carbon with H, or an amine. */
-const PREFERRED_STARTS = [/^C6/, /^\(?CH3/, /^(CH|HC|C[FBI]|CCl)/, /^(NH|HN)/, /^H/, /^/];
+const PREFERRED_STARTS = [/^\(?C6/, /^(CH3|\()/, /^(CH|HC|C[FBI]|CCl)/, /^(NH|HN)/, /^H/, /^/];
 
 /**
  * Returns the condensed structural formula with plain digits, such as `CH3COOC2H5`, or null when
@@ -26,13 +26,13 @@ export function formatCondensedFormula(
   return formula.length <= MAX_LENGTH ? formula : null;
 }
 
-/** A formula starts at the end of a chain, or with equal alkyl groups as in (CH₃)₃COH. */
+/** A formula starts at the end of a chain, or with equal alkyl or phenyl groups as in (CH₃)₃COH. */
 function formatFromRoot(root: SkeletonGroup): string[] {
   const branches = listBranches(root, null);
   if (branches.length <= 1) {
     return [root.leadingText + branches.join('')];
   }
-  const alkyl = branches.find(branch => /^(CH2)*CH3$/.test(branch));
+  const alkyl = branches.find(branch => /^((CH2)*CH3|C6H5)$/.test(branch));
   const others = branches.filter(branch => branch !== alkyl);
   const alkylCount = branches.length - others.length;
   return alkylCount > 1 ? [`(${alkyl})${alkylCount}${root.text}${joinBranches(others)}`] : [];
@@ -76,7 +76,7 @@ function compareFormulas(first: string, second: string): number {
   return differences.find(difference => difference !== 0) ?? (first < second ? -1 : 1);
 }
 
-/** Writes an unbranched alkane or alkyl group by its atom counts, and a leading acid as HOOC. */
+/** Writes an alkane, alkyl, azo or azide chain by its atom counts, and a leading acid as HOOC. */
 function abbreviateChains(formula: string): string {
   return formula
     .replace(/^CH3(CH2)+(CH3)?|(CH2)+CH3/g, chain => {
@@ -84,6 +84,7 @@ function abbreviateChains(formula: string): string {
       return `C${carbonCount}H${2 * carbonCount + countMatches(chain, /3/g)}`;
     })
     .replace(/(CH2){3,}/g, chain => `(CH2)${countMatches(chain, /C/g)}`)
+    .replace(/N{2,}(?=C|$)/g, chain => `N${chain.length}`)
     .replace(/^HOCO(?=[C(])/, 'HOOC');
 }
 

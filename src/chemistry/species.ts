@@ -37,20 +37,23 @@ export function groupBySpecies<Item extends Pick<Molecule, 'key'>>(
 
 /**
  * Returns a distinct label for each key of `molecules`. Isomers that share a label get their name
- * from `findName`, as in `C₆H₁₂ (cyclohexane)`, or else a number, as in `C₆H₁₂ (isomer 2)`.
+ * from `findName`, as in `C₆H₁₂ (cyclohexane)`, or else a number, as in `C₆H₁₂ (isomer 2)`. The
+ * numbers follow the keys, so they do not depend on the order of `molecules`.
  */
 export function labelSpecies(
   molecules: readonly Pick<Molecule, 'key' | 'label'>[],
   findName?: (key: string) => string | undefined
 ): Record<string, string> {
   const species = groupBySpecies(molecules).map(([molecule]) => molecule);
-  const entries = species.map(molecule => {
-    const { key, label } = molecule;
-    const isomers = species.filter(other => other.label === label);
-    if (isomers.length === 1) {
+  const entries = species.map(({ key, label }) => {
+    const isomerKeys = species
+      .filter(other => other.label === label)
+      .map(other => other.key)
+      .sort();
+    if (isomerKeys.length === 1) {
       return [key, label];
     }
-    return [key, `${label} (${findName?.(key) ?? `isomer ${isomers.indexOf(molecule) + 1}`})`];
+    return [key, `${label} (${findName?.(key) ?? `isomer ${isomerKeys.indexOf(key) + 1}`})`];
   });
   return Object.fromEntries(entries);
 }

@@ -33,6 +33,12 @@ describe('formatEquation', () => {
   it('numbers isomers that share a label', () => {
     expect(formatReaction('C1CCCCC1', 'CC1CCCC1')).toBe('C₆H₁₂ (isomer 1) → C₆H₁₂ (isomer 2)');
   });
+
+  it('gives an isomer the same number in both directions', () => {
+    const [reactant, product] = formatReaction('C1CCCCC1', 'CC1CCCC1').split(' → ');
+
+    expect(formatReaction('CC1CCCC1', 'C1CCCCC1')).toBe(`${product} → ${reactant}`);
+  });
 });
 
 describe('formatNetEquation', () => {

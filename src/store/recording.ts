@@ -41,12 +41,12 @@ export function showRecordedFrame(
   transition: SceneTransition = 'motion'
 ): void {
   pauseRun();
-  const { structure, topology, velocities, settings } = frame;
+  const { structure, topology, velocities, partialCharges, settings } = frame;
   workspaceSceneStore.setState({
     structure,
     topology,
     velocities,
-    partialCharges: null,
+    partialCharges,
     boxLength: getSceneBoxLength(settings),
     transition,
   });

@@ -42,6 +42,8 @@ export interface RecordedFrame extends Readout {
   topology: Topology;
   /** In Å/ps, 3N. */
   velocities: ArrayLike<number> | null;
+  /** In elementary charges, N. */
+  partialCharges: ArrayLike<number>;
   settings: RecordedSettings;
 }
 

@@ -13,6 +13,8 @@ import type { RecordedSettings } from '@/src/engine/recording/sample';
 export interface LinearTrajectory {
   elements: ElementSymbol[];
   getCoordinates: (step: number) => number[];
+  /** All are 0 by default. */
+  getPartialCharges?: (step: number) => number[];
 }
 
 /** H₂ + O → OH + H: the middle atom moves to the oxygen at step 400. */
@@ -26,7 +28,7 @@ export const HYDROGEN_TRANSFER: LinearTrajectory = {
  * is `-10 - step`, the kinetic energy `1 + step / 2`, and every velocity component `step`.
  */
 export function analyzeTrajectory(
-  { elements, getCoordinates }: LinearTrajectory,
+  { elements, getCoordinates, getPartialCharges = () => elements.map(() => 0) }: LinearTrajectory,
   lastStep: number,
   reportIntervalSteps = lastStep
 ): AnalysisReport[] {
@@ -41,7 +43,7 @@ export function analyzeTrajectory(
     analyzer.observeState({
       step,
       positions: getPositions(step),
-      partialCharges: new Float64Array(elements.length),
+      partialCharges: new Float64Array(getPartialCharges(step)),
       velocities: new Float64Array(3 * elements.length).fill(step),
       potentialEnergyEv: -10 - step,
       kineticEnergyEv: 1 + step / 2,

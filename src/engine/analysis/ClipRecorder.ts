@@ -8,12 +8,13 @@ export const CLIP_INTERVAL_STEPS = 4;
 /** A clip extends this far on each side of its event (100 fs). */
 export const CLIP_MARGIN_STEPS = 200;
 
-/** The clip of an event with more atoms keeps every fifth frame, so no clip exceeds 76 kB. */
+/** The clip of an event with more atoms keeps every fifth frame, so no clip exceeds 100 kB. */
 const MAX_FULL_RATE_ATOM_COUNT = 60;
 const LARGE_CLIP_INTERVAL_STEPS = 5 * CLIP_INTERVAL_STEPS;
 
 interface ClipFrame {
   positions: Float32Array;
+  partialCharges: Float32Array;
   potentialEnergyEv: number;
   kineticEnergyEv: number;
 }
@@ -32,15 +33,18 @@ export class ClipRecorder {
     const frameCount = Math.ceil((maxEventAgeSteps + CLIP_MARGIN_STEPS) / CLIP_INTERVAL_STEPS) + 2;
     this.frames = Array.from({ length: frameCount }, () => ({
       positions: new Float32Array(3 * atomCount),
+      partialCharges: new Float32Array(atomCount),
       potentialEnergyEv: 0,
       kineticEnergyEv: 0,
     }));
   }
 
   /** Call at every step that is a multiple of CLIP_INTERVAL_STEPS. */
-  addFrame({ step, positions, potentialEnergyEv, kineticEnergyEv }: ObservedState): void {
+  addFrame(state: ObservedState): void {
+    const { step, positions, partialCharges, potentialEnergyEv, kineticEnergyEv } = state;
     const frame = this.getFrame(step);
     frame.positions.set(positions);
+    frame.partialCharges.set(partialCharges);
     frame.potentialEnergyEv = potentialEnergyEv;
     frame.kineticEnergyEv = kineticEnergyEv;
     this.firstStep = Math.min(this.firstStep, step);
@@ -96,11 +100,13 @@ export class ClipRecorder {
     const coordinates = frames.flatMap(frame =>
       coordinateIndices.map(index => frame.positions[index])
     );
+    const charges = frames.flatMap(frame => atomIndices.map(index => frame.partialCharges[index]));
     return {
       eventId: id,
       firstStep,
       intervalSteps,
       positions: new Float32Array(coordinates),
+      partialCharges: new Float32Array(charges),
       potentialEnergiesEv: Float64Array.from(frames, frame => frame.potentialEnergyEv),
       kineticEnergiesEv: Float64Array.from(frames, frame => frame.kineticEnergyEv),
     };

@@ -29,6 +29,7 @@ export class SampleCollector {
     const sampleIndex = this.sampleCount++;
     buffers.positions.set(state.positions, 3 * atomCount * sampleIndex);
     buffers.velocities.set(state.velocities, 3 * atomCount * sampleIndex);
+    buffers.partialCharges.set(state.partialCharges, atomCount * sampleIndex);
     buffers.potentialEnergiesEv[sampleIndex] = state.potentialEnergyEv;
     buffers.kineticEnergiesEv[sampleIndex] = state.kineticEnergyEv;
     buffers.boxLengths[sampleIndex] = state.boxLength;
@@ -48,6 +49,7 @@ export class SampleCollector {
       firstStep,
       positions: buffers.positions.slice(0, 3 * atomCount * sampleCount),
       velocities: buffers.velocities.slice(0, 3 * atomCount * sampleCount),
+      partialCharges: buffers.partialCharges.slice(0, atomCount * sampleCount),
       potentialEnergiesEv: buffers.potentialEnergiesEv.slice(0, sampleCount),
       kineticEnergiesEv: buffers.kineticEnergiesEv.slice(0, sampleCount),
       boxLengths: buffers.boxLengths.slice(0, sampleCount),
@@ -60,6 +62,7 @@ export class SampleCollector {
     return {
       positions: new Float32Array(3 * this.atomCount * sampleCapacity),
       velocities: new Float32Array(3 * this.atomCount * sampleCapacity),
+      partialCharges: new Float32Array(this.atomCount * sampleCapacity),
       potentialEnergiesEv: new Float64Array(sampleCapacity),
       kineticEnergiesEv: new Float64Array(sampleCapacity),
       boxLengths: new Float64Array(sampleCapacity),
@@ -72,6 +75,7 @@ export class SampleCollector {
     this.buffers = this.createBuffers(2 * this.sampleCount);
     this.buffers.positions.set(previous.positions);
     this.buffers.velocities.set(previous.velocities);
+    this.buffers.partialCharges.set(previous.partialCharges);
     this.buffers.potentialEnergiesEv.set(previous.potentialEnergiesEv);
     this.buffers.kineticEnergiesEv.set(previous.kineticEnergiesEv);
     this.buffers.boxLengths.set(previous.boxLengths);

@@ -27,6 +27,8 @@ export interface SampleBlock<TopologyForm = Topology> {
   positions: Float32Array;
   /** Å/ps, 3N per sample. */
   velocities: Float32Array;
+  /** Elementary charges, N per sample. */
+  partialCharges: Float32Array;
   potentialEnergiesEv: Float64Array;
   kineticEnergiesEv: Float64Array;
   /** Å. */
@@ -54,6 +56,8 @@ export interface EventClip {
   intervalSteps: number;
   /** Å. Each frame holds the atoms of `listAtomIndices(event.reactants)`. */
   positions: Float32Array;
+  /** Elementary charges of the same atoms. */
+  partialCharges: Float32Array;
   /** Of the whole system, one per frame. */
   potentialEnergiesEv: Float64Array;
   kineticEnergiesEv: Float64Array;

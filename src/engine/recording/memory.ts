@@ -5,7 +5,9 @@ import { EMPTY_TOPOLOGY, type Molecule, type Topology } from '@/src/chemistry/to
 
 import type { EventClip } from '../analysis/types';
 
-const SAMPLE_BYTES = 900;
+const SAMPLE_BYTES = 1100;
+/** A position, a velocity and a partial charge. */
+const SAMPLE_BYTES_PER_ATOM = 7 * Float32Array.BYTES_PER_ELEMENT;
 const SUMMARY_BYTES = 400;
 const AMOUNT_BYTES = 120;
 const TYPED_ARRAY_BYTES = 220;
@@ -19,11 +21,11 @@ export function sumByteLengths(parts: readonly { byteLength: number }[]): number
 
 /** Counts only the parts of `topology` that `previous` does not hold. */
 export function estimateSampleBytes(
-  coordinateCount: number,
+  atomCount: number,
   topology: Topology,
   previous = EMPTY_TOPOLOGY
 ): number {
-  let byteLength = SAMPLE_BYTES + 2 * coordinateCount * Float32Array.BYTES_PER_ELEMENT;
+  let byteLength = SAMPLE_BYTES + atomCount * SAMPLE_BYTES_PER_ATOM;
   for (const name of Object.keys(topology) as (keyof Topology)[]) {
     if (name !== 'molecules' && topology[name] !== previous[name]) {
       byteLength += TYPED_ARRAY_BYTES + topology[name].byteLength;
@@ -52,7 +54,8 @@ export function estimateMoleculeBytes(molecules: readonly Molecule[]): number {
 }
 
 export function estimateClipBytes(clip: EventClip | null): number {
-  return clip === null
-    ? 0
-    : 3 * TYPED_ARRAY_BYTES + clip.positions.byteLength + 2 * clip.kineticEnergiesEv.byteLength;
+  const arrays = clip
+    ? [clip.positions, clip.partialCharges, clip.potentialEnergiesEv, clip.kineticEnergiesEv]
+    : [];
+  return arrays.length * TYPED_ARRAY_BYTES + sumByteLengths(arrays);
 }

@@ -46,6 +46,8 @@ export interface Sample {
   positions: Float32Array;
   /** Å/ps, 3N. */
   velocities: Float32Array;
+  /** Elementary charges, N. */
+  partialCharges: Float32Array;
   topology: Topology;
   /** The reactants of the net equation: the molecules at the start or at the last change of charge. */
   initialMolecules: Molecule[];
@@ -82,16 +84,18 @@ function createSample(
   previous?: Sample
 ): Sample {
   const topology = block.topologies[index];
-  const coordinateCount = block.positions.length / block.topologies.length;
-  const start = index * coordinateCount;
+  const atomCount = block.partialCharges.length / block.topologies.length;
+  const start = index * atomCount;
+  const end = start + atomCount;
   const hasSameCharge = previous?.summary.settings.charge === settings.charge;
   return {
     summary: createSummary(block, index, settings, previous),
-    positions: block.positions.subarray(start, start + coordinateCount),
-    velocities: block.velocities.subarray(start, start + coordinateCount),
+    positions: block.positions.subarray(3 * start, 3 * end),
+    velocities: block.velocities.subarray(3 * start, 3 * end),
+    partialCharges: block.partialCharges.subarray(start, end),
     topology,
     initialMolecules: hasSameCharge ? previous.initialMolecules : topology.molecules,
-    byteLength: estimateSampleBytes(coordinateCount, topology, previous?.topology),
+    byteLength: estimateSampleBytes(atomCount, topology, previous?.topology),
   };
 }
 

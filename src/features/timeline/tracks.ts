@@ -35,12 +35,13 @@ export function createRunTrack({ elements, chunks, firstStep, lastStep }: Record
     lastStep,
     intervalSteps: SAMPLE_INTERVAL_STEPS,
     getFrame(step) {
-      const { positions, velocities, topology, summary } = getSample(chunks, step);
+      const { positions, velocities, partialCharges, topology, summary } = getSample(chunks, step);
       return {
         ...computeReadout(step, summary, elements.length),
         structure: { elements, positions: new Float64Array(positions) },
         topology,
         velocities,
+        partialCharges,
         settings: summary.settings,
       };
     },
@@ -58,7 +59,6 @@ export function createEventTrack(
   const elements = eventAtoms.map(atomIndex => recording.elements[atomIndex]);
   const reactants = renumberAtoms(event.reactants, eventAtoms);
   const products = renumberAtoms(event.products, eventAtoms);
-  const coordinateCount = 3 * elements.length;
   return {
     event,
     firstStep,
@@ -66,18 +66,20 @@ export function createEventTrack(
     intervalSteps,
     getFrame(step) {
       const frameIndex = (step - firstStep) / intervalSteps;
-      const start = frameIndex * coordinateCount;
+      const start = frameIndex * elements.length;
+      const end = start + elements.length;
       const energies = {
         potentialEnergyEv: potentialEnergiesEv[frameIndex],
         kineticEnergyEv: kineticEnergiesEv[frameIndex],
       };
-      const positions = new Float64Array(clip.positions.subarray(start, start + coordinateCount));
+      const positions = new Float64Array(clip.positions.subarray(3 * start, 3 * end));
       const structure = { elements, positions };
       return {
         ...computeReadout(step, energies, recording.elements.length),
         structure,
         topology: createTopology(structure, step < event.step ? reactants : products),
         velocities: null,
+        partialCharges: clip.partialCharges.subarray(start, end),
         settings: { ...findSummary(recording, step).settings, charge: sumCharges(reactants) },
       };
     },

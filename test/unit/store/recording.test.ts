@@ -66,6 +66,12 @@ describe('a recorded frame', () => {
     expect(selectReadout(useWorkspaceStore.getState()).timePs).toBe(0.025);
   });
 
+  it('gives the scene its partial charges', () => {
+    showStep(50);
+
+    expect(workspaceSceneStore.getState().partialCharges).toHaveLength(3);
+  });
+
   it('leaves the system unchanged', () => {
     const system = getSystem();
 

@@ -60,3 +60,28 @@ describe('an event track', () => {
     ]);
   });
 });
+
+describe('the partial charges of a frame', () => {
+  const elements = ['Cl', 'H', 'H'] as const;
+  const [report] = analyzeTrajectory(
+    {
+      elements: [...elements],
+      getCoordinates: step => [-9, 0, step < 400 ? 0.75 : 2],
+      getPartialCharges: step => [0, step / 4000, -step / 4000],
+    },
+    1000
+  );
+  const recording = recordReports(elements, [report]);
+
+  it('are those of its step in a run track', () => {
+    const { partialCharges } = createRunTrack(recording).getFrame(500);
+
+    expect(Array.from(partialCharges)).toEqual([0, 0.125, -0.125]);
+  });
+
+  it('are those of the reacting atoms in an event track', () => {
+    const track = createEventTrack(recording, report.events[0], report.clips[0]);
+
+    expect(Array.from(track.getFrame(500).partialCharges)).toEqual([0.125, -0.125]);
+  });
+});

@@ -31,7 +31,7 @@ export interface Scene {
   /** Atom indices that the camera tracks, or `null` for the whole system. */
   followedAtoms: readonly number[] | null;
   /** Atom indices whose plane the camera turns to face during motion, until the user rotates it. */
-  facedAtoms: readonly number[] | null;
+  alignmentAtoms: readonly number[] | null;
 }
 
 export type SceneStore = StoreApi<Scene>;
@@ -45,7 +45,7 @@ export const EMPTY_SCENE: Scene = {
   transition: 'load',
   highlightedAtoms: [],
   followedAtoms: null,
-  facedAtoms: null,
+  alignmentAtoms: null,
 };
 
 export function createSceneStore(initialScene: Scene = EMPTY_SCENE): SceneStore {

@@ -125,11 +125,11 @@ export class ReactionPlayer {
 
   /** Fits the camera to the atoms of the step, which resets the user's zoom. */
   private frameStep(stepIndex: number): void {
-    const { unframedAtoms = [], facedAtoms = null } = this.reaction.steps[stepIndex];
+    const { unframedAtoms = [], alignmentAtoms = null } = this.reaction.steps[stepIndex];
     const atomIndices = [...this.reactionState.structure.elements.keys()];
     this.sceneStore.setState({
       followedAtoms: atomIndices.filter(index => !unframedAtoms.includes(index)),
-      facedAtoms,
+      alignmentAtoms,
     });
   }
 

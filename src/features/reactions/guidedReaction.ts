@@ -34,7 +34,7 @@ export interface ReactionStep {
   /** Atoms that have left or leave in this step. The camera follows the others. */
   unframedAtoms?: readonly number[];
   /** Two or more atoms whose plane the camera turns to face. By default it does not turn. */
-  facedAtoms?: readonly number[];
+  alignmentAtoms?: readonly number[];
 }
 
 export interface GuidedReaction {

@@ -34,8 +34,8 @@ export function PathResult(props: PathResultProps) {
   const scene = useMemo(() => {
     const [{ positions, topology }] = points;
     const elements = atomIndices.map(index => subsystem.structure.elements[index]);
-    const facedAtoms = [...new Set(bonds.flatMap(bond => bond.atoms))];
-    return { structure: { elements, positions }, topology, facedAtoms };
+    const alignmentAtoms = [...new Set(bonds.flatMap(bond => bond.atoms))];
+    return { structure: { elements, positions }, topology, alignmentAtoms };
   }, [points, atomIndices, subsystem, bonds]);
   const playback = useProfilePlayback(points, {
     peak: transitionState ? points[transitionState.pointIndex] : undefined,

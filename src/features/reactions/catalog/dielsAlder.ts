@@ -58,7 +58,7 @@ export const DIELS_ALDER: GuidedReaction = {
       changes: NEW_BONDS.map(bond =>
         formBond(bond, { targetLength: 1.9, completionLength: 1.7, maxForce: 3, isOneSided: true })
       ),
-      facedAtoms: [0, 1, 2, 3, 4, 5],
+      alignmentAtoms: [0, 1, 2, 3, 4, 5],
     },
   ],
 };

@@ -34,7 +34,7 @@ function defineEsterification({ acidC, acidO, alcoholO, alcoholH }: EsterAtoms) 
         breakBond([acidC, acidO], { targetLength: 1.7, completionLength: 1.5, maxForce: 6 }),
         breakBond([alcoholO, alcoholH], { targetLength: 1.2, completionLength: 1.05, maxForce: 6 }),
       ],
-      facedAtoms: [acidC, acidO, alcoholO],
+      alignmentAtoms: [acidC, acidO, alcoholO],
     },
     departure: {
       rampPs: 0.7,
@@ -103,7 +103,7 @@ export const LACTIDE_FORMATION: GuidedReaction = {
       caption:
         'The chain still has an alcohol at one end and an acid at the other. It twists until the two meet.',
       ...SECOND_ESTER.approach,
-      facedAtoms: RING_ATOMS,
+      alignmentAtoms: RING_ATOMS,
       ...FIRST_WATER_ELIMINATED,
     },
     {
@@ -118,7 +118,7 @@ export const LACTIDE_FORMATION: GuidedReaction = {
       caption:
         'A second water leaves. The ring is lactide, the building block of the compostable plastic PLA.',
       ...SECOND_ESTER.departure,
-      facedAtoms: RING_ATOMS,
+      alignmentAtoms: RING_ATOMS,
       ...FIRST_WATER_ELIMINATED,
     },
   ],

@@ -50,7 +50,7 @@ export const WATER_FORMATION: GuidedReaction = {
       durationPs: 0.8,
       changes: [formBond(RADICAL_O_H, { targetLength: 0.98, completionLength: 1.2, maxForce: 6 })],
       heldBonds: [FIRST_H2_WAITING, SECOND_H2_WAITING],
-      facedAtoms: [0, 1, 2],
+      alignmentAtoms: [0, 1, 2],
     },
     {
       title: 'H + O₂ → OH + O',
@@ -60,7 +60,7 @@ export const WATER_FORMATION: GuidedReaction = {
       durationPs: 0.8,
       changes: [breakBond(O_O, { targetLength: 4.8, completionLength: 4, maxForce: 7 })],
       heldBonds: [FIRST_H2_WAITING, SECOND_H2_WAITING],
-      facedAtoms: O_O,
+      alignmentAtoms: O_O,
     },
     {
       title: 'O + H₂ → OH + H',
@@ -71,7 +71,7 @@ export const WATER_FORMATION: GuidedReaction = {
       changes: defineAbstraction(FIRST_O_H, FIRST_H_H),
       heldBonds: [SECOND_H2_WAITING, FIRST_OH_DEPARTED],
       unframedAtoms: [0, 2, 4],
-      facedAtoms: [1, 3, 4],
+      alignmentAtoms: [1, 3, 4],
     },
     {
       title: 'OH + H₂ → H₂O + H',
@@ -82,7 +82,7 @@ export const WATER_FORMATION: GuidedReaction = {
       changes: defineAbstraction(SECOND_O_H, SECOND_H_H),
       heldBonds: [FIRST_OH_DEPARTED],
       unframedAtoms: [0, 2, 4, 6],
-      facedAtoms: [1, 3, 5],
+      alignmentAtoms: [1, 3, 5],
     },
   ],
 };

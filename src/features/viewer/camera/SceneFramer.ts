@@ -153,8 +153,8 @@ export class SceneFramer {
   }
 
   private trackMotion(scene: Scene): void {
-    if (scene.facedAtoms) {
-      this.camera.turnTowardAtoms(scene.structure.positions, scene.facedAtoms);
+    if (scene.alignmentAtoms) {
+      this.camera.turnTowardAtoms(scene.structure.positions, scene.alignmentAtoms);
     }
     const followedBounds = computeFollowedBounds(scene, this.atomPadding);
     if (followedBounds) {

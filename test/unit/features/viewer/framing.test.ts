@@ -176,7 +176,7 @@ describe('followedAtoms', () => {
   });
 });
 
-describe('facedAtoms', () => {
+describe('alignmentAtoms', () => {
   const rows: AtomRow[] = [
     ['C', 0, 0, 0],
     ['C', 2, 0, 2],
@@ -190,7 +190,7 @@ describe('facedAtoms', () => {
   }
 
   it('turns the camera to the normal of their plane', () => {
-    const view = createTestView(buildScene(rows, { facedAtoms: [0, 1, 2] }));
+    const view = createTestView(buildScene(rows, { alignmentAtoms: [0, 1, 2] }));
     view.controller.alignWithAxes();
 
     publishMotion(view);
@@ -200,7 +200,7 @@ describe('facedAtoms', () => {
   });
 
   it('keeps an orientation that the user chose', () => {
-    const view = createTestView(buildScene(rows, { facedAtoms: [0, 1, 2] }));
+    const view = createTestView(buildScene(rows, { alignmentAtoms: [0, 1, 2] }));
     view.camera.rotateByDrag({ x: 50, y: 0 });
     const { orientation } = view.camera;
 

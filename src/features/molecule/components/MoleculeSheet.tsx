@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import { computeMolarMass } from '@/src/chemistry/formula';
-import { formatAtomCount } from '@/src/chemistry/labels';
+import { formatAtomCount, formatCharge } from '@/src/chemistry/labels';
 import { findMoleculeNames } from '@/src/chemistry/library';
 import type { Subsystem } from '@/src/chemistry/subsystem';
 import { SegmentedControl } from '@/src/components/ui/SegmentedControl';
@@ -45,7 +45,10 @@ export function MoleculeSheet({ subsystem, ...sheetProps }: MoleculeSheetProps) 
   const placeholder = failure ? '–' : '…';
   const facts = [
     { label: 'Molar mass', value: `${computeMolarMass(structure.elements).toFixed(2)} g/mol` },
-    { label: 'Dipole', value: result ? `${result.dipoleDebye.toFixed(1)} D` : placeholder },
+    // The dipole of an ion depends on the choice of origin.
+    molecule.charge === 0
+      ? { label: 'Dipole', value: result ? `${result.dipoleDebye.toFixed(1)} D` : placeholder }
+      : { label: 'Charge', value: formatCharge(molecule.charge) },
     {
       label: 'ΔfH° (gas)',
       spokenLabel: 'Enthalpy of formation of the gas',

@@ -13,7 +13,7 @@ from ase import Atoms
 
 from bondfire_training.geometry import FloatArray, replace_positions
 from bondfire_training.paths import REPOSITORY_DIRECTORY
-from bondfire_training.structure_io import format_frame
+from bondfire_training.structure_io import format_frame, read_trajectory
 
 
 @dataclass(frozen=True)
@@ -49,6 +49,14 @@ def simulate_frames(frames: Sequence[Atoms], options: Sequence[str]) -> list[Sim
     """Simulate each of `frames` with the command-line `options`."""
     records = run_script("simulate", frames, options)
     return [parse_simulation(*item) for item in zip(frames, records, strict=True)]
+
+
+def record_trajectory(frame: Atoms, options: Sequence[str]) -> list[Atoms]:
+    """Return the frames of the dynamics that the command-line `options` run from `frame`."""
+    with tempfile.TemporaryDirectory() as output_directory:
+        path = Path(output_directory, "trajectory.xyz")
+        run_script("simulate", [frame], [*options, "--trajectory", str(path)])
+        return read_trajectory(path)
 
 
 def evaluate_forces(frames: Sequence[Atoms]) -> list[FloatArray | None]:

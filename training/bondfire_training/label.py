@@ -20,7 +20,7 @@ from bondfire_training.labelling.result import Label, attach_label
 from bondfire_training.paths import LABEL_DIRECTORIES, QUEUE_PATH
 from bondfire_training.structure_io import append_frames
 
-BATCH_JOB_COUNTS = {"dft": 1, "aimnet2": 1000, "xtb": 200}
+BATCH_JOB_COUNTS = {"dft": 1, "aimnet2": 1000, "xtb": 200, "ionic": 200}
 
 Labeller = Callable[[list[Atoms]], list[Label | None]]
 
@@ -30,6 +30,12 @@ def load_labeller(level: str) -> Labeller:
     module = importlib.import_module(f"bondfire_training.labelling.{level}")
     labeller: Labeller = module.label_frames
     return labeller
+
+
+def tag_frame(frame: Atoms, job_key: str) -> Atoms:
+    """Record the job of `frame`, which identifies its scan and keeps it from being resampled."""
+    frame.info["job"] = job_key
+    return frame
 
 
 def save_labels(level: str, frames: list[Atoms], labels: list[Label | None]) -> int:
@@ -51,7 +57,7 @@ def label_queue(level: str) -> None:
     queue = JobQueue(QUEUE_PATH, level)
     while not stop_event.is_set() and (jobs := queue.claim_jobs(BATCH_JOB_COUNTS[level])):
         start_time = time.process_time()
-        frames = [frame for job in jobs for frame in job.frames]
+        frames = [tag_frame(frame, job.key) for job in jobs for frame in job.frames]
         label_count = save_labels(level, frames, label_frames(frames))
         queue.complete_jobs(jobs)
         print(

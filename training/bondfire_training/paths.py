@@ -6,10 +6,11 @@ TRAINING_DIRECTORY = Path(__file__).resolve().parent.parent
 REPOSITORY_DIRECTORY = TRAINING_DIRECTORY.parent
 WORK_DIRECTORY = TRAINING_DIRECTORY / "work"
 QUEUE_PATH = WORK_DIRECTORY / "queue.sqlite"
+MODEL_LABEL_DIRECTORY = TRAINING_DIRECTORY / "model-labels"
 
-# DFT labels are expensive and committed. The others are regenerated from their seeds.
 LABEL_DIRECTORIES = {
     "dft": TRAINING_DIRECTORY / "labels",
-    "aimnet2": WORK_DIRECTORY / "labels" / "aimnet2",
-    "xtb": WORK_DIRECTORY / "labels" / "xtb",
+    "aimnet2": MODEL_LABEL_DIRECTORY / "aimnet2",
+    "ionic": MODEL_LABEL_DIRECTORY / "ionic",
+    "xtb": MODEL_LABEL_DIRECTORY / "xtb",
 }

@@ -12,9 +12,10 @@ from ase import Atoms
 
 from bondfire_training.job_queue import Job, JobQueue
 from bondfire_training.labelling.result import LabellingError
-from bondfire_training.paths import QUEUE_PATH
+from bondfire_training.paths import LABEL_DIRECTORIES, QUEUE_PATH
 from bondfire_training.sampling.errors import SamplingError
 from bondfire_training.sampling.plan import SAMPLERS_BY_LEVEL, Sampler
+from bondfire_training.structure_io import read_frames
 
 PROGRESS_INTERVAL = 500
 
@@ -30,14 +31,21 @@ def generate_frames(sampler: Sampler, index: int, rng: np.random.Generator) -> l
     return frames
 
 
+def read_labelled_keys(level: str, sampler: Sampler) -> set[str]:
+    """Return the jobs of `sampler` that have labels, which a fresh clone's queue does not know."""
+    path = LABEL_DIRECTORIES[level] / f"{sampler.name}.extxyz.gz"
+    return {frame.info.get("job", "") for frame in read_frames(path)} if path.exists() else set()
+
+
 def queue_samples(level: str, sampler: Sampler, seed: int, scale: float) -> None:
     """Queue `scale` times the planned job count of `sampler`."""
     queue = JobQueue(QUEUE_PATH, level)
     job_count = round(sampler.job_count * scale)
+    labelled_keys = read_labelled_keys(level, sampler)
     frame_count = 0
     for index in range(job_count):
         key = f"{sampler.name}/{seed}/{index}"
-        if not queue.has_job(key):
+        if key not in labelled_keys and not queue.has_job(key):
             rng = np.random.default_rng(zlib.crc32(f"{level}/{key}".encode()))
             frames = generate_frames(sampler, index, rng)
             # Ranking by the completed fraction keeps every prefix of the queue balanced.

@@ -17,14 +17,18 @@ ENERGY_DECIMALS = 5
 LABEL_COLUMN_COUNTS = {"forces": 3, "partial_charges": 1}
 
 
+def format_value(value: object) -> str:
+    """Serialise one value of the comment line."""
+    if isinstance(value, np.ndarray):
+        return '"' + " ".join(f"{component:.{ARRAY_DECIMALS}f}" for component in value) + '"'
+    return f"{value:.{ENERGY_DECIMALS}f}" if isinstance(value, float) else str(value)
+
+
 def format_frame(frame: Atoms) -> str:
     """Serialise `frame` without the padding and the eight decimals of ASE's writer."""
     array_names = [name for name in LABEL_COLUMN_COUNTS if name in frame.arrays]
     properties = "".join(f":{name}:R:{LABEL_COLUMN_COUNTS[name]}" for name in array_names)
-    fields = [
-        f"{key}={value:.{ENERGY_DECIMALS}f}" if isinstance(value, float) else f"{key}={value}"
-        for key, value in frame.info.items()
-    ]
+    fields = [f"{key}={format_value(value)}" for key, value in frame.info.items()]
     table = np.column_stack([frame.positions, *(frame.arrays[name] for name in array_names)])
     rows = [
         " ".join([symbol, *(f"{value:.{ARRAY_DECIMALS}f}" for value in row)])
@@ -40,12 +44,12 @@ def format_frames(frames: Iterable[Atoms]) -> str:
 
 
 def parse_frames(text: str) -> list[Atoms]:
-    """Parse extended XYZ. Labels are returned in `info["energy"]` and `arrays["forces"]`."""
+    """Parse extended XYZ. Per-atom labels are returned in `arrays`, and the others in `info`."""
     frames = list(ase.io.iread(io.StringIO(text), format="extxyz"))
     for frame in frames:
         if frame.calc is not None:
-            frame.info["energy"] = float(frame.calc.results["energy"])
-            frame.arrays["forces"] = frame.calc.results["forces"]
+            for name, value in frame.calc.results.items():
+                (frame.arrays if name in LABEL_COLUMN_COUNTS else frame.info)[name] = value
             frame.calc = None
     return frames
 

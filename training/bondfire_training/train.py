@@ -1,83 +1,118 @@
-"""Train the potential. The same command resumes an interrupted run from its checkpoint."""
+"""Train the potential by a recipe. The same command resumes an interrupted run."""
 
 import argparse
+import multiprocessing
 import time
+from concurrent.futures import ProcessPoolExecutor
+from functools import partial
 from pathlib import Path
+from typing import Any
 
+import jax
 import numpy as np
+from jax.experimental.compilation_cache import compilation_cache
 
+from bondfire_training.fitting.batches import DifferenceBatch, StructureBatch
 from bondfire_training.fitting.checkpoint import Checkpoint, load_checkpoint, save_checkpoint
+from bondfire_training.fitting.loss import compute_loss
 from bondfire_training.fitting.metrics import print_errors
-from bondfire_training.fitting.sources import SOURCES
-from bondfire_training.fitting.training_data import load_data
-from bondfire_training.fitting.workers import Workers
+from bondfire_training.fitting.optimizer import Optimizer
+from bondfire_training.fitting.recipe import Recipe, read_recipe
+from bondfire_training.fitting.sources import DIFFERENCE_SOURCES, STRUCTURE_SOURCES
+from bondfire_training.fitting.training_data import TrainingData, load_data
+from bondfire_training.model.arrays import NamedArrays
 from bondfire_training.model.parameters import create_parameters
+from bondfire_training.paths import TRAINING_DIRECTORY, WORK_DIRECTORY
 
-WARMUP_STEP_COUNT = 200
-ROUND_STEP_COUNT = 25
+# The optimiser's state is new after every start.
+WARMUP_STEP_COUNT = 150
 # A checkpoint holds a moving average, which has less noise than the latest parameters.
-AVERAGED_ROUND_COUNT = 12
-# In steps, and multiples of ROUND_STEP_COUNT.
-CHECKPOINT_INTERVAL = 1000
-REPORT_INTERVAL = 10_000
+AVERAGED_STEP_COUNT = 150
+CHECKPOINT_INTERVAL = 250
+REPORT_INTERVAL = 5000
+
+differentiate_loss = jax.jit(jax.grad(compute_loss, has_aux=True))
 
 
-def parse_arguments() -> argparse.Namespace:
-    """Parse the command line."""
-    parser = argparse.ArgumentParser(description=__doc__)
-    parser.add_argument("data_directory", type=Path, help="directory of the public training sets")
-    parser.add_argument("checkpoint", type=Path, help="file that this run writes and resumes from")
-    parser.add_argument("--initial", type=Path, help="checkpoint of an earlier run to start from")
-    parser.add_argument("--steps", type=int, default=100_000)
-    parser.add_argument("--learning-rate", type=float, default=4e-3, help="decays linearly to 0")
-    parser.add_argument("--seed", type=int, default=0)
-    parser.add_argument("--worker-count", type=int, default=2, help="one per free core")
-    return parser.parse_args()
+def enable_compilation_cache() -> None:
+    """Save a minute at each later start."""
+    compilation_cache.set_cache_dir(str(WORK_DIRECTORY / "compiled"))
 
 
-def load_starting_point(arguments: argparse.Namespace) -> Checkpoint:
-    """Prefer this run's own checkpoint, then `--initial`, then random parameters."""
-    if arguments.checkpoint.exists():
-        return load_checkpoint(arguments.checkpoint)
-    if arguments.initial is not None:
-        return load_checkpoint(arguments.initial)._replace(step=0)
-    return Checkpoint(create_parameters(len(SOURCES), np.random.default_rng(arguments.seed)), 0)
+def compute_gradients(
+    parameters: NamedArrays, batches: tuple[StructureBatch, DifferenceBatch]
+) -> tuple[NamedArrays, NamedArrays]:
+    """Return the gradient of the loss of `batches`, and the loss's terms."""
+    gradients, terms = jax.device_get(differentiate_loss(parameters, *batches))
+    return gradients, terms
 
 
-def get_learning_rate(step: int, start_step: int, arguments: argparse.Namespace) -> float:
-    """Warm up after `start_step`, where the optimiser state is new, and decay linearly to 0."""
-    warmup_factor = min(1, (step - start_step) / WARMUP_STEP_COUNT)
-    return float(arguments.learning_rate * warmup_factor * (1 - step / arguments.steps))
+def average_arrays(items: list[NamedArrays]) -> NamedArrays:
+    """Return the mean of `items` under each name."""
+    return {name: np.mean([item[name] for item in items], axis=0) for name in items[0]}
+
+
+def describe_run(recipe: Recipe, data: TrainingData) -> dict[str, Any]:
+    """Return the configuration that a checkpoint records."""
+    names, counts = np.unique(data.structure_pool.source_names, return_counts=True)
+    return {
+        "recipe": recipe._asdict(),
+        "structure_sources": [source._asdict() for source in STRUCTURE_SOURCES],
+        "difference_sources": [source._asdict() for source in DIFFERENCE_SOURCES],
+        "structure_counts": dict(zip(names.tolist(), counts.tolist(), strict=True)),
+    }
+
+
+def train_model(
+    recipe: Recipe, data: TrainingData, checkpoint_path: Path, executor: ProcessPoolExecutor
+) -> None:
+    """Continue from `checkpoint_path`, or from random parameters if it does not exist."""
+    if checkpoint_path.exists():
+        parameters, start_step, _ = load_checkpoint(checkpoint_path)
+    else:
+        rng = np.random.default_rng(recipe.seed)
+        parameters, start_step = create_parameters(len(STRUCTURE_SOURCES), rng), 0
+    configuration = describe_run(recipe, data)
+    optimizer = Optimizer(parameters)
+    averages = {name: array.copy() for name, array in parameters.items()}
+    recent_terms = []
+    start_time = time.monotonic()
+
+    for step in range(start_step + 1, recipe.step_count + 1):
+        rng = np.random.default_rng([recipe.seed, step])
+        batches = (data.draw_batches(rng) for _ in range(recipe.batches_per_step))
+        results = list(executor.map(partial(compute_gradients, parameters), batches))
+        gradients = average_arrays([gradients for gradients, _ in results])
+        rate = recipe.get_learning_rate(step) * min(1, (step - start_step) / WARMUP_STEP_COUNT)
+        parameters = optimizer.apply_gradients(parameters, gradients, rate)
+        for name, average in averages.items():
+            average += (parameters[name] - average) / AVERAGED_STEP_COUNT
+        recent_terms += [terms for _, terms in results]
+
+        if step % CHECKPOINT_INTERVAL == 0 or step == recipe.step_count:
+            save_checkpoint(checkpoint_path, Checkpoint(averages, step, configuration))
+            losses = [f"{name} {value:.3f}" for name, value in average_arrays(recent_terms).items()]
+            print(f"step {step}, {time.monotonic() - start_time:.0f} s:", *losses, flush=True)
+            recent_terms.clear()
+        if step % REPORT_INTERVAL == 0 or step == recipe.step_count:
+            print_errors(averages, data)
 
 
 def main() -> None:
-    """Run the training loop."""
-    arguments = parse_arguments()
-    data = load_data(arguments.data_directory)
-    parameters, start_step = load_starting_point(arguments)
-    averages = {name: array.copy() for name, array in parameters.items()}
-    workers = Workers(data, parameters, arguments.worker_count)
+    """Run the stage from the command line."""
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("data_directory", type=Path, help="directory of the public training sets")
+    parser.add_argument("--recipe", type=Path, default=TRAINING_DIRECTORY / "recipe.toml")
+    parser.add_argument("--checkpoint", type=Path, default=TRAINING_DIRECTORY / "checkpoint.npz")
+    parser.add_argument("--worker-count", type=int, default=2, help="does not affect the result")
+    arguments = parser.parse_args()
 
-    start_time = time.monotonic()
-    losses = []
-    for first_step in range(start_step, arguments.steps, ROUND_STEP_COUNT):
-        end_step = min(first_step + ROUND_STEP_COUNT, arguments.steps)
-        rates = [
-            get_learning_rate(step, start_step, arguments) for step in range(first_step, end_step)
-        ]
-        parameters, loss = workers.train_round(parameters, rates, [arguments.seed, first_step])
-        losses.append(loss)
-        for name, average in averages.items():
-            average += (parameters[name] - average) / AVERAGED_ROUND_COUNT
-
-        is_last_round = end_step == arguments.steps
-        if end_step % CHECKPOINT_INTERVAL == 0 or is_last_round:
-            save_checkpoint(arguments.checkpoint, Checkpoint(averages, end_step))
-            seconds = time.monotonic() - start_time
-            print(f"step {end_step}: loss {np.mean(losses):.4f}, {seconds:.0f} s", flush=True)
-            losses.clear()
-        if end_step % REPORT_INTERVAL == 0 or is_last_round:
-            print_errors(averages, data)
+    enable_compilation_cache()
+    recipe, data = read_recipe(arguments.recipe), load_data(arguments.data_directory)
+    # XLA gains little from threads on arrays this small, so each batch gets a process.
+    context = multiprocessing.get_context("spawn")
+    with ProcessPoolExecutor(arguments.worker_count, context, enable_compilation_cache) as executor:
+        train_model(recipe, data, arguments.checkpoint, executor)
 
 
 if __name__ == "__main__":

@@ -4,11 +4,11 @@ from ase import Atoms
 
 from bondfire_training.fitting.benchmark_overlap import find_benchmark_systems
 from bondfire_training.fitting.dataset import convert_frames
+from bondfire_training.fitting.differences import extract_scan_differences
+from bondfire_training.fitting.manifest import find_public_set
 from bondfire_training.fitting.pair_curves import fit_curve
-from bondfire_training.fitting.scans import draw_scan_partners, find_scan_indices
-from bondfire_training.fitting.sources import SOURCES
-from bondfire_training.fitting.training_data import TrainingData, compute_sampling_weights
-from bondfire_training.model.architecture import ELEMENT_COUNT
+from bondfire_training.fitting.sources import STRUCTURE_SOURCES
+from bondfire_training.fitting.training_data import FREE_STRUCTURE_CAPACITY, create_pool
 
 CUTOFF = 4.4
 
@@ -38,15 +38,32 @@ def test_selected_structures_keep_their_own_atoms():
     assert selection.forces[:, 0].tolist() == [2, 2, 2, 0, 0]
 
 
+def draw_indices(structures, is_test):
+    pool = create_pool(
+        STRUCTURE_SOURCES[0], structures.sizes, structures.config_types, np.array(is_test)
+    )
+    return pool.draw_indices(FREE_STRUCTURE_CAPACITY, np.random.default_rng(0))
+
+
 def test_a_batch_never_holds_a_test_structure():
     structures = create_structures(["H2", "CH4", "H2O"])
-    is_test = np.array([False, True, False])
-    weights = compute_sampling_weights(SOURCES[0], structures, is_test)
-    data = TrainingData(structures, np.zeros(3, int), np.arange(3), is_test, weights)
 
-    batch = data.sample_batch(50, np.random.default_rng(0))
+    assert set(draw_indices(structures, [False, True, False])) == {0, 2}
 
-    assert batch.energies[ELEMENT_COUNT:].tolist() == [0, 2]
+
+def test_a_batch_never_exceeds_its_capacity():
+    structures = create_structures(["H2", "C20H20"])
+
+    sizes = structures.sizes[draw_indices(structures, [False, False])]
+
+    assert np.all(sizes.sum(axis=0) <= FREE_STRUCTURE_CAPACITY)
+
+
+def test_a_public_set_with_another_checksum_is_rejected(tmp_path):
+    (tmp_path / "sn2.extxyz.gz").write_bytes(b"truncated")
+
+    with pytest.raises(ValueError, match="SHA-256"):
+        find_public_set("sn2", tmp_path)
 
 
 @pytest.mark.parametrize(
@@ -65,17 +82,19 @@ def test_benchmark_systems_are_recognised_by_formula_and_type(formula, config_ty
 def test_a_scan_ends_where_the_formula_changes():
     structures = create_structures(["H4O2", "H4O2", "H6N2", "H6N2"], "dimers")
 
-    assert find_scan_indices(structures).tolist() == [0, 0, 1, 1]
+    coefficients = extract_scan_differences(structures).coefficients
+
+    assert coefficients.toarray().tolist() == [[-1, 1, 0, 0], [0, 0, -1, 1]]
 
 
 def test_other_config_types_form_no_scan():
-    assert find_scan_indices(create_structures(["H2O", "H2O"])).tolist() == [0, 1]
+    assert len(extract_scan_differences(create_structures(["H2O", "H2O"]))) == 0
 
 
-def test_a_scan_partner_is_another_frame_of_the_same_scan():
-    partners = draw_scan_partners(np.array([0, 1, 1, 2]), np.arange(4), np.random.default_rng(0))
+def test_a_scan_gives_the_difference_of_every_two_frames():
+    differences = extract_scan_differences(create_structures(["H4O2"] * 3, "dimers"))
 
-    assert partners.tolist() == [0, 2, 1, 3]
+    assert differences.energies.tolist() == [1, 2, 1]
 
 
 def test_a_pair_curve_interpolates_between_its_labels():

@@ -29,13 +29,20 @@ from bondfire_training.sampling.pairs import create_diatomic
 HYDROGEN_FLUORIDE = create_frame("HF", [[0, 0, 0], [0.5, 0.6, 0.6]])
 BENT_TRIHYDROGEN = create_frame("HHH", [[0, 0, 0], [0.9, 0.1, 0], [1.6, 0.8, 0.3]])
 STRETCHED_HYDROGEN = create_diatomic(("H", "H"), 2.0)
+COMPARED_FRAMES = {
+    "singlet": HYDROGEN_FLUORIDE,
+    "doublet": BENT_TRIHYDROGEN,
+    "core-potential": create_frame("HI", [[0, 0, 0], [0.9, 1.0, 1.0]]),
+    "anion": create_frame("OH", [[0, 0, 0], [0.5, 0.6, 0.6]], charge=-1),
+    "radical": create_frame("NHH", [[0, 0, 0], [1.0, 0.1, 0.2], [-0.3, 1.0, 0]]),
+}
 
 
 def search_small_basis(frame: Atoms) -> State:
     return find_lowest_state(frame, KohnSham(frame, "def2-svp"))
 
 
-@pytest.mark.parametrize("frame", [HYDROGEN_FLUORIDE, BENT_TRIHYDROGEN], ids=["singlet", "doublet"])
+@pytest.mark.parametrize("frame", COMPARED_FRAMES.values(), ids=COMPARED_FRAMES)
 def test_dft_label_matches_the_pyscf_solver(frame: Atoms) -> None:
     solver = dft.KS(create_molecule(frame, BASIS), xc=FUNCTIONAL)
     solver = solver.density_fit(auxbasis=AUXILIARY_BASIS).set(nlc=False, conv_tol=1e-7)
@@ -48,6 +55,7 @@ def test_dft_label_matches_the_pyscf_solver(frame: Atoms) -> None:
 
     assert label.energy == pytest.approx(expected_energy, abs=1e-3)
     assert label.forces == pytest.approx(expected_forces, abs=5e-3)
+    assert label.dipole == pytest.approx(solver.dip_moment(unit="AU", verbose=0) * Bohr, abs=2e-3)
 
 
 def test_spin_search_finds_triplet_oxygen() -> None:

@@ -26,3 +26,11 @@ def test_append_keeps_the_existing_frames(tmp_path: Path) -> None:
     append_frames(path, [create_diatomic(("Na", "Cl"), 2.4)])
 
     assert [str(frame.symbols) for frame in read_frames(path)] == ["HF", "NaCl"]
+
+
+def test_round_trip_preserves_the_dipole() -> None:
+    label = Label(0.0, np.zeros((2, 3)), multiplicity=1, dipole=np.array([0, -0.1, 0.3812]))
+
+    [frame] = parse_frames(format_frame(attach_label(create_diatomic(("H", "F"), 0.9), label)))
+
+    assert frame.info["dipole"] == pytest.approx(label.dipole)

@@ -3,24 +3,28 @@
 import numpy as np
 
 from bondfire_training.fitting.soap import Soap
-from bondfire_training.fitting.sources import SOURCES
+from bondfire_training.fitting.sources import HEAD_PENALTIES, STRUCTURE_SOURCES
 from bondfire_training.model.arrays import Array, NamedArrays
 
 # Relative to the mean loss per structure.
 MAXIMUM_GRADIENT_NORM = 20.0
 PAIR_FACTOR_PENALTY = 2e-4
 WEIGHT_PENALTY = 5e-6
-HEAD_PENALTIES = np.array([source.head_penalty for source in SOURCES[1:]], np.float32)
+CORRECTION_PENALTIES = np.array(
+    [HEAD_PENALTIES[item.name] for item in STRUCTURE_SOURCES[1:]], np.float32
+)
+# Physical quantities, which have no reason to be small.
+UNPENALISED_NAMES = ("head_offsets", "level_bias", "cost_bias", "site_bias", "overflow_levels")
 
 
 def get_penalty(name: str) -> Array | float:
     """Return λ in the term λ Σ θ² of the parameter array `name`.
 
-    The terms keep each level's head near level 0, and rare element pairs near the shared fit.
+    The terms keep each head near head 0, and rare element pairs near the shared fit.
     """
-    if name == "level_heads":
-        return HEAD_PENALTIES[:, None, None]
-    if name == "level_offsets":
+    if name == "readout.head_corrections":
+        return CORRECTION_PENALTIES[:, None, None]
+    if name.endswith(UNPENALISED_NAMES):
         return 0.0
     return PAIR_FACTOR_PENALTY if name.endswith("pair_factors") else WEIGHT_PENALTY
 

@@ -3,20 +3,25 @@
 Without them the model is free to have a false well between two labelled distances.
 """
 
+from dataclasses import replace
+
 import numpy as np
 from scipy.interpolate import CubicHermiteSpline
 
-from bondfire_training.fitting.dataset import Structures, concatenate_structures
-from bondfire_training.model.architecture import CUTOFF_RADII
+from bondfire_training.elements import ELEMENT_SYMBOLS
+from bondfire_training.fitting.atomic_labels import compute_atomic_levels
+from bondfire_training.fitting.dataset import Structures, concatenate_structures, create_unlabelled
+from bondfire_training.model.architecture import COULOMB_EV_ANGSTROM, CUTOFF_RADII
 from bondfire_training.model.arrays import Array, IndexArray
 
 CONFIG_TYPE = "pair-curves"
 POINT_COUNT = 40
 # Closer labels would turn their noise into oscillations.
 MINIMUM_SPACING_ANGSTROM = 0.03
-# The model's energy is 0 at the cutoff, where an ion pair is still bound. A curve therefore
-# ignores the labels beyond this fraction of the cutoff, and ends in a smooth tail.
-TAIL_START = 0.8
+# A curve ignores the labels beyond this fraction of its range, and ends in a smooth tail.
+TAIL_START = 0.75
+# An ion pair's range, as a multiple of the distance at which the neutral atoms become lower.
+CROSSING_RANGE_FACTOR = 1.15
 
 
 def fit_curve(
@@ -37,6 +42,14 @@ def fit_curve(
     )
 
 
+def add_ionic_point(points: Array, transfer_energy: float, distance: float) -> Array:
+    """Extend the (distance, energy, slope) rows by two ions at a larger `distance`."""
+    if distance < points[:, 0].max():
+        return points
+    attraction = COULOMB_EV_ANGSTROM / distance
+    return np.vstack([points, [distance, transfer_energy - attraction, attraction / distance]])
+
+
 def sample_curve(curve: CubicHermiteSpline, pair: IndexArray, cutoff: float) -> Structures:
     """Return POINT_COUNT diatomics along the z axis, from the first label to `cutoff`."""
     distances = np.geomspace(curve.x[0], cutoff, POINT_COUNT, endpoint=False)
@@ -44,14 +57,11 @@ def sample_curve(curve: CubicHermiteSpline, pair: IndexArray, cutoff: float) -> 
     positions, forces = np.zeros((2, POINT_COUNT, 2, 3), np.float32)
     positions[:, 1, 2] = distances
     forces[:, :, 2] = np.outer(curve(curve_distances, nu=1), [1, -1])
-    return Structures(
-        elements=np.tile(pair, POINT_COUNT),
-        positions=positions.reshape(-1, 3),
+    symbols = [[ELEMENT_SYMBOLS[element] for element in pair]] * POINT_COUNT
+    return replace(
+        create_unlabelled(symbols, positions.reshape(-1, 3), [0] * POINT_COUNT),
         forces=forces.reshape(-1, 3),
-        partial_charges=np.full(2 * POINT_COUNT, np.nan, np.float32),
-        atom_counts=np.full(POINT_COUNT, 2),
         energies=curve(curve_distances),
-        charges=np.zeros(POINT_COUNT, np.intp),
         config_types=np.full(POINT_COUNT, CONFIG_TYPE),
     )
 
@@ -64,11 +74,19 @@ def interpolate_pair_curves(labels: Structures) -> Structures:
     bonds = diatomics.positions[1::2] - diatomics.positions[::2]
     distances = np.linalg.norm(bonds, axis=1)
     slopes = np.vecdot(diatomics.forces[::2] - diatomics.forces[1::2], bonds) / (2 * distances)
+    all_points = np.column_stack([distances, diatomics.energies, slopes])
+    ionisation_energies, affinities = compute_atomic_levels(labels).T
 
     curves = []
     for pair in np.unique(pairs, axis=0):
-        mask = np.all(pairs == pair, axis=1)
+        points = all_points[np.all(pairs == pair, axis=1)]
         cutoff = float(CUTOFF_RADII[pair].sum())
-        curve = fit_curve(distances[mask], diatomics.energies[mask], slopes[mask], cutoff)
+        transfer_energy = float(np.min(ionisation_energies[pair] - affinities[pair[::-1]]))
+        ionic_range = CROSSING_RANGE_FACTOR * COULOMB_EV_ANGSTROM / transfer_energy
+        if ionic_range > cutoff:
+            cutoff = ionic_range
+            tail_start = TAIL_START * cutoff - MINIMUM_SPACING_ANGSTROM
+            points = add_ionic_point(points, transfer_energy, tail_start)
+        curve = fit_curve(points[:, 0], points[:, 1], points[:, 2], cutoff)
         curves.append(sample_curve(curve, pair, cutoff))
     return concatenate_structures(curves)

@@ -1,49 +1,62 @@
-"""The training sets. Each is one level of theory, and level 0 is our own DFT."""
+"""The training sets and their weights."""
 
+from collections.abc import Mapping
 from typing import NamedTuple
 
 
 class Source(NamedTuple):
-    """`head_penalty` ties a source's output head to level 0: more for a more accurate level."""
+    """`subset_weights` scales how often a config_type or a subset is drawn, and defaults to 1."""
 
     name: str
     sampling_weight: float
     loss_weight: float
-    head_penalty: float
+    subset_weights: Mapping[str, float] = {}
 
 
-SOURCES = (
-    Source("dft", sampling_weight=24, loss_weight=1.5, head_penalty=0),
-    Source("aimnet2", sampling_weight=50, loss_weight=1, head_penalty=0.05),
-    Source("xtb", sampling_weight=10, loss_weight=0.25, head_penalty=1e-3),
-    Source("pyseqm-reactive", sampling_weight=13, loss_weight=1, head_penalty=0.03),
-    Source("h2-combustion", sampling_weight=4, loss_weight=1, head_penalty=0.1),
-    Source("sn2", sampling_weight=4, loss_weight=0.7, head_penalty=0.03),
-    Source("coll", sampling_weight=3, loss_weight=0.5, head_penalty=3e-3),
-    Source("transition1x-stationary", sampling_weight=8, loss_weight=1, head_penalty=0.01),
-    Source("comp6-gdb07to09", sampling_weight=2, loss_weight=1, head_penalty=0.01),
+DFT_WEIGHTS = {
+    "alkali-clusters": 3, "alkali-water": 3, "atoms": 3, "cation-complexes": 2, "crystals": 3,
+    "diels-alder": 5, "hot-dynamics": 2, "hot-molecules": 1.5, "hot-nitrogen": 1.5,
+    "hot-unsaturated": 1.5, "hydrated-acids": 4, "hydrated-salts": 4, "pair-curves": 0.15,
+    "pairs": 0.2, "pericyclic": 6, "radical-pairs": 3, "salt-molecules": 25,
+    "hydrogen-ions": 2.5, "rotors": 4, "protonated": 3, "radical-ions": 1.5,
+}  # fmt: skip
+# AIMNet2 overestimates pericyclic barriers by up to 0.5 eV.
+AIMNET2_WEIGHTS = {
+    "drops": 3, "esterification": 3, "hot-molecules": 2.5, "inversions": 3, "organic-ions": 2,
+    "pericyclic": 0.4, "proton-transfer": 3, "protonated": 2, "solutions": 3,
+}  # fmt: skip
+XTB_WEIGHTS = {"active-learning": 2, "atoms": 0, "fragments": 5, "pairs": 0.2, "solutions": 2}
+
+# Sets of energies and forces. Each has the output head of its index, and head 0 ships.
+STRUCTURE_SOURCES = (
+    Source("dft", 26, 1.5, DFT_WEIGHTS),
+    Source("aimnet2", 44, 1, AIMNET2_WEIGHTS),
+    Source("xtb", 13, 0.25, XTB_WEIGHTS),
+    Source("pyseqm-reactive", 12, 1),
+    Source("h2-combustion", 4, 1),
+    Source("sn2", 4, 0.7),
+    Source("coll", 2, 0.5),
+    Source("transition1x-stationary", 6, 1),
+    Source("comp6-gdb07to09", 1.5, 1),
+    Source("ionic", 0.8, 0.6),
 )
+# Ties each other head to head 0: more for a more accurate level of theory.
+HEAD_PENALTIES = {
+    "aimnet2": 0.05, "xtb": 1e-3, "pyseqm-reactive": 0.03, "h2-combustion": 0.1, "sn2": 0.03,
+    "coll": 3e-3, "transition1x-stationary": 0.01, "comp6-gdb07to09": 0.01, "ionic": 0.3,
+}  # fmt: skip
 
-# How often a structure of each config_type is drawn, relative to the others of its source.
-CONFIG_TYPE_WEIGHTS: dict[str, dict[str, float]] = {
-    "dft": {
-        "alkali-clusters": 3,
-        "cation-complexes": 2,
-        "diels-alder": 5,
-        "hot-molecules": 1.5,
-        "hot-nitrogen": 1.5,
-        "hot-unsaturated": 1.5,
-        "pair-curves": 0.15,
-        "pairs": 0.2,
-        "pericyclic": 6,
-    },
-    # AIMNet2 overestimates pericyclic barriers by up to 0.5 eV.
-    "aimnet2": {
-        "esterification": 3,
-        "hot-molecules": 2.5,
-        "inversions": 3,
-        "pericyclic": 0.4,
-        "proton-transfer": 3,
-    },
-    "xtb": {"active-learning": 2, "pairs": 0.2, "trajectories": 4},
-}
+# The scans among our own labels, and public sets that are accurate enough for head 0.
+DIFFERENCE_SOURCES = (
+    Source("dft", 2, 1),
+    Source(
+        "aimnet2", 30, 0.7, {"conformers": 4, "organic-torsions": 3, "rotors": 10, "torsions": 3}
+    ),
+    Source("nciatlas-ccsdt", 30, 1),
+    Source("cmm-ion-water", 14, 1, {f"{ion}-cluster": 4 for ion in "F Cl Br I Li Na".split()}),
+    Source("mbnrg-ion-water", 3, 1),
+    Source("hutchison-conformers", 5, 1),
+    Source("openff-torsions", 5, 1),
+    Source("charged-dipeptides", 1.5, 1),
+    Source("fullerene-isomers", 0.5, 0.3),
+)

@@ -1,56 +1,60 @@
-"""Loads every source into one set, with energies relative to each level's free atoms."""
+"""Loads every source, with energies relative to each level of theory's free atoms."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass, replace
-from functools import cached_property
 from pathlib import Path
 
 import numpy as np
+from numpy.random import Generator
 from numpy.typing import NDArray
 
-from bondfire_training.elements import ELEMENT_SYMBOLS
-from bondfire_training.fitting.batches import Batch, build_batch
-from bondfire_training.fitting.benchmark_overlap import find_benchmark_systems
+from bondfire_training.fitting import batches
+from bondfire_training.fitting.atomic_labels import find_atom_energies, label_free_atoms
+from bondfire_training.fitting.batches import DifferenceBatch, Pool, StructureBatch
+from bondfire_training.fitting.benchmark_overlap import BENCHMARK_SUBSETS, find_benchmark_systems
 from bondfire_training.fitting.dataset import Structures, concatenate_structures, load_structures
+from bondfire_training.fitting.differences import (
+    Differences,
+    concatenate_differences,
+    extract_scan_differences,
+    load_differences,
+)
+from bondfire_training.fitting.manifest import find_public_set
 from bondfire_training.fitting.pair_curves import interpolate_pair_curves
-from bondfire_training.fitting.scans import draw_scan_partners, find_scan_indices
-from bondfire_training.fitting.sources import CONFIG_TYPE_WEIGHTS, SOURCES, Source
+from bondfire_training.fitting.sources import DIFFERENCE_SOURCES, STRUCTURE_SOURCES, Source
 from bondfire_training.model.architecture import ELEMENT_COUNT
-from bondfire_training.model.arrays import Array, IndexArray
+from bondfire_training.model.arrays import IndexArray
 from bondfire_training.paths import LABEL_DIRECTORIES
-from bondfire_training.split import is_test_formula
 
 # Channels of h2-combustion whose spin state is not the lowest.
 EXCITED_STATE_PREFIXES = ("rxn01_", "rxn06a_", "rxn11_", "rxn12a_irc_q")
+HEAD_INDICES = {source.name: index for index, source in enumerate(STRUCTURE_SOURCES)}
+FREE_STRUCTURE_CAPACITY = batches.STRUCTURE_CAPACITY - batches.FREE_ATOMS.sizes.sum(axis=0)
+FREE_DIFFERENCE_CAPACITY = np.array(batches.DIFFERENCE_CAPACITY)
 
 
 @dataclass(frozen=True)
 class TrainingData:
-    """The arrays have one value per structure. A test structure has sampling weight 0."""
+    """Both kinds of label, each with its pool."""
 
     structures: Structures
-    levels: IndexArray
-    scan_indices: IndexArray
-    is_test: NDArray[np.bool_]
-    sampling_weights: Array
+    free_atoms: Structures
+    structure_pool: Pool
+    differences: Differences
+    difference_pool: Pool
 
-    @cached_property
-    def _cumulative_weights(self) -> Array:
-        return np.cumsum(self.sampling_weights)
-
-    def select_batch(self, indices: IndexArray) -> Batch:
-        """Return the structures at `indices`."""
-        structures = self.structures.select_structures(indices)
-        return build_batch(structures, self.levels[indices], self.scan_indices[indices])
-
-    def sample_batch(self, structure_count: int, generator: np.random.Generator) -> Batch:
-        """Draw one structure, and its scan partner, from each of `structure_count` equal strata."""
-        quantiles = (
-            np.arange(structure_count) + generator.random(structure_count)
-        ) / structure_count
-        thresholds = quantiles * self._cumulative_weights[-1]
-        indices = np.searchsorted(self._cumulative_weights, thresholds, "right")
-        partners = draw_scan_partners(self.scan_indices, indices, generator)
-        return self.select_batch(np.union1d(indices, partners))
+    def draw_batches(self, rng: Generator) -> tuple[StructureBatch, DifferenceBatch]:
+        """Return one batch of each kind from the training split."""
+        structure_indices = self.structure_pool.draw_indices(FREE_STRUCTURE_CAPACITY, rng)
+        difference_indices = self.difference_pool.draw_indices(FREE_DIFFERENCE_CAPACITY, rng)
+        return (
+            batches.build_structure_batch(
+                self.structures, self.free_atoms, self.structure_pool, structure_indices
+            ),
+            batches.build_difference_batch(
+                self.differences, self.difference_pool, difference_indices
+            ),
+        )
 
 
 def load_labels(method: str) -> Structures:
@@ -66,61 +70,71 @@ def load_source(name: str, data_directory: Path) -> Structures:
     if name in LABEL_DIRECTORIES:
         labels = load_labels(name)
         return labels.select_structures(np.flatnonzero(~find_benchmark_systems(labels)))
-    structures = load_structures(data_directory / f"{name}.extxyz.gz")
+    structures = load_structures(find_public_set(name, data_directory), has_known_spins=False)
     is_excited = np.strings.startswith(structures.config_types[:, None], EXCITED_STATE_PREFIXES)
     return structures.select_structures(np.flatnonzero(~is_excited.any(axis=1)))
 
 
-def find_free_atom_energies(structures: Structures) -> Array:
-    """Return the energy of each element's neutral atom among `structures`."""
-    is_free_atom = (structures.atom_counts == 1) & (structures.charges == 0)
-    atoms = structures.select_structures(np.flatnonzero(is_free_atom))
-    energies = dict(zip(atoms.elements, atoms.energies, strict=True))
-    return np.array([energies[element] for element in np.arange(ELEMENT_COUNT)])
+def load_structure_sets(data_directory: Path) -> dict[str, Structures]:
+    """Return each of STRUCTURE_SOURCES by name."""
+    sets = {source.name: load_source(source.name, data_directory) for source in STRUCTURE_SOURCES}
+    # The other all-electron sets start from our DFT atoms, and training fits the remainder.
+    dft_references = find_atom_energies(sets["dft"], charge=0)
+    own_references = {
+        "xtb": find_atom_energies(sets["xtb"], charge=0),
+        "sn2": np.zeros(ELEMENT_COUNT),
+    }
+    for name, structures in sets.items():
+        references = structures.count_elements() @ own_references.get(name, dft_references)
+        sets[name] = replace(structures, energies=structures.energies - references)
+    dft_parts = [sets["dft"], interpolate_pair_curves(sets["dft"])]
+    return sets | {"dft": concatenate_structures(dft_parts)}
 
 
-def list_symbols(element_counts: IndexArray) -> list[str]:
-    """Return one symbol per atom of a formula."""
-    return [str(symbol) for symbol in np.repeat(ELEMENT_SYMBOLS, element_counts)]
+def create_pool(
+    source: Source, sizes: IndexArray, subsets: NDArray[np.str_], is_test: NDArray[np.bool_]
+) -> Pool:
+    """Divide `source.sampling_weight` among its training split."""
+    weights = np.where(is_test | np.isin(subsets, BENCHMARK_SUBSETS), 0.0, 1.0)
+    for subset, factor in source.subset_weights.items():
+        weights[subsets == subset] *= factor
+    return Pool(
+        sizes=sizes,
+        source_names=np.full(len(sizes), source.name),
+        heads=np.full(len(sizes), HEAD_INDICES.get(source.name, 0)),
+        loss_weights=np.full(len(sizes), source.loss_weight),
+        sampling_weights=source.sampling_weight * weights / weights.sum(),
+        is_test=is_test,
+    )
 
 
-def find_test_structures(structures: Structures) -> NDArray[np.bool_]:
-    """Return whether each structure's formula is held out."""
-    formulas = [tuple(counts) for counts in structures.count_elements().tolist()]
-    test_formulas = {row for row in set(formulas) if is_test_formula(list_symbols(np.array(row)))}
-    return np.array([formula in test_formulas for formula in formulas])
-
-
-def compute_sampling_weights(
-    source: Source, structures: Structures, is_test: NDArray[np.bool_]
-) -> Array:
-    """Divide `source.sampling_weight` among its training structures."""
-    weights = np.where(is_test, 0.0, 1.0)
-    for config_type, factor in CONFIG_TYPE_WEIGHTS.get(source.name, {}).items():
-        weights[structures.config_types == config_type] *= factor
-    return np.asarray(source.sampling_weight * weights / weights.sum())
+def concatenate_pools(pools: Sequence[Pool]) -> Pool:
+    """Return the rows of all `pools`."""
+    names = Pool.__dataclass_fields__
+    return Pool(**{name: np.concatenate([getattr(pool, name) for pool in pools]) for name in names})
 
 
 def load_data(data_directory: Path) -> TrainingData:
     """Read every source and hold the test formulas out of each."""
-    sets = {source.name: load_source(source.name, data_directory) for source in SOURCES}
-    # The other all-electron sets start from our DFT atoms, and training fits the remainder.
-    dft_references = find_free_atom_energies(sets["dft"])
-    own_references = {"xtb": find_free_atom_energies(sets["xtb"]), "sn2": np.zeros(ELEMENT_COUNT)}
-    for name, structures in sets.items():
-        references = structures.count_elements() @ own_references.get(name, dft_references)
-        sets[name] = replace(structures, energies=structures.energies - references)
-    sets["dft"] = concatenate_structures([sets["dft"], interpolate_pair_curves(sets["dft"])])
-
-    parts = list(sets.values())
-    test_masks = [find_test_structures(part) for part in parts]
-    all_structures = concatenate_structures(parts)
+    sets = load_structure_sets(data_directory)
+    structure_pools = [
+        create_pool(source, part.sizes, part.config_types, part.find_test_structures())
+        for source, part in zip(STRUCTURE_SOURCES, sets.values(), strict=True)
+    ]
+    difference_sets, difference_pools = [], []
+    for source in DIFFERENCE_SOURCES:
+        if source.name in sets:
+            part = extract_scan_differences(sets[source.name])
+        else:
+            part = load_differences(find_public_set(source.name, data_directory))
+        sizes = part.sum_terms(part.structures.sizes)
+        is_test = part.sum_terms(part.structures.find_test_structures())
+        difference_sets.append(part)
+        difference_pools.append(create_pool(source, sizes, part.subsets, is_test))
     return TrainingData(
-        structures=all_structures,
-        levels=np.repeat(np.arange(len(parts)), [len(part) for part in parts]),
-        scan_indices=find_scan_indices(all_structures),
-        is_test=np.concatenate(test_masks),
-        sampling_weights=np.concatenate(
-            list(map(compute_sampling_weights, SOURCES, parts, test_masks))
-        ),
+        concatenate_structures(list(sets.values())),
+        label_free_atoms(sets["dft"]),
+        concatenate_pools(structure_pools),
+        concatenate_differences(difference_sets),
+        concatenate_pools(difference_pools),
     )

@@ -1,6 +1,6 @@
 """Model labels from AIMNet2 (Anstine, Zubatyuk and Isayev; MIT licence), closed shells only.
 
-Ordinary organic molecules take one ensemble member. Any other label is the mean of two, and is
+Organic molecules and solutions take one ensemble member. Any other label is the mean of two, and is
 dropped where they disagree.
 """
 
@@ -16,7 +16,9 @@ from pyaimnet2 import load_model
 from bondfire_training.geometry import FloatArray, count_electrons
 from bondfire_training.labelling.result import Label
 
-IN_DOMAIN_CONFIG_TYPES = ("organics", "organic-torsions", "dimers", "relaxed-dimers")
+IN_DOMAIN_CONFIG_TYPES = """
+    conformers dimers drops organic-torsions organics relaxed-dimers solutions
+""".split()
 BATCH_ATOM_COUNT = 400
 OUTPUT_NAMES = ("energy", "forces", "charges")
 ENERGY_DISAGREEMENT_LIMIT_EV = 0.2

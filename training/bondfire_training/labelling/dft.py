@@ -40,7 +40,7 @@ STRETCHED_LOW_SPIN_GAP_EV = 4.5
 DISTANT_PAIR_RATIO = 1.4
 # In eV/Å, from the integration grid.
 FORCE_NOISE = 0.04
-TIMEOUT_SECONDS_PER_ATOM = 8
+TIMEOUT_SECONDS_PER_ATOM = 10
 
 logger = logging.getLogger(__name__)
 
@@ -133,6 +133,7 @@ def compute_label(frame: Atoms) -> Label:
         energy=(state.energy + dispersion_energy) * Hartree,
         forces=forces,
         multiplicity=count_unpaired(state) + 1,
+        dipole=system.compute_dipole(state) * Bohr,
     )
 
 

@@ -131,6 +131,14 @@ class KohnSham:
             + self._fine_quadrature.compute_nuclear_gradient(coefficients, self._fine_potentials)
         )
 
+    def compute_dipole(self, state: State) -> FloatArray:
+        """Return the dipole moment about the origin of the coordinates."""
+        coefficients = [self._orthogonaliser @ orbitals for orbitals in state.occupied]
+        nuclear_dipole = self._molecule.atom_charges() @ self._molecule.atom_coords()
+        operators = self._molecule.intor("int1e_r")
+        electronic_dipole = [compute_expectation(operator, coefficients) for operator in operators]
+        return np.asarray(nuclear_dipole - electronic_dipole)
+
     @cached_property
     def _fine_quadrature(self) -> Quadrature:
         return Quadrature(self._molecule, FINE_GRID_LEVEL)

@@ -16,12 +16,16 @@ class LabellingError(Exception):
 
 @dataclass(frozen=True)
 class Label:
-    """Total energy in eV, forces in eV/Å and partial charges in e."""
+    """Total energy in eV, forces in eV/Å, partial charges in e and the dipole in e·Å."""
 
     energy: float
     forces: FloatArray
     multiplicity: int
     partial_charges: FloatArray | None = None
+    # About the origin of the coordinates.
+    dipole: FloatArray | None = None
+    # The vertical ionisation energy and electron affinity.
+    frontier_levels: FloatArray | None = None
 
     def has_usable_forces(self) -> bool:
         """Return whether every force is finite and within the training range."""
@@ -35,4 +39,8 @@ def attach_label(frame: Atoms, label: Label) -> Atoms:
     labelled_frame.arrays["forces"] = label.forces
     if label.partial_charges is not None:
         labelled_frame.arrays["partial_charges"] = label.partial_charges
+    if label.dipole is not None:
+        labelled_frame.info["dipole"] = label.dipole
+    if label.frontier_levels is not None:
+        labelled_frame.info["frontier_levels"] = label.frontier_levels
     return labelled_frame

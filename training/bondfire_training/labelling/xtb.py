@@ -1,12 +1,14 @@
 """Spin-polarised GFN2-xTB labels in the lowest spin state."""
 
+from dataclasses import replace
+
 import numpy as np
 from ase import Atoms
 from ase.units import Bohr, Hartree, kB
 from tblite.exceptions import TBLiteRuntimeError
 from tblite.interface import Calculator, Result
 
-from bondfire_training.geometry import FloatArray, count_electrons
+from bondfire_training.geometry import FloatArray, count_electrons, replace_charge
 from bondfire_training.labelling.result import Label, LabellingError
 
 MAXIMUM_SCF_ITERATIONS = 50
@@ -21,6 +23,10 @@ SPIN_FLIP_GAP_LIMIT_EV = 2.2
 # GFN2-xTB is far too repulsive for compact radicals such as H₃, H₃O and F₃.
 SMALL_RADICAL_ATOM_COUNTS = range(3, 7)
 COMMON_RADICAL_SYMBOLS = {"H", "C", "N", "O", "F", "Cl"}
+# The sampler whose labels include the levels, at two further SCFs each.
+LEVELS_CONFIG_TYPE = "fragments"
+# GFN2-xTB binds every electron by about this much too strongly.
+LEVEL_SHIFT_EV = 4.85
 
 VALENCE_ELECTRON_COUNTS = {
     "H": 1, "Li": 1, "Na": 1, "B": 3, "C": 4, "Si": 4, "N": 5,
@@ -131,9 +137,25 @@ def is_small_common_radical(frame: Atoms, label: Label) -> bool:
     )
 
 
+def compute_frontier_levels(frame: Atoms, energy: float) -> FloatArray:
+    """Return the vertical ionisation energy and electron affinity in eV, NaN where an SCF fails."""
+    levels = []
+    for charge_change in (1, -1):
+        label = find_lowest_label(replace_charge(frame, frame.info["charge"] + charge_change))
+        levels.append(charge_change * (label.energy - energy) if label else np.nan)
+    return np.array(levels) - LEVEL_SHIFT_EV
+
+
+def label_frame(frame: Atoms) -> Label | None:
+    """Return the label of `frame`, or None if there is none."""
+    label = find_lowest_label(frame)
+    if label is None or is_small_common_radical(frame, label):
+        return None
+    if frame.info.get("config_type") == LEVELS_CONFIG_TYPE:
+        return replace(label, frontier_levels=compute_frontier_levels(frame, label.energy))
+    return label
+
+
 def label_frames(frames: list[Atoms]) -> list[Label | None]:
     """Return the label of each frame, or None where there is none."""
-    return [
-        None if label is None or is_small_common_radical(frame, label) else label
-        for frame, label in zip(frames, map(find_lowest_label, frames), strict=True)
-    ]
+    return [label_frame(frame) for frame in frames]

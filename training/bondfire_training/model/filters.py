@@ -1,35 +1,50 @@
-"""The radial filters that each layer has."""
+"""Radial filters: cubic B-splines of the reduced distance, one set for each pair of elements.
 
-from typing import NamedTuple
+filter[pair](t) = splines(t) · control_points · diag(pair_scales[pair]) · channels
+
+All pairs share the control points, so that rare pairs learn from common ones.
+"""
+
+import jax
+import jax.numpy as jnp
+import numpy as np
 
 from bondfire_training.model.architecture import (
-    CHANNEL_COUNTS,
-    FAR_LAYER_INDEX,
-    NEAR_INTERVAL_COUNT,
+    ELEMENT_COUNT,
+    GAUSSIAN_COUNT,
     SPLINE_INTERVAL_COUNT,
 )
+from bondfire_training.model.arrays import Parameters, Tensor
+from bondfire_training.model.pairs import Pairs
 
-# The filters of the messages of degree 0, 1 and 2.
-FILTER_NAMES = ("scalar_filter", "dipole_filter", "quadrupole_filter")
-# The filters of the tensor messages of degree 1 and 2. The first layer has none.
-TENSOR_FILTER_NAMES = ("dipole_tensor_filter", "quadrupole_tensor_filter")
-
-
-class FilterShape(NamedTuple):
-    """A filter is zero beyond `interval_count` spline intervals."""
-
-    channel_count: int
-    interval_count: int
+# How many atoms of each element (column) an unordered pair of elements (row) has.
+PAIR_COMPOSITIONS = np.eye(ELEMENT_COUNT)[np.array(np.tril_indices(ELEMENT_COUNT))].sum(axis=0)
 
 
-def get_filter_shapes(layer_index: int) -> dict[str, FilterShape]:
-    """Return the filters of one layer by name."""
-    shapes = {}
-    for degree, name in enumerate(FILTER_NAMES):
-        is_far = layer_index == FAR_LAYER_INDEX and degree < 2
-        interval_count = SPLINE_INTERVAL_COUNT if is_far else NEAR_INTERVAL_COUNT
-        shapes[name] = FilterShape(CHANNEL_COUNTS[degree], interval_count)
-    if layer_index > 0:
-        for degree, name in enumerate(TENSOR_FILTER_NAMES, start=1):
-            shapes[name] = FilterShape(CHANNEL_COUNTS[degree], NEAR_INTERVAL_COUNT)
-    return shapes
+def evaluate_splines(pairs: Pairs, interval_count: int) -> jax.Array:
+    """Return the B-splines (columns) that are zero beyond `interval_count` intervals."""
+    centres = np.arange(interval_count) - 1
+    offsets = jnp.abs(SPLINE_INTERVAL_COUNT * pairs.reduced_distances[:, None] - centres)
+    return (jax.nn.relu(2 - offsets) ** 3 - 4 * jax.nn.relu(1 - offsets) ** 3) / 6
+
+
+def compute_control_points(parameters: Parameters, interval_count: int) -> jax.Array:
+    """Return sums of Gaussians that widen with distance and fade towards the filter's end."""
+    knots = np.sqrt(np.arange(interval_count) / interval_count)[:, None]
+    centres, width = np.linspace(0.42, 0.97, GAUSSIAN_COUNT, retstep=True)
+    gaussians = np.exp(-0.5 * ((knots - centres) / width) ** 2) * (1 - knots**12) ** 2
+    return jnp.dot(gaussians, parameters["radial_basis"])
+
+
+def compute_pair_scales(parameters: Parameters) -> jax.Array:
+    """Return each pair of elements' factor for each shared radial function."""
+    element_terms = jnp.dot(PAIR_COMPOSITIONS, parameters["element_factors"])
+    return 1 + element_terms + parameters["pair_factors"]
+
+
+def compute_radial_functions(
+    parameters: Parameters, splines: jax.Array, element_pairs: Tensor
+) -> jax.Array:
+    """Return the filter before its product with `channels`, with shape (pair, rank)."""
+    control_points = compute_control_points(parameters, splines.shape[1])
+    return splines @ control_points * compute_pair_scales(parameters)[element_pairs]

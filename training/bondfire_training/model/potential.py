@@ -1,70 +1,89 @@
-"""Energies, forces and partial charges: the order of the stages, forward and then backward."""
+"""The forward pass. Forces and parameter gradients come from automatic differentiation."""
 
-from functools import partial
 from typing import NamedTuple
 
-import numpy as np
+import jax
+import jax.numpy as jnp
 
-from bondfire_training.model.architecture import ELEMENT_COUNT, LAYER_COUNT
-from bondfire_training.model.arrays import Array, GradientFunctions, NamedArrays, sum_rows_by_group
-from bondfire_training.model.charge_transfer import (
-    backpropagate_charge_transfer,
-    compute_charge_transfer,
+from bondfire_training.model.architecture import (
+    CHANNEL_COUNTS,
+    FAR_DEGREE_COUNT,
+    FAR_LAYER_INDEX,
+    LAYER_COUNT,
+    NEAR_INTERVAL_COUNT,
+    SPLINE_INTERVAL_COUNT,
 )
-from bondfire_training.model.graph import Graph, compute_displacements, compute_forces
-from bondfire_training.model.layer import AtomState, Layer
-from bondfire_training.model.pair_geometry import compute_displacement_gradients, find_pairs
-from bondfire_training.model.parameters import add_prefix, get_group
-from bondfire_training.model.physical_terms import compute_long_range, compute_repulsion
-from bondfire_training.model.readout import Readout
+from bondfire_training.model.arrays import Parameters, get_group
+from bondfire_training.model.charge_stage import ChargeState, apply_charge_stage
+from bondfire_training.model.dense import compute_hidden, multiply_by_element
+from bondfire_training.model.graph import Graph, broadcast_to_atoms, sum_structures
+from bondfire_training.model.layer import (
+    TENSOR_COLUMNS,
+    AtomState,
+    compute_moments,
+    find_neighbours,
+    update_state,
+)
+from bondfire_training.model.pairs import measure_pairs
+from bondfire_training.model.physical_terms import (
+    compute_charge_transfer,
+    compute_long_range,
+    compute_repulsion,
+)
 
 
-class Evaluation(NamedTuple):
+class Prediction(NamedTuple):
     """`energies` are per structure, in eV from an arbitrary zero for each element."""
 
-    energies: Array
-    forces: Array
-    partial_charges: Array
-    gradient_functions: GradientFunctions
+    energies: jax.Array
+    partial_charges: jax.Array
+    charge_state: ChargeState
 
 
-def evaluate_potential(
-    weights: NamedArrays, graph: Graph, positions: Array, external_potentials: Array | float = 0
-) -> Evaluation:
-    """Evaluate the expanded `weights`. Atoms are in the order of `graph`.
+def read_out(
+    parameters: Parameters, features: jax.Array, graph: Graph
+) -> tuple[jax.Array, jax.Array]:
+    """Return each atom's energy, from its structure's head, and its two electronegativities."""
+    hidden = compute_hidden(parameters, features, graph)
+    corrections = jnp.pad(parameters["head_corrections"], ((1, 0), (0, 0), (0, 0)))
+    heads = parameters["energy_head"] + corrections
+    energies = jnp.sum(hidden * heads[broadcast_to_atoms(graph.heads, graph), graph.elements], 1)
+    return energies, multiply_by_element(hidden, parameters["electronegativity_head"], graph)
 
-    The forces and gradients are those of E + Σ_i external_potentials[i] · partial_charges[i].
-    """
-    displacements = compute_displacements(positions, graph)
-    pairs = find_pairs(displacements, graph)
-    embeddings = weights["embedding"].take(graph.elements, axis=0)
-    state = AtomState(embeddings, [], np.zeros(len(positions), np.float32))
-    layers = []
+
+def predict_energies(parameters: Parameters, graph: Graph) -> Prediction:
+    """Evaluate the model."""
+    pairs = measure_pairs(jnp.asarray(graph.positions), graph)
+    near = find_neighbours(
+        pairs, graph.near_element_pairs, NEAR_INTERVAL_COUNT, len(CHANNEL_COUNTS)
+    )
+    far = find_neighbours(pairs, graph.far_element_pairs, SPLINE_INTERVAL_COUNT, FAR_DEGREE_COUNT)
+
+    tensors = jnp.zeros((len(graph.elements), TENSOR_COLUMNS.shape[1]))
+    state = AtomState(parameters["embedding"][graph.elements], tensors)
     for index in range(LAYER_COUNT):
-        layers.append(Layer(get_group(weights, f"layer{index}"), graph, pairs, index, state))
-        state = layers[-1].output
-    readout = Readout(weights, graph, state.features)
-    charges = state.charge_shares + compute_charge_transfer(readout.electronegativities, pairs)
-    long_range = compute_long_range(displacements, charges, graph)
-    atom_energies = readout.energies + long_range.energies + compute_repulsion(pairs, graph)
+        layer = get_group(parameters, f"layer{index}")
+        state = update_state(layer, state, compute_moments(layer, state, near, far, graph), graph)
+        if index == FAR_LAYER_INDEX:
+            stage = get_group(parameters, "charge")
+            state, charge_state = apply_charge_stage(stage, state, far.pairs, pairs, graph)
 
-    functions: GradientFunctions = {}
-    by_charges = long_range.charge_gradients + external_potentials
-    by_electronegativities = backpropagate_charge_transfer(
-        readout.electronegativities, by_charges, pairs
+    energies, electronegativities = read_out(
+        get_group(parameters, "readout"), state.features, graph
     )
-    by_features = readout.backpropagate(by_electronegativities, functions)
-    gradients = AtomState(by_features, [], by_charges)
-    for index in reversed(range(LAYER_COUNT)):
-        layer_functions: GradientFunctions = {}
-        gradients = layers[index].backpropagate(gradients, layer_functions)
-        functions |= add_prefix(layer_functions, f"layer{index}")
-    functions["embedding"] = partial(
-        sum_rows_by_group, gradients.features, graph.elements, ELEMENT_COUNT
-    )
-    by_displacements = long_range.displacement_gradients
-    for axis, axis_gradients in enumerate(compute_displacement_gradients(pairs)):
-        by_displacements[axis][pairs.graph_indices] += axis_gradients
+    transfers = compute_charge_transfer(electronegativities, far.pairs, graph)
+    partial_charges = charge_state.ionic_charges + transfers
+    energies += charge_state.energies + compute_repulsion(near.pairs, graph)
+    energies += compute_long_range(partial_charges, pairs, graph)
+    return Prediction(sum_structures(energies, graph), partial_charges, charge_state)
 
-    energies = np.bincount(graph.structure_indices, atom_energies).astype(np.float64)
-    return Evaluation(energies, compute_forces(by_displacements, graph), charges, functions)
+
+def predict_forces(parameters: Parameters, graph: Graph) -> tuple[jax.Array, Prediction]:
+    """Return the forces in eV/Å, in the order of `graph`, and the rest of the prediction."""
+
+    def compute_negative_energy(positions: jax.Array) -> tuple[jax.Array, Prediction]:
+        prediction = predict_energies(parameters, graph._replace(positions=positions))
+        return -prediction.energies.sum(), prediction
+
+    forces, prediction = jax.grad(compute_negative_energy, has_aux=True)(graph.positions)
+    return forces, prediction

@@ -17,7 +17,7 @@ from bondfire_training.sampling.harmonic import COLD_TEMPERATURE_K, displace_the
 from bondfire_training.sampling.relaxation import relax_frame
 
 SMALL_COMPLEX_ATOM_LIMIT = 9
-# The model moves charge only between neighbours, so it would fit distant ions as two radicals.
+# AIMNet2 lets the charges of distant ions leak into each other.
 ION_PAIR_STRETCH_LIMIT = 2.2
 # A scan starts with the frames around its minimum.
 BOUND_FRAME_COUNT = 3

@@ -103,6 +103,9 @@ SOLUTES = """
 DISSOCIATING_COMPOUNDS = "O [BH3-][NH3+] CC C OO N CO CCl S [SiH4]".split()
 GASES = "[H][H] [H][H] O O C N#N O=C=O Cl N ClCl [C-]#[O+]".split()
 BRIDGING_HYDRIDES = "B B B B BCl BN [LiH] [NaH]".split()
+COMMON_FRAGMENTS = sorted(
+    {*TEXTBOOK_COMPOUNDS, *DIMER_PARTNERS, *GASES, *RINGS, "O=O", "[OH]", "[N]=O", "FF", "I"}
+)
 ALKALI_CATIONS = "[Li+] [Na+]".split()
 ANIONS = "[F-] [Cl-] [Cl-] [Cl-] [Br-] [I-] [OH-] [OH-] [H-]".split()
 ALKALI_CLUSTER_UNITS = """

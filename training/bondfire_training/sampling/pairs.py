@@ -13,7 +13,12 @@ from bondfire_training.labelling.xtb import find_lowest_label
 from bondfire_training.sampling.draws import get_cyclic_item
 
 ELEMENT_PAIRS = tuple(combinations_with_replacement(ELEMENT_SYMBOLS, 2))
-ATOM_STATES = tuple((symbol, charge) for charge in (0, 1, -1) for symbol in ELEMENT_SYMBOLS)
+ATOM_STATES = tuple(
+    (symbol, charge)
+    for charge in (0, 1, -1, 2, -2)
+    for symbol in ELEMENT_SYMBOLS
+    if (symbol, charge) != ("H", 2)
+)
 # Multiples of the bond length, the most informative first.
 SPARSE_CURVE_FACTORS = (1.0, 1.17, 0.87, 1.45, 1.85, 0.74, 2.4, 1.63)
 CURVE_POINT_COUNT = len(SPARSE_CURVE_FACTORS) * len(ELEMENT_PAIRS)
@@ -43,7 +48,7 @@ def estimate_bond_length(pair: tuple[str, str]) -> float:
 
 
 def sample_atom(index: int, _rng: Generator) -> list[Atoms]:
-    """Return one free atom or singly charged atomic ion."""
+    """Return one free atom or atomic ion."""
     symbol, charge = get_cyclic_item(ATOM_STATES, index)
     return [create_frame([symbol], [[0, 0, 0]], charge)]
 

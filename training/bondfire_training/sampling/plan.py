@@ -8,17 +8,24 @@ from ase import Atoms
 from numpy.random import Generator
 
 from bondfire_training.sampling import (
+    alkali_water,
     clusters,
     collisions,
     complexes,
     compounds,
+    conformers,
+    crystals,
     ionised_molecules,
+    ions,
+    library_molecules,
     mixtures,
     molecules,
     pairs,
+    radical_pairs,
     reactions,
     scans,
     small_molecules,
+    solutions,
     vsepr,
 )
 from bondfire_training.sampling import reaction_templates as templates
@@ -42,6 +49,8 @@ class Sampler:
 
 sample_compound = small_molecules.sample_compound
 sample_hot_substructure = small_molecules.sample_hot_substructure
+sample_solution = solutions.sample_solution
+sample_small_solution = solutions.sample_small_solution
 sample_midpoint = reactions.sample_midpoint
 sample_concerted_midpoint = reactions.sample_concerted_midpoint
 sample_concerted_path = reactions.sample_concerted_path
@@ -95,6 +104,25 @@ DFT_SAMPLERS = (
     Sampler("proton-relays", partial(sample_concerted_midpoint, templates.PROTON_RELAYS), 20),
     Sampler("rearrangements", partial(sample_midpoint, templates.REARRANGEMENTS), 28),
     Sampler("additions", partial(sample_midpoint, templates.ADDITIONS[::3]), 62),
+    Sampler("hot-dynamics", small_molecules.sample_hot_dynamics, 3500),
+    Sampler(
+        "test-dynamics", partial(small_molecules.sample_hot_dynamics, is_test=True), 150, priority=8
+    ),
+    Sampler("rotors", scans.sample_methyl_rotor, 150),
+    Sampler("library", library_molecules.sample_cold_entry, 450),
+    Sampler("test-rotors", partial(scans.sample_methyl_rotor, is_test=True), 20, priority=8),
+    Sampler("radical-pairs", radical_pairs.sample_radical_pair, 1200),
+    Sampler("alkali-water", alkali_water.sample_alkali_with_water, 1000),
+    Sampler("salt-molecules", crystals.sample_salt_molecule, 8, priority=1000),
+    Sampler("crystals", crystals.sample_small_crystal, 700),
+    Sampler(
+        "hydrated-acids",
+        partial(sample_small_solution, solutions.SMALL_ACIDS_AND_BASES, range(8, 18)),
+        600,
+    ),
+    Sampler(
+        "hydrated-salts", partial(sample_small_solution, solutions.SMALL_SALTS, range(7, 16)), 300
+    ),
 )
 
 AIMNET2_SAMPLERS = (
@@ -124,6 +152,12 @@ AIMNET2_SAMPLERS = (
     Sampler("ion-pairs", complexes.sample_ion_pair, 300),
     Sampler("hydrogen-bonds", complexes.sample_hydrogen_bond, 300),
     Sampler("halogen-bonds", complexes.sample_halogen_bond, 300),
+    Sampler("library", library_molecules.sample_closed_shell_entry, 750),
+    Sampler("organic-ions", ions.sample_organic_ion, 2000),
+    Sampler("conformers", conformers.sample_conformers, 2000),
+    Sampler("rotors", scans.sample_methyl_rotor, 1000),
+    Sampler("solutions", partial(sample_solution, solutions.NONMETAL_SOLUTES, range(5, 19)), 1000),
+    Sampler("drops", partial(sample_solution, solutions.NONMETAL_SOLUTES[::-1], (26, 32)), 100),
 )
 
 XTB_SAMPLERS = (
@@ -139,6 +173,15 @@ XTB_SAMPLERS = (
     Sampler("vsepr", vsepr.sample_vsepr_compound, 800),
     Sampler("alkali-molecules", small_molecules.sample_alkali_molecule, 1000),
     Sampler("alkali-clusters", clusters.sample_alkali_cluster, 200),
+    Sampler("fragments", ions.sample_fragment, 6000),
+    Sampler("solutions", partial(sample_solution, solutions.SMALL_SALTS, range(5, 21)), 300),
 )
 
-SAMPLERS_BY_LEVEL = {"dft": DFT_SAMPLERS, "aimnet2": AIMNET2_SAMPLERS, "xtb": XTB_SAMPLERS}
+IONIC_SAMPLERS = (Sampler("crystals", crystals.sample_large_crystal, 160),)
+
+SAMPLERS_BY_LEVEL = {
+    "ionic": IONIC_SAMPLERS,
+    "dft": DFT_SAMPLERS,
+    "aimnet2": AIMNET2_SAMPLERS,
+    "xtb": XTB_SAMPLERS,
+}

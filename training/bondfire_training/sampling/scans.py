@@ -1,5 +1,7 @@
 """Scans of the large-amplitude motions that thermal displacements do not reach."""
 
+from collections.abc import Sequence
+
 import numpy as np
 from ase import Atoms
 from numpy.random import Generator
@@ -8,13 +10,25 @@ from scipy.spatial.transform import Rotation
 
 from bondfire_training.geometry import normalise_vector, replace_positions
 from bondfire_training.sampling.draws import draw_item, get_cyclic_item
+from bondfire_training.sampling.edits import mark_closed_shells
 from bondfire_training.sampling.errors import SamplingError
-from bondfire_training.sampling.graphs import build_compound, build_conformer
+from bondfire_training.sampling.graphs import (
+    build_compound,
+    build_conformer,
+    grow_graph,
+    parse_smiles,
+)
 from bondfire_training.sampling.harmonic import COLD_TEMPERATURE_K, displace_thermally
-from bondfire_training.sampling.molecules import draw_graph, draw_organic_graph
+from bondfire_training.sampling.molecules import NONMETAL_WEIGHTS, draw_graph, draw_organic_graph
+from bondfire_training.sampling.relaxation import relax_frame
+from bondfire_training.split import is_test_formula
 
 ROTATABLE_BOND_PATTERN = Chem.MolFromSmarts("[!D1]-!@[!D1]")
 TORSION_ANGLES_DEGREES = (0, 35, 70, 120, 180)
+METHYL_BOND_PATTERN = Chem.MolFromSmarts("[!D1]-[CH3]")
+ROTOR_WEIGHTS = {**NONMETAL_WEIGHTS, "C": 12.0, "Br": 0.3, "I": 0.2}
+ROTOR_ATOM_LIMIT = 11
+ROTOR_RELAXATION_STEP_COUNT = 15
 INVERTING_CENTRE_PATTERN = Chem.MolFromSmarts("[R0;$([#7,#15,#16;X3;+0]),$([#7,#8,#16;X2;+0])]")
 BENDING_FACTORS = (0.0, 0.0, 0.3, 0.6, 1.0, 1.25)
 # The first atom of each is bonded to the other three.
@@ -28,13 +42,35 @@ def sample_torsion_scan(_index: int, rng: Generator, is_organic: bool = False) -
     bonds = graph.GetSubstructMatches(ROTATABLE_BOND_PATTERN)
     if not bonds:
         raise SamplingError(f"{Chem.MolToSmiles(graph)} has no rotatable bond")
-    first, second = draw_item(bonds, rng)
+    bond = draw_item(bonds, rng)
+    return rotate_about_bond(build_conformer(graph, rng), graph, bond, TORSION_ANGLES_DEGREES)
+
+
+def sample_methyl_rotor(index: int, rng: Generator, is_test: bool = False) -> list[Atoms]:
+    """Return a small molecule at a minimum, and with one methyl group turned by 60°."""
+    required_symbol = get_cyclic_item(list(ROTOR_WEIGHTS), index)
+    while True:
+        substituent_count = int(rng.integers(1, 4))
+        graph = grow_graph(
+            parse_smiles("C"), substituent_count, ROTOR_ATOM_LIMIT, ROTOR_WEIGHTS, rng
+        )
+        bonds = graph.GetSubstructMatches(METHYL_BOND_PATTERN)
+        symbols = [atom.GetSymbol() for atom in graph.GetAtoms()]
+        if bonds and required_symbol in symbols and is_test_formula(symbols) == is_test:
+            frame = relax_frame(build_conformer(graph, rng), ROTOR_RELAXATION_STEP_COUNT)
+            return mark_closed_shells(rotate_about_bond(frame, graph, bonds[0], (0, 60)))
+
+
+def rotate_about_bond(
+    frame: Atoms, graph: Chem.Mol, bond: tuple[int, int], angles_degrees: Sequence[float]
+) -> list[Atoms]:
+    """Return `frame` with the side of the second atom of `bond` turned by each angle."""
+    first, second = bond
     path_lengths = Chem.GetDistanceMatrix(graph)
     is_rotating = path_lengths[second] < path_lengths[first]
-    frame = build_conformer(graph, rng)
     positions = frame.positions - frame.positions[first]
     axis = positions[second] / np.linalg.norm(positions[second])
-    rotations = Rotation.from_rotvec(np.outer(TORSION_ANGLES_DEGREES, axis), degrees=True)
+    rotations = Rotation.from_rotvec(np.outer(angles_degrees, axis), degrees=True)
     return [
         replace_positions(frame, np.where(is_rotating[:, None], rotated_positions, positions))
         for rotated_positions in (rotation.apply(positions) for rotation in rotations)

@@ -10,6 +10,7 @@ from bondfire_training.elements import ALKALI_SYMBOLS, ELEMENT_SYMBOLS
 from bondfire_training.geometry import BONDED_STRETCH_LIMIT, compute_maximum_stretch
 from bondfire_training.sampling import compounds
 from bondfire_training.sampling.draws import draw_item, draw_weighted, get_cyclic_item
+from bondfire_training.sampling.dynamics import run_dynamics
 from bondfire_training.sampling.edits import (
     add_proton,
     draw_bond,
@@ -49,6 +50,7 @@ ELEMENT_WEIGHTS = {
 # and for the lack of AIMNet2 labels in the training split.
 TEST_MOLECULE_SYMBOLS = (*ELEMENT_WEIGHTS, "Br", "I")
 TRAINING_MOLECULE_SYMBOLS = (*ELEMENT_WEIGHTS, *ALKALI_SYMBOLS * 4)
+DYNAMICS_MOLECULE_SYMBOLS = (*ELEMENT_WEIGHTS, *ALKALI_SYMBOLS * 2, "N", "S", "Si", "P")
 # SMARTS of the groups on which AIMNet2 is least accurate.
 UNSATURATED_PATTERNS = ("*=,#*",)
 NITROGEN_PATTERNS = ("[#7]=,#*", "[#7]~[#7,#8]~[!#1]", "[!#1]~[#7]~[!#1]", "[#7]=,#*~[!#1]")
@@ -59,6 +61,7 @@ CARBON_RADICAL_ATOM_LIMIT = 8
 DISSOCIATION_FACTORS = (1.45, 1.8, 2.2)
 HOT_TEMPERATURE_K = 2000
 RELAXATION_STEP_COUNT = 12
+DYNAMICS_STEP_COUNT = 80
 
 
 def draw_warm_frame(frame: Atoms, rng: Generator) -> list[Atoms]:
@@ -102,6 +105,13 @@ def sample_hot_molecule(index: int, rng: Generator, is_test: bool = False) -> li
     symbols = TEST_MOLECULE_SYMBOLS if is_test else TRAINING_MOLECULE_SYMBOLS
     frame = build_split_molecule(get_cyclic_item(symbols, index), is_test, rng)
     return [displace_thermally(frame, HOT_TEMPERATURE_K, rng)]
+
+
+def sample_hot_dynamics(index: int, rng: Generator, is_test: bool = False) -> list[Atoms]:
+    """Return the last frame of a trajectory at `HOT_TEMPERATURE_K`."""
+    symbols = TEST_MOLECULE_SYMBOLS if is_test else DYNAMICS_MOLECULE_SYMBOLS
+    frame = build_split_molecule(get_cyclic_item(symbols, index), is_test, rng)
+    return [run_dynamics(frame, HOT_TEMPERATURE_K, DYNAMICS_STEP_COUNT, rng)]
 
 
 def sample_hot_substructure(patterns: Sequence[str], index: int, rng: Generator) -> list[Atoms]:

@@ -1,3 +1,4 @@
+import { simplifyBareSkeletons } from '@/src/chemistry/editing';
 import { extractStructure, extractVelocities, type Atom } from '@/src/chemistry/system';
 import {
   contradictsPartialCharges,
@@ -69,7 +70,7 @@ function publishPartialCharges(partialCharges: Float64Array): void {
       partialCharges,
       intendedBonds: listBondPairs(molecules),
     });
-    workspaceSceneStore.setState({ topology });
+    workspaceSceneStore.setState({ topology: simplifyBareSkeletons(topology, system.atoms) });
     useWorkspaceStore.setState({ molecules: topology.molecules });
   }
 }

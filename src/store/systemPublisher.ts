@@ -1,4 +1,4 @@
-import { findNewBonds } from '@/src/chemistry/editing';
+import { findNewBonds, simplifyBareSkeletons } from '@/src/chemistry/editing';
 import {
   extractStructure,
   extractVelocities,
@@ -40,15 +40,16 @@ export function publishSystemScene(
 ): void {
   const structure = extractStructure(system.atoms);
   const { partialCharges } = workspaceSceneStore.getState();
+  const topology =
+    molecules && sumCharges(molecules) === system.charge
+      ? createTopology(structure, molecules)
+      : perceiveTopology(structure, system.charge, {
+          intendedBonds: findNewBonds(system.atoms),
+          perceiver,
+        });
   workspaceSceneStore.setState({
     structure,
-    topology:
-      molecules && sumCharges(molecules) === system.charge
-        ? createTopology(structure, molecules)
-        : perceiveTopology(structure, system.charge, {
-            intendedBonds: findNewBonds(system.atoms),
-            perceiver,
-          }),
+    topology: simplifyBareSkeletons(topology, system.atoms),
     velocities: extractVelocities(system.atoms),
     // The previous charges stand until the evaluation, so that colours do not flicker in a drag.
     partialCharges: partialCharges?.length === system.atoms.length ? partialCharges : null,

@@ -2,6 +2,7 @@ export { addMolecule, planAddition } from './addition';
 export type { AdditionOptions, AdditionPlan, ChargedStructure } from './addition';
 export { addAtom, appendStructure, deleteAtom } from './atoms';
 export type { PlacementTarget } from './atoms';
+export { simplifyBareSkeletons } from './bareSkeletons';
 export { limitCompression, setBox } from './box';
 export { setCharge } from './charge';
 export { gatherInBox, isDispersed } from './gather';

@@ -23,11 +23,18 @@ export function formatEquation(sides: ReactionSides): string {
     ? reduceExchange(sides.reactants)
     : cancelSpectators(sides);
   const labels = labelSpecies([...reactants, ...products]);
-  const formatSide = (molecules: Molecule[]) =>
-    groupBySpecies(molecules)
-      .map(group => (group.length === 1 ? '' : `${group.length} `) + labels[group[0].key])
-      .join(' + ');
-  return `${formatSide(reactants)} → ${formatSide(products)}`;
+  return `${formatTerms(reactants, labels)} → ${formatTerms(products, labels)}`;
+}
+
+/** Returns `molecules` as one side of an equation, such as `8 H₂ + 4 O₂`. */
+export function formatComposition(molecules: Molecule[]): string {
+  return formatTerms(sortTerms(molecules), labelSpecies(molecules));
+}
+
+function formatTerms(molecules: Molecule[], labels: Record<string, string>): string {
+  return groupBySpecies(molecules)
+    .map(group => (group.length === 1 ? '' : `${group.length} `) + labels[group[0].key])
+    .join(' + ');
 }
 
 /**

@@ -1,4 +1,3 @@
-import { formatFormula } from './formula';
 import type { Structure } from './structure';
 import { perceiveTopology, type Molecule } from './topology';
 
@@ -16,12 +15,6 @@ export function countSpecies(molecules: readonly Molecule[]): SpeciesCounts {
 /** Returns the species of one structure, with no knowledge of the motion that led to it. */
 export function findSpecies(structure: Structure, charge = 0): SpeciesCounts {
   return countSpecies(perceiveTopology(structure, charge).molecules);
-}
-
-/** Returns the label of the only molecule of `structure`, or else the formula of all its atoms. */
-export function formatStructureLabel(structure: Structure, charge: number): string {
-  const { molecules } = perceiveTopology(structure, charge);
-  return molecules.length === 1 ? molecules[0].label : formatFormula(structure.elements);
 }
 
 /** Returns one list of molecules per key, in order of first occurrence. */

@@ -1,4 +1,4 @@
-import { formatEquation, formatNetEquation } from '@/src/chemistry/equation';
+import { formatComposition, formatEquation, formatNetEquation } from '@/src/chemistry/equation';
 import { perceiveSmiles } from '@/test/support/topology';
 
 function listMolecules(smiles: string) {
@@ -8,6 +8,12 @@ function listMolecules(smiles: string) {
 function formatReaction(reactants: string, products: string) {
   return formatEquation({ reactants: listMolecules(reactants), products: listMolecules(products) });
 }
+
+describe('formatComposition', () => {
+  it('counts each species of a mixture', () => {
+    expect(formatComposition(listMolecules('O CCO O'))).toBe('C₂H₅OH + 2 H₂O');
+  });
+});
 
 describe('formatEquation', () => {
   it('gives equal molecules a coefficient', () => {

@@ -2,8 +2,9 @@ import { useMemo, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/Layout';
+import { formatComposition } from '@/src/chemistry/equation';
 import type { TextContent } from '@/src/chemistry/formats';
-import { formatStructureLabel } from '@/src/chemistry/species';
+import { perceiveTopology } from '@/src/chemistry/topology';
 import { Icon } from '@/src/components/ui/Icon';
 import { ControlText, Text } from '@/src/components/ui/Text';
 import { Tile, TILE_SIZE } from '@/src/components/ui/Tile';
@@ -20,7 +21,7 @@ export function ParsedPreview({ content }: { content: TextContent }) {
   const system = useWorkspaceStore(state => state.system);
   const { structure, charge, name, settings } = content;
   const title = useMemo(
-    () => name ?? formatStructureLabel(structure, charge),
+    () => name ?? formatComposition(perceiveTopology(structure, charge).molecules),
     [name, structure, charge]
   );
   const formatLabel = getFormatLabel(content.format);

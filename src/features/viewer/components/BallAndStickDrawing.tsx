@@ -52,8 +52,9 @@ function Stick({ element, start, end, width, isDashed }: HalfStick) {
 /** SVG content for a small structure: a shaded circle per atom, painted back to front. */
 export function BallAndStickDrawing({ structure, charge, size }: BallAndStickDrawingProps) {
   const idPrefix = useId();
-  const layout = computeThumbnailLayout(structure, size, ATOM_SCALE);
-  const halfSticks = listHalfSticks(perceiveTopology(structure, charge), layout);
+  const topology = perceiveTopology(structure, charge);
+  const layout = computeThumbnailLayout(structure, size, ATOM_SCALE, topology.formalCharges);
+  const halfSticks = listHalfSticks(topology, layout);
   return (
     <>
       <Defs>

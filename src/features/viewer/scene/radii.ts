@@ -25,14 +25,20 @@ export function getBallRadius(element: ElementSymbol): number {
   return 0.14 + 0.37 * ELEMENTS[element].covalentRadius;
 }
 
+/** Returns the size of a metal cation relative to its atom, or 1 for any other atom. */
+export function getIonScale(element: ElementSymbol, formalCharge: number): number {
+  const cationRadius = CATION_RADII[element];
+  return formalCharge > 0 && cationRadius ? cationRadius / VAN_DER_WAALS_RADII[element] : 1;
+}
+
 /** Returns the radius in Å with which `options` draw an atom of `scene`. */
 export function getDrawnRadius(scene: Scene, atomIndex: number, options: DisplayOptions): number {
   const element = scene.structure.elements[atomIndex];
-  if (options.representation === 'ballAndStick') {
-    return options.atomScale * getBallRadius(element);
-  }
-  const isCation = scene.topology.formalCharges[atomIndex] > 0;
-  return (isCation ? CATION_RADII[element] : undefined) ?? VAN_DER_WAALS_RADII[element];
+  const neutralRadius =
+    options.representation === 'ballAndStick'
+      ? options.atomScale * getBallRadius(element)
+      : VAN_DER_WAALS_RADII[element];
+  return neutralRadius * getIonScale(element, scene.topology.formalCharges[atomIndex]);
 }
 
 /** Returns how far in Å the drawing of a typical large atom reaches from its centre. */

@@ -5,7 +5,7 @@ import { computeDotProduct } from '@/src/chemistry/vector';
 import type { ViewSize } from '../camera/framing';
 import { rotateOrientation } from '../camera/orientation';
 import { computePrincipalOrientation } from '../camera/principalOrientation';
-import { getBallRadius } from '../scene/radii';
+import { getBallRadius, getIonScale } from '../scene/radii';
 import type { ScreenPoint } from '../types';
 
 /** Lengths are in points. `z` grows toward the viewer. */
@@ -28,7 +28,12 @@ const FILL_FRACTION = 0.8;
 /** In Å across the shorter side: keeps one or two atoms from filling the tile. */
 const MIN_SPAN = 2.7;
 
-function projectBalls(structure: Structure, size: ViewSize, atomScale: number): Ball[] {
+function projectBalls(
+  structure: Structure,
+  size: ViewSize,
+  atomScale: number,
+  formalCharges?: Int16Array
+): Ball[] {
   // The long axis leans toward the tile's diagonal, where it has the most room.
   const roll = -0.6 * (size.height / size.width) ** 2;
   const { right, up, back } = rotateOrientation(computePrincipalOrientation(structure.positions), {
@@ -42,7 +47,8 @@ function projectBalls(structure: Structure, size: ViewSize, atomScale: number): 
       x: computeDotProduct(position, right),
       y: -computeDotProduct(position, up),
       z: computeDotProduct(position, back),
-      radius: atomScale * getBallRadius(element),
+      radius:
+        atomScale * getBallRadius(element) * getIonScale(element, formalCharges?.[atomIndex] ?? 0),
     };
   });
 }
@@ -57,9 +63,10 @@ function measureSpan(balls: Ball[], axis: 'x' | 'y'): { center: number; length: 
 export function computeThumbnailLayout(
   structure: Structure,
   size: ViewSize,
-  atomScale: number
+  atomScale: number,
+  formalCharges?: Int16Array
 ): ThumbnailLayout {
-  const balls = projectBalls(structure, size, atomScale).sort((a, b) => a.z - b.z);
+  const balls = projectBalls(structure, size, atomScale, formalCharges).sort((a, b) => a.z - b.z);
   const spanX = measureSpan(balls, 'x');
   const spanY = measureSpan(balls, 'y');
   const scale = Math.min(

@@ -74,6 +74,18 @@ describe('atoms', () => {
     expect(radii).toEqual([expect.closeTo(1.02), expect.closeTo(1.75)]);
   });
 
+  it('are smaller for Na⁺ than for Cl⁻ as balls', () => {
+    const scene = buildScene([
+      ['Na', 0, 0, 0],
+      ['Cl', 2.4, 0, 0],
+    ]);
+
+    const { atoms } = writeBuffers(scene);
+
+    const radii = listVectors({ data: atoms.traits, count: 2 }).map(([, , radius]) => radius);
+    expect(radii[0]).toBeLessThan(radii[1]);
+  });
+
   it('are limited to the size of the uniform block', () => {
     expect(() => writeBuffers(buildScene(createLatticeRows(301)))).toThrow(
       'elements.length must be at most 300, got 301'

@@ -16,8 +16,8 @@ export function OpenShellNotice() {
 }
 
 export function HighChargeNotice() {
-  const hasHighCharge = useWorkspaceStore(state =>
-    isChargeQualitative(selectDisplayedCharge(state))
+  const hasHighCharge = useWorkspaceStore(
+    state => state.system.atoms.length > 0 && isChargeQualitative(selectDisplayedCharge(state))
   );
   return hasHighCharge && <NoticeBadge label="Beyond charge ±2, results are qualitative" />;
 }

@@ -259,6 +259,16 @@ describe('the layout', () => {
     expect(getButton('Box')).toBeVisible();
   });
 
+  it('keeps the charge notice off the empty hint on a short phone', async () => {
+    setWindowSize(360, 640);
+    await renderWorkspace();
+    pressButton('Box and charge');
+
+    [-1, -2, -3].forEach(() => pressButton('Decrease charge'));
+
+    expect(screen.queryByText(/results are qualitative/)).toBeNull();
+  });
+
   it('changes to the side panel in landscape without recreating the 3D view', async () => {
     await renderWorkspace();
     const view = screen.getByTestId('molecule-view');

@@ -1,7 +1,7 @@
 import { formatAtomCount, formatCharge } from '@/src/chemistry/labels';
 import type { Setup, SetupSettings } from '@/src/chemistry/system';
 
-/** Returns a line such as `300 K · 10 Å box · charge −1 · insulated · fast`. */
+/** Returns a line such as `300 K · 10 Å box · charge −1 · fast`, which wraps between settings. */
 export function formatSettings(settings: SetupSettings): string {
   return [
     `${settings.targetTemperature} K`,
@@ -9,7 +9,9 @@ export function formatSettings(settings: SetupSettings): string {
     `charge ${formatCharge(settings.charge)}`,
     ...(settings.isInsulated ? ['insulated'] : []),
     ...(settings.speed === 'normal' ? [] : [settings.speed]),
-  ].join(' · ');
+  ]
+    .map(setting => setting.replaceAll(' ', '\u00A0'))
+    .join(' · ');
 }
 
 export function describeSetup(setup: Setup): string {

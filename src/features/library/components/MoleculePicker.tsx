@@ -3,6 +3,7 @@ import { useDeferredValue, useMemo, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/Layout';
+import { ELEMENT_SYMBOLS } from '@/src/chemistry/elements';
 import { isSmiles } from '@/src/chemistry/formats';
 import {
   LIBRARY_CATEGORIES,
@@ -30,6 +31,10 @@ const FILTER_OPTIONS: readonly { value: Filter; label: string }[] = [
   { value: 'recent', label: 'Recent' },
   ...LIBRARY_CATEGORIES.map(value => ({ value, label: CATEGORY_LABELS[value] })),
 ];
+
+const NO_RESULTS_MESSAGE =
+  'Try another name, a formula such as C2H6O, or a SMILES such as CCOC=O. ' +
+  `Molecules can contain only these elements: ${ELEMENT_SYMBOLS.join(', ')}.`;
 
 interface MoleculePickerProps extends SelectionProps {
   /** Called when the user focuses the search field, or changes the query or the filter. */
@@ -109,7 +114,7 @@ export function MoleculePicker({ selectedName, onSelect, onSearch }: MoleculePic
             isNewSmiles ? null : (
               <EmptyState
                 title="No molecule found"
-                message="Try another name, a formula such as C2H6O, or a SMILES such as CCOC=O."
+                message={NO_RESULTS_MESSAGE}
                 action={{
                   label: 'Show all',
                   variant: 'tinted',

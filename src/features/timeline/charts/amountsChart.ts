@@ -13,7 +13,7 @@ interface AmountCurve extends SeriesStyle {
 
 export function createAmountsChart(recording: Recording): TimelineChart {
   const summaries = listSummaries(recording);
-  const curves = listCurves(summaries);
+  const curves = dashCoincidentCurves(listCurves(summaries), summaries);
   return {
     title: 'Amounts over time',
     ...createTimeAxis(recording),
@@ -51,4 +51,16 @@ function listCurves(summaries: readonly SampleSummary[]): AmountCurve[] {
   return summaries.some(summary => countOthers(summary) > 0)
     ? [...curves, { label: 'Others', color: 'textMuted', isDashed: true, getCount: countOthers }]
     : curves;
+}
+
+/** Earlier curves are drawn on top, so one that equals a later curve would hide it if solid. */
+function dashCoincidentCurves(
+  curves: readonly AmountCurve[],
+  summaries: readonly SampleSummary[]
+): AmountCurve[] {
+  return curves.map((curve, index) => {
+    const isCoincident = (other: AmountCurve) =>
+      summaries.every(summary => other.getCount(summary) === curve.getCount(summary));
+    return curves.slice(index + 1).some(isCoincident) ? { ...curve, isDashed: true } : curve;
+  });
 }

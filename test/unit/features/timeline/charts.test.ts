@@ -45,6 +45,12 @@ describe('Amounts', () => {
     expect(readValues(chart, -1)).toEqual({ 'H₂': 0, O: 0, 'H•': 1, 'OH•': 1 });
   });
 
+  it('dashes the upper of two coincident curves', () => {
+    const reactantCurves = chart.series.filter(({ points }) => points[0].y === 1);
+
+    expect(reactantCurves.map(curve => Boolean(curve.isDashed))).toEqual([true, false]);
+  });
+
   it('sums the species that have no colour', () => {
     const elements = [...ELEMENT_SYMBOLS];
     const reports = analyzeTrajectory(

@@ -10,8 +10,23 @@ export function createRenderer(gl: ExpoWebGLRenderingContext): Renderer {
   const { WebGLRenderingContext } = globalThis;
   Object.assign(globalThis, { WebGLRenderingContext: undefined });
   try {
-    return new Renderer({ gl });
+    const renderer = new Renderer({ gl });
+    renderer.debug.onShaderError = throwShaderError;
+    return renderer;
   } finally {
     Object.assign(globalThis, { WebGLRenderingContext });
   }
+}
+
+/** By default three only logs a shader that the driver rejects, and the view stays blank. */
+function throwShaderError(
+  gl: WebGLRenderingContext,
+  program: WebGLProgram,
+  ...shaders: WebGLShader[]
+): never {
+  const logs = [
+    gl.getProgramInfoLog(program),
+    ...shaders.map(shader => gl.getShaderInfoLog(shader)),
+  ];
+  throw new Error(`LINK_STATUS of program must be true, got false:\n${logs.join('\n')}`);
 }

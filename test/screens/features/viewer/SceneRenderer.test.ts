@@ -41,6 +41,16 @@ it('makes no blocking query after the first frame', () => {
   expect(recordFrame().filter(name => name.startsWith('get'))).toEqual([]);
 });
 
+it('throws with the log of a shader that the driver rejects', () => {
+  const gl = Object.assign(createRecordingContext(), {
+    getProgramParameter: () => false,
+    getShaderInfoLog: () => 'too many uniforms',
+  });
+  const { controller } = createTestView(buildScene(WATER_ROWS));
+
+  expect(() => controller.setRenderer(new SceneRenderer(gl))).toThrow('too many uniforms');
+});
+
 describe('captureImage', () => {
   const layout = { size: VIEW_SIZE, insets: ZERO_INSETS };
 

@@ -27,6 +27,8 @@ export interface ButtonProps {
   icon?: IconName;
   trailingIcon?: IconName;
   disabled?: boolean;
+  /** When true, a double tap is two presses. */
+  isRepeatable?: boolean;
   /** Defaults to `label`. */
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
@@ -39,6 +41,7 @@ export function Button({
   size = 'regular',
   icon,
   trailingIcon,
+  isRepeatable = false,
   accessibilityLabel = label,
   ...props
 }: ButtonProps) {
@@ -47,7 +50,7 @@ export function Button({
   const isSmall = size === 'small';
 
   return (
-    <SpringPressable accessibilityLabel={accessibilityLabel} actionName={label} {...props}>
+    <SpringPressable accessibilityLabel={accessibilityLabel} isRepeatable={isRepeatable} {...props}>
       <View
         style={[
           styles.button,

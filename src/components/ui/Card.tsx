@@ -29,7 +29,14 @@ export function Card({ style, ...props }: CardProps) {
   if (props.onPress === undefined) {
     return <View style={cardStyle} {...props} />;
   }
-  return <SpringPressable pressedScale={CARD_PRESSED_SCALE} style={cardStyle} {...props} />;
+  return (
+    <SpringPressable
+      isRepeatable={false}
+      pressedScale={CARD_PRESSED_SCALE}
+      style={cardStyle}
+      {...props}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -84,6 +84,7 @@ export function ListRow({
     <SpringPressable
       accessibilityLabel={accessibilityLabel}
       aria-selected={isAccented}
+      isRepeatable={false}
       pressedScale={CARD_PRESSED_SCALE}
       onPress={onPress}
       style={rowStyle}

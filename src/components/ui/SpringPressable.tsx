@@ -24,8 +24,8 @@ export interface SpringPressableProps extends Omit<
 > {
   accessibilityLabel: string;
   onPress: () => void;
-  /** Names the current action of a control that has several, so that a double tap runs only one. */
-  actionName?: string;
+  /** When false, a double tap is one press. Default true. */
+  isRepeatable?: boolean;
   pressedScale?: number;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
@@ -37,7 +37,7 @@ export interface SpringPressableProps extends Omit<
  */
 export function SpringPressable({
   onPress,
-  actionName,
+  isRepeatable,
   pressedScale = 0.95,
   disabled,
   style,
@@ -49,7 +49,7 @@ export function SpringPressable({
   const guardedPress = useGuardedPress(() => {
     playSelectionHaptic();
     onPress();
-  }, actionName);
+  }, isRepeatable);
 
   function handlePressIn(event: GestureResponderEvent) {
     guardedPress.onPressIn(event);

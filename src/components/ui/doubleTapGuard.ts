@@ -8,15 +8,17 @@ export interface TapPosition {
   absoluteY: number;
 }
 
-let recentTap: { targetId: string; position: TapPosition } | null = null;
+let recentTap: { targetId: string | null; position: TapPosition } | null = null;
 let expiryTimer: ReturnType<typeof setTimeout> | undefined;
 
 /**
  * Returns whether the target should act on a tap. It should not on the second half of a double tap
- * that began on another target: that tap was aimed at a control that has since disappeared.
+ * that began on another target: that tap was aimed at a control that has since disappeared. A
+ * `targetId` of `null` also refuses the second half of the target's own double tap.
  */
-export function acceptTap(targetId: string, position: TapPosition): boolean {
-  if (recentTap && recentTap.targetId !== targetId && isWithinSlop(recentTap.position, position)) {
+export function acceptTap(targetId: string | null, position: TapPosition): boolean {
+  const isRepeat = targetId !== null && targetId === recentTap?.targetId;
+  if (recentTap && !isRepeat && isWithinSlop(recentTap.position, position)) {
     return false;
   }
   recentTap = { targetId, position };

@@ -10,10 +10,10 @@ interface PressHandlers {
 
 /**
  * Returns a Pressable's handlers, which call `onPress` for each tap that `acceptTap` accepts. A
- * control whose `actionName` changes counts as another target.
+ * double tap is one press unless `isRepeatable`.
  */
-export function useGuardedPress(onPress: () => void, actionName = ''): PressHandlers {
-  const targetId = useId() + actionName;
+export function useGuardedPress(onPress: () => void, isRepeatable = true): PressHandlers {
+  const targetId = useId();
   const touchPositionRef = useRef<TapPosition | null>(null);
 
   return {
@@ -24,7 +24,7 @@ export function useGuardedPress(onPress: () => void, actionName = ''): PressHand
       const touchPosition = touchPositionRef.current;
       touchPositionRef.current = null;
       // A screen reader presses without a touch.
-      if (touchPosition === null || acceptTap(targetId, touchPosition)) {
+      if (touchPosition === null || acceptTap(isRepeatable ? targetId : null, touchPosition)) {
         onPress();
       }
     },

@@ -2,8 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 
 import { Button } from '@/src/components/ui/Button';
+import { Card } from '@/src/components/ui/Card';
 import { ConfirmDialog } from '@/src/components/ui/ConfirmDialog';
 import { DOUBLE_TAP_TIMEOUT_MS } from '@/src/components/ui/doubleTapGuard';
+import { ListRow } from '@/src/components/ui/ListRow';
 import { SpeedButton } from '@/src/components/ui/SpeedButton';
 import { advanceTime, renderScreen } from '@/test/support/render';
 
@@ -89,6 +91,26 @@ it('ignores the second tap on a button whose action has changed', async () => {
   await tapElement(screen.getByLabelText('Continue from here'));
 
   expect(onPress).not.toHaveBeenCalled();
+});
+
+it.each([
+  { name: 'button', control: <Button label="Load" onPress={onPress} /> },
+  { name: 'row', control: <ListRow title="Load" onPress={onPress} /> },
+  {
+    name: 'card',
+    control: (
+      <Card accessibilityLabel="Load" onPress={onPress}>
+        {null}
+      </Card>
+    ),
+  },
+])('takes a double tap on a $name that is still on screen as one press', async ({ control }) => {
+  await renderScreen(control);
+
+  await tapElement(screen.getByLabelText('Load'));
+  await tapElement(screen.getByLabelText('Load'));
+
+  expect(onPress).toHaveBeenCalledTimes(1);
 });
 
 it('accepts repeated taps on one control', async () => {

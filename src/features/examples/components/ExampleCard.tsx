@@ -42,6 +42,7 @@ export function ExampleCard({ example, guidedStepCount, onSelect }: ExampleCardP
       <SpringPressable
         accessibilityLabel={`Load ${title}`}
         accessibilityHint={`${description} ${facts.map(fact => fact.label).join(', ')}`}
+        isRepeatable={false}
         pressedScale={CARD_PRESSED_SCALE}
         onPress={() => onSelect(example)}
         style={styles.content}

@@ -16,7 +16,7 @@ export function StepControls({ player, onDone }: StepControlsProps) {
 
   return (
     <View style={styles.row}>
-      <Button variant="secondary" style={styles.action} {...backAction} />
+      <Button variant="secondary" isRepeatable style={styles.action} {...backAction} />
       <Button variant="secondary" style={styles.action} {...repeatAction} />
       <Button style={styles.mainAction} {...mainAction} />
     </View>

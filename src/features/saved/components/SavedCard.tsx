@@ -33,6 +33,7 @@ export const SavedCard = memo(function SavedCard({
     <Card style={styles.card}>
       <SpringPressable
         accessibilityLabel={`Load ${saved.name}, ${atomCount}, ${date}`}
+        isRepeatable={false}
         pressedScale={CARD_PRESSED_SCALE}
         onPress={() => onLoad(saved)}
         style={styles.summary}

@@ -18,7 +18,7 @@ import {
   type TrajectoryPoint,
 } from './workspace';
 
-/** A pure function of the system on display. */
+/** A pure function of the current system, which a recorded frame on display does not change. */
 export type EditRule = (system: SystemState) => EditResult;
 
 /**
@@ -42,7 +42,7 @@ export interface EditOptions extends Pick<HistoryEntry, 'mergeKey' | 'restoresOp
 
 /**
  * The transaction for every change of the system other than a simulation's frames. It applies `rule`
- * to the frame on display, records the undo entry and publishes the result, unless `rule` refuses.
+ * to the run's newest frame, records the undo entry and publishes the result, unless `rule` refuses.
  */
 export function applyEdit(rule: EditRule, options: EditOptions): EditResult {
   const { label, scope = 'trajectory', mergeKey, restoresOptions } = options;

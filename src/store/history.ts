@@ -1,6 +1,6 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { acceptEdit } from '@/src/chemistry/editing/result';
+import { acceptEdit, type EditResult } from '@/src/chemistry/editing/result';
 import {
   createSystem,
   type Setup,
@@ -9,7 +9,7 @@ import {
 } from '@/src/chemistry/system';
 
 import { pauseRun } from './activeRun';
-import { applyEdit } from './applyEdit';
+import { applyEdit, type EditRule } from './applyEdit';
 import { showNote } from './note';
 import { setPreferences, usePreferencesStore } from './preferences';
 import { captureSnapshot, getNewestEntry, useWorkspaceStore, type HistoryEntry } from './workspace';
@@ -17,16 +17,24 @@ import { captureSnapshot, getNewestEntry, useWorkspaceStore, type HistoryEntry }
 /** Replaces the atoms and every setting as one undoable step, and fits the camera. */
 export function loadSetup(setup: Setup, label: string): void {
   loadSystem(createSystem(setup.structure, setup), label);
-  showNote();
 }
 
 /** Like `loadSetup`, for atoms that already have ids and velocities. */
 export function loadSystem(system: SystemState, label: string): void {
-  applyEdit(() => acceptEdit(system), { label, transition: 'load', restoresOptions: true });
-  // Speed colours would make all atoms of a system at rest look alike.
-  if (usePreferencesStore.getState().colorMode === 'speed') {
-    setPreferences({ colorMode: 'element' });
+  applyLoad(() => acceptEdit(system), label);
+}
+
+/** Like `loadSystem`, for a system that `rule` derives from the current one, or refuses. */
+export function applyLoad(rule: EditRule, label: string): EditResult {
+  const result = applyEdit(rule, { label, transition: 'load', restoresOptions: true });
+  if (result.ok) {
+    showNote();
+    // Speed colours would make all atoms of a system at rest look alike.
+    if (usePreferencesStore.getState().colorMode === 'speed') {
+      setPreferences({ colorMode: 'element' });
+    }
   }
+  return result;
 }
 
 export function undo(): void {

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import type { EditRefusal } from '@/src/chemistry/editing';
 import { pasteContent, type PasteMode } from '@/src/chemistry/editing/paste';
 import type { TextContent } from '@/src/chemistry/formats';
-import { applyEdit } from '@/src/store/applyEdit';
-import { showNote } from '@/src/store/note';
+import { applyEdit, type EditRule } from '@/src/store/applyEdit';
+import { applyLoad } from '@/src/store/history';
 
 import { setDraftText } from '../draftStore';
 
@@ -31,20 +31,15 @@ export function useXyzImport(content: TextContent | null, onImported: () => void
     const { mode, disableBox } = request;
     const override = disableBox ? { boxEnabled: false } : {};
     const settings = { ...content.settings, ...override };
-    const result = applyEdit(
-      system => pasteContent({ ...system, ...override }, { ...content, settings }, mode),
-      {
-        label: mode === 'replace' ? 'Paste XYZ' : 'Append XYZ',
-        transition: 'load',
-        restoresOptions: mode === 'replace',
-      }
-    );
+    const rule: EditRule = system =>
+      pasteContent({ ...system, ...override }, { ...content, settings }, mode);
+    const result =
+      mode === 'replace'
+        ? applyLoad(rule, 'Paste XYZ')
+        : applyEdit(rule, { label: 'Append XYZ', transition: 'load' });
     if (!result.ok) {
       setLastRefused({ content, request, refusal: result.refusal });
       return;
-    }
-    if (mode === 'replace') {
-      showNote();
     }
     setDraftText('');
     onImported();

@@ -8,6 +8,7 @@ import { formatSetupXyz, formatXyz, parseTrustedXyz } from '@/src/chemistry/xyz'
 import type { PickedFile } from '@/src/context/services';
 import { XyzSheet } from '@/src/features/xyz/components/XyzSheet';
 import { loadSystem, undo } from '@/src/store/history';
+import { setPreferences, usePreferencesStore } from '@/src/store/preferences';
 import { getSystem } from '@/src/store/workspace';
 import {
   COUNT_MISMATCH_XYZ,
@@ -291,4 +292,13 @@ describe('text sources', () => {
 
     expect(screen.getByLabelText('XYZ text')).toHaveDisplayValue('draft');
   });
+});
+
+it('returns from speed colours to element colours on Replace', async () => {
+  await typeXyz(WATER_XYZ);
+  act(() => setPreferences({ colorMode: 'speed' }));
+
+  await pressAndFlush('Replace');
+
+  expect(usePreferencesStore.getState().colorMode).toBe('element');
 });

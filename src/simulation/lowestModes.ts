@@ -17,8 +17,11 @@ import {
 
 /** In Å, for the atom that moves farthest. The model's float32 noise dominates a shorter step. */
 const DIFFERENCE_STEP = 0.002;
-/** In eV/Å². The search ends when |H·v − λ·v| of the lowest mode is below it. */
-const RESIDUAL_TOLERANCE = 0.03;
+/**
+ * In eV/Å². The search ends when |H·v − λ·v| of the lowest mode is below it. It must be far below a
+ * methyl torsion's curvature, or the search stops at a staggered group beside an eclipsed one.
+ */
+const RESIDUAL_TOLERANCE = 0.01;
 const DEFAULT_MAX_ITERATION_COUNT = 40;
 
 /** An approximate eigenvector of the Hessian, without mass weighting. */
@@ -31,8 +34,6 @@ export interface Mode {
 
 export interface ModeSearchOptions extends FrozenSpace {
   charge: number;
-  /** An estimate of the lowest mode. The default is a seeded random vector. */
-  initialDirection?: Float64Array;
   /** Groups of atom indices whose rigid motions are no modes. By default all atoms are one group. */
   fragments?: readonly (readonly number[])[];
   /** Each iteration evaluates the potential once. */
@@ -63,9 +64,8 @@ export function findLowestModes(
   };
 
   const subspace = new Subspace(maxIterationCount);
-  let candidate =
-    options.initialDirection?.slice() ??
-    preconditioner.solveSystem(projectVector(drawVector(structure.positions.length)), options);
+  const startVector = projectVector(drawVector(structure.positions.length));
+  let candidate = preconditioner.solveSystem(startVector, options);
   while (subspace.basis.length < maxIterationCount) {
     if (!orthonormalizeVector(projectVector(candidate), subspace.basis)) {
       break;

@@ -45,6 +45,19 @@ describe('a relaxation from a symmetric start', () => {
     }
   });
 
+  it('staggers each of six eclipsed ethane molecules', () => {
+    const molecules = createLatticeRows(6, 9).map(([, ...offset]) =>
+      translateStructure(ECLIPSED_ETHANE, offset)
+    );
+
+    const positions = relaxPositions(molecules.reduce(concatenateStructures));
+
+    molecules.forEach(({ elements }, moleculeIndex) => {
+      const atomIndices = ETHANE_DIHEDRALS[0].map(index => index + moleculeIndex * elements.length);
+      expectBetween(Math.abs(computeCoordinate(positions, atomIndices)), 30, 90);
+    });
+  });
+
   it('finds one planar methane among 98 water molecules', () => {
     const structure = createLatticeRows(98, 5)
       .map(([, x, y, z]) => translateStructure(WATER, [x + 5, y, z]))

@@ -6,15 +6,21 @@ import { Option, program } from 'commander';
 import type { ModelAccuracy } from '@/src/features/about/accuracy';
 import { createNeuralPotential } from '@/src/potential/neuralPotential';
 
+import { scoreAssociations } from './accuracy/associations';
 import { readBenchmark } from './accuracy/benchmarkFiles';
 import { scoreBondLengths } from './accuracy/bondLengths';
 import { readDftLabels } from './accuracy/dftLabels';
+import { scoreDistantPairs } from './accuracy/distantPairs';
 import { scoreForces } from './accuracy/forces';
 import { scorePairCurves } from './accuracy/pairCurves';
 import { evaluatePeers, SCORED_PEERS } from './accuracy/peers';
 import { scoreReactions } from './accuracy/reactions';
+import { scoreSalts } from './accuracy/salts';
 import type { Score } from './accuracy/score';
+import { scoreSmallIons } from './accuracy/smallIons';
+import { scoreSolutions } from './accuracy/solutions';
 import { scoreEditedSystems, scoreLongRuns, scoreMixtures } from './accuracy/stability';
+import { scoreTorsions } from './accuracy/torsions';
 import type { PeerInterpreters } from './bench/peers';
 import { printCheckResults, type CheckResult } from './cli/checkResults';
 import { createNumberParser } from './cli/numberOptions';
@@ -26,6 +32,12 @@ const SECTION_IDS = [
   'bonds',
   'forces',
   'pairs',
+  'distant-pairs',
+  'small-ions',
+  'torsions',
+  'associations',
+  'salts',
+  'solutions',
   'edits',
   'long-runs',
   'mixtures',
@@ -36,6 +48,7 @@ type SectionId = (typeof SECTION_IDS)[number];
 interface Options extends PeerInterpreters {
   only: readonly SectionId[];
   mixtures: number;
+  seeds: number;
   workers: number;
   updateSummary?: boolean;
 }
@@ -57,6 +70,18 @@ async function scoreSection(
       return scoreForces(potential, readDftLabels());
     case 'pairs':
       return scorePairCurves(potential, readDftLabels());
+    case 'distant-pairs':
+      return scoreDistantPairs(potential);
+    case 'small-ions':
+      return scoreSmallIons(potential, readDftLabels());
+    case 'torsions':
+      return scoreTorsions(potential, readDftLabels());
+    case 'associations':
+      return scoreAssociations(potential);
+    case 'salts':
+      return scoreSalts(potential);
+    case 'solutions':
+      return scoreSolutions(options.seeds, options.workers);
     case 'edits':
       return scoreEditedSystems(options.workers);
     case 'long-runs':
@@ -101,6 +126,12 @@ program
     'the number of random mixtures',
     createNumberParser({ min: 1, max: 1000 }, { isInteger: true }),
     100
+  )
+  .option(
+    '--seeds <count>',
+    'the number of runs of each solution',
+    createNumberParser({ min: 1, max: 100 }, { isInteger: true }),
+    10
   )
   .addOption(createWorkerCountOption())
   .option('--update-summary', 'write the figures that the About screen shows');

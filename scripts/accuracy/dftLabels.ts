@@ -16,6 +16,8 @@ export interface DftLabel extends Structure {
   forces: number[];
   /** Total energy in eV. */
   energy: number;
+  /** In e·Å, or empty for a label without one. */
+  dipole: number[];
   /** The name of the sampler that generated the structure. */
   configType: string;
   /** True for a formula that no source trained on. */
@@ -50,6 +52,7 @@ function parseFrame(text: string): Omit<DftLabel, 'isTest'> {
     forces: rows.flatMap(row => row.slice(4, 7).map(Number)),
     charge: Number(fields.charge),
     energy: Number(fields.energy),
+    dipole: /dipole="(.*?)"/.exec(text)?.[1].split(' ').map(Number) ?? [],
     configType: fields.config_type,
   };
 }

@@ -12,6 +12,14 @@ const MAX_ELEMENT_ERROR = 0.25;
 
 /** The sampler of held-out molecules at 2000 K. The other samplers include cold frames. */
 const HOT_MOLECULE_CONFIG_TYPE = 'test-molecules';
+const OTHER_TEST_SETS = [
+  { name: 'frames of 2000 K dynamics', configTypes: ['test-dynamics'], maxError: 0.13 },
+  {
+    name: 'hydrated ions and acids',
+    configTypes: ['hydrated-salts', 'hydrated-acids'],
+    maxError: 0.08,
+  },
+];
 
 interface ComponentError {
   element: ElementSymbol;
@@ -41,6 +49,15 @@ export function scoreForces(potential: Potential, labels: readonly DftLabel[]): 
         accurateSymbols.length,
         ELEMENT_SYMBOLS.length
       ),
+      ...OTHER_TEST_SETS.map(({ name, configTypes, maxError }) => {
+        const members = testLabels.filter(label => configTypes.includes(label.configType));
+        const summary = summarizeErrors(listComponentErrors(potential, members), ELEMENT_SYMBOLS);
+        return checkErrorLimit(
+          `Force error on ${members.length} ${name}, eV/Å`,
+          summary.error,
+          maxError
+        );
+      }),
     ],
     details: [table],
     summary: { forceErrorEvPerAngstrom: Number(error.toFixed(2)), dftLabelCount: labels.length },

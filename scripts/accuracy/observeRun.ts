@@ -41,6 +41,8 @@ export interface RunOutcome {
   hasKeptBonds: boolean;
   /** The number of separate clusters after the last step. */
   clusterCount: number;
+  /** After the last step. */
+  positions: number[];
 }
 
 /** Runs `system` with the thermostat, and inspects every step. */
@@ -76,6 +78,7 @@ export function observeRun(potential: Potential, system: SystemState, plan: RunP
     overlap,
     hasKeptBonds,
     clusterCount: countClusters(structure),
+    positions: [...structure.positions],
   };
 }
 

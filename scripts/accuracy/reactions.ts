@@ -21,7 +21,10 @@ const REACTION_SUBSETS = [
 ];
 
 // In kcal/mol.
-const MAX_REACTION_ERROR = 4;
+const MAX_REACTION_ERROR = 2.8;
+const MAX_WTMAD = 9;
+/** The mean over all subsets of GMTKN55 of their mean absolute reference energy. */
+const WTMAD_SCALE = 56.84;
 const MAX_REACTION_SUBSET_ERROR = 7;
 const MAX_OTHER_SUBSET_ERRORS = { ALKBDE10: 8, PA26: 8, S66: 1.2 };
 
@@ -52,6 +55,7 @@ export function scoreReactions(
   );
   return {
     results: [
+      checkErrorLimit('WTMAD-2, kcal/mol', computeWtmad(model, reactions), MAX_WTMAD),
       checkErrorLimit('Reaction error, kcal/mol', reactionError, MAX_REACTION_ERROR),
       checkErrorLimit(
         `Worst of its ten subsets (${worstSubset}), kcal/mol`,
@@ -84,6 +88,18 @@ function computeError(method: MethodEnergies, reactions: Reactions, subsets: str
     return computeMeanAbsolute(errors);
   });
   return computeMeanAbsolute(subsetErrors);
+}
+
+/** Returns WTMAD-2: the mean error, with each subset scaled by its mean absolute reference. */
+function computeWtmad(method: MethodEnergies, reactions: Reactions): number {
+  const relativeErrors = reactions.map(reaction => {
+    const references = reactions
+      .filter(({ subset }) => subset === reaction.subset)
+      .map(({ referenceKcalPerMol }) => referenceKcalPerMol);
+    const error = computeReactionEnergy(method, reaction) - reaction.referenceKcalPerMol;
+    return error / computeMeanAbsolute(references);
+  });
+  return WTMAD_SCALE * computeMeanAbsolute(relativeErrors);
 }
 
 /** In kcal/mol. */

@@ -1,0 +1,66 @@
+import { getLibraryEntry, getLibraryStructure } from '@/src/chemistry/library';
+import { EMPTY_STRUCTURE, type Structure } from '@/src/chemistry/structure';
+import { createSystem } from '@/src/chemistry/system';
+import type { Potential } from '@/src/potential/potential';
+import { packMolecules } from '@/src/simulation/packing/packMolecules';
+import { relaxStructure, type RelaxationOptions } from '@/src/simulation/relaxStructure';
+import { runTask } from '@/src/simulation/task';
+
+import { readText } from '../cli/xyzInput';
+
+export interface Fragment extends Structure {
+  charge: number;
+}
+
+/** `text` is a library name or a SMILES. */
+export function readFragment(text: string): Fragment {
+  const result = readText(text);
+  if (!result.ok) {
+    throw new Error(`text must be a library name or a SMILES, got "${text}"`);
+  }
+  return { ...result.structure, charge: result.charge };
+}
+
+/** Returns `count` copies of `fragment` in a drop, as the library sheet packs them. */
+export function hydrateFragment(
+  potential: Potential,
+  fragment: Fragment,
+  waterCount: number,
+  count = 1
+): Fragment {
+  const charge = count * fragment.charge;
+  const structure = runTask(
+    packMolecules(potential, {
+      existing: EMPTY_STRUCTURE,
+      molecule: fragment,
+      count,
+      solvent: getLibraryStructure(getLibraryEntry('Water')),
+      solventCount: waterCount,
+      settings: createSystem(EMPTY_STRUCTURE, { charge }),
+    })
+  );
+  if (!structure) {
+    throw new Error(`packing failed for waterCount ${waterCount}`);
+  }
+  return { ...structure, charge };
+}
+
+export function relaxFragment(
+  potential: Potential,
+  fragment: Fragment,
+  options: Partial<RelaxationOptions> = {}
+): Fragment {
+  const { state } = relaxStructure(potential, fragment, {
+    charge: fragment.charge,
+    minimumCheckEnabled: false,
+    ...options,
+  });
+  return { ...fragment, positions: state.positions };
+}
+
+export function computeEnergy(
+  potential: Potential,
+  { elements, positions, charge }: Fragment
+): number {
+  return potential.evaluate(elements, positions, charge).energy;
+}

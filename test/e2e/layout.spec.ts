@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { MIN_TOUCH_SIZE } from '@/constants/Layout';
+import { MAX_NOTE_LENGTH } from '@/src/chemistry/limits';
 import { buildSystem } from '@/test/support/chemistry';
 import { expect, test } from '@/test/support/e2e/fixtures';
 import { computeCentroid, readViewCoverage } from '@/test/support/e2e/pixels';
@@ -51,6 +52,12 @@ async function measureMolecule(page: Page) {
   return { leftEnd, rightEnd, width: rightEnd.x - leftEnd.x, uncoveredSize: 2 * clearance };
 }
 
+async function showChargeLegend(page: Page) {
+  await tapButton(page, 'View options');
+  await selectOption(page, 'Charge');
+  await tapButton(page, 'Close');
+}
+
 test.describe('the Workspace on a small phone with system bars', () => {
   test.use({
     viewport: { width: 360, height: 640 },
@@ -58,12 +65,11 @@ test.describe('the Workspace on a small phone with system bars', () => {
     contextOptions: { reducedMotion: 'reduce' },
     expectedConsoleMessage: /Reduced motion setting is enabled/,
   });
-  test.beforeEach(async ({ page }) => {
-    await setSafeAreaInsets(page, { top: 24, bottom: 48 });
-    await openWorkspace(page, CHAIN_ANION);
-  });
+  test.beforeEach(({ page }) => setSafeAreaInsets(page, { top: 24, bottom: 48 }));
 
   test('the header and the tabs clear the system bars', async ({ page }) => {
+    await openWorkspace(page, CHAIN_ANION);
+
     const headerButton = (await page.getByRole('button', { name: 'XYZ' }).boundingBox())!;
     const tab = (await page.getByRole('tab', { name: 'Workspace' }).boundingBox())!;
 
@@ -72,10 +78,9 @@ test.describe('the Workspace on a small phone with system bars', () => {
   });
 
   test('the molecule keeps 160 pt uncovered with every overlay on', async ({ page, touch }) => {
+    await openWorkspace(page, CHAIN_ANION);
     await tapButton(page, 'Box and charge');
-    await tapButton(page, 'View options');
-    await selectOption(page, 'Charge');
-    await tapButton(page, 'Close');
+    await showChargeLegend(page);
     await selectOption(page, 'Rotate view');
     const { leftEnd, rightEnd } = await measureMolecule(page);
     await touch.tap(offsetPoint(leftEnd, 8, 0));
@@ -91,7 +96,21 @@ test.describe('the Workspace on a small phone with system bars', () => {
     expect(width).toBeGreaterThanOrEqual(MIN_UNCOVERED_SIZE);
   });
 
+  test('the molecule keeps 160 pt uncovered under the longest note', async ({ page }) => {
+    await openWorkspace(page, { ...CHAIN_ANION, note: ''.padEnd(MAX_NOTE_LENGTH, 'Heat it. ') });
+    await tapButton(page, 'Box and charge');
+    await showChargeLegend(page);
+    await selectOption(page, 'Rotate view');
+    await expect(page.getByText('Heat it.')).toBeVisible();
+
+    const { width, uncoveredSize } = await measureMolecule(page);
+
+    expect(uncoveredSize).toBeGreaterThanOrEqual(Math.max(width, MIN_UNCOVERED_SIZE));
+  });
+
   test('a nonzero charge shows while Box and Charge are collapsed', async ({ page }) => {
+    await openWorkspace(page, CHAIN_ANION);
+
     await tapButton(page, 'Clear');
 
     await expect(page.getByLabel('Charge −3')).toBeInViewport();

@@ -12,7 +12,7 @@ import { useTheme } from '@/src/context/theme';
 import { useIsCompact } from '../hooks/useIsCompact';
 
 /** In pt. Longer text scrolls. */
-const MAX_HEIGHTS = { regular: 136, compact: 78 };
+const MAX_HEIGHTS = { regular: 136, compact: 72 };
 
 export interface OverlayNoticeProps {
   tone: NoticeTone;

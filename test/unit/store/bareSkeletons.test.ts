@@ -1,5 +1,5 @@
-import { addAtom } from '@/src/store/edits';
 import { beginAtomMove } from '@/src/store/atomDrag';
+import { addAtom } from '@/src/store/edits';
 import { workspaceSceneStore } from '@/src/store/scene';
 import { AT_ORIGIN, setUpStore } from '@/test/support/workspaceStore';
 

@@ -17,28 +17,27 @@ const VAN_DER_WAALS_RADII: Record<ElementSymbol, number> = {
 };
 const CATION_RADII: Partial<Record<ElementSymbol, number>> = { Li: 0.76, Na: 1.02 };
 
+/** In Å. Smaller than chlorine's ball, but large enough to see inside a hydration shell. */
+const CATION_BALL_RADII: Partial<Record<ElementSymbol, number>> = { Li: 0.4, Na: 0.45 };
+
 /**
  * Returns the drawn radius in Å at an atom scale of 1. It grows more slowly than the covalent
  * radius, so that H stays easy to see and Na does not hide its bonds.
  */
-export function getBallRadius(element: ElementSymbol): number {
-  return 0.14 + 0.37 * ELEMENTS[element].covalentRadius;
-}
-
-/** Returns the size of a metal cation relative to its atom, or 1 for any other atom. */
-export function getIonScale(element: ElementSymbol, formalCharge: number): number {
-  const cationRadius = CATION_RADII[element];
-  return formalCharge > 0 && cationRadius ? cationRadius / VAN_DER_WAALS_RADII[element] : 1;
+export function getBallRadius(element: ElementSymbol, formalCharge = 0): number {
+  const cationRadius = formalCharge > 0 ? CATION_BALL_RADII[element] : undefined;
+  return cationRadius ?? 0.14 + 0.37 * ELEMENTS[element].covalentRadius;
 }
 
 /** Returns the radius in Å with which `options` draw an atom of `scene`. */
 export function getDrawnRadius(scene: Scene, atomIndex: number, options: DisplayOptions): number {
   const element = scene.structure.elements[atomIndex];
-  const neutralRadius =
-    options.representation === 'ballAndStick'
-      ? options.atomScale * getBallRadius(element)
-      : VAN_DER_WAALS_RADII[element];
-  return neutralRadius * getIonScale(element, scene.topology.formalCharges[atomIndex]);
+  const formalCharge = scene.topology.formalCharges[atomIndex];
+  if (options.representation === 'ballAndStick') {
+    return options.atomScale * getBallRadius(element, formalCharge);
+  }
+  const cationRadius = formalCharge > 0 ? CATION_RADII[element] : undefined;
+  return cationRadius ?? VAN_DER_WAALS_RADII[element];
 }
 
 /** Returns how far in Å the drawing of a typical large atom reaches from its centre. */

@@ -5,7 +5,7 @@ import { computeDotProduct } from '@/src/chemistry/vector';
 import type { ViewSize } from '../camera/framing';
 import { rotateOrientation } from '../camera/orientation';
 import { computePrincipalOrientation } from '../camera/principalOrientation';
-import { getBallRadius, getIonScale } from '../scene/radii';
+import { getBallRadius } from '../scene/radii';
 import type { ScreenPoint } from '../types';
 
 /** Lengths are in points. `z` grows toward the viewer. */
@@ -47,8 +47,7 @@ function projectBalls(
       x: computeDotProduct(position, right),
       y: -computeDotProduct(position, up),
       z: computeDotProduct(position, back),
-      radius:
-        atomScale * getBallRadius(element) * getIonScale(element, formalCharges?.[atomIndex] ?? 0),
+      radius: atomScale * getBallRadius(element, formalCharges?.[atomIndex]),
     };
   });
 }

@@ -1,12 +1,13 @@
 import { useMemo, useState } from 'react';
 
-import { extractSubsystem } from '@/src/chemistry/subsystem';
+import { extractSubsystem, type PerceivedStructure } from '@/src/chemistry/subsystem';
 import { ExperimentStatus } from '@/src/features/molecule/components/ExperimentStatus';
 import { SheetScene } from '@/src/features/molecule/components/SheetScene';
 import { useExperiment } from '@/src/features/molecule/hooks/useExperiment';
 import { MAX_BOND_CHANGE_COUNT, MAX_PATH_ATOM_COUNT } from '@/src/simulation/experiments/limits';
 import type { GuidedBond } from '@/src/simulation/experiments/path/ReactionPlan';
 
+import { findSelectionHint } from '../bondFeedback';
 import type { PathCurve } from '../charts';
 import { setReferenceCurve, useComparisonStore } from '../comparisonStore';
 import {
@@ -78,7 +79,7 @@ export function PathExperiment(props: ExperimentProps) {
         <ExperimentStatus state={state} activity="Finding the easiest path…" onCancel={onReset} />
       ) : (
         <SelectionForm
-          instruction={getInstruction(selection)}
+          instruction={getInstruction(selection, workspace)}
           atomCount={subsystem.sourceIndices.length}
           maxAtomCount={MAX_PATH_ATOM_COUNT}
           limitScope="in the reacting molecules"
@@ -95,13 +96,17 @@ export function PathExperiment(props: ExperimentProps) {
   );
 }
 
-function getInstruction({ bonds, pendingAtom }: BondSelection): string {
+function getInstruction(
+  { bonds, pendingAtom }: BondSelection,
+  workspace: PerceivedStructure
+): string {
   if (bonds.length === MAX_BOND_CHANGE_COUNT) {
     return `That is ${MAX_BOND_CHANGE_COUNT} bonds, the most in one step.`;
   }
-  return pendingAtom === null
-    ? 'Tap two atoms to make or break a bond.'
-    : 'Now tap the other atom.';
+  if (pendingAtom !== null) {
+    return 'Now tap the other atom.';
+  }
+  return findSelectionHint(bonds, workspace) ?? 'Tap two atoms to make or break a bond.';
 }
 
 function ReferenceChip() {

@@ -9,6 +9,7 @@ import { formatMolarEnergy } from '@/src/features/molecule/labels';
 import type { ReactionPath } from '@/src/simulation/experiments/path/guideReaction';
 import type { GuidedBond } from '@/src/simulation/experiments/path/ReactionPlan';
 
+import { describeUnexpectedChanges } from '../bondFeedback';
 import { createPathCurve, formatActivationEnergy, type PathCurve } from '../charts';
 import { useProfilePlayback } from '../hooks/useProfilePlayback';
 import { keepDisplayedAtoms } from '../keepAtoms';
@@ -43,6 +44,7 @@ export function PathResult(props: PathResultProps) {
   });
   const { value, energyKjPerMol } = playback.point;
   const markedBonds = value > 0 && value < 1 ? bonds.map(bond => bond.atoms) : [];
+  const products = points[points.length - 1].topology;
   const keepAtoms = () =>
     keepDisplayedAtoms(atomIndices.map(index => subsystem.sourceIndices[index]));
 
@@ -54,7 +56,10 @@ export function PathResult(props: PathResultProps) {
         <GuidedBondChips bonds={bonds} elements={scene.structure.elements} />
       </SheetScene>
       {!path.hasExpectedProducts && (
-        <Notice tone="warning" title="This path ends in other products than the ones you chose." />
+        <Notice
+          tone="warning"
+          title={`Not as you chose: ${describeUnexpectedChanges(bonds, scene, products)}`}
+        />
       )}
       <PathChart path={path} playback={playback} />
       <ProfileSlider

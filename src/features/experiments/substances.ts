@@ -2,7 +2,7 @@ import { groupBySpecies } from '@/src/chemistry/species';
 import { extractSubsystem, type PerceivedStructure } from '@/src/chemistry/subsystem';
 import { perceiveTopology } from '@/src/chemistry/topology';
 import type { PickedMolecule } from '@/src/features/library/pickedMolecule';
-import { getMoleculeName } from '@/src/features/molecule/labels';
+import { formatMolarEnergy, getMoleculeName } from '@/src/features/molecule/labels';
 import type { ReactionEnthalpy } from '@/src/simulation/experiments/vibrations/reactionEnthalpy';
 
 export const SIDE_NAMES = ['reactants', 'products'] as const;
@@ -71,4 +71,18 @@ export function formatBalancedSides(sides: EquationSides, result: ReactionEnthal
     });
     return terms.join(' + ');
   });
+}
+
+/** Returns ΔH per mole of the one reactant beside O₂, or null if that is the equation's own ΔH. */
+export function formatEnthalpyPerFuel(
+  sides: EquationSides,
+  result: ReactionEnthalpy
+): string | null {
+  const fuels = sides.reactants.filter(substance => substance.formula !== 'O₂');
+  if (sides.reactants.length !== 2 || fuels.length !== 1) {
+    return null;
+  }
+  const { coefficient } = result.reactants[sides.reactants.indexOf(fuels[0])];
+  const enthalpyText = formatMolarEnergy(result.enthalpyKjPerMol / coefficient, true);
+  return coefficient === 1 ? null : `${enthalpyText} of ${labelSubstance(fuels[0], sides)}`;
 }

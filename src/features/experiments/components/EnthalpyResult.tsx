@@ -10,7 +10,7 @@ import { formatMolarEnergy } from '@/src/features/molecule/labels';
 import type { ReactionEnthalpy } from '@/src/simulation/experiments/vibrations/reactionEnthalpy';
 
 import { createLevelChart } from '../charts';
-import { formatBalancedSides, type EquationSides } from '../substances';
+import { formatBalancedSides, formatEnthalpyPerFuel, type EquationSides } from '../substances';
 
 const EXOTHERMIC_FACT = { label: 'Gives out heat', value: 'Exothermic' };
 const ENDOTHERMIC_FACT = { label: 'Takes in heat', value: 'Endothermic' };
@@ -28,6 +28,7 @@ export function EnthalpyResult({ result, sides, onTitleChange }: EnthalpyResultP
   const sideTexts = formatBalancedSides(sides, result);
   const equation = sideTexts.join(' → ');
   const enthalpyText = formatMolarEnergy(result.enthalpyKjPerMol, true);
+  const fuelEnthalpyText = formatEnthalpyPerFuel(sides, result);
   const terms = [...result.reactants, ...result.products];
 
   useLayoutEffect(() => onTitleChange(equation), [onTitleChange, equation]);
@@ -45,6 +46,11 @@ export function EnthalpyResult({ result, sides, onTitleChange }: EnthalpyResultP
           result.enthalpyKjPerMol < 0 ? EXOTHERMIC_FACT : ENDOTHERMIC_FACT,
         ]}
       />
+      {fuelEnthalpyText !== null && (
+        <Text variant="label" color="textMuted">
+          {`That is ${fuelEnthalpyText}.`}
+        </Text>
+      )}
       <ResultChart
         chart={chart}
         legend={sideTexts.map((label, index) => ({ label, color: chart.series[index].color }))}

@@ -139,11 +139,15 @@ export class SceneFramer {
     }
   }
 
-  /** An append, or a reload of the same atoms, keeps the user's orientation. */
+  /**
+   * An append, or a reload of the same atoms, keeps the user's orientation. One that followed
+   * `alignmentAtoms` is reset, because it suits only the previous positions.
+   */
   private orientCamera({ structure, boxLength }: Scene, previous: Scene): void {
     const keptAtomCount = findLoadedAtoms(previous.structure, structure).start;
     const isAppend = keptAtomCount > 0 && keptAtomCount === previous.structure.elements.length;
-    if (isAppend || hasSameElements(previous.structure, structure)) {
+    const isReload = hasSameElements(previous.structure, structure);
+    if ((isAppend || isReload) && !previous.alignmentAtoms) {
       return;
     }
     const hasShape = boxLength === null && structure.elements.length > 1;

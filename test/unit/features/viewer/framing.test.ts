@@ -199,6 +199,16 @@ describe('alignmentAtoms', () => {
     expect(view.camera.orientation.back).toEqual(expectedNormal);
   });
 
+  it('resets the orientation when the same atoms are loaded in other positions', () => {
+    const loadedScene = buildScene(rows.map(([element, x, y, z]) => [element, -x, y, z]));
+    const view = createTestView(buildScene(rows, { alignmentAtoms: [0, 1, 2] }));
+    publishMotion(view);
+
+    view.store.setState(loadedScene);
+
+    expect(view.camera.orientation).toEqual(createTestView(loadedScene).camera.orientation);
+  });
+
   it('keeps an orientation that the user chose', () => {
     const view = createTestView(buildScene(rows, { alignmentAtoms: [0, 1, 2] }));
     view.camera.rotateByDrag({ x: 50, y: 0 });

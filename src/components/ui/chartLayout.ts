@@ -67,7 +67,7 @@ export function computeChartLayout(chart: ChartData, width: number, height: numb
     createLabel(label, left - LABEL_GAP - yLabelWidths[index], scaleY(value) - LABEL_HEIGHT / 2)
   );
   const xLabels = xAxis.ticks.map(({ value, label }, index) => {
-    const text = index === 0 && !chart.xAxis.ticks ? `${label} ${chart.xAxis.unit}` : label;
+    const text = index === 0 && !chart.xAxis.ticks ? appendUnit(label, chart.xAxis.unit) : label;
     const centeredLeft = scaleX(value) - estimateWidth(text) / 2;
     const leftRange = { min: 0, max: width - estimateWidth(text) };
     return createLabel(text, clampToRange(centeredLeft, leftRange), bottom + LABEL_GAP);
@@ -82,6 +82,10 @@ export function computeChartLayout(chart: ChartData, width: number, height: numb
     tickLabels: [...yLabels, ...xLabels],
     markLabels: positionMarkLabels(chart.marks ?? [], scaleX, left),
   };
+}
+
+function appendUnit(label: string, unit: string): string {
+  return unit === '°' ? `${label}°` : `${label} ${unit}`;
 }
 
 function resolveAxis(

@@ -6,6 +6,12 @@ type Peak = Pick<Vibration, 'wavenumber' | 'intensity'>;
 
 // Wavenumbers are in cm⁻¹, and intensities in km/mol.
 const USUAL_RANGE = { min: 500, max: 4000 };
+const WAVENUMBER_TICKS = [
+  { value: 1000, label: '1000 cm⁻¹' },
+  { value: 2000, label: '2000' },
+  { value: 3000, label: '3000' },
+  { value: 4000, label: '4000' },
+];
 const RANGE_MARGIN = 100;
 const SAMPLE_SPACING = 10;
 const PEAK_HALF_WIDTH = 16;
@@ -38,7 +44,13 @@ export function createSpectrumChart(peaks: readonly Peak[]): ChartData {
   }));
   return {
     title: 'Infrared spectrum',
-    xAxis: { label: 'Wavenumber', unit: 'cm⁻¹', range: { min, max }, isReversed: true },
+    xAxis: {
+      label: 'Wavenumber',
+      unit: 'cm⁻¹',
+      range: { min, max },
+      ticks: WAVENUMBER_TICKS,
+      isReversed: true,
+    },
     yAxis: { label: 'Transmittance', unit: '%', range: { min: 0, max: 100 } },
     series: [{ label: 'Transmittance', color: 'accent', points }],
   };
@@ -52,8 +64,11 @@ function computeAbsorption(peaks: readonly Peak[], wavenumber: number): number {
   );
 }
 
+/** Prefers a peak within USUAL_RANGE, below which a textbook's spectrum shows nothing. */
 export function findStrongestPeakIndex(peaks: readonly Peak[]): number {
-  return findMaxIndex(peaks.map(peak => peak.intensity));
+  const usualPeaks = peaks.filter(peak => peak.wavenumber >= USUAL_RANGE.min);
+  const candidates = usualPeaks.length > 0 ? usualPeaks : peaks;
+  return peaks.indexOf(candidates[findMaxIndex(candidates.map(peak => peak.intensity))]);
 }
 
 /** Returns the peak that a tap at `wavenumber` means: the nearest, unless a close one is stronger. */

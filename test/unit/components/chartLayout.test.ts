@@ -36,3 +36,9 @@ it('labels the last two of three close marks', () => {
 
   expect(computeLayout({ marks }).markLabels.map(label => label.text)).toEqual(['600 K', '500 K']);
 });
+
+it('writes no space before a degree sign', () => {
+  const { tickLabels } = computeLayout({ xAxis: { label: 'Angle', unit: '°' } });
+
+  expect(tickLabels.map(label => label.text)).toContain('0°');
+});

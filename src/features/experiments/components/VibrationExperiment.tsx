@@ -46,7 +46,7 @@ export function VibrationExperiment(props: ExperimentProps) {
         onTapAtom={index => setMolecule(molecules.find(item => item.atomIndices.includes(index)))}
       />
       <SelectionForm
-        instruction="Tap the molecule to shake."
+        instruction={molecule ? 'This molecule is ready to shake.' : 'Tap the molecule to shake.'}
         atomCount={subsystem.sourceIndices.length}
         maxAtomCount={MAX_VIBRATION_ATOM_COUNT}
         limitScope="in the molecule"

@@ -23,7 +23,7 @@ import {
 import { ExperimentStatus } from './ExperimentStatus';
 import { ResultChart } from './ResultChart';
 
-const LEGEND = [{ label: `Gas phase · wavenumbers scaled by ${WAVENUMBER_SCALE_FACTOR}` }];
+const LEGEND = [{ label: `% transmitted · gas · wavenumbers × ${WAVENUMBER_SCALE_FACTOR}` }];
 
 interface VibrationsPanelProps {
   state: ExperimentState<VibrationAnalysis>;
@@ -103,5 +103,5 @@ function Spectrum({ analysis }: { analysis: VibrationAnalysis }) {
 
 const styles = StyleSheet.create({
   modeRow: { flexDirection: 'row', gap: SPACING.sm },
-  modeButton: { flex: 1 },
+  modeButton: { flex: 1, paddingHorizontal: SPACING.xs },
 });

@@ -1,5 +1,9 @@
 import { findPointAt } from '@/src/components/ui/chartData';
-import { createSpectrumChart, findTappedPeakIndex } from '@/src/features/molecule/spectrum';
+import {
+  createSpectrumChart,
+  findStrongestPeakIndex,
+  findTappedPeakIndex,
+} from '@/src/features/molecule/spectrum';
 
 const PEAKS = [
   { wavenumber: 1400, intensity: 10 },
@@ -31,4 +35,8 @@ it('gives a tap beside a strong peak to that peak', () => {
 
 it('gives a tap on a separate weak peak to that peak', () => {
   expect(findTappedPeakIndex(PEAKS, 1430)).toBe(0);
+});
+
+it('prefers a peak in the usual range to a stronger one below it', () => {
+  expect(findStrongestPeakIndex([{ wavenumber: 210, intensity: 900 }, ...PEAKS])).toBe(3);
 });

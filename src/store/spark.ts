@@ -1,5 +1,5 @@
 import { acceptEdit, refuseEdit } from '@/src/chemistry/editing/result';
-import { extractStructure } from '@/src/chemistry/system';
+import { extractStructure, type SystemState } from '@/src/chemistry/system';
 import { applySpark, selectSparkedMolecules } from '@/src/simulation/spark';
 
 import { launchDynamics, syncSystem } from './activeRun';
@@ -8,6 +8,9 @@ import { reportRefusal } from './edits';
 import { getEngineSession } from './engineSession';
 import { showToast } from './toast';
 import { useWorkspaceStore } from './workspace';
+
+/** Below this, the thermostat removes the heat of the spark before a fuel can burn. */
+const MIN_FLAME_TEMPERATURE_K = 2500;
 
 /** Splits the weakest bond of a few molecules and runs dynamics, as one undoable step. */
 export async function triggerSpark(): Promise<void> {
@@ -30,5 +33,13 @@ export async function triggerSpark(): Promise<void> {
   if (useWorkspaceStore.getState().undoStack === undoStack) {
     applyEdit(current => acceptEdit(applySpark(current, splits)), { label: 'Spark', scope: 'run' });
     launchDynamics();
+    showFlameHint(system);
+  }
+}
+
+function showFlameHint({ boxEnabled, isInsulated, targetTemperature }: SystemState): void {
+  const losesHeat = !isInsulated && targetTemperature < MIN_FLAME_TEMPERATURE_K;
+  if (!boxEnabled || losesHeat) {
+    showToast('To keep a fuel burning, spark it in a small box at 3000 K');
   }
 }

@@ -23,6 +23,24 @@ describe('Spark', () => {
     expect(getRunState().temperatureK).toBeGreaterThan(3000);
   });
 
+  it('names the conditions for a flame when the system is cold and has no box', async () => {
+    loadWater();
+
+    void triggerSpark();
+    await jest.advanceTimersByTimeAsync(100);
+
+    expect(getToastMessage()).toMatch(/small box at 3000 K/);
+  });
+
+  it('shows no hint in a hot box', async () => {
+    loadWater({ boxEnabled: true, targetTemperature: 3000 });
+
+    void triggerSpark();
+    await jest.advanceTimersByTimeAsync(100);
+
+    expect(getToastMessage()).toBeUndefined();
+  });
+
   it('is undone in one step', async () => {
     const water = loadWater();
     void triggerSpark();

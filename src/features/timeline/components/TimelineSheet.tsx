@@ -13,7 +13,7 @@ import { ShareButton } from './ShareButton';
 import { TimelineContent, type TimelineTab } from './TimelineContent';
 
 /** The sheet takes one of these fractions of the window's height, up to MAX_HEIGHT. */
-const HEIGHT_FRACTIONS = { regular: 0.6, compact: 0.55 };
+const HEIGHT_FRACTIONS = { regular: 0.6, compact: 0.57 };
 const MAX_HEIGHT = 560;
 
 /** In pt. A narrower header has no room for the main action's longest label. */

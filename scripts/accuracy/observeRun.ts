@@ -41,8 +41,6 @@ export interface RunOutcome {
   hasKeptBonds: boolean;
   /** The number of separate clusters after the last step. */
   clusterCount: number;
-  /** After the last step. */
-  positions: number[];
 }
 
 /** Runs `system` with the thermostat, and inspects every step. */
@@ -78,7 +76,6 @@ export function observeRun(potential: Potential, system: SystemState, plan: RunP
     overlap,
     hasKeptBonds,
     clusterCount: countClusters(structure),
-    positions: [...structure.positions],
   };
 }
 
@@ -120,7 +117,7 @@ function listBondedNeighbors(structure: Structure): Set<number>[] {
   return listNeighbors(structure.elements.length, bonds).map(neighbors => new Set(neighbors));
 }
 
-function countClusters({ elements, positions }: Structure): number {
+export function countClusters({ elements, positions }: Structure): number {
   const radii = elements.map(() => CLUSTER_GAP / 2);
   const contacts = findContacts(positions, radii);
   return findConnectedComponents(listNeighbors(elements.length, contacts)).length;

@@ -6,7 +6,8 @@ import { createSystem } from '@/src/chemistry/system';
 import type { Potential } from '@/src/potential/potential';
 
 import { checkSuccessRate } from '../cli/checkResults';
-import { observeRun } from './observeRun';
+import { simulateSystem } from '../simulate/simulateSystem';
+import { countClusters } from './observeRun';
 import { checkErrorLimit, type Score } from './score';
 
 type Salt = readonly [cation: ElementSymbol, anion: ElementSymbol, spacingAngstrom: number];
@@ -23,6 +24,7 @@ const SALTS: readonly Salt[] = [
   ['Li', 'I', 3.0],
 ];
 const EDGE_ION_COUNT = 4;
+const RUN_PLAN = { relax: true, seed: 0, thermostatEnabled: true, frameIntervalSteps: 1000 };
 const CRYSTAL_RUN = { temperatureK: 300, durationPs: 3 };
 const MELT_RUN = { temperatureK: 1300, durationPs: 15 };
 /** Two lattice neighbours are still neighbours within this fraction of the spacing. */
@@ -71,7 +73,8 @@ function heatCube(
   const [, , spacing] = salt;
   const cube = createCube(salt);
   const system = createSystem(cube, { targetTemperature: temperatureK });
-  const { positions, clusterCount } = observeRun(potential, system, { relax: true, durationPs });
+  const result = simulateSystem(potential, system, { ...RUN_PLAN, durationPs });
+  const positions = new Float64Array(result.positions.flat());
 
   const neighbors = findContacts(
     cube.positions,
@@ -82,5 +85,8 @@ function heatCube(
     const distance = computeDistance(positions, neighbors[offset], neighbors[offset + 1]);
     keptCount += Number(Math.abs(distance / spacing - 1) < SPACING_TOLERANCE);
   }
-  return { neighborFraction: (2 * keptCount) / neighbors.length, clusterCount };
+  return {
+    neighborFraction: (2 * keptCount) / neighbors.length,
+    clusterCount: countClusters({ ...cube, positions }),
+  };
 }

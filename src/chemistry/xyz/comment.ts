@@ -1,7 +1,8 @@
 import { PLAIN_LAYOUT, type ColumnLayout } from './columns';
 
-/** Matches `key=-1`, `Key = "a \" b"`, `key='1'` and RDKit's `charge=-1=`. */
-const FIELD = /\b(\w+)\s*=\s*(?:"((?:[^"\\]|\\.)*)"|["']?([^\s"'=,;)]*))/g;
+/** Matches `key=-1`, `Key = "a \" b"`, `key='1'`, `Charge: -1` and RDKit's `charge=-1=`. */
+const FIELD =
+  /\b(\w+(?=\s*=)|charge(?=\s*:\s*[-+]?\d(?![.\d])))\s*[=:]\s*(?:"((?:[^"\\]|\\.)*)"|["']?([^\s"'=,;)]*))/gi;
 
 /** Longer than any comment with a note, and short enough for FIELD's backtracking stack. */
 const MAX_COMMENT_LENGTH = 10_000;

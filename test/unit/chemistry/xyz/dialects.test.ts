@@ -61,6 +61,8 @@ it.each([
   ['charge=-1=', -1],
   ['energy=-3.5 Charge = +2, spin=1', 2],
   ['charge="1.0"', 1],
+  ['Charge: -1, Multiplicity: 1', -1],
+  ['largest charge: 0.4', null],
   ['partial_charge=0.4', null],
   ['no charge given', null],
 ])('reads the charge in the comment %s as %s', (comment, charge) => {

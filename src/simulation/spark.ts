@@ -1,15 +1,23 @@
 import { setAtomVelocity } from '@/src/chemistry/editing/push';
 import { ELEMENTS } from '@/src/chemistry/elements';
+import { groupBySpecies } from '@/src/chemistry/species';
 import { getAtomPosition, type Atom, type SystemState } from '@/src/chemistry/system';
 import type { Molecule } from '@/src/chemistry/topology';
-import { addScaledVector, normalizeVector, subtractVectors } from '@/src/chemistry/vector';
+import {
+  addScaledVector,
+  normalizeVector,
+  scaleVector,
+  subtractVectors,
+} from '@/src/chemistry/vector';
 
 import { ATOMIC_MASS_UNIT } from './units';
 
 /** The radicals of fewer molecules recombine in a small box before methane ignites. */
-const MAX_SPARKED_COUNT = 6;
+const MAX_SPARKED_COUNT = 10;
 /** Vibration, rotation and the thermostat each take a share while the bond stretches. */
 const ENERGY_FACTOR = 1.6;
+/** A lone hydrogen atom takes nearly all the energy. With more, it nears MAX_STABLE_SPEED. */
+const HYDROGEN_LOSS_ENERGY_FACTOR = 1.25;
 
 /** A bond, and the two fragments that breaking it gives. */
 export interface BondSplit {
@@ -18,17 +26,10 @@ export interface BondSplit {
   energyEv: number;
 }
 
-/** Returns a few molecules that have a bond, with the species in their present proportions. */
+/** Returns a few molecules that have a bond. The species take turns, so a dilute fuel is included. */
 export function selectSparkedMolecules(molecules: readonly Molecule[]): Molecule[] {
-  const candidates = molecules.filter(molecule => molecule.bonds.length > 0);
-  return candidates
-    .map(molecule => {
-      const speciesMolecules = candidates.filter(({ key }) => key === molecule.key);
-      return {
-        molecule,
-        rank: (speciesMolecules.indexOf(molecule) + 0.5) / speciesMolecules.length,
-      };
-    })
+  return groupBySpecies(molecules.filter(molecule => molecule.bonds.length > 0))
+    .flatMap(species => species.map((molecule, rank) => ({ molecule, rank })))
     .sort((a, b) => a.rank - b.rank)
     .slice(0, MAX_SPARKED_COUNT)
     .map(({ molecule }) => molecule);
@@ -48,16 +49,27 @@ function addSplitVelocities(
   const masses = fragments.map(fragment =>
     fragment.reduce((sum, index) => sum + ELEMENTS[atoms[index].element].mass * ATOMIC_MASS_UNIT, 0)
   );
+  const hydrogenIndices = fragments
+    .map(([atomIndex]) => atomIndex)
+    .filter(atomIndex => atoms[atomIndex].element === 'H');
+  const isHydrogenLoss = hydrogenIndices.length === 1;
+  const energyFactor = isHydrogenLoss ? HYDROGEN_LOSS_ENERGY_FACTOR : ENERGY_FACTOR;
   // E = p²/2m₁ + p²/2m₂
-  const momentum = Math.sqrt((2 * ENERGY_FACTOR * energyEv) / (1 / masses[0] + 1 / masses[1]));
+  const momentum = Math.sqrt((2 * energyFactor * energyEv) / (1 / masses[0] + 1 / masses[1]));
   const speeds = [-momentum / masses[0], momentum / masses[1]];
   return atoms.map((atom, atomIndex) => {
     const side = fragments.findIndex(fragment => fragment.includes(atomIndex));
-    return side < 0
-      ? atom
-      : setAtomVelocity(
-          atom,
-          addScaledVector([atom.vx, atom.vy, atom.vz], direction, speeds[side])
-        );
+    if (side < 0) {
+      return atom;
+    }
+    if (isHydrogenLoss && atomIndex === hydrogenIndices[0]) {
+      // This replaces the thermal velocity, which could exceed the margin in either direction.
+      const [vx, vy, vz] = scaleVector(direction, speeds[side]);
+      return { ...atom, vx, vy, vz, isPushedFromRest: false };
+    }
+    return setAtomVelocity(
+      atom,
+      addScaledVector([atom.vx, atom.vy, atom.vz], direction, speeds[side])
+    );
   });
 }

@@ -1,15 +1,18 @@
 import { listNeighbors } from '@/src/chemistry/bonds';
 import { findConnectedComponents } from '@/src/chemistry/connectedComponents';
 import { findMinimum } from '@/src/chemistry/editing/findMinimum';
-import { createStructure, getPosition, type Structure } from '@/src/chemistry/structure';
+import type { Structure } from '@/src/chemistry/structure';
 import type { Bond, Molecule } from '@/src/chemistry/topology';
 import type { Potential } from '@/src/potential/potential';
 
+import { selectPositions, translateAtoms } from './experiments/atomGroups';
+import { EnergySurface } from './experiments/EnergySurface';
 import type { BondSplit } from './spark';
 import { mapTasks, type Task } from './task';
 
 /** In Å. */
 const FRAGMENT_SEPARATION = 100;
+const RELAXATION = { maxStepCount: 100 };
 
 interface WeakestBondsInput {
   structure: Structure;
@@ -17,7 +20,10 @@ interface WeakestBondsInput {
   molecules: Molecule[];
 }
 
-/** Returns each molecule's split of the lowest energy, with its fragments held rigid. */
+/**
+ * Returns each molecule's split of the lowest energy, with its fragments held rigid. The energies are
+ * those of the relaxed molecule, because Run MD relaxes newly added atoms before the spark acts.
+ */
 export function findWeakestBonds(
   potential: Potential,
   { structure, molecules }: WeakestBondsInput
@@ -30,22 +36,19 @@ function* findWeakestBond(
   structure: Structure,
   molecule: Molecule
 ): Task<BondSplit> {
-  function computeEnergy(displacedIndices: readonly number[]): number {
-    const { elements, positions } = createStructure(
-      molecule.atomIndices.map(atomIndex => {
-        const [x, y, z] = getPosition(structure.positions, atomIndex);
-        const offset = displacedIndices.includes(atomIndex) ? FRAGMENT_SEPARATION : 0;
-        return [structure.elements[atomIndex], x + offset, y, z];
-      })
-    );
-    return potential.evaluate(elements, positions, molecule.charge).energy;
-  }
-
-  const intactEnergyEv = computeEnergy([]);
+  const { atomIndices, charge } = molecule;
+  const elements = atomIndices.map(atomIndex => structure.elements[atomIndex]);
+  const surface = new EnergySurface(potential, elements, charge);
+  const initialPositions = selectPositions(structure.positions, atomIndices);
+  const minimum = yield* surface.relaxPositions(initialPositions, RELAXATION);
   const splits: BondSplit[] = [];
   for (const bond of molecule.bonds) {
     const fragments = splitMolecule(molecule, bond);
-    splits.push({ fragments, energyEv: Math.max(0, computeEnergy(fragments[1]) - intactEnergyEv) });
+    const positions = minimum.positions.slice();
+    const localIndices = fragments[1].map(atomIndex => atomIndices.indexOf(atomIndex));
+    translateAtoms(positions, localIndices, [FRAGMENT_SEPARATION, 0, 0]);
+    const energyEv = Math.max(0, surface.evaluatePositions(positions).energy - minimum.energyEv);
+    splits.push({ fragments, energyEv });
     yield;
   }
   return findMinimum(splits, split => split.energyEv);

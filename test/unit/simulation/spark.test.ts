@@ -12,6 +12,7 @@ import { Simulation } from '@/src/simulation/Simulation';
 import { applySpark, selectSparkedMolecules } from '@/src/simulation/spark';
 import { runTask } from '@/src/simulation/task';
 import { findWeakestBonds } from '@/src/simulation/weakestBonds';
+import { getMolecule } from '@/test/support/chemistry';
 import { NEURAL_POTENTIAL } from '@/test/support/potential';
 import { advanceSteps, createConfig, HYDROGEN, METHANE, WATER } from '@/test/support/simulation';
 
@@ -22,10 +23,24 @@ const HYDROGEN_PEROXIDE = createStructure([
   ['H', 0.9, -0.4, 0.86],
 ]);
 
+/** At the distance at which Add places an atom. */
+const ADDED_HYDROGEN = createStructure([
+  ['H', 0, 0, 0],
+  ['H', 1.5, 0, 0],
+]);
+
+function findSplits(structure: Structure, molecules = perceiveTopology(structure, 0).molecules) {
+  return runTask(findWeakestBonds(NEURAL_POTENTIAL, { structure, molecules }));
+}
+
 function computeSparkVelocities(structure: Structure): Float64Array {
-  const { molecules } = perceiveTopology(structure, 0);
-  const splits = runTask(findWeakestBonds(NEURAL_POTENTIAL, { structure, molecules }));
-  return extractVelocities(applySpark(createSystem(structure), splits).atoms);
+  return extractVelocities(applySpark(createSystem(structure), findSplits(structure)).atoms);
+}
+
+function arrangeInRow(molecules: Structure[]): Structure {
+  return molecules
+    .map((molecule, index) => translateStructure(molecule, [0, 5 * index, 0]))
+    .reduce(concatenateStructures);
 }
 
 describe('a spark', () => {
@@ -44,6 +59,31 @@ describe('a spark', () => {
     );
   });
 
+  it('stays stable in ethyne at 3000 K, whose C–H bond is among the strongest', () => {
+    const structure = arrangeInRow(Array(10).fill(getMolecule('Ethyne').structure));
+    const { atoms } = applySpark(createSystem(structure), findSplits(structure));
+
+    const statuses = [0, 1, 2, 3, 4].map(seed => {
+      const config = createConfig(structure, {
+        seed,
+        settings: { targetTemperature: 3000 },
+        velocities: extractVelocities(atoms),
+        pushedAtomIndices: [...atoms.keys()].filter(index => atoms[index].isPushedFromRest),
+      });
+      const simulation = new Simulation(NEURAL_POTENTIAL, config);
+      advanceSteps(simulation, 10);
+      return simulation.status;
+    });
+
+    expect(statuses).not.toContain('unstable');
+  });
+
+  it('takes the energy of a newly added bond at its relaxed length', () => {
+    const [split] = findSplits(ADDED_HYDROGEN, perceiveTopology(HYDROGEN, 0).molecules);
+
+    expect(split.energyEv).toBeCloseTo(findSplits(HYDROGEN)[0].energyEv, 2);
+  });
+
   it('adds no momentum', () => {
     const velocities = computeSparkVelocities(METHANE);
 
@@ -55,13 +95,11 @@ describe('a spark', () => {
     expect(momentum).toBeCloseTo(0, 12);
   });
 
-  it('takes a few molecules, in proportion to each species', () => {
-    const mixture = [...Array(20).fill(HYDROGEN), ...Array(10).fill(WATER)]
-      .map((molecule, index) => translateStructure(molecule, [0, 5 * index, 0]))
-      .reduce(concatenateStructures);
+  it('takes a few molecules, including those of a rare species', () => {
+    const mixture = arrangeInRow([...Array(30).fill(WATER), HYDROGEN]);
 
     const molecules = selectSparkedMolecules(perceiveTopology(mixture, 0).molecules);
 
-    expect(countSpecies(molecules)).toEqual({ H2: 4, H2O: 2 });
+    expect(countSpecies(molecules)).toEqual({ H2: 1, H2O: 9 });
   });
 });

@@ -78,8 +78,14 @@ export function* connectDownhill(
   side: ReactionSide
 ): Task<ConnectedPath | null> {
   const orderedImages = side === 'reactants' ? images : [...images].reverse();
-  for (const [index, image] of orderedImages.slice(0, MAX_APPROACH_IMAGE_COUNT).entries()) {
-    const approach = orderedImages.slice(0, index);
+  // Ions of opposite charge can overcome the bond guards, and react within the outermost image.
+  const startIndex = Math.max(
+    0,
+    orderedImages.findIndex(image => isOnSide(plan, image, side))
+  );
+  const approachImages = orderedImages.slice(startIndex, startIndex + MAX_APPROACH_IMAGE_COUNT);
+  for (const [index, image] of approachImages.entries()) {
+    const approach = approachImages.slice(0, index);
     if (approach.some(point => image.energyEv - point.energyEv > BARRIER_TOLERANCE_EV)) {
       return null;
     }

@@ -67,6 +67,13 @@ it('finds no barrier when two radicals pair up', () => {
   });
 });
 
+it('finds no barrier to neutralisation', () => {
+  expect(findPath('Hydronium + Hydroxide', 'a0H-b0', 'a0-a0H', 3)).toMatchObject({
+    equation: 'H₃O⁺ + OH⁻ → 2 H₂O',
+    activationEnergyKjPerMol: 0,
+  });
+});
+
 it('gives a bond’s energy as the activation energy of its splitting', () => {
   expectBetween(findPath('Chlorine', '', 'a0-a1').activationEnergyKjPerMol, 230, 265);
 });

@@ -24,6 +24,8 @@ const POINT_RELAXATION = { forceTolerance: 0.03, maxStepCount: 40 };
 const MAX_STRAIN_EV = 4;
 /** A sweep that stretches ends above this energy, which exceeds that of any bond. */
 const MAX_STRETCH_ENERGY_EV = 15;
+/** About 1 kJ/mol. A stretch whose last step changes the energy by more has not converged. */
+const DISSOCIATION_TOLERANCE_EV = 0.01;
 /** In Å. It lets a linear or planar molecule leave its symmetry. */
 const NOISE_AMPLITUDE = 0.002;
 
@@ -136,7 +138,7 @@ export class CoordinateScanner {
     const doubleBonds = topology.molecules.flatMap(({ bonds }) =>
       bonds.filter(bond => bond.order === 2).map(bond => bond.atoms)
     );
-    if (this.kind !== 'dihedral' || !includesPair(doubleBonds, [b, c]) || !this.isBridge([b, c])) {
+    if (!this.isBondRotation() || !includesPair(doubleBonds, [b, c])) {
       return [{ atomIndices, value }];
     }
     const neighbors = listNeighbors(this.surface.elements.length, this.bondedPairs.flat());
@@ -153,11 +155,12 @@ export class CoordinateScanner {
   }
 
   private findMarker(energies: number[]): Scan['marker'] {
-    const [a, b, c] = this.atomIndices;
-    if (this.kind === 'distance' && this.isBridge([a, b])) {
-      return { kind: 'bondEnergy', pointIndex: energies.length - 1 };
+    if (this.kind === 'distance' && this.isBridge(this.firstPair)) {
+      const pointIndex = energies.length - 1;
+      const lastChangeEv = Math.abs(energies[pointIndex] - energies[pointIndex - 1]);
+      return lastChangeEv < DISSOCIATION_TOLERANCE_EV ? { kind: 'bondEnergy', pointIndex } : null;
     }
-    if (this.kind === 'dihedral' && this.isBridge([b, c])) {
+    if (this.isBondRotation()) {
       return { kind: 'rotationBarrier', pointIndex: energies.indexOf(Math.max(...energies)) };
     }
     return null;
@@ -165,9 +168,20 @@ export class CoordinateScanner {
 
   /** Whether `pair` is a bond outside any ring. */
   private isBridge(pair: AtomPair): boolean {
-    const otherPairs = removePairs(this.bondedPairs, [pair]);
+    return includesPair(this.bondedPairs, pair) && this.separatesAtoms(pair, pair);
+  }
+
+  /** Whether the scan is of a dihedral angle whose outer atoms lie on both sides of a bridge. */
+  private isBondRotation(): boolean {
+    const [a, b, c, d] = this.atomIndices;
+    return this.kind === 'dihedral' && this.isBridge([b, c]) && this.separatesAtoms([b, c], [a, d]);
+  }
+
+  /** Whether `a` and `b` are disconnected without `bond`. */
+  private separatesAtoms(bond: AtomPair, [a, b]: AtomPair): boolean {
+    const otherPairs = removePairs(this.bondedPairs, [bond]);
     const components = findComponentsByAtom(this.surface.elements.length, otherPairs);
-    return includesPair(this.bondedPairs, pair) && components[pair[0]] !== components[pair[1]];
+    return components[a] !== components[b];
   }
 
   /** Whether the scan pushes together two atoms that have no bond. */

@@ -1,4 +1,6 @@
 import { loadSpecies } from '@/scripts/experiments/librarySpecies';
+import { EnergySurface } from '@/src/simulation/experiments/EnergySurface';
+import { restrainSurface } from '@/src/simulation/experiments/pairRestraints';
 import { scanCoordinate } from '@/src/simulation/experiments/scan/scanCoordinate';
 import { computeCoordinate } from '@/src/simulation/internalCoordinates';
 import { runTask } from '@/src/simulation/task';
@@ -49,6 +51,25 @@ it('twists a double bond over its whole barrier of about 270 kJ/mol', () => {
 
 it('marks no bond energy in a ring, which stays in one piece', () => {
   expect(runScan('Cyclopropane', [0, 1]).marker).toBeNull();
+});
+
+it.each([
+  ['both outer atoms are on one carbon', [2, 0, 1, 3]],
+  ['the middle bond is a C–H bond', [0, 1, 5, 2]],
+])('marks no rotation barrier in ethane when %s', (_, atomIndices) => {
+  expect(runScan('Ethane', atomIndices).marker).toBeNull();
+});
+
+it('marks no bond energy while the fragments still interact at the last point', () => {
+  const hydrogen = loadSpecies('Hydrogen');
+  const { potential } = restrainSurface(
+    new EnergySurface(NEURAL_POTENTIAL, hydrogen.structure.elements, 0),
+    [{ atoms: [0, 1], minDistance: 0, maxDistance: 3, maxForce: 0.05 }]
+  );
+
+  const scan = runTask(scanCoordinate(potential, { ...hydrogen, atomIndices: [0, 1] }));
+
+  expect(scan).toMatchObject({ ok: true, marker: null });
 });
 
 it.each([

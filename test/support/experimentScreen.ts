@@ -9,7 +9,7 @@ import { advanceTime, pressButton } from './render';
 import { renderWorkspace } from './workspaceScreen';
 
 /** Longer than the in-process engine needs for a small experiment. */
-const TASK_TIME_MS = 500;
+export const TASK_TIME_MS = 500;
 
 /** Renders the Workspace with `system` on the real model, and returns its engine transport. */
 export async function renderModelWorkspace(system: SystemState): Promise<InProcessTransport> {

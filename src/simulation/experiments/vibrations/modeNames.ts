@@ -88,8 +88,8 @@ export class ModeNamer {
     const measureBend = ({ atoms }: { atoms: AtomPair }) => {
       const [massA, massB] = atoms.map(index => ELEMENTS[elements[index]].mass);
       const axis = normalizeVector(subtractAtoms(positions, atoms));
-      const swing = computeCrossProduct(axis, subtractAtoms(displacements, atoms));
-      return ((massA * massB) / (massA + massB)) * computeLength(swing) ** 2;
+      const transverseMotion = computeCrossProduct(axis, subtractAtoms(displacements, atoms));
+      return ((massA * massB) / (massA + massB)) * computeLength(transverseMotion) ** 2;
     };
     const energies = this.pairsByLabel.map(([, pairs]) => sumValues(pairs.map(measureBend)));
     const normalization = Math.max(sumValues(energies), MIN_BEND_ENERGY);
@@ -115,8 +115,8 @@ export class ModeNamer {
       const axis = subtractAtoms(positions, atoms);
       const twist = new Float64Array(positions.length);
       for (const atomIndex of sides[0]) {
-        const arm = subtractAtoms(positions, [atomIndex, atoms[0]]);
-        twist.set(computeCrossProduct(axis, arm), 3 * atomIndex);
+        const offset = subtractAtoms(positions, [atomIndex, atoms[0]]);
+        twist.set(computeCrossProduct(axis, offset), 3 * atomIndex);
       }
       return twist.map((value, index) => value * this.rootMasses[index]);
     });

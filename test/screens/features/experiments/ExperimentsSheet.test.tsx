@@ -5,10 +5,10 @@ import { extractStructure } from '@/src/chemistry/system';
 import { clearAtoms } from '@/src/store/edits';
 import { getRunState, getSystem } from '@/src/store/workspace';
 import { buildSystem } from '@/test/support/chemistry';
-import { pressButtons, renderModelWorkspace } from '@/test/support/experimentScreen';
+import { pressButtons, renderModelWorkspace, TASK_TIME_MS } from '@/test/support/experimentScreen';
 import { fireSliderChange } from '@/test/support/gestures';
 import { createLibrarySystem } from '@/test/support/librarySystem';
-import { advanceTime, pressButton } from '@/test/support/render';
+import { advanceTime, emitAppState, pressButton } from '@/test/support/render';
 import { getUndoLabels } from '@/test/support/workspaceStore';
 
 const HYDROGEN = createLibrarySystem('Hydrogen');
@@ -55,6 +55,18 @@ it('gives its result on Try again after the engine has failed', async () => {
   await advanceTime(0);
 
   await pressButtons('Try again');
+
+  expect(screen.getByLabelText(/^Bond energy, 4\d\d kJ\/mol$/)).toBeOnTheScreen();
+});
+
+it('gives its result after the engine was terminated in the background', async () => {
+  const transport = await selectHydrogenBond();
+  pressButton('Stretch H–H');
+
+  emitAppState('background');
+  act(() => transport.terminate());
+  emitAppState('active');
+  await advanceTime(TASK_TIME_MS);
 
   expect(screen.getByLabelText(/^Bond energy, 4\d\d kJ\/mol$/)).toBeOnTheScreen();
 });

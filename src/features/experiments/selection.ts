@@ -52,3 +52,21 @@ export function describeGuidedBond(
   const symbols = atoms.map(index => elements[index]);
   return kind === 'form' ? `Make ${symbols.join('···')}` : `Break ${symbols.join('–')}`;
 }
+
+/** Orders atoms that form one unbranched chain from its first-listed end. Others keep their order. */
+export function sortAlongChain(
+  atomIndices: readonly number[],
+  topology: Topology
+): readonly number[] {
+  const pairs = listBondedPairs(topology);
+  const listSelectedNeighbors = (atomIndex: number) =>
+    atomIndices.filter(other => other !== atomIndex && includesPair(pairs, [atomIndex, other]));
+
+  const chain: number[] = [];
+  let nextAtom = atomIndices.find(atomIndex => listSelectedNeighbors(atomIndex).length === 1);
+  while (nextAtom !== undefined) {
+    chain.push(nextAtom);
+    nextAtom = listSelectedNeighbors(nextAtom).find(neighbor => !chain.includes(neighbor));
+  }
+  return chain.length === atomIndices.length ? chain : atomIndices;
+}

@@ -7,6 +7,7 @@ import { SheetScene } from '@/src/features/molecule/components/SheetScene';
 import { useExperiment } from '@/src/features/molecule/hooks/useExperiment';
 import { MAX_SCAN_ATOM_COUNT } from '@/src/simulation/experiments/limits';
 
+import { sortAlongChain } from '../selection';
 import type { ExperimentProps } from '../types';
 import { AtomChips } from './AtomChips';
 import { ScanResult } from './ScanResult';
@@ -45,7 +46,9 @@ export function ScanExperiment(props: ExperimentProps) {
   const verb = VERBS_BY_ATOM_COUNT[selectedAtoms.length];
   const title = verb ? `${verb} ${selectedAtoms.map(index => elements[index]).join('–')}` : 'Start';
   const toggleAtom = (atomIndex: number) =>
-    setSelectedAtoms(current => toggleMeasuredAtom(current, atomIndex));
+    setSelectedAtoms(current =>
+      sortAlongChain(toggleMeasuredAtom(current, atomIndex), workspace.topology)
+    );
 
   function startScan(): void {
     onTitleChange(title);

@@ -44,9 +44,9 @@ test("plays the mode of a peak that is tapped on a molecule's card", async ({ pa
   await tapButton(page, 'Details');
   await selectOption(page, 'Vibrations');
   const center = await getCenter(page.getByLabel(/^Infrared spectrum/));
-  await expect(page.getByText(/bend · 3 of 3/)).toBeVisible();
+  await expect(page.getByText(/bend · 3\/3/)).toBeVisible();
 
   await touch.tap(offsetPoint(center, -110, 0));
 
-  await expect(page.getByText(/stretch · [12] of 3/)).toBeVisible();
+  await expect(page.getByText(/stretch · [12]\/3/)).toBeVisible();
 });

@@ -8,7 +8,9 @@ import type { SheetProps } from '@/src/components/ui/SheetPanel';
 import { useWorkspaceStore } from '@/src/store/workspace';
 
 /** The rest of the window shows the molecule. */
-const MAX_HEIGHT_FRACTION = 0.59;
+const EXPANDED_HEIGHT_FRACTION = 0.59;
+/** In pt. Content that does not fit makes the sheet taller by the bottom inset, up to this. */
+const MAX_INSET_ALLOWANCE = 32;
 
 export interface AnalysisSheetHostProps extends SheetHostProps {
   /** The height in pt of the controls that the sheet must cover. */
@@ -16,7 +18,7 @@ export interface AnalysisSheetHostProps extends SheetHostProps {
 }
 
 interface AnalysisSheetProps extends SheetProps, AnalysisSheetHostProps {
-  /** Keeps the greatest height whatever the content. */
+  /** Keeps the sheet tall however short the content. */
   isExpanded?: boolean;
 }
 
@@ -24,8 +26,13 @@ interface AnalysisSheetProps extends SheetProps, AnalysisSheetHostProps {
 export function AnalysisSheet({ minHeight, isExpanded, children, ...props }: AnalysisSheetProps) {
   // The rounded corners must also clear the controls.
   const collapsedHeight = minHeight + RADII.sheet;
-  const maxHeight = Math.max(collapsedHeight, MAX_HEIGHT_FRACTION * useWindowDimensions().height);
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.md);
+  const expandedHeight = Math.max(
+    collapsedHeight,
+    EXPANDED_HEIGHT_FRACTION * useWindowDimensions().height
+  );
+  const bottomInset = useSafeAreaInsets().bottom;
+  const maxHeight = expandedHeight + Math.min(bottomInset, MAX_INSET_ALLOWANCE);
+  const paddingBottom = Math.max(bottomInset, SPACING.md);
   const { onClose } = props;
 
   useEffect(
@@ -41,7 +48,7 @@ export function AnalysisSheet({ minHeight, isExpanded, children, ...props }: Ana
   return (
     <InlineSheet
       {...props}
-      style={{ minHeight: isExpanded ? maxHeight : collapsedHeight, maxHeight }}
+      style={{ minHeight: isExpanded ? expandedHeight : collapsedHeight, maxHeight }}
     >
       <ScrollView
         alwaysBounceVertical={false}

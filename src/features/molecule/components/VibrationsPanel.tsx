@@ -51,7 +51,7 @@ function Spectrum({ analysis }: { analysis: VibrationAnalysis }) {
   const mode = modes[modeIndex];
   const name = mode.name ?? 'Mixed motion';
   const wavenumber = Math.round(mode.wavenumber);
-  const modeLabel = `${name} · ${modes.length - modeIndex} of ${modes.length}`;
+  const modeNumber = modes.length - modeIndex;
   useModeAnimation(analysis, mode, isPlaying);
   useAnnouncement(`${name}, ${wavenumber} per centimetre`);
 
@@ -84,8 +84,8 @@ function Spectrum({ analysis }: { analysis: VibrationAnalysis }) {
         <Button
           variant="secondary"
           icon={isPlaying ? 'pause' : 'play'}
-          label={modeLabel}
-          accessibilityLabel={`${isPlaying ? 'Pause' : 'Play'} ${modeLabel}`}
+          label={`${name} · ${modeNumber}/${modes.length}`}
+          accessibilityLabel={`${isPlaying ? 'Pause' : 'Play'} ${name} · ${modeNumber} of ${modes.length}`}
           onPress={() => setIsPlaying(!isPlaying)}
           style={styles.modeButton}
         />

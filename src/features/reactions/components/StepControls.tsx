@@ -26,5 +26,5 @@ export function StepControls({ player, onDone }: StepControlsProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: 10 },
   action: { flex: 1 },
-  mainAction: { flex: 1.45 },
+  mainAction: { flex: 1.2 },
 });

@@ -14,6 +14,7 @@ const MAX_QUOTED_LENGTH = 20;
 /** `line` is 1-based and counts blank lines. `declaredCount` is null for text without a header. */
 export type XyzError = { line: number } & (
   | { code: 'textTooLarge' }
+  | { code: 'lineTooLong' }
   | { code: 'notText' }
   | { code: 'noAtoms' }
   | { code: 'missingHeader'; atomCount: number }
@@ -58,6 +59,8 @@ export function describeXyzError(error: XyzError): ErrorDescription {
 
 function describeCause(error: XyzError): [cause: string, hint: string] {
   switch (error.code) {
+    case 'lineTooLong':
+      return ['the line is too long', 'Put each atom on a line of its own.'];
     case 'textTooLarge':
       return [
         `the text is larger than ${MAX_XYZ_MEGABYTES} MB`,

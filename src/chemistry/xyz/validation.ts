@@ -8,6 +8,9 @@ import { MAX_COORDINATE, MAX_XYZ_TEXT_LENGTH, type XyzError } from './errors';
 import type { NumberedLine } from './frames';
 import { parseNumber } from './tokens';
 
+/** Lines of megabytes can overflow the backtracking stack of a regular expression. */
+const LONG_LINE_LENGTH = 100_000;
+
 /** Matches `bohr`, `(Bohr)`, `in bohr`, `! Bohrs` and `units=au`, but not an energy in a.u. */
 const BOHR_UNITS =
   /^(bohr|a\.u\.)$|(\(|\bin )bohr\b|\bbohrs\b|\b(units?|coordinates)\W{1,3}(bohr|a\.?u)\b|^\$coord$/i;
@@ -17,7 +20,17 @@ export function validateText(text: string): XyzError | null {
   if (text.length > MAX_XYZ_TEXT_LENGTH) {
     return { code: 'textTooLarge', line: 1 };
   }
-  return text.includes('\0') ? { code: 'notText', line: 1 } : null;
+  return text.includes('\0') ? { code: 'notText', line: 1 } : findLongLine(text);
+}
+
+/** Looks for a block without a line break, which is faster than splitting 5 MB into lines. */
+function findLongLine(text: string): XyzError | null {
+  for (let end = LONG_LINE_LENGTH; end <= text.length; end += LONG_LINE_LENGTH) {
+    if (!/[\r\n]/.test(text.slice(end - LONG_LINE_LENGTH, end))) {
+      return { code: 'lineTooLong', line: text.slice(0, end).split(/\r\n?|\n/).length };
+    }
+  }
+  return null;
 }
 
 /** Returns an error for each title or comment that declares bohr as the unit of length. */

@@ -33,6 +33,7 @@ it.each([
   ['Line 1: count mismatch, says 2 atoms but lists 3', `2\n${HEADERLESS_XYZ}`],
   ['Line 2: the coordinates are in bohr', WATER_XYZ.replace('water', 'water (bohr)')],
   ['Line 1: more than 300 atoms (301)', formatXyz(createStructure(createLatticeRows(301)))],
+  ['Line 3: the line is too long', `1\n\nH${' 0'.repeat(100_000)}`],
   ['Line 1: more than 300 atoms', 'H 0 0 0\n'.repeat(400)],
   [
     'Line 1: count mismatch, says 3 atoms but lists more than 300',

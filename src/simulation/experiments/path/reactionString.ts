@@ -126,12 +126,10 @@ function* relaxImage(
   tangent: BondOrderSegment
 ): Task<Float64Array> {
   const surface = plan.restrainSurface(
-    plan
-      .createSprings(bondOrders)
-      .map((spring, index) => ({
-        ...spring,
-        stiffness: STIFFNESS_PER_BOND_ORDER * bondOrders[index],
-      }))
+    plan.createSprings(bondOrders).map((spring, index) => ({
+      ...spring,
+      stiffness: STIFFNESS_PER_BOND_ORDER * bondOrders[index],
+    }))
   );
   const positions = initialPositions.slice();
   moveOntoConstraints(

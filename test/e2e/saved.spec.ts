@@ -4,6 +4,7 @@ import { createSystem } from '@/src/chemistry/system';
 import { parseTrustedXyz } from '@/src/chemistry/xyz';
 import { HYDROXIDE_XYZ } from '@/test/fixtures/xyz';
 import { expect, openTab, test } from '@/test/support/e2e/fixtures';
+import { tapControl } from '@/test/support/e2e/touch';
 import {
   expectAtomCount,
   openWorkspace,
@@ -22,9 +23,14 @@ const SETTINGS = {
   speed: 'fast',
 } as const;
 
+/** The Workspace stays mounted behind this tab, and has a Share button too. */
+async function tapDialogButton(page: Page, name: string): Promise<void> {
+  await tapControl(page.getByRole('dialog').getByRole('button', { name, exact: true }));
+}
+
 async function selectMenuAction(page: Page, action: string): Promise<void> {
   await tapButton(page, 'Options for Lesson 1');
-  await tapButton(page, action);
+  await tapDialogButton(page, action);
 }
 
 test.beforeEach(async ({ page }) => {
@@ -61,7 +67,7 @@ test('a shared set-up opens whole on another device, with its note', async ({ pa
   await selectMenuAction(page, 'Share');
   await page.getByLabel('Note (optional)').fill(note);
   const download = page.waitForEvent('download');
-  await tapButton(page, 'Share');
+  await tapDialogButton(page, 'Share');
   const filePath = await (await download).path();
   await page.addInitScript(() => localStorage.clear());
   await openWorkspace(page);

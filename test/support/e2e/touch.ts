@@ -1,3 +1,5 @@
+import { setTimeout as waitForTimeout } from 'node:timers/promises';
+
 import type { CDPSession, Locator, Page } from '@playwright/test';
 
 import { DOUBLE_TAP_SLOP, DOUBLE_TAP_TIMEOUT_MS } from '@/src/components/ui/doubleTapGuard';
@@ -14,6 +16,8 @@ export interface Stroke {
 }
 
 const MOVE_EVENT_COUNT = 10;
+/** A finger that lifts sooner starts a fling, during which Chromium gives a tap no click event. */
+const FLING_TIMEOUT_MS = 150;
 
 export async function getCenter(locator: Locator): Promise<Point> {
   const box = await locator.boundingBox();
@@ -73,6 +77,7 @@ export class TouchInput {
 
   async drag(from: Point, to: Point): Promise<void> {
     await this.dragAndHold(from, to);
+    await waitForTimeout(FLING_TIMEOUT_MS);
     await this.release();
   }
 

@@ -19,7 +19,7 @@ export const LIMITS: Entry[] = [
   {
     title: 'Trust trends more than digits',
     description:
-      'It knows molecules of H, C, N and O best. Other elements, and charges beyond ±2, are rougher.',
+      'It knows small neutral molecules best. Salts, dissolved ions, twisting bonds and charges beyond ±2 are rougher.',
   },
   {
     title: 'A run lasts picoseconds',

@@ -5,7 +5,7 @@ from ase import Atoms
 from scipy.sparse.csgraph import connected_components
 from scipy.spatial.distance import cdist
 
-from bondfire_training.elements import ALKALI_SYMBOLS
+from bondfire_training.elements import ALKALI_SYMBOLS, PROTON_ACCEPTOR_SYMBOLS
 from bondfire_training.fitting.lewis import Bond, assign_formal_charges
 from bondfire_training.geometry import get_covalent_radii
 from bondfire_training.model.arrays import Array
@@ -15,7 +15,6 @@ HEAVY_BOND_GAP_LIMIT = 0.45
 HYDROGEN_BOND_GAP_LIMIT = 0.5
 # A proton belongs wholly to its nearest atom when the next is this much farther.
 PROTON_SHARING_RANGE = 0.6
-PROTON_ACCEPTOR_SYMBOLS = ("N", "O", "F", "S", "Cl", "Br", "I")
 # Opposite ions that no chain of such contacts joins may be two radicals instead.
 CONTACT_GAP_LIMIT = 1.4
 

@@ -11,6 +11,7 @@ from numpy.random import Generator
 from scipy.spatial.distance import cdist
 
 from bondfire_training.app_scripts import record_trajectory
+from bondfire_training.elements import PROTON_ACCEPTOR_SYMBOLS
 from bondfire_training.geometry import get_covalent_radii, normalise_vector, replace_positions
 from bondfire_training.sampling.clusters import pack_molecules
 from bondfire_training.sampling.draws import draw_item, draw_weighted, get_cyclic_item
@@ -40,7 +41,6 @@ NONMETAL_SOLUTES = (
     [O-]P(=O)(O)[O-] NC(N)=[NH2+] [O-]c1ccccc1 c1cc[nH+]cc1 [NH3+]CCS(=O)(=O)[O-] CC(=O)OC
     """.split()
 )
-PROTON_ACCEPTOR_SYMBOLS = ("N", "O", "F", "S", "Cl", "Br", "I")
 PACKING_GAP_RANGE = (0.7, 1.1)
 DROP_TEMPERATURE_RANGE_K = (280, 550)
 CLUSTER_TEMPERATURE_RANGE_K = (100, 500)

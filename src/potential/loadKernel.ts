@@ -12,7 +12,7 @@ type KernelExports = {
   outputForces: WebAssembly.Global;
   outputCharges: WebAssembly.Global;
   allocateBytes(byteCount: number): number;
-  loadWeights(address: number, byteCount: number): number;
+  loadWeights(address: number): void;
   evaluate(atomCount: number, totalCharge: number): number;
 };
 
@@ -49,9 +49,7 @@ function initializeKernel(instance: WebAssembly.Instance): Kernel {
   const weights = decodeBase64(WEIGHTS_BASE64);
   const weightsAddress = kernel.allocateBytes(weights.length);
   new Uint8Array(kernel.memory.buffer).set(weights, weightsAddress);
-  if (!kernel.loadWeights(weightsAddress, weights.length)) {
-    throw new Error(`weights.length (${weights.length}) does not match the kernel's architecture`);
-  }
+  kernel.loadWeights(weightsAddress);
 
   // The memory no longer grows, so these views stay valid.
   const { buffer } = kernel.memory;

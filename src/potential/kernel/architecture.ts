@@ -1,32 +1,29 @@
-// Dimensions of the network. training/bondfire_training/model/architecture.py has the same ones.
+// Sizes that follow from the constants in the weights file, which ../generated/layout.ts lists.
 
-export const ELEMENT_COUNT = 14;
+import {
+  DEGREE_0_CHANNEL_COUNT,
+  DEGREE_1_CHANNEL_COUNT,
+  DEGREE_2_CHANNEL_COUNT,
+  DEGREE_3_CHANNEL_COUNT,
+  ELEMENT_COUNT,
+  SPLINE_INTERVAL_COUNT,
+} from '../generated/layout';
+
+export * from '../generated/layout';
+
 export const ELEMENT_PAIR_COUNT = (ELEMENT_COUNT * (ELEMENT_COUNT + 1)) / 2;
-export const FEATURE_COUNT = 32;
-export const UPDATE_HIDDEN_COUNT = 40;
-export const READOUT_HIDDEN_COUNT = 32;
-export const EXPERT_COUNT = 6;
-export const CHARGE_SIGN_COUNT = 2;
-
-export const RADIAL_RANK = 24;
-export const SPLINE_INTERVAL_COUNT = 16;
 export const SPLINE_ORDER = 4;
 export const SPLINE_ROW_COUNT = SPLINE_INTERVAL_COUNT * SPLINE_ORDER;
-/** Most filters are zero beyond this many intervals. */
-export const NEAR_INTERVAL_COUNT = 13;
-export const LAYER_COUNT = 3;
-/** The one layer whose messages of degree 0 and 1 reach to the cutoff. */
-export const FAR_LAYER_INDEX = 1;
 
-/** The channels of a source, and of the messages of degree 0 and 1. */
-export const CHANNEL_COUNT = 16;
-export const QUADRUPOLE_CHANNEL_COUNT = 8;
+/** Each degree uses the first of the sources, and degree 0 uses all. */
+export const SOURCE_COUNT = DEGREE_0_CHANNEL_COUNT;
 /** One filter, and one invariant, for each channel of each degree. */
-export const FILTER_COUNT = 2 * CHANNEL_COUNT + QUADRUPOLE_CHANNEL_COUNT;
-/** Spherical harmonics of degree 0, 1 and 2 have 1, 3 and 5 components. */
-export const MOMENT_COUNT = (1 + 3) * CHANNEL_COUNT + 5 * QUADRUPOLE_CHANNEL_COUNT;
-
-export const COULOMB_EV_ANGSTROM: f32 = 14.399645;
+export const FILTER_COUNT =
+  SOURCE_COUNT + DEGREE_1_CHANNEL_COUNT + DEGREE_2_CHANNEL_COUNT + DEGREE_3_CHANNEL_COUNT;
+const TENSOR_COUNT =
+  3 * DEGREE_1_CHANNEL_COUNT + 5 * DEGREE_2_CHANNEL_COUNT + 7 * DEGREE_3_CHANNEL_COUNT;
+/** Padded with zeros to a multiple of 8. */
+export const MOMENT_COUNT = ((SOURCE_COUNT + TENSOR_COUNT + 7) / 8) * 8;
 
 /** A multiple of the SIMD lane count. */
 export const MAX_ATOM_COUNT = 300;

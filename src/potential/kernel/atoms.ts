@@ -59,7 +59,7 @@ export function gatherPerAtom(atomValues: Matrix, elementValues: Matrix, padding
   padLastVector(atomValues, padding);
 }
 
-function padLastVector(atomValues: Matrix, padding: f32): void {
+export function padLastVector(atomValues: Matrix, padding: f32): void {
   for (let row = atomCount; row % LANE_COUNT !== 0; row++) {
     atomValues.setValue(row, padding);
   }

@@ -1,7 +1,7 @@
 // Per-atom values that pass between the stages of the network. Each matrix has one row per atom.
 
 import {
-  CHANNEL_COUNT,
+  SOURCE_COUNT,
   FEATURE_COUNT,
   FILTER_COUNT,
   MAX_ATOM_COUNT,
@@ -23,10 +23,10 @@ export class ComponentMatrix {
   readonly components: Matrix[][] = [];
 
   constructor() {
-    const values = Matrix.allocate(MAX_ATOM_COUNT, MOMENT_COUNT + CHANNEL_COUNT);
+    const values = Matrix.allocate(MAX_ATOM_COUNT, MOMENT_COUNT + SOURCE_COUNT);
     this.values = values;
-    this.sources = values.sliceColumns(MOMENT_COUNT, CHANNEL_COUNT);
-    for (let degree = Degree.Scalar; degree <= Degree.Quadrupole; degree++) {
+    this.sources = values.sliceColumns(MOMENT_COUNT, SOURCE_COUNT);
+    for (let degree = Degree.Scalar; degree <= Degree.Octupole; degree++) {
       this.components.push([]);
       for (let component = 0; component < getComponentCount(degree); component++) {
         const column = getComponentOffset(degree, component) / FLOAT_BYTES;
@@ -42,8 +42,6 @@ export class LayerActivations {
   readonly momentScales: Matrix = Matrix.allocate(MAX_ATOM_COUNT, 1);
   readonly tensors: ComponentMatrix = new ComponentMatrix();
   readonly activationSlopes: Matrix = Matrix.allocate(MAX_ATOM_COUNT, UPDATE_HIDDEN_COUNT);
-  readonly chargeShares: Matrix = Matrix.allocate(MAX_ATOM_COUNT, 1);
-  readonly chargeShareSlopes: Matrix = Matrix.allocate(MAX_ATOM_COUNT, 1);
 
   /** `previousTensors` is zero for the first layer. */
   constructor(readonly previousTensors: ComponentMatrix) {}
@@ -51,7 +49,6 @@ export class LayerActivations {
 
 export const features = Matrix.allocate(MAX_ATOM_COUNT, FEATURE_COUNT);
 export const invariants = Matrix.allocate(MAX_ATOM_COUNT, FILTER_COUNT);
-export const electronegativities = Matrix.allocate(MAX_ATOM_COUNT, 1);
 export const partialCharges = Matrix.allocate(MAX_ATOM_COUNT, 1);
 
 // Derivatives of the energy.
@@ -59,5 +56,4 @@ export const featureGradients = Matrix.allocate(MAX_ATOM_COUNT, FEATURE_COUNT);
 export const invariantGradients = Matrix.allocate(MAX_ATOM_COUNT, FILTER_COUNT);
 export const momentGradients = new ComponentMatrix();
 export const tensorGradients = new ComponentMatrix();
-export const electronegativityGradients = Matrix.allocate(MAX_ATOM_COUNT, 1);
 export const chargeGradients = Matrix.allocate(MAX_ATOM_COUNT, 1);

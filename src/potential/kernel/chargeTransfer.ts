@@ -1,55 +1,52 @@
-// q[i] = share[i] + Σ_j (χ[j] − χ[i]) · (1 − t_ij)², with electronegativity χ and reduced distance t.
+// q[i] += Σ_j (χ[j] − χ[i]) w + 4 (χ′[j] − χ′[i]) w², with w = (1 − t)⁴ and the reduced distance t.
 //
-// Charge moves only along pairs, so neutral molecules that are out of each other's reach stay neutral.
+// Charge moves only along pairs, so the charge of a separate molecule stays whole.
 
-import { atomCount } from './atoms';
-import {
-  chargeGradients,
-  electronegativities,
-  electronegativityGradients,
-  partialCharges,
-} from './buffers';
+import { Head } from './head';
 import { Matrix } from './matrix';
 import { Pair } from './pair';
 import { allPairs } from './pairList';
 
-export function computePartialCharges(chargeShares: Matrix): void {
-  partialCharges.clearRows(partialCharges.rowCount);
-  memory.copy(partialCharges.address, chargeShares.address, atomCount * chargeShares.rowBytes);
+export function addChargeTransfer(head: Head, charges: Matrix): void {
+  const column = head.outputs.columnCount - 2;
   for (let pairIndex = 0; pairIndex < allPairs.count; pairIndex++) {
     const pair = allPairs.getPair(pairIndex);
-    const overlap = computeOverlap(pair);
-    transferToFirst(
-      partialCharges,
-      pair,
-      computeDifference(electronegativities, pair) * overlap * overlap
-    );
+    const overlap = computeCubedGap(pair) * (1 - pair.reducedDistance);
+    const longRange = computeDifference(head.outputs, pair, column);
+    const shortRange = computeDifference(head.outputs, pair, column + 1);
+    transferToFirst(charges, pair, 0, (longRange + 4 * shortRange * overlap) * overlap);
   }
 }
 
-/** Reads `chargeGradients`, sets `electronegativityGradients` and adds to each pair's ∂E/∂r. */
-export function backpropagatePartialCharges(): void {
-  electronegativityGradients.clearRows(atomCount);
+/** Adds to the gradients of the electronegativities and to each pair's ∂E/∂r. */
+export function backpropagateChargeTransfer(head: Head, chargeGradients: Matrix): void {
+  const column = head.outputs.columnCount - 2;
   for (let pairIndex = 0; pairIndex < allPairs.count; pairIndex++) {
     const pair = allPairs.getPair(pairIndex);
-    const overlap = computeOverlap(pair);
-    const overlapSlope: f32 = -pair.reducedDistanceSlope;
-    const transferGradient = -computeDifference(chargeGradients, pair);
-    transferToFirst(electronegativityGradients, pair, -transferGradient * overlap * overlap);
-    pair.distanceGradient +=
-      transferGradient * computeDifference(electronegativities, pair) * 2 * overlap * overlapSlope;
+    const cubedGap = computeCubedGap(pair);
+    const overlap = cubedGap * (1 - pair.reducedDistance);
+    const gradientDifference = computeDifference(chargeGradients, pair, 0);
+    const longRangeGradient = gradientDifference * overlap;
+    transferToFirst(head.outputGradients, pair, column, longRangeGradient);
+    transferToFirst(head.outputGradients, pair, column + 1, 4 * longRangeGradient * overlap);
+    const longRange = computeDifference(head.outputs, pair, column);
+    const shortRange = computeDifference(head.outputs, pair, column + 1);
+    const overlapSlope: f32 = -4 * cubedGap * pair.inverseCutoff;
+    pair.distanceGradient -=
+      gradientDifference * (longRange + 8 * shortRange * overlap) * overlapSlope;
   }
 }
 
-function computeOverlap(pair: Pair): f32 {
-  return 1 - pair.reducedDistance;
+function computeCubedGap(pair: Pair): f32 {
+  const gap: f32 = 1 - pair.reducedDistance;
+  return gap * gap * gap;
 }
 
-function computeDifference(values: Matrix, pair: Pair): f32 {
-  return values.getValue(pair.second) - values.getValue(pair.first);
+function computeDifference(values: Matrix, pair: Pair, column: i32): f32 {
+  return values.getValue(pair.second, column) - values.getValue(pair.first, column);
 }
 
-function transferToFirst(values: Matrix, pair: Pair, amount: f32): void {
-  values.setValue(pair.first, values.getValue(pair.first) + amount);
-  values.setValue(pair.second, values.getValue(pair.second) - amount);
+function transferToFirst(values: Matrix, pair: Pair, column: i32, amount: f32): void {
+  values.addValue(pair.first, column, amount);
+  values.addValue(pair.second, column, -amount);
 }

@@ -2,13 +2,19 @@
 // filters or invariants has the degree's channels once, and a row of moments or tensors has them
 // for each of the 2l + 1 components. The compiler folds these functions for a constant `degree`.
 
-import { CHANNEL_COUNT, QUADRUPOLE_CHANNEL_COUNT } from './architecture';
+import {
+  DEGREE_0_CHANNEL_COUNT,
+  DEGREE_1_CHANNEL_COUNT,
+  DEGREE_2_CHANNEL_COUNT,
+  DEGREE_3_CHANNEL_COUNT,
+} from './architecture';
 import { FLOAT_BYTES, accumulateProduct, multiplyAdd } from './simd';
 
 export const enum Degree {
   Scalar,
   Dipole,
   Quadrupole,
+  Octupole,
 }
 
 export function getComponentCount(degree: Degree): i32 {
@@ -16,26 +22,43 @@ export function getComponentCount(degree: Degree): i32 {
 }
 
 export function getChannelCount(degree: Degree): i32 {
-  return degree === Degree.Quadrupole ? QUADRUPOLE_CHANNEL_COUNT : CHANNEL_COUNT;
+  if (degree <= Degree.Dipole) {
+    return degree === Degree.Scalar ? DEGREE_0_CHANNEL_COUNT : DEGREE_1_CHANNEL_COUNT;
+  }
+  return degree === Degree.Quadrupole ? DEGREE_2_CHANNEL_COUNT : DEGREE_3_CHANNEL_COUNT;
 }
 
 export function getChannelBytes(degree: Degree): i32 {
   return getChannelCount(degree) * FLOAT_BYTES;
 }
 
+/** Returns the bytes of one component of `lowerDegree`, or 0 unless it precedes `degree`. */
+function getPrecedingBytes(lowerDegree: Degree, degree: Degree): i32 {
+  return lowerDegree < degree ? getChannelBytes(lowerDegree) : 0;
+}
+
 /** Returns the byte offset of `degree` in a row of filters or invariants. */
 export function getDegreeOffset(degree: Degree): i32 {
-  return degree * CHANNEL_COUNT * FLOAT_BYTES;
+  return (
+    getPrecedingBytes(Degree.Scalar, degree) +
+    getPrecedingBytes(Degree.Dipole, degree) +
+    getPrecedingBytes(Degree.Quadrupole, degree)
+  );
 }
 
 /** Returns the byte offset of `component` of `degree` in a row of moments or tensors. */
 export function getComponentOffset(degree: Degree, component: i32): i32 {
-  return degree * degree * CHANNEL_COUNT * FLOAT_BYTES + component * getChannelBytes(degree);
+  return (
+    getPrecedingBytes(Degree.Scalar, degree) +
+    3 * getPrecedingBytes(Degree.Dipole, degree) +
+    5 * getPrecedingBytes(Degree.Quadrupole, degree) +
+    component * getChannelBytes(degree)
+  );
 }
 
 /** Returns (−1)^l · `values`, the factor by which a harmonic changes when its direction reverses. */
 export function applyParity(values: v128, degree: Degree): v128 {
-  return degree === Degree.Dipole ? f32x4.sub(f32x4.splat(0), values) : values;
+  return degree % 2 === 1 ? f32x4.sub(f32x4.splat(0), values) : values;
 }
 
 // The functions below handle four channels of `degree`. Each address is that of the same channels
@@ -45,26 +68,34 @@ export function loadComponent(address: usize, degree: Degree, component: i32): v
   return v128.load(address + getComponentOffset(degree, component));
 }
 
-/** Returns Σ_m left[m] · right[m], for degree 1 or 2. */
+/** Returns Σ_m left[m] · right[m], for a degree from 1. */
 export function contractComponents(left: usize, right: usize, degree: Degree): v128 {
   let sum = f32x4.mul(loadComponent(left, degree, 0), loadComponent(right, degree, 0));
   sum = multiplyAdd(loadComponent(left, degree, 1), loadComponent(right, degree, 1), sum);
   sum = multiplyAdd(loadComponent(left, degree, 2), loadComponent(right, degree, 2), sum);
-  if (degree === Degree.Quadrupole) {
+  if (degree >= Degree.Quadrupole) {
     sum = multiplyAdd(loadComponent(left, degree, 3), loadComponent(right, degree, 3), sum);
     sum = multiplyAdd(loadComponent(left, degree, 4), loadComponent(right, degree, 4), sum);
+  }
+  if (degree === Degree.Octupole) {
+    sum = multiplyAdd(loadComponent(left, degree, 5), loadComponent(right, degree, 5), sum);
+    sum = multiplyAdd(loadComponent(left, degree, 6), loadComponent(right, degree, 6), sum);
   }
   return sum;
 }
 
-/** target[m] += factors · source[m], for degree 1 or 2. */
+/** target[m] += factors · source[m], for a degree from 1. */
 export function addComponents(target: usize, source: usize, factors: v128, degree: Degree): void {
   addComponent(target, source, factors, getComponentOffset(degree, 0));
   addComponent(target, source, factors, getComponentOffset(degree, 1));
   addComponent(target, source, factors, getComponentOffset(degree, 2));
-  if (degree === Degree.Quadrupole) {
+  if (degree >= Degree.Quadrupole) {
     addComponent(target, source, factors, getComponentOffset(degree, 3));
     addComponent(target, source, factors, getComponentOffset(degree, 4));
+  }
+  if (degree === Degree.Octupole) {
+    addComponent(target, source, factors, getComponentOffset(degree, 5));
+    addComponent(target, source, factors, getComponentOffset(degree, 6));
   }
 }
 

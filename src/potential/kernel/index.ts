@@ -5,7 +5,8 @@ import { MAX_ATOM_COUNT } from './architecture';
 import { forces, inputIndices, sortAtoms } from './atoms';
 import { partialCharges } from './buffers';
 import { computeEnergy, computeForces } from './model';
-import { Weights, readWeights } from './weights';
+import { Weights } from './weights';
+import { ArrayGroup } from './weightsFile';
 
 export { MAX_ATOM_COUNT };
 
@@ -21,17 +22,16 @@ export function allocateBytes(byteCount: i32): usize {
   return heap.alloc(byteCount);
 }
 
-/** Returns false when the weights do not fit the architecture. */
-export function loadWeights(address: usize, byteCount: i32): bool {
-  weights = readWeights(address, byteCount);
-  return weights !== null;
+/** `address` holds the data of the weights file, without its header. */
+export function loadWeights(address: usize): void {
+  weights = new Weights(new ArrayGroup(address, ''));
 }
 
 /** Reads the input arrays, fills the output arrays and returns the energy in eV. */
 export function evaluate(atomCount: i32, totalCharge: f32): f64 {
   sortAtoms(inputElements, inputPositions, atomCount);
   const energy = computeEnergy(weights!, totalCharge);
-  computeForces(weights!, totalCharge);
+  computeForces(weights!);
 
   for (let atom = 0; atom < atomCount; atom++) {
     const inputIndex = inputIndices[atom];

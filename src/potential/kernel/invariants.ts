@@ -3,7 +3,7 @@
 //   invariant[0, c] = moment[0, 0, c]
 //   invariant[l, c] = Σ_m tensor[l, m, c]², with tensor[l, m] = previous[l, m] + moment[l, m] · W[l]
 
-import { CHANNEL_COUNT } from './architecture';
+import { SOURCE_COUNT } from './architecture';
 import { atomCount } from './atoms';
 import {
   LayerActivations,
@@ -25,7 +25,7 @@ import { VECTOR_BYTES, copyScaled } from './simd';
 import { LayerWeights } from './weights';
 
 export function computeInvariants(layer: LayerWeights, activations: LayerActivations): void {
-  for (let degree = Degree.Dipole; degree <= Degree.Quadrupole; degree++) {
+  for (let degree = Degree.Dipole; degree <= Degree.Octupole; degree++) {
     for (let component = 0; component < getComponentCount(degree); component++) {
       multiplyRows(
         activations.tensors.components[degree][component],
@@ -41,9 +41,10 @@ export function computeInvariants(layer: LayerWeights, activations: LayerActivat
   for (let atom = 0; atom < atomCount; atom++) {
     const atomInvariants = invariants.getAddress(atom);
     const tensors = activations.tensors.values.getAddress(atom);
-    copyScaled(atomInvariants, activations.moments.values.getAddress(atom), 1, CHANNEL_COUNT);
+    copyScaled(atomInvariants, activations.moments.values.getAddress(atom), 1, SOURCE_COUNT);
     sumSquares(atomInvariants, tensors, Degree.Dipole);
     sumSquares(atomInvariants, tensors, Degree.Quadrupole);
+    sumSquares(atomInvariants, tensors, Degree.Octupole);
   }
 }
 
@@ -51,15 +52,16 @@ export function computeInvariants(layer: LayerWeights, activations: LayerActivat
 export function backpropagateInvariants(layer: LayerWeights, activations: LayerActivations): void {
   momentGradients.values.clearRows(atomCount);
   for (let atom = 0; atom < atomCount; atom++) {
-    const byInvariants = invariantGradients.getAddress(atom);
-    const byTensors = tensorGradients.values.getAddress(atom);
+    const sumGradients = invariantGradients.getAddress(atom);
+    const gradients = tensorGradients.values.getAddress(atom);
     const tensors = activations.tensors.values.getAddress(atom);
-    copyScaled(momentGradients.values.getAddress(atom), byInvariants, 1, CHANNEL_COUNT);
-    backpropagateSquares(byTensors, byInvariants, tensors, Degree.Dipole);
-    backpropagateSquares(byTensors, byInvariants, tensors, Degree.Quadrupole);
+    copyScaled(momentGradients.values.getAddress(atom), sumGradients, 1, SOURCE_COUNT);
+    backpropagateSquares(gradients, sumGradients, tensors, Degree.Dipole);
+    backpropagateSquares(gradients, sumGradients, tensors, Degree.Quadrupole);
+    backpropagateSquares(gradients, sumGradients, tensors, Degree.Octupole);
   }
 
-  for (let degree = Degree.Dipole; degree <= Degree.Quadrupole; degree++) {
+  for (let degree = Degree.Dipole; degree <= Degree.Octupole; degree++) {
     for (let component = 0; component < getComponentCount(degree); component++) {
       multiplyRows(
         momentGradients.components[degree][component],
@@ -81,13 +83,18 @@ function sumSquares(sums: usize, tensors: usize, degree: Degree): void {
 }
 
 function backpropagateSquares(
-  byTensors: usize,
-  bySums: usize,
+  gradients: usize,
+  sumGradients: usize,
   tensors: usize,
   degree: Degree
 ): void {
   for (let offset = 0; offset < getChannelBytes(degree); offset += VECTOR_BYTES) {
-    const bySum = v128.load(bySums + offset + getDegreeOffset(degree));
-    addComponents(byTensors + offset, tensors + offset, f32x4.add(bySum, bySum), degree);
+    const sumGradient = v128.load(sumGradients + offset + getDegreeOffset(degree));
+    addComponents(
+      gradients + offset,
+      tensors + offset,
+      f32x4.add(sumGradient, sumGradient),
+      degree
+    );
   }
 }

@@ -2,10 +2,14 @@
 //
 //   E = 1/2 Σ_i η q[i]² + 1/2 Σ_i Σ_j k q[i] q[j] (r⁴ + a⁴)^(−1/4) − c[i] c[j] / (r⁶ + v[i] v[j])
 //
-// Both terms are finite at r = 0, and the sum includes i = j. In the lanes past the last atom,
-// q and c are 0.
+// The Coulomb sum includes i = j. In the lanes past the last atom, q and c are 0.
 
-import { COULOMB_EV_ANGSTROM, MAX_ATOM_COUNT } from './architecture';
+import {
+  COULOMB_DAMPING_ANGSTROM,
+  COULOMB_EV_ANGSTROM,
+  HARDNESS_EV,
+  MAX_ATOM_COUNT,
+} from './architecture';
 import { addForce, atomCount, gatherPerAtom, positionsX, positionsY, positionsZ } from './atoms';
 import { chargeGradients, partialCharges } from './buffers';
 import { Matrix } from './matrix';
@@ -18,10 +22,6 @@ import {
   sumLanesOfEach,
 } from './simd';
 import { Weights } from './weights';
-
-const DAMPING_ANGSTROM: f32 = 1.5;
-/** η keeps the Coulomb matrix positive definite, so that charges cannot diverge. */
-const HARDNESS_EV: f32 = 3;
 
 const strengths = Matrix.allocate(MAX_ATOM_COUNT, 1);
 const volumes = Matrix.allocate(MAX_ATOM_COUNT, 1);
@@ -39,7 +39,7 @@ export function computeLongRange(weights: Weights): f64 {
 
 function computeAtomInteractions(atom: i32): f32 {
   const one = f32x4.splat(1);
-  const damping = f32x4.splat(DAMPING_ANGSTROM ** 4);
+  const damping = f32x4.splat(COULOMB_DAMPING_ANGSTROM ** 4);
   const x = positionsX.loadSplat(atom);
   const y = positionsY.loadSplat(atom);
   const z = positionsZ.loadSplat(atom);
@@ -88,5 +88,6 @@ function computeAtomInteractions(atom: i32): f32 {
   const electricPotential = HARDNESS_EV * charge + COULOMB_EV_ANGSTROM * sumLanes(coulombSum);
   chargeGradients.setValue(atom, electricPotential);
   addForce(atom, sumLanesOfEach(forceX, forceY, forceZ, f32x4.splat(0)));
-  return 0.5 * (charge * electricPotential - strength * sumLanes(dispersionSum));
+  const selfDispersion = strength / (volumes.getValue(atom) * volumes.getValue(atom));
+  return 0.5 * (charge * electricPotential - strength * (sumLanes(dispersionSum) - selfDispersion));
 }

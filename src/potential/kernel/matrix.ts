@@ -32,6 +32,19 @@ export class Matrix {
     store<f32>(this.getAddress(row), value);
   }
 
+  addValue(row: i32, column: i32, value: f32): void {
+    store<f32>(this.getAddress(row, column), this.getValue(row, column) + value);
+  }
+
+  /** Returns the first four columns of `row`. */
+  loadRow(row: i32): v128 {
+    return v128.load(this.getAddress(row));
+  }
+
+  storeRow(row: i32, values: v128): void {
+    v128.store(this.getAddress(row), values);
+  }
+
   /** Returns the first column of `row` in every lane. */
   loadSplat(row: i32): v128 {
     return v128.load32_splat(this.getAddress(row));

@@ -1,7 +1,7 @@
 // source[j] = features[j] · W
 // moment[i, l, m, c] = Σ_j f[l, c](r_ij) · Y[l, m](u_ij) · source[j, c]
 //
-// A pair serves both of its atoms: f is symmetric, and Y[l] changes sign with u for l = 1 only.
+// A pair serves both of its atoms: f is symmetric, and Y[l] changes sign with u for odd l.
 
 import { atomCount } from './atoms';
 import { LayerActivations, SOURCE_OFFSET, features } from './buffers';
@@ -43,6 +43,9 @@ function sendAlongPairs(layer: LayerWeights, moments: Matrix, pairs: PairList, i
       if (isNear && offset < getChannelBytes(Degree.Quadrupole)) {
         sendMessages(pair, spline + offset, first + offset, second + offset, Degree.Quadrupole);
       }
+      if (isNear && offset < getChannelBytes(Degree.Octupole)) {
+        sendMessages(pair, spline + offset, first + offset, second + offset, Degree.Octupole);
+      }
       offset += VECTOR_BYTES;
     } while (offset < getChannelBytes(Degree.Scalar));
   }
@@ -64,6 +67,8 @@ function sendMessages(
   addComponent(pair, first, toFirst, second, toSecond, degree, 2);
   addComponent(pair, first, toFirst, second, toSecond, degree, 3);
   addComponent(pair, first, toFirst, second, toSecond, degree, 4);
+  addComponent(pair, first, toFirst, second, toSecond, degree, 5);
+  addComponent(pair, first, toFirst, second, toSecond, degree, 6);
 }
 
 function addComponent(

@@ -3,8 +3,7 @@
 import { FEATURE_COUNT, LAYER_COUNT } from './architecture';
 import { atomCount, elements } from './atoms';
 import { ComponentMatrix, LayerActivations, features, tensorGradients } from './buffers';
-import { backpropagateCharge, distributeCharge } from './chargeSharing';
-import { backpropagatePartialCharges, computePartialCharges } from './chargeTransfer';
+import { applyChargeStage, backpropagateChargeStage } from './chargeStage';
 import { backpropagateUpdate, updateFeatures } from './featureUpdate';
 import { backpropagateInvariants, computeInvariants } from './invariants';
 import { computeLongRange } from './longRange';
@@ -13,7 +12,7 @@ import { computeMoments } from './messages';
 import { findPairs } from './neighborList';
 import { backpropagateNormalization, normalizeMoments } from './normalization';
 import { applyPairForces } from './pairGeometry';
-import { allPairs } from './pairList';
+import { allPairs, nearPairs } from './pairList';
 import { backpropagateReadout, computeReadout } from './readout';
 import { computeRepulsion } from './repulsion';
 import { copyScaled } from './simd';
@@ -29,8 +28,8 @@ for (let layerIndex = 1; layerIndex < LAYER_COUNT; layerIndex++) {
 export function computeEnergy(weights: Weights, totalCharge: f32): f64 {
   let energy: f64 = 0;
   findPairs(weights);
-  for (let pairIndex = 0; pairIndex < allPairs.count; pairIndex++) {
-    energy += computeRepulsion(allPairs.getPair(pairIndex), weights);
+  for (let pairIndex = 0; pairIndex < nearPairs.count; pairIndex++) {
+    energy += computeRepulsion(nearPairs.getPair(pairIndex), weights);
   }
 
   for (let atom = 0; atom < atomCount; atom++) {
@@ -47,24 +46,26 @@ export function computeEnergy(weights: Weights, totalCharge: f32): f64 {
     normalizeMoments(activations);
     computeInvariants(layer, activations);
     updateFeatures(layer, activations);
-    distributeCharge(layer, activations, totalCharge);
+    if (layer.isFar) {
+      energy += applyChargeStage(weights.charge, activations.tensors, totalCharge);
+    }
   }
 
-  energy += computeReadout(weights);
-  computePartialCharges(layerActivations[LAYER_COUNT - 1].chargeShares);
+  energy += computeReadout(weights.readout);
   return energy + computeLongRange(weights);
 }
 
 /** Completes the forces of the preceding `computeEnergy` call. */
-export function computeForces(weights: Weights, totalCharge: f32): void {
-  backpropagatePartialCharges();
-  backpropagateReadout(weights);
+export function computeForces(weights: Weights): void {
+  backpropagateReadout(weights.readout);
 
   tensorGradients.values.clearRows(atomCount);
   for (let layerIndex = LAYER_COUNT - 1; layerIndex >= 0; layerIndex--) {
     const layer = weights.layers[layerIndex];
     const activations = layerActivations[layerIndex];
-    backpropagateCharge(layer, activations, totalCharge);
+    if (layer.isFar) {
+      backpropagateChargeStage(weights.charge, activations.tensors);
+    }
     backpropagateUpdate(layer, activations);
     backpropagateInvariants(layer, activations);
     backpropagateNormalization(activations);

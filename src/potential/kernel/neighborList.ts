@@ -1,17 +1,14 @@
 // The unordered pairs with r < cutoffRadius[i] + cutoffRadius[j]. For at most 300 atoms a SIMD scan
 // of all pairs is a small part of an evaluation, so the list keeps no state between calls.
 
-import { MAX_ATOM_COUNT, MAX_PAIR_COUNT, NEAR_INTERVAL_COUNT } from './architecture';
+import { MAX_ATOM_COUNT, MAX_PAIR_COUNT } from './architecture';
 import { atomCount, gatherPerAtom, positionsX, positionsY, positionsZ } from './atoms';
 import { Matrix } from './matrix';
-import { Pair } from './pair';
+import { PAIR_BYTES, Pair } from './pair';
 import { computePairGeometry } from './pairGeometry';
 import { allPairs, farPairs, nearPairs } from './pairList';
-import { LANE_COUNT, VECTOR_BYTES, computeSquaredLengths } from './simd';
+import { LANE_COUNT, computeSquaredLengths } from './simd';
 import { Weights } from './weights';
-
-/** The size of a Pair, rounded up so that its vector fields stay aligned. */
-const PAIR_BYTES = ((i32(offsetof<Pair>()) + VECTOR_BYTES - 1) / VECTOR_BYTES) * VECTOR_BYTES;
 
 const pairsAddress = heap.alloc(MAX_PAIR_COUNT * PAIR_BYTES);
 const cutoffRadii = Matrix.allocate(MAX_ATOM_COUNT, 1);
@@ -24,8 +21,8 @@ export function findPairs(weights: Weights): void {
   for (let index = 0; index < allPairs.count; index++) {
     const pair = allPairs.getPair(index);
     computePairGeometry(pair, weights);
-    nearPairs.appendPair(pair, pair.splineInterval < NEAR_INTERVAL_COUNT);
-    farPairs.appendPair(pair, pair.splineInterval >= NEAR_INTERVAL_COUNT);
+    nearPairs.appendPair(pair, pair.isNear);
+    farPairs.appendPair(pair, !pair.isNear);
   }
 }
 

@@ -1,66 +1,66 @@
 import { Degree } from './harmonics';
-import { FLOAT_BYTES, VECTOR_BYTES, accumulateVector, multiplyAdd } from './simd';
+import { FLOAT_BYTES, VECTOR_BYTES, accumulateVector, multiplyAdd, sumLanes } from './simd';
 
-/** Two atoms within their cutoff: their geometry, and the energy's gradient with respect to it. */
+const HARMONIC_COUNT = (Degree.Octupole + 1) * (Degree.Octupole + 1);
+
+/**
+ * Two atoms within their cutoff: their geometry, and the energy's gradient with respect to it.
+ * The spherical harmonics follow the fields in memory, and then one gradient vector for each.
+ */
 @unmanaged
 export class Pair {
   first: i32;
   second: i32;
   distance: f32;
-  /** The sum of the covalent radii. */
-  bondLength: f32;
-  /** t = (r / (r + bondLength))², scaled to 1 at the cutoff, and dt/dr. */
+  inverseCutoff: f32;
+  /** t = r / cutoff */
   reducedDistance: f32;
-  reducedDistanceSlope: f32;
-  splineInterval: i32;
-  /** The first row of that interval in the filter splines. */
+  /** ∂E/∂r at fixed filters. */
+  distanceGradient: f32;
+  /** Only a near pair has harmonics of degree 2 and 3. */
+  isNear: bool;
+  /** The first row of the pair's interval in the filter splines. */
   splineRow: i32;
   /** The position s within the interval, from 0 to 1, in every lane. */
   intervalPosition: v128;
-  /** The harmonic of degree 0. */
-  one: f32;
-  /** The unit vector from the first atom to the second: the harmonics of degree 1. */
-  x: f32;
-  y: f32;
-  z: f32;
-  /** The harmonics of degree 2. */
-  xy: f32;
-  yz: f32;
-  xz: f32;
-  xxMinusYy: f32;
-  zz: f32;
-  /** ∂E/∂r at fixed filters. */
-  distanceGradient: f32;
-  /** The lanes of each sum to the derivative by s, or by one harmonic. */
-  byPosition: v128;
-  byX: v128;
-  byY: v128;
-  byZ: v128;
-  byXy: v128;
-  byYz: v128;
-  byXz: v128;
-  byXxMinusYy: v128;
-  byZz: v128;
+  /** The lanes of a gradient vector sum to the derivative, here by s. */
+  positionGradient: v128;
 
-  /** Returns one of the fields `one` to `zz` in every lane. */
+  /** Degree l starts at `index` l². Degree 1 is the unit vector from the first atom to the second. */
+  getHarmonic(index: i32): f32 {
+    return load<f32>(this.getHarmonicAddress(index));
+  }
+
+  /** Also clears the harmonic's gradient. */
+  setHarmonic(index: i32, value: f32): void {
+    store<f32>(this.getHarmonicAddress(index), value);
+    v128.store(this.getGradientAddress(index), f32x4.splat(0));
+  }
+
+  getHarmonicGradient(index: i32): f32 {
+    return sumLanes(v128.load(this.getGradientAddress(index)));
+  }
+
+  /** Returns one harmonic in every lane. */
   loadHarmonic(degree: Degree, component: i32): v128 {
-    const field = offsetof<Pair>('one') + (degree * degree + component) * FLOAT_BYTES;
-    return v128.load32_splat(changetype<usize>(this) + field);
+    return v128.load32_splat(this.getHarmonicAddress(degree * degree + component));
   }
 
   addHarmonicGradient(degree: Degree, component: i32, lanes: v128): void {
-    const field = offsetof<Pair>('byX') + (degree * degree + component - 1) * VECTOR_BYTES;
-    accumulateVector(changetype<usize>(this), field, lanes);
+    accumulateVector(this.getGradientAddress(degree * degree + component), 0, lanes);
   }
 
-  addFilterGradient(byFilter: v128, filterSlope: v128): void {
-    this.byPosition = multiplyAdd(byFilter, filterSlope, this.byPosition);
+  addFilterGradient(filterGradient: v128, filterSlope: v128): void {
+    this.positionGradient = multiplyAdd(filterGradient, filterSlope, this.positionGradient);
   }
 
-  clearGradients(): void {
-    const zero = f32x4.splat(0);
-    this.distanceGradient = 0;
-    this.byPosition = this.byX = this.byY = this.byZ = zero;
-    this.byXy = this.byYz = this.byXz = this.byXxMinusYy = this.byZz = zero;
+  private getHarmonicAddress(index: i32): usize {
+    return changetype<usize>(this) + (offsetof<Pair>() + index * FLOAT_BYTES);
+  }
+
+  private getGradientAddress(index: i32): usize {
+    return this.getHarmonicAddress(HARMONIC_COUNT + (index * VECTOR_BYTES) / FLOAT_BYTES);
   }
 }
+
+export const PAIR_BYTES = i32(offsetof<Pair>()) + HARMONIC_COUNT * (FLOAT_BYTES + VECTOR_BYTES);

@@ -1,10 +1,14 @@
-import { SPLINE_INTERVAL_COUNT, SPLINE_ORDER, SPLINE_ROW_COUNT } from './architecture';
+import {
+  NEAR_INTERVAL_COUNT,
+  SPLINE_INTERVAL_COUNT,
+  SPLINE_ORDER,
+  SPLINE_ROW_COUNT,
+} from './architecture';
 import { addForce, elements, positions } from './atoms';
 import { Pair } from './pair';
-import { sumLanes } from './simd';
+import { backpropagateHigherHarmonics, setHigherHarmonics } from './pairHarmonics';
+import { multiplyAdd, sumLanes } from './simd';
 import { Weights } from './weights';
-
-const ROOT_3: f32 = 1.7320508075688772;
 
 /** Computes the geometry of `pair` from its two atoms, and clears its gradients. */
 export function computePairGeometry(pair: Pair, weights: Weights): void {
@@ -15,71 +19,62 @@ export function computePairGeometry(pair: Pair, weights: Weights): void {
   const dz = f32(positions[3 * second + 2] - positions[3 * first + 2]);
   const distance = sqrt(dx * dx + dy * dy + dz * dz);
   pair.distance = distance;
-  setHarmonics(pair, dx / distance, dy / distance, dz / distance);
+  pair.distanceGradient = 0;
 
   const firstElement = elements[first];
   const secondElement = elements[second];
-  const bondLength =
-    weights.covalentRadii.getValue(firstElement) + weights.covalentRadii.getValue(secondElement);
-  const cutoff =
-    weights.cutoffRadii.getValue(firstElement) + weights.cutoffRadii.getValue(secondElement);
-  const scale: f32 = (1 + bondLength / cutoff) / (distance + bondLength);
-  pair.bondLength = bondLength;
-  const ratio = distance * scale;
-  pair.reducedDistance = ratio * ratio;
-  pair.reducedDistanceSlope = (2 * ratio * bondLength * scale) / (distance + bondLength);
+  const radii = weights.cutoffRadii;
+  pair.inverseCutoff = 1 / (radii.getValue(firstElement) + radii.getValue(secondElement));
+  pair.reducedDistance = distance * pair.inverseCutoff;
   // Atoms are sorted by element and first > second, so this indexes a lower triangle.
   setSplinePosition(pair, (firstElement * (firstElement + 1)) / 2 + secondElement);
-  pair.clearGradients();
+  const inverseDistance: f32 = 1 / distance;
+  setHarmonics(pair, dx * inverseDistance, dy * inverseDistance, dz * inverseDistance);
 }
 
 function setHarmonics(pair: Pair, x: f32, y: f32, z: f32): void {
-  pair.one = 1;
-  pair.x = x;
-  pair.y = y;
-  pair.z = z;
-  pair.xy = ROOT_3 * x * y;
-  pair.yz = ROOT_3 * y * z;
-  pair.xz = ROOT_3 * x * z;
-  pair.xxMinusYy = (ROOT_3 / 2) * (x * x - y * y);
-  pair.zz = 1.5 * z * z - 0.5;
+  pair.setHarmonic(0, 1);
+  pair.setHarmonic(1, x);
+  pair.setHarmonic(2, y);
+  pair.setHarmonic(3, z);
+  if (pair.isNear) {
+    setHigherHarmonics(pair, x, y, z);
+  }
 }
 
 function setSplinePosition(pair: Pair, elementPair: i32): void {
   const knotPosition = pair.reducedDistance * f32(SPLINE_INTERVAL_COUNT);
   const interval = min(i32(knotPosition), SPLINE_INTERVAL_COUNT - 1);
-  pair.splineInterval = interval;
+  pair.isNear = interval < NEAR_INTERVAL_COUNT;
   pair.splineRow = elementPair * SPLINE_ROW_COUNT + interval * SPLINE_ORDER;
   pair.intervalPosition = f32x4.splat(knotPosition - f32(interval));
+  pair.positionGradient = f32x4.splat(0);
 }
 
 /**
- * Turns the gradients of `pair` into forces on its atoms. With unit vector u and g = ∂E/∂u,
- * ∂E/∂(second − first) = u ∂E/∂r + (g − u (u·g)) / r.
+ * Turns the gradients of `pair` into forces on its atoms. With unit vector u and g = (∂E/∂u) / r,
+ * ∂E/∂(second − first) = u (∂E/∂r − u·g) + g.
  */
 export function applyPairForces(pair: Pair): void {
-  const x = pair.x;
-  const y = pair.y;
-  const z = pair.z;
-  const byXy = ROOT_3 * sumLanes(pair.byXy);
-  const byYz = ROOT_3 * sumLanes(pair.byYz);
-  const byXz = ROOT_3 * sumLanes(pair.byXz);
-  const byXxMinusYy = ROOT_3 * sumLanes(pair.byXxMinusYy);
-  const byZz: f32 = 3 * sumLanes(pair.byZz);
-  const byX = sumLanes(pair.byX) + byXy * y + byXz * z + byXxMinusYy * x;
-  const byY = sumLanes(pair.byY) + byXy * x + byYz * z - byXxMinusYy * y;
-  const byZ = sumLanes(pair.byZ) + byYz * y + byXz * x + byZz * z;
-
-  const inverseDistance: f32 = 1 / pair.distance;
-  const positionSlope = pair.reducedDistanceSlope * f32(SPLINE_INTERVAL_COUNT);
-  const byDistance = pair.distanceGradient + sumLanes(pair.byPosition) * positionSlope;
-  const radial = byDistance - (byX * x + byY * y + byZ * z) * inverseDistance;
-  const gradient = f32x4(
-    radial * x + byX * inverseDistance,
-    radial * y + byY * inverseDistance,
-    radial * z + byZ * inverseDistance,
+  const x = pair.getHarmonic(1);
+  const y = pair.getHarmonic(2);
+  const z = pair.getHarmonic(3);
+  let angular = f32x4(
+    pair.getHarmonicGradient(1),
+    pair.getHarmonicGradient(2),
+    pair.getHarmonicGradient(3),
     0
   );
+  if (pair.isNear) {
+    angular = f32x4.add(angular, backpropagateHigherHarmonics(pair, x, y, z));
+  }
+  angular = f32x4.mul(angular, f32x4.splat(1 / pair.distance));
+
+  const direction = f32x4(x, y, z, 0);
+  const positionSlope = pair.inverseCutoff * f32(SPLINE_INTERVAL_COUNT);
+  const distanceGradient = pair.distanceGradient + sumLanes(pair.positionGradient) * positionSlope;
+  const radial = distanceGradient - sumLanes(f32x4.mul(angular, direction));
+  const gradient = multiplyAdd(f32x4.splat(radial), direction, angular);
   addForce(pair.first, gradient);
   addForce(pair.second, f32x4.neg(gradient));
 }

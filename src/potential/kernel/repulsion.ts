@@ -14,11 +14,12 @@ const ZBL_RATES: StaticArray<f32> = [3.1998, 0.94229, 0.4029, 0.20162];
 /** Adds to ∂E/∂r of `pair` and returns its energy in eV. */
 export function computeRepulsion(pair: Pair, weights: Weights): f32 {
   const distance = pair.distance;
-  if (distance >= pair.bondLength) {
-    return 0;
-  }
   const first = elements[pair.first];
   const second = elements[pair.second];
+  const bondLength = weights.covalentRadii.getValue(first) + weights.covalentRadii.getValue(second);
+  if (distance >= bondLength) {
+    return 0;
+  }
 
   const pairRate = weights.screeningRates.getValue(first) + weights.screeningRates.getValue(second);
   let screening: f32 = 0;
@@ -30,7 +31,7 @@ export function computeRepulsion(pair: Pair, weights: Weights): f32 {
     screeningSlope -= rate * term;
   }
 
-  const squaredBondLength = pair.bondLength * pair.bondLength;
+  const squaredBondLength = bondLength * bondLength;
   const envelope: f32 = 1 - (distance * distance) / squaredBondLength;
   const envelopeSlope: f32 = (-2 * distance) / squaredBondLength;
   const chargeProduct =

@@ -1,4 +1,4 @@
-// moment[i, l, m, c] += Σ_j g[l, c](r_ij) · tensor[j, l, m, c], for l = 1 and 2
+// moment[i, l, m, c] += Σ_j g[l, c](r_ij) · tensor[j, l, m, c], for l from 1
 //
 // The tensors are those of the previous layer. They tell an atom how its neighbours' bonds are
 // oriented.
@@ -32,6 +32,11 @@ export function addTensorMessages(layer: LayerWeights, activations: LayerActivat
         addComponents(firstMoments + offset, secondTensors + offset, filter, Degree.Quadrupole);
         addComponents(secondMoments + offset, firstTensors + offset, filter, Degree.Quadrupole);
       }
+      if (offset < getChannelBytes(Degree.Octupole)) {
+        filter = computeFilter(pair, spline + offset, Degree.Octupole);
+        addComponents(firstMoments + offset, secondTensors + offset, filter, Degree.Octupole);
+        addComponents(secondMoments + offset, firstTensors + offset, filter, Degree.Octupole);
+      }
       offset += VECTOR_BYTES;
     } while (offset < getChannelBytes(Degree.Dipole));
   }
@@ -48,27 +53,28 @@ export function backpropagateTensorMessages(
     const spline = layer.tensorSplines.getAddress(pair.splineRow);
     backpropagateDegree(pair, spline, tensors, Degree.Dipole);
     backpropagateDegree(pair, spline, tensors, Degree.Quadrupole);
+    backpropagateDegree(pair, spline, tensors, Degree.Octupole);
   }
 }
 
 function backpropagateDegree(pair: Pair, spline: usize, tensors: Matrix, degree: Degree): void {
   const firstTensors = tensors.getAddress(pair.first);
   const secondTensors = tensors.getAddress(pair.second);
-  const byFirstMoments = momentGradients.values.getAddress(pair.first);
-  const bySecondMoments = momentGradients.values.getAddress(pair.second);
-  const byFirstTensors = tensorGradients.values.getAddress(pair.first);
-  const bySecondTensors = tensorGradients.values.getAddress(pair.second);
+  const firstMomentGradients = momentGradients.values.getAddress(pair.first);
+  const secondMomentGradients = momentGradients.values.getAddress(pair.second);
+  const firstTensorGradients = tensorGradients.values.getAddress(pair.first);
+  const secondTensorGradients = tensorGradients.values.getAddress(pair.second);
   let offset = 0;
   do {
     const filter = computeFilter(pair, spline + offset, degree);
     const slope = computeFilterSlope(pair, spline + offset, degree);
-    const byFilter = f32x4.add(
-      contractComponents(byFirstMoments + offset, secondTensors + offset, degree),
-      contractComponents(bySecondMoments + offset, firstTensors + offset, degree)
+    const filterGradient = f32x4.add(
+      contractComponents(firstMomentGradients + offset, secondTensors + offset, degree),
+      contractComponents(secondMomentGradients + offset, firstTensors + offset, degree)
     );
-    pair.addFilterGradient(byFilter, slope);
-    addComponents(bySecondTensors + offset, byFirstMoments + offset, filter, degree);
-    addComponents(byFirstTensors + offset, bySecondMoments + offset, filter, degree);
+    pair.addFilterGradient(filterGradient, slope);
+    addComponents(secondTensorGradients + offset, firstMomentGradients + offset, filter, degree);
+    addComponents(firstTensorGradients + offset, secondMomentGradients + offset, filter, degree);
     offset += VECTOR_BYTES;
   } while (offset < getChannelBytes(degree));
 }

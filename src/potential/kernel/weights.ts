@@ -1,46 +1,35 @@
-// Reads assets/model/weights.bin, whose arrays follow the field order of the classes below, and
-// expands its factorised arrays into one matrix per element or per pair of elements.
+// Expands the factorised arrays of the weights file into one matrix per element or pair of elements.
 
 import {
-  CHANNEL_COUNT,
-  CHARGE_SIGN_COUNT,
   ELEMENT_COUNT,
   ELEMENT_PAIR_COUNT,
   EXPERT_COUNT,
   FAR_LAYER_INDEX,
-  FEATURE_COUNT,
   FILTER_COUNT,
   LAYER_COUNT,
-  QUADRUPOLE_CHANNEL_COUNT,
-  RADIAL_RANK,
-  READOUT_HIDDEN_COUNT,
+  SOURCE_COUNT,
   SPLINE_ROW_COUNT,
-  UPDATE_HIDDEN_COUNT,
 } from './architecture';
-import { Degree, getChannelCount, getDegreeOffset } from './harmonics';
+import { Degree } from './harmonics';
 import { Matrix } from './matrix';
 import { ZEROS, multiplyRows } from './matrixProduct';
-import { FLOAT_BYTES, copyScaled } from './simd';
-
-let readAddress: usize = 0;
-
-function readMatrix(rowCount: i32, columnCount: i32): Matrix {
-  const matrix = new Matrix(readAddress, rowCount, columnCount, columnCount * FLOAT_BYTES);
-  readAddress = matrix.getAddress(rowCount);
-  return matrix;
-}
+import { LANE_COUNT } from './simd';
+import { ArrayGroup } from './weightsFile';
 
 /** The weights of a linear map, and their transpose for the backward pass. */
 export class Linear {
+  readonly forward: Matrix;
   readonly backward: Matrix;
 
-  constructor(readonly forward: Matrix) {
-    this.backward = forward.createTranspose();
+  constructor(weights: Matrix) {
+    const transpose = weights.createTranspose();
+    this.backward = transpose;
+    // A copy, since the file's arrays are not aligned to cache lines.
+    this.forward = transpose.createTranspose();
   }
 }
 
-function readElementBiases(columnCount: i32): Matrix[] {
-  const table = readMatrix(ELEMENT_COUNT, columnCount);
+function readElementBiases(table: Matrix): Matrix[] {
   const biases: Matrix[] = [];
   for (let element = 0; element < ELEMENT_COUNT; element++) {
     biases.push(table.repeatRow(element));
@@ -48,111 +37,149 @@ function readElementBiases(columnCount: i32): Matrix[] {
   return biases;
 }
 
-/** W[element] = Σ_k mixing[element, k] · expert[k] */
-function readElementLinears(mixing: Matrix, inputCount: i32, outputCount: i32): Linear[] {
-  const experts = readMatrix(EXPERT_COUNT, inputCount * outputCount);
-  const mixed = Matrix.allocate(ELEMENT_COUNT, experts.columnCount);
-  multiplyRows(mixed, mixing, experts, ZEROS, 0, ELEMENT_COUNT);
+/** `stack` holds the rows of each element's weights in turn. */
+function readElementLinears(stack: Matrix): Linear[] {
+  const inputCount = stack.rowCount / ELEMENT_COUNT;
   const linears: Linear[] = [];
   for (let element = 0; element < ELEMENT_COUNT; element++) {
-    linears.push(new Linear(mixed.reshapeRow(element, inputCount, outputCount)));
+    linears.push(new Linear(stack.reshapeRow(element * inputCount, inputCount, stack.columnCount)));
   }
   return linears;
 }
 
-/** Fills the columns of `degree` with polynomials · diag(pairScales[pair]) · channels. */
-function readSplines(splines: Matrix, degree: Degree): void {
-  const channelCount = getChannelCount(degree);
-  const polynomials = readMatrix(SPLINE_ROW_COUNT, RADIAL_RANK);
-  const pairScales = readMatrix(ELEMENT_PAIR_COUNT, RADIAL_RANK);
-  const channels = readMatrix(RADIAL_RANK, channelCount);
-  const pairChannels = Matrix.allocate(RADIAL_RANK, channelCount);
-  for (let pair = 0; pair < ELEMENT_PAIR_COUNT; pair++) {
-    for (let rank = 0; rank < RADIAL_RANK; rank++) {
-      const scale = pairScales.getValue(pair, rank);
-      copyScaled(pairChannels.getAddress(rank), channels.getAddress(rank), scale, channelCount);
-    }
-    const address = splines.getAddress(pair * SPLINE_ROW_COUNT) + getDegreeOffset(degree);
-    const spline = new Matrix(address, SPLINE_ROW_COUNT, channelCount, splines.rowBytes);
-    multiplyRows(spline, polynomials, pairChannels, ZEROS, 0, SPLINE_ROW_COUNT);
-  }
+/** W[element] = Σ_k expertMixing[element, k] · expert[k] */
+function readExperts(layer: ArrayGroup, name: string): Linear[] {
+  const stack = layer.getMatrix(name);
+  const inputCount = stack.rowCount / EXPERT_COUNT;
+  const experts = stack.reshapeRow(0, EXPERT_COUNT, inputCount * stack.columnCount);
+  const mixed = Matrix.allocate(ELEMENT_COUNT, experts.columnCount);
+  multiplyRows(mixed, layer.getMatrix('expert_mixing'), experts, ZEROS, 0, ELEMENT_COUNT);
+  return readElementLinears(mixed.reshapeRow(0, ELEMENT_COUNT * inputCount, stack.columnCount));
 }
 
-function allocateSplines(): Matrix {
-  return Matrix.allocate(ELEMENT_PAIR_COUNT * SPLINE_ROW_COUNT, FILTER_COUNT);
+/** Adds polynomials · diag(pairScales[pair]) · channels to `splines`, from `firstColumn` on. */
+function readSplines(filter: ArrayGroup, splines: Matrix, firstColumn: i32): void {
+  const polynomials = filter.getMatrix('polynomials');
+  const pairScales = filter.getMatrix('pair_scales');
+  const channels = filter.getMatrix('channels');
+  const pairChannels = Matrix.allocate(channels.rowCount, channels.columnCount);
+  for (let pair = 0; pair < ELEMENT_PAIR_COUNT; pair++) {
+    for (let rank = 0; rank < channels.rowCount; rank++) {
+      const scale = f32x4.splat(pairScales.getValue(pair, rank));
+      for (let column = 0; column < channels.columnCount; column += LANE_COUNT) {
+        const values = v128.load(channels.getAddress(rank, column));
+        v128.store(pairChannels.getAddress(rank, column), f32x4.mul(scale, values));
+      }
+    }
+    const address = splines.getAddress(pair * SPLINE_ROW_COUNT, firstColumn);
+    const spline = new Matrix(address, SPLINE_ROW_COUNT, channels.columnCount, splines.rowBytes);
+    multiplyRows(spline, polynomials, pairChannels, spline, 0, polynomials.rowCount);
+  }
 }
 
 export class LayerWeights {
   readonly source: Linear;
-  readonly dipoleMixing: Linear;
-  readonly quadrupoleMixing: Linear;
+  /** Of degree 1, 2 and 3. */
+  readonly mixings: Linear[] = [];
   readonly featureInput: Linear[];
   readonly invariantInput: Linear[];
   readonly hiddenBiases: Matrix[];
   readonly output: Linear[];
-  readonly chargeAffinity: Matrix;
-  readonly chargeEmbedding: Matrix;
-  readonly filterSplines: Matrix = allocateSplines();
-  readonly tensorSplines: Matrix = allocateSplines();
+  readonly filterSplines: Matrix;
+  readonly tensorSplines: Matrix;
 
   /**
    * The first layer receives no tensors. Its features are constants, so they need no gradient, and
    * `hiddenBiases` includes their term.
    */
   constructor(
+    layer: ArrayGroup,
     readonly isFirst: bool,
     readonly isFar: bool
   ) {
-    this.source = new Linear(readMatrix(FEATURE_COUNT, CHANNEL_COUNT));
-    this.dipoleMixing = new Linear(readMatrix(CHANNEL_COUNT, CHANNEL_COUNT));
-    this.quadrupoleMixing = new Linear(
-      readMatrix(QUADRUPOLE_CHANNEL_COUNT, QUADRUPOLE_CHANNEL_COUNT)
-    );
-    const expertMixing = readMatrix(ELEMENT_COUNT, EXPERT_COUNT);
-    this.featureInput = isFirst
-      ? []
-      : readElementLinears(expertMixing, FEATURE_COUNT, UPDATE_HIDDEN_COUNT);
-    this.invariantInput = readElementLinears(expertMixing, FILTER_COUNT, UPDATE_HIDDEN_COUNT);
-    this.hiddenBiases = readElementBiases(UPDATE_HIDDEN_COUNT);
-    this.output = readElementLinears(expertMixing, UPDATE_HIDDEN_COUNT, FEATURE_COUNT);
-    this.chargeAffinity = readMatrix(CHARGE_SIGN_COUNT, FEATURE_COUNT);
-    this.chargeEmbedding = readMatrix(CHARGE_SIGN_COUNT, FEATURE_COUNT);
-    readSplines(this.filterSplines, Degree.Scalar);
-    readSplines(this.filterSplines, Degree.Dipole);
-    readSplines(this.filterSplines, Degree.Quadrupole);
+    const splineRowCount = ELEMENT_PAIR_COUNT * SPLINE_ROW_COUNT;
+    this.source = new Linear(layer.getMatrix('source'));
+    this.featureInput = isFirst ? [] : readExperts(layer, 'feature_input');
+    this.invariantInput = readExperts(layer, 'invariant_input');
+    this.hiddenBiases = readElementBiases(layer.getMatrix('hidden_bias'));
+    this.output = readExperts(layer, 'output');
+    this.filterSplines = Matrix.allocate(splineRowCount, FILTER_COUNT);
+    this.tensorSplines = Matrix.allocate(isFirst ? 0 : splineRowCount, FILTER_COUNT);
+    for (let degree: i32 = Degree.Dipole; degree <= Degree.Octupole; degree++) {
+      this.mixings.push(new Linear(layer.getMatrix(`mixing${degree}`)));
+    }
+    readSplines(layer.getGroup('near_filter'), this.filterSplines, 0);
+    if (isFar) {
+      readSplines(layer.getGroup('far_filter'), this.filterSplines, 0);
+    }
     if (!isFirst) {
-      readSplines(this.tensorSplines, Degree.Dipole);
-      readSplines(this.tensorSplines, Degree.Quadrupole);
+      readSplines(layer.getGroup('tensor_filter'), this.tensorSplines, SOURCE_COUNT);
     }
   }
 
   getMixing(degree: Degree): Linear {
-    return degree === Degree.Dipole ? this.dipoleMixing : this.quadrupoleMixing;
+    return this.mixings[degree - 1];
+  }
+}
+
+export class HeadWeights {
+  readonly hidden: Linear;
+  readonly hiddenBiases: Matrix[];
+  readonly output: Linear[];
+  readonly outputBiases: Matrix[];
+
+  constructor(head: ArrayGroup) {
+    this.hidden = new Linear(head.getMatrix('hidden'));
+    this.hiddenBiases = readElementBiases(head.getMatrix('hidden_bias'));
+    this.output = readElementLinears(head.getMatrix('output'));
+    this.outputBiases = readElementBiases(head.getMatrix('output_bias'));
+  }
+}
+
+export class ChargeWeights {
+  readonly head: HeadWeights;
+  readonly overflowLevels: Matrix;
+  readonly polarizabilities: Matrix;
+  /** The donors' columns, then the acceptors'. */
+  readonly response: Linear;
+  readonly responseBias: Matrix;
+  readonly fieldResponse: Matrix;
+
+  constructor(stage: ArrayGroup) {
+    this.head = new HeadWeights(stage);
+    this.overflowLevels = stage.getMatrix('overflow_levels');
+    this.polarizabilities = stage.getMatrix('polarisabilities');
+    this.response = new Linear(stage.getMatrix('response'));
+    this.responseBias = stage.getMatrix('response_bias').repeatRow(0);
+    this.fieldResponse = stage.getMatrix('field_response');
   }
 }
 
 export class Weights {
-  readonly atomicNumbers: Matrix = readMatrix(ELEMENT_COUNT, 1);
-  readonly screeningRates: Matrix = readMatrix(ELEMENT_COUNT, 1);
-  readonly covalentRadii: Matrix = readMatrix(ELEMENT_COUNT, 1);
-  readonly cutoffRadii: Matrix = readMatrix(ELEMENT_COUNT, 1);
-  readonly dispersionStrengths: Matrix = readMatrix(ELEMENT_COUNT, 1);
-  readonly dispersionVolumes: Matrix = readMatrix(ELEMENT_COUNT, 1);
-  readonly freeAtomEnergies: Matrix = readMatrix(ELEMENT_COUNT, 1);
-  readonly embedding: Matrix = readMatrix(ELEMENT_COUNT, FEATURE_COUNT);
-  readonly readoutHidden: Linear = new Linear(readMatrix(FEATURE_COUNT, READOUT_HIDDEN_COUNT));
-  readonly readoutBiases: Matrix[] = readElementBiases(READOUT_HIDDEN_COUNT);
-  readonly energyHead: Matrix = readMatrix(ELEMENT_COUNT, READOUT_HIDDEN_COUNT);
-  readonly electronegativityHead: Matrix = readMatrix(ELEMENT_COUNT, READOUT_HIDDEN_COUNT);
+  readonly atomicNumbers: Matrix;
+  readonly screeningRates: Matrix;
+  readonly covalentRadii: Matrix;
+  readonly cutoffRadii: Matrix;
+  readonly dispersionStrengths: Matrix;
+  readonly dispersionVolumes: Matrix;
+  readonly embedding: Matrix;
+  readonly charge: ChargeWeights;
+  readonly readout: HeadWeights;
   readonly layers: LayerWeights[] = [];
-}
 
-/** Returns null when `byteCount` is not the size that this architecture reads. */
-export function readWeights(address: usize, byteCount: i32): Weights | null {
-  readAddress = address;
-  const weights = new Weights();
-  for (let layerIndex = 0; layerIndex < LAYER_COUNT; layerIndex++) {
-    weights.layers.push(new LayerWeights(layerIndex === 0, layerIndex === FAR_LAYER_INDEX));
+  constructor(file: ArrayGroup) {
+    this.atomicNumbers = file.getMatrix('atomic_numbers');
+    this.screeningRates = file.getMatrix('screening_rates');
+    this.covalentRadii = file.getMatrix('covalent_radii');
+    this.cutoffRadii = file.getMatrix('cutoff_radii');
+    this.dispersionStrengths = file.getMatrix('dispersion_strengths');
+    this.dispersionVolumes = file.getMatrix('dispersion_volumes');
+    this.embedding = file.getMatrix('embedding');
+    this.charge = new ChargeWeights(file.getGroup('charge'));
+    this.readout = new HeadWeights(file.getGroup('readout'));
+    for (let index = 0; index < LAYER_COUNT; index++) {
+      const layer = file.getGroup(`layer${index}`);
+      this.layers.push(new LayerWeights(layer, index === 0, index === FAR_LAYER_INDEX));
+    }
   }
-  return readAddress === address + byteCount ? weights : null;
 }

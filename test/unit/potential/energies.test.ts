@@ -13,7 +13,7 @@ import { HYDROGEN, WATER } from '@/test/support/simulation';
 
 describe('the trained model', () => {
   it('has under 2 MB of weights', () => {
-    expect(statSync('assets/model/weights.bin').size).toBeLessThan(2e6);
+    expect(statSync('assets/model/weights.safetensors').size).toBeLessThan(2e6);
   });
 
   it.each(ELEMENT_SYMBOLS)('gives a free %s atom zero energy', symbol => {

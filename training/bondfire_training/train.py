@@ -63,15 +63,21 @@ def describe_run(recipe: Recipe, data: TrainingData) -> dict[str, Any]:
     }
 
 
+def create_start_parameters(recipe: Recipe) -> NamedArrays:
+    """Return the parameters at step 0 of `recipe`."""
+    if recipe.initial_parameters is not None:
+        return load_checkpoint(TRAINING_DIRECTORY / recipe.initial_parameters).parameters
+    return create_parameters(len(STRUCTURE_SOURCES), np.random.default_rng(recipe.seed))
+
+
 def train_model(
     recipe: Recipe, data: TrainingData, checkpoint_path: Path, executor: ProcessPoolExecutor
 ) -> None:
-    """Continue from `checkpoint_path`, or from random parameters if it does not exist."""
+    """Continue from `checkpoint_path`, or from step 0 if it does not exist."""
     if checkpoint_path.exists():
         parameters, start_step, _ = load_checkpoint(checkpoint_path)
     else:
-        rng = np.random.default_rng(recipe.seed)
-        parameters, start_step = create_parameters(len(STRUCTURE_SOURCES), rng), 0
+        parameters, start_step = create_start_parameters(recipe), 0
     configuration = describe_run(recipe, data)
     optimizer = Optimizer(parameters)
     averages = {name: array.copy() for name, array in parameters.items()}

@@ -27,6 +27,7 @@ TRIAL_CHARGE_TERM = LossTerm(weight=0.3, delta=0.05)
 IONIC_CHARGE_TERM = LossTerm(weight=1, delta=0.05)
 DIPOLE_TERM = LossTerm(weight=8, delta=0.03)
 LEVEL_TERM = LossTerm(weight=2, delta=0.2)
+BALANCE_TERM = LossTerm(weight=4, delta=0.01)
 PLATEAU_TERM = LossTerm(weight=4, delta=0.02)
 # Of the cross-entropies of the sites' capacities, and of their being filled.
 CAPACITY_WEIGHT = 2.0
@@ -50,6 +51,16 @@ def compute_site_loss(state: ChargeState, batch: StructureBatch) -> jax.Array:
     filling_losses = targets * jax.nn.softplus(-state.filling.logits[:, :SITE_LEVEL_COUNT])
     losses = CAPACITY_WEIGHT * capacity_losses + FILLING_WEIGHT * filling_losses
     return jnp.sum(losses * is_labelled * (signed_charges >= 0))
+
+
+def compute_balance_loss(levels: Levels, batch: StructureBatch) -> jax.Array:
+    """Compare the sites' net capacity with the total charge, also where a proton is shared.
+
+    An ion with too little capacity would hold only that much charge beside a counter-ion.
+    """
+    site_charges = levels.capacities[:, :SITE_LEVEL_COUNT] @ LEVEL_SIGNS[:SITE_LEVEL_COUNT]
+    totals = sum_structures(site_charges, batch.graph)
+    return BALANCE_TERM.sum_errors(totals, batch.graph.charges, batch.has_lewis_structure)
 
 
 def predict_frontier_level(levels: Levels, charge_change: float, graph: Graph) -> jax.Array:
@@ -88,5 +99,6 @@ def compute_charge_terms(prediction: Prediction, batch: StructureBatch) -> dict[
         "ions": IONIC_CHARGE_TERM.sum_errors(state.ionic_charges, batch.ionic_charges, 1),
         "dipoles": DIPOLE_TERM.sum_errors(dipoles, batch.dipoles, batch.loss_weights),
         "sites": compute_site_loss(state, batch),
+        "balance": compute_balance_loss(state.shifted_levels, batch),
         "levels": compute_level_loss(state.shifted_levels, batch),
     }

@@ -6,7 +6,7 @@ They are far smaller than the error of a total energy, so the loss has a term of
 import gzip
 import json
 from collections.abc import Sequence
-from dataclasses import asdict, dataclass
+from dataclasses import asdict, dataclass, replace
 from itertools import combinations
 from pathlib import Path
 
@@ -25,9 +25,12 @@ from bondfire_training.model.arrays import Array, IndexArray
 
 # Samplers whose consecutive frames of one formula differ only in a distance or in torsions.
 SCAN_CONFIG_TYPES = """
-    complexes conformers dimers halogen-bonds hydrogen-bonds inversions ion-pairs organic-torsions
-    relaxed-dimers rotors test-rotors torsions
+    associations complexes conformers dimers halogen-bonds hydrogen-bonds inversions ion-pairs
+    organic-torsions relaxed-dimers rotors test-rotors torsions
 """.split()
+# Outside this range, GFN2-xTB's values are those of unbound or of core electrons.
+IONISATION_RANGE_EV = (1.0, 14.0)
+MINIMUM_IONISATION_ATOM_COUNT = 7
 
 
 @dataclass(frozen=True)
@@ -79,6 +82,28 @@ def extract_scan_differences(labels: Structures) -> Differences:
     coefficients = identity[second] - identity[first]
     return Differences(
         frames, coefficients, coefficients @ frames.energies, frames.config_types[first]
+    )
+
+
+def extract_ionisations(labels: Structures) -> Differences:
+    """Return the frontier levels among `labels` as the energies of removing an electron.
+
+    They are the only energies of radical ions that are too large for DFT.
+    """
+    lowest, highest = IONISATION_RANGE_EV
+    is_usable = (labels.frontier_levels > lowest) & (labels.frontier_levels < highest)
+    is_large = labels.atom_counts >= MINIMUM_IONISATION_ATOM_COUNT
+    indices, columns = np.nonzero(is_usable & is_large[:, None])
+    frames = labels.select_structures(indices)
+    # Column 1, the electron affinity, is the ionisation energy at one charge less.
+    reduced = replace(frames, charges=frames.charges - columns)
+    oxidised = replace(frames, charges=reduced.charges + 1)
+    identity = sparse.eye_array(len(frames))
+    return Differences(
+        concatenate_structures([reduced, oxidised]),
+        sparse.hstack([-identity, identity], format="csr"),
+        labels.frontier_levels[indices, columns],
+        frames.config_types,
     )
 
 

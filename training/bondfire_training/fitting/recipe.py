@@ -13,6 +13,8 @@ class Recipe(NamedTuple):
     seed: int
     batches_per_step: int
     learning_rates: list[tuple[int, float]]
+    # A checkpoint file in the training directory. Without one, the run starts from random values.
+    initial_parameters: str | None = None
 
     @property
     def step_count(self) -> int:

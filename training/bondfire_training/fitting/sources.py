@@ -19,6 +19,7 @@ DFT_WEIGHTS = {
     "hot-unsaturated": 1.5, "hydrated-acids": 4, "hydrated-salts": 4, "pair-curves": 0.15,
     "pairs": 0.2, "pericyclic": 6, "radical-pairs": 3, "salt-molecules": 25,
     "hydrogen-ions": 2.5, "rotors": 4, "protonated": 3, "radical-ions": 1.5,
+    "associations": 3, "trajectories": 3,
 }  # fmt: skip
 # AIMNet2 overestimates pericyclic barriers by up to 0.5 eV.
 AIMNET2_WEIGHTS = {
@@ -48,7 +49,8 @@ HEAD_PENALTIES = {
 
 # The scans among our own labels, and public sets that are accurate enough for head 0.
 DIFFERENCE_SOURCES = (
-    Source("dft", 2, 1),
+    Source("dft", 6, 1, {"rotors": 4}),
+    Source("ionisations", 4, 0.2),
     Source(
         "aimnet2", 30, 0.7, {"conformers": 4, "organic-torsions": 3, "rotors": 10, "torsions": 3}
     ),

@@ -16,6 +16,7 @@ from bondfire_training.fitting.dataset import Structures, concatenate_structures
 from bondfire_training.fitting.differences import (
     Differences,
     concatenate_differences,
+    extract_ionisations,
     extract_scan_differences,
     load_differences,
 )
@@ -91,6 +92,17 @@ def load_structure_sets(data_directory: Path) -> dict[str, Structures]:
     return sets | {"dft": concatenate_structures(dft_parts)}
 
 
+def load_difference_source(
+    name: str, structure_sets: dict[str, Structures], data_directory: Path
+) -> Differences:
+    """Return the source of DIFFERENCE_SOURCES called `name`."""
+    if name == "ionisations":
+        return extract_ionisations(structure_sets["xtb"])
+    if name in structure_sets:
+        return extract_scan_differences(structure_sets[name])
+    return load_differences(find_public_set(name, data_directory))
+
+
 def create_pool(
     source: Source, sizes: IndexArray, subsets: NDArray[np.str_], is_test: NDArray[np.bool_]
 ) -> Pool:
@@ -123,10 +135,7 @@ def load_data(data_directory: Path) -> TrainingData:
     ]
     difference_sets, difference_pools = [], []
     for source in DIFFERENCE_SOURCES:
-        if source.name in sets:
-            part = extract_scan_differences(sets[source.name])
-        else:
-            part = load_differences(find_public_set(source.name, data_directory))
+        part = load_difference_source(source.name, sets, data_directory)
         sizes = part.sum_terms(part.structures.sizes)
         is_test = part.sum_terms(part.structures.find_test_structures())
         difference_sets.append(part)

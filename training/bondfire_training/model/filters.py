@@ -19,6 +19,9 @@ from bondfire_training.model.pairs import Pairs
 
 # How many atoms of each element (column) an unordered pair of elements (row) has.
 PAIR_COMPOSITIONS = np.eye(ELEMENT_COUNT)[np.array(np.tril_indices(ELEMENT_COUNT))].sum(axis=0)
+# No label is as compressed as the control points before this one. They are constant, which leaves
+# that range to the nuclear repulsion.
+FIRST_VARIABLE_INDEX = 4
 
 
 def evaluate_splines(pairs: Pairs, interval_count: int) -> jax.Array:
@@ -30,7 +33,8 @@ def evaluate_splines(pairs: Pairs, interval_count: int) -> jax.Array:
 
 def compute_control_points(parameters: Parameters, interval_count: int) -> jax.Array:
     """Return sums of Gaussians that widen with distance and fade towards the filter's end."""
-    knots = np.sqrt(np.arange(interval_count) / interval_count)[:, None]
+    indices = np.maximum(np.arange(interval_count), FIRST_VARIABLE_INDEX)
+    knots = np.sqrt(indices / interval_count)[:, None]
     centres, width = np.linspace(0.42, 0.97, GAUSSIAN_COUNT, retstep=True)
     gaussians = np.exp(-0.5 * ((knots - centres) / width) ** 2) * (1 - knots**12) ** 2
     return jnp.dot(gaussians, parameters["radial_basis"])

@@ -8,7 +8,18 @@ import {
 } from '@/src/chemistry/system';
 import { parseTrustedXyz } from '@/src/chemistry/xyz';
 
-export const EXAMPLE_GROUPS = ['Reactions', 'Heat', 'Ions', 'Molecules'] as const;
+/** Course topics, in the order of the catalog. */
+export const EXAMPLE_GROUPS = [
+  'Redox',
+  'Organic',
+  'Radicals',
+  'Acids and bases',
+  'Rates and equilibrium',
+  'States of matter',
+  'Bonding',
+  'Shapes',
+  'Biochemistry',
+] as const;
 export type ExampleGroup = (typeof EXAMPLE_GROUPS)[number];
 
 export interface Example {
@@ -16,6 +27,8 @@ export interface Example {
   title: string;
   /** One line. `npm run check:examples` tests what it claims. */
   description: string;
+  /** What to watch, and one thing to change. It becomes the note of the loaded set-up. */
+  note: string;
   group: ExampleGroup;
   /** Search terms that the card does not show. */
   keywords: string;

@@ -1,14 +1,24 @@
 import type { Example } from '../example';
-import { HEAT_EXAMPLES } from './heat';
-import { ION_EXAMPLES } from './ions';
-import { MOLECULE_EXAMPLES } from './molecules';
-import { REACTION_EXAMPLES } from './reactions';
+import { ACID_EXAMPLES } from './acids';
+import { BIOCHEMISTRY_EXAMPLES } from './biochemistry';
+import { BONDING_EXAMPLES } from './bonding';
+import { ORGANIC_EXAMPLES } from './organic';
+import { RADICAL_EXAMPLES } from './radicals';
+import { RATE_EXAMPLES } from './rates';
+import { REDOX_EXAMPLES } from './redox';
+import { SHAPE_EXAMPLES } from './shapes';
+import { STATE_EXAMPLES } from './states';
 
 export const EXAMPLES: readonly Example[] = [
-  ...REACTION_EXAMPLES,
-  ...HEAT_EXAMPLES,
-  ...ION_EXAMPLES,
-  ...MOLECULE_EXAMPLES,
+  ...REDOX_EXAMPLES,
+  ...ORGANIC_EXAMPLES,
+  ...RADICAL_EXAMPLES,
+  ...ACID_EXAMPLES,
+  ...RATE_EXAMPLES,
+  ...STATE_EXAMPLES,
+  ...BONDING_EXAMPLES,
+  ...SHAPE_EXAMPLES,
+  ...BIOCHEMISTRY_EXAMPLES,
 ];
 
 export function getExample(id: string): Example {

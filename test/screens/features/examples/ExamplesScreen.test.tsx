@@ -39,7 +39,7 @@ describe('the list', () => {
   });
 
   it('narrows to a group', async () => {
-    pressButton('Ions');
+    pressButton('Acids and bases');
     await advanceTime(50);
 
     expect(listTitles()).toContain('Proton hopping');

@@ -41,7 +41,7 @@ it.each([
 });
 
 it('searches only the selected group', () => {
-  expect(searchIds('salt', 'Heat')).toEqual(['melting-salt']);
+  expect(searchIds('salt', 'States of matter')).toEqual(['melting-salt']);
 });
 
 it('takes pattern characters literally', () => {

@@ -1,0 +1,52 @@
+import { defineExamples } from './defineExamples';
+
+export const ACID_EXAMPLES = defineExamples('Acids and bases', [
+  {
+    id: 'neutralisation',
+    title: 'Acid meets base',
+    description: 'H₃O⁺ and OH⁻ turn into water.',
+    note: 'Watch H⁺ pass along the chain to OH⁻. Then reload it and move the ions apart.',
+    keywords: 'neutralisation neutralization hydronium hydroxide proton',
+    products: 'H₂O water',
+    gradient: 'purple',
+    suggestedTemperature: 300,
+    suggestedSpeed: 'slow',
+  },
+  {
+    id: 'proton-hopping',
+    title: 'Proton hopping',
+    description: 'H⁺ jumps from water to water.',
+    note: 'Follow the + charge from water to water. Then cool it to slow the hops.',
+    keywords: 'hydronium Grotthuss acid',
+    gradient: 'blue',
+    suggestedTemperature: 600,
+    // Without walls the outer water evaporates, and the proton stays on one oxygen.
+    boxLength: 8,
+    charge: 1,
+  },
+  {
+    id: 'ammonium',
+    title: 'Making ammonium',
+    description: 'Ammonia takes H⁺ from an acid.',
+    note: 'Watch H⁺ cross to nitrogen’s lone pair. Then try methane, which has none.',
+    keywords: 'hydronium base proton',
+    products: 'NH₄⁺ ammonium',
+    gradient: 'green',
+    boxLength: 6,
+    suggestedTemperature: 300,
+    suggestedSpeed: 'slow',
+    charge: 1,
+  },
+  {
+    id: 'ammonia-borane',
+    title: 'Ammonia borane',
+    description: 'A lone pair makes a new bond.',
+    note: 'Watch flat BH₃ fold as the bond forms. Then try methane, which has no lone pair.',
+    keywords: 'Lewis acid base dative adduct',
+    products: 'NH₃BH₃ BH₃NH₃',
+    gradient: 'green',
+    suggestedTemperature: 300,
+    boxLength: 6,
+    suggestedSpeed: 'slow',
+  },
+]);

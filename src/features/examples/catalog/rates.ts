@@ -1,0 +1,16 @@
+import { defineExamples } from './defineExamples';
+
+export const RATE_EXAMPLES = defineExamples('Rates and equilibrium', [
+  {
+    id: 'peroxide-splitting',
+    title: 'Peroxide breaks down',
+    description: 'Heat makes water and oxygen.',
+    note: 'Watch O–O bonds snap, then H₂O and O₂ appear. Then reload it at 300 K.',
+    keywords: 'hydroxyl radical homolysis decomposition',
+    products: 'H₂O water O₂ oxygen',
+    gradient: 'green',
+    suggestedTemperature: 3000,
+    boxLength: 9,
+    suggestedSpeed: 'fast',
+  },
+]);

@@ -1,0 +1,50 @@
+import { defineExamples } from './defineExamples';
+
+export const SHAPE_EXAMPLES = defineExamples('Shapes', [
+  {
+    id: 'sulfur-hexafluoride',
+    title: 'Sulfur hexafluoride',
+    description: 'Six bonds at right angles.',
+    note: 'Turn it to find the right angles. Then heat it to see them wobble.',
+    keywords: 'octahedral VSEPR shape sulphur',
+    gradient: 'purple',
+    suggestedTemperature: 300,
+  },
+  {
+    id: 'white-phosphorus',
+    title: 'White phosphorus',
+    description: 'A pyramid with 60° corners.',
+    note: 'Turn it: every face is a triangle. Then heat it to see the corners wobble.',
+    keywords: 'tetrahedron allotrope',
+    gradient: 'blue',
+    suggestedTemperature: 300,
+  },
+  {
+    id: 'ammonia-inversion',
+    title: 'Ammonia flip',
+    description: 'It turns inside out when hot.',
+    note: 'Watch N pass through its three H atoms. Then cool it to 100 K.',
+    keywords: 'inversion umbrella pyramid',
+    gradient: 'orange',
+    suggestedTemperature: 2500,
+  },
+  {
+    id: 'hexane-twisting',
+    title: 'Twisting hexane',
+    description: 'Single bonds can turn.',
+    note: 'Watch the zigzag curl up. Then reload it at 100 K.',
+    keywords: 'conformation rotation gauche anti alkane',
+    gradient: 'purple',
+    suggestedTemperature: 1500,
+    boxLength: 9,
+  },
+  {
+    id: 'silicone',
+    title: 'Silicone link',
+    description: 'Si–O–Si bends like a hinge.',
+    note: 'Watch the middle bend more than the ends. Then cool it to 10 K.',
+    keywords: 'siloxane hexamethyldisiloxane rubber',
+    gradient: 'cyan',
+    suggestedTemperature: 300,
+  },
+]);

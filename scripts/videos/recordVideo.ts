@@ -26,7 +26,7 @@ const CHARACTERS_PER_SECOND = 14;
 export interface ScenarioStep {
   /** The caption, which the player also lists. */
   text: string;
-  perform(app: AppDriver): Promise<void>;
+  runActions(app: AppDriver): Promise<void>;
 }
 
 export type Scenario = readonly ScenarioStep[];
@@ -98,14 +98,14 @@ async function runScenario(
   recorder: FrameRecorder
 ): Promise<VideoMetadata> {
   const steps: VideoStep[] = [];
-  for (const [index, { text, perform }] of scenario.entries()) {
+  for (const [index, { text, runActions }] of scenario.entries()) {
     const startSec = recorder.getTimeSec();
     steps.push({ text, startSec });
     await app.page.evaluate(caption => window.recordingHooks.showCaption(caption), {
       stepNumber: index + 1,
       text,
     });
-    await perform(app);
+    await runActions(app);
     const [pageError] = await app.page.pageErrors();
     if (pageError) {
       throw pageError;

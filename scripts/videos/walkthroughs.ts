@@ -17,7 +17,7 @@ async function startRun(app: AppDriver): Promise<void> {
 function createGuidedSteps(id: WalkthroughId, searchText: string, texts: string[]): Scenario {
   const openingStep: ScenarioStep = {
     text: 'Find it in Examples and press Step by step.',
-    async perform(app) {
+    async runActions(app) {
       await app.tapControl('tab', 'Examples');
       await app.waitSeconds(0.5);
       await app.tapElement(app.page.getByPlaceholder('Search examples'));
@@ -28,7 +28,7 @@ function createGuidedSteps(id: WalkthroughId, searchText: string, texts: string[
   };
   const reactionSteps = texts.map((text, index): ScenarioStep => ({
     text,
-    async perform(app) {
+    async runActions(app) {
       if (index > 0) {
         await app.tapControl('button', 'Next step');
       }
@@ -44,7 +44,7 @@ function createGuidedSteps(id: WalkthroughId, searchText: string, texts: string[
 function createRotationStep(text: string): ScenarioStep {
   return {
     text,
-    async perform(app) {
+    async runActions(app) {
       await app.waitSeconds(0.5);
       await rotateView(app, 150);
       await app.waitSeconds(1.5);
@@ -54,7 +54,7 @@ function createRotationStep(text: string): ScenarioStep {
 
 const OPEN_IN_WORKSPACE: ScenarioStep = {
   text: 'Open the result in the Workspace to experiment.',
-  async perform(app) {
+  async runActions(app) {
     await app.waitSeconds(1);
     await app.tapControl('button', 'Open in Workspace');
     await app.waitSeconds(1);
@@ -65,10 +65,10 @@ const OPEN_IN_WORKSPACE: ScenarioStep = {
 };
 
 const WATER_FORMATION: Scenario = [
-  { text: 'This hot box holds H₂, O₂ and three radicals. Press Run MD.', perform: startRun },
+  { text: 'This hot box holds H₂, O₂ and three radicals. Press Run MD.', runActions: startRun },
   {
     text: 'Water appears, but too fast to see how.',
-    async perform(app) {
+    async runActions(app) {
       await app.waitUntilVisible(app.findControl('button', /(^| )H₂O, new$/));
       await app.waitSeconds(1.5);
     },
@@ -81,16 +81,16 @@ const WATER_FORMATION: Scenario = [
   ]),
   {
     text: 'One H atom went in and two came out: a chain reaction.',
-    perform: app => app.waitSeconds(5),
+    runActions: app => app.waitSeconds(5),
   },
   OPEN_IN_WORKSPACE,
 ];
 
 const DIELS_ALDER: Scenario = [
-  { text: 'Butadiene and ethene can join into a ring. Press Run MD.', perform: startRun },
+  { text: 'Butadiene and ethene can join into a ring. Press Run MD.', runActions: startRun },
   {
     text: 'At room temperature they only bounce off each other.',
-    perform: app => app.waitSeconds(3),
+    runActions: app => app.waitSeconds(3),
   },
   ...createGuidedSteps('diels-alder', 'diels', [
     'The dotted lines mark the two bonds to come.',
@@ -100,7 +100,7 @@ const DIELS_ALDER: Scenario = [
   ]),
   {
     text: 'The curve ends below its start, so heat was given off.',
-    perform: app => app.waitSeconds(5),
+    runActions: app => app.waitSeconds(5),
   },
   createRotationStep('Drag to turn the new ring, cyclohexene.'),
   OPEN_IN_WORKSPACE,
@@ -109,7 +109,7 @@ const DIELS_ALDER: Scenario = [
 const LACTIDE_FORMATION: Scenario = [
   {
     text: 'Two lactic acid molecules can join into one ring.',
-    perform: app => app.waitSeconds(4),
+    runActions: app => app.waitSeconds(4),
   },
   ...createGuidedSteps('lactide-formation', 'lactide', [
     'An alcohol group lines up with an acid group.',

@@ -13,7 +13,7 @@ async function stretchBond(app: AppDriver, factor: number, durationSec: number):
 export const BREAK_A_BOND: Scenario = [
   {
     text: 'Pick Rotate, then tap C and Cl to measure their bond.',
-    async perform(app) {
+    async runActions(app) {
       await app.waitSeconds(1);
       await app.tapControl('radio', 'Rotate view');
       await app.waitSeconds(0.5);
@@ -26,7 +26,7 @@ export const BREAK_A_BOND: Scenario = [
   },
   {
     text: 'Pick Move and stretch the bond a little. The energy E rises.',
-    async perform(app) {
+    async runActions(app) {
       await app.waitSeconds(0.5);
       await app.tapControl('radio', 'Move');
       await app.waitSeconds(0.5);
@@ -36,7 +36,7 @@ export const BREAK_A_BOND: Scenario = [
   },
   {
     text: 'Press Run MD. The bond pulls back like a spring.',
-    async perform(app) {
+    async runActions(app) {
       await app.waitSeconds(1);
       await app.tapControl('button', 'Run MD');
       await app.waitSeconds(3);
@@ -44,7 +44,7 @@ export const BREAK_A_BOND: Scenario = [
   },
   {
     text: 'Undo the run, and pinch to make some room.',
-    async perform(app) {
+    async runActions(app) {
       await app.tapControl('button', 'Undo');
       await app.waitSeconds(1);
       await zoomView(app, 0.6);
@@ -52,7 +52,7 @@ export const BREAK_A_BOND: Scenario = [
   },
   {
     text: 'Now drag Cl away until the bond snaps.',
-    async perform(app) {
+    async runActions(app) {
       await stretchBond(app, 1.85, 2.5);
       await app.waitUntilVisible(app.findControl('button', 'CH₃•'));
       await app.waitSeconds(0.5);
@@ -60,11 +60,11 @@ export const BREAK_A_BOND: Scenario = [
   },
   {
     text: 'CH₃ and Cl are apart. The rise in E is what that cost.',
-    perform: app => app.waitSeconds(5),
+    runActions: app => app.waitSeconds(5),
   },
   {
     text: 'Undo twice to put the atom back.',
-    async perform(app) {
+    async runActions(app) {
       await app.waitSeconds(1);
       await app.tapControl('button', 'Undo');
       await app.tapControl('button', 'Undo');

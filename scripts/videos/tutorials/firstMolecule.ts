@@ -4,7 +4,7 @@ import type { Scenario } from '../recordVideo';
 export const FIRST_MOLECULE: Scenario = [
   {
     text: 'Pick C and tap the view to add a carbon atom.',
-    async perform(app) {
+    async runActions(app) {
       await app.waitSeconds(1);
       await app.tapControl('radio', 'Carbon');
       await app.waitSeconds(0.5);
@@ -14,7 +14,7 @@ export const FIRST_MOLECULE: Scenario = [
   },
   {
     text: 'Tap beside it to add a second carbon.',
-    async perform(app) {
+    async runActions(app) {
       await app.waitSeconds(1);
       await app.tapPoint({ x: 110, y: 290 });
       await app.waitSeconds(1);
@@ -22,7 +22,7 @@ export const FIRST_MOLECULE: Scenario = [
   },
   {
     text: 'Pick O and tap the other side to add oxygen.',
-    async perform(app) {
+    async runActions(app) {
       await app.waitSeconds(0.5);
       await app.tapControl('radio', 'Oxygen');
       await app.waitSeconds(0.5);
@@ -32,7 +32,7 @@ export const FIRST_MOLECULE: Scenario = [
   },
   {
     text: 'Press Add H to fill the free bonds. That’s ethanol!',
-    async perform(app) {
+    async runActions(app) {
       await app.waitSeconds(0.5);
       await app.tapControl('button', 'Add H');
       await app.waitUntilVisible(app.findControl('button', 'C₂H₆O'));
@@ -41,7 +41,7 @@ export const FIRST_MOLECULE: Scenario = [
   },
   {
     text: 'Press Relax to find its most stable shape.',
-    async perform(app) {
+    async runActions(app) {
       await app.waitSeconds(1);
       await app.tapControl('button', 'Relax');
       await app.waitUntilVisible(app.page.getByText(/^Converged/));
@@ -50,14 +50,14 @@ export const FIRST_MOLECULE: Scenario = [
   },
   {
     text: 'Drag empty space to see it from all sides.',
-    async perform(app) {
+    async runActions(app) {
       await app.waitSeconds(0.5);
       await rotateView(app, 300);
     },
   },
   {
     text: 'Press Run MD to bring it to life.',
-    async perform(app) {
+    async runActions(app) {
       await app.waitSeconds(1);
       await app.tapControl('button', 'Run MD');
       await app.waitSeconds(5.5);

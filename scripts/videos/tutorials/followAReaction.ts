@@ -27,14 +27,14 @@ async function findClearestEvent(app: AppDriver): Promise<Locator> {
 export const FOLLOW_A_REACTION: Scenario = [
   {
     text: 'Press Run MD to start this hot mix of H₂ and Cl₂.',
-    async perform(app) {
+    async runActions(app) {
       await app.waitSeconds(1.5);
       await app.tapControl('button', 'Run MD');
     },
   },
   {
     text: 'The chips count molecules. New ones, like HCl, are coloured.',
-    async perform(app) {
+    async runActions(app) {
       await app.waitUntilVisible(app.findControl('button', PRODUCT_CHIP_LABEL));
       // An event gets its replay clip only after the run has gone on past it.
       await app.waitSeconds(1);
@@ -42,7 +42,7 @@ export const FOLLOW_A_REACTION: Scenario = [
   },
   {
     text: 'Pause, and tap a chip to find its molecules.',
-    async perform(app) {
+    async runActions(app) {
       await app.tapControl('button', 'Pause');
       await app.waitSeconds(0.5);
       await app.tapControl('button', PRODUCT_CHIP_LABEL);
@@ -52,7 +52,7 @@ export const FOLLOW_A_REACTION: Scenario = [
   },
   {
     text: 'Open the Timeline. It lists every reaction of the run.',
-    async perform(app) {
+    async runActions(app) {
       await app.waitSeconds(0.5);
       await app.tapControl('button', 'Timeline');
       await app.waitSeconds(3);
@@ -60,7 +60,7 @@ export const FOLLOW_A_REACTION: Scenario = [
   },
   {
     text: 'Tap a reaction to replay it in slow motion.',
-    async perform(app) {
+    async runActions(app) {
       await app.waitSeconds(0.5);
       const eventRow = await findClearestEvent(app);
       await eventRow.evaluate(row => row.scrollIntoView({ block: 'nearest' }));
@@ -71,7 +71,7 @@ export const FOLLOW_A_REACTION: Scenario = [
   },
   {
     text: 'Drag the scrubber to see the bonds change at your pace.',
-    async perform(app) {
+    async runActions(app) {
       await dragSlider(app, 'Time', [0.9, 0.2], 2.5);
       await dragSlider(app, 'Time', [0.2, 0.9], 3);
       await app.waitSeconds(2);

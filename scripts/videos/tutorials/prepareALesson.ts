@@ -6,14 +6,14 @@ const LESSON_NAME = 'Hot benzene';
 export const PREPARE_A_LESSON: Scenario = [
   {
     text: 'Set the temperature for your demonstration.',
-    async perform(app) {
+    async runActions(app) {
       await app.waitSeconds(1);
       await dragTemperature(app, 1500);
     },
   },
   {
     text: 'XYZ has the coordinates, to copy or share with students.',
-    async perform(app) {
+    async runActions(app) {
       await app.waitSeconds(0.5);
       await app.tapControl('button', 'XYZ');
       await app.waitSeconds(3);
@@ -22,7 +22,7 @@ export const PREPARE_A_LESSON: Scenario = [
   },
   {
     text: 'In Saved, press Save current and give it a name.',
-    async perform(app) {
+    async runActions(app) {
       await app.waitSeconds(0.5);
       await app.tapControl('tab', 'Saved');
       await app.waitSeconds(0.5);
@@ -35,7 +35,7 @@ export const PREPARE_A_LESSON: Scenario = [
   },
   {
     text: 'Now you can clear the Workspace for something else.',
-    async perform(app) {
+    async runActions(app) {
       await app.tapControl('tab', 'Workspace');
       await app.waitSeconds(1);
       await app.tapControl('button', 'Clear');
@@ -43,7 +43,7 @@ export const PREPARE_A_LESSON: Scenario = [
   },
   {
     text: 'In class, tap your lesson. Atoms and settings come back.',
-    async perform(app) {
+    async runActions(app) {
       await app.tapControl('tab', 'Saved');
       await app.waitSeconds(1);
       await app.tapControl('button', new RegExp(`^Load ${LESSON_NAME}`));
@@ -53,7 +53,7 @@ export const PREPARE_A_LESSON: Scenario = [
   },
   {
     text: 'Turn on element labels for the back row.',
-    async perform(app) {
+    async runActions(app) {
       await app.tapControl('button', 'View options');
       await app.waitSeconds(1);
       await app.tapControl('switch', 'Element labels');
@@ -63,7 +63,7 @@ export const PREPARE_A_LESSON: Scenario = [
   },
   {
     text: 'Press Run MD to start the demonstration.',
-    async perform(app) {
+    async runActions(app) {
       await app.waitSeconds(0.5);
       await app.tapControl('button', 'Run MD');
       await app.waitSeconds(3.5);

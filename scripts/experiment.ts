@@ -1,10 +1,10 @@
 import { Command, InvalidArgumentError } from 'commander';
 
+import type { ChargedStructure } from '@/src/chemistry/structure';
 import { extractStructure } from '@/src/chemistry/system';
 import type { AtomPair } from '@/src/chemistry/topology/types';
 import { createNeuralPotential } from '@/src/potential/neuralPotential';
 import type { Potential } from '@/src/potential/potential';
-import type { ChargedStructure } from '@/src/simulation/experiments/EnergySurface';
 
 import { printJsonLine } from './cli/jsonOutput';
 import { readSystem } from './cli/xyzInput';

@@ -1,3 +1,4 @@
+import { getLibraryMolecule } from '@/src/chemistry/library';
 import type { Potential } from '@/src/potential/potential';
 import { analyzeVibrations } from '@/src/simulation/experiments/vibrations/analyzeVibrations';
 import { computeReactionEnthalpy } from '@/src/simulation/experiments/vibrations/reactionEnthalpy';
@@ -5,7 +6,6 @@ import { computeMean } from '@/src/simulation/statistics';
 
 import type { CheckResult } from '../cli/checkResults';
 import { checkRange } from './checkRange';
-import { loadSpecies } from './librarySpecies';
 import { FORMATION_ENTHALPIES_KCAL_PER_MOL, FUNDAMENTALS } from './referenceData';
 import { requireResult } from './requireResult';
 
@@ -13,7 +13,7 @@ const KJ_PER_KCAL = 4.184;
 
 export function checkVibrations(potential: Potential): CheckResult[] {
   const analyzeMolecule = (name: string) =>
-    requireResult(analyzeVibrations(potential, loadSpecies(name)));
+    requireResult(analyzeVibrations(potential, getLibraryMolecule(name)));
 
   // Modes are paired by rank, and a degenerate fundamental counts once.
   const percentErrors = Object.entries(FUNDAMENTALS).flatMap(([name, fundamentals]) => {
@@ -27,8 +27,8 @@ export function checkVibrations(potential: Potential): CheckResult[] {
   );
   const haberProcess = requireResult(
     computeReactionEnthalpy(potential, {
-      reactants: ['Nitrogen', 'Hydrogen'].map(loadSpecies),
-      products: [loadSpecies('Ammonia')],
+      reactants: ['Nitrogen', 'Hydrogen'].map(getLibraryMolecule),
+      products: [getLibraryMolecule('Ammonia')],
     })
   );
   const [nitrogenStretch] = analyzeMolecule('Nitrogen').modes;

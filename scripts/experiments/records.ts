@@ -1,7 +1,7 @@
 // The JSON lines of `npm run experiment`.
 
+import type { ChargedStructure } from '@/src/chemistry/structure';
 import type { Potential } from '@/src/potential/potential';
-import type { ChargedStructure } from '@/src/simulation/experiments/EnergySurface';
 import {
   guideReaction,
   type ReactionPathInput,

@@ -1,4 +1,5 @@
 import { findBonds, listNeighbors } from '@/src/chemistry/bonds';
+import { getLibraryMolecule } from '@/src/chemistry/library';
 import {
   concatenateStructures,
   translateStructure,
@@ -10,8 +11,6 @@ import type { ReactionPathInput } from '@/src/simulation/experiments/path/guideR
 import { drawRotation } from '@/src/simulation/experiments/path/PoseSampler';
 import type { GuidedBond } from '@/src/simulation/experiments/path/ReactionPlan';
 import { RandomGenerator } from '@/src/simulation/random';
-
-import { loadSpecies } from './librarySpecies';
 
 /** In Å, between the centres of consecutive reactants. */
 const REACTANT_SPACING = 12;
@@ -32,7 +31,7 @@ export interface ReactionStep {
 /** Returns the step's reactants, far apart and in random orientations. */
 export function createStepInput(step: ReactionStep, seed: number): ReactionPathInput {
   const random = new RandomGenerator(seed);
-  const species = step.reactants.map(loadSpecies);
+  const species = step.reactants.map(getLibraryMolecule);
   const molecules = species.map(({ structure }, index) => {
     const rotation = { origin: ZERO_VECTOR, ...drawRotation(random) };
     rotateAtoms(structure.positions, [...structure.elements.keys()], rotation);

@@ -8,6 +8,11 @@ export interface Structure {
   positions: Float64Array;
 }
 
+export interface ChargedStructure {
+  structure: Structure;
+  charge: number;
+}
+
 export type AtomRow = readonly [element: ElementSymbol, x: number, y: number, z: number];
 
 export const EMPTY_STRUCTURE: Structure = { elements: [], positions: new Float64Array(0) };

@@ -1,8 +1,7 @@
 import fc from 'fast-check';
 
-import type { ChargedStructure, EditResult } from '@/src/chemistry/editing';
+import type { EditResult } from '@/src/chemistry/editing';
 import { ELEMENT_SYMBOLS } from '@/src/chemistry/elements';
-import { getLibraryEntry, getLibraryStructure } from '@/src/chemistry/library';
 import { createStructure, type AtomRow, type Structure } from '@/src/chemistry/structure';
 import { createSystem, type SystemSettings, type SystemState } from '@/src/chemistry/system';
 
@@ -22,11 +21,6 @@ export function createLatticeRows(atomCount: number, spacing = 2): AtomRow[] {
     spacing * (Math.floor(index / edgeCount) % edgeCount),
     spacing * Math.floor(index / edgeCount ** 2),
   ]);
-}
-
-export function getMolecule(name: string): ChargedStructure {
-  const entry = getLibraryEntry(name);
-  return { structure: getLibraryStructure(entry), charge: entry.charge };
 }
 
 export function unwrapEdit(result: EditResult): SystemState {

@@ -1,7 +1,7 @@
 import type { ElementSymbol } from '../elements';
 import { computeExtent } from '../geometry';
 import { BOX_LENGTH_RANGE, isValidCharge, MAX_ATOM_COUNT } from '../limits';
-import type { Structure } from '../structure';
+import type { ChargedStructure, Structure } from '../structure';
 import { extractStructure, type SystemState } from '../system';
 import type { Vector3 } from '../vector';
 import { fitInBox } from './box';
@@ -18,11 +18,6 @@ const WATERS_PER_SOLUTE = 8;
 const WATERS_PER_SOLUTE_ATOM = 2;
 /** In Å, between a box's length and that of a molecule that is added to it. */
 const BOX_MARGIN = 1;
-
-export interface ChargedStructure {
-  structure: Structure;
-  charge: number;
-}
 
 export interface AdditionOptions {
   count: number;

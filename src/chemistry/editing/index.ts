@@ -1,5 +1,5 @@
 export { addMolecule, planAddition } from './addition';
-export type { AdditionOptions, AdditionPlan, ChargedStructure } from './addition';
+export type { AdditionOptions, AdditionPlan } from './addition';
 export { addAtom, appendStructure, deleteAtom } from './atoms';
 export type { PlacementTarget } from './atoms';
 export { simplifyBareSkeletons } from './bareSkeletons';

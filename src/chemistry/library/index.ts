@@ -5,6 +5,7 @@ export {
   findLibraryEntry,
   findLibraryIsomers,
   getLibraryEntry,
+  getLibraryMolecule,
   listLibraryEntries,
 } from './lookup';
 export { findMoleculeNames } from './moleculeNames';

@@ -1,4 +1,5 @@
 import { formatHillFormula } from '../formula';
+import type { ChargedStructure } from '../structure';
 import { matchesCondensedFormula } from './condensedFormula';
 import { getLibraryStructure, type LibraryEntry } from './entry';
 import { convertToAsciiFormula, parseFormula } from './formulaText';
@@ -26,6 +27,12 @@ export function getLibraryEntry(name: string): LibraryEntry {
     throw new RangeError(`name must be the name of a library entry, got "${name}"`);
   }
   return entry;
+}
+
+/** Returns the atoms and the charge of `getLibraryEntry(name)`. */
+export function getLibraryMolecule(name: string): ChargedStructure {
+  const entry = getLibraryEntry(name);
+  return { structure: getLibraryStructure(entry), charge: entry.charge };
 }
 
 /**

@@ -1,5 +1,5 @@
 import type { TileGradientName } from '@/constants/Colors';
-import { getLibraryEntry, getLibraryStructure } from '@/src/chemistry/library';
+import { getLibraryMolecule } from '@/src/chemistry/library';
 import type { Structure } from '@/src/chemistry/structure';
 import { createSystem, EMPTY_SYSTEM, type SystemState } from '@/src/chemistry/system';
 import { getExample } from '@/src/features/examples/catalog';
@@ -17,16 +17,12 @@ export interface VideoDefinition {
   createStartingSystem(): SystemState;
 }
 
-function getMolecule(name: string): Structure {
-  return getLibraryStructure(getLibraryEntry(name));
-}
-
 /** Bundled from assets/videos. */
 export const TUTORIAL_DEFINITIONS = [
   {
     id: 'first-molecule',
     title: 'Build your first molecule',
-    poster: { gradient: 'blue', structure: getMolecule('Ethanol') },
+    poster: { gradient: 'blue', structure: getLibraryMolecule('Ethanol').structure },
     createStartingSystem: () => EMPTY_SYSTEM,
   },
   {
@@ -55,7 +51,7 @@ export const TUTORIAL_DEFINITIONS = [
   {
     id: 'prepare-a-lesson',
     title: 'Prepare a lesson',
-    poster: { gradient: 'green', structure: getMolecule('Benzene') },
+    poster: { gradient: 'green', structure: getLibraryMolecule('Benzene').structure },
     createStartingSystem: () => createExampleSystem(getExample('benzene')),
   },
 ] as const satisfies readonly VideoDefinition[];
@@ -65,19 +61,19 @@ export const WALKTHROUGH_DEFINITIONS = [
   {
     id: 'water-formation',
     title: 'How water forms',
-    poster: { gradient: 'cyan', structure: getMolecule('Water') },
+    poster: { gradient: 'cyan', structure: getLibraryMolecule('Water').structure },
     createStartingSystem: () => createExampleSystem(getExample('water-formation')),
   },
   {
     id: 'diels-alder',
     title: 'Diels-Alder reaction',
-    poster: { gradient: 'purple', structure: getMolecule('Cyclohexene') },
+    poster: { gradient: 'purple', structure: getLibraryMolecule('Cyclohexene').structure },
     createStartingSystem: () => createExampleSystem(getExample('diels-alder')),
   },
   {
     id: 'lactide-formation',
     title: 'Lactic acid to lactide',
-    poster: { gradient: 'green', structure: getMolecule('Lactide') },
+    poster: { gradient: 'green', structure: getLibraryMolecule('Lactide').structure },
     createStartingSystem: () => createExampleSystem(getExample('lactide-formation')),
   },
 ] as const satisfies readonly VideoDefinition[];

@@ -1,5 +1,5 @@
 import type { AdditionPlan } from '@/src/chemistry/editing';
-import { getLibraryEntry, getLibraryStructure } from '@/src/chemistry/library';
+import { getLibraryMolecule } from '@/src/chemistry/library';
 import type { Structure } from '@/src/chemistry/structure';
 import { extractSetup, type SystemState } from '@/src/chemistry/system';
 import type { PackingInput } from '@/src/simulation/packing/packMolecules';
@@ -11,6 +11,6 @@ export function createPackingInput(
   { count, waterCount }: AdditionPlan
 ): PackingInput {
   const { structure: existing, ...settings } = extractSetup(system);
-  const solvent = getLibraryStructure(getLibraryEntry('Water'));
+  const solvent = getLibraryMolecule('Water').structure;
   return { existing, molecule, count, solvent, solventCount: waterCount, settings };
 }

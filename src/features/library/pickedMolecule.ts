@@ -1,5 +1,5 @@
-import type { ChargedStructure } from '@/src/chemistry/editing';
 import { getLibraryStructure, type LibraryEntry } from '@/src/chemistry/library';
+import type { ChargedStructure } from '@/src/chemistry/structure';
 
 /** A library entry, or a molecule that the engine built from a SMILES. */
 export interface PickedMolecule extends ChargedStructure {

@@ -9,11 +9,6 @@ import type { Task } from '../task';
 /** In eV/Å. At the tolerance of Relax, soft modes can still hold a kJ/mol. */
 const MINIMUM_FORCE_TOLERANCE = 0.005;
 
-export interface ChargedStructure {
-  structure: Structure;
-  charge: number;
-}
-
 export interface SurfacePoint {
   positions: Float64Array;
   energyEv: number;

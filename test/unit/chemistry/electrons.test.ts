@@ -1,8 +1,9 @@
 import { countElectrons, isChargeQualitative, isOpenShell } from '@/src/chemistry/electrons';
+import { getLibraryMolecule } from '@/src/chemistry/library';
 import { createSystem } from '@/src/chemistry/system';
-import { buildSystem, getMolecule } from '@/test/support/chemistry';
+import { buildSystem } from '@/test/support/chemistry';
 
-const water = getMolecule('water').structure;
+const water = getLibraryMolecule('water').structure;
 
 it('subtracts the charge from the nuclear charge', () => {
   expect(countElectrons(createSystem(water, { charge: -2 }))).toBe(12);

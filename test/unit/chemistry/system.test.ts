@@ -1,12 +1,12 @@
+import { getLibraryMolecule } from '@/src/chemistry/library';
 import {
   createAtoms,
   extractStructure,
   extractVelocities,
   updateAtoms,
 } from '@/src/chemistry/system';
-import { getMolecule } from '@/test/support/chemistry';
 
-const { structure } = getMolecule('hydrogen');
+const { structure } = getLibraryMolecule('hydrogen');
 const velocities = Float64Array.of(1, 2, 3, 4, 5, 6);
 
 it('converts a structure and velocities to atoms and back', () => {

@@ -1,4 +1,5 @@
 import { computeAngleDegrees, computeDistance } from '@/src/chemistry/geometry';
+import { getLibraryMolecule } from '@/src/chemistry/library';
 import {
   concatenateStructures,
   createStructure,
@@ -11,7 +12,6 @@ import {
   normalizeVector,
   subtractVectors,
 } from '@/src/chemistry/vector';
-import { getMolecule } from '@/test/support/chemistry';
 import { createPyramid, expectBetween, relaxStructure } from '@/test/support/potential';
 import { METHANE } from '@/test/support/simulation';
 
@@ -60,7 +60,7 @@ describe('relaxation with the trained model', () => {
   });
 
   it('makes benzene planar', () => {
-    const { elements, positions } = getMolecule('benzene').structure;
+    const { elements, positions } = getLibraryMolecule('benzene').structure;
     const puckered = positions.map((value, index) => value + 0.15 * Math.sin(index * index));
 
     const relaxed = relaxStructure({ elements, positions: puckered }).positions;

@@ -1,6 +1,7 @@
 import { createRunConfig } from '@/scripts/cli/runConfig';
 import { appendStructure, planAddition, type AdditionOptions } from '@/src/chemistry/editing';
 import { computeDistance } from '@/src/chemistry/geometry';
+import { getLibraryMolecule } from '@/src/chemistry/library';
 import { findSpecies } from '@/src/chemistry/species';
 import { EMPTY_SYSTEM, extractStructure } from '@/src/chemistry/system';
 import { perceiveTopology } from '@/src/chemistry/topology';
@@ -10,13 +11,13 @@ import { computeTemperature } from '@/src/simulation/kinetics';
 import { packMolecules } from '@/src/simulation/packing/packMolecules';
 import { Simulation } from '@/src/simulation/Simulation';
 import { runTask } from '@/src/simulation/task';
-import { getMolecule, unwrapEdit } from '@/test/support/chemistry';
+import { unwrapEdit } from '@/test/support/chemistry';
 
 const potential = createNeuralPotential();
 const SMALL_BOX_SYSTEM = { ...EMPTY_SYSTEM, boxLength: 5 };
 
 function addPacked(name: string, options: Partial<AdditionOptions>, initial = EMPTY_SYSTEM) {
-  const molecule = getMolecule(name);
+  const molecule = getLibraryMolecule(name);
   const plan = planAddition(initial, molecule, {
     count: 1,
     isInBox: false,

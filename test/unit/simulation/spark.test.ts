@@ -1,3 +1,4 @@
+import { getLibraryMolecule } from '@/src/chemistry/library';
 import { countSpecies, findSpecies } from '@/src/chemistry/species';
 import {
   concatenateStructures,
@@ -12,7 +13,6 @@ import { Simulation } from '@/src/simulation/Simulation';
 import { applySpark, selectSparkedMolecules } from '@/src/simulation/spark';
 import { runTask } from '@/src/simulation/task';
 import { findWeakestBonds } from '@/src/simulation/weakestBonds';
-import { getMolecule } from '@/test/support/chemistry';
 import { NEURAL_POTENTIAL } from '@/test/support/potential';
 import { advanceSteps, createConfig, HYDROGEN, METHANE, WATER } from '@/test/support/simulation';
 
@@ -60,7 +60,7 @@ describe('a spark', () => {
   });
 
   it('stays stable in ethyne at 3000 K, whose C–H bond is among the strongest', () => {
-    const structure = arrangeInRow(Array(10).fill(getMolecule('Ethyne').structure));
+    const structure = arrangeInRow(Array(10).fill(getLibraryMolecule('Ethyne').structure));
     const { atoms } = applySpark(createSystem(structure), findSplits(structure));
 
     const statuses = [0, 1, 2, 3, 4].map(seed => {

@@ -2,9 +2,9 @@ import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/Layout';
-import type { ChargedStructure } from '@/src/chemistry/editing';
 import { describeFormatError } from '@/src/chemistry/formats';
 import { findMoleculeNames } from '@/src/chemistry/library';
+import type { ChargedStructure } from '@/src/chemistry/structure';
 import { perceiveTopology } from '@/src/chemistry/topology';
 import { Notice } from '@/src/components/ui/Notice';
 import { useEngineTask } from '@/src/context/useEngineTask';

@@ -1,10 +1,11 @@
+import type { ChargedStructure } from '@/src/chemistry/structure';
 import { extractSubsystem } from '@/src/chemistry/subsystem';
 import type { Topology } from '@/src/chemistry/topology';
 import type { Potential } from '@/src/potential/potential';
 
 import { scaleProgress, type Task } from '../../task';
 import { includesPair, listBondedPairs } from '../bondGraph';
-import { EnergySurface, type ChargedStructure } from '../EnergySurface';
+import { EnergySurface } from '../EnergySurface';
 import {
   checkAtomCount,
   checkAtomIndices,

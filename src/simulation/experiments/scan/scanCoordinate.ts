@@ -1,7 +1,8 @@
+import type { ChargedStructure } from '@/src/chemistry/structure';
 import type { Potential } from '@/src/potential/potential';
 
 import type { Task } from '../../task';
-import { EnergySurface, type ChargedStructure } from '../EnergySurface';
+import { EnergySurface } from '../EnergySurface';
 import {
   checkAtomCount,
   checkAtomIndices,

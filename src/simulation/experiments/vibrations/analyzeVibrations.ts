@@ -1,4 +1,5 @@
 import { ELEMENTS } from '@/src/chemistry/elements';
+import type { ChargedStructure } from '@/src/chemistry/structure';
 import { sumValues } from '@/src/chemistry/sum';
 import type { Topology } from '@/src/chemistry/topology';
 import { addScaledVector, computeLength, ZERO_VECTOR, type Vector3 } from '@/src/chemistry/vector';
@@ -6,7 +7,7 @@ import type { Potential } from '@/src/potential/potential';
 
 import type { Task } from '../../task';
 import { computeMaxNorm } from '../../vectorArrays';
-import type { ChargedStructure, EnergySurface } from '../EnergySurface';
+import type { EnergySurface } from '../EnergySurface';
 import { computeDipole } from '../hessian';
 import { WAVENUMBER_SCALE_FACTOR, type ExperimentResult } from '../limits';
 import { analyzeSpecies } from './enthalpy';

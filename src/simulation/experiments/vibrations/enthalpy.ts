@@ -1,12 +1,12 @@
 import { ELEMENTS, type ElementSymbol } from '@/src/chemistry/elements';
-import { createStructure } from '@/src/chemistry/structure';
+import { createStructure, type ChargedStructure } from '@/src/chemistry/structure';
 import type { Topology } from '@/src/chemistry/topology';
 import type { Vector3 } from '@/src/chemistry/vector';
 import type { Potential } from '@/src/potential/potential';
 
 import { mapTasks, scaleProgress, type Task } from '../../task';
 import { BOLTZMANN_EV_PER_K } from '../../units';
-import { EnergySurface, type ChargedStructure, type SurfacePoint } from '../EnergySurface';
+import { EnergySurface, type SurfacePoint } from '../EnergySurface';
 import { computeSecondDerivatives } from '../hessian';
 import {
   checkAtomCount,

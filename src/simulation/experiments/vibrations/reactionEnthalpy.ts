@@ -1,9 +1,9 @@
 import { balanceEquation } from '@/src/chemistry/balanceEquation';
 import { ELEMENTS, type ElementSymbol } from '@/src/chemistry/elements';
+import type { ChargedStructure } from '@/src/chemistry/structure';
 import type { Potential } from '@/src/potential/potential';
 
 import { scaleProgress, type Task } from '../../task';
-import type { ChargedStructure } from '../EnergySurface';
 import { createFailure, type ExperimentResult } from '../limits';
 import { analyzeSpecies } from './enthalpy';
 

@@ -1,15 +1,16 @@
 import { addMolecule, planAddition } from '@/src/chemistry/editing';
+import { getLibraryMolecule } from '@/src/chemistry/library';
 import { createSystem, EMPTY_SYSTEM } from '@/src/chemistry/system';
-import { buildSystem, createLatticeRows, getMolecule, unwrapEdit } from '@/test/support/chemistry';
+import { buildSystem, createLatticeRows, unwrapEdit } from '@/test/support/chemistry';
 
 const SINGLE = { count: 1, isInBox: false, isInWater: false };
 const IN_WATER = { ...SINGLE, isInWater: true };
-const sulfate = getMolecule('Sulfate');
-const water = getMolecule('Water');
+const sulfate = getLibraryMolecule('Sulfate');
+const water = getLibraryMolecule('Water');
 
 describe('addMolecule', () => {
   it("adds an ion's charge to the system's", () => {
-    const system = createSystem(getMolecule('Ammonium').structure, { charge: 1 });
+    const system = createSystem(getLibraryMolecule('Ammonium').structure, { charge: 1 });
 
     expect(unwrapEdit(addMolecule(system, sulfate, [5, 0, 0])).charge).toBe(-1);
   });
@@ -44,7 +45,9 @@ describe('planAddition', () => {
   });
 
   it("shrinks a large solute's drop to the atom limit", () => {
-    expect(planAddition(EMPTY_SYSTEM, getMolecule('Sucrose'), IN_WATER).addedAtomCount).toBe(300);
+    expect(planAddition(EMPTY_SYSTEM, getLibraryMolecule('Sucrose'), IN_WATER).addedAtomCount).toBe(
+      300
+    );
   });
 
   it('refuses a drop when fewer than 30 waters fit', () => {

@@ -1,8 +1,9 @@
 import { addAtom, appendStructure, deleteAtom, setCharge } from '@/src/chemistry/editing';
+import { getLibraryMolecule } from '@/src/chemistry/library';
 import { EMPTY_SYSTEM } from '@/src/chemistry/system';
-import { buildSystem, createLatticeRows, getMolecule, unwrapEdit } from '@/test/support/chemistry';
+import { buildSystem, createLatticeRows, unwrapEdit } from '@/test/support/chemistry';
 
-const water = getMolecule('water').structure;
+const water = getLibraryMolecule('water').structure;
 
 describe('addAtom', () => {
   it('puts the first atom at the target, at rest', () => {

@@ -4,6 +4,7 @@ import { findOverlaps } from '@/src/chemistry/contacts';
 import { addHydrogens, describeAddedHydrogens } from '@/src/chemistry/editing';
 import { ELEMENT_SYMBOLS, ELEMENTS } from '@/src/chemistry/elements';
 import { computeAngleDegrees, computeDistance } from '@/src/chemistry/geometry';
+import { getLibraryMolecule } from '@/src/chemistry/library';
 import { findSpecies } from '@/src/chemistry/species';
 import type { AtomRow } from '@/src/chemistry/structure';
 import { createSystem, extractStructure } from '@/src/chemistry/system';
@@ -11,7 +12,6 @@ import {
   buildSystem,
   createLatticeRows,
   generateStructures,
-  getMolecule,
   SEEDED,
   unwrapEdit,
 } from '@/test/support/chemistry';
@@ -65,13 +65,13 @@ it.each([
   ['carbon-dioxide', 'CH4O2'],
   ['nitrogen', 'H4N2'],
 ])('saturates the multiple bonds of %s', (name, expectedFormula) => {
-  const { atoms } = unwrapEdit(addHydrogens(createSystem(getMolecule(name).structure)));
+  const { atoms } = unwrapEdit(addHydrogens(createSystem(getLibraryMolecule(name).structure)));
 
   expect(findSpecies(extractStructure(atoms))).toEqual({ [expectedFormula]: 1 });
 });
 
 it('restores the hydrogen that was removed from methane', () => {
-  const methane = createSystem(getMolecule('methane').structure);
+  const methane = createSystem(getLibraryMolecule('methane').structure);
 
   const { atoms } = unwrapEdit(addHydrogens({ ...methane, atoms: methane.atoms.slice(0, 4) }));
 
@@ -129,7 +129,7 @@ it('adds nothing on a second press, for any structure', () => {
 });
 
 it('describes the change in formula', () => {
-  const benzene = createSystem(getMolecule('benzene').structure);
+  const benzene = createSystem(getLibraryMolecule('benzene').structure);
 
   const message = describeAddedHydrogens(benzene, unwrapEdit(addHydrogens(benzene)));
 

@@ -2,12 +2,13 @@ import { findBonds } from '@/src/chemistry/bonds';
 import { addMolecule, placeBeside, setBox } from '@/src/chemistry/editing';
 import { formatHillFormula } from '@/src/chemistry/formula';
 import { computeExtent } from '@/src/chemistry/geometry';
+import { getLibraryMolecule } from '@/src/chemistry/library';
 import { findSpecies } from '@/src/chemistry/species';
 import { createSystem, EMPTY_SYSTEM, extractStructure } from '@/src/chemistry/system';
 import { DEFAULT_PREFERENCES } from '@/src/storage/preferencesSchema';
-import { buildSystem, createLatticeRows, getMolecule, unwrapEdit } from '@/test/support/chemistry';
+import { buildSystem, createLatticeRows, unwrapEdit } from '@/test/support/chemistry';
 
-const water = getMolecule('water');
+const water = getLibraryMolecule('water');
 const ORIGIN = [0, 0, 0] as const;
 
 describe('addMolecule', () => {
@@ -20,7 +21,7 @@ describe('addMolecule', () => {
   });
 
   it.each(DEFAULT_PREFERENCES.recentMolecules)('adds a separate %s on an occupied target', name => {
-    const molecule = getMolecule(name);
+    const molecule = getLibraryMolecule(name);
 
     const result = addMolecule(createSystem(molecule.structure), molecule, ORIGIN);
 
@@ -61,7 +62,7 @@ describe('placeBeside', () => {
   });
 
   it('stacks flat molecules when they do not fit side by side in the box', () => {
-    const benzene = getMolecule('benzene').structure;
+    const benzene = getLibraryMolecule('benzene').structure;
     const system = createSystem(benzene, { boxEnabled: true, boxLength: 5.5 });
 
     const { atoms } = unwrapEdit(placeBeside(system, benzene));

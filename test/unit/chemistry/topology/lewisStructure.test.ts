@@ -1,6 +1,6 @@
 import { listLibraryMolecules } from '@/scripts/topology/referenceSets';
 import { hasReferenceLewisStructure } from '@/scripts/topology/lewisScore';
-import { getLibraryEntry, getLibraryStructure } from '@/src/chemistry/library';
+import { getLibraryMolecule } from '@/src/chemistry/library';
 import { perceiveGraph, perceiveSmiles } from '@/test/support/topology';
 
 function listSorted(values: number[]) {
@@ -75,7 +75,7 @@ describe('the comparison with a SMILES', () => {
   });
 
   it.each(['C=CO', 'C[CH+][O-]'])('fails for ethanal against %s', smiles => {
-    const structure = getLibraryStructure(getLibraryEntry('Ethanal'));
+    const structure = getLibraryMolecule('Ethanal').structure;
 
     expect(hasReferenceLewisStructure({ smiles, charge: 0, structure })).toBe(false);
   });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { findBonds } from '@/src/chemistry/bonds';
-import { getLibraryEntry, getLibraryStructure } from '@/src/chemistry/library';
+import { getLibraryEntry, getLibraryMolecule, getLibraryStructure } from '@/src/chemistry/library';
 import { createStructure, getPosition, type AtomRow } from '@/src/chemistry/structure';
 import { sumValues } from '@/src/chemistry/sum';
 import { listAtomIndices, perceiveTopology, type Topology } from '@/src/chemistry/topology';
@@ -59,7 +59,7 @@ describe('molecules', () => {
   });
 
   it('keep a doubly charged anion whose partial charges sum to −1', () => {
-    const structure = getLibraryStructure(getLibraryEntry('Sodium carbonate'));
+    const structure = getLibraryMolecule('Sodium carbonate').structure;
     const partialCharges = structure.elements.map(element => (element === 'O' ? -0.5 : 0.5));
 
     expect(listLabels(perceiveTopology(structure, 0, { partialCharges }))).toEqual(['Na₂CO₃']);

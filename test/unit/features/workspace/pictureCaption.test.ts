@@ -1,13 +1,13 @@
+import { getLibraryMolecule } from '@/src/chemistry/library';
 import { perceiveTopology } from '@/src/chemistry/topology';
 import { listSpecies } from '@/src/features/timeline/speciesList';
 import { formatPictureCaption, formatPictureTitle } from '@/src/features/workspace/pictureCaption';
 import { updateRunState, useWorkspaceStore } from '@/src/store/workspace';
-import { getMolecule } from '@/test/support/chemistry';
 import { loadWater, setUpStore } from '@/test/support/workspaceStore';
 
 function formatTitle(names: string[]): string {
   const molecules = names.flatMap(
-    name => perceiveTopology(getMolecule(name).structure, 0).molecules
+    name => perceiveTopology(getLibraryMolecule(name).structure, 0).molecules
   );
   return formatPictureTitle(listSpecies(molecules, null));
 }

@@ -1,4 +1,4 @@
-import { loadSpecies } from '@/scripts/experiments/librarySpecies';
+import { getLibraryMolecule } from '@/src/chemistry/library';
 import { EnergySurface } from '@/src/simulation/experiments/EnergySurface';
 import { restrainSurface } from '@/src/simulation/experiments/pairRestraints';
 import { scanCoordinate } from '@/src/simulation/experiments/scan/scanCoordinate';
@@ -8,7 +8,7 @@ import { runExperiment } from '@/test/support/experiments';
 import { expectBetween, NEURAL_POTENTIAL } from '@/test/support/potential';
 
 function runScan(name: string, atomIndices: number[]) {
-  return runExperiment(scanCoordinate, { ...loadSpecies(name), atomIndices });
+  return runExperiment(scanCoordinate, { ...getLibraryMolecule(name), atomIndices });
 }
 
 it('marks the bond energy of H₂, whose well is 458 kJ/mol deep', () => {
@@ -61,7 +61,7 @@ it.each([
 });
 
 it('marks no bond energy while the fragments still interact at the last point', () => {
-  const hydrogen = loadSpecies('Hydrogen');
+  const hydrogen = getLibraryMolecule('Hydrogen');
   const { potential } = restrainSurface(
     new EnergySurface(NEURAL_POTENTIAL, hydrogen.structure.elements, 0),
     [{ atoms: [0, 1], minDistance: 0, maxDistance: 3, maxForce: 0.05 }]
@@ -78,7 +78,9 @@ it.each([
   ['Water', [0, 3], 'no atom 3'],
   ['Ethyne', [2, 0, 1, 3], 'straight line'],
 ])('refuses %s with the atoms %j', (name, atomIndices, expectedText) => {
-  const result = runTask(scanCoordinate(NEURAL_POTENTIAL, { ...loadSpecies(name), atomIndices }));
+  const result = runTask(
+    scanCoordinate(NEURAL_POTENTIAL, { ...getLibraryMolecule(name), atomIndices })
+  );
 
   expect(result).toEqual({ ok: false, message: expect.stringContaining(expectedText) });
 });

@@ -1,4 +1,4 @@
-import { loadSpecies } from '@/scripts/experiments/librarySpecies';
+import { getLibraryMolecule } from '@/src/chemistry/library';
 import { createStructure } from '@/src/chemistry/structure';
 import { MAX_VIBRATION_ATOM_COUNT } from '@/src/simulation/experiments/limits';
 import { analyzeVibrations } from '@/src/simulation/experiments/vibrations/analyzeVibrations';
@@ -8,7 +8,7 @@ import { runExperiment } from '@/test/support/experiments';
 import { expectBetween, NEURAL_POTENTIAL } from '@/test/support/potential';
 
 function analyzeMolecule(name: string) {
-  return runExperiment(analyzeVibrations, loadSpecies(name));
+  return runExperiment(analyzeVibrations, getLibraryMolecule(name));
 }
 
 describe('vibrations', () => {
@@ -61,7 +61,7 @@ describe('vibrations', () => {
   });
 
   it('gives an ion the same dipole wherever it lies', () => {
-    const { structure, charge } = loadSpecies('Hydroxide');
+    const { structure, charge } = getLibraryMolecule('Hydroxide');
     const moved = { ...structure, positions: structure.positions.map(value => value + 10) };
 
     const { dipoleDebye } = runExperiment(analyzeVibrations, { structure: moved, charge });
@@ -70,7 +70,7 @@ describe('vibrations', () => {
   });
 
   it('has no result for a molecule that falls apart', () => {
-    const input = { ...loadSpecies('Water'), charge: 5 };
+    const input = { ...getLibraryMolecule('Water'), charge: 5 };
 
     expect(runTask(analyzeVibrations(NEURAL_POTENTIAL, input))).toEqual({
       ok: false,
@@ -101,15 +101,18 @@ describe('enthalpy', () => {
 
   it('of N₂ + 3 H₂ → 2 NH₃ is about −92 kJ/mol', () => {
     const { enthalpyKjPerMol } = runExperiment(computeReactionEnthalpy, {
-      reactants: ['Nitrogen', 'Hydrogen'].map(loadSpecies),
-      products: [loadSpecies('Ammonia')],
+      reactants: ['Nitrogen', 'Hydrogen'].map(getLibraryMolecule),
+      products: [getLibraryMolecule('Ammonia')],
     });
 
     expectBetween(enthalpyKjPerMol, -104, -80);
   });
 
   it('of an equation that cannot balance names the missing element', () => {
-    const input = { reactants: [loadSpecies('Methane')], products: [loadSpecies('Hydrogen')] };
+    const input = {
+      reactants: [getLibraryMolecule('Methane')],
+      products: [getLibraryMolecule('Hydrogen')],
+    };
 
     expect(runTask(computeReactionEnthalpy(NEURAL_POTENTIAL, input))).toEqual({
       ok: false,

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import * as editing from '@/src/chemistry/editing';
 import { acceptEdit } from '@/src/chemistry/editing/result';
 import { ELEMENT_SYMBOLS } from '@/src/chemistry/elements';
-import { getLibraryEntry } from '@/src/chemistry/library';
+import { getLibraryEntry, getLibraryMolecule } from '@/src/chemistry/library';
 import { BOX_LENGTH_RANGE, isInRange } from '@/src/chemistry/limits';
 import { createSystem, type SystemState } from '@/src/chemistry/system';
 import { DEFAULT_PREFERENCES } from '@/src/storage/preferencesSchema';
@@ -13,7 +13,6 @@ import { addAtom, addHydrogens, addMolecule, clearAtoms, deleteAtom } from '@/sr
 import { loadSystem } from '@/src/store/history';
 import { setBoxEnabled, setBoxLength, setCharge } from '@/src/store/settings';
 import { getRunState, getSystem } from '@/src/store/workspace';
-import { getMolecule } from '@/test/support/chemistry';
 
 import {
   defineCommand,
@@ -88,12 +87,12 @@ export const EDIT_COMMANDS: fc.Arbitrary<Command>[] = [
     .map(([name, target]) =>
       defineEdit(
         `addMolecule(${name}, [${target.position}])`,
-        system => editing.addMolecule(system, getMolecule(name), target.position),
+        system => editing.addMolecule(system, getLibraryMolecule(name), target.position),
         () => addMolecule(getLibraryEntry(name), target)
       )
     ),
   fc.constantFrom(...DEFAULT_PREFERENCES.recentMolecules).map(name => {
-    const system = createSystem(getMolecule(name).structure, { targetTemperature: 3000 });
+    const system = createSystem(getLibraryMolecule(name).structure, { targetTemperature: 3000 });
     return defineEdit(
       `loadSystem(${name})`,
       () => acceptEdit(system),

@@ -13,7 +13,6 @@ export * from '../generated/layout';
 
 export const ELEMENT_PAIR_COUNT = (ELEMENT_COUNT * (ELEMENT_COUNT + 1)) / 2;
 export const SPLINE_ORDER = 4;
-export const SPLINE_ROW_COUNT = SPLINE_INTERVAL_COUNT * SPLINE_ORDER;
 
 /** Each degree uses the first of the sources, and degree 0 uses all. */
 export const SOURCE_COUNT = DEGREE_0_CHANNEL_COUNT;
@@ -22,8 +21,8 @@ export const FILTER_COUNT =
   SOURCE_COUNT + DEGREE_1_CHANNEL_COUNT + DEGREE_2_CHANNEL_COUNT + DEGREE_3_CHANNEL_COUNT;
 const TENSOR_COUNT =
   3 * DEGREE_1_CHANNEL_COUNT + 5 * DEGREE_2_CHANNEL_COUNT + 7 * DEGREE_3_CHANNEL_COUNT;
-/** Padded with zeros to a multiple of 8. */
-export const MOMENT_COUNT = ((SOURCE_COUNT + TENSOR_COUNT + 7) / 8) * 8;
+/** Padded with zeros to a multiple of 16. */
+export const MOMENT_COUNT = ((SOURCE_COUNT + TENSOR_COUNT + 15) / 16) * 16;
 
 /** A multiple of the SIMD lane count. */
 export const MAX_ATOM_COUNT = 300;

@@ -13,10 +13,6 @@ export const inputIndices = new StaticArray<i32>(MAX_ATOM_COUNT);
 export const elementStarts = new StaticArray<i32>(ELEMENT_COUNT + 1);
 /** Float64, so that a bond keeps its precision far from the origin. */
 export const positions = new StaticArray<f64>(3 * MAX_ATOM_COUNT);
-/** Float32 copies for the loops over all pairs. */
-export const positionsX = Matrix.allocate(MAX_ATOM_COUNT, 1);
-export const positionsY = Matrix.allocate(MAX_ATOM_COUNT, 1);
-export const positionsZ = Matrix.allocate(MAX_ATOM_COUNT, 1);
 /** One vector (x, y, z, unused) per atom, in eV/Å. */
 export const forces = Matrix.allocate(MAX_ATOM_COUNT, LANE_COUNT);
 
@@ -41,30 +37,10 @@ export function sortAtoms(
     for (let axis = 0; axis < 3; axis++) {
       positions[3 * atom + axis] = inputPositions[3 * inputIndices[atom] + axis];
     }
-    positionsX.setValue(atom, f32(positions[3 * atom]));
-    positionsY.setValue(atom, f32(positions[3 * atom + 1]));
-    positionsZ.setValue(atom, f32(positions[3 * atom + 2]));
   }
-  padLastVector(positionsX, 0);
-  padLastVector(positionsY, 0);
-  padLastVector(positionsZ, 0);
   forces.clearRows(atomCount);
 }
 
-/** Sets each atom's value from its element's, and the rest of the last vector to `padding`. */
-export function gatherPerAtom(atomValues: Matrix, elementValues: Matrix, padding: f32): void {
-  for (let atom = 0; atom < atomCount; atom++) {
-    atomValues.setValue(atom, elementValues.getValue(elements[atom]));
-  }
-  padLastVector(atomValues, padding);
-}
-
-export function padLastVector(atomValues: Matrix, padding: f32): void {
-  for (let row = atomCount; row % LANE_COUNT !== 0; row++) {
-    atomValues.setValue(row, padding);
-  }
-}
-
 export function addForce(atom: i32, force: v128): void {
-  accumulateVector(forces.getAddress(atom), 0, force);
+  accumulateVector(forces.getAddress(atom), force);
 }

@@ -12,8 +12,8 @@ import {
   SELF_COUPLING_EV,
   TRIAL_SHIFT_EV,
 } from './architecture';
-import { atomCount, elements, padLastVector } from './atoms';
-import { ComponentMatrix, chargeGradients, partialCharges } from './buffers';
+import { atomCount, elements } from './atoms';
+import { chargeGradients, partialCharges } from './buffers';
 import {
   addField,
   addResponse,
@@ -32,6 +32,7 @@ import {
 } from './fields';
 import { Head } from './head';
 import { LevelFilling, allocateLevels, applySigns } from './levelFilling';
+import { Matrix } from './matrix';
 import { LANE_COUNT, accumulateVector, sumLanes } from './simd';
 import { computeCapacities, computeCapacitySlopes } from './siteCapacity';
 import { ChargeWeights } from './weights';
@@ -47,11 +48,7 @@ const trialFilling = new LevelFilling(capacities);
 const filling = new LevelFilling(capacities);
 
 /** Updates the features and `tensors`, sets `partialCharges` to δq and returns the energy in eV. */
-export function applyChargeStage(
-  weights: ChargeWeights,
-  tensors: ComponentMatrix,
-  totalCharge: f32
-): f64 {
+export function applyChargeStage(weights: ChargeWeights, tensors: Matrix, totalCharge: f32): f64 {
   predictLevels(weights);
   computeTrialCharges(totalCharge);
   computeFields();
@@ -70,16 +67,15 @@ export function applyChargeStage(
     const field = f32x4.replace_lane(fields.loadRow(atom), 3, 0);
     const polarization = getSusceptibility(weights, atom) * sumLanes(f32x4.mul(field, field));
     energy -= (SELF_COUPLING_EV * charge * charge + polarization) / 2;
-    partialCharges.setValue(atom, charge);
+    partialCharges.setValue(atom, 0, charge);
     addResponse(weights, head, filling.occupations, atom);
     addField(weights, tensors, atom, 1);
   }
-  padLastVector(partialCharges, 0);
   return energy;
 }
 
 /** Adds to `featureGradients` and the forces, and restores `tensors` for the layer before. */
-export function backpropagateChargeStage(weights: ChargeWeights, tensors: ComponentMatrix): void {
+export function backpropagateChargeStage(weights: ChargeWeights, tensors: Matrix): void {
   for (let atom = 0; atom < atomCount; atom++) {
     const ionicGradient =
       chargeGradients.getValue(atom) - SELF_COUPLING_EV * filling.getCharge(atom);
@@ -88,7 +84,7 @@ export function backpropagateChargeStage(weights: ChargeWeights, tensors: Compon
       filling.gradients.storeRow(row, applySigns(gradients));
     }
     const responseGradients = backpropagateResponse(weights, head, filling.occupations, atom);
-    accumulateVector(filling.gradients.getAddress(2 * atom), 0, responseGradients);
+    accumulateVector(filling.gradients.getAddress(2 * atom), responseGradients);
     const costGradients = applySigns(filling.occupations.loadRow(2 * atom));
     v128.store(head.outputGradients.getAddress(atom, COST_COLUMN), costGradients);
   }
@@ -128,7 +124,7 @@ function computeTrialCharges(totalCharge: f32): void {
   }
   trialFilling.fillLevels(totalCharge);
   for (let atom = 0; atom < atomCount; atom++) {
-    trialCharges.setValue(atom, trialFilling.getCharge(atom));
+    trialCharges.setValue(atom, 0, trialFilling.getCharge(atom));
   }
   addChargeTransfer(head, trialCharges);
 }
@@ -147,10 +143,9 @@ function backpropagateToHead(levelFilling: LevelFilling): void {
     const logitGradients = f32x4.mul(slopes, levelFilling.capacityGradients.loadRow(2 * atom));
     accumulateVector(
       head.outputGradients.getAddress(atom),
-      0,
       levelFilling.gradients.loadRow(2 * atom)
     );
-    accumulateVector(head.outputGradients.getAddress(atom, LOGIT_COLUMN), 0, logitGradients);
+    accumulateVector(head.outputGradients.getAddress(atom, LOGIT_COLUMN), logitGradients);
   }
 }
 
@@ -159,9 +154,9 @@ function setFieldGradients(weights: ChargeWeights, atom: i32): void {
     filling.gradients.loadRow(2 * atom),
     filling.gradients.loadRow(2 * atom + 1)
   );
-  fieldGradients[POTENTIAL_COLUMN].setValue(atom, sumLanes(sums) / 2);
+  fieldGradients.setValue(atom, POTENTIAL_COLUMN, sumLanes(sums) / 2);
   for (let axis = 0; axis < 3; axis++) {
     const dipole = getSusceptibility(weights, atom) * fields.getValue(atom, axis);
-    fieldGradients[axis].setValue(atom, computeFieldGradient(weights, atom, axis) - dipole);
+    fieldGradients.setValue(atom, axis, computeFieldGradient(weights, atom, axis) - dipole);
   }
 }

@@ -5,35 +5,62 @@
 import { Head } from './head';
 import { Matrix } from './matrix';
 import { Pair } from './pair';
-import { allPairs } from './pairList';
+import { PairList, farPairs, nearPairs } from './pairList';
+import { FLOAT_BYTES } from './simd';
 
 export function addChargeTransfer(head: Head, charges: Matrix): void {
-  const column = head.outputs.columnCount - 2;
-  for (let pairIndex = 0; pairIndex < allPairs.count; pairIndex++) {
-    const pair = allPairs.getPair(pairIndex);
-    const overlap = computeCubedGap(pair) * (1 - pair.reducedDistance);
-    const longRange = computeDifference(head.outputs, pair, column);
-    const shortRange = computeDifference(head.outputs, pair, column + 1);
-    transferToFirst(charges, pair, 0, (longRange + 4 * shortRange * overlap) * overlap);
-  }
+  transferAlongPairs(nearPairs, head, charges.address);
+  transferAlongPairs(farPairs, head, charges.address);
 }
 
 /** Adds to the gradients of the electronegativities and to each pair's ∂E/∂r. */
 export function backpropagateChargeTransfer(head: Head, chargeGradients: Matrix): void {
+  backpropagateAlongPairs(nearPairs, head, chargeGradients.address);
+  backpropagateAlongPairs(farPairs, head, chargeGradients.address);
+}
+
+function transferAlongPairs(pairs: PairList, head: Head, charges: usize): void {
+  const values = head.outputs.getAddress(0, head.outputs.columnCount - 2);
+  const rowBytes = head.outputs.rowBytes;
+  for (let pair = pairs.start; pair !== pairs.end; pair = pairs.getNext(pair)) {
+    const overlap = computeCubedGap(pair) * (1 - pair.reducedDistance);
+    const first = values + pair.first * rowBytes;
+    const second = values + pair.second * rowBytes;
+    const longRange = computeDifference(first, second, 0);
+    const shortRange = computeDifference(first, second, 1);
+    const amount = (longRange + 4 * shortRange * overlap) * overlap;
+    transferToFirst(
+      charges + pair.first * FLOAT_BYTES,
+      charges + pair.second * FLOAT_BYTES,
+      0,
+      amount
+    );
+  }
+}
+
+function backpropagateAlongPairs(pairs: PairList, head: Head, chargeGradients: usize): void {
   const column = head.outputs.columnCount - 2;
-  for (let pairIndex = 0; pairIndex < allPairs.count; pairIndex++) {
-    const pair = allPairs.getPair(pairIndex);
+  const values = head.outputs.getAddress(0, column);
+  const gradients = head.outputGradients.getAddress(0, column);
+  const rowBytes = head.outputs.rowBytes;
+  for (let pair = pairs.start; pair !== pairs.end; pair = pairs.getNext(pair)) {
     const cubedGap = computeCubedGap(pair);
     const overlap = cubedGap * (1 - pair.reducedDistance);
-    const gradientDifference = computeDifference(chargeGradients, pair, 0);
-    const longRangeGradient = gradientDifference * overlap;
-    transferToFirst(head.outputGradients, pair, column, longRangeGradient);
-    transferToFirst(head.outputGradients, pair, column + 1, 4 * longRangeGradient * overlap);
-    const longRange = computeDifference(head.outputs, pair, column);
-    const shortRange = computeDifference(head.outputs, pair, column + 1);
+    const first = pair.first * rowBytes;
+    const second = pair.second * rowBytes;
+    const gradientDifference = computeDifference(
+      chargeGradients + pair.first * FLOAT_BYTES,
+      chargeGradients + pair.second * FLOAT_BYTES,
+      0
+    );
+    const longRange = computeDifference(values + first, values + second, 0);
+    const shortRange = computeDifference(values + first, values + second, 1);
     const overlapSlope: f32 = -4 * cubedGap * pair.inverseCutoff;
     pair.distanceGradient -=
       gradientDifference * (longRange + 8 * shortRange * overlap) * overlapSlope;
+    const longRangeGradient = gradientDifference * overlap;
+    transferToFirst(gradients + first, gradients + second, 0, longRangeGradient);
+    transferToFirst(gradients + first, gradients + second, 1, 4 * longRangeGradient * overlap);
   }
 }
 
@@ -42,11 +69,14 @@ function computeCubedGap(pair: Pair): f32 {
   return gap * gap * gap;
 }
 
-function computeDifference(values: Matrix, pair: Pair, column: i32): f32 {
-  return values.getValue(pair.second, column) - values.getValue(pair.first, column);
+// The functions below take the addresses of the two atoms' rows.
+
+function computeDifference(first: usize, second: usize, column: i32): f32 {
+  return load<f32>(second + column * FLOAT_BYTES) - load<f32>(first + column * FLOAT_BYTES);
 }
 
-function transferToFirst(values: Matrix, pair: Pair, column: i32, amount: f32): void {
-  values.addValue(pair.first, column, amount);
-  values.addValue(pair.second, column, -amount);
+function transferToFirst(first: usize, second: usize, column: i32, amount: f32): void {
+  const offset = column * FLOAT_BYTES;
+  store<f32>(first + offset, load<f32>(first + offset) + amount);
+  store<f32>(second + offset, load<f32>(second + offset) - amount);
 }

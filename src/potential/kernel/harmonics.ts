@@ -8,7 +8,7 @@ import {
   DEGREE_2_CHANNEL_COUNT,
   DEGREE_3_CHANNEL_COUNT,
 } from './architecture';
-import { FLOAT_BYTES, accumulateProduct, multiplyAdd } from './simd';
+import { FLOAT_BYTES, LANE_COUNT, accumulateProduct, multiplyAdd, multiplySubtract } from './simd';
 
 export const enum Degree {
   Scalar,
@@ -30,6 +30,11 @@ export function getChannelCount(degree: Degree): i32 {
 
 export function getChannelBytes(degree: Degree): i32 {
   return getChannelCount(degree) * FLOAT_BYTES;
+}
+
+/** Returns the number of vectors that the channels of `degree` fill, at most four. */
+export function getVectorCount(degree: Degree): i32 {
+  return getChannelCount(degree) / LANE_COUNT;
 }
 
 /** Returns the bytes of one component of `lowerDegree`, or 0 unless it precedes `degree`. */
@@ -56,9 +61,9 @@ export function getComponentOffset(degree: Degree, component: i32): i32 {
   );
 }
 
-/** Returns (−1)^l · `values`, the factor by which a harmonic changes when its direction reverses. */
-export function applyParity(values: v128, degree: Degree): v128 {
-  return degree % 2 === 1 ? f32x4.sub(f32x4.splat(0), values) : values;
+/** Returns c + (−1)^l a·b. A harmonic changes by that factor when its direction reverses. */
+export function multiplyAddReversed(a: v128, b: v128, c: v128, degree: Degree): v128 {
+  return degree % 2 === 1 ? multiplySubtract(a, b, c) : multiplyAdd(a, b, c);
 }
 
 // The functions below handle four channels of `degree`. Each address is that of the same channels
@@ -100,5 +105,5 @@ export function addComponents(target: usize, source: usize, factors: v128, degre
 }
 
 function addComponent(target: usize, source: usize, factors: v128, offset: i32): void {
-  accumulateProduct(target, offset, factors, v128.load(source + offset));
+  accumulateProduct(target + offset, factors, v128.load(source + offset));
 }

@@ -1,4 +1,4 @@
-// The rotation-invariant inputs of the feature update:
+// The rotation-invariant inputs of the feature update, from the normalised moments:
 //
 //   invariant[0, c] = moment[0, 0, c]
 //   invariant[l, c] = Σ_m tensor[l, m, c]², with tensor[l, m] = previous[l, m] + moment[l, m] · W[l]
@@ -17,84 +17,105 @@ import {
   addComponents,
   contractComponents,
   getChannelBytes,
+  getChannelCount,
   getComponentCount,
+  getComponentOffset,
   getDegreeOffset,
+  getVectorCount,
 } from './harmonics';
-import { ZEROS, multiplyRows } from './matrixProduct';
+import { Matrix } from './matrix';
+import { ZEROS } from './matrixProduct';
+import { multiplyTile } from './matrixTile';
+import { backpropagateNormalization, normalizeMoments } from './normalization';
 import { VECTOR_BYTES, copyScaled } from './simd';
 import { LayerWeights } from './weights';
 
 export function computeInvariants(layer: LayerWeights, activations: LayerActivations): void {
-  for (let degree = Degree.Dipole; degree <= Degree.Octupole; degree++) {
-    for (let component = 0; component < getComponentCount(degree); component++) {
-      multiplyRows(
-        activations.tensors.components[degree][component],
-        activations.moments.components[degree][component],
-        layer.getMixing(degree).forward,
-        activations.previousTensors.components[degree][component],
-        0,
-        atomCount
-      );
-    }
-  }
-
   for (let atom = 0; atom < atomCount; atom++) {
-    const atomInvariants = invariants.getAddress(atom);
-    const tensors = activations.tensors.values.getAddress(atom);
-    copyScaled(atomInvariants, activations.moments.values.getAddress(atom), 1, SOURCE_COUNT);
-    sumSquares(atomInvariants, tensors, Degree.Dipole);
-    sumSquares(atomInvariants, tensors, Degree.Quadrupole);
-    sumSquares(atomInvariants, tensors, Degree.Octupole);
+    const moments = activations.moments.getAddress(atom);
+    activations.momentScales.setValue(atom, 0, normalizeMoments(moments));
+    copyScaled(invariants.getAddress(atom), moments, 1, SOURCE_COUNT);
+    computeDegree(layer, activations, atom, Degree.Dipole);
+    computeDegree(layer, activations, atom, Degree.Quadrupole);
+    computeDegree(layer, activations, atom, Degree.Octupole);
   }
 }
 
 /** Adds to `tensorGradients`, which holds those of the later layers, and sets `momentGradients`. */
 export function backpropagateInvariants(layer: LayerWeights, activations: LayerActivations): void {
-  momentGradients.values.clearRows(atomCount);
+  momentGradients.clearRows(atomCount);
   for (let atom = 0; atom < atomCount; atom++) {
-    const sumGradients = invariantGradients.getAddress(atom);
-    const gradients = tensorGradients.values.getAddress(atom);
-    const tensors = activations.tensors.values.getAddress(atom);
-    copyScaled(momentGradients.values.getAddress(atom), sumGradients, 1, SOURCE_COUNT);
-    backpropagateSquares(gradients, sumGradients, tensors, Degree.Dipole);
-    backpropagateSquares(gradients, sumGradients, tensors, Degree.Quadrupole);
-    backpropagateSquares(gradients, sumGradients, tensors, Degree.Octupole);
-  }
-
-  for (let degree = Degree.Dipole; degree <= Degree.Octupole; degree++) {
-    for (let component = 0; component < getComponentCount(degree); component++) {
-      multiplyRows(
-        momentGradients.components[degree][component],
-        tensorGradients.components[degree][component],
-        layer.getMixing(degree).backward,
-        ZEROS,
-        0,
-        atomCount
-      );
-    }
+    const gradients = momentGradients.getAddress(atom);
+    copyScaled(gradients, invariantGradients.getAddress(atom), 1, SOURCE_COUNT);
+    backpropagateDegree(layer, activations, atom, Degree.Dipole);
+    backpropagateDegree(layer, activations, atom, Degree.Quadrupole);
+    backpropagateDegree(layer, activations, atom, Degree.Octupole);
+    const scale = activations.momentScales.getValue(atom);
+    backpropagateNormalization(gradients, activations.moments.getAddress(atom), scale);
   }
 }
 
-function sumSquares(sums: usize, tensors: usize, degree: Degree): void {
-  for (let offset = 0; offset < getChannelBytes(degree); offset += VECTOR_BYTES) {
-    const sum = contractComponents(tensors + offset, tensors + offset, degree);
-    v128.store(sums + offset + getDegreeOffset(degree), sum);
-  }
-}
-
-function backpropagateSquares(
-  gradients: usize,
-  sumGradients: usize,
-  tensors: usize,
+function computeDegree(
+  layer: LayerWeights,
+  activations: LayerActivations,
+  atom: i32,
   degree: Degree
 ): void {
-  for (let offset = 0; offset < getChannelBytes(degree); offset += VECTOR_BYTES) {
-    const sumGradient = v128.load(sumGradients + offset + getDegreeOffset(degree));
-    addComponents(
-      gradients + offset,
-      tensors + offset,
-      f32x4.add(sumGradient, sumGradient),
-      degree
-    );
-  }
+  const tensors = activations.tensors.getAddress(atom);
+  const moments = activations.moments.getAddress(atom);
+  const previous = activations.previousTensors.getAddress(atom);
+  mixChannels(tensors, moments, layer.getMixing(degree).forward, previous, degree);
+
+  const sums = invariants.getAddress(atom) + getDegreeOffset(degree);
+  let offset = 0;
+  do {
+    v128.store(sums + offset, contractComponents(tensors + offset, tensors + offset, degree));
+    offset += VECTOR_BYTES;
+  } while (offset < getChannelBytes(degree));
+}
+
+function backpropagateDegree(
+  layer: LayerWeights,
+  activations: LayerActivations,
+  atom: i32,
+  degree: Degree
+): void {
+  const tensors = activations.tensors.getAddress(atom);
+  const gradients = tensorGradients.getAddress(atom);
+  const sumGradients = invariantGradients.getAddress(atom) + getDegreeOffset(degree);
+  let offset = 0;
+  do {
+    const sumGradient = v128.load(sumGradients + offset);
+    const factors = f32x4.add(sumGradient, sumGradient);
+    addComponents(gradients + offset, tensors + offset, factors, degree);
+    offset += VECTOR_BYTES;
+  } while (offset < getChannelBytes(degree));
+
+  const weights = layer.getMixing(degree).backward;
+  mixChannels(momentGradients.getAddress(atom), gradients, weights, ZEROS.address, degree);
+}
+
+/** output[l, m] = input[l, m] · weights + addend[l, m], in one atom's rows. */
+function mixChannels(
+  output: usize,
+  input: usize,
+  weights: Matrix,
+  addend: usize,
+  degree: Degree
+): void {
+  const offset = getComponentOffset(degree, 0);
+  const stride = getChannelBytes(degree);
+  multiplyTile(
+    output + offset,
+    stride,
+    input + offset,
+    stride,
+    weights.address,
+    stride,
+    addend + offset,
+    stride,
+    getChannelCount(degree),
+    getComponentCount(degree),
+    getVectorCount(degree)
+  );
 }

@@ -21,7 +21,7 @@ import {
 } from './architecture';
 import { atomCount } from './atoms';
 import { Matrix } from './matrix';
-import { computeSigmoid } from './sigmoid';
+import { computeSigmoid } from './exponential';
 import { LANE_COUNT, multiplyAdd, multiplySubtract, sumLanes } from './simd';
 
 const MAX_ITERATION_COUNT = 40;

@@ -27,13 +27,8 @@ export class Matrix {
     return load<f32>(this.getAddress(row, column));
   }
 
-  /** Sets the first column of `row`. */
-  setValue(row: i32, value: f32): void {
-    store<f32>(this.getAddress(row), value);
-  }
-
-  addValue(row: i32, column: i32, value: f32): void {
-    store<f32>(this.getAddress(row, column), this.getValue(row, column) + value);
+  setValue(row: i32, column: i32, value: f32): void {
+    store<f32>(this.getAddress(row, column), value);
   }
 
   /** Returns the first four columns of `row`. */
@@ -48,11 +43,6 @@ export class Matrix {
   /** Returns the first column of `row` in every lane. */
   loadSplat(row: i32): v128 {
     return v128.load32_splat(this.getAddress(row));
-  }
-
-  /** Returns four rows of a single-column matrix. */
-  loadVector(firstRow: i32): v128 {
-    return v128.load(this.address + firstRow * FLOAT_BYTES);
   }
 
   /** Zeroes the first `rowCount` rows of a matrix that is not a column slice. */
@@ -78,7 +68,7 @@ export class Matrix {
     const transpose = Matrix.allocate(this.columnCount, this.rowCount);
     for (let row = 0; row < this.rowCount; row++) {
       for (let column = 0; column < this.columnCount; column++) {
-        store<f32>(transpose.getAddress(column, row), this.getValue(row, column));
+        transpose.setValue(column, row, this.getValue(row, column));
       }
     }
     return transpose;

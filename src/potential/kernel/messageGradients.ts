@@ -1,113 +1,177 @@
-// The backward pass of messages.ts. With G = ∂E/∂moment and P[i, l, c] = Σ_m G[i, l, m, c] Y[l, m],
-// the message from j to i contributes
+// The backward pass of the sources' messages. With G = ∂E/∂moment and
+// P[i, l, c] = Σ_m G[i, l, m, c] Y[l, m], the message from j to i contributes
 //
 //   ∂E/∂source[j, c] = Σ_l f[l, c] P[i, l, c]
-//   ∂E/∂r            = Σ_l,c f′[l, c] P[i, l, c] source[j, c]
+//   ∂E/∂s            = Σ_l,c f′[l, c] P[i, l, c] source[j, c]
 //   ∂E/∂Y[l, m]      = Σ_c f[l, c] G[i, l, m, c] source[j, c]
 
 import { atomCount } from './atoms';
-import { LayerActivations, SOURCE_OFFSET, featureGradients, momentGradients } from './buffers';
-import { computeFilter, computeFilterSlope } from './filters';
+import {
+  COMPONENT_ROW_BYTES,
+  LayerActivations,
+  SOURCE_OFFSET,
+  featureGradients,
+  momentGradients,
+  sourceGradients,
+} from './buffers';
+import { computeFilter, computeFilterSlope, getSpline } from './filters';
 import {
   Degree,
-  applyParity,
-  getChannelBytes,
   getComponentCount,
+  getVectorCount,
   loadComponent,
+  multiplyAddReversed,
 } from './harmonics';
-import { Matrix } from './matrix';
 import { multiplyRows } from './matrixProduct';
 import { Pair } from './pair';
 import { PairList, farPairs, nearPairs } from './pairList';
-import { VECTOR_BYTES, accumulateProduct, multiplyAdd } from './simd';
+import {
+  LANE_COUNT,
+  VECTOR_BYTES,
+  accumulateProduct,
+  loadVector,
+  multiplyAdd,
+  storeVector,
+  sumLanesOfEach,
+} from './simd';
 import { LayerWeights } from './weights';
 
+/**
+ * Vectors whose lanes sum to one degree's ∂E/∂Y[m], and then to the pair's ∂E/∂s. In registers they
+ * would leave too few for the rest.
+ */
+const SUMS = memory.data(2 * LANE_COUNT * VECTOR_BYTES, VECTOR_BYTES);
+const POSITION_SUM_INDEX = 2 * LANE_COUNT - 1;
+
 export function backpropagateMoments(layer: LayerWeights, activations: LayerActivations): void {
-  const moments = activations.moments.values;
-  backpropagateAlongPairs(layer, moments, nearPairs, true);
+  // The first layer's sources are constants.
+  if (layer.isFirst) {
+    backpropagateAlongPairs(layer, activations, nearPairs, Degree.Octupole, true);
+    return;
+  }
+  backpropagateAlongPairs(layer, activations, nearPairs, Degree.Octupole, false);
   if (layer.isFar) {
-    backpropagateAlongPairs(layer, moments, farPairs, false);
+    backpropagateAlongPairs(layer, activations, farPairs, Degree.Dipole, false);
   }
-  if (!layer.isFirst) {
-    const weights = layer.source.backward;
-    multiplyRows(
-      featureGradients,
-      momentGradients.sources,
-      weights,
-      featureGradients,
-      0,
-      atomCount
-    );
-  }
+  const weights = layer.source.backward;
+  multiplyRows(featureGradients, sourceGradients, weights, featureGradients, 0, atomCount);
 }
 
 function backpropagateAlongPairs(
   layer: LayerWeights,
-  moments: Matrix,
+  activations: LayerActivations,
   pairs: PairList,
-  isNear: bool
+  highestDegree: Degree,
+  isFirstLayer: bool
 ): void {
-  for (let index = 0; index < pairs.count; index++) {
-    const pair = pairs.getPair(index);
-    const splines = layer.filterSplines.getAddress(pair.splineRow);
-    const firstMoments = moments.getAddress(pair.first);
-    const secondMoments = moments.getAddress(pair.second);
-    const firstGradients = momentGradients.values.getAddress(pair.first);
-    const secondGradients = momentGradients.values.getAddress(pair.second);
-    let offset = 0;
-    do {
-      const firstSource = v128.load(firstMoments + offset, SOURCE_OFFSET);
-      const secondSource = v128.load(secondMoments + offset, SOURCE_OFFSET);
-      const spline = splines + offset;
-      const first = firstGradients + offset;
-      const second = secondGradients + offset;
-      addGradients(pair, spline, firstSource, secondSource, first, second, Degree.Scalar);
-      addGradients(pair, spline, firstSource, secondSource, first, second, Degree.Dipole);
-      if (isNear && offset < getChannelBytes(Degree.Quadrupole)) {
-        addGradients(pair, spline, firstSource, secondSource, first, second, Degree.Quadrupole);
-      }
-      if (isNear && offset < getChannelBytes(Degree.Octupole)) {
-        addGradients(pair, spline, firstSource, secondSource, first, second, Degree.Octupole);
-      }
-      offset += VECTOR_BYTES;
-    } while (offset < getChannelBytes(Degree.Scalar));
+  const gradients = momentGradients.address;
+  const splines = layer.filterSplines.address;
+  const sourceShift = activations.sources.address - gradients;
+  for (let pair = pairs.start; pair !== pairs.end; pair = pairs.getNext(pair)) {
+    const first = gradients + pair.first * COMPONENT_ROW_BYTES;
+    const second = gradients + pair.second * COMPONENT_ROW_BYTES;
+    const interval = splines + pair.intervalOffset;
+    storeVector(SUMS, POSITION_SUM_INDEX, f32x4.splat(0));
+    backpropagateDegree(pair, first, second, interval, sourceShift, isFirstLayer, Degree.Scalar);
+    if (highestDegree > Degree.Dipole) {
+      backpropagateDegree(
+        pair,
+        first,
+        second,
+        interval,
+        sourceShift,
+        isFirstLayer,
+        Degree.Quadrupole
+      );
+      pair.addGradients(Degree.Quadrupole, 0, reduceSums(0, 1, 2, 3));
+      pair.addGradients(Degree.Quadrupole, LANE_COUNT, reduceSums(4, 4, 4, 4));
+      backpropagateDegree(
+        pair,
+        first,
+        second,
+        interval,
+        sourceShift,
+        isFirstLayer,
+        Degree.Octupole
+      );
+      pair.addGradients(Degree.Octupole, 0, reduceSums(0, 1, 2, 3));
+      pair.addGradients(Degree.Octupole, LANE_COUNT, reduceSums(4, 5, 6, 6));
+    }
+    backpropagateDegree(pair, first, second, interval, sourceShift, isFirstLayer, Degree.Dipole);
+    pair.addGradients(Degree.Dipole, 0, reduceSums(0, 1, 2, POSITION_SUM_INDEX));
   }
 }
 
-/** Handles four channels of `degree`. `first` and `second` address the atoms' gradients. */
-function addGradients(
+/** Returns the lane sums of the vectors of SUMS with the given indices. */
+function reduceSums(a: i32, b: i32, c: i32, d: i32): v128 {
+  return sumLanesOfEach(
+    loadVector(SUMS, a),
+    loadVector(SUMS, b),
+    loadVector(SUMS, c),
+    loadVector(SUMS, d)
+  );
+}
+
+// Below, `first` and `second` address the atoms' G, and adding `sourceShift` gives their sources.
+// `index` selects four channels.
+
+function backpropagateDegree(
   pair: Pair,
-  spline: usize,
-  firstSource: v128,
-  secondSource: v128,
   first: usize,
   second: usize,
+  interval: usize,
+  sourceShift: usize,
+  isFirstLayer: bool,
   degree: Degree
 ): void {
-  const filter = computeFilter(pair, spline, degree);
-  const slope = computeFilterSlope(pair, spline, degree);
-  const firstProjection = projectGradients(pair, first, degree);
-  accumulateProduct(second, SOURCE_OFFSET, filter, firstProjection);
-  const secondProjection = applyParity(projectGradients(pair, second, degree), degree);
-  accumulateProduct(first, SOURCE_OFFSET, filter, secondProjection);
-  const filterGradient = multiplyAdd(
-    firstProjection,
-    secondSource,
-    f32x4.mul(secondProjection, firstSource)
-  );
-  pair.addFilterGradient(filterGradient, slope);
+  backpropagateChannels(pair, first, second, interval, sourceShift, isFirstLayer, degree, 0);
+  backpropagateChannels(pair, first, second, interval, sourceShift, isFirstLayer, degree, 1);
+  backpropagateChannels(pair, first, second, interval, sourceShift, isFirstLayer, degree, 2);
+  backpropagateChannels(pair, first, second, interval, sourceShift, isFirstLayer, degree, 3);
+}
 
-  if (degree !== Degree.Scalar) {
-    const toFirst = f32x4.mul(filter, secondSource);
-    const toSecond = applyParity(f32x4.mul(filter, firstSource), degree);
-    addHarmonicGradient(pair, first, toFirst, second, toSecond, degree, 0);
-    addHarmonicGradient(pair, first, toFirst, second, toSecond, degree, 1);
-    addHarmonicGradient(pair, first, toFirst, second, toSecond, degree, 2);
-    addHarmonicGradient(pair, first, toFirst, second, toSecond, degree, 3);
-    addHarmonicGradient(pair, first, toFirst, second, toSecond, degree, 4);
-    addHarmonicGradient(pair, first, toFirst, second, toSecond, degree, 5);
-    addHarmonicGradient(pair, first, toFirst, second, toSecond, degree, 6);
+function backpropagateChannels(
+  pair: Pair,
+  firstRow: usize,
+  secondRow: usize,
+  interval: usize,
+  sourceShift: usize,
+  isFirstLayer: bool,
+  degree: Degree,
+  index: i32
+): void {
+  if (index >= getVectorCount(degree)) {
+    return;
   }
+  const first = firstRow + index * VECTOR_BYTES;
+  const second = secondRow + index * VECTOR_BYTES;
+  const filter = computeFilter(pair, getSpline(interval, degree, index));
+  const slope = computeFilterSlope(pair, getSpline(interval, degree, index));
+  const firstProjection = projectGradients(pair, first, degree);
+  if (!isFirstLayer) {
+    accumulateProduct(second + SOURCE_OFFSET, filter, firstProjection);
+  }
+  const secondProjection = projectGradients(pair, second, degree);
+  if (!isFirstLayer) {
+    const sum = v128.load(first + SOURCE_OFFSET);
+    v128.store(first + SOURCE_OFFSET, multiplyAddReversed(filter, secondProjection, sum, degree));
+  }
+
+  const firstSource = loadVector(firstRow + sourceShift, index);
+  const secondSource = loadVector(secondRow + sourceShift, index);
+  const firstTerm = f32x4.mul(firstProjection, secondSource);
+  const filterGradient = multiplyAddReversed(secondProjection, firstSource, firstTerm, degree);
+  accumulateProduct(SUMS + POSITION_SUM_INDEX * VECTOR_BYTES, filterGradient, slope);
+
+  const toFirst = f32x4.mul(filter, secondSource);
+  const toSecond = f32x4.mul(filter, firstSource);
+  addHarmonicTerm(first, toFirst, second, toSecond, degree, index, 0);
+  addHarmonicTerm(first, toFirst, second, toSecond, degree, index, 1);
+  addHarmonicTerm(first, toFirst, second, toSecond, degree, index, 2);
+  addHarmonicTerm(first, toFirst, second, toSecond, degree, index, 3);
+  addHarmonicTerm(first, toFirst, second, toSecond, degree, index, 4);
+  addHarmonicTerm(first, toFirst, second, toSecond, degree, index, 5);
+  addHarmonicTerm(first, toFirst, second, toSecond, degree, index, 6);
 }
 
 function projectGradients(pair: Pair, gradients: usize, degree: Degree): v128 {
@@ -128,18 +192,23 @@ function projectGradients(pair: Pair, gradients: usize, degree: Degree): v128 {
   return sum;
 }
 
-function addHarmonicGradient(
-  pair: Pair,
+function addHarmonicTerm(
   first: usize,
   toFirst: v128,
   second: usize,
   toSecond: v128,
   degree: Degree,
+  index: i32,
   component: i32
 ): void {
-  if (component < getComponentCount(degree)) {
-    const firstTerm = f32x4.mul(toFirst, loadComponent(first, degree, component));
-    const sum = multiplyAdd(toSecond, loadComponent(second, degree, component), firstTerm);
-    pair.addHarmonicGradient(degree, component, sum);
+  if (degree === Degree.Scalar || component >= getComponentCount(degree)) {
+    return;
   }
+  const firstGradient = loadComponent(first, degree, component);
+  const secondGradient = loadComponent(second, degree, component);
+  const sum =
+    index === 0
+      ? f32x4.mul(toFirst, firstGradient)
+      : multiplyAdd(toFirst, firstGradient, loadVector(SUMS, component));
+  storeVector(SUMS, component, multiplyAddReversed(toSecond, secondGradient, sum, degree));
 }

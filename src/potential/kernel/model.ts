@@ -1,8 +1,9 @@
 // The order of the stages. Each backward stage is the derivative of the forward stage of that name.
 
 import { FEATURE_COUNT, LAYER_COUNT } from './architecture';
+import { loadAtomBlocks } from './atomBlocks';
 import { atomCount, elements } from './atoms';
-import { ComponentMatrix, LayerActivations, features, tensorGradients } from './buffers';
+import { LayerActivations, allocateComponents, features, tensorGradients } from './buffers';
 import { applyChargeStage, backpropagateChargeStage } from './chargeStage';
 import { backpropagateUpdate, updateFeatures } from './featureUpdate';
 import { backpropagateInvariants, computeInvariants } from './invariants';
@@ -10,27 +11,23 @@ import { computeLongRange } from './longRange';
 import { backpropagateMoments } from './messageGradients';
 import { computeMoments } from './messages';
 import { findPairs } from './neighborList';
-import { backpropagateNormalization, normalizeMoments } from './normalization';
 import { applyPairForces } from './pairGeometry';
-import { allPairs, nearPairs } from './pairList';
 import { backpropagateReadout, computeReadout } from './readout';
 import { computeRepulsion } from './repulsion';
 import { copyScaled } from './simd';
-import { addTensorMessages, backpropagateTensorMessages } from './tensorMessages';
+import { backpropagateTensorMessages } from './tensorMessageGradients';
 import { Weights } from './weights';
 
-const layerActivations = [new LayerActivations(new ComponentMatrix())];
+const layerActivations = [new LayerActivations(allocateComponents())];
 for (let layerIndex = 1; layerIndex < LAYER_COUNT; layerIndex++) {
   layerActivations.push(new LayerActivations(layerActivations[layerIndex - 1].tensors));
 }
 
 /** Returns the energy in eV of the sorted atoms, and sets their partial charges. */
 export function computeEnergy(weights: Weights, totalCharge: f32): f64 {
-  let energy: f64 = 0;
+  loadAtomBlocks(weights);
   findPairs(weights);
-  for (let pairIndex = 0; pairIndex < nearPairs.count; pairIndex++) {
-    energy += computeRepulsion(nearPairs.getPair(pairIndex), weights);
-  }
+  let energy = computeRepulsion(weights);
 
   for (let atom = 0; atom < atomCount; atom++) {
     const embedding = weights.embedding.getAddress(elements[atom]);
@@ -40,10 +37,6 @@ export function computeEnergy(weights: Weights, totalCharge: f32): f64 {
     const layer = weights.layers[layerIndex];
     const activations = layerActivations[layerIndex];
     computeMoments(layer, activations);
-    if (!layer.isFirst) {
-      addTensorMessages(layer, activations);
-    }
-    normalizeMoments(activations);
     computeInvariants(layer, activations);
     updateFeatures(layer, activations);
     if (layer.isFar) {
@@ -52,14 +45,14 @@ export function computeEnergy(weights: Weights, totalCharge: f32): f64 {
   }
 
   energy += computeReadout(weights.readout);
-  return energy + computeLongRange(weights);
+  return energy + computeLongRange();
 }
 
 /** Completes the forces of the preceding `computeEnergy` call. */
 export function computeForces(weights: Weights): void {
   backpropagateReadout(weights.readout);
 
-  tensorGradients.values.clearRows(atomCount);
+  tensorGradients.clearRows(atomCount);
   for (let layerIndex = LAYER_COUNT - 1; layerIndex >= 0; layerIndex--) {
     const layer = weights.layers[layerIndex];
     const activations = layerActivations[layerIndex];
@@ -68,14 +61,10 @@ export function computeForces(weights: Weights): void {
     }
     backpropagateUpdate(layer, activations);
     backpropagateInvariants(layer, activations);
-    backpropagateNormalization(activations);
     if (!layer.isFirst) {
       backpropagateTensorMessages(layer, activations);
     }
     backpropagateMoments(layer, activations);
   }
-
-  for (let pairIndex = 0; pairIndex < allPairs.count; pairIndex++) {
-    applyPairForces(allPairs.getPair(pairIndex));
-  }
+  applyPairForces();
 }

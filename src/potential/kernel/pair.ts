@@ -1,66 +1,88 @@
 import { Degree } from './harmonics';
-import { FLOAT_BYTES, VECTOR_BYTES, accumulateVector, multiplyAdd, sumLanes } from './simd';
-
-const HARMONIC_COUNT = (Degree.Octupole + 1) * (Degree.Octupole + 1);
+import { FLOAT_BYTES, LANE_COUNT, VECTOR_BYTES, accumulateVector, loadLaneSplat } from './simd';
 
 /**
  * Two atoms within their cutoff: their geometry, and the energy's gradient with respect to it.
- * The spherical harmonics follow the fields in memory, and then one gradient vector for each.
+ *
+ * The fields are followed, for each degree from 1, by its spherical harmonics and then by their
+ * gradients, each padded to whole vectors. Degree 1 is the unit vector from the first atom to the
+ * second, and its fourth gradient is ∂E/∂s. A far pair ends there.
  */
 @unmanaged
 export class Pair {
   first: i32;
   second: i32;
+  /** The byte offset of the pair's interval in the filter splines. */
+  intervalOffset: i32;
+  /** The position s within the interval, from 0 to 1. */
+  intervalPosition: f32;
   distance: f32;
   inverseCutoff: f32;
   /** t = r / cutoff */
   reducedDistance: f32;
   /** ∂E/∂r at fixed filters. */
   distanceGradient: f32;
-  /** Only a near pair has harmonics of degree 2 and 3. */
-  isNear: bool;
-  /** The first row of the pair's interval in the filter splines. */
-  splineRow: i32;
-  /** The position s within the interval, from 0 to 1, in every lane. */
-  intervalPosition: v128;
-  /** The lanes of a gradient vector sum to the derivative, here by s. */
-  positionGradient: v128;
 
-  /** Degree l starts at `index` l². Degree 1 is the unit vector from the first atom to the second. */
-  getHarmonic(index: i32): f32 {
-    return load<f32>(this.getHarmonicAddress(index));
+  /** Returns s in every lane. */
+  loadPosition(): v128 {
+    return v128.load32_splat(changetype<usize>(this), offsetof<Pair>('intervalPosition'));
   }
 
-  /** Also clears the harmonic's gradient. */
-  setHarmonic(index: i32, value: f32): void {
-    store<f32>(this.getHarmonicAddress(index), value);
-    v128.store(this.getGradientAddress(index), f32x4.splat(0));
+  getHarmonicAddress(degree: Degree, component: i32 = 0): usize {
+    return changetype<usize>(this) + (getHarmonicOffset(degree) + component * FLOAT_BYTES);
   }
 
-  getHarmonicGradient(index: i32): f32 {
-    return sumLanes(v128.load(this.getGradientAddress(index)));
+  getGradientAddress(degree: Degree, component: i32 = 0): usize {
+    return this.getHarmonicAddress(degree, getPaddedCount(degree) + component);
+  }
+
+  getHarmonic(degree: Degree, component: i32): f32 {
+    return load<f32>(this.getHarmonicAddress(degree, component));
+  }
+
+  setHarmonic(degree: Degree, component: i32, value: f32): void {
+    store<f32>(this.getHarmonicAddress(degree, component), value);
   }
 
   /** Returns one harmonic in every lane. */
   loadHarmonic(degree: Degree, component: i32): v128 {
-    return v128.load32_splat(this.getHarmonicAddress(degree * degree + component));
+    const lane = component % LANE_COUNT;
+    return loadLaneSplat(this.getHarmonicAddress(degree, component - lane), lane);
   }
 
-  addHarmonicGradient(degree: Degree, component: i32, lanes: v128): void {
-    accumulateVector(this.getGradientAddress(degree * degree + component), 0, lanes);
+  getHarmonicGradient(degree: Degree, component: i32): f32 {
+    return load<f32>(this.getGradientAddress(degree, component));
   }
 
-  addFilterGradient(filterGradient: v128, filterSlope: v128): void {
-    this.positionGradient = multiplyAdd(filterGradient, filterSlope, this.positionGradient);
+  /** Returns ∂E/∂s. */
+  getPositionGradient(): f32 {
+    return this.getHarmonicGradient(Degree.Dipole, LANE_COUNT - 1);
   }
 
-  private getHarmonicAddress(index: i32): usize {
-    return changetype<usize>(this) + (offsetof<Pair>() + index * FLOAT_BYTES);
+  /** Adds to the gradients of four components, from `firstComponent` on. */
+  addGradients(degree: Degree, firstComponent: i32, gradients: v128): void {
+    accumulateVector(this.getGradientAddress(degree, firstComponent), gradients);
   }
 
-  private getGradientAddress(index: i32): usize {
-    return this.getHarmonicAddress(HARMONIC_COUNT + (index * VECTOR_BYTES) / FLOAT_BYTES);
+  clearGradients(degree: Degree): void {
+    v128.store(this.getGradientAddress(degree), f32x4.splat(0));
+    if (getPaddedCount(degree) > LANE_COUNT) {
+      v128.store(this.getGradientAddress(degree, LANE_COUNT), f32x4.splat(0));
+    }
   }
 }
 
-export const PAIR_BYTES = i32(offsetof<Pair>()) + HARMONIC_COUNT * (FLOAT_BYTES + VECTOR_BYTES);
+function getPaddedCount(degree: Degree): i32 {
+  return degree === Degree.Dipole ? LANE_COUNT : 2 * LANE_COUNT;
+}
+
+/** Degree 1 takes two vectors, and each higher degree takes four. */
+function getHarmonicOffset(degree: Degree): i32 {
+  const vectorCount = degree === Degree.Dipole ? 0 : 2 + 4 * (degree - Degree.Quadrupole);
+  return i32(offsetof<Pair>()) + vectorCount * VECTOR_BYTES;
+}
+
+/** Returns the size of a pair whose highest degree is `degree`. */
+export function getPairBytes(degree: Degree): i32 {
+  return getHarmonicOffset(degree + 1);
+}

@@ -1,78 +1,70 @@
-import {
-  NEAR_INTERVAL_COUNT,
-  SPLINE_INTERVAL_COUNT,
-  SPLINE_ORDER,
-  SPLINE_ROW_COUNT,
-} from './architecture';
+import { NEAR_INTERVAL_COUNT, SPLINE_INTERVAL_COUNT } from './architecture';
 import { addForce, elements, positions } from './atoms';
+import { INTERVAL_BYTES } from './filters';
+import { Degree } from './harmonics';
 import { Pair } from './pair';
 import { backpropagateHigherHarmonics, setHigherHarmonics } from './pairHarmonics';
+import { PairList, farPairs, nearPairs } from './pairList';
 import { multiplyAdd, sumLanes } from './simd';
 import { Weights } from './weights';
 
-/** Computes the geometry of `pair` from its two atoms, and clears its gradients. */
-export function computePairGeometry(pair: Pair, weights: Weights): void {
-  const first = pair.first;
-  const second = pair.second;
+/** Appends the atoms `first` > `second` to the near or the far pairs, with degree 1 only. */
+export function addPair(first: i32, second: i32, weights: Weights): void {
   const dx = f32(positions[3 * second] - positions[3 * first]);
   const dy = f32(positions[3 * second + 1] - positions[3 * first + 1]);
   const dz = f32(positions[3 * second + 2] - positions[3 * first + 2]);
   const distance = sqrt(dx * dx + dy * dy + dz * dz);
-  pair.distance = distance;
-  pair.distanceGradient = 0;
-
   const firstElement = elements[first];
   const secondElement = elements[second];
   const radii = weights.cutoffRadii;
-  pair.inverseCutoff = 1 / (radii.getValue(firstElement) + radii.getValue(secondElement));
-  pair.reducedDistance = distance * pair.inverseCutoff;
-  // Atoms are sorted by element and first > second, so this indexes a lower triangle.
-  setSplinePosition(pair, (firstElement * (firstElement + 1)) / 2 + secondElement);
-  const inverseDistance: f32 = 1 / distance;
-  setHarmonics(pair, dx * inverseDistance, dy * inverseDistance, dz * inverseDistance);
-}
-
-function setHarmonics(pair: Pair, x: f32, y: f32, z: f32): void {
-  pair.setHarmonic(0, 1);
-  pair.setHarmonic(1, x);
-  pair.setHarmonic(2, y);
-  pair.setHarmonic(3, z);
-  if (pair.isNear) {
-    setHigherHarmonics(pair, x, y, z);
-  }
-}
-
-function setSplinePosition(pair: Pair, elementPair: i32): void {
-  const knotPosition = pair.reducedDistance * f32(SPLINE_INTERVAL_COUNT);
+  const inverseCutoff: f32 = 1 / (radii.getValue(firstElement) + radii.getValue(secondElement));
+  const reducedDistance = distance * inverseCutoff;
+  const knotPosition = reducedDistance * f32(SPLINE_INTERVAL_COUNT);
   const interval = min(i32(knotPosition), SPLINE_INTERVAL_COUNT - 1);
-  pair.isNear = interval < NEAR_INTERVAL_COUNT;
-  pair.splineRow = elementPair * SPLINE_ROW_COUNT + interval * SPLINE_ORDER;
-  pair.intervalPosition = f32x4.splat(knotPosition - f32(interval));
-  pair.positionGradient = f32x4.splat(0);
+  // Atoms are sorted by element, so this indexes a lower triangle.
+  const elementPair = (firstElement * (firstElement + 1)) / 2 + secondElement;
+
+  const pair = select<PairList>(nearPairs, farPairs, interval < NEAR_INTERVAL_COUNT).appendPair();
+  pair.first = first;
+  pair.second = second;
+  pair.intervalOffset = (elementPair * SPLINE_INTERVAL_COUNT + interval) * INTERVAL_BYTES;
+  pair.intervalPosition = knotPosition - f32(interval);
+  pair.distance = distance;
+  pair.inverseCutoff = inverseCutoff;
+  pair.reducedDistance = reducedDistance;
+  pair.distanceGradient = 0;
+  const direction = f32x4.div(f32x4(dx, dy, dz, 0), f32x4.splat(distance));
+  v128.store(pair.getHarmonicAddress(Degree.Dipole), direction);
+  pair.clearGradients(Degree.Dipole);
 }
 
-/**
- * Turns the gradients of `pair` into forces on its atoms. With unit vector u and g = (∂E/∂u) / r,
- * ∂E/∂(second − first) = u (∂E/∂r − u·g) + g.
- */
-export function applyPairForces(pair: Pair): void {
-  const x = pair.getHarmonic(1);
-  const y = pair.getHarmonic(2);
-  const z = pair.getHarmonic(3);
-  let angular = f32x4(
-    pair.getHarmonicGradient(1),
-    pair.getHarmonicGradient(2),
-    pair.getHarmonicGradient(3),
-    0
-  );
-  if (pair.isNear) {
-    angular = f32x4.add(angular, backpropagateHigherHarmonics(pair, x, y, z));
+/** Gives each near pair degrees 2 and 3. */
+export function completeNearPairs(): void {
+  for (let pair = nearPairs.start; pair !== nearPairs.end; pair = nearPairs.getNext(pair)) {
+    setHigherHarmonics(pair);
+    pair.clearGradients(Degree.Quadrupole);
+    pair.clearGradients(Degree.Octupole);
   }
-  angular = f32x4.mul(angular, f32x4.splat(1 / pair.distance));
+}
 
-  const direction = f32x4(x, y, z, 0);
+/** Turns the gradients of every pair into forces on its atoms. */
+export function applyPairForces(): void {
+  for (let pair = nearPairs.start; pair !== nearPairs.end; pair = nearPairs.getNext(pair)) {
+    pair.addGradients(Degree.Dipole, 0, backpropagateHigherHarmonics(pair));
+    applyForce(pair);
+  }
+  for (let pair = farPairs.start; pair !== farPairs.end; pair = farPairs.getNext(pair)) {
+    applyForce(pair);
+  }
+}
+
+/** With unit vector u and g = (∂E/∂u) / r: ∂E/∂(second − first) = u (∂E/∂r − u·g) + g. */
+function applyForce(pair: Pair): void {
+  const direction = v128.load(pair.getHarmonicAddress(Degree.Dipole));
+  const gradients = v128.load(pair.getGradientAddress(Degree.Dipole));
+  const angular = f32x4.div(gradients, f32x4.splat(pair.distance));
   const positionSlope = pair.inverseCutoff * f32(SPLINE_INTERVAL_COUNT);
-  const distanceGradient = pair.distanceGradient + sumLanes(pair.positionGradient) * positionSlope;
+  const distanceGradient = pair.distanceGradient + pair.getPositionGradient() * positionSlope;
   const radial = distanceGradient - sumLanes(f32x4.mul(angular, direction));
   const gradient = multiplyAdd(f32x4.splat(radial), direction, angular);
   addForce(pair.first, gradient);

@@ -1,23 +1,41 @@
 import { MAX_PAIR_COUNT } from './architecture';
-import { Pair } from './pair';
+import { Degree } from './harmonics';
+import { Matrix } from './matrix';
+import { Pair, getPairBytes } from './pair';
+import { FLOAT_BYTES } from './simd';
 
+/** Consecutive pairs in memory, from `start` up to `end`. */
 export class PairList {
-  private readonly addresses: StaticArray<usize> = new StaticArray<usize>(MAX_PAIR_COUNT);
-  count: i32 = 0;
+  readonly start: Pair;
+  end: Pair;
+  private readonly pairBytes: i32;
 
-  getPair(index: i32): Pair {
-    return changetype<Pair>(this.addresses[index]);
+  constructor(highestDegree: Degree) {
+    const pairBytes = getPairBytes(highestDegree);
+    const start = changetype<Pair>(
+      Matrix.allocate(MAX_PAIR_COUNT, pairBytes / FLOAT_BYTES).address
+    );
+    this.start = start;
+    this.end = start;
+    this.pairBytes = pairBytes;
   }
 
-  /** Appends `pair` if `isIncluded`, without a branch that the processor would mispredict. */
-  appendPair(pair: Pair, isIncluded: bool): void {
-    this.addresses[this.count] = changetype<usize>(pair);
-    this.count += i32(isIncluded);
+  getNext(pair: Pair): Pair {
+    return changetype<Pair>(changetype<usize>(pair) + this.pairBytes);
+  }
+
+  /** Returns a new last pair, with stale values. */
+  appendPair(): Pair {
+    const pair = this.end;
+    this.end = this.getNext(pair);
+    return pair;
+  }
+
+  clear(): void {
+    this.end = this.start;
   }
 }
 
-/** The pairs within their cutoff. */
-export const allPairs = new PairList();
-/** Those in the first NEAR_INTERVAL_COUNT spline intervals, and the others. */
-export const nearPairs = new PairList();
-export const farPairs = new PairList();
+/** The pairs in the first NEAR_INTERVAL_COUNT spline intervals, and the others within their cutoff. */
+export const nearPairs = new PairList(Degree.Octupole);
+export const farPairs = new PairList(Degree.Dipole);

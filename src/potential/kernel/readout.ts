@@ -23,7 +23,7 @@ export function computeReadout(weights: HeadWeights): f64 {
 /** Sets `featureGradients`. */
 export function backpropagateReadout(weights: HeadWeights): void {
   for (let atom = 0; atom < atomCount; atom++) {
-    head.outputGradients.setValue(atom, 1);
+    head.outputGradients.setValue(atom, 0, 1);
   }
   backpropagateChargeTransfer(head, chargeGradients);
   featureGradients.clearRows(atomCount);

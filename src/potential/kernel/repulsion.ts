@@ -4,15 +4,28 @@
 
 import { COULOMB_EV_ANGSTROM } from './architecture';
 import { elements } from './atoms';
+import { computeExponential } from './exponential';
 import { Pair } from './pair';
+import { nearPairs } from './pairList';
+import { sumLanes } from './simd';
 import { Weights } from './weights';
 
 // The universal screening function of Ziegler, Biersack and Littmark.
-const ZBL_WEIGHTS: StaticArray<f32> = [0.18175, 0.50986, 0.28022, 0.02817];
-const ZBL_RATES: StaticArray<f32> = [3.1998, 0.94229, 0.4029, 0.20162];
+const ZBL_WEIGHTS = f32x4(0.18175, 0.50986, 0.28022, 0.02817);
+const ZBL_RATES = f32x4(3.1998, 0.94229, 0.4029, 0.20162);
+/** A smaller term would be a subnormal number. */
+const MIN_EXPONENT: f32 = -60;
 
-/** Adds to ∂E/∂r of `pair` and returns its energy in eV. */
-export function computeRepulsion(pair: Pair, weights: Weights): f32 {
+/** Adds to each pair's ∂E/∂r and returns the energy in eV. */
+export function computeRepulsion(weights: Weights): f64 {
+  let energy: f64 = 0;
+  for (let pair = nearPairs.start; pair !== nearPairs.end; pair = nearPairs.getNext(pair)) {
+    energy += computePairRepulsion(pair, weights);
+  }
+  return energy;
+}
+
+function computePairRepulsion(pair: Pair, weights: Weights): f32 {
   const distance = pair.distance;
   const first = elements[pair.first];
   const second = elements[pair.second];
@@ -22,14 +35,11 @@ export function computeRepulsion(pair: Pair, weights: Weights): f32 {
   }
 
   const pairRate = weights.screeningRates.getValue(first) + weights.screeningRates.getValue(second);
-  let screening: f32 = 0;
-  let screeningSlope: f32 = 0;
-  for (let termIndex = 0; termIndex < ZBL_RATES.length; termIndex++) {
-    const rate = ZBL_RATES[termIndex] * pairRate;
-    const term = ZBL_WEIGHTS[termIndex] * Mathf.exp(-rate * distance);
-    screening += term;
-    screeningSlope -= rate * term;
-  }
+  const rates = f32x4.mul(ZBL_RATES, f32x4.splat(-pairRate));
+  const exponents = f32x4.pmax(f32x4.mul(rates, f32x4.splat(distance)), f32x4.splat(MIN_EXPONENT));
+  const terms = f32x4.mul(ZBL_WEIGHTS, computeExponential(exponents));
+  const screening = sumLanes(terms);
+  const screeningSlope = sumLanes(f32x4.mul(rates, terms));
 
   const squaredBondLength = bondLength * bondLength;
   const envelope: f32 = 1 - (distance * distance) / squaredBondLength;

@@ -5,15 +5,18 @@ import {
   ELEMENT_PAIR_COUNT,
   EXPERT_COUNT,
   FAR_LAYER_INDEX,
+  FEATURE_COUNT,
   FILTER_COUNT,
   LAYER_COUNT,
   SOURCE_COUNT,
-  SPLINE_ROW_COUNT,
+  SPLINE_INTERVAL_COUNT,
+  SPLINE_ORDER,
 } from './architecture';
+import { getTermOffset } from './filters';
 import { Degree } from './harmonics';
 import { Matrix } from './matrix';
 import { ZEROS, multiplyRows } from './matrixProduct';
-import { LANE_COUNT } from './simd';
+import { FLOAT_BYTES, LANE_COUNT, accumulateVector } from './simd';
 import { ArrayGroup } from './weightsFile';
 
 /** The weights of a linear map, and their transpose for the backward pass. */
@@ -57,12 +60,13 @@ function readExperts(layer: ArrayGroup, name: string): Linear[] {
   return readElementLinears(mixed.reshapeRow(0, ELEMENT_COUNT * inputCount, stack.columnCount));
 }
 
-/** Adds polynomials · diag(pairScales[pair]) · channels to `splines`, from `firstColumn` on. */
-function readSplines(filter: ArrayGroup, splines: Matrix, firstColumn: i32): void {
+/** Adds polynomials · diag(pairScales[pair]) · channels to `splines`, from filter `firstFilter` on. */
+function readSplines(filter: ArrayGroup, splines: Matrix, firstFilter: i32): void {
   const polynomials = filter.getMatrix('polynomials');
   const pairScales = filter.getMatrix('pair_scales');
   const channels = filter.getMatrix('channels');
   const pairChannels = Matrix.allocate(channels.rowCount, channels.columnCount);
+  const coefficients = Matrix.allocate(polynomials.rowCount, channels.columnCount);
   for (let pair = 0; pair < ELEMENT_PAIR_COUNT; pair++) {
     for (let rank = 0; rank < channels.rowCount; rank++) {
       const scale = f32x4.splat(pairScales.getValue(pair, rank));
@@ -71,9 +75,14 @@ function readSplines(filter: ArrayGroup, splines: Matrix, firstColumn: i32): voi
         v128.store(pairChannels.getAddress(rank, column), f32x4.mul(scale, values));
       }
     }
-    const address = splines.getAddress(pair * SPLINE_ROW_COUNT, firstColumn);
-    const spline = new Matrix(address, SPLINE_ROW_COUNT, channels.columnCount, splines.rowBytes);
-    multiplyRows(spline, polynomials, pairChannels, spline, 0, polynomials.rowCount);
+    multiplyRows(coefficients, polynomials, pairChannels, ZEROS, 0, polynomials.rowCount);
+    for (let row = 0; row < coefficients.rowCount; row++) {
+      const interval = splines.getAddress(pair * SPLINE_INTERVAL_COUNT + row / SPLINE_ORDER);
+      for (let column = 0; column < channels.columnCount; column += LANE_COUNT) {
+        const offset = getTermOffset((firstFilter + column) * FLOAT_BYTES, row % SPLINE_ORDER);
+        accumulateVector(interval + offset, v128.load(coefficients.getAddress(row, column)));
+      }
+    }
   }
 }
 
@@ -97,14 +106,14 @@ export class LayerWeights {
     readonly isFirst: bool,
     readonly isFar: bool
   ) {
-    const splineRowCount = ELEMENT_PAIR_COUNT * SPLINE_ROW_COUNT;
+    const intervalCount = ELEMENT_PAIR_COUNT * SPLINE_INTERVAL_COUNT;
     this.source = new Linear(layer.getMatrix('source'));
     this.featureInput = isFirst ? [] : readExperts(layer, 'feature_input');
     this.invariantInput = readExperts(layer, 'invariant_input');
     this.hiddenBiases = readElementBiases(layer.getMatrix('hidden_bias'));
     this.output = readExperts(layer, 'output');
-    this.filterSplines = Matrix.allocate(splineRowCount, FILTER_COUNT);
-    this.tensorSplines = Matrix.allocate(isFirst ? 0 : splineRowCount, FILTER_COUNT);
+    this.filterSplines = Matrix.allocate(intervalCount, SPLINE_ORDER * FILTER_COUNT);
+    this.tensorSplines = Matrix.allocate(isFirst ? 0 : intervalCount, SPLINE_ORDER * FILTER_COUNT);
     for (let degree: i32 = Degree.Dipole; degree <= Degree.Octupole; degree++) {
       this.mixings.push(new Linear(layer.getMatrix(`mixing${degree}`)));
     }
@@ -140,18 +149,22 @@ export class ChargeWeights {
   readonly head: HeadWeights;
   readonly overflowLevels: Matrix;
   readonly polarizabilities: Matrix;
-  /** The donors' columns, then the acceptors'. */
-  readonly response: Linear;
-  readonly responseBias: Matrix;
+  /** Of the donors, then of the acceptors. */
+  readonly responses: Linear[] = [];
+  readonly responseBiases: Matrix[] = [];
   readonly fieldResponse: Matrix;
 
   constructor(stage: ArrayGroup) {
     this.head = new HeadWeights(stage);
     this.overflowLevels = stage.getMatrix('overflow_levels');
     this.polarizabilities = stage.getMatrix('polarisabilities');
-    this.response = new Linear(stage.getMatrix('response'));
-    this.responseBias = stage.getMatrix('response_bias').repeatRow(0);
     this.fieldResponse = stage.getMatrix('field_response');
+    const response = stage.getMatrix('response');
+    const bias = stage.getMatrix('response_bias').repeatRow(0);
+    for (let column = 0; column < response.columnCount; column += FEATURE_COUNT) {
+      this.responses.push(new Linear(response.sliceColumns(column, FEATURE_COUNT)));
+      this.responseBiases.push(bias.sliceColumns(column, FEATURE_COUNT));
+    }
   }
 }
 

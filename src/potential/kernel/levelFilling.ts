@@ -1,4 +1,4 @@
-// Fills levels of energy ε, capacity c and sign s to the total charge Q:
+// Fills levels of energy ε, width τ, capacity c and sign s to the total charge Q:
 //
 //   f = σ(s (μ − ε) / τ),  n = c f,  with μ such that Σ s n + κ (μ − μ₀) = Q
 //   n′ = n + s R w / W,  with R = Q − Σ s n,  w = n (1.002 − n / max c)  and  W = Σ w
@@ -24,6 +24,7 @@ import { Matrix } from './matrix';
 import { computeSigmoid } from './exponential';
 import { LANE_COUNT, multiplyAdd, multiplySubtract, sumLanes } from './simd';
 
+const SITE_LEVEL_WIDTH_EV = LEVEL_WIDTH_EV;
 const MAX_ITERATION_COUNT = 40;
 const TOLERANCE_EV: f32 = 2e-6;
 
@@ -34,6 +35,12 @@ export function allocateLevels(): Matrix {
 /** Returns s · `values`. */
 export function applySigns(values: v128): v128 {
   return f32x4.mul(values, f32x4(1, -1, 1, -1));
+}
+
+/** Returns 1 / τ of an atom's first or second row. */
+function getInverseWidths(isFirstRow: bool): v128 {
+  const first: f32 = 1 / (isFirstRow ? SITE_LEVEL_WIDTH_EV : LEVEL_WIDTH_EV);
+  return f32x4(first, first, 1 / LEVEL_WIDTH_EV, 1 / LEVEL_WIDTH_EV);
 }
 
 /** Returns 1.002 − `factor` · n / max c, which is w / n for factor 1 and dw/dn for factor 2. */
@@ -142,21 +149,29 @@ export class LevelFilling {
 
   /** Sets f and D at the chemical `potential`, and returns Σ s n. */
   private occupyLevels(potential: f32): f32 {
-    const inverseWidth = f32x4.splat(1 / LEVEL_WIDTH_EV);
+    const potentials = f32x4.splat(potential);
     let charge: f64 = 0;
     let densitySum = f32x4.splat(0);
-    for (let row = 0; row < 2 * atomCount; row++) {
-      const differences = f32x4.sub(f32x4.splat(potential), this.energies.loadRow(row));
-      const fractions = computeSigmoid(f32x4.mul(differences, applySigns(inverseWidth)));
-      this.fractions.storeRow(row, fractions);
-      const filled = this.getFilled(row);
-      const densities = f32x4.mul(multiplySubtract(filled, fractions, filled), inverseWidth);
-      this.densities.storeRow(row, densities);
-      charge += sumLanes(applySigns(filled));
+    for (let row = 0; row < 2 * atomCount; row += 2) {
+      const first = this.occupyRow(row, potentials, getInverseWidths(true));
+      const second = this.occupyRow(row + 1, potentials, getInverseWidths(false));
+      charge += sumLanes(applySigns(f32x4.add(first, second)));
+      const densities = f32x4.add(this.densities.loadRow(row), this.densities.loadRow(row + 1));
       densitySum = f32x4.add(densitySum, densities);
     }
     this.totalDensity = sumLanes(densitySum);
     return f32(charge);
+  }
+
+  /** Sets f and D of one row, and returns n. */
+  private occupyRow(row: i32, potentials: v128, inverseWidths: v128): v128 {
+    const differences = f32x4.sub(potentials, this.energies.loadRow(row));
+    const fractions = computeSigmoid(f32x4.mul(differences, applySigns(inverseWidths)));
+    const filled = f32x4.mul(this.capacities.loadRow(row), fractions);
+    const densities = f32x4.mul(multiplySubtract(filled, fractions, filled), inverseWidths);
+    this.fractions.storeRow(row, fractions);
+    this.densities.storeRow(row, densities);
+    return filled;
   }
 
   /** Returns n. */

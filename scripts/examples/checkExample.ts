@@ -12,7 +12,7 @@ import type { CheckContext } from './checkContext';
 import type { Claim } from './claim';
 import { CLAIMS } from './claims';
 import { generateFrames } from './generateFrames';
-import { runGuidedReaction } from './runGuidedReaction';
+import { runGuidedReaction } from '../reactions/runGuidedReaction';
 import { generateSnapshots, UnstableRunError } from './snapshots';
 
 export const MIN_EXAMPLE_SUCCESS_RATE = 0.9;

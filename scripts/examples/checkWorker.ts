@@ -2,9 +2,9 @@ import { getExample } from '@/src/features/examples/catalog';
 import { getGuidedReaction } from '@/src/features/reactions/catalog';
 
 import type { CheckResult } from '../cli/checkResults';
+import { checkReaction } from '../reactions/checkReaction';
 import { createCheckContext, type CheckRequest } from './checkContext';
 import { checkExample } from './checkExample';
-import { checkReaction } from './checkReaction';
 
 export function runExampleCheck(request: CheckRequest): CheckResult[] {
   return [checkExample(getExample(request.exampleId), createCheckContext(request))];

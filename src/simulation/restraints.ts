@@ -8,8 +8,6 @@ import { convertStepsToPs } from './units';
  */
 export interface DistanceRestraint {
   atomIndices: readonly [number, number];
-  /** `upperBound` only pulls the atoms together, `lowerBound` only pushes them apart. */
-  kind: 'harmonic' | 'upperBound' | 'lowerBound';
   /** Rest length in Å at `startTimePs`. */
   startDistance: number;
   /** Rest length in Å from `endTimePs` on. */
@@ -52,7 +50,7 @@ export function addRestraintForces(
 function addRestraintForce(particles: Particles, restraint: DistanceRestraint): void {
   const { step, positions, observables } = particles;
   const { forces } = particles.result;
-  const { atomIndices, kind, stiffness, maxForce } = restraint;
+  const { atomIndices, stiffness, maxForce } = restraint;
   const firstOffset = 3 * atomIndices[0];
   const secondOffset = 3 * atomIndices[1];
   const dx = positions[secondOffset] - positions[firstOffset];
@@ -61,9 +59,7 @@ function addRestraintForce(particles: Particles, restraint: DistanceRestraint): 
   const distance = Math.sqrt(dx * dx + dy * dy + dz * dz);
 
   const extension = distance - computeRestLength(restraint, convertStepsToPs(step));
-  const minTension = kind === 'upperBound' ? 0 : -maxForce;
-  const maxTension = kind === 'lowerBound' ? 0 : maxForce;
-  const tension = Math.min(maxTension, Math.max(minTension, stiffness * extension));
+  const tension = Math.min(maxForce, Math.max(-maxForce, stiffness * extension));
 
   for (let axis = 0; axis < 3; axis++) {
     const separation = positions[secondOffset + axis] - positions[firstOffset + axis];

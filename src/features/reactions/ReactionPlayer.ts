@@ -16,6 +16,7 @@ import {
   advanceState,
   createInitialState,
   createStepConfig,
+  GUIDED_TEMPERATURE_K,
   type ReactionState,
 } from './stepConfig';
 import { findStepFailure, type StepFailure } from './stepOutcome';
@@ -64,7 +65,7 @@ export class ReactionPlayer {
       speed: 'normal',
       reactionState: this.reactionState,
       totalEnergyEv: null,
-      temperatureK: reaction.temperatureK,
+      temperatureK: GUIDED_TEMPERATURE_K,
     }));
     this.showStructure(this.reactionState.structure);
     this.frameStep(0);
@@ -92,7 +93,7 @@ export class ReactionPlayer {
     const { stepIndex } = this.store.getState();
     const { start } = this.stepInputs[stepIndex];
     const seed = ++this.seed;
-    const velocities = drawInitialVelocities(start.structure, this.reaction.temperatureK, seed);
+    const velocities = drawInitialVelocities(start.structure, GUIDED_TEMPERATURE_K, seed);
     this.stepInputs[stepIndex] = { start: { ...start, velocities }, seed };
     this.playStep(stepIndex);
   }
@@ -123,13 +124,11 @@ export class ReactionPlayer {
     this.store.setState({ speed });
   }
 
-  /** Fits the camera to the atoms of the step, which resets the user's zoom. */
+  /** Fits the camera to all atoms, which resets the user's zoom. */
   private frameStep(stepIndex: number): void {
-    const { unframedAtoms = [], alignmentAtoms = null } = this.reaction.steps[stepIndex];
-    const atomIndices = [...this.reactionState.structure.elements.keys()];
     this.sceneStore.setState({
-      followedAtoms: atomIndices.filter(index => !unframedAtoms.includes(index)),
-      alignmentAtoms,
+      followedAtoms: [...this.reactionState.structure.elements.keys()],
+      alignmentAtoms: this.reaction.steps[stepIndex].alignmentAtoms ?? null,
     });
   }
 

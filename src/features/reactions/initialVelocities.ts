@@ -19,7 +19,7 @@ const AXES: Vector3[] = [
 
 /**
  * Returns thermal velocities without angular momentum, so that the reaction keeps its orientation
- * to the camera. The structure must not be linear.
+ * to the camera. A structure in the plane z = 0 stays in it. The structure must not be linear.
  */
 export function drawInitialVelocities(
   { elements, positions }: Structure,
@@ -29,6 +29,9 @@ export function drawInitialVelocities(
   const masses = createMasses(elements);
   const velocities = new Float64Array(positions.length);
   drawThermalVelocities(velocities, masses, temperatureK, new RandomGenerator(seed));
+  if (elements.every((_, index) => positions[3 * index + 2] === 0)) {
+    elements.forEach((_, index) => (velocities[3 * index + 2] = 0));
+  }
   removeAngularMomentum(velocities, positions, masses);
   return velocities;
 }

@@ -2,13 +2,12 @@ import { router } from 'expo-router';
 
 import { createAtoms, DEFAULT_SETUP_OPTIONS } from '@/src/chemistry/system';
 import { loadSystem } from '@/src/store/history';
-import { workspaceSceneStore } from '@/src/store/scene';
 
 import type { ReactionPlayer } from './ReactionPlayer';
 import { getReactionSettings } from './stepConfig';
 
 /** Hands the player's atoms and velocities, without restraints, to the Workspace as one edit. */
-export function openInWorkspace({ reaction, store, sceneStore }: ReactionPlayer): void {
+export function openInWorkspace({ reaction, store }: ReactionPlayer): void {
   const { structure, velocities } = store.getState().reactionState;
   const system = {
     ...DEFAULT_SETUP_OPTIONS,
@@ -16,9 +15,5 @@ export function openInWorkspace({ reaction, store, sceneStore }: ReactionPlayer)
     atoms: createAtoms(structure, velocities),
   };
   loadSystem(system, `Load ${reaction.example.title}`);
-  if (reaction.steps[store.getState().stepIndex].unframedAtoms) {
-    // Framing every atom would shrink the product to a dot.
-    workspaceSceneStore.setState({ followedAtoms: sceneStore.getState().followedAtoms });
-  }
   router.dismissTo('/');
 }

@@ -1,17 +1,17 @@
-import { computeDistance } from '@/src/chemistry/geometry';
+import { DEFAULT_BOX_LENGTH } from '@/src/chemistry/limits';
 import type { Structure } from '@/src/chemistry/structure';
 import type { SystemSettings } from '@/src/chemistry/system';
 import { parseTrustedXyz } from '@/src/chemistry/xyz';
 import type { RunConfig, SimulationFrame } from '@/src/engine/protocol';
-import type { DistanceRestraint } from '@/src/simulation/restraints';
 import { convertPsToSteps, convertStepsToPs } from '@/src/simulation/units';
 
 import { appendEnergies } from './energyCurve';
-import type { BondRestraint, GuidedReaction, SteeredBond } from './guidedReaction';
+import { computeDurationPs, type GuidedReaction } from './guidedReaction';
 import { drawInitialVelocities } from './initialVelocities';
+import { createStepRestraints } from './restraints';
 
-/** In eV/Å². It exceeds the negative curvature of a barrier, so a spring can hold a bond on top. */
-const RESTRAINT_STIFFNESS = 30;
+/** The thermostat's target. It is low, so that thermal noise does not hide the energy curve. */
+export const GUIDED_TEMPERATURE_K = 50;
 
 /** A point of a guided trajectory, from which a step can start. */
 export interface ReactionState {
@@ -27,7 +27,7 @@ export interface ReactionState {
 export function createInitialState(reaction: GuidedReaction, seed: number): ReactionState {
   const structure = parseTrustedXyz(reaction.xyz);
   // From an energy minimum, half of the kinetic energy becomes potential energy.
-  const velocities = drawInitialVelocities(structure, 2 * reaction.temperatureK, seed);
+  const velocities = drawInitialVelocities(structure, 2 * GUIDED_TEMPERATURE_K, seed);
   return { structure, velocities, timestepCount: 0, energiesEv: [] };
 }
 
@@ -41,52 +41,31 @@ export function advanceState(state: ReactionState, frame: SimulationFrame): Reac
   };
 }
 
-export function getReactionSettings({ example, temperatureK }: GuidedReaction): SystemSettings {
-  const { charge, boxLength } = example;
-  return { charge, boxEnabled: false, boxLength, targetTemperature: temperatureK };
+export function getReactionSettings({ example }: GuidedReaction): SystemSettings {
+  return {
+    charge: example.charge,
+    boxEnabled: false,
+    boxLength: DEFAULT_BOX_LENGTH,
+    targetTemperature: GUIDED_TEMPERATURE_K,
+  };
 }
 
 /** Returns the run that performs step `stepIndex` from `start`. */
 export function createStepConfig(
   reaction: GuidedReaction,
   stepIndex: number,
-  start: ReactionState,
+  { structure, velocities, timestepCount }: ReactionState,
   seed: number
 ): RunConfig {
-  const { changes, heldBonds = [], rampPs, durationPs } = reaction.steps[stepIndex];
-  const startTimePs = convertStepsToPs(start.timestepCount);
-  const createRestraint = (
-    bond: BondRestraint,
-    kind: DistanceRestraint['kind']
-  ): DistanceRestraint => ({
-    atomIndices: bond.atomIndices,
-    kind,
-    startDistance: computeDistance(start.structure.positions, ...bond.atomIndices),
-    endDistance: bond.targetLength,
-    startTimePs,
-    endTimePs: startTimePs + rampPs,
-    stiffness: RESTRAINT_STIFFNESS,
-    maxForce: bond.maxForce,
-  });
-
+  const step = reaction.steps[stepIndex];
   return {
     task: 'dynamics',
-    structure: start.structure,
-    velocities: start.velocities,
+    structure,
+    velocities,
     settings: { ...getReactionSettings(reaction), thermostatEnabled: true },
     seed,
-    startStep: start.timestepCount,
-    endStep: start.timestepCount + convertPsToSteps(durationPs),
-    restraints: [
-      ...changes.map(change => createRestraint(change, selectRestraintKind(change))),
-      ...heldBonds.map(bond => createRestraint(bond, 'harmonic')),
-    ],
+    startStep: timestepCount,
+    endStep: timestepCount + convertPsToSteps(computeDurationPs([step])),
+    restraints: createStepRestraints(step, structure.positions, convertStepsToPs(timestepCount)),
   };
-}
-
-function selectRestraintKind({ kind, isOneSided }: SteeredBond): DistanceRestraint['kind'] {
-  if (!isOneSided) {
-    return 'harmonic';
-  }
-  return kind === 'forming' ? 'upperBound' : 'lowerBound';
 }

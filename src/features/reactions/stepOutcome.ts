@@ -6,8 +6,11 @@ import type { AtomPair } from '@/src/features/viewer/types';
 
 import type { GuidedReaction, SteeredBond } from './guidedReaction';
 
+/** In Å. */
+const LENGTH_TOLERANCE = 0.25;
+
 /**
- * - `incomplete`: a bond of the step did not reach its completion length.
+ * - `incomplete`: a bond of the step did not reach its last target length.
  * - `sideReaction`: another bond formed or broke.
  */
 export type StepFailure = 'incomplete' | 'sideReaction' | 'unstable';
@@ -58,9 +61,8 @@ export function findBondMismatches(
 
 function isChangeComplete(change: SteeredBond, positions: Float64Array): boolean {
   const length = computeDistance(positions, ...change.atomIndices);
-  return change.kind === 'forming'
-    ? length < change.completionLength
-    : length > change.completionLength;
+  const finalLength = change.targetLengths[change.targetLengths.length - 1];
+  return Math.abs(length - finalLength) < LENGTH_TOLERANCE;
 }
 
 function createBondKey([a, b]: AtomPair): string {

@@ -2,7 +2,7 @@ import { getExample } from '@/src/features/examples/catalog';
 import type { AtomPair } from '@/src/features/viewer/types';
 
 import type { GuidedReaction } from '../guidedReaction';
-import { breakBond, formBond } from './bondChanges';
+import { breakBond, formBond } from './steering';
 
 const example = getExample('sn2');
 
@@ -12,7 +12,6 @@ const CARBON_BROMINE: AtomPair = [0, 2];
 export const SN2: GuidedReaction = {
   example,
   xyz: example.xyz,
-  temperatureK: 100,
   equation: 'Cl⁻ + CH₃Br → CH₃Cl + Br⁻',
   products: { CH3Cl: 1, Br: 1 },
   steps: [
@@ -20,43 +19,29 @@ export const SN2: GuidedReaction = {
       title: 'Attack from behind',
       caption:
         'Bromine makes the carbon slightly positive. That draws the negative chloride ion in, on the opposite side.',
-      rampPs: 0.7,
-      durationPs: 0.75,
-      changes: [
-        formBond(CARBON_CHLORINE, { targetLength: 3.1, completionLength: 3.4, maxForce: 1 }),
-      ],
+      rampDurationsPs: [0.65],
+      changes: [formBond(CARBON_CHLORINE, 3.1)],
     },
     {
-      title: 'A flat carbon',
+      title: 'The transition state',
       caption:
-        'One bond forms while the other breaks. Halfway, at the transition state, the three hydrogens lie flat.',
-      rampPs: 0.55,
-      durationPs: 0.6,
-      changes: [
-        formBond(CARBON_CHLORINE, { targetLength: 2.35, completionLength: 2.55, maxForce: 3 }),
-        breakBond(CARBON_BROMINE, { targetLength: 2.45, completionLength: 2.25, maxForce: 3 }),
-      ],
+        'One bond forms as the other breaks. This is a gas: a solvent would cling to the ion and raise this low barrier.',
+      rampDurationsPs: [0.5],
+      changes: [formBond(CARBON_CHLORINE, 2.35), breakBond(CARBON_BROMINE, 2.4)],
     },
     {
       title: 'The umbrella flips',
       caption:
-        'The hydrogens swing over to the other side, like an umbrella in a gale. The carbon is now inside out.',
-      rampPs: 0.55,
-      durationPs: 0.6,
-      changes: [
-        formBond(CARBON_CHLORINE, { targetLength: 1.83, completionLength: 2.05, maxForce: 3 }),
-        breakBond(CARBON_BROMINE, { targetLength: 3.3, completionLength: 3, maxForce: 3 }),
-      ],
+        'The hydrogens swing over to the other side, like an umbrella in a gale. The carbon is now inverted.',
+      rampDurationsPs: [0.5],
+      changes: [formBond(CARBON_CHLORINE, 1.83), breakBond(CARBON_BROMINE, 3.25)],
     },
     {
       title: 'Bromide leaves',
       caption:
         'Bromide takes the negative charge away with it. Chlorine has taken its place: a substitution.',
-      rampPs: 0.7,
-      durationPs: 0.75,
-      changes: [
-        breakBond(CARBON_BROMINE, { targetLength: 5.2, completionLength: 4.8, maxForce: 1 }),
-      ],
+      rampDurationsPs: [0.65],
+      changes: [breakBond(CARBON_BROMINE, 5.2)],
     },
   ],
 };

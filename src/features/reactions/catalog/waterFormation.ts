@@ -1,88 +1,89 @@
 import { getExample } from '@/src/features/examples/catalog';
 import { XYZ_FILES } from '@/src/features/examples/generated/xyzFiles';
-import type { AtomPair } from '@/src/features/viewer/types';
 
-import type { GuidedReaction, SteeredBond } from '../guidedReaction';
-import { breakBond, formBond } from './bondChanges';
+import type { GuidedReaction, SteeredDistance } from '../guidedReaction';
+import { breakBond, formBond, holdDistance } from './steering';
 
-// Atoms 0 and 1 are O₂, atom 2 is the H radical, and atoms 3 to 6 are two H₂.
-const O_O: AtomPair = [0, 1];
-const RADICAL_O_H: AtomPair = [0, 2];
-const FIRST_O_H: AtomPair = [1, 3];
-const FIRST_H_H: AtomPair = [3, 4];
-const SECOND_O_H: AtomPair = [1, 5];
-const SECOND_H_H: AtomPair = [5, 6];
+// Atom indices. One H₂ waits above the O₂ and one below it, all in the plane of the view.
+const LEFT_O = 0;
+const RIGHT_O = 1;
+const RADICAL_H = 2;
+const UPPER_INNER_H = 3;
+const UPPER_OUTER_H = 4;
+const LOWER_INNER_H = 5;
+const LOWER_OUTER_H = 6;
 
-const FIRST_H2_WAITING = { atomIndices: FIRST_O_H, targetLength: 4.2, maxForce: 1 };
-const SECOND_H2_WAITING = { atomIndices: SECOND_O_H, targetLength: 4.2, maxForce: 1 };
-const FIRST_OH_DEPARTED = { atomIndices: O_O, targetLength: 16, maxForce: 1 };
+/** In Å. With the two outer H atoms, the parted O atoms form a rhombus. */
+const OXYGEN_DISTANCE = 5;
+const WAITING_DISTANCE = 4;
 
-/** O takes one atom of H₂. The H–H spring is too weak to break that bond on its own. */
-function defineAbstraction(oxygenHydrogen: AtomPair, hydrogenHydrogen: AtomPair): SteeredBond[] {
-  return [
-    formBond(oxygenHydrogen, {
-      targetLength: 1,
-      completionLength: 1.2,
-      maxForce: 4,
-      isOneSided: true,
-    }),
-    breakBond(hydrogenHydrogen, {
-      targetLength: 3,
-      completionLength: 2,
-      maxForce: 1,
-      isOneSided: true,
-    }),
-  ];
+const OXYGENS_APART = holdDistance([LEFT_O, RIGHT_O], OXYGEN_DISTANCE);
+
+function holdHydrogen(hydrogenIndex: number): SteeredDistance[] {
+  return [LEFT_O, RIGHT_O].map(index => holdDistance([index, hydrogenIndex], WAITING_DISTANCE));
 }
 
 export const WATER_FORMATION: GuidedReaction = {
   example: getExample('water-formation'),
   xyz: XYZ_FILES['water-formation-guided'],
-  temperatureK: 100,
-  equation: 'H + O₂ + 2 H₂ → H₂O + OH + 2 H',
-  products: { H2O: 1, HO: 1, H: 2 },
+  equation: '2 H₂ + O₂ → 2 H₂O',
+  products: { H2O: 2, H: 1 },
   steps: [
     {
       title: 'A radical strikes',
       caption:
         'A spark has set a hydrogen atom free. Its unpaired electron makes it a radical, and it sticks to O₂.',
-      rampPs: 0.7,
-      durationPs: 0.8,
-      changes: [formBond(RADICAL_O_H, { targetLength: 0.98, completionLength: 1.2, maxForce: 6 })],
-      heldBonds: [FIRST_H2_WAITING, SECOND_H2_WAITING],
-      alignmentAtoms: [0, 1, 2],
+      rampDurationsPs: [0.7],
+      changes: [formBond([LEFT_O, RADICAL_H], 0.98)],
+      heldDistances: [...holdHydrogen(UPPER_OUTER_H), ...holdHydrogen(LOWER_OUTER_H)],
     },
     {
-      title: 'H + O₂ → OH + O',
+      title: 'HO₂ → OH + O',
       caption:
         'The oxygen atoms part, and one radical has become two. This costs energy, which is why a fire needs heat.',
-      rampPs: 0.8,
-      durationPs: 0.8,
-      changes: [breakBond(O_O, { targetLength: 4.8, completionLength: 4, maxForce: 7 })],
-      heldBonds: [FIRST_H2_WAITING, SECOND_H2_WAITING],
-      alignmentAtoms: O_O,
+      rampDurationsPs: [0.7],
+      changes: [breakBond([LEFT_O, RIGHT_O], OXYGEN_DISTANCE)],
+      heldDistances: [...holdHydrogen(UPPER_OUTER_H), ...holdHydrogen(LOWER_OUTER_H)],
     },
     {
       title: 'O + H₂ → OH + H',
       caption:
-        'The lone oxygen takes one atom from a hydrogen molecule. The other flies off as a new radical.',
-      rampPs: 0.6,
-      durationPs: 0.85,
-      changes: defineAbstraction(FIRST_O_H, FIRST_H_H),
-      heldBonds: [SECOND_H2_WAITING, FIRST_OH_DEPARTED],
-      unframedAtoms: [0, 2, 4],
-      alignmentAtoms: [1, 3, 4],
+        'The lone oxygen takes one atom from a hydrogen molecule. The other is left as a new radical.',
+      rampDurationsPs: [0.3, 0.15, 0.35],
+      changes: [
+        formBond([RIGHT_O, UPPER_INNER_H], 1.8, 1.19, 0.97),
+        breakBond([UPPER_INNER_H, UPPER_OUTER_H], 0.75, 0.92, 3.05),
+      ],
+      heldDistances: [
+        OXYGENS_APART,
+        holdDistance([LEFT_O, UPPER_OUTER_H], WAITING_DISTANCE),
+        holdDistance([RIGHT_O, UPPER_OUTER_H], 2.55, 2.11, WAITING_DISTANCE),
+        ...holdHydrogen(LOWER_OUTER_H),
+      ],
     },
     {
       title: 'OH + H₂ → H₂O + H',
       caption:
-        'OH takes a second hydrogen and becomes water. Two free H atoms are left to start two new chains.',
-      rampPs: 0.6,
-      durationPs: 1.2,
-      changes: defineAbstraction(SECOND_O_H, SECOND_H_H),
-      heldBonds: [FIRST_OH_DEPARTED],
-      unframedAtoms: [0, 2, 4, 6],
-      alignmentAtoms: [1, 3, 5],
+        'That OH takes an atom from the second hydrogen molecule and becomes water. Another radical is left.',
+      rampDurationsPs: [0.3, 0.15, 0.35],
+      changes: [
+        formBond([RIGHT_O, LOWER_INNER_H], 1.9, 1.32, 0.96),
+        breakBond([LOWER_INNER_H, LOWER_OUTER_H], 0.75, 0.83, 3.05),
+      ],
+      heldDistances: [
+        OXYGENS_APART,
+        ...holdHydrogen(UPPER_OUTER_H),
+        holdDistance([LEFT_O, LOWER_OUTER_H], WAITING_DISTANCE),
+        holdDistance([RIGHT_O, LOWER_OUTER_H], 2.65, 2.15, WAITING_DISTANCE),
+      ],
+    },
+    {
+      title: 'OH + H → H₂O',
+      caption:
+        'Two radicals pair up into a second water. Overall much heat is given out, and one H is left to start again.',
+      rampDurationsPs: [0.8],
+      changes: [formBond([LEFT_O, UPPER_OUTER_H], 0.96)],
+      heldDistances: [OXYGENS_APART, ...holdHydrogen(LOWER_OUTER_H)],
     },
   ],
 };

@@ -10,6 +10,7 @@ import { useEngineStatus } from '@/src/context/useEngineStatus';
 import { formatBondLabels } from '../bondLabels';
 import { useFailureNotice } from '../hooks/useFailureNotice';
 import type { ReactionPlayer } from '../ReactionPlayer';
+import { BOND_SPRING } from '../restraints';
 
 /** In pt. A second chip overflows it, beside the molecule, so the camera stays between steps. */
 const BONDS_HEIGHT = 52;
@@ -29,14 +30,13 @@ export function StepStatus({ player }: { player: ReactionPlayer }) {
   }
 
   const { changes } = steps[stepIndex];
-  const maxForce = Math.max(...changes.map(change => change.maxForce));
   return (
     <View style={styles.bonds}>
       <View style={styles.labels}>
         <ControlText numberOfLines={2} variant="caption" color="textMuted">
           {isEngineStarting
             ? 'Starting the simulation…'
-            : `Guided: springs of up to ${maxForce} eV/Å steer reacting bonds`}
+            : `Guided: springs of up to ${BOND_SPRING.maxForce} eV/Å steer reacting bonds`}
         </ControlText>
         {formatBondLabels(changes, reactionState.structure).map((label, index) => (
           <Chip key={index} variant="overlay" color="warningText" label={label} />

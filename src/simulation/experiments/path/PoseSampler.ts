@@ -10,11 +10,14 @@ import {
 } from '@/src/chemistry/vector';
 
 import { RandomGenerator } from '../../random';
+import type { Task } from '../../task';
 import { rotateAtoms, translateAtoms } from '../atomGroups';
 import { findComponentsByAtom } from '../bondGraph';
 import { findRotors, turnRotor, type Rotor } from '../rotors';
 import type { ReactionPlan } from './ReactionPlan';
 
+/** One pose per entry is the best of so many. Few samples give variety, and many close a ring. */
+const SAMPLE_COUNTS = [200, 60, 60, 60, 20, 20, 5, 5, 5, 5];
 /** In Å beyond the sum of two covalent radii. Closer atoms without a bond are strained. */
 const CONTACT_MARGIN = 1.2;
 /** In Å. It breaks the symmetry of a linear or planar reactant. */
@@ -43,8 +46,17 @@ export class PoseSampler {
     this.attachments = this.listAttachments();
   }
 
+  *drawPoses(): Task<Float64Array[]> {
+    const poses: Float64Array[] = [];
+    for (const sampleCount of SAMPLE_COUNTS) {
+      poses.push(this.drawBestPose(sampleCount));
+      yield;
+    }
+    return poses;
+  }
+
   /** Returns the least strained of `sampleCount` random poses. */
-  drawBestPose(sampleCount: number): Float64Array {
+  private drawBestPose(sampleCount: number): Float64Array {
     const poses = Array.from({ length: sampleCount }, () => this.drawPose());
     const strains = poses.map(pose => this.computeStrain(pose));
     const bestPose = poses[strains.indexOf(Math.min(...strains))];

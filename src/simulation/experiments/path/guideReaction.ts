@@ -4,6 +4,7 @@ import type { Topology } from '@/src/chemistry/topology';
 import type { Potential } from '@/src/potential/potential';
 
 import { scaleProgress, type Task } from '../../task';
+import { selectPositions } from '../atomGroups';
 import { includesPair, listBondedPairs } from '../bondGraph';
 import { EnergySurface } from '../EnergySurface';
 import {
@@ -22,6 +23,8 @@ import { separateMolecules } from './separation';
 
 export interface ReactionPathInput extends ChargedStructure {
   guidedBonds: readonly GuidedBond[];
+  /** Positions of all atoms that select a conformer and a side of attack. By default many are tried. */
+  pose?: Float64Array;
 }
 
 export interface ReactionPath extends PathProfile {
@@ -32,7 +35,7 @@ export interface ReactionPath extends PathProfile {
 /** Finds the minimum-energy path along which the guided bonds form and break. */
 export function* guideReaction(
   potential: Potential,
-  { structure, charge, guidedBonds }: ReactionPathInput
+  { structure, charge, guidedBonds, pose }: ReactionPathInput
 ): Task<ExperimentResult<ReactionPath>> {
   const { elements, positions } = structure;
   const selectionFailure = checkSelection(guidedBonds, elements.length);
@@ -65,7 +68,8 @@ export function* guideReaction(
   }
 
   const plan = new ReactionPlan(surface, reactants, localBonds);
-  const path = yield* scaleProgress(new PathSearch(plan).findPath(), 0.02, 0.9);
+  const localPose = pose && selectPositions(pose, atomIndices);
+  const path = yield* scaleProgress(new PathSearch(plan).findPath(localPose), 0.02, 0.9);
   if (!path) {
     return createFailure(
       'No path was found. These products may be unstable, or need more than one step.'

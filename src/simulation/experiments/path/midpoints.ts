@@ -4,11 +4,8 @@ import { computeTripleProduct, subtractVectors } from '@/src/chemistry/vector';
 
 import { mapTasks, type Task } from '../../task';
 import type { SurfacePoint } from '../EnergySurface';
-import type { PoseSampler } from './PoseSampler';
 import type { ReactionPlan } from './ReactionPlan';
 
-/** One pose per entry is the best of so many. Few samples give variety, and many close a ring. */
-const SAMPLE_COUNTS = [200, 60, 60, 60, 20, 20, 5, 5, 5, 5];
 /** Springs first bring the reactants to these bond orders, at which they keep their shapes. */
 const APPROACH_BOND_ORDERS = { form: 0.25, break: 0.7 };
 /** In eV/Å. It turns single bonds, but no double bond. */
@@ -21,7 +18,7 @@ const ENERGY_RESOLUTION_EV = 0.02;
 /** Returns distinct geometries in which every guided bond has `bondOrder`, the lowest first. */
 export function* findMidpoints(
   plan: ReactionPlan,
-  sampler: PoseSampler,
+  poses: readonly Float64Array[],
   bondOrder: number
 ): Task<SurfacePoint[]> {
   const approachSurface = plan.restrainSurface(
@@ -31,8 +28,7 @@ export function* findMidpoints(
   );
   const guardedSurface = plan.restrainSurface([]);
   const constraints = plan.createConstraints(plan.guidedBonds.map(() => bondOrder));
-  const midpoints = yield* mapTasks(SAMPLE_COUNTS, function* (sampleCount) {
-    const pose = sampler.drawBestPose(sampleCount);
+  const midpoints = yield* mapTasks(poses, function* (pose) {
     const { positions } = yield* approachSurface.relaxPositions(pose, APPROACH_RELAXATION);
     return yield* guardedSurface.relaxPositions(positions, { ...MIDPOINT_RELAXATION, constraints });
   });

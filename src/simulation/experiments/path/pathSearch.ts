@@ -28,14 +28,16 @@ export class PathSearch {
 
   constructor(private readonly plan: ReactionPlan) {}
 
-  *findPath(): Task<ConnectedPath | null> {
+  /** Starts from `pose`, or else from random ones. */
+  *findPath(pose?: Float64Array): Task<ConnectedPath | null> {
     const { plan } = this;
     const sampler = new PoseSampler(plan);
     const atomCount = plan.surface.elements.length;
     const midpointCount = Math.min(MAX_MIDPOINT_COUNT, Math.round(SEARCH_BUDGET / atomCount));
     const comparisonCount = Math.floor(COMPARISON_BUDGET / atomCount);
     for (const bondOrder of MIDPOINT_BOND_ORDERS) {
-      const midpoints = yield* this.runStage(findMidpoints(plan, sampler, bondOrder));
+      const poses = pose ? [pose] : yield* sampler.drawPoses();
+      const midpoints = yield* this.runStage(findMidpoints(plan, poses, bondOrder));
       for (const [index, midpoint] of midpoints.slice(0, midpointCount).entries()) {
         if (index < comparisonCount || !this.bestPath?.hasExpectedProducts) {
           yield* this.searchString(yield* this.runStage(relaxString(plan, midpoint.positions)));

@@ -1,8 +1,8 @@
 import { createFakePotential } from '@/dev/potential.fake';
-import { runGuidedReaction } from '@/scripts/examples/runGuidedReaction';
+import { runGuidedReaction } from '@/scripts/reactions/runGuidedReaction';
 import { ReactionPlayer } from '@/src/features/reactions/ReactionPlayer';
 import { ViewController } from '@/src/features/viewer/ViewController';
-import { EXCHANGE, STEP_TIMEOUT_MS, UNDERPOWERED_EXCHANGE } from '@/test/fixtures/guidedReaction';
+import { EXCHANGE, IMPOSSIBLE_EXCHANGE, STEP_TIMEOUT_MS } from '@/test/fixtures/guidedReaction';
 import { advanceDisplayFrames, connectClient } from '@/test/support/engineClient';
 
 beforeEach(() => jest.useFakeTimers());
@@ -27,7 +27,7 @@ it('waits at the end of a step', () => {
   expect(finishStep(player)).toMatchObject({
     stepIndex: 0,
     status: 'stepComplete',
-    reactionState: { timestepCount: 200 },
+    reactionState: { timestepCount: 400 },
   });
 });
 
@@ -62,11 +62,11 @@ it('records each energy sample once across steps', () => {
 
   player.playNextStep();
 
-  expect(finishStep(player).reactionState.energiesEv).toHaveLength(41);
+  expect(finishStep(player).reactionState.energiesEv).toHaveLength(81);
 });
 
 it('records the potential’s energy without that of the restraints', () => {
-  const { player, potential } = startPlayer(UNDERPOWERED_EXCHANGE);
+  const { player, potential } = startPlayer(IMPOSSIBLE_EXCHANGE);
 
   const { structure, energiesEv } = finishStep(player).reactionState;
 
@@ -75,7 +75,7 @@ it('records the potential’s energy without that of the restraints', () => {
 });
 
 it('cannot skip a step that failed', () => {
-  const { player } = startPlayer(UNDERPOWERED_EXCHANGE);
+  const { player } = startPlayer(IMPOSSIBLE_EXCHANGE);
   finishStep(player);
 
   player.playNextStep();

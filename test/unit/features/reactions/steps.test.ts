@@ -8,7 +8,9 @@ import {
 } from '@/src/chemistry/vector';
 import { formatBondLabels } from '@/src/features/reactions/bondLabels';
 import { getGuidedReaction } from '@/src/features/reactions/catalog';
-import { createInitialState, createStepConfig } from '@/src/features/reactions/stepConfig';
+import { breakBond, holdDistance } from '@/src/features/reactions/catalog/steering';
+import { createStepRestraints } from '@/src/features/reactions/restraints';
+import { createInitialState } from '@/src/features/reactions/stepConfig';
 import { findStepFailure } from '@/src/features/reactions/stepOutcome';
 import { createMasses } from '@/src/simulation/kinetics';
 import { EXCHANGE } from '@/test/fixtures/guidedReaction';
@@ -31,35 +33,55 @@ function createLastFrame(fluorineDistance: number, oxygenDistance: number) {
   };
 }
 
-describe('the run of a step', () => {
-  const start = { ...createInitialState(EXCHANGE, 0), timestepCount: 200 };
+describe('the springs of a step', () => {
+  const { positions } = createExchangeStructure(1, 5);
+  const step = {
+    ...EXCHANGE.steps[0],
+    rampDurationsPs: [0.4, 0.2],
+    changes: [breakBond([0, 1], 2, 3)],
+    heldDistances: [holdDistance([1, 2], 4)],
+  };
+  const [firstRamp, secondRamp, , secondHoldingRamp] = createStepRestraints(step, positions, 1);
 
-  it('moves each rest length from the current bond length, on the reaction’s clock', () => {
-    const { restraints } = createStepConfig(EXCHANGE, 0, start, 0);
-
-    expect(restraints?.[0]).toMatchObject({
-      startDistance: 1.08,
-      endDistance: 3,
-      startTimePs: 0.1,
-      endTimePs: 0.2,
-    });
+  it('start at the current length, on the reaction’s clock', () => {
+    expect(firstRamp).toMatchObject({ startDistance: 1, startTimePs: 1 });
   });
 
-  it('caps each restraint at its stated force', () => {
-    const { restraints } = createStepConfig(EXCHANGE, 0, start, 0);
-
-    expect(restraints?.map(restraint => restraint.maxForce)).toEqual([4, 1]);
+  it('rest for 0.1 ps between ramps', () => {
+    expect(secondRamp.startTimePs - firstRamp.endTimePs).toBeCloseTo(0.1);
   });
 
-  it('only pulls a one-sided forming bond, and only pushes a breaking one', () => {
-    const reaction = getGuidedReaction('water-formation');
-
-    const { restraints } = createStepConfig(reaction, 3, createInitialState(reaction, 0), 0);
-
-    expect(restraints?.map(({ kind }) => kind)).toEqual(['upperBound', 'lowerBound', 'harmonic']);
+  it('release a ramp when the next one starts', () => {
+    expect(firstRamp.releaseTimePs).toBe(secondRamp.startTimePs);
   });
 
-  it('starts the reactants moving, without angular momentum', () => {
+  it('move from each target to the next', () => {
+    expect(secondRamp).toMatchObject({ startDistance: 2, endDistance: 3 });
+  });
+
+  it('keep their last target in further ramps', () => {
+    expect(secondHoldingRamp).toMatchObject({ startDistance: 4, endDistance: 4 });
+  });
+
+  it('hold a distance with at most 1 eV/Å', () => {
+    expect(secondHoldingRamp.maxForce).toBe(1);
+  });
+});
+
+describe('the initial velocities', () => {
+  it('keep a planar reaction in its plane', () => {
+    const { velocities } = createInitialState(getGuidedReaction('water-formation'), 0);
+
+    expect(Math.hypot(...velocities.filter((_, index) => index % 3 === 2))).toBe(0);
+  });
+
+  it('move any other reaction in depth too', () => {
+    const { velocities } = createInitialState(getGuidedReaction('diels-alder'), 0);
+
+    expect(Math.hypot(...velocities.filter((_, index) => index % 3 === 2))).toBeGreaterThan(1);
+  });
+
+  it('have no angular momentum', () => {
     const { structure, velocities } = createInitialState(getGuidedReaction('diels-alder'), 3);
 
     const angularMomentum = createMasses(structure.elements).reduce((sum, mass, index) => {
@@ -71,7 +93,6 @@ describe('the run of a step', () => {
       );
     }, ZERO_VECTOR);
 
-    expect(Math.hypot(...velocities)).toBeGreaterThan(1);
     expect(computeLength(angularMomentum)).toBeCloseTo(0, 10);
   });
 });

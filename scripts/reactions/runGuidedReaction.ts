@@ -12,11 +12,19 @@ import {
 } from '@/src/features/reactions/stepConfig';
 import { findBondMismatches, findStepFailure } from '@/src/features/reactions/stepOutcome';
 import type { Potential } from '@/src/potential/potential';
+import { convertStepsToPs } from '@/src/simulation/units';
 
-import { generateFrames } from './generateFrames';
+import { generateFrames } from '../examples/generateFrames';
+
+export interface GuidedFrame {
+  timePs: number;
+  positions: Float64Array;
+}
 
 export interface GuidedRun {
   seed: number;
+  /** The frames of each step, from its start to its end. */
+  stepFrames: GuidedFrame[][];
   /** Where the last step, or the step that failed, ended. */
   state: ReactionState;
   /** Such as `step 2: sideReaction`, or null when the run ended in the products. */
@@ -30,20 +38,27 @@ export function runGuidedReaction(
   seed: number,
   onFrame?: (structure: Structure) => void
 ): GuidedRun {
+  const stepFrames: GuidedFrame[][] = [];
   let state = createInitialState(reaction, seed);
   for (const stepIndex of reaction.steps.keys()) {
+    stepFrames.push([]);
     const config = createStepConfig(reaction, stepIndex, state, seed);
     for (const frame of generateFrames(potential, config)) {
       state = advanceState(state, frame);
+      stepFrames[stepIndex].push({
+        timePs: convertStepsToPs(frame.step),
+        positions: frame.positions,
+      });
       onFrame?.(state.structure);
       const failure =
         frame.status === 'running' ? null : findStepFailure(reaction, stepIndex, frame);
       if (failure !== null) {
-        return { seed, state, failure: `step ${stepIndex + 1}: ${failure}` };
+        return { seed, stepFrames, state, failure: `step ${stepIndex + 1}: ${failure}` };
       }
     }
   }
-  return { seed, state, failure: hasProducts(reaction, state.structure) ? null : 'wrong products' };
+  const failure = hasProducts(reaction, state.structure) ? null : 'wrong products';
+  return { seed, stepFrames, state, failure };
 }
 
 /** Returns whether `structure` has the reaction's product formulas, and exactly their bonds. */

@@ -1,0 +1,65 @@
+import { getExample } from '@/src/features/examples/catalog';
+
+import type { GuidedReaction } from '../guidedReaction';
+import { breakBond, formBond, holdDistance } from './steering';
+
+const example = getExample('ester-hydrolysis');
+
+// Atom indices.
+const METHOXY_C = 0;
+const METHOXY_O = 1;
+const CARBONYL_C = 2;
+const ALPHA_C = 3;
+const CARBONYL_O = 4;
+const HYDROXIDE_O = 11;
+const HYDROXIDE_H = 12;
+
+export const ESTER_HYDROLYSIS: GuidedReaction = {
+  example,
+  xyz: example.xyz,
+  equation: 'CH₃COOCH₃ + OH⁻ → CH₃COO⁻ + CH₃OH',
+  products: { C2H3O2: 1, CH4O: 1 },
+  steps: [
+    {
+      title: 'A nucleophile nears',
+      caption:
+        'The ester’s C=O carbon is slightly positive. With no solvent in the way, it draws hydroxide straight in.',
+      rampDurationsPs: [0.7],
+      changes: [formBond([CARBONYL_C, HYDROXIDE_O], 2.9)],
+      // Closer to the CH₃ group, bare hydroxide takes one of its protons.
+      heldDistances: [holdDistance([ALPHA_C, HYDROXIDE_O], 3.5)],
+    },
+    {
+      title: 'A tetrahedral intermediate',
+      caption:
+        'Hydroxide bonds to the carbon. The double bond opens, and its oxygen takes the negative charge.',
+      rampDurationsPs: [0.7],
+      changes: [formBond([CARBONYL_C, HYDROXIDE_O], 1.48)],
+      heldDistances: [holdDistance([ALPHA_C, HYDROXIDE_O], 2.4)],
+    },
+    {
+      title: 'Methoxide leaves',
+      caption:
+        'The double bond forms again and pushes out CH₃O⁻, a methoxide ion. What is left is ethanoic acid.',
+      rampDurationsPs: [0.7],
+      changes: [breakBond([CARBONYL_C, METHOXY_O], 2.4)],
+      heldDistances: [holdDistance([METHOXY_O, HYDROXIDE_H], 2.3)],
+      alignmentAtoms: [METHOXY_C, METHOXY_O, CARBONYL_C, CARBONYL_O, HYDROXIDE_O],
+    },
+    {
+      title: 'No way back',
+      caption:
+        'Methoxide takes the acid’s proton, giving methanol and an ethanoate ion. Soap is made from fats this way.',
+      rampDurationsPs: [0.4, 0.2, 0.4],
+      changes: [
+        formBond([METHOXY_O, HYDROXIDE_H], 1.5, 1, 0.97),
+        breakBond([HYDROXIDE_O, HYDROXIDE_H], 1.04, 1.6, 3),
+      ],
+      heldDistances: [
+        holdDistance([CARBONYL_C, METHOXY_O], 2.8, 3.2, 4.6),
+        holdDistance([CARBONYL_C, METHOXY_C], 3.5, 4, 5.6),
+      ],
+      alignmentAtoms: [METHOXY_C, METHOXY_O, ALPHA_C, CARBONYL_O, HYDROXIDE_O],
+    },
+  ],
+};

@@ -14,10 +14,12 @@ import { ATOMIC_MASS_UNIT } from './units';
 
 /** The radicals of fewer molecules recombine in a small box before methane ignites. */
 const MAX_SPARKED_COUNT = 10;
-/** Vibration, rotation and the thermostat each take a share while the bond stretches. */
-const ENERGY_FACTOR = 1.6;
-/** A lone hydrogen atom takes nearly all the energy. With more, it nears MAX_STABLE_SPEED. */
-const HYDROGEN_LOSS_ENERGY_FACTOR = 1.25;
+/**
+ * The spark's energy over the bond's, by the number of hydrogen atoms in the bond. Vibration, rotation
+ * and the thermostat each take a share, and slow fragments recombine in a small box. With more
+ * energy, a hydrogen atom would near MAX_STABLE_SPEED, and a lone one takes nearly all of it.
+ */
+const ENERGY_FACTORS = [2.5, 1.25, 1.6];
 
 /** A bond, and the two fragments that breaking it gives. */
 export interface BondSplit {
@@ -53,7 +55,7 @@ function addSplitVelocities(
     .map(([atomIndex]) => atomIndex)
     .filter(atomIndex => atoms[atomIndex].element === 'H');
   const isHydrogenLoss = hydrogenIndices.length === 1;
-  const energyFactor = isHydrogenLoss ? HYDROGEN_LOSS_ENERGY_FACTOR : ENERGY_FACTOR;
+  const energyFactor = ENERGY_FACTORS[hydrogenIndices.length];
   // E = p²/2m₁ + p²/2m₂
   const momentum = Math.sqrt((2 * energyFactor * energyEv) / (1 / masses[0] + 1 / masses[1]));
   const speeds = [-momentum / masses[0], momentum / masses[1]];

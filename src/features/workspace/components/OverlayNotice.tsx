@@ -16,7 +16,7 @@ const MAX_HEIGHTS = { regular: 136, compact: 72 };
 
 export interface OverlayNoticeProps {
   tone: NoticeTone;
-  title: string;
+  title?: string;
   message?: string;
   action?: ButtonProps;
   onDismiss?: () => void;
@@ -28,7 +28,7 @@ export function OverlayNotice({ tone, title, message, action, onDismiss }: Overl
   const isCompact = useIsCompact();
   const { icon, color, fill } = NOTICE_TONES[tone];
   const variant = isCompact ? 'caption' : 'label';
-  useAnnouncement(message === undefined ? title : `${title}. ${message}`);
+  useAnnouncement([title, message].filter(text => text !== undefined).join('. '));
 
   return (
     <View aria-live="polite" style={[styles.notice, { backgroundColor: colors[fill] }]}>
@@ -38,9 +38,11 @@ export function OverlayNotice({ tone, title, message, action, onDismiss }: Overl
         style={[styles.body, { maxHeight: MAX_HEIGHTS[isCompact ? 'compact' : 'regular'] }]}
         contentContainerStyle={styles.text}
       >
-        <Text variant={variant} font="bold" color={color}>
-          {title}
-        </Text>
+        {title !== undefined && (
+          <Text variant={variant} font="bold" color={color}>
+            {title}
+          </Text>
+        )}
         {message !== undefined && (
           <Text variant={variant} font="regular">
             {message}
@@ -71,6 +73,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.tile,
   },
   body: { flex: 1 },
-  text: { paddingVertical: 6 },
+  text: { flexGrow: 1, justifyContent: 'center', paddingVertical: 6 },
   dismissButton: { marginHorizontal: -SPACING.sm },
 });

@@ -1,4 +1,7 @@
+import { useEffect } from 'react';
+
 import { formatCharge } from '@/src/chemistry/labels';
+import { useScreenLayout } from '@/src/components/ui/useScreenLayout';
 import { dismissNote, useNote } from '@/src/store/note';
 import { useWorkspaceStore } from '@/src/store/workspace';
 
@@ -17,9 +20,18 @@ export function useErrorNotice(): OverlayNoticeProps | null {
 
 function useNoteNotice(): OverlayNoticeProps | null {
   const note = useNote();
+  const { isShort } = useScreenLayout();
+  const isRunning = useWorkspaceStore(state => state.run.status === 'running');
+  // On a short phone, a notice replaces the chips that show a run's result.
+  useEffect(() => {
+    if (isShort && isRunning) {
+      dismissNote();
+    }
+  }, [isShort, isRunning]);
+
   return note === null || note.isDismissed
     ? null
-    : { tone: 'info', title: 'Note', message: note.text, onDismiss: dismissNote };
+    : { tone: 'info', message: note.text, onDismiss: dismissNote };
 }
 
 /** Returns the one notice to show over the 3D view: the first that applies. */

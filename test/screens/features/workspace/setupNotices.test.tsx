@@ -4,7 +4,7 @@ import { createSetup } from '@/src/chemistry/system';
 import { loadSetup } from '@/src/store/history';
 import { EDIT_SAVE_DELAY_MS } from '@/src/store/persistence';
 import { resetFaultyStorage, storageFaults } from '@/test/support/faultyStorage';
-import { advanceTime, pressAndFlush } from '@/test/support/render';
+import { advanceTime, pressAndFlush, setWindowSize } from '@/test/support/render';
 import { WATER } from '@/test/support/simulation';
 import { renderWorkspace } from '@/test/support/workspaceScreen';
 
@@ -39,6 +39,18 @@ describe('a dismissed note', () => {
 
     expect(screen.getByText(NOTE)).toBeVisible();
   });
+});
+
+it.each([
+  ['dismisses the note on a short phone', 640, false],
+  ['keeps the note on a tall phone', 844, true],
+])('Run MD %s', async (_name, windowHeight, isNoteVisible) => {
+  act(() => setWindowSize(390, windowHeight));
+  await openLesson();
+
+  await pressAndFlush('Run MD');
+
+  expect(screen.queryByText(NOTE) !== null).toBe(isNoteVisible);
 });
 
 it('warns of a failing autosave until a retry succeeds', async () => {

@@ -5,9 +5,11 @@ import type { CheckResult } from '../cli/checkResults';
 import { checkReaction } from '../reactions/checkReaction';
 import { createCheckContext, type CheckRequest } from './checkContext';
 import { checkExample } from './checkExample';
+import { CLAIMS } from './claims';
 
 export function runExampleCheck(request: CheckRequest): CheckResult[] {
-  return [checkExample(getExample(request.exampleId), createCheckContext(request))];
+  const { exampleId } = request;
+  return [checkExample(getExample(exampleId), CLAIMS[exampleId], createCheckContext(request))];
 }
 
 export function runReactionCheck(request: CheckRequest): CheckResult[] {

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { computeDistance } from '@/src/chemistry/geometry';
+import { TEMPERATURE_RANGE_K } from '@/src/chemistry/limits';
 import type { AtomRow } from '@/src/chemistry/structure';
 import { createSystem, extractStructure } from '@/src/chemistry/system';
 import type { Readout } from '@/src/store/workspace';
@@ -21,7 +22,15 @@ import {
 } from '@/test/support/e2e/workspace';
 import { WATER } from '@/test/support/simulation';
 
+const SLIDER_THUMB_SIZE = 22;
 const CARBON_ATOM = buildSystem([['C', 0, 0, 0]]);
+
+async function tapTemperature(page: Page, targetK: number): Promise<void> {
+  const slider = page.getByRole('slider', { name: 'Temperature' });
+  const [width, height] = await slider.evaluate(node => [node.clientWidth, node.clientHeight]);
+  const thumbOffset = ((width - SLIDER_THUMB_SIZE) * targetK) / TEMPERATURE_RANGE_K.max;
+  await slider.tap({ position: { x: SLIDER_THUMB_SIZE / 2 + thumbOffset, y: height / 2 } });
+}
 
 /** Each readout holds the mean temperature since the previous one, so its duration is its weight. */
 function computeMeanTemperature(readouts: Readout[], startPs: number, endPs: number): number {
@@ -84,8 +93,9 @@ test('the H₂ + O₂ example reaches 2500 K and forms O–H bonds', async ({ pa
   await openWorkspace(page);
   await openTab(page, 'Examples');
   await tapButton(page, 'Load Water from H₂ + O₂');
-  await expect(page.getByTestId('target-temperature')).toHaveText('2500 K');
-  await selectSpeed(page, 'Fast');
+  await tapTemperature(page, 2500);
+  // One pixel of the slider is over 10 K.
+  await expect(page.getByTestId('target-temperature')).toHaveText(/^2(49|50|51)0 K$/);
   const getReadouts = await recordReadouts(page);
 
   // The first run after a launch always has the same seed.

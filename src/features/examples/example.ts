@@ -35,6 +35,8 @@ export interface Example {
   /** The formulas and names of what a reaction forms, for search. */
   products?: string;
   gradient: TileGradientName;
+  /** The card's tile shows all atoms, or one molecule of each of the largest species. */
+  thumbnail: 'structure' | 'species';
   xyz: string;
   charge: number;
   boxEnabled: boolean;

@@ -7,7 +7,7 @@ import { parseTrustedXyz } from '@/src/chemistry/xyz';
 import type { Example, ExampleGroup } from './example';
 
 /** The weight of a match in each field of the index. */
-const FIELD_BOOSTS = { name: 3, elements: 3, formulas: 3, products: 3, details: 1 };
+const FIELD_BOOSTS = { name: 3, elements: 3, formulas: 3, products: 4, details: 1 };
 
 /** `id` is the example's index in its list. */
 type SearchDocument = { id: number } & Record<keyof typeof FIELD_BOOSTS, string>;
@@ -41,6 +41,8 @@ function createIndex(examples: readonly Example[]): MiniSearch<SearchDocument> {
     tokenize: splitIntoTerms,
     searchOptions: {
       boost: FIELD_BOOSTS,
+      // With b = 0, a long list of products or elements does not weaken a match in it.
+      bm25: { k: 1.2, b: 0, d: 0.5 },
       combineWith: 'AND',
       // "Cl" means chlorine, not the start of "close".
       prefix: term => !SYMBOL_TERMS.has(term),

@@ -17,6 +17,11 @@ export interface VideoDefinition {
   createStartingSystem(): SystemState;
 }
 
+/** The video says what to do, so the example's note is left out. */
+function createVideoSystem(exampleId: string): SystemState {
+  return { ...createExampleSystem(getExample(exampleId)), note: '' };
+}
+
 /** Bundled from assets/videos. */
 export const TUTORIAL_DEFINITIONS = [
   {
@@ -30,7 +35,7 @@ export const TUTORIAL_DEFINITIONS = [
     title: 'Heat is motion',
     poster: { gradient: 'orange', structure: WATER_PAIR },
     createStartingSystem: () => ({
-      ...createExampleSystem(getExample('evaporating-drop')),
+      ...createVideoSystem('evaporating-drop'),
       boxEnabled: true,
       boxLength: 12,
       targetTemperature: 30,
@@ -46,13 +51,13 @@ export const TUTORIAL_DEFINITIONS = [
     id: 'follow-a-reaction',
     title: 'Follow a reaction',
     poster: { gradient: 'purple', structure: HYDROGEN_AND_CHLORINE },
-    createStartingSystem: () => createExampleSystem(getExample('hydrogen-chloride')),
+    createStartingSystem: () => createVideoSystem('hydrogen-chloride'),
   },
   {
     id: 'prepare-a-lesson',
     title: 'Prepare a lesson',
     poster: { gradient: 'green', structure: getLibraryMolecule('Benzene').structure },
-    createStartingSystem: () => createExampleSystem(getExample('benzene')),
+    createStartingSystem: () => createVideoSystem('benzene'),
   },
 ] as const satisfies readonly VideoDefinition[];
 
@@ -62,19 +67,19 @@ export const WALKTHROUGH_DEFINITIONS = [
     id: 'water-formation',
     title: 'How water forms',
     poster: { gradient: 'cyan', structure: getLibraryMolecule('Water').structure },
-    createStartingSystem: () => createExampleSystem(getExample('water-formation')),
+    createStartingSystem: () => createVideoSystem('water-formation'),
   },
   {
     id: 'diels-alder',
     title: 'Diels-Alder reaction',
     poster: { gradient: 'purple', structure: getLibraryMolecule('Cyclohexene').structure },
-    createStartingSystem: () => createExampleSystem(getExample('diels-alder')),
+    createStartingSystem: () => createVideoSystem('diels-alder'),
   },
   {
     id: 'lactide-formation',
     title: 'Lactic acid to lactide',
     poster: { gradient: 'green', structure: getLibraryMolecule('Lactide').structure },
-    createStartingSystem: () => createExampleSystem(getExample('lactide-formation')),
+    createStartingSystem: () => createVideoSystem('lactide-formation'),
   },
 ] as const satisfies readonly VideoDefinition[];
 

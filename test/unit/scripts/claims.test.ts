@@ -1,76 +1,168 @@
 import { createFakePotential } from '@/dev/potential.fake';
-import { computePlaybackDurationSec, countSuccessfulRuns } from '@/scripts/examples/checkExample';
-import { requireEvent, requireIntactRun, requireSpecies } from '@/scripts/examples/claim';
+import { checkSeed } from '@/scripts/examples/checkExample';
+import {
+  requireChanges,
+  requireIntactRun,
+  requireLasting,
+  requireLastingSpecies,
+  requireThroughout,
+  type Claim,
+} from '@/scripts/examples/claim';
 import { CLAIMS } from '@/scripts/examples/claims';
-import { findSpecies } from '@/src/chemistry/species';
-import { EMPTY_STRUCTURE } from '@/src/chemistry/structure';
+import {
+  createElementControl,
+  createRemovalControl,
+  createTemperatureControl,
+} from '@/scripts/examples/controls';
+import { computePlaybackDurationSec } from '@/scripts/examples/playback';
+import type { Snapshot } from '@/scripts/examples/snapshots';
+import { countSpecies } from '@/src/chemistry/species';
+import { EMPTY_STRUCTURE, type Structure } from '@/src/chemistry/structure';
+import { perceiveTopology } from '@/src/chemistry/topology';
 import { parseTrustedXyz } from '@/src/chemistry/xyz';
 import { EXAMPLES, getExample } from '@/src/features/examples/catalog';
-import { getGuidedReaction } from '@/src/features/reactions/catalog';
-import { computeDurationPs } from '@/src/features/reactions/guidedReaction';
+import { createExampleSystem } from '@/src/features/examples/example';
+import { GUIDED_STEP_COUNTS } from '@/src/features/reactions/catalog';
 
 /** These cards claim that the initial structure lasts. */
 const PERSISTENT_IDS = [
+  'water-drop',
+  'salt-crystal',
   'salt-in-water',
   'benzene',
-  'water-drop',
-  'white-phosphorus',
+  'vsepr-shapes',
+  'lone-pairs',
   'sulfur-hexafluoride',
+  'white-phosphorus',
+  'dna-base-pair',
+  'zwitterion',
 ];
+const CLAIM_IDS = Object.keys(CLAIMS);
+const TIMING = { frameCount: 4, holdFrameCount: 2 };
 
-it.each(EXAMPLES)('shows the claim of $id within 30 s', example => {
-  const durationPs =
-    CLAIMS[example.id]?.durationPs ?? computeDurationPs(getGuidedReaction(example.id).steps);
+function createSnapshot(structure: Structure, charge = 0): Snapshot {
+  const { molecules } = perceiveTopology(structure, charge);
+  const velocities = new Float64Array(structure.positions.length);
+  return {
+    ...structure,
+    molecules,
+    species: countSpecies(molecules),
+    velocities,
+    timePs: 0,
+    meanPressureBar: 0,
+  };
+}
 
-  expect(computePlaybackDurationSec(example, durationPs)).toBeLessThanOrEqual(30);
-});
+function createRun(...speciesList: Snapshot['species'][]): Snapshot[] {
+  return speciesList.map(species => ({ ...createSnapshot(EMPTY_STRUCTURE), species }));
+}
 
-it.each(Object.keys(CLAIMS))('accepts a motionless %s only if it claims no change', id => {
-  const structure = parseTrustedXyz(getExample(id).xyz);
-  const snapshot = { ...structure, species: findSpecies(structure) };
+describe('the claims', () => {
+  it('cover every example that has no guided reaction', () => {
+    const uncheckedExamples = EXAMPLES.filter(
+      ({ id }) => !(id in CLAIMS || id in GUIDED_STEP_COUNTS)
+    );
 
-  expect(CLAIMS[id]?.isSatisfied([snapshot, snapshot])).toBe(PERSISTENT_IDS.includes(id));
-});
-
-it('rejects salt water whose shells face the wrong ions', () => {
-  const { elements, positions } = parseTrustedXyz(getExample('salt-in-water').xyz);
-  const [sodium, chlorine, ...water] = elements;
-  const snapshot = { elements: [chlorine, sodium, ...water], positions, species: {} };
-
-  expect(CLAIMS['salt-in-water']?.isSatisfied([snapshot, snapshot])).toBe(false);
-});
-
-it('requires all species in the same snapshot', () => {
-  const run = [{ H2O: 1 }, { H4N: 1 }].map(species => ({ ...EMPTY_STRUCTURE, species }));
-
-  expect(requireSpecies({ H4N: 1 })(run)).toBe(true);
-  expect(requireSpecies({ H4N: 1, H2O: 1 })(run)).toBe(false);
-});
-
-it('rejects a run in which a molecule breaks up and forms again', () => {
-  const run = [{ H2: 1 }, { H: 2 }, { H2: 1 }].map(species => ({ ...EMPTY_STRUCTURE, species }));
-
-  expect(requireIntactRun(() => true)(run)).toBe(false);
-});
-
-describe('countSuccessfulRuns', () => {
-  const example = getExample('ammonia-inversion');
-  const claim = { statement: 'Always true', durationPs: 1, isSatisfied: requireEvent(() => true) };
-
-  it('stops each run as soon as its claim holds', () => {
-    const context = { potential: createFakePotential(), seeds: [0, 1], recordFrame: jest.fn() };
-
-    expect(countSuccessfulRuns(example, claim, context)).toBe(2);
-    expect(context.recordFrame).toHaveBeenCalledTimes(2);
+    expect(uncheckedExamples).toEqual([]);
   });
 
-  it('reports an unstable run and counts it as a failure', () => {
-    const logError = jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+  it.each(CLAIM_IDS)('give %s at most 30 s of watching', id => {
+    expect(computePlaybackDurationSec(getExample(id), CLAIMS[id].durationPs)).toBeLessThanOrEqual(
+      30
+    );
+  });
+
+  it.each(CLAIM_IDS)('accept a motionless %s only if it claims no change', id => {
+    const { xyz, charge } = getExample(id);
+    const run = new Array(TIMING.frameCount).fill(createSnapshot(parseTrustedXyz(xyz), charge));
+
+    expect(CLAIMS[id].isSatisfied(run, TIMING)).toBe(PERSISTENT_IDS.includes(id));
+  });
+
+  it('reject salt water whose shells face the wrong ions', () => {
+    const { elements, positions } = parseTrustedXyz(getExample('salt-in-water').xyz);
+    const [sodium, chlorine, ...water] = elements;
+    const snapshot = createSnapshot({ elements: [chlorine, sodium, ...water], positions });
+
+    expect(CLAIMS['salt-in-water'].isSatisfied([snapshot, snapshot], TIMING)).toBe(false);
+  });
+});
+
+describe('requireLastingSpecies', () => {
+  it('accepts a species that stays for the hold time', () => {
+    const run = createRun({}, { I: 1 }, { I: 1 }, {});
+
+    expect(requireLastingSpecies({ I: 1 })(run, TIMING)).toBe(true);
+  });
+
+  it('rejects a species that only flickers', () => {
+    const run = createRun({ I: 1 }, {}, { I: 1 }, {});
+
+    expect(requireLastingSpecies({ I: 1 })(run, TIMING)).toBe(false);
+  });
+
+  it('requires all species in the same snapshots', () => {
+    const run = createRun({ H2O: 1 }, { H2O: 1 }, { H4N: 1 }, { H4N: 1 });
+
+    expect(requireLastingSpecies({ H4N: 1, H2O: 1 })(run, TIMING)).toBe(false);
+  });
+});
+
+it('requireThroughout rejects a condition that ends halfway', () => {
+  const run = createRun({ H2: 1 }, { H2: 1 }, {}, {});
+
+  expect(requireThroughout(({ species }) => 'H2' in species)(run, TIMING)).toBe(false);
+});
+
+it('requireChanges ignores a return to the same state', () => {
+  const run = createRun({ H2: 1 }, {}, { H2: 1 }, {});
+
+  expect(requireChanges(1, ({ species }) => species.H2 ?? null)(run, TIMING)).toBe(false);
+});
+
+it('requireIntactRun rejects a molecule that breaks up and forms again', () => {
+  const run = createRun({ H2: 1 }, { H: 2 }, { H2: 1 });
+
+  expect(requireIntactRun(() => true)(run, TIMING)).toBe(false);
+});
+
+it('a removal control removes the charge of an ion', () => {
+  const plan = createRemovalControl('OH⁻').modifyPlan(
+    createExampleSystem(getExample('neutralisation'))
+  );
+
+  expect(plan.charge).toBe(1);
+});
+
+describe('checkSeed', () => {
+  const example = getExample('ammonia-inversion');
+  const context = { potential: createFakePotential(), recordFrame: () => {} };
+  const nitrogenClaim: Claim = {
+    statement: 'There is an N atom',
+    durationPs: 1,
+    isSatisfied: requireLasting(({ elements }) => elements.includes('N')),
+    control: createElementControl('N', 'O'),
+  };
+
+  it('passes an effect that the control lacks', () => {
+    expect(checkSeed(example, nitrogenClaim, 0, context).failure).toBeNull();
+  });
+
+  it('stops a run once its effect has lasted', () => {
+    expect(checkSeed(example, nitrogenClaim, 0, context).timePs).toBeLessThan(0.5);
+  });
+
+  it('fails an effect that the control shows too', () => {
+    const claim = { ...nitrogenClaim, control: createTemperatureControl(2000) };
+
+    expect(checkSeed(example, claim, 0, context).failure).toBe('The control showed the effect');
+  });
+
+  it('fails an unstable run', () => {
     const potential = createFakePotential({ returnsNaN: true });
 
-    expect(
-      countSuccessfulRuns(example, claim, { potential, seeds: [0], recordFrame: jest.fn() })
-    ).toBe(0);
-    expect(logError).toHaveBeenCalledWith(expect.stringContaining('unstable'));
+    expect(checkSeed(example, nitrogenClaim, 0, { ...context, potential }).failure).toMatch(
+      /unstable/
+    );
   });
 });

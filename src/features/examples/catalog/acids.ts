@@ -2,6 +2,16 @@ import { defineExamples } from './defineExamples';
 
 export const ACID_EXAMPLES = defineExamples('Acids and bases', [
   {
+    id: 'strong-and-weak-acids',
+    title: 'Strong and weak acids',
+    description: 'HCl gives up H⁺. Vinegar keeps it.',
+    note: 'Watch HCl become ions while CH₃COOH stays whole. Then add hydroxide.',
+    keywords: 'hydrochloric ethanoic acetic ionisation ionization dissociation pH',
+    products: 'H₃O⁺ hydronium chloride',
+    gradient: 'orange',
+    suggestedTemperature: 300,
+  },
+  {
     id: 'neutralisation',
     title: 'Acid meets base',
     description: 'H₃O⁺ and OH⁻ turn into water.',
@@ -28,7 +38,7 @@ export const ACID_EXAMPLES = defineExamples('Acids and bases', [
     id: 'ammonium',
     title: 'Making ammonium',
     description: 'Ammonia takes H⁺ from an acid.',
-    note: 'Watch H⁺ cross to nitrogen’s lone pair. Then try methane, which has none.',
+    note: 'Watch H⁺ cross to nitrogen’s lone pair. Then try water in place of H₃O⁺.',
     keywords: 'hydronium base proton',
     products: 'NH₄⁺ ammonium',
     gradient: 'green',
@@ -36,6 +46,18 @@ export const ACID_EXAMPLES = defineExamples('Acids and bases', [
     suggestedTemperature: 300,
     suggestedSpeed: 'slow',
     charge: 1,
+  },
+  {
+    id: 'ammonium-chloride',
+    title: 'Smoke from NH₃ + HCl',
+    description: 'Two gases make a salt.',
+    note: 'Watch NH₄⁺ and Cl⁻ clump together. Then heat it to 2000 K to undo it.',
+    keywords: 'ammonia reversible thermal decomposition',
+    products: 'NH₄Cl ammonium chloride',
+    gradient: 'cyan',
+    suggestedTemperature: 300,
+    boxLength: 7,
+    suggestedSpeed: 'fast',
   },
   {
     id: 'ammonia-borane',

@@ -2,6 +2,15 @@ import { defineExamples } from './defineExamples';
 
 export const BONDING_EXAMPLES = defineExamples('Bonding', [
   {
+    id: 'salt-crystal',
+    title: 'Salt crystal',
+    description: 'Opposite charges lock into rows.',
+    note: 'Watch each ion shake but keep its place. Then heat it to 2000 K.',
+    keywords: 'NaCl chloride ionic lattice solid giant structure',
+    gradient: 'purple',
+    suggestedTemperature: 300,
+  },
+  {
     id: 'weak-bonds',
     title: 'Weak and strong bonds',
     description: 'Heat splits I₂ while N₂ holds.',
@@ -9,7 +18,7 @@ export const BONDING_EXAMPLES = defineExamples('Bonding', [
     keywords: 'dissociation triple halogen',
     gradient: 'cyan',
     suggestedTemperature: 3000,
-    boxLength: 10,
+    boxLength: 16,
     suggestedSpeed: 'fast',
   },
   {

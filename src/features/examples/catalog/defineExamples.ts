@@ -3,7 +3,7 @@ import { DEFAULT_BOX_LENGTH } from '@/src/chemistry/limits';
 import type { Example, ExampleGroup } from '../example';
 import { XYZ_FILES } from '../generated/xyzFiles';
 
-type OptionalField = 'charge' | 'boxLength' | 'suggestedSpeed';
+type OptionalField = 'charge' | 'boxLength' | 'suggestedSpeed' | 'thumbnail';
 type DerivedField = 'group' | 'xyz' | 'boxEnabled';
 
 /** `id` is also the name of the XYZ file in assets/examples. */
@@ -16,6 +16,8 @@ export function defineExamples(group: ExampleGroup, definitions: ExampleDefiniti
     charge: 0,
     boxLength: DEFAULT_BOX_LENGTH,
     suggestedSpeed: 'normal',
+    // A whole box of gas would be a scatter of dots on a tile.
+    thumbnail: definition.boxLength === undefined ? 'structure' : 'species',
     ...definition,
     group,
     xyz: XYZ_FILES[definition.id],

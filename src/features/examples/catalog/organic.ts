@@ -70,4 +70,16 @@ export const ORGANIC_EXAMPLES = defineExamples('Organic', [
     charge: -1,
     boxLength: 11,
   },
+  {
+    id: 'e2-gas-phase',
+    title: 'E2 without a solvent',
+    description: 'A bare base needs no guiding.',
+    note: 'Watch OH⁻ take an H as Br⁻ leaves. Then try water in place of OH⁻.',
+    keywords: 'elimination hydroxide haloalkane tert-butyl bromide',
+    products: 'C₄H₈ methylpropene alkene H₂O water',
+    gradient: 'cyan',
+    suggestedTemperature: 500,
+    charge: -1,
+    boxLength: 8,
+  },
 ]);

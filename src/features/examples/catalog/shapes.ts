@@ -2,6 +2,27 @@ import { defineExamples } from './defineExamples';
 
 export const SHAPE_EXAMPLES = defineExamples('Shapes', [
   {
+    id: 'vsepr-shapes',
+    title: 'VSEPR shapes',
+    description: 'Two to six bonds keep their distance.',
+    note: 'Count each centre’s bonds, and name its shape. Then heat it to bend them.',
+    keywords: 'linear trigonal planar tetrahedral bipyramidal octahedral geometry',
+    gradient: 'green',
+    suggestedTemperature: 100,
+    boxLength: 13,
+  },
+  {
+    id: 'lone-pairs',
+    title: 'Lone pairs push harder',
+    description: 'Angles shrink from CH₄ to H₂O.',
+    note: 'Compare the three bond angles. Then show lone pairs in View options.',
+    keywords: 'VSEPR tetrahedral pyramidal bent geometry',
+    gradient: 'cyan',
+    suggestedTemperature: 100,
+    boxLength: 9,
+    thumbnail: 'structure',
+  },
+  {
     id: 'sulfur-hexafluoride',
     title: 'Sulfur hexafluoride',
     description: 'Six bonds at right angles.',

@@ -24,12 +24,11 @@ interface ExampleCardProps {
 }
 
 export function ExampleCard({ example, guidedStepCount, onSelect }: ExampleCardProps) {
-  const { id, title, description, boxEnabled } = example;
+  const { id, title, description, thumbnail } = example;
   const structure = useMemo(() => parseTrustedXyz(example.xyz), [example.xyz]);
-  // A whole box of gas would be a scatter of dots at this size.
   const thumbnailStructure = useMemo(
-    () => (boxEnabled ? arrangeSpecies(structure) : structure),
-    [structure, boxEnabled]
+    () => (thumbnail === 'species' ? arrangeSpecies(structure) : structure),
+    [structure, thumbnail]
   );
   const facts: Fact[] = [
     { icon: 'circle', label: formatAtomCount(structure.elements.length) },

@@ -47,6 +47,10 @@ export function ExamplesScreen({ guidedStepCounts }: ExamplesScreenProps) {
       <ScreenHeader title="Examples" />
       <CardList
         items={searchExamples(EXAMPLES, query, group)}
+        // Search results are ranked, which mixes the groups.
+        getSectionTitle={
+          group === null && query.trim() === '' ? example => example.group : undefined
+        }
         renderCard={example => (
           <ExampleCard
             example={example}

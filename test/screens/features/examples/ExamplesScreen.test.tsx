@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import ExamplesRoute from '@/app/(tabs)/examples';
+import { getExample } from '@/src/features/examples/catalog';
 import { undo } from '@/src/store/history';
 import { setSetupOptions } from '@/src/store/settings';
 import { getSystem } from '@/src/store/workspace';
@@ -36,6 +37,16 @@ describe('the list', () => {
     expect(screen.getByLabelText('Load Benzene')).toHaveTextContent(
       /Six equal bonds.*12 atoms.*300 K.*No box/
     );
+  });
+
+  it('heads each topic', () => {
+    expect(screen.getByRole('heading', { name: 'Acids and bases' })).toBeOnTheScreen();
+  });
+
+  it('shows search results without topic headings', async () => {
+    await typeQuery('acid');
+
+    expect(screen.queryByRole('heading', { name: 'Acids and bases' })).toBeNull();
   });
 
   it('narrows to a group', async () => {
@@ -79,6 +90,14 @@ describe('with an empty Workspace', () => {
     pressButton('Load Melting salt');
 
     expect(getSystem()).toMatchObject({ speed: 'fast', isInsulated: false });
+  });
+
+  it('gives the set-up the note of the example', async () => {
+    await renderScreen(<ExamplesRoute />);
+
+    pressButton('Load Melting salt');
+
+    expect(getSystem().note).toBe(getExample('melting-salt').note);
   });
 
   it('loads a guided example from its Load button', async () => {

@@ -18,8 +18,8 @@ it('uses every element', () => {
   expect(new Set(elements)).toEqual(new Set(ELEMENT_SYMBOLS));
 });
 
-it('fills every group', () => {
-  expect(new Set(EXAMPLES.map(example => example.group))).toEqual(new Set(EXAMPLE_GROUPS));
+it('lists the groups in their order', () => {
+  expect([...new Set(EXAMPLES.map(example => example.group))]).toEqual(EXAMPLE_GROUPS);
 });
 
 it('starts water formation from H₂, O₂ and three radicals', () => {
@@ -35,6 +35,10 @@ it('lists the valid ids in the error for an unknown one', () => {
 describe.each(EXAMPLES)('$id', example => {
   it('is a valid system', () => {
     expect(systemSchema.safeParse(createExampleSystem(example)).error).toBeUndefined();
+  });
+
+  it('has a note that fits a short phone', () => {
+    expect(example.note.length).toBeLessThanOrEqual(100);
   });
 
   it('has no overlapping atoms', () => {

@@ -15,16 +15,28 @@ it.each([
   ['a hyphenated name typed with a space', 'diels alder', 'diels-alder'],
   ['a keyword', 'coffee', 'caffeine'],
   ['an element that only the structure has', 'iodine', 'weak-bonds'],
-  ['a formula typed without subscripts', 'sf6', 'sulfur-hexafluoride'],
+  ['a formula typed without subscripts', 'p4', 'white-phosphorus'],
   ['all of several words', 'salt drop', 'salt-in-water'],
 ])('matches %s', (_, query, expectedId) => {
   expect(searchIds(query)).toEqual([expectedId]);
 });
 
 it.each([
-  ['Cl', ['hydrogen-chloride', 'melting-salt', 'salt-in-water', 'sn2', 'sodium-chlorine']],
+  [
+    'Cl',
+    [
+      'ammonium-chloride',
+      'hydrogen-chloride',
+      'melting-salt',
+      'salt-crystal',
+      'salt-in-water',
+      'sn2',
+      'sodium-chlorine',
+      'strong-and-weak-acids',
+    ],
+  ],
   ['Li', ['lithium-hydration']],
-  ['Na+', ['melting-salt', 'salt-in-water', 'sodium-chlorine']],
+  ['Na+', ['melting-salt', 'salt-crystal', 'salt-in-water', 'sodium-chlorine', 'sodium-in-water']],
 ])('reads "%s" as an element, not as the start of a word', (query, expectedIds) => {
   expect(searchIds(query).sort()).toEqual(expectedIds);
 });

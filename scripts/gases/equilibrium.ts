@@ -1,0 +1,49 @@
+import { countSpecies } from '@/src/chemistry/species';
+import type { SystemState } from '@/src/chemistry/system';
+import { SimulationDriver } from '@/src/engine/SimulationDriver';
+import type { Potential } from '@/src/potential/potential';
+import { computeMean } from '@/src/simulation/statistics';
+import { convertPsToSteps } from '@/src/simulation/units';
+
+import { createRunConfig } from '../cli/runConfig';
+
+const STAGE_DURATION_PS = 16;
+const SAMPLES_PER_STAGE = 80;
+
+export type Stage = Pick<SystemState, 'boxLength' | 'targetTemperature'>;
+
+export interface EquilibriumRun {
+  /** The mean number of N₂O₄ over the second half of each stage. */
+  dimerCounts: number[];
+  /** The equations that the run logs. */
+  equations: Set<string>;
+}
+
+/** Runs `system` through `stages` in turn, with the piston and the thermostat. */
+export function runEquilibriumStages(
+  potential: Potential,
+  system: SystemState,
+  stages: readonly Stage[],
+  seed: number
+): EquilibriumRun {
+  const config = createRunConfig({ ...system, ...stages[0] });
+  const driver = new SimulationDriver(potential, { ...config, seed });
+  const equations = new Set<string>();
+  const dimerCounts = stages.map(({ boxLength, targetTemperature }) => {
+    driver.applyCommand({ type: 'setTargetBoxLength', boxLength });
+    driver.applyCommand({
+      type: 'setThermostat',
+      settings: { targetTemperature, thermostatEnabled: true },
+    });
+    const counts = Array.from({ length: SAMPLES_PER_STAGE }, () => {
+      const frame = driver.advance(convertPsToSteps(STAGE_DURATION_PS / SAMPLES_PER_STAGE));
+      if (frame.status === 'unstable') {
+        throw new Error(`The run with seed ${seed} became unstable at step ${frame.step}`);
+      }
+      frame.analysis.events.forEach(event => equations.add(event.equation));
+      return countSpecies(frame.topology.molecules).N2O4 ?? 0;
+    });
+    return computeMean(counts.slice(SAMPLES_PER_STAGE / 2));
+  });
+  return { dimerCounts, equations };
+}

@@ -10,6 +10,7 @@ import {
   readStoredSystem,
   selectOption,
   tapButton,
+  waitForSimulatedTime,
 } from '@/test/support/e2e/workspace';
 import { WATER } from '@/test/support/simulation';
 
@@ -43,6 +44,7 @@ test('a quick drag during a run breaks a bond of water', async ({ page, touch })
   await openWorkspace(page, createSystem(WATER, { targetTemperature: 0 }));
   await selectOption(page, 'Move');
   await tapButton(page, 'Run MD');
+  await waitForSimulatedTime(page, 0);
   const pixels = await readCanvasPixels(page.getByTestId('molecule-view'));
   const oxygen = computeCentroid(pixels.filter(({ red, green }) => red > green + 80));
 

@@ -1,5 +1,5 @@
 import { expect, test } from '@/test/support/e2e/fixtures';
-import { getCenter, offsetPoint, tapControl } from '@/test/support/e2e/touch';
+import { getSettledCenter, offsetPoint, tapControl } from '@/test/support/e2e/touch';
 import { openWorkspace, selectOption, tapButton } from '@/test/support/e2e/workspace';
 import { createLibrarySystem } from '@/test/support/librarySystem';
 
@@ -43,8 +43,8 @@ test("plays the mode of a peak that is tapped on a molecule's card", async ({ pa
   await tapButton(page, 'H₂O');
   await tapButton(page, 'Details');
   await selectOption(page, 'Vibrations');
-  const center = await getCenter(page.getByLabel(/^Infrared spectrum/));
   await expect(page.getByText(/bend · 3\/3/)).toBeVisible();
+  const center = await getSettledCenter(page.getByLabel(/^Infrared spectrum/));
 
   await touch.tap(offsetPoint(center, -110, 0));
 

@@ -1,6 +1,6 @@
 import { TUTORIAL_DEFINITIONS } from '@/src/features/learn/videoDefinitions';
 import { expect } from '@/test/support/e2e/fixtures';
-import { getCenter, offsetPoint } from '@/test/support/e2e/touch';
+import { getSettledCenter, offsetPoint, tapControl } from '@/test/support/e2e/touch';
 import {
   expectPlayback,
   launchApp,
@@ -74,7 +74,7 @@ test.describe('the controls', () => {
 
   test('dragging the scrubber seeks a paused video', async ({ page, touch }) => {
     await tapButton(page, 'Pause video');
-    const center = await getCenter(page.getByRole('slider', { name: 'Video position' }));
+    const center = await getSettledCenter(page.getByRole('slider', { name: 'Video position' }));
 
     await touch.drag(offsetPoint(center, -50, 0), offsetPoint(center, 30, 0));
 
@@ -83,10 +83,7 @@ test.describe('the controls', () => {
 
   test('the last step plays to the ended state', async ({ page }) => {
     await tapButton(page, 'Video speed 1×');
-    await page
-      .getByRole('button', { name: /^Step \d/ })
-      .last()
-      .tap();
+    await tapControl(page.getByRole('button', { name: /^Step \d/ }).last());
 
     await expect(page.getByRole('heading', { name: 'Your turn' })).toBeVisible();
   });

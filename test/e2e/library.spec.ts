@@ -3,6 +3,7 @@ import {
   expectAtomCount,
   openWorkspace,
   tapButton,
+  toggleSwitch,
   waitForSimulatedTime,
 } from '@/test/support/e2e/workspace';
 
@@ -11,7 +12,7 @@ test('HCl in a drop of water runs at once', async ({ page }) => {
   await tapButton(page, 'Molecule library');
   await expect(page.getByRole('textbox', { name: 'Name, formula or SMILES' })).toBeFocused();
   await page.keyboard.type('hcl\n');
-  await page.getByRole('switch', { name: 'In a drop of water' }).tap();
+  await toggleSwitch(page, 'In a drop of water');
 
   await tapButton(page, 'Add · 98 atoms');
   await expectAtomCount(page, 98);

@@ -12,6 +12,7 @@ import {
   saveCurrentStructure,
   selectOption,
   tapButton,
+  toggleSwitch,
 } from '@/test/support/e2e/workspace';
 
 const SETTINGS = {
@@ -42,7 +43,7 @@ test('Load restores the atoms, charge and box after Clear', async ({ page }) => 
   await openTab(page, 'Workspace');
   await tapButton(page, 'Clear');
   await tapButton(page, 'Increase charge');
-  await page.getByRole('switch', { name: 'Box' }).tap();
+  await toggleSwitch(page, 'Box');
   await expect
     .poll(() => readStoredSystem(page))
     .toMatchObject({ atoms: [], charge: 0, boxEnabled: false });

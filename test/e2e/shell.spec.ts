@@ -1,5 +1,6 @@
 import { expect, openTab, test } from '@/test/support/e2e/fixtures';
-import { getCenter, offsetPoint } from '@/test/support/e2e/touch';
+import { getSettledCenter, offsetPoint } from '@/test/support/e2e/touch';
+import { tapButton } from '@/test/support/e2e/workspace';
 
 test('every tab opens its screen', async ({ page }) => {
   await page.goto('/');
@@ -12,12 +13,10 @@ test('every tab opens its screen', async ({ page }) => {
 
 test('dragging a sheet down dismisses it', async ({ page, touch }) => {
   await page.goto('/about');
-  await page.getByRole('button', { name: 'Licences' }).tap();
+  await tapButton(page, 'Licences');
   const title = page.getByRole('heading', { name: 'Licences' });
-  // A trial tap waits until the sheet has stopped moving.
-  await title.tap({ trial: true });
 
-  const start = await getCenter(title);
+  const start = await getSettledCenter(title);
   await touch.drag(start, offsetPoint(start, 0, 500));
 
   await expect(title).toBeHidden();

@@ -8,8 +8,14 @@ import { parseXyz } from '@/src/chemistry/xyz';
 import { getExample } from '@/src/features/examples/catalog';
 import { createExampleSystem } from '@/src/features/examples/example';
 import { expect, test } from '@/test/support/e2e/fixtures';
-import { getCenter, offsetPoint } from '@/test/support/e2e/touch';
-import { openWorkspace, readReadout, selectSpeed, tapButton } from '@/test/support/e2e/workspace';
+import { getSettledCenter, offsetPoint, tapControl } from '@/test/support/e2e/touch';
+import {
+  openWorkspace,
+  pauseRun,
+  readReadout,
+  selectSpeed,
+  tapButton,
+} from '@/test/support/e2e/workspace';
 
 async function downloadFile(page: Page, buttonName: string): Promise<Buffer> {
   await tapButton(page, 'Share this run');
@@ -22,11 +28,8 @@ test.beforeEach('record H₂ + O₂ until it has reacted', async ({ page }) => {
   await openWorkspace(page, createExampleSystem(getExample('water-formation')));
   await selectSpeed(page, 'Fast');
   await tapButton(page, 'Run MD');
-  await page
-    .getByLabel(/, new$/)
-    .first()
-    .waitFor({ timeout: 60_000 });
-  await tapButton(page, 'Pause');
+  await expect(page.getByLabel(/, new$/).first()).toBeVisible();
+  await pauseRun(page);
   await tapButton(page, 'Timeline');
 });
 
@@ -34,7 +37,7 @@ test('an event replays to the end of its clip', async ({ page }) => {
   const row = page.getByRole('button', { name: /→/ }).first();
   const eventTimePs = parseFloat(await row.getByText(/ps$/).innerText());
 
-  await row.tap();
+  await tapControl(row);
 
   await expect(page.getByRole('button', { name: 'Show all atoms' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Next frame' })).toBeDisabled();
@@ -46,10 +49,13 @@ test('an event replays to the end of its clip', async ({ page }) => {
 
 test('Undo reverses "Continue from here"', async ({ page, touch }) => {
   const pausedTimePs = (await readReadout(page)).timePs;
-  const sliderCenter = await getCenter(page.getByRole('slider', { name: 'Time', exact: true }));
+  const sliderCenter = await getSettledCenter(
+    page.getByRole('slider', { name: 'Time', exact: true })
+  );
   await touch.drag(offsetPoint(sliderCenter, 70, 0), sliderCenter);
-  expect((await readReadout(page)).timePs / pausedTimePs).toBeLessThan(0.7);
+  await expect.poll(async () => (await readReadout(page)).timePs / pausedTimePs).toBeLessThan(0.7);
   await tapButton(page, 'Continue from here');
+  await expect(page.getByRole('button', { name: 'Pause run' })).toBeVisible();
 
   await tapButton(page, 'Undo');
 
@@ -83,10 +89,12 @@ test('XYZ shows the rewound frame, and returns to it', async ({ page }) => {
     await expect(output).toContainText(/H +-?\d/);
     const text = await output.innerText();
     await page.goBack();
+    await expect(output).toBeHidden();
     return text;
   }
   const liveXyz = await readXyz();
   await tapButton(page, 'Previous frame');
+  await expect(page.getByRole('button', { name: 'Continue from here' })).toBeVisible();
   const { timePs } = await readReadout(page);
 
   expect(await readXyz()).not.toBe(liveXyz);

@@ -7,10 +7,11 @@ import {
   computeCentroid,
   countCanvasPixels,
   readCanvasPixels,
+  waitForStillCanvas,
   type Pixel,
 } from '@/test/support/e2e/pixels';
 import { offsetPoint, type Point } from '@/test/support/e2e/touch';
-import { openWorkspace, selectOption, tapButton } from '@/test/support/e2e/workspace';
+import { openWorkspace, selectOption, tapButton, toggleSwitch } from '@/test/support/e2e/workspace';
 
 /** Two atoms in colours that nothing else in the view has. */
 const HYPOCHLORITE = buildSystem(
@@ -57,6 +58,7 @@ function expectSeparation(page: Page) {
 async function openHypochlorite(page: Page) {
   await openWorkspace(page, HYPOCHLORITE);
   await expectSeparation(page).toBeGreaterThan(60);
+  await waitForStillCanvas(page.getByTestId('molecule-view'));
   return locateAtoms(page);
 }
 
@@ -153,6 +155,7 @@ test('draws the same view after the GL context is recreated', async ({ page, tou
   const { midpoint, separation } = await openHypochlorite(page);
   await touch.pinch(midpoint, PINCH_START_SPAN, PINCH_END_SPAN);
   await expectSeparation(page).toBeGreaterThan(1.5 * separation);
+  await waitForStillCanvas(page.getByTestId('molecule-view'));
   const expectedAtoms = await locateAtoms(page);
 
   await page.locator('canvas').evaluate(async (canvas: HTMLCanvasElement) => {
@@ -196,7 +199,7 @@ test('draws 300 atoms with every option on in nine draw calls', async ({ page })
 
   await tapButton(page, 'View options');
   for (const name of ['Lone pairs', 'Dipole arrows', 'Element labels']) {
-    await page.getByRole('switch', { name }).tap();
+    await toggleSwitch(page, name);
   }
 
   await expect.poll(() => frame.jsonValue()).toEqual({ drawCallCount: 9 });

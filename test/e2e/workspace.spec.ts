@@ -7,17 +7,19 @@ import { createSystem, extractStructure } from '@/src/chemistry/system';
 import type { Readout } from '@/src/store/workspace';
 import { buildSystem } from '@/test/support/chemistry';
 import { expect, openTab, test } from '@/test/support/e2e/fixtures';
-import { countCanvasPixels } from '@/test/support/e2e/pixels';
-import { getCenter, offsetPoint } from '@/test/support/e2e/touch';
+import { countCanvasPixels, waitForStillCanvas } from '@/test/support/e2e/pixels';
+import { getCenter, getSettledCenter, offsetPoint, tapControl } from '@/test/support/e2e/touch';
 import {
   expectAtomCount,
   openWorkspace,
+  pauseRun,
   readReadout,
   readStoredSystem,
   recordReadouts,
   selectOption,
   selectSpeed,
   tapButton,
+  toggleSwitch,
   waitForSimulatedTime,
 } from '@/test/support/e2e/workspace';
 import { WATER } from '@/test/support/simulation';
@@ -74,14 +76,16 @@ test('Add H gives a carbon atom four hydrogens at 1.09 Å, in one undo step', as
   for (const hydrogenIndex of [1, 2, 3, 4]) {
     expect(computeDistance(positions, 0, hydrogenIndex)).toBeCloseTo(1.09, 2);
   }
-  await page.getByTestId('toast').getByRole('button', { name: 'Undo' }).tap();
+  await tapControl(page.getByTestId('toast').getByRole('button', { name: 'Undo' }));
   await expectAtomCount(page, 1);
 });
 
 test('a push of 100 pt gives an atom 10 Å/ps', async ({ page, touch }) => {
   await openWorkspace(page, CARBON_ATOM);
   await selectOption(page, 'Push');
-  const center = await getCenter(page.getByTestId('molecule-view'));
+  const view = page.getByTestId('molecule-view');
+  await waitForStillCanvas(view);
+  const center = await getCenter(view);
 
   await touch.drag(center, offsetPoint(center, -100, 0));
 
@@ -130,17 +134,17 @@ test('a 10 Å box holds every atom for 2 ps at 3000 K', async ({ page, touch }) 
     ['H', x, x, 0.74],
   ]);
   await openWorkspace(page, buildSystem(hydrogenGas));
-  await page.getByRole('switch', { name: 'Box' }).tap();
+  await toggleSwitch(page, 'Box');
   await tapButton(page, /^Box length/);
   await page.getByLabel('Length in Å').fill('10');
   await tapButton(page, 'Set');
-  const sliderCenter = await getCenter(page.getByRole('slider', { name: 'Temperature' }));
+  const sliderCenter = await getSettledCenter(page.getByRole('slider', { name: 'Temperature' }));
   await touch.drag(sliderCenter, offsetPoint(sliderCenter, 170, 0));
   await selectSpeed(page, 'Fast');
 
   await tapButton(page, 'Run MD');
   await waitForSimulatedTime(page, 2);
-  await tapButton(page, 'Pause');
+  await pauseRun(page);
 
   const system = await readStoredSystem(page);
   expect(system).toMatchObject({ boxEnabled: true, boxLength: 10, targetTemperature: 3000 });
@@ -154,7 +158,7 @@ test('Undo restores the atoms of a paused run exactly after Clear', async ({ pag
   await openWorkspace(page, createSystem(WATER));
   await tapButton(page, 'Run MD');
   await waitForSimulatedTime(page, 0);
-  await tapButton(page, 'Pause');
+  await pauseRun(page);
   const pausedSystem = await readStoredSystem(page);
 
   await tapButton(page, 'Clear');

@@ -54,6 +54,7 @@ export function SheetPanel({
 
   return (
     <Animated.View
+      testID="sheet"
       onLayout={handleLayout}
       onAccessibilityEscape={motion.dismiss}
       style={[

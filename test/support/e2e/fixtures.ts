@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import { test as base, expect, type Page } from '@playwright/test';
 
-import { TouchInput } from './touch';
+import { tapControl, TouchInput } from './touch';
 
 /**
  * Warnings that a phone never logs: React Native Web's about expo-router, and the one that Chromium
@@ -55,5 +55,5 @@ export const test = base.extend<Fixtures>({
 export { expect };
 
 export async function openTab(page: Page, name: string): Promise<void> {
-  await page.getByRole('tab', { name }).tap();
+  await tapControl(page.getByRole('tab', { name }));
 }

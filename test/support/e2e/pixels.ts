@@ -1,4 +1,4 @@
-import type { Locator } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
 import { PNG } from 'pngjs';
 
 import type { Point } from './touch';
@@ -16,12 +16,22 @@ const CANVAS_ONLY_STYLE =
 /** Two colours differ visibly when one 8-bit channel differs by more than this. */
 const COLOR_TOLERANCE = 12;
 
-async function readPixels(view: Locator, style?: string): Promise<Pixel[]> {
+async function captureView(view: Locator, style?: string) {
   const clip = await view.boundingBox();
   if (clip === null) {
     throw new Error(`view must be visible, got ${view}`);
   }
-  const screenshot = await view.page().screenshot({ clip, scale: 'css', style });
+  return { clip, screenshot: await view.page().screenshot({ clip, scale: 'css', style }) };
+}
+
+/** Waits until two successive captures of the canvas are equal: the camera follows each layout. */
+export async function waitForStillCanvas(view: Locator): Promise<void> {
+  const captureCanvas = async () => (await captureView(view, CANVAS_ONLY_STYLE)).screenshot;
+  await expect.poll(async () => (await captureCanvas()).equals(await captureCanvas())).toBe(true);
+}
+
+async function readPixels(view: Locator, style?: string): Promise<Pixel[]> {
+  const { clip, screenshot } = await captureView(view, style);
   const { width, height, data } = PNG.sync.read(screenshot);
   return Array.from({ length: width * height }, (_, index) => ({
     x: clip.x + (index % width),
@@ -44,6 +54,7 @@ function hasDifferentColor(a: Pixel, b: Pixel): boolean {
 
 /** Returns the outlines of what the canvas inside `view` draws, and the pixels that controls hide. */
 export async function readViewCoverage(view: Locator) {
+  await waitForStillCanvas(view);
   const screenPixels = await readPixels(view);
   const canvasPixels = await readCanvasPixels(view);
   return {

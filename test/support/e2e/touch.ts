@@ -27,6 +27,24 @@ export async function getCenter(locator: Locator): Promise<Point> {
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
+/** A sheet mounts outside the screen, where it rests until its animation starts. */
+async function waitForSheets(page: Page): Promise<void> {
+  await page.waitForFunction(() =>
+    [...document.querySelectorAll('[data-testid=sheet]')].every(
+      sheet => new DOMMatrix(getComputedStyle(sheet).transform).isIdentity
+    )
+  );
+}
+
+/** Returns the centre of `control` once it is at rest, in the viewport and not covered. */
+export async function getSettledCenter(control: Locator): Promise<Point> {
+  await control.waitFor();
+  await waitForSheets(control.page());
+  // A trial runs the actionability checks without the action.
+  await control.hover({ trial: true });
+  return getCenter(control);
+}
+
 /** Waits until the app no longer takes the next tap for the second half of a double tap. */
 async function waitForDoubleTapTimeout(page: Page): Promise<void> {
   await page.evaluate(
@@ -40,9 +58,7 @@ const previousTapPoints = new WeakMap<Page, Point>();
 /** Taps `control`, after a pause if it lies where the previous control was tapped. */
 export async function tapControl(control: Locator): Promise<void> {
   const page = control.page();
-  // A sheet may still be sliding in.
-  await control.scrollIntoViewIfNeeded();
-  const point = await getCenter(control);
+  const point = await getSettledCenter(control);
   const previousPoint = previousTapPoints.get(page);
   if (
     previousPoint &&

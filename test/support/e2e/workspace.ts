@@ -35,6 +35,16 @@ export async function selectOption(page: Page, name: string): Promise<void> {
   await tapControl(page.getByRole('radio', { name, exact: true }));
 }
 
+export async function toggleSwitch(page: Page, name: string): Promise<void> {
+  await tapControl(page.getByRole('switch', { name }));
+}
+
+/** Returns once the readout and the autosaved system are those of the paused run. */
+export async function pauseRun(page: Page): Promise<void> {
+  await tapButton(page, 'Pause');
+  await expect(page.getByTestId('status-line')).toContainText('Paused');
+}
+
 export async function selectSpeed(page: Page, speed: 'Slow' | 'Normal' | 'Fast'): Promise<void> {
   await tapButton(page, 'View options');
   await selectOption(page, speed);

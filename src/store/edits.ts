@@ -50,7 +50,7 @@ export function reportRefusal(result: editing.EditResult): void {
 }
 
 /** Offers Undo for the newest entry, until the history changes and Undo would mean another one. */
-function showUndoToast(message: string): void {
+export function showUndoToast(message: string): void {
   showToast(message, { tone: 'success', action: { label: 'Undo', onPress: undo } });
   const { toast } = useToastStore.getState();
   const unsubscribe = useWorkspaceStore.subscribe((state, previous) => {

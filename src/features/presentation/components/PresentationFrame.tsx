@@ -5,6 +5,7 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { SPACING } from '@/constants/Layout';
 import { IconButton } from '@/src/components/ui/IconButton';
 import { FixedTextArea } from '@/src/components/ui/Text';
+import { LocalToastHost } from '@/src/components/ui/ToastHost';
 import { useAndroidBack } from '@/src/components/ui/useAndroidBack';
 import { useOverlayStyle } from '@/src/components/ui/useOverlayStyle';
 import { WakeLock } from '@/src/components/ui/WakeLock';
@@ -58,6 +59,7 @@ export function PresentationFrame(props: PresentationFrameProps) {
       <View onLayout={handleBottomLayout} style={[styles.edge, column, { bottom: margins.bottom }]}>
         <View style={[styles.headline, { minHeight: scale * HEADLINE_HEIGHT }]}>
           <FixedTextArea>{headline}</FixedTextArea>
+          <LocalToastHost style={styles.toast} />
         </View>
         <View style={[styles.controls, overlayStyle]}>{controls}</View>
       </View>
@@ -87,6 +89,7 @@ const styles = StyleSheet.create({
   edge: { position: 'absolute', gap: GAP, pointerEvents: 'box-none' },
   corner: { alignItems: 'flex-end', justifyContent: 'space-between' },
   headline: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  toast: { bottom: 0, paddingHorizontal: 0 },
   controls: {
     flexDirection: 'row',
     alignItems: 'center',

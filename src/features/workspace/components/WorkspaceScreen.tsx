@@ -37,8 +37,8 @@ export function WorkspaceScreen() {
   const { hasSidePanel, sidePanelWidth } = useScreenLayout();
   const insets = useSafeAreaInsets();
   const cameraRef = useRef<CameraHandle>(null);
-  const tools = useTools(cameraRef);
   const [isPresenting, setIsPresenting] = useState(false);
+  const tools = useTools(cameraRef, isPresenting);
   const sheets = useSheets(isPresenting);
   const isCompact = useIsCompact();
   const [overlayInsets, updateInsets] = useViewInsets();
@@ -174,7 +174,9 @@ export function WorkspaceScreen() {
           )}
         </View>
       </View>
-      {isCompact && <LocalToastHost style={[styles.headerToast, { top: insets.top }]} />}
+      {isCompact && !isPresenting && (
+        <LocalToastHost style={[styles.headerToast, { top: insets.top }]} />
+      )}
       {modalName && (
         <WorkspaceModal
           name={modalName}

@@ -1,9 +1,10 @@
 import { useRef, useState, type RefObject } from 'react';
 
+import { formatAtomCount } from '@/src/chemistry/labels';
 import { playSelectionHaptic } from '@/src/components/ui/haptics';
 import type { CameraHandle, InputOptions, ViewTap } from '@/src/features/viewer/types';
 import { beginAtomMove, pushAtom, type AtomMove } from '@/src/store/atomDrag';
-import { addAtom, addMolecule, deleteAtom } from '@/src/store/edits';
+import { addAtom, addMolecule, deleteAtom, showUndoToast } from '@/src/store/edits';
 import { getSystem } from '@/src/store/workspace';
 
 import { FlickDetector } from '../FlickDetector';
@@ -15,8 +16,18 @@ function isExistingAtom(atomIndex: number | null): atomIndex is number {
   return atomIndex !== null && atomIndex < getSystem().atoms.length;
 }
 
+/** Applies `edit`, and offers Undo in a toast if it added or deleted atoms. */
+function applyWithUndoToast(edit: () => void): void {
+  const previousAtomCount = getSystem().atoms.length;
+  edit();
+  const change = getSystem().atoms.length - previousAtomCount;
+  if (change !== 0) {
+    showUndoToast(`${change > 0 ? 'Added' : 'Deleted'} ${formatAtomCount(Math.abs(change))}`);
+  }
+}
+
 /** Holds the selected tool, and maps the 3D view's taps and drags to that tool's edits. */
-export function useTools(cameraRef: RefObject<CameraHandle | null>) {
+export function useTools(cameraRef: RefObject<CameraHandle | null>, isPresenting: boolean) {
   const [tool, setTool] = useState<Tool>('add');
   const [paletteItem, setPaletteItem] = useState<PaletteItem>('C');
   const measurement = useMeasuredAtoms();
@@ -66,9 +77,14 @@ export function useTools(cameraRef: RefObject<CameraHandle | null>) {
     }
   }
 
+  /** Present has no Undo button, and a stray tap there would otherwise cost the recording. */
+  function createEditInput(handleTap: (tap: ViewTap) => void): InputOptions {
+    return { onTap: isPresenting ? tap => applyWithUndoToast(() => handleTap(tap)) : handleTap };
+  }
+
   const inputByTool: Record<Tool, InputOptions> = {
-    add: { onTap: handleAddTap },
-    delete: { onTap: handleDeleteTap },
+    add: createEditInput(handleAddTap),
+    delete: createEditInput(handleDeleteTap),
     move: {
       atomDragMode: 'move',
       onAtomDragStart: ({ atomIndex }) => {

@@ -3,8 +3,8 @@ import { BackHandler, Platform } from 'react-native';
 
 import { createFakePotential } from '@/dev/potential.fake';
 import { loadSystem } from '@/src/store/history';
-import { getRunState, getSystem } from '@/src/store/workspace';
-import { fireViewPan } from '@/test/support/gestures';
+import { getRunState, getSystem, useWorkspaceStore } from '@/src/store/workspace';
+import { fireViewPan, fireViewTap } from '@/test/support/gestures';
 import { InProcessTransport } from '@/test/support/InProcessTransport';
 import { advanceTime, pressButton, setWindowSize } from '@/test/support/render';
 import { DISSOCIATING_SYSTEM } from '@/test/support/timeline';
@@ -17,6 +17,11 @@ async function renderWater() {
   await renderWorkspace({ engineTransport: new InProcessTransport(potential) });
   await act(async () => loadWater());
   return { potential };
+}
+
+function layOutView() {
+  const layout = { width: 400, height: 800 };
+  fireEvent(screen.getByTestId('molecule-view'), 'layout', { nativeEvent: { layout } });
 }
 
 it('shows only the Run, temperature and exit controls', async () => {
@@ -54,12 +59,26 @@ it('keeps the gestures of the selected tool', async () => {
   const initialAtoms = getSystem().atoms;
   pressButton('Move');
   pressButton('Present');
-  const layout = { width: 400, height: 800 };
-  fireEvent(screen.getByTestId('molecule-view'), 'layout', { nativeEvent: { layout } });
+  layOutView();
 
   fireViewPan({ x: 200, y: 400 }, [{ x: 200, y: 550 }]);
 
   expect(getSystem().atoms).not.toEqual(initialAtoms);
+});
+
+it('offers Undo for a tap that added an atom, which restores the recording', async () => {
+  await renderWater();
+  pressButton('Present');
+  layOutView();
+  pressButton('Run MD');
+  await advanceTime(300);
+  pressButton('Pause');
+  const { system, recording } = useWorkspaceStore.getState();
+  fireViewTap({ x: 40, y: 400 });
+
+  pressButton('Undo');
+
+  expect(useWorkspaceStore.getState()).toMatchObject({ system, recording });
 });
 
 it('shows the latest equation', async () => {

@@ -5,7 +5,7 @@ import { RADII, SPACING } from '@/constants/Layout';
 import { useTheme } from '@/src/context/theme';
 
 import { BondfireMark } from './BondfireMark';
-import { ControlText } from './Text';
+import { ControlText, UnscaledTextArea } from './Text';
 
 /** In pt. A capture has the screen's pixel ratio: 1620 × 1080 pixels at 3×. */
 export const PICTURE_SIZE = { width: 540, height: 360 };
@@ -43,19 +43,21 @@ export function PicturePreview({ ref, title, caption, children }: PicturePreview
             collapsable={false}
             style={[styles.picture, { backgroundColor: colors.raised }]}
           >
-            <View style={styles.header}>
-              <ControlText variant="subheading" font="bold" style={styles.title}>
-                {title}
-              </ControlText>
-              <BondfireMark size={18} />
-              <ControlText variant="caption">Bondfire</ControlText>
-            </View>
-            {caption !== undefined && (
-              <ControlText variant="label" color="textMuted" numberOfLines={2}>
-                {caption}
-              </ControlText>
-            )}
-            {children}
+            <UnscaledTextArea>
+              <View style={styles.header}>
+                <ControlText variant="subheading" font="bold" style={styles.title}>
+                  {title}
+                </ControlText>
+                <BondfireMark size={18} />
+                <ControlText variant="caption">Bondfire</ControlText>
+              </View>
+              {caption !== undefined && (
+                <ControlText variant="label" color="textMuted" numberOfLines={2}>
+                  {caption}
+                </ControlText>
+              )}
+              {children}
+            </UnscaledTextArea>
           </View>
         </View>
       </View>

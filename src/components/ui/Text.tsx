@@ -26,6 +26,11 @@ export function FixedTextArea({ children }: PropsWithChildren) {
   return <MaxFontScaleContext value={MAX_FONT_SCALE.fixedArea}>{children}</MaxFontScaleContext>;
 }
 
+/** Turns large text off inside it, for a picture whose layout must not depend on the device. */
+export function UnscaledTextArea({ children }: PropsWithChildren) {
+  return <MaxFontScaleContext value={1}>{children}</MaxFontScaleContext>;
+}
+
 export function Text({ variant = 'body', color = 'text', font, style, ...props }: TextProps) {
   const { colors } = useTheme();
   const maxFontScale = use(MaxFontScaleContext);
@@ -48,5 +53,6 @@ export function Text({ variant = 'body', color = 'text', font, style, ...props }
 
 /** One line of text inside a control, where large text sizes have little room. */
 export function ControlText(props: TextProps) {
-  return <Text numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE.control} {...props} />;
+  const maxFontScale = Math.min(MAX_FONT_SCALE.control, use(MaxFontScaleContext));
+  return <Text numberOfLines={1} maxFontSizeMultiplier={maxFontScale} {...props} />;
 }

@@ -1,5 +1,6 @@
 import { acceptEdit, refuseEdit } from '@/src/chemistry/editing/result';
 import { extractStructure, type SystemState } from '@/src/chemistry/system';
+import { recordSpark } from '@/src/engine/recording/recording';
 import { applySpark, selectSparkedMolecules } from '@/src/simulation/spark';
 
 import { launchDynamics, syncSystem } from './activeRun';
@@ -7,7 +8,7 @@ import { applyEdit } from './applyEdit';
 import { reportRefusal } from './edits';
 import { getEngineSession } from './engineSession';
 import { showToast } from './toast';
-import { useWorkspaceStore } from './workspace';
+import { captureSnapshot, useWorkspaceStore } from './workspace';
 
 /** Below this, the thermostat removes the heat of the spark before a fuel can burn. */
 const MIN_FLAME_TEMPERATURE_K = 2500;
@@ -31,7 +32,13 @@ export async function triggerSpark(): Promise<void> {
   }
   // An edit, Undo or Redo in the meantime may have changed the atom indices.
   if (useWorkspaceStore.getState().undoStack === undoStack) {
-    applyEdit(current => acceptEdit(applySpark(current, splits)), { label: 'Spark', scope: 'run' });
+    syncSystem();
+    const { point } = captureSnapshot();
+    applyEdit(current => acceptEdit(applySpark(current, splits)), {
+      label: 'Spark',
+      scope: 'run',
+      point: { ...point, recording: point.recording && recordSpark(point.recording) },
+    });
     launchDynamics();
     showFlameHint(system);
   }

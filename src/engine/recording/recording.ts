@@ -33,6 +33,8 @@ export interface Recording {
   /** Summaries across the whole trajectory, beginning with its first sample. */
   checkpoints: readonly SampleSummary[];
   eventLog: EventLog;
+  /** The step of the last sample before each spark, ascending. */
+  sparkSteps: readonly number[];
 }
 
 /** Returns `recording` continued by `report`. It stays null until a report has a sample. */
@@ -50,7 +52,8 @@ export function recordReport(
   const samples = createSamples(report.samples, settings, previous);
   const chunks = appendSamples(recording?.chunks ?? [], samples);
   const summaries = (recording?.checkpoints ?? []).concat(samples.map(sample => sample.summary));
-  return createRecording(elements, chunks, summaries, eventLog);
+  const sparkSteps = recording?.sparkSteps ?? [];
+  return createRecording({ elements, eventLog, sparkSteps }, chunks, summaries);
 }
 
 /** Returns `recording` up to its sample at `step`. */
@@ -62,7 +65,13 @@ export function truncateRecording(recording: Recording, step: number): Recording
     ...chunks.flatMap(chunk => chunk.samples.map(sample => sample.summary)),
   ];
   const eventLog = removeEventsAfter(recording.eventLog, step);
-  return createRecording(recording.elements, chunks, summaries, eventLog);
+  const sparkSteps = recording.sparkSteps.filter(sparkStep => sparkStep < step);
+  return createRecording({ elements: recording.elements, eventLog, sparkSteps }, chunks, summaries);
+}
+
+/** Returns `recording` with a spark after its last sample. */
+export function recordSpark(recording: Recording): Recording {
+  return { ...recording, sparkSteps: [...recording.sparkSteps, recording.lastStep] };
 }
 
 /** Returns the checkpoints and the newest sample's summary. */
@@ -90,17 +99,16 @@ export function listRecordingParts(recording: Recording): { byteLength: number }
 }
 
 function createRecording(
-  elements: readonly ElementSymbol[],
+  { elements, eventLog, sparkSteps }: Pick<Recording, 'elements' | 'eventLog' | 'sparkSteps'>,
   allChunks: SampleChunks,
-  summaries: readonly SampleSummary[],
-  eventLog: EventLog
+  summaries: readonly SampleSummary[]
 ): Recording {
   const lastStep = getLastSample(allChunks).summary.step;
   const checkpoints = selectCheckpoints(summaries, lastStep);
   const maxSampleBytes = MAX_RECORDING_BYTES - eventLog.byteLength - sumByteLengths(checkpoints);
   const chunks = dropOldestChunks(allChunks, maxSampleBytes);
   const firstStep = getFirstSample(chunks).summary.step;
-  return { elements, chunks, firstStep, lastStep, checkpoints, eventLog };
+  return { elements, chunks, firstStep, lastStep, checkpoints, eventLog, sparkSteps };
 }
 
 /** The interval is a power of two of samples, so the curves keep their shape as they grow. */

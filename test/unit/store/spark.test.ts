@@ -1,5 +1,10 @@
+import { SAMPLE_INTERVAL_STEPS } from '@/src/engine/analysis/types';
+import { createTimeAxis } from '@/src/features/timeline/charts/timelineChart';
+import { convertStepsToPs } from '@/src/simulation/units';
 import { addAtom, clearAtoms } from '@/src/store/edits';
 import { undo } from '@/src/store/history';
+import { continueFromSample, pauseRecording } from '@/src/store/recording';
+import { startRun } from '@/src/store/run';
 import { triggerSpark } from '@/src/store/spark';
 import { getRunState, getSystem } from '@/src/store/workspace';
 import {
@@ -49,6 +54,33 @@ describe('Spark', () => {
     undo();
 
     expect(getSystem()).toEqual(water);
+  });
+
+  describe('during a run', () => {
+    let sparkTimePs: number;
+
+    function listChartMarks() {
+      return createTimeAxis(pauseRecording()).marks;
+    }
+
+    beforeEach(async () => {
+      loadWater();
+      startRun();
+      await jest.advanceTimersByTimeAsync(500);
+      sparkTimePs = convertStepsToPs(pauseRecording().lastStep);
+      void triggerSpark();
+      await jest.advanceTimersByTimeAsync(500);
+    });
+
+    it('is marked on the charts', () => {
+      expect(listChartMarks()).toEqual([{ x: sparkTimePs, label: 'spark' }]);
+    });
+
+    it('loses its mark when the run continues from an earlier frame', () => {
+      continueFromSample(SAMPLE_INTERVAL_STEPS);
+
+      expect(listChartMarks()).toEqual([]);
+    });
   });
 
   it('is dropped after another edit', async () => {

@@ -16,13 +16,17 @@ export interface TimelineChart extends ChartData {
 /** Stands in a legend for a value that is unknown. */
 export const MISSING_VALUE_TEXT = '–';
 
-/** Returns an x axis over the whole run, with a mark at each change of settings. */
+/** Returns an x axis over the whole run, with a mark at each change of settings and each spark. */
 export function createTimeAxis(recording: Recording): Pick<ChartData, 'xAxis' | 'marks'> {
   const min = convertStepsToPs(recording.checkpoints[0].step);
   const max = convertStepsToPs(recording.lastStep);
+  const sparkMarks = recording.sparkSteps.map(step => ({
+    x: convertStepsToPs(step),
+    label: 'spark',
+  }));
   return {
     xAxis: { label: 'Time', unit: 'ps', range: { min, max } },
-    marks: listSettingMarks(recording),
+    marks: [...listSettingMarks(recording), ...sparkMarks].sort((a, b) => a.x - b.x),
   };
 }
 

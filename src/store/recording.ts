@@ -118,7 +118,7 @@ export function selectDisplayedCharge({
     : system.charge;
 }
 
-/** Returns the mean pressure at the frame on display, or null while its box has no measurement. */
+/** Returns the mean pressure at the frame on display, or null while no atom has hit a wall. */
 export function selectPressureBar({
   system,
   recording,
@@ -132,5 +132,6 @@ export function selectPressureBar({
   if (Math.abs(summary.settings.boxLength - box.boxLength) > BOX_LENGTH_TOLERANCE) {
     return null;
   }
-  return computeMeanPressure(recording, summary)?.measuredBar ?? null;
+  const measuredBar = computeMeanPressure(recording, summary)?.measuredBar ?? 0;
+  return measuredBar > 0 ? measuredBar : null;
 }

@@ -71,21 +71,26 @@ export function publishSystem(
   useWorkspaceStore.setState({
     system,
     molecules: workspaceSceneStore.getState().topology.molecules,
-    run: createStoppedRunState(system, step),
+    run: createStoppedRunState(system, step, transition),
     recording,
     recordedFrame: null,
   });
   void evaluateSystem();
 }
 
-function createStoppedRunState({ atoms }: SystemState, step: number): RunState {
+function createStoppedRunState(
+  { atoms }: SystemState,
+  step: number,
+  transition: SceneTransition
+): RunState {
   if (atoms.length === 0) {
     return IDLE_RUN;
   }
   const previous = getRunState();
+  const staysPaused = previous.status === 'paused' && transition !== 'load';
   return {
     ...IDLE_RUN,
-    status: previous.status === 'paused' || step > 0 ? 'paused' : 'idle',
+    status: staysPaused || step > 0 ? 'paused' : 'idle',
     step,
     timePs: convertStepsToPs(step),
     // A ready engine replies within a frame, so the previous energy stands until then.

@@ -94,6 +94,12 @@ describe('during a run', () => {
     expect(getRunState().status).toBe('paused');
   });
 
+  it('is idle, not paused, after a load', () => {
+    loadWater();
+
+    expect(getRunState().status).toBe('idle');
+  });
+
   it('deletes from the frame on display', () => {
     const { positions } = workspaceSceneStore.getState().structure;
 

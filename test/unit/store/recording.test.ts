@@ -192,6 +192,14 @@ describe('the recording', () => {
   });
 });
 
+it('has no pressure while no atom has hit a wall', async () => {
+  loadWater({ boxEnabled: true, boxLength: 100 });
+
+  await simulateDuration(6000);
+
+  expect(selectPressureBar(useWorkspaceStore.getState())).toBeNull();
+});
+
 describe('the pressure', () => {
   beforeEach(async () => {
     pushAtom(0, [20, 0, 0]);

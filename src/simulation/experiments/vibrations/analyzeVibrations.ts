@@ -22,7 +22,7 @@ export interface Vibration {
   wavenumber: number;
   /** The infrared intensity in km/mol. */
   intensity: number;
-  /** Such as `C=O stretch`, or null when the mode mixes several motions. */
+  /** Such as `C=O stretch` or `Partly C–O stretch`, or null when no motion stands out. */
   name: string | null;
   /** 3N. The atom that moves farthest has a unit vector. */
   displacements: Float32Array;

@@ -19,6 +19,8 @@ import { createWeightedRigidBasis, listRootMasses } from './normalModes';
 
 /** A mode is named after a motion that makes up at least this share of it. */
 const MIN_SHARE = 0.7;
+/** A stretch between heavy atoms couples to its neighbours: ethanol's C–O peak is half C–O stretch. */
+const MIN_PARTIAL_SHARE = 0.3;
 /** A mode is a bend when the stretching of all bonds makes up at most this share. */
 const MAX_STRETCH_SHARE_OF_BEND = 0.3;
 /** A mode that moves whole molecules turns their bonds with less of its kinetic energy than this. */
@@ -66,7 +68,7 @@ export class ModeNamer {
     ];
   }
 
-  /** Returns null for a mode that mixes several motions. `displacements` are a `NormalMode`'s. */
+  /** Returns null for a mode in which no motion stands out. `displacements` are a `NormalMode`'s. */
   nameMode(displacements: Float64Array): string | null {
     const weighted = displacements.map((value, index) => value * this.rootMasses[index]);
     const measureShare = (basis: Float64Array[]) =>
@@ -76,9 +78,11 @@ export class ModeNamer {
       share: measureShare(basis),
     }));
     const isBend = measureShare(this.stretchBasis) <= MAX_STRETCH_SHARE_OF_BEND;
+    const partialName = findDominantName(candidates, MIN_PARTIAL_SHARE);
     return (
-      findDominantName(candidates) ??
-      (isBend ? findDominantName(this.measureBendShares(displacements)) : null)
+      findDominantName(candidates, MIN_SHARE) ??
+      (isBend ? findDominantName(this.measureBendShares(displacements), MIN_SHARE) : null) ??
+      (partialName && `Partly ${partialName}`)
     );
   }
 
@@ -140,8 +144,11 @@ export class ModeNamer {
   }
 }
 
-function findDominantName(candidates: { name: string; share: number }[]): string | null {
-  const dominant = candidates.filter(({ share }) => share >= MIN_SHARE);
+function findDominantName(
+  candidates: { name: string; share: number }[],
+  minShare: number
+): string | null {
+  const dominant = candidates.filter(({ share }) => share >= minShare);
   return dominant.sort((a, b) => b.share - a.share)[0]?.name ?? null;
 }
 

@@ -56,6 +56,14 @@ describe('vibrations', () => {
     expectBetween(stretches[0].wavenumber, 1680, 1780);
   });
 
+  it('names the strongest peak of ethanol near 1050 cm⁻¹ after the C–O stretch', () => {
+    const [strongestMode] = analyzeMolecule('Ethanol')
+      .modes.filter(mode => Math.abs(mode.wavenumber - 1050) < 100)
+      .sort((a, b) => b.intensity - a.intensity);
+
+    expect(strongestMode.name).toMatch(/C–O stretch$/);
+  });
+
   it('names the lowest mode of ethane a twist', () => {
     expect(analyzeMolecule('Ethane').modes[0].name).toBe('C–C twist');
   });

@@ -9,4 +9,3 @@ export {
   listLibraryEntries,
 } from './lookup';
 export { findMoleculeNames } from './moleculeNames';
-export type { MoleculeNames } from './moleculeNames';

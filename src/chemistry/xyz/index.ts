@@ -3,4 +3,3 @@ export type { XyzError } from './errors';
 export { formatSetupXyz, formatXyz } from './format';
 export { canRepairHeader, repairHeader } from './header';
 export { parseTrustedXyz, parseXyz } from './parse';
-export type { ParsedXyz, XyzResult } from './parse';

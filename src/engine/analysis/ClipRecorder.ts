@@ -6,7 +6,7 @@ import type { EventClip, ObservedState, ReactionEvent } from './types';
 export const CLIP_INTERVAL_STEPS = 4;
 
 /** A clip extends this far on each side of its event (100 fs). */
-export const CLIP_MARGIN_STEPS = 200;
+const CLIP_MARGIN_STEPS = 200;
 
 /** The clip of an event with more atoms keeps every fifth frame, so no clip exceeds 100 kB. */
 const MAX_FULL_RATE_ATOM_COUNT = 60;

@@ -141,12 +141,19 @@ describe('validation', () => {
 });
 
 describe('Replace', () => {
-  it('applies the atoms and the charge, and returns to the Workspace', async () => {
-    const { getPathname } = await typeXyz(HYDROXIDE_XYZ, water);
+  it('applies the atoms and the charge', async () => {
+    await typeXyz(HYDROXIDE_XYZ, water);
 
     await pressAndFlush('Replace');
 
     expect(getSystem()).toMatchObject({ atoms: [{ element: 'O' }, { x: 0.97 }], charge: -1 });
+  });
+
+  it('returns to the Workspace', async () => {
+    const { getPathname } = await typeXyz(HYDROXIDE_XYZ, water);
+
+    await pressAndFlush('Replace');
+
     expect(getPathname()).toBe('/');
   });
 

@@ -1,3 +1,4 @@
+import { getLibraryMolecule } from '@/src/chemistry/library';
 import { countSpecies, findSpecies } from '@/src/chemistry/species';
 import {
   concatenateStructures,
@@ -5,6 +6,7 @@ import {
   translateStructure,
 } from '@/src/chemistry/structure';
 import { extractStructure } from '@/src/chemistry/system';
+import { perceiveTopology } from '@/src/chemistry/topology';
 import type { Vector3 } from '@/src/chemistry/vector';
 import { SimulationDriver } from '@/src/engine/SimulationDriver';
 import type { SimulationFrame } from '@/src/engine/protocol';
@@ -28,6 +30,28 @@ const SODIUM_IN_WATER = SHELL_POSITIONS.map(position => translateStructure(WATER
   concatenateStructures,
   createStructure([['Na', 0, 0, 0]])
 );
+
+it.each([
+  { names: ['Sodium ion', 'Benzene'], distance: 30, expected: ['Na⁺', 'C₆H₆'] },
+  { names: ['Chloride', 'Acetate'], distance: 30, expected: ['Cl⁻', 'CH₃COO⁻'] },
+  { names: ['Sodium ion', 'Chloride'], distance: 5, expected: ['Na⁺', 'Cl⁻'] },
+])('$names keep their charges $distance Å apart', ({ names, distance, expected }) => {
+  const [first, second] = names.map(getLibraryMolecule);
+  const structure = concatenateStructures(
+    first.structure,
+    translateStructure(second.structure, [distance, 0, 0])
+  );
+  const charge = first.charge + second.charge;
+  const { partialCharges } = NEURAL_POTENTIAL.evaluate(
+    structure.elements,
+    structure.positions,
+    charge
+  );
+
+  const { molecules } = perceiveTopology(structure, charge, { partialCharges });
+
+  expect(molecules.map(molecule => molecule.label)).toEqual(expected);
+});
 
 describe('at 300 K', () => {
   it.each([

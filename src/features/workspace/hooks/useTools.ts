@@ -16,16 +16,6 @@ function isExistingAtom(atomIndex: number | null): atomIndex is number {
   return atomIndex !== null && atomIndex < getSystem().atoms.length;
 }
 
-/** Applies `edit`, and offers Undo in a toast if it added or deleted atoms. */
-function applyWithUndoToast(edit: () => void): void {
-  const previousAtomCount = getSystem().atoms.length;
-  edit();
-  const change = getSystem().atoms.length - previousAtomCount;
-  if (change !== 0) {
-    showUndoToast(`${change > 0 ? 'Added' : 'Deleted'} ${formatAtomCount(Math.abs(change))}`);
-  }
-}
-
 /** Holds the selected tool, and maps the 3D view's taps and drags to that tool's edits. */
 export function useTools(cameraRef: RefObject<CameraHandle | null>, isPresenting: boolean) {
   const [tool, setTool] = useState<Tool>('add');
@@ -48,23 +38,32 @@ export function useTools(cameraRef: RefObject<CameraHandle | null>, isPresenting
     selectTool('add');
   }
 
+  /** Present has no Undo button, so a toast offers it: a stray tap must not cost the recording. */
+  function applyTapEdit(edit: () => void): void {
+    const previousAtomCount = getSystem().atoms.length;
+    playSelectionHaptic();
+    edit();
+    const change = getSystem().atoms.length - previousAtomCount;
+    if (isPresenting && change !== 0) {
+      showUndoToast(`${change > 0 ? 'Added' : 'Deleted'} ${formatAtomCount(Math.abs(change))}`);
+    }
+  }
+
   function handleAddTap(tap: ViewTap): void {
     const viewCenter = cameraRef.current?.getViewCenter() ?? tap.position;
     const target = isExistingAtom(tap.nearestAtomIndex)
       ? tap
       : { nearestAtomIndex: null, position: viewCenter };
-    playSelectionHaptic();
-    if (typeof paletteItem === 'string') {
-      addAtom(paletteItem, target);
-    } else {
-      addMolecule(paletteItem, target);
-    }
+    applyTapEdit(() =>
+      typeof paletteItem === 'string'
+        ? addAtom(paletteItem, target)
+        : addMolecule(paletteItem, target)
+    );
   }
 
   function handleDeleteTap({ atomIndex }: ViewTap): void {
     if (isExistingAtom(atomIndex)) {
-      playSelectionHaptic();
-      deleteAtom(atomIndex);
+      applyTapEdit(() => deleteAtom(atomIndex));
     }
   }
 
@@ -77,14 +76,9 @@ export function useTools(cameraRef: RefObject<CameraHandle | null>, isPresenting
     }
   }
 
-  /** Present has no Undo button, and a stray tap there would otherwise cost the recording. */
-  function createEditInput(handleTap: (tap: ViewTap) => void): InputOptions {
-    return { onTap: isPresenting ? tap => applyWithUndoToast(() => handleTap(tap)) : handleTap };
-  }
-
   const inputByTool: Record<Tool, InputOptions> = {
-    add: createEditInput(handleAddTap),
-    delete: createEditInput(handleDeleteTap),
+    add: { onTap: handleAddTap },
+    delete: { onTap: handleDeleteTap },
     move: {
       atomDragMode: 'move',
       onAtomDragStart: ({ atomIndex }) => {

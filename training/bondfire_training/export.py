@@ -62,7 +62,8 @@ def evaluate_structures(parameters: Parameters, structures: Structures) -> tuple
     graph = structures.build_graph(np.zeros(len(structures), int), CAPACITY)
     forces, prediction = jax.device_get(jax.jit(predict_forces)(parameters, graph))
     rows = np.argsort(graph.input_indices)[-len(structures.elements) :]
-    return prediction.energies[: len(structures)], forces[rows], prediction.partial_charges[rows]
+    energies = prediction.energies[: len(structures)]
+    return energies, forces.on_positions[rows], prediction.partial_charges[rows]
 
 
 def compute_reference(

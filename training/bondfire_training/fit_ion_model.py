@@ -11,6 +11,7 @@ from jax.flatten_util import ravel_pytree
 from scipy.optimize import least_squares
 
 from bondfire_training.geometry import compute_maximum_stretch
+from bondfire_training.labelling.dispersion import compute_dispersion
 from bondfire_training.labelling.ionic import (
     ION_CHARGES,
     ION_SYMBOLS,
@@ -28,13 +29,13 @@ INITIAL_PARAMETERS = {
     "radii": np.tile([0.6, 0.85, 1.05, 1.45, 1.58, 1.8], (len(ION_SYMBOLS), 1)),
     "decays": np.tile([1.7, 1.7, 1.7, 1.3, 1.25, 1.15], (len(ION_SYMBOLS), 1)),
     "sizes": np.array([0.65, 0.95, 1.15, 1.6, 1.75, 2.0]),
-    "polarisabilities": np.array([0.03, 0.15, 1.0, 3.0, 4.2, 6.5]),
 }
 # Keeps the pairs that few labels have near their initial values.
 PRIOR_WEIGHT = 0.6
 # In eV/Å. Larger residuals count linearly.
 RESIDUAL_SCALE = 0.05
 # The model is for ions in contact that are not strongly compressed.
+MINIMUM_ION_COUNT = 3
 STRETCH_LIMIT = 1.5
 FORCE_LIMIT_EV_PER_ANGSTROM = 5.0
 
@@ -55,8 +56,12 @@ def create_residual_function(
     """Return the errors of the energies and forces of `frames`, which have one atom count."""
     ions = np.array([get_ion_indices(frame) for frame in frames])
     positions = np.array([frame.positions for frame in frames])
-    forces = np.array([frame.arrays["forces"] for frame in frames])
-    energies = [frame.info["energy"] for frame in frames] - ion_energies[ions].sum(axis=1)
+    dispersion_energies, dispersion_forces = zip(
+        *(compute_dispersion(frame.numbers, frame.positions) for frame in frames), strict=True
+    )
+    forces = np.array([frame.arrays["forces"] for frame in frames]) - dispersion_forces
+    references = ion_energies[ions].sum(axis=1) + dispersion_energies
+    energies = [frame.info["energy"] for frame in frames] - references
 
     def compute_residuals(parameters: Parameters) -> jax.Array:
         evaluate_frames = jax.vmap(differentiate_energy, in_axes=(0, 0, None))
@@ -71,7 +76,8 @@ def main() -> None:
     labels = sorted(filter(is_alkali_halide, read_directory(LABEL_DIRECTORIES["dft"])), key=len)
     free_ions = {frame.symbols[0]: frame.info["energy"] for frame in labels if len(frame) == 1}
     ion_energies = np.array([free_ions[symbol] for symbol in ION_SYMBOLS])
-    clusters = [frame for frame in labels if len(frame) > 1 and not is_test_formula(frame.symbols)]
+    large_frames = [frame for frame in labels if len(frame) >= MINIMUM_ION_COUNT]
+    clusters = [frame for frame in large_frames if not is_test_formula(frame.symbols)]
     functions = [
         create_residual_function(list(group), ion_energies) for _, group in groupby(clusters, len)
     ]

@@ -7,12 +7,8 @@ from pyscf import dft
 from bondfire_training.geometry import create_frame
 from bondfire_training.labelling import xtb
 from bondfire_training.labelling.basis import create_molecule
-from bondfire_training.labelling.dft import (
-    BASIS,
-    compute_dispersion,
-    compute_label,
-    is_excited_diatomic,
-)
+from bondfire_training.labelling.dft import BASIS, compute_label, is_excited_diatomic
+from bondfire_training.labelling.dispersion import compute_dispersion
 from bondfire_training.labelling.kohn_sham import AUXILIARY_BASIS, FINE_GRID_LEVEL, KohnSham, State
 from bondfire_training.labelling.orbital_rotation import follow_instability
 from bondfire_training.labelling.quadrature import FUNCTIONAL
@@ -47,9 +43,9 @@ def test_dft_label_matches_the_pyscf_solver(frame: Atoms) -> None:
     solver = dft.KS(create_molecule(frame, BASIS), xc=FUNCTIONAL)
     solver = solver.density_fit(auxbasis=AUXILIARY_BASIS).set(nlc=False, conv_tol=1e-7)
     solver.grids.level = FINE_GRID_LEVEL
-    dispersion_energy, dispersion_gradient = compute_dispersion(frame)
-    expected_energy = (solver.kernel() + dispersion_energy) * Hartree
-    expected_forces = -(solver.nuc_grad_method().kernel() + dispersion_gradient) * Hartree / Bohr
+    dispersion_energy, dispersion_forces = compute_dispersion(frame.numbers, frame.positions)
+    expected_energy = solver.kernel() * Hartree + dispersion_energy
+    expected_forces = dispersion_forces - solver.nuc_grad_method().kernel() * Hartree / Bohr
 
     label = compute_label(frame)
 

@@ -9,11 +9,11 @@ import jax.numpy as jnp
 
 from bondfire_training.fitting.batches import StructureBatch
 from bondfire_training.fitting.pseudo_huber import LossTerm
-from bondfire_training.model.architecture import LEVEL_WIDTH_EV
 from bondfire_training.model.charge_stage import ChargeState
 from bondfire_training.model.graph import Graph, broadcast_to_atoms, sum_structures
 from bondfire_training.model.level_filling import (
     LEVEL_SIGNS,
+    LEVEL_WIDTHS_EV,
     SITE_LEVEL_COUNT,
     Levels,
     bisect_potentials,
@@ -68,7 +68,7 @@ def predict_frontier_level(levels: Levels, charge_change: float, graph: Graph) -
     potentials = bisect_potentials(levels, graph.charges + charge_change, 0, graph)
     fractions = jax.nn.sigmoid(compute_logits(levels, potentials, graph))
     densities = (
-        jax.lax.stop_gradient(levels.capacities * fractions * (1 - fractions)) / LEVEL_WIDTH_EV
+        jax.lax.stop_gradient(levels.capacities * fractions * (1 - fractions)) / LEVEL_WIDTHS_EV
     )
     shifts = densities * (levels.energies - jax.lax.stop_gradient(levels.energies))
     total_densities = sum_structures(densities.sum(axis=1), graph) + SMALL_LEVEL_DENSITY

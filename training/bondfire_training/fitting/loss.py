@@ -11,9 +11,12 @@ from bondfire_training.model.graph import broadcast_to_atoms
 from bondfire_training.model.potential import Prediction, predict_energies, predict_forces
 
 FORCE_TERM = LossTerm(weight=1, delta=0.03)
+# An electron that moves between two levels at the chemical potential changes no true energy.
+# Without this term, such a transfer can be a step in the energy that dynamics cannot integrate.
+STATIONARITY_TERM = LossTerm(weight=0.4, delta=0.5)
 # Of the energy divided by √N.
-ENERGY_TERM = LossTerm(weight=8, delta=0.015)
-DIFFERENCE_TERM = LossTerm(weight=16, delta=0.015)
+ENERGY_TERM = LossTerm(weight=10, delta=0.015)
+DIFFERENCE_TERM = LossTerm(weight=32, delta=0.015)
 # A difference of this many eV counts half as much as a small one.
 LARGE_DIFFERENCE_EV = 1.0
 
@@ -35,7 +38,10 @@ def compute_structure_terms(parameters: Parameters, batch: StructureBatch) -> di
     size_factors = jnp.maximum(batch.element_counts.sum(axis=1), 1) ** -0.5
     atom_weights = broadcast_to_atoms(batch.loss_weights, batch.graph)
     return {
-        "forces": FORCE_TERM.sum_errors(forces, batch.forces, atom_weights),
+        "forces": FORCE_TERM.sum_errors(forces.on_positions, batch.forces, atom_weights),
+        "stationarity": STATIONARITY_TERM.sum_errors(
+            forces.on_levels, jnp.zeros_like(forces.on_levels), 1
+        ),
         "energies": ENERGY_TERM.sum_errors(
             size_factors * energies, size_factors * batch.energies, batch.loss_weights
         ),

@@ -27,7 +27,8 @@ SAMPLE_COUNT = 300
 def compute_residuals(parameters: Parameters, batch: StructureBatch) -> tuple[jax.Array, jax.Array]:
     """Return the errors of the energies and the forces, NaN where there is no label."""
     forces, prediction = predict_forces(parameters, batch.graph)
-    return subtract_reference(parameters, prediction, batch) - batch.energies, forces - batch.forces
+    energies = subtract_reference(parameters, prediction, batch)
+    return energies - batch.energies, forces.on_positions - batch.forces
 
 
 def split_into_batches(

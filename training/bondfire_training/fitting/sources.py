@@ -24,33 +24,37 @@ DFT_WEIGHTS = {
 # AIMNet2 overestimates pericyclic barriers by up to 0.5 eV.
 AIMNET2_WEIGHTS = {
     "drops": 3, "esterification": 3, "hot-molecules": 2.5, "inversions": 3, "organic-ions": 2,
-    "pericyclic": 0.4, "proton-transfer": 3, "protonated": 2, "solutions": 3,
+    "pericyclic": 0.4, "proton-transfer": 3, "protonated": 2, "solutions": 3, "ionic-steps": 2.5,
+    "trajectories": 2.5,
 }  # fmt: skip
-XTB_WEIGHTS = {"active-learning": 2, "atoms": 0, "fragments": 5, "pairs": 0.2, "solutions": 2}
+XTB_WEIGHTS = {
+    "active-learning": 2, "atoms": 0, "fragments": 4, "pairs": 0.2, "solutions": 2,
+    "trajectories": 4,
+}  # fmt: skip
 
 # Sets of energies and forces. Each has the output head of its index, and head 0 ships.
 STRUCTURE_SOURCES = (
-    Source("dft", 26, 1.5, DFT_WEIGHTS),
+    Source("dft", 28, 1.5, DFT_WEIGHTS),
     Source("aimnet2", 44, 1, AIMNET2_WEIGHTS),
     Source("xtb", 13, 0.25, XTB_WEIGHTS),
     Source("pyseqm-reactive", 12, 1),
     Source("h2-combustion", 4, 1),
     Source("sn2", 4, 0.7),
-    Source("coll", 2, 0.5),
+    Source("coll", 1.5, 0.5),
     Source("transition1x-stationary", 6, 1),
     Source("comp6-gdb07to09", 1.5, 1),
-    Source("ionic", 0.8, 0.6),
+    Source("ionic", 0.8, 1),
 )
 # Ties each other head to head 0: more for a more accurate level of theory.
 HEAD_PENALTIES = {
-    "aimnet2": 0.05, "xtb": 1e-3, "pyseqm-reactive": 0.03, "h2-combustion": 0.1, "sn2": 0.03,
+    "aimnet2": 0.05, "xtb": 2e-3, "pyseqm-reactive": 0.03, "h2-combustion": 0.1, "sn2": 0.03,
     "coll": 3e-3, "transition1x-stationary": 0.01, "comp6-gdb07to09": 0.01, "ionic": 0.3,
 }  # fmt: skip
 
 # The scans among our own labels, and public sets that are accurate enough for head 0.
 DIFFERENCE_SOURCES = (
     Source("dft", 6, 1, {"rotors": 4}),
-    Source("ionisations", 4, 0.2),
+    Source("ionisations", 3, 0.1),
     Source(
         "aimnet2", 30, 0.7, {"conformers": 4, "organic-torsions": 3, "rotors": 10, "torsions": 3}
     ),

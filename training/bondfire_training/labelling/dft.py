@@ -8,7 +8,6 @@ from contextlib import contextmanager
 import numpy as np
 from ase import Atoms
 from ase.units import Bohr, Hartree
-from dftd3.interface import DispersionModel, RationalDampingParam
 
 from bondfire_training.elements import ALKALI_SYMBOLS
 from bondfire_training.geometry import (
@@ -17,6 +16,7 @@ from bondfire_training.geometry import (
     count_electrons,
     normalise_vector,
 )
+from bondfire_training.labelling.dispersion import compute_dispersion
 from bondfire_training.labelling.kohn_sham import KohnSham, State
 from bondfire_training.labelling.result import Label, LabellingError
 from bondfire_training.labelling.scf import compute_gradient_norm, converge_state, count_occupied
@@ -103,13 +103,6 @@ def converge_on_fine_grid(frame: Atoms, system: KohnSham) -> State:
     raise LabellingError(f"SCF did not converge in {MAXIMUM_GRID_CORRECTION_COUNT} corrections")
 
 
-def compute_dispersion(frame: Atoms) -> tuple[float, FloatArray]:
-    """Return the two-body D3(BJ) energy in hartree and its gradient in hartree/bohr."""
-    model = DispersionModel(frame.numbers, frame.positions / Bohr)
-    result = model.get_dispersion(RationalDampingParam(method="wb97m", atm=False), grad=True)
-    return float(result["energy"]), result["gradient"]
-
-
 def is_excited_diatomic(frame: Atoms, forces: FloatArray) -> bool:
     """Return whether two distant neutral atoms repel, which they never do in the lowest state."""
     if len(frame) != 2 or frame.info["charge"] != 0:
@@ -125,12 +118,12 @@ def compute_label(frame: Atoms) -> Label:
         return Label(energy=0.0, forces=np.zeros((1, 3)), multiplicity=1)
     system = KohnSham(frame, BASIS)
     state = converge_on_fine_grid(frame, system)
-    dispersion_energy, dispersion_gradient = compute_dispersion(frame)
-    forces = -(system.compute_nuclear_gradient(state) + dispersion_gradient) * Hartree / Bohr
+    dispersion_energy, dispersion_forces = compute_dispersion(frame.numbers, frame.positions)
+    forces = dispersion_forces - system.compute_nuclear_gradient(state) * Hartree / Bohr
     if is_excited_diatomic(frame, forces):
         raise LabellingError("the spin search ended in a repulsive state")
     return Label(
-        energy=(state.energy + dispersion_energy) * Hartree,
+        energy=state.energy * Hartree + dispersion_energy,
         forces=forces,
         multiplicity=count_unpaired(state) + 1,
         dipole=system.compute_dipole(state) * Bohr,

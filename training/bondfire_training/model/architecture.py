@@ -36,7 +36,9 @@ POTENTIAL_DAMPING_ANGSTROM = 3.5
 FIELD_DAMPING_ANGSTROM = 2.0
 
 # τ, κ and μ₀ of level_filling.py.
-LEVEL_WIDTH_EV = 0.1
+LEVEL_WIDTH_EV = 0.25
+# Narrower, so that NaCl is an ion pair at 6 Å and two neutral atoms at 15 Å.
+SITE_LEVEL_WIDTH_EV = 0.125
 RESERVOIR_SOFTNESS_PER_EV = 0.025
 RESERVOIR_LEVEL_EV = 4.5
 # The reservoir saturates this far from μ₀, so that it never holds a whole charge.

@@ -72,7 +72,7 @@ def predict_levels(
     overflow_energies = LEVEL_OUTPUT_SCALE * parameters["overflow_levels"][graph.elements]
     fixed_capacities = jnp.tile(MAXIMUM_CAPACITIES[SITE_LEVEL_COUNT:], (len(hidden), 1))
     levels = Levels(
-        energies=jnp.hstack([energies, overflow_energies]),
+        energies=jnp.hstack([energies, overflow_energies]) + graph.level_offsets[:, None],
         capacities=jnp.hstack([compute_capacities(site_logits), fixed_capacities]),
     )
     return levels, jnp.hstack([costs, overflow_energies]), site_logits

@@ -38,6 +38,8 @@ class Graph(NamedTuple):
     elements: Tensor
     structure_indices: Tensor
     input_indices: Tensor
+    # Zeros that are added to each atom's levels, so that the energy has a derivative by them.
+    level_offsets: Tensor
     # Every unordered pair within one structure, with shape (2, pair), by ascending r / cutoff.
     pairs: Tensor
     # The index of the pair of elements, for the leading pairs that can be near or far.
@@ -126,6 +128,7 @@ def build_graph(
             structure_indices, input_indices, capacity.structure_count
         ),
         input_indices=input_indices,
+        level_offsets=np.zeros(row_count, np.float32),
         pairs=pairs,
         near_element_pairs=element_pairs[: capacity.near_pair_count],
         far_element_pairs=element_pairs,

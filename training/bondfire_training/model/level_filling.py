@@ -1,7 +1,7 @@
 """Fills the atoms' donor and acceptor levels to the total charge Q.
 
-A level has energy ε, capacity c and sign s: +1 for a donor, which is ionised below the chemical
-potential μ, and −1 for an acceptor, which holds an electron above it.
+A level has energy ε, width τ, capacity c and sign s: +1 for a donor, which is ionised below the
+chemical potential μ, and −1 for an acceptor, which holds an electron above it.
 
     f = σ(s (μ − ε) / τ),  n = c f,  with μ such that Σ s n + κ (μ − μ₀) = Q
 
@@ -24,6 +24,7 @@ from bondfire_training.model.architecture import (
     RESERVOIR_RANGE_EV,
     RESERVOIR_SOFTNESS_PER_EV,
     SEARCH_RADIUS_EV,
+    SITE_LEVEL_WIDTH_EV,
 )
 from bondfire_training.model.arrays import Tensor
 from bondfire_training.model.graph import Graph, broadcast_to_atoms, sum_structures
@@ -32,6 +33,7 @@ from bondfire_training.model.graph import Graph, broadcast_to_atoms, sum_structu
 # the network sets; a valence level; and an overflow level for the highest charges.
 LEVEL_SIGNS = np.array([1, -1, 1, -1, 1, -1], np.float32)
 MAXIMUM_CAPACITIES = np.array([1, 1, 1, 1, OVERFLOW_CAPACITY, OVERFLOW_CAPACITY], np.float32)
+LEVEL_WIDTHS_EV = np.array([SITE_LEVEL_WIDTH_EV] * 2 + [LEVEL_WIDTH_EV] * 4, np.float32)
 SITE_LEVEL_COUNT = 2
 BISECTION_COUNT = 18
 
@@ -53,7 +55,7 @@ class Filling(NamedTuple):
 def compute_logits(levels: Levels, potentials: jax.Array, graph: Graph) -> jax.Array:
     """Return s (μ − ε) / τ for the chemical `potentials` of the structures."""
     differences = broadcast_to_atoms(potentials, graph)[:, None] - levels.energies
-    return differences * LEVEL_SIGNS / LEVEL_WIDTH_EV
+    return differences * LEVEL_SIGNS / LEVEL_WIDTHS_EV
 
 
 def sum_charges(levels: Levels, potentials: jax.Array, graph: Graph) -> jax.Array:

@@ -13,7 +13,7 @@ from bondfire_training.model.architecture import (
     NEAR_INTERVAL_COUNT,
     SPLINE_INTERVAL_COUNT,
 )
-from bondfire_training.model.arrays import Parameters, get_group
+from bondfire_training.model.arrays import Parameters, Tensor, get_group
 from bondfire_training.model.charge_stage import ChargeState, apply_charge_stage
 from bondfire_training.model.dense import compute_hidden, multiply_by_element
 from bondfire_training.model.graph import Graph, broadcast_to_atoms, sum_structures
@@ -38,6 +38,13 @@ class Prediction(NamedTuple):
     energies: jax.Array
     partial_charges: jax.Array
     charge_state: ChargeState
+
+
+class Forces(NamedTuple):
+    """Per atom, in the order of the graph. `on_positions` is in eV/Å, and `on_levels` in eV/eV."""
+
+    on_positions: jax.Array
+    on_levels: jax.Array
 
 
 def read_out(
@@ -78,12 +85,14 @@ def predict_energies(parameters: Parameters, graph: Graph) -> Prediction:
     return Prediction(sum_structures(energies, graph), partial_charges, charge_state)
 
 
-def predict_forces(parameters: Parameters, graph: Graph) -> tuple[jax.Array, Prediction]:
-    """Return the forces in eV/Å, in the order of `graph`, and the rest of the prediction."""
+def predict_forces(parameters: Parameters, graph: Graph) -> tuple[Forces, Prediction]:
+    """Return the energy's negative gradients, and the rest of the prediction."""
 
-    def compute_negative_energy(positions: jax.Array) -> tuple[jax.Array, Prediction]:
-        prediction = predict_energies(parameters, graph._replace(positions=positions))
+    def compute_negative_energy(positions: Tensor, offsets: Tensor) -> tuple[jax.Array, Prediction]:
+        inputs = graph._replace(positions=positions, level_offsets=offsets)
+        prediction = predict_energies(parameters, inputs)
         return -prediction.energies.sum(), prediction
 
-    forces, prediction = jax.grad(compute_negative_energy, has_aux=True)(graph.positions)
-    return forces, prediction
+    differentiate = jax.grad(compute_negative_energy, argnums=(0, 1), has_aux=True)
+    gradients, prediction = differentiate(graph.positions, graph.level_offsets)
+    return Forces(*gradients), prediction

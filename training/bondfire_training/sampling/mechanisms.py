@@ -47,6 +47,11 @@ def create_insertion(reactants: str) -> Reaction:
     return Reaction(reactants, ((1, 3), (1, 4)), ((3, 4),), 0.3)
 
 
+def create_elimination(reactants: str) -> Reaction:
+    """Atom 1 takes hydrogen 2 from atom 3, and bond 4-5 breaks."""
+    return Reaction(reactants, ((1, 2),), ((2, 3), (4, 5)), 0.42)
+
+
 def create_proton_relay(substrate: str, carriers: Sequence[str]) -> Reaction:
     """Hydrogen 2 leaves atom 3, and each of `carriers` takes one proton and passes on another.
 

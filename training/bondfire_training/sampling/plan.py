@@ -147,6 +147,7 @@ AIMNET2_SAMPLERS = (
     Sampler("proton-relays", partial(sample_thermal_path, templates.PROTON_RELAYS), 112),
     Sampler("rearrangements", partial(sample_thermal_path, templates.REARRANGEMENTS), 140),
     Sampler("additions", partial(sample_thermal_path, templates.ADDITIONS), 276),
+    Sampler("ionic-steps", partial(sample_thermal_path, templates.IONIC_STEPS), 108),
     Sampler("dative-bonds", partial(sample_thermal_path, templates.DATIVE_BONDS), 60),
     Sampler("hot-molecules", molecules.sample_hot_molecule, 7000),
     Sampler("bends", scans.sample_bending_scan, 1500),

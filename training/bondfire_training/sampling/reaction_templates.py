@@ -10,6 +10,7 @@ from bondfire_training.sampling.mechanisms import (
     create_addition,
     create_association,
     create_cycloaddition,
+    create_elimination,
     create_exchange,
     create_insertion,
     create_proton_relay,
@@ -125,6 +126,38 @@ DATIVE_BONDS = tuple(
         "[NH3:2] [OH2:2] [PH3:2] [C-:2]#[O+] [SH2:2] [NH3:2]".split(),
         "[BH3:1] F[B:1](F)F O=[S:1](=O)=O [BH3:1] Cl[BH2:1]".split(),
     )
+)
+
+CARBONYLS = "C[CH:1]=O CO[C:1](C)=O CO[CH:1]=O O[C:1](C)=O N[CH:1]=O O=[C:1]=O".split()
+CARBOCATIONS = "C[CH+:1]C C[C+:1](C)C C[C+:1](O)O".split()
+ACIDS = "[Cl:3] [Br:3] [F:3] [O:3]C=O".split()
+
+# Steps that move, make or remove a formal charge.
+IONIC_STEPS = (
+    *(
+        create_association(".".join(pair))
+        for reactants in (
+            (CARBONYLS, ("[OH-:2]", "C[O-:2]", "[C-:2]#N")),
+            (CARBOCATIONS, ("[OH2:2]", "C[OH:2]")),
+        )
+        for pair in product(*reactants)
+    ),
+    *(
+        create_transfer(f"{nucleophile}.C[CH2:2][{halogen}:3]")
+        for nucleophile, halogen in product(("[OH-:1]", "[C-:1]#N", "[NH3:1]"), ("Cl", "Br"))
+    ),
+    *(
+        create_elimination(f"{base}.[H:2][CH2:3][CH2:4][{halogen}:5]")
+        for base, halogen in product(("[OH-:1]", "C[O-:1]", "[F-:1]"), ("Cl", "Br"))
+    ),
+    *(
+        create_transfer(f"{base}.[H:2]{acid}")
+        for base, acid in product(("[NH3:1].O", "C[NH2:1]", "[OH2:1].O.O"), ACIDS)
+    ),
+    *(
+        create_transfer(f"[NH2:1]{chain}C(=O)[O:3][H:2]{waters}")
+        for chain, waters in product(("C", "C(C)", "CC"), ("", ".O.O"))
+    ),
 )
 
 ABSTRACTING_RADICALS = "[H:1] [OH:1] [Cl:1] [O:1] [F:1]".split()

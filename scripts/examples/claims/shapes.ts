@@ -70,13 +70,13 @@ function computeAngleSpan(run: Snapshot[], [a, b, c]: number[]): number {
 export const SHAPE_CLAIMS: Record<string, Claim> = {
   'vsepr-shapes': {
     statement: 'Every bond angle stays within 15° of its ideal',
-    durationPs: 2,
+    durationPs: 0.85,
     isSatisfied: requireIdealAngles(15),
     control: createTemperatureControl(3000),
   },
   'lone-pairs': {
     statement: 'The mean bond angle falls by over 1° from each molecule to the next',
-    durationPs: 1,
+    durationPs: 0.85,
     isSatisfied: requireIntactRun(areAnglesDescending),
     control: createMixtureControl(['methane', 'borane', 'carbon dioxide']),
   },

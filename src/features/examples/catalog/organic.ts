@@ -74,7 +74,7 @@ export const ORGANIC_EXAMPLES = defineExamples('Organic', [
     id: 'e2-gas-phase',
     title: 'E2 without a solvent',
     description: 'A bare base needs no guiding.',
-    note: 'Watch OH⁻ take an H as Br⁻ leaves. Then try water in place of OH⁻.',
+    note: 'Watch OH⁻ take an H as Br⁻ leaves. Then try water instead.',
     keywords: 'elimination hydroxide haloalkane tert-butyl bromide',
     products: 'C₄H₈ methylpropene alkene H₂O water',
     gradient: 'cyan',

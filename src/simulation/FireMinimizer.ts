@@ -6,17 +6,19 @@ import {
   addScaledArray,
   computeArrayNorm,
   computeInnerProduct,
-  computeMaxNorm,
+  computeSquaredNorm,
   scaleArray,
 } from './vectorArrays';
 
 // The timesteps have no unit. From rest, a timestep of 1 is a Newton step on the model Hessian.
 const INITIAL_TIMESTEP = 0.7;
-const MAX_TIMESTEP = 1.2;
+const MAX_TIMESTEP = 1;
 const TIMESTEP_GROWTH = 1.06;
 const TIMESTEP_REDUCTION = 0.85;
 const INITIAL_MIXING = 0.4;
 const MIXING_DECAY = 0.99;
+/** Building the model Hessian costs half as much as an evaluation, and it changes slowly. */
+const STEPS_PER_HESSIAN = 4;
 /** In Å, per atom and step. */
 export const MAX_DISPLACEMENT = 0.2;
 
@@ -28,6 +30,8 @@ export class FireMinimizer {
   private readonly velocities: Float64Array;
   private timestep = INITIAL_TIMESTEP;
   private mixing = INITIAL_MIXING;
+  private hessian: ModelHessian | null = null;
+  private stepCount = 0;
 
   constructor(private readonly elements: readonly ElementSymbol[]) {
     this.velocities = new Float64Array(3 * elements.length);
@@ -43,10 +47,11 @@ export class FireMinimizer {
     frozenSpace: FrozenSpace = {}
   ): void {
     const { elements, velocities } = this;
-    const accelerations = new ModelHessian({ elements, positions }).solveSystem(
-      forces,
-      frozenSpace
-    );
+    if (!this.hessian || this.stepCount % STEPS_PER_HESSIAN === 0) {
+      this.hessian = new ModelHessian({ elements, positions });
+    }
+    this.stepCount++;
+    const accelerations = this.hessian.solveSystem(forces, frozenSpace);
 
     removeFrozenComponents(velocities, frozenSpace);
     if (computeInnerProduct(forces, velocities) >= 0) {
@@ -55,9 +60,21 @@ export class FireMinimizer {
       this.resetVelocities();
     }
     addScaledArray(velocities, accelerations, this.timestep);
-    const displacement = this.timestep * computeMaxNorm(velocities);
-    scaleArray(velocities, Math.min(1, MAX_DISPLACEMENT / displacement));
+    this.limitSpeeds();
+    removeFrozenComponents(velocities, frozenSpace);
     addScaledArray(positions, velocities, this.timestep);
+  }
+
+  /** Limits each atom by itself, so that one strained site does not slow all the others. */
+  private limitSpeeds(): void {
+    const { velocities } = this;
+    for (let atomIndex = 0; atomIndex < this.elements.length; atomIndex++) {
+      const displacement = this.timestep * Math.sqrt(computeSquaredNorm(velocities, atomIndex));
+      if (displacement > MAX_DISPLACEMENT) {
+        const velocity = velocities.subarray(3 * atomIndex, 3 * atomIndex + 3);
+        scaleArray(velocity, MAX_DISPLACEMENT / displacement);
+      }
+    }
   }
 
   /** v = (1 − α)·v + α·|v|·a/|a| */

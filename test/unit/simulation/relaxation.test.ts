@@ -59,6 +59,23 @@ describe('relaxation', () => {
     expect(state.positions[0] / state.step).toBeCloseTo(0.2, 10);
   });
 
+  it('moves other atoms at full speed while one is limited', () => {
+    const potential: Potential = {
+      evaluate(_elements, _positions, _charge, output = createPotentialResult(2)) {
+        output.forces.set([100, 0, 0, 1, 0, 0]);
+        return output;
+      },
+    };
+    const atoms = createStructure([
+      ['H', 0, 0, 0],
+      ['H', 0, 10, 0],
+    ]);
+
+    const { state } = relaxStructure(potential, atoms, { endStep: 1 });
+
+    expect(state.positions[3]).toBeCloseTo(0.2, 10);
+  });
+
   it('settles stiff bonds and soft torsions together within 50 steps', () => {
     const positions = ETHANOL.positions.map((value, index) => value + 0.1 * Math.sin(index ** 2));
 

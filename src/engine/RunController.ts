@@ -12,10 +12,10 @@ import { createFrameExpander } from './frameDelta';
 import type { EngineRequest, RunConfig, SimulationFrame, TopologyDelta } from './protocol';
 
 /**
- * Android holds each message until the next vsync, so a round trip takes two display frames, or
- * three when a reply just misses one. With fewer requests the engine would then be idle.
+ * Android holds each message until the next vsync, so up to two display frames pass between a reply
+ * and the request that replaces it. The other three keep the engine busy for that long.
  */
-const MAX_REQUESTS_IN_FLIGHT = 3;
+const MAX_REQUESTS_IN_FLIGHT = 4;
 
 /** Just under a 60 Hz frame, so that Slow and Normal keep their pace on a faster display. */
 const MIN_REQUEST_INTERVAL_MS = 16;

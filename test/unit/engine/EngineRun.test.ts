@@ -45,11 +45,11 @@ describe('pacing', () => {
 
     advanceDisplayFrames(2);
 
-    expect(frames).toHaveLength(12);
+    expect(frames).toHaveLength(16);
   });
 
-  it('delivers a frame per display frame when a round trip takes three', () => {
-    const { frames } = recordRun(connectClient({ latencyMs: 48 }).client, 'fast', ATOM_AT_REST);
+  it('delivers a frame per display frame when a round trip takes four', () => {
+    const { frames } = recordRun(connectClient({ latencyMs: 64 }).client, 'fast', ATOM_AT_REST);
     advanceDisplayFrames(10);
     frames.length = 0;
 
@@ -71,7 +71,7 @@ describe('pacing', () => {
     expect(frames).toHaveLength(10);
   });
 
-  it('keeps at most three requests in flight', () => {
+  it('keeps at most four requests in flight', () => {
     const { client, transport } = connectClient();
     advanceDisplayFrames(1);
     recordRun(client);
@@ -79,7 +79,7 @@ describe('pacing', () => {
 
     advanceDisplayFrames(10);
 
-    expect(send).toHaveBeenCalledTimes(3);
+    expect(send).toHaveBeenCalledTimes(4);
   });
 
   it('follows a change of speed', () => {

@@ -1,23 +1,20 @@
 import type { Potential } from '@/src/potential/potential';
 
 import { DragSpring } from './DragSpring';
+import { DriftMonitor } from './DriftMonitor';
 import type { Particles } from './Particles';
 import { Piston } from './Piston';
 import { Rattle } from './Rattle';
 import { ReflectionCorrector } from './ReflectionCorrector';
 import { addRestraintForces, type DistanceRestraint } from './restraints';
 import { Thermostat } from './Thermostat';
+import { TrialStep } from './TrialStep';
 import type { SimulationConfig, SimulationSettings, SimulationStatus } from './types';
 import { TIMESTEP_PS } from './units';
 import { advancePositions, advanceVelocitiesHalfStep } from './velocityVerlet';
 import { clampToWalls } from './walls';
 
-/**
- * A reaction can heat an insulated box to 7000 K. At that temperature a whole step is too long for
- * H₂, and no thermostat removes the error.
- */
-const INSULATED_BOX_SUBSTEP_COUNT = 2;
-const INSULATED_BOX_SUBSTEP_PS = TIMESTEP_PS / INSULATED_BOX_SUBSTEP_COUNT;
+const HALF_TIMESTEP_PS = TIMESTEP_PS / 2;
 
 /** Moves `particles` by Newton's laws. A step allocates nothing. */
 export class Dynamics {
@@ -27,6 +24,8 @@ export class Dynamics {
   private readonly endStep: number;
   private readonly thermostat: Thermostat;
   private readonly reflectionCorrector: ReflectionCorrector;
+  private readonly trialStep: TrialStep;
+  private readonly driftMonitor = new DriftMonitor();
   private readonly rattle: Rattle | null;
 
   constructor(
@@ -40,25 +39,26 @@ export class Dynamics {
     this.piston = new Piston(settings, config.targetBoxLength);
     this.dragSpring = new DragSpring(particles);
     this.reflectionCorrector = new ReflectionCorrector(particles.elements.length);
+    this.trialStep = new TrialStep(particles);
     this.thermostat = new Thermostat(config.seed ?? 0, settings);
     this.thermostat.thermalizeRestingAtoms(particles, settings, config.pushedAtomIndices ?? []);
     this.rattle = constraints.length > 0 ? new Rattle(particles, constraints) : null;
-    this.updateForces(settings);
+    this.evaluateModel(settings);
+    this.completeForces();
   }
 
   advanceStep(settings: SimulationSettings): void {
-    const { particles, thermostat, reflectionCorrector } = this;
     this.piston.advanceWalls();
     if (settings.thermostatEnabled) {
-      this.advanceVerlet(settings, TIMESTEP_PS);
-      thermostat.rescaleVelocities(particles, settings);
-    } else if (settings.boxEnabled) {
-      for (let substep = 0; substep < INSULATED_BOX_SUBSTEP_COUNT; substep++) {
-        this.advanceVerlet(settings, INSULATED_BOX_SUBSTEP_PS);
-        reflectionCorrector.correctVelocities(particles, INSULATED_BOX_SUBSTEP_PS);
-      }
+      this.startVerletStep(settings, TIMESTEP_PS);
+      this.finishVerletStep(TIMESTEP_PS);
+      this.thermostat.rescaleVelocities(this.particles, settings);
+      this.driftMonitor.resetMeans();
+    } else if (this.driftMonitor.shouldHalveStep(this.particles)) {
+      this.advanceInsulated(settings, HALF_TIMESTEP_PS);
+      this.advanceInsulated(settings, HALF_TIMESTEP_PS);
     } else {
-      this.advanceVerlet(settings, TIMESTEP_PS);
+      this.advanceInsulated(settings, TIMESTEP_PS);
     }
   }
 
@@ -66,21 +66,48 @@ export class Dynamics {
     return this.particles.step >= this.endStep ? 'completed' : 'running';
   }
 
-  private advanceVerlet(settings: SimulationSettings, timestepPs: number): void {
+  /** Advances by `timestepPs`, in two halves if it proves too long. */
+  private advanceInsulated(settings: SimulationSettings, timestepPs: number): void {
+    const { piston, trialStep } = this;
+    const { pressureBar } = piston;
+    trialStep.prepareStep(timestepPs);
+    this.startVerletStep(settings, timestepPs);
+    if (trialStep.isTooLong()) {
+      trialStep.undoStep();
+      piston.pressureBar = pressureBar;
+      this.advanceInsulated(settings, timestepPs / 2);
+      this.advanceInsulated(settings, timestepPs / 2);
+    } else {
+      this.finishVerletStep(timestepPs);
+      this.reflectionCorrector.correctVelocities(this.particles, timestepPs);
+    }
+  }
+
+  private startVerletStep(settings: SimulationSettings, timestepPs: number): void {
     const { particles } = this;
     this.piston.reflectAtoms(particles, timestepPs, this.reflectionCorrector.incidentVelocities);
     advanceVelocitiesHalfStep(particles, timestepPs);
     advancePositions(particles, timestepPs);
     this.rattle?.correctPositions(timestepPs);
     clampToWalls(particles, this.piston);
-    this.updateForces(settings);
-    advanceVelocitiesHalfStep(particles, timestepPs);
+    this.evaluateModel(settings);
+  }
+
+  private finishVerletStep(timestepPs: number): void {
+    this.completeForces();
+    advanceVelocitiesHalfStep(this.particles, timestepPs);
     this.rattle?.correctVelocities();
   }
 
-  private updateForces({ charge }: SimulationSettings): void {
+  private evaluateModel({ charge }: SimulationSettings): void {
+    const { elements, positions, result } = this.particles;
+    this.potential.evaluate(elements, positions, charge, result);
+  }
+
+  /** Adds the forces of the restraints and the drag spring to the model's. */
+  private completeForces(): void {
     const { particles } = this;
-    this.potential.evaluate(particles.elements, particles.positions, charge, particles.result);
+    this.trialStep.recordModelResult();
     addRestraintForces(particles, this.restraints);
     this.dragSpring.addForces();
     this.reflectionCorrector.recordForces(particles.result.forces);

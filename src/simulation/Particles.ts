@@ -3,6 +3,7 @@ import type { Structure } from '@/src/chemistry/structure';
 import { createPotentialResult, type PotentialResult } from '@/src/potential/potential';
 
 import { createMasses } from './kinetics';
+import { scaleArray } from './vectorArrays';
 
 /** In Å/ps. */
 const MAX_STABLE_SPEED = 500;
@@ -62,6 +63,15 @@ export class Particles {
     observables.kineticEnergyEv = kineticEnergyEv;
     observables.maxSpeed = Math.sqrt(maxSquaredSpeed);
     observables.maxForce = Math.sqrt(maxSquaredForce);
+  }
+
+  /** Rescales the velocities, unless their kinetic energy is less than the change. */
+  addKineticEnergy(changeEv: number): void {
+    this.updateObservables();
+    const { kineticEnergyEv } = this.observables;
+    if (Math.abs(changeEv) < kineticEnergyEv) {
+      scaleArray(this.velocities, Math.sqrt(1 + changeEv / kineticEnergyEv));
+    }
   }
 
   /** Call it after `updateObservables`. */

@@ -1,5 +1,4 @@
 import type { Particles } from './Particles';
-import { scaleArray } from './vectorArrays';
 
 /**
  * Removes the integration error that wall reflections add to the total energy.
@@ -39,13 +38,8 @@ export class ReflectionCorrector {
       const forceChange = forcesAfter[index] - forcesBefore[index];
       errorEv += (timestepPs / 6) * this.incidentVelocities[index] * forceChange;
     }
-    if (errorEv === 0) {
-      return;
-    }
-    particles.updateObservables();
-    const { kineticEnergyEv } = particles.observables;
-    if (Math.abs(errorEv) < kineticEnergyEv) {
-      scaleArray(velocities, Math.sqrt(1 - errorEv / kineticEnergyEv));
+    if (errorEv !== 0) {
+      particles.addKineticEnergy(-errorEv);
     }
   }
 

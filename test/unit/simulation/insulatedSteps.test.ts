@@ -1,0 +1,80 @@
+import { createFakePotential } from '@/dev/potential.fake';
+import { createPotentialResult, type Potential } from '@/src/potential/potential';
+import { Simulation } from '@/src/simulation/Simulation';
+import {
+  advanceSteps,
+  createConfig,
+  HYDROGEN_ATOM,
+  IDEAL_GAS_POTENTIAL,
+  WATER,
+} from '@/test/support/simulation';
+
+const INSULATED_BOX = { thermostatEnabled: false, boxEnabled: true, boxLength: 10 };
+
+/** The energy falls by 1 eV within about 0.02 Å of x = 1, less than a step of a fast H atom. */
+const STEP_POTENTIAL: Potential = {
+  evaluate(_elements, positions, _charge, output = createPotentialResult(1)) {
+    const width = 0.01;
+    const tangent = Math.tanh((positions[0] - 1) / width);
+    output.energy = -tangent / 2;
+    output.forces.set([(1 - tangent ** 2) / (2 * width), 0, 0]);
+    return output;
+  },
+};
+
+/** Its energy rises along x with no force, which a run sees as drift. */
+const DRIFTING_POTENTIAL: Potential = {
+  evaluate(_elements, positions, _charge, output = createPotentialResult(1)) {
+    output.energy = 0.1 * positions[0];
+    output.forces.fill(0);
+    return output;
+  },
+};
+
+function startAtom(potential: Potential, speed: number): Simulation {
+  const velocities = Float64Array.of(speed, 0, 0);
+  const config = createConfig(HYDROGEN_ATOM, { velocities, settings: INSULATED_BOX });
+  return new Simulation(potential, config);
+}
+
+function countEvaluations(potential: Potential, simulation: Simulation, stepCount: number): number {
+  const evaluate = jest.spyOn(potential, 'evaluate');
+  advanceSteps(simulation, stepCount);
+  const evaluationCount = evaluate.mock.calls.length;
+  evaluate.mockRestore();
+  return evaluationCount;
+}
+
+describe('an insulated run', () => {
+  it('evaluates the potential once per step at 1000 K', () => {
+    const potential = createFakePotential();
+    const settings = { ...INSULATED_BOX, targetTemperature: 1000 };
+    const simulation = new Simulation(potential, createConfig(WATER, { settings }));
+
+    expect(countEvaluations(potential, simulation, 2000)).toBe(2000);
+  });
+
+  it('takes every step in two halves at 5000 K', () => {
+    const settings = { ...INSULATED_BOX, targetTemperature: 5000 };
+    const simulation = new Simulation(IDEAL_GAS_POTENTIAL, createConfig(WATER, { settings }));
+
+    expect(countEvaluations(IDEAL_GAS_POTENTIAL, simulation, 100)).toBe(200);
+  });
+
+  it('takes every step in two halves once its energy has drifted', () => {
+    const simulation = startAtom(DRIFTING_POTENTIAL, 20);
+    advanceSteps(simulation, 300);
+
+    expect(countEvaluations(DRIFTING_POTENTIAL, simulation, 100)).toBe(200);
+  });
+
+  it.each([40, 55, 70])('conserves energy across a sudden drop of 1 eV at %i Å/ps', speed => {
+    const simulation = startAtom(STEP_POTENTIAL, speed);
+    const { state } = simulation;
+    const initialKineticEnergyEv = state.kineticEnergyEv;
+
+    advanceSteps(simulation, 60);
+
+    expect(state.kineticEnergyEv - initialKineticEnergyEv).toBeCloseTo(1, 1);
+  });
+});

@@ -3,6 +3,7 @@ import { timeInRounds, type Timer } from '@/scripts/bench/stepTime/rounds';
 function createTimer(getCallTimeMs: () => number): Timer {
   return {
     label: 'Fake',
+    supportsInput: () => true,
     timeSlice: async (_, callCount) => ({ callCount, cpuTimeMs: callCount * getCallTimeMs() }),
     close: jest.fn(),
   };

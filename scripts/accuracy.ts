@@ -21,6 +21,7 @@ import { scoreSmallIons } from './accuracy/smallIons';
 import { scoreSolutions } from './accuracy/solutions';
 import { scoreEditedSystems, scoreLongRuns, scoreMixtures } from './accuracy/stability';
 import { scoreTorsions } from './accuracy/torsions';
+import { scoreTransfers } from './accuracy/transfers';
 import type { PeerInterpreters } from './bench/peers';
 import { printCheckResults, type CheckResult } from './cli/checkResults';
 import { createNumberParser } from './cli/numberOptions';
@@ -36,6 +37,7 @@ const SECTION_IDS = [
   'small-ions',
   'torsions',
   'associations',
+  'transfers',
   'salts',
   'solutions',
   'edits',
@@ -78,6 +80,8 @@ async function scoreSection(
       return scoreTorsions(potential, readDftLabels());
     case 'associations':
       return scoreAssociations(potential);
+    case 'transfers':
+      return scoreTransfers(potential);
     case 'salts':
       return scoreSalts(potential);
     case 'solutions':

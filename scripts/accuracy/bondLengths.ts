@@ -9,12 +9,15 @@ import type { Benchmark } from './benchmarkFiles';
 import { checkErrorLimit, computeMeanAbsolute, type Score } from './score';
 
 const MAX_ERROR_ANGSTROM = 0.015;
+/** Lengthens a bond by about 0.04 Å, so that a model without forces fails. */
+const START_SCALE = 1.03;
 
-/** Relaxes each reference geometry as the app does, and compares the lengths of its bonds. */
+/** Relaxes each enlarged reference geometry as the app does, and compares the lengths of its bonds. */
 export function scoreBondLengths(potential: Potential, { species }: Benchmark): Score {
   const errors: number[] = [];
   for (const { charge, ...reference } of Object.values(species)) {
-    const config = createRunConfig(createSystem(reference, { charge }), 'relaxation');
+    const start = { ...reference, positions: reference.positions.map(x => START_SCALE * x) };
+    const config = createRunConfig(createSystem(start, { charge }), 'relaxation');
     const { positions } = new SimulationDriver(potential, config).advance(Infinity);
     const { bonds } = findBonds(reference);
     for (let offset = 0; offset < bonds.length; offset += 2) {

@@ -1,11 +1,15 @@
-import { computeCentroid, computeDistance } from '@/src/chemistry/geometry';
-import { concatenateStructures, translateStructure } from '@/src/chemistry/structure';
+import { computeDistance } from '@/src/chemistry/geometry';
 import { sumValues } from '@/src/chemistry/sum';
-import { addVectors, subtractVectors } from '@/src/chemistry/vector';
 import type { Potential } from '@/src/potential/potential';
 
 import { checkSuccessRate } from '../cli/checkResults';
-import { hydrateFragment, readFragment, relaxFragment, type Fragment } from './fragments';
+import {
+  hydrateFragment,
+  readFragment,
+  relaxFragment,
+  separateFragments,
+  type Fragment,
+} from './fragments';
 import type { Score } from './score';
 
 const COULOMB_EV_ANGSTROM = 14.399645;
@@ -84,15 +88,8 @@ function describeFailure(
   distance: number
 ): string | null {
   const [first, second] = pair;
-  const centering = subtractVectors(
-    computeCentroid(first.positions),
-    computeCentroid(second.positions)
-  );
-  const { elements, positions } = concatenateStructures(
-    first,
-    translateStructure(second, addVectors(centering, [0, 0, distance]))
-  );
-  const together = potential.evaluate(elements, positions, first.charge + second.charge);
+  const { elements, positions, charge: totalCharge } = separateFragments(first, second, distance);
+  const together = potential.evaluate(elements, positions, totalCharge);
   const [firstAlone, secondAlone] = pair.map(item =>
     potential.evaluate(item.elements, item.positions, item.charge)
   );

@@ -1,6 +1,13 @@
+import { computeCentroid } from '@/src/chemistry/geometry';
 import { getLibraryEntry, getLibraryStructure } from '@/src/chemistry/library';
-import { EMPTY_STRUCTURE, type Structure } from '@/src/chemistry/structure';
+import {
+  concatenateStructures,
+  EMPTY_STRUCTURE,
+  translateStructure,
+  type Structure,
+} from '@/src/chemistry/structure';
 import { createSystem } from '@/src/chemistry/system';
+import { addVectors, subtractVectors } from '@/src/chemistry/vector';
 import type { Potential } from '@/src/potential/potential';
 import { packMolecules } from '@/src/simulation/packing/packMolecules';
 import { relaxStructure, type RelaxationOptions } from '@/src/simulation/relaxStructure';
@@ -43,6 +50,16 @@ export function hydrateFragment(
     throw new Error(`packing failed for waterCount ${waterCount}`);
   }
   return { ...structure, charge };
+}
+
+/** Returns both fragments, with the centre of `second` at `distance` along z from that of `first`. */
+export function separateFragments(first: Fragment, second: Fragment, distance: number): Fragment {
+  const centering = subtractVectors(
+    computeCentroid(first.positions),
+    computeCentroid(second.positions)
+  );
+  const movedSecond = translateStructure(second, addVectors(centering, [0, 0, distance]));
+  return { ...concatenateStructures(first, movedSecond), charge: first.charge + second.charge };
 }
 
 export function relaxFragment(

@@ -1,7 +1,7 @@
 import type { Potential } from '@/src/potential/potential';
 
 import { formatTable } from '../bench/table';
-import type { Benchmark } from './benchmarkFiles';
+import { addOmittedProtons, type Benchmark } from './benchmarkFiles';
 import { checkErrorLimit, computeMeanAbsolute, formatError, type Score } from './score';
 
 const KCAL_PER_MOL_PER_EV = 23.060548;
@@ -39,15 +39,16 @@ type Reactions = Benchmark['reactions'];
 /** Scores `potential` on each subset, beside `peers`. */
 export function scoreReactions(
   potential: Potential,
-  { species, reactions }: Benchmark,
+  benchmark: Benchmark,
   peers: readonly MethodEnergies[]
 ): Score {
+  const reactions = addOmittedProtons(benchmark);
   const missingSubset = REACTION_SUBSETS.find(subset => countReactions(reactions, [subset]) === 0);
   if (missingSubset) {
     throw new Error(`reactions must include the subset ${missingSubset}`);
   }
 
-  const model = evaluateSpecies(potential, species);
+  const model = evaluateSpecies(potential, benchmark.species);
   const computeModelError = (subset: string) => computeError(model, reactions, [subset]);
   const reactionError = computeError(model, reactions, REACTION_SUBSETS);
   const [worstSubset] = [...REACTION_SUBSETS].sort(

@@ -10,7 +10,8 @@ import { SOLUTION_CASES } from './solutionCases';
 const WATER_COUNT = 32;
 const DURATION_PS = 20;
 const SAMPLES_PER_PS = 20;
-const MIN_KEPT_FRACTION = 0.9;
+const SAMPLE_COUNT = DURATION_PS * SAMPLES_PER_PS;
+const MAX_LOST_FRACTION = 0.1;
 
 const potential = createNeuralPotential();
 
@@ -30,7 +31,7 @@ export function runSolution(caseIndex: number, seed: number): boolean {
   const driver = new SimulationDriver(potential, { ...config, seed });
 
   const states: boolean[] = [];
-  while (states.length < DURATION_PS * SAMPLES_PER_PS) {
+  while (states.length < SAMPLE_COUNT) {
     const { status, topology } = driver.advance(convertPsToSteps(1 / SAMPLES_PER_PS));
     if (status === 'unstable') {
       return false;
@@ -40,8 +41,10 @@ export function runSolution(caseIndex: number, seed: number): boolean {
     if (expectation === 'reached' && hasHeldState) {
       return true;
     }
+    const lostCount = states.filter(isKept => !isKept).length;
+    if (expectation === 'kept' && lostCount > MAX_LOST_FRACTION * SAMPLE_COUNT) {
+      return false;
+    }
   }
-  return (
-    expectation === 'kept' && states.filter(Boolean).length >= MIN_KEPT_FRACTION * states.length
-  );
+  return expectation === 'kept';
 }

@@ -19,7 +19,7 @@ export const LIMITS: Entry[] = [
   {
     title: 'Trust trends more than digits',
     description:
-      'It knows small neutral molecules best. Salts, dissolved ions, twisting bonds and charges beyond ±2 are rougher.',
+      'It knows everyday molecules, ions and salts best. Molecules that have lost or gained a single electron, lumps of metal and charges beyond ±2 are rougher.',
   },
   {
     title: 'A run lasts picoseconds',

@@ -56,12 +56,45 @@ export const TRAINING_CREDITS: CreditGroup[] = [
     note: 'We converted the units of these sets, rounded them and used a selection of each.',
   },
   {
+    title: 'Public interaction and conformer energies',
+    entries: [
+      { title: 'NCI Atlas', description: 'Řezáč, Kříž and Nováček', detail: 'CC BY 4.0' },
+      {
+        title: 'Ions with water',
+        description: 'Heindel, Kim, M. Head-Gordon and T. Head-Gordon',
+        detail: 'CC0',
+      },
+      {
+        title: 'MB-nrg ions and charged dipeptides',
+        description: 'The Paesani group',
+        detail: 'CC BY 4.0',
+      },
+      {
+        title: 'Drug-like conformers',
+        description: 'Folmsbee and Hutchison, doi:10.1002/qua.26381',
+        detail: 'MIT',
+      },
+      {
+        title: 'Torsion scans',
+        description: 'Behara and others, doi:10.1021/acs.jpcb.4c03167',
+        detail: 'MIT',
+      },
+      {
+        title: 'Fullerene isomers',
+        description: 'Liu, Jin and Liu, doi:10.1038/s41524-024-01410-7',
+        detail: 'MIT',
+      },
+    ],
+    note: 'We converted the units of these sets too, and used a selection of each.',
+  },
+  {
     title: 'Model-labelled structures',
     entries: [
       { title: 'AIMNet2', description: 'Anstine, Zubatyuk and Isayev' },
       { title: 'GFN2-xTB', description: 'Bannwarth, Ehlert and Grimme' },
+      { title: 'Polarisable ions', description: 'Our own model of salt crystals' },
     ],
-    note: 'These faster models labelled structures where DFT data is scarce. Neither is part of the app.',
+    note: 'These faster models labelled structures where DFT data is scarce. None is part of the app.',
   },
 ];
 

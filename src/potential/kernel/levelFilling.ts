@@ -18,13 +18,13 @@ import {
   RESERVOIR_RANGE_EV,
   RESERVOIR_SOFTNESS_PER_EV,
   SEARCH_RADIUS_EV,
+  SITE_LEVEL_WIDTH_EV,
 } from './architecture';
 import { atomCount } from './atoms';
 import { Matrix } from './matrix';
 import { computeSigmoid } from './exponential';
 import { LANE_COUNT, multiplyAdd, multiplySubtract, sumLanes } from './simd';
 
-const SITE_LEVEL_WIDTH_EV = LEVEL_WIDTH_EV;
 const MAX_ITERATION_COUNT = 40;
 const TOLERANCE_EV: f32 = 2e-6;
 

@@ -6,7 +6,6 @@ import {
   DEGREE_2_CHANNEL_COUNT,
   DEGREE_3_CHANNEL_COUNT,
   ELEMENT_COUNT,
-  SPLINE_INTERVAL_COUNT,
 } from '../generated/layout';
 
 export * from '../generated/layout';

@@ -21,8 +21,8 @@ import {
   SITE_LEVEL_WIDTH_EV,
 } from './architecture';
 import { atomCount } from './atoms';
-import { Matrix } from './matrix';
 import { computeSigmoid } from './exponential';
+import { Matrix } from './matrix';
 import { LANE_COUNT, multiplyAdd, multiplySubtract, sumLanes } from './simd';
 
 const MAX_ITERATION_COUNT = 40;

@@ -71,14 +71,18 @@ function checkShift(figure: string, shifts: number[]): CheckResult {
   };
 }
 
-/** Each run starts in twice its example's box length, is compressed to that length, and is heated. */
 function checkEquilibrium(): CheckResult[] {
   const system = createExampleSystem(getExample('nitrogen-dioxide'));
   const { boxLength, targetTemperature } = system;
+  const dilute = { boxLength: 2 * boxLength, targetTemperature };
+  const dense = { boxLength, targetTemperature };
+  const hot = { targetTemperature: 1.5 * targetTemperature };
   const stages = [
-    { boxLength: 2 * boxLength, targetTemperature },
-    { boxLength, targetTemperature },
-    { boxLength, targetTemperature: 2 * targetTemperature },
+    // This splits the initial N₂O₄, so that none of it counts toward a later stage.
+    { ...dilute, ...hot, durationPs: 3 },
+    { ...dilute, durationPs: 4 },
+    { ...dense, durationPs: 20 },
+    { ...dense, ...hot, durationPs: 6 },
   ];
   const runs = SEEDS.map(seed => runEquilibriumStages(potential, system, stages, seed));
   const counts = runs.map(run => run.dimerCounts);
@@ -94,11 +98,11 @@ function checkEquilibrium(): CheckResult[] {
     ),
     checkShift(
       'N₂O₄ gained on compression',
-      counts.map(([initial, compressed]) => compressed - initial)
+      counts.map(([, expanded, compressed]) => compressed - expanded)
     ),
     checkShift(
       'N₂O₄ lost on heating',
-      counts.map(([, compressed, heated]) => compressed - heated)
+      counts.map(([, , compressed, heated]) => compressed - heated)
     ),
   ];
 }

@@ -7,13 +7,16 @@ import { convertPsToSteps } from '@/src/simulation/units';
 
 import { createRunConfig } from '../cli/runConfig';
 
-const STAGE_DURATION_PS = 16;
 const SAMPLES_PER_STAGE = 80;
+/** The first samples of a stage still have the composition of the previous one. */
+const SKIPPED_SAMPLE_COUNT = 20;
 
-export type Stage = Pick<SystemState, 'boxLength' | 'targetTemperature'>;
+export interface Stage extends Pick<SystemState, 'boxLength' | 'targetTemperature'> {
+  durationPs: number;
+}
 
 export interface EquilibriumRun {
-  /** The mean number of N₂O₄ over the second half of each stage. */
+  /** The mean number of N₂O₄ in each stage. */
   dimerCounts: number[];
   /** The equations that the run logs. */
   equations: Set<string>;
@@ -29,21 +32,21 @@ export function runEquilibriumStages(
   const config = createRunConfig({ ...system, ...stages[0] });
   const driver = new SimulationDriver(potential, { ...config, seed });
   const equations = new Set<string>();
-  const dimerCounts = stages.map(({ boxLength, targetTemperature }) => {
+  const dimerCounts = stages.map(({ boxLength, targetTemperature, durationPs }) => {
     driver.applyCommand({ type: 'setTargetBoxLength', boxLength });
     driver.applyCommand({
       type: 'setThermostat',
       settings: { targetTemperature, thermostatEnabled: true },
     });
     const counts = Array.from({ length: SAMPLES_PER_STAGE }, () => {
-      const frame = driver.advance(convertPsToSteps(STAGE_DURATION_PS / SAMPLES_PER_STAGE));
+      const frame = driver.advance(convertPsToSteps(durationPs / SAMPLES_PER_STAGE));
       if (frame.status === 'unstable') {
         throw new Error(`The run with seed ${seed} became unstable at step ${frame.step}`);
       }
       frame.analysis.events.forEach(event => equations.add(event.equation));
       return countSpecies(frame.topology.molecules).N2O4 ?? 0;
     });
-    return computeMean(counts.slice(SAMPLES_PER_STAGE / 2));
+    return computeMean(counts.slice(SKIPPED_SAMPLE_COUNT));
   });
   return { dimerCounts, equations };
 }

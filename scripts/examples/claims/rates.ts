@@ -19,7 +19,7 @@ const requireBothDirections: RunPredicate = snapshots => {
 export const RATE_CLAIMS: Record<string, Claim> = {
   'nitrogen-dioxide': {
     statement: 'N₂O₄ both splits and forms',
-    durationPs: 60,
+    durationPs: 50,
     isSatisfied: requireBothDirections,
     control: createTemperatureControl(200),
   },

@@ -8,8 +8,8 @@ export const RATE_EXAMPLES = defineExamples('Rates and equilibrium', [
     note: 'Watch N₂O₄ split and form again. Then heat it, or widen the box.',
     keywords: 'nitrogen dioxide dinitrogen tetroxide reversible Le Chatelier',
     gradient: 'orange',
-    suggestedTemperature: 1000,
-    boxLength: 7,
+    suggestedTemperature: 1200,
+    boxLength: 8,
     suggestedSpeed: 'fast',
   },
   {

@@ -11,19 +11,22 @@ const OXYGEN_HYDROGEN: AtomPair = [11, 4];
 const CARBON_HYDROGEN: AtomPair = [0, 4];
 const CARBON_BROMINE: AtomPair = [1, 3];
 const OXYGEN_BROMINE: AtomPair = [11, 3];
+const OXYGEN_OTHER_METHYL: AtomPair = [11, 2];
+const HEAVY_ATOMS = [0, 1, 2, 3, 11];
 
 export const E2_ELIMINATION: GuidedReaction = {
   example,
   xyz: example.xyz,
-  equation: '2-bromopropane + OH⁻ → propene + H₂O + Br⁻',
+  equation: 'CH₃CHBrCH₃ + OH⁻ → C₃H₆ + H₂O + Br⁻',
   products: { C3H6: 1, H2O: 1, Br: 1 },
   steps: [
     {
       title: 'A base nears',
       caption:
-        'Hydroxide is a strong base. It goes for a hydrogen on the carbon next door, pointing away from the bromine.',
+        'Hydroxide is a strong base. It goes for a hydrogen that lies opposite the bromine, on the next carbon.',
       rampDurationsPs: [0.7],
       changes: [formBond(OXYGEN_HYDROGEN, 1.9)],
+      heldDistances: [holdDistance(OXYGEN_OTHER_METHYL, 4.2)],
     },
     {
       title: 'All in one step',
@@ -31,10 +34,11 @@ export const E2_ELIMINATION: GuidedReaction = {
         'The base pulls H off while bromine starts to leave. In this gas that is easy. In a solvent it needs heating.',
       rampDurationsPs: [0.5],
       changes: [
-        formBond(OXYGEN_HYDROGEN, 1.22),
-        breakBond(CARBON_HYDROGEN, 1.36),
-        breakBond(CARBON_BROMINE, 2.18),
+        formBond(OXYGEN_HYDROGEN, 1.2),
+        breakBond(CARBON_HYDROGEN, 1.4),
+        breakBond(CARBON_BROMINE, 2.42),
       ],
+      heldDistances: [holdDistance(OXYGEN_OTHER_METHYL, 3.7)],
     },
     {
       title: 'A double bond forms',
@@ -46,6 +50,8 @@ export const E2_ELIMINATION: GuidedReaction = {
         breakBond(CARBON_HYDROGEN, 2.3),
         breakBond(CARBON_BROMINE, 3.5),
       ],
+      heldDistances: [holdDistance(OXYGEN_BROMINE, 7.3)],
+      alignmentAtoms: HEAVY_ATOMS,
     },
     {
       title: 'Three products',
@@ -54,6 +60,7 @@ export const E2_ELIMINATION: GuidedReaction = {
       rampDurationsPs: [0.6],
       changes: [breakBond(CARBON_HYDROGEN, 3.6), breakBond(CARBON_BROMINE, 4.6)],
       heldDistances: [holdDistance(OXYGEN_BROMINE, 9)],
+      alignmentAtoms: HEAVY_ATOMS,
     },
   ],
 };

@@ -43,8 +43,10 @@ export const ESTER_HYDROLYSIS: GuidedReaction = {
         'The double bond forms again and pushes out CH₃O⁻, a methoxide ion. What is left is ethanoic acid.',
       rampDurationsPs: [0.7],
       changes: [breakBond([CARBONYL_C, METHOXY_O], 2.4)],
-      heldDistances: [holdDistance([METHOXY_O, HYDROXIDE_H], 2.3)],
-      alignmentAtoms: [METHOXY_C, METHOXY_O, CARBONYL_C, CARBONYL_O, HYDROXIDE_O],
+      heldDistances: [
+        holdDistance([METHOXY_O, HYDROXIDE_H], 2.3),
+        holdDistance([CARBONYL_C, METHOXY_C], 3.7),
+      ],
     },
     {
       title: 'No way back',
@@ -57,7 +59,7 @@ export const ESTER_HYDROLYSIS: GuidedReaction = {
       ],
       heldDistances: [
         holdDistance([CARBONYL_C, METHOXY_O], 2.8, 3.2, 4.6),
-        holdDistance([CARBONYL_C, METHOXY_C], 3.5, 4, 5.6),
+        holdDistance([CARBONYL_C, METHOXY_C], 3.8, 4.2, 5.6),
       ],
       alignmentAtoms: [METHOXY_C, METHOXY_O, ALPHA_C, CARBONYL_O, HYDROXIDE_O],
     },

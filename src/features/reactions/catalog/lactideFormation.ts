@@ -61,7 +61,8 @@ const SECOND_ESTER = defineEsterification({
   alcoholH: 8,
 });
 const RING_ATOMS = [0, 3, 4, 12, 15, 16];
-const METHYL_CARBONS = [5, 17];
+const FIRST_ESTER_LINK = [3, 0, 1, 16, 15];
+const CHAIN_ENDS = [4, 8, 12, 13];
 const FIRST_WATER_O = 2;
 const SECOND_WATER_O = 14;
 
@@ -121,7 +122,7 @@ export const LACTIDE_FORMATION: GuidedReaction = {
         'One OH takes the other’s H and leaves as water. The C=O bond is back, and an ester link joins the two.',
       ...FIRST_ESTER.elimination,
       heldDistances: [...OPEN_CHAIN, ...ALCOHOL_INWARD, ...ACID_FACING],
-      alignmentAtoms: [...METHYL_CARBONS, 0, 1, FIRST_WATER_O],
+      alignmentAtoms: [...FIRST_ESTER_LINK, FIRST_WATER_O],
     },
     {
       title: 'The chain curls up',
@@ -129,7 +130,7 @@ export const LACTIDE_FORMATION: GuidedReaction = {
         'The chain still has an alcohol at one end and an acid at the other. It twists until the two meet.',
       ...SECOND_ESTER.approach,
       heldDistances: [...BOAT, ...ALCOHOL_INWARD, ...ACID_FACING, ...FIRST_WATER_APART],
-      alignmentAtoms: [...RING_ATOMS, FIRST_WATER_O],
+      alignmentAtoms: [...CHAIN_ENDS, FIRST_WATER_O],
     },
     {
       title: 'The ring closes',

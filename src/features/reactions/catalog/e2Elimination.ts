@@ -34,16 +34,16 @@ export const E2_ELIMINATION: GuidedReaction = {
         'The base pulls H off while bromine starts to leave. In this gas that is easy. In a solvent it needs heating.',
       rampDurationsPs: [0.5],
       changes: [
-        formBond(OXYGEN_HYDROGEN, 1.2),
-        breakBond(CARBON_HYDROGEN, 1.4),
-        breakBond(CARBON_BROMINE, 2.42),
+        formBond(OXYGEN_HYDROGEN, 1.38),
+        breakBond(CARBON_HYDROGEN, 1.25),
+        breakBond(CARBON_BROMINE, 2.15),
       ],
       heldDistances: [holdDistance(OXYGEN_OTHER_METHYL, 3.7)],
     },
     {
       title: 'A double bond forms',
       caption:
-        'The electrons of the C–H bond move in between the two carbons, and those of the C–Br bond go with bromine.',
+        'The C–H bond’s electrons move in between the two carbons. Bromine leaves with those of its own bond.',
       rampDurationsPs: [0.6],
       changes: [
         formBond(OXYGEN_HYDROGEN, 0.97),

@@ -13,6 +13,7 @@ const ALPHA_C = 3;
 const CARBONYL_O = 4;
 const HYDROXIDE_O = 11;
 const HYDROXIDE_H = 12;
+const OUTER_ATOMS = [METHOXY_C, METHOXY_O, ALPHA_C, CARBONYL_O, HYDROXIDE_O];
 
 export const ESTER_HYDROLYSIS: GuidedReaction = {
   example,
@@ -27,7 +28,10 @@ export const ESTER_HYDROLYSIS: GuidedReaction = {
       rampDurationsPs: [0.7],
       changes: [formBond([CARBONYL_C, HYDROXIDE_O], 2.9)],
       // Closer to the CH₃ group, bare hydroxide takes one of its protons.
-      heldDistances: [holdDistance([ALPHA_C, HYDROXIDE_O], 3.5)],
+      heldDistances: [
+        holdDistance([ALPHA_C, HYDROXIDE_O], 3.5),
+        holdDistance([CARBONYL_O, HYDROXIDE_H], 3.4),
+      ],
     },
     {
       title: 'A tetrahedral intermediate',
@@ -35,7 +39,10 @@ export const ESTER_HYDROLYSIS: GuidedReaction = {
         'Hydroxide bonds to the carbon. The double bond opens, and its oxygen takes the negative charge.',
       rampDurationsPs: [0.7],
       changes: [formBond([CARBONYL_C, HYDROXIDE_O], 1.48)],
-      heldDistances: [holdDistance([ALPHA_C, HYDROXIDE_O], 2.4)],
+      heldDistances: [
+        holdDistance([ALPHA_C, HYDROXIDE_O], 2.4),
+        holdDistance([CARBONYL_O, HYDROXIDE_H], 2.15),
+      ],
     },
     {
       title: 'Methoxide leaves',
@@ -49,19 +56,31 @@ export const ESTER_HYDROLYSIS: GuidedReaction = {
       ],
     },
     {
-      title: 'No way back',
+      title: 'The proton crosses',
       caption:
-        'Methoxide takes the acid’s proton, giving methanol and an ethanoate ion. Soap is made from fats this way.',
-      rampDurationsPs: [0.4, 0.2, 0.4],
+        'Methoxide is a strong base, so it takes the acid’s proton at once. That makes the reaction one-way.',
+      rampDurationsPs: [0.4, 0.25],
       changes: [
-        formBond([METHOXY_O, HYDROXIDE_H], 1.5, 1, 0.97),
-        breakBond([HYDROXIDE_O, HYDROXIDE_H], 1.04, 1.6, 3),
+        formBond([METHOXY_O, HYDROXIDE_H], 1.5, 1),
+        breakBond([HYDROXIDE_O, HYDROXIDE_H], 1.04, 1.65),
       ],
       heldDistances: [
-        holdDistance([CARBONYL_C, METHOXY_O], 2.8, 3.2, 4.6),
-        holdDistance([CARBONYL_C, METHOXY_C], 3.8, 4.2, 5.6),
+        holdDistance([CARBONYL_C, METHOXY_O], 2.9, 3.3),
+        holdDistance([CARBONYL_C, METHOXY_C], 3.8, 4.2),
       ],
-      alignmentAtoms: [METHOXY_C, METHOXY_O, ALPHA_C, CARBONYL_O, HYDROXIDE_O],
+      alignmentAtoms: OUTER_ATOMS,
+    },
+    {
+      title: 'The ester is split',
+      caption:
+        'The products are methanol and an ethanoate ion. Soap is made from fats in the same way.',
+      rampDurationsPs: [0.5],
+      changes: [breakBond([HYDROXIDE_O, HYDROXIDE_H], 3)],
+      heldDistances: [
+        holdDistance([CARBONYL_C, METHOXY_O], 4.6),
+        holdDistance([CARBONYL_C, METHOXY_C], 5.6),
+      ],
+      alignmentAtoms: OUTER_ATOMS,
     },
   ],
 };

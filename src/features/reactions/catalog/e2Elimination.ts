@@ -26,7 +26,7 @@ export const E2_ELIMINATION: GuidedReaction = {
         'Hydroxide is a strong base. It goes for a hydrogen that lies opposite the bromine, on the next carbon.',
       rampDurationsPs: [0.7],
       changes: [formBond(OXYGEN_HYDROGEN, 1.9)],
-      heldDistances: [holdDistance(OXYGEN_OTHER_METHYL, 4.2)],
+      heldDistances: [holdDistance(OXYGEN_OTHER_METHYL, 3.5)],
     },
     {
       title: 'All in one step',
@@ -38,7 +38,7 @@ export const E2_ELIMINATION: GuidedReaction = {
         breakBond(CARBON_HYDROGEN, 1.25),
         breakBond(CARBON_BROMINE, 2.15),
       ],
-      heldDistances: [holdDistance(OXYGEN_OTHER_METHYL, 3.7)],
+      heldDistances: [holdDistance(OXYGEN_OTHER_METHYL, 3.6)],
     },
     {
       title: 'A double bond forms',

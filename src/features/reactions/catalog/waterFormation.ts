@@ -35,7 +35,12 @@ export const WATER_FORMATION: GuidedReaction = {
         'A spark has set a hydrogen atom free. Its unpaired electron makes it a radical, and it sticks to O₂.',
       rampDurationsPs: [0.7],
       changes: [formBond([LEFT_O, RADICAL_H], 0.98)],
-      heldDistances: [...holdHydrogen(UPPER_OUTER_H), ...holdHydrogen(LOWER_OUTER_H)],
+      heldDistances: [
+        // The radical comes in at the bond angle of HO₂.
+        holdDistance([RIGHT_O, RADICAL_H], 1.8),
+        ...holdHydrogen(UPPER_OUTER_H),
+        ...holdHydrogen(LOWER_OUTER_H),
+      ],
     },
     {
       title: 'HO₂ → OH + O',

@@ -1,20 +1,18 @@
 import type { Potential } from '@/src/potential/potential';
 
 import { DragSpring } from './DragSpring';
-import { DriftMonitor } from './DriftMonitor';
 import type { Particles } from './Particles';
 import { Piston } from './Piston';
 import { Rattle } from './Rattle';
 import { ReflectionCorrector } from './ReflectionCorrector';
 import { addRestraintForces, type DistanceRestraint } from './restraints';
 import { Thermostat } from './Thermostat';
+import { TimestepSelector } from './TimestepSelector';
 import { TrialStep } from './TrialStep';
 import type { SimulationConfig, SimulationSettings, SimulationStatus } from './types';
 import { TIMESTEP_PS } from './units';
 import { advancePositions, advanceVelocitiesHalfStep } from './velocityVerlet';
 import { clampToWalls } from './walls';
-
-const HALF_TIMESTEP_PS = TIMESTEP_PS / 2;
 
 /** Moves `particles` by Newton's laws. A step allocates nothing. */
 export class Dynamics {
@@ -25,7 +23,7 @@ export class Dynamics {
   private readonly thermostat: Thermostat;
   private readonly reflectionCorrector: ReflectionCorrector;
   private readonly trialStep: TrialStep;
-  private readonly driftMonitor = new DriftMonitor();
+  private readonly timestepSelector: TimestepSelector;
   private readonly rattle: Rattle | null;
 
   constructor(
@@ -39,6 +37,7 @@ export class Dynamics {
     this.piston = new Piston(settings, config.targetBoxLength);
     this.dragSpring = new DragSpring(particles);
     this.reflectionCorrector = new ReflectionCorrector(particles.elements.length);
+    this.timestepSelector = new TimestepSelector(particles);
     this.trialStep = new TrialStep(particles);
     this.thermostat = new Thermostat(config.seed ?? 0, settings);
     this.thermostat.thermalizeRestingAtoms(particles, settings, config.pushedAtomIndices ?? []);
@@ -53,12 +52,11 @@ export class Dynamics {
       this.startVerletStep(settings, TIMESTEP_PS);
       this.finishVerletStep(TIMESTEP_PS);
       this.thermostat.rescaleVelocities(this.particles, settings);
-      this.driftMonitor.resetMeans();
-    } else if (this.driftMonitor.shouldHalveStep(this.particles)) {
-      this.advanceInsulated(settings, HALF_TIMESTEP_PS);
-      this.advanceInsulated(settings, HALF_TIMESTEP_PS);
+      this.timestepSelector.resetMeans();
     } else {
-      this.advanceInsulated(settings, TIMESTEP_PS);
+      for (const timestepPs of this.timestepSelector.selectTimesteps()) {
+        this.advanceInsulated(settings, timestepPs);
+      }
     }
   }
 
@@ -75,6 +73,7 @@ export class Dynamics {
     if (trialStep.isTooLong()) {
       trialStep.undoStep();
       piston.pressureBar = pressureBar;
+      this.timestepSelector.halveNextSteps();
       this.advanceInsulated(settings, timestepPs / 2);
       this.advanceInsulated(settings, timestepPs / 2);
     } else {

@@ -1,5 +1,6 @@
 import { scaleTolerance } from './energyTolerance';
 import type { Particles } from './Particles';
+import { RunningMean } from './RunningMean';
 import { TIMESTEP_PS } from './units';
 import { computeSquaredNorm } from './vectorArrays';
 
@@ -7,15 +8,17 @@ import { computeSquaredNorm } from './vectorArrays';
  * For a whole step. It is above the error of any thermal vibration, which cancels over a period, but
  * only if all its steps are equally long.
  */
-const TOLERANCE_EV = 0.05;
-const MIN_TIMESTEP_PS = TIMESTEP_PS / 16;
+const TOLERANCE_EV = 0.04;
+const MIN_TIMESTEP_PS = TIMESTEP_PS / 32;
+/** Several vibrations. */
+const AVERAGING_STEP_COUNT = 40;
 
 /**
  * Checks each step of an insulated run, where no thermostat removes the integration error, and
  * undoes one that is too long, as for a sudden electron transfer.
  *
  * A step's error is ΔU + Δx·(F + F′)/2, the change of the model's energy that the work of its forces
- * does not explain. But for these errors, velocity Verlet conserves E − (Δt²/8)·F·F/m.
+ * does not explain.
  */
 export class TrialStep {
   private readonly startPositions: Float64Array;
@@ -23,6 +26,8 @@ export class TrialStep {
   private readonly startForces: Float64Array;
   private readonly modelForces: Float64Array;
   private readonly wholeStepToleranceEv: number;
+  private readonly meanForceSum = new RunningMean(AVERAGING_STEP_COUNT);
+  private lastSampledStep = -1;
   private modelEnergyEv = 0;
   private timestepPs = TIMESTEP_PS;
 
@@ -44,9 +49,7 @@ export class TrialStep {
 
   /** Call before a trial step of `timestepPs`. */
   prepareStep(timestepPs: number): void {
-    if (timestepPs !== this.timestepPs) {
-      this.changeTimestep(timestepPs);
-    }
+    this.adoptTimestep(timestepPs);
     const { positions, velocities, result } = this.particles;
     this.startPositions.set(positions);
     this.startVelocities.set(velocities);
@@ -62,7 +65,7 @@ export class TrialStep {
       const meanForce = (modelForces[index] + result.forces[index]) / 2;
       errorEv += meanForce * (positions[index] - startPositions[index]);
     }
-    const toleranceEv = (this.wholeStepToleranceEv * timestepPs) / TIMESTEP_PS;
+    const toleranceEv = this.wholeStepToleranceEv * (timestepPs / TIMESTEP_PS) ** 2;
     return Math.abs(errorEv) > toleranceEv && timestepPs > MIN_TIMESTEP_PS;
   }
 
@@ -73,14 +76,22 @@ export class TrialStep {
     result.forces.set(this.startForces);
   }
 
-  /** Keeps the conserved sum, which depends on the timestep, the same. */
-  private changeTimestep(timestepPs: number): void {
-    const { masses, result } = this.particles;
+  /** E oscillates by (Δt²/8)·F·F/m about its mean. This keeps the mean through a change of Δt. */
+  private adoptTimestep(timestepPs: number): void {
+    const { particles, meanForceSum } = this;
+    const { masses, result } = particles;
     let forceSum = 0;
     for (let atomIndex = 0; atomIndex < masses.length; atomIndex++) {
       forceSum += computeSquaredNorm(result.forces, atomIndex) / masses[atomIndex];
     }
-    this.particles.addKineticEnergy(((timestepPs ** 2 - this.timestepPs ** 2) / 8) * forceSum);
-    this.timestepPs = timestepPs;
+    if (particles.step !== this.lastSampledStep) {
+      this.lastSampledStep = particles.step;
+      meanForceSum.addSample(forceSum);
+    }
+    if (timestepPs !== this.timestepPs) {
+      const factor = (timestepPs ** 2 - this.timestepPs ** 2) / 8;
+      particles.addKineticEnergy(factor * (forceSum - meanForceSum.value));
+      this.timestepPs = timestepPs;
+    }
   }
 }

@@ -54,11 +54,14 @@ describe('an insulated run', () => {
     expect(countEvaluations(potential, simulation, 2000)).toBe(2000);
   });
 
-  it('takes every step in two halves at 5000 K', () => {
-    const settings = { ...INSULATED_BOX, targetTemperature: 5000 };
+  it.each([
+    [2, 3700],
+    [4, 6000],
+  ])('takes every step in %i parts at %i K', (partCount, targetTemperature) => {
+    const settings = { ...INSULATED_BOX, targetTemperature };
     const simulation = new Simulation(IDEAL_GAS_POTENTIAL, createConfig(WATER, { settings }));
 
-    expect(countEvaluations(IDEAL_GAS_POTENTIAL, simulation, 100)).toBe(200);
+    expect(countEvaluations(IDEAL_GAS_POTENTIAL, simulation, 100)).toBe(100 * partCount);
   });
 
   it('takes every step in two halves once its energy has drifted', () => {

@@ -1,7 +1,5 @@
 import { Argument, Command } from 'commander';
 
-import { getExample } from '@/src/features/examples/catalog';
-import { createExampleSystem } from '@/src/features/examples/example';
 import { createNeuralPotential } from '@/src/potential/neuralPotential';
 import { computeMean } from '@/src/simulation/statistics';
 
@@ -20,6 +18,12 @@ const FLAME_MIXTURES = {
   '3 CH₄ + 6 O₂': { names: ['methane', 'oxygen', 'oxygen'], repeatCount: 3, boxLength: 8 },
   '8 H₂ + 4 O₂': { names: ['hydrogen', 'hydrogen', 'oxygen'], repeatCount: 4, boxLength: 8 },
 };
+/** Dilute, compressed, then heated. NO₂ pairs up within picoseconds only at a liquid's density. */
+const EQUILIBRIUM_STAGES = [
+  { boxLength: 12, targetTemperature: 1000, durationPs: 10 },
+  { boxLength: 5, targetTemperature: 1000, durationPs: 12 },
+  { boxLength: 5, targetTemperature: 2000, durationPs: 6 },
+];
 const DIMER_EQUATIONS = ['N₂O₄ → 2 NO₂•', '2 NO₂• → N₂O₄'];
 /** A shift must exceed this many standard errors of its mean over the seeds. */
 const MIN_STANDARD_ERROR_COUNT = 2;
@@ -72,19 +76,8 @@ function checkShift(figure: string, shifts: number[]): CheckResult {
 }
 
 function checkEquilibrium(): CheckResult[] {
-  const system = createExampleSystem(getExample('nitrogen-dioxide'));
-  const { boxLength, targetTemperature } = system;
-  const dilute = { boxLength: 2 * boxLength, targetTemperature };
-  const dense = { boxLength, targetTemperature };
-  const hot = { targetTemperature: 1.5 * targetTemperature };
-  const stages = [
-    // This splits the initial N₂O₄, so that none of it counts toward a later stage.
-    { ...dilute, ...hot, durationPs: 3 },
-    { ...dilute, durationPs: 4 },
-    { ...dense, durationPs: 20 },
-    { ...dense, ...hot, durationPs: 6 },
-  ];
-  const runs = SEEDS.map(seed => runEquilibriumStages(potential, system, stages, seed));
+  const system = createMixture(['nitrogen dioxide'], 8, EQUILIBRIUM_STAGES[0]);
+  const runs = SEEDS.map(seed => runEquilibriumStages(potential, system, EQUILIBRIUM_STAGES, seed));
   const counts = runs.map(run => run.dimerCounts);
   const reversibleRuns = runs.filter(run =>
     DIMER_EQUATIONS.every(equation => run.equations.has(equation))
@@ -98,11 +91,11 @@ function checkEquilibrium(): CheckResult[] {
     ),
     checkShift(
       'N₂O₄ gained on compression',
-      counts.map(([, expanded, compressed]) => compressed - expanded)
+      counts.map(([dilute, compressed]) => compressed - dilute)
     ),
     checkShift(
       'N₂O₄ lost on heating',
-      counts.map(([, , compressed, heated]) => compressed - heated)
+      counts.map(([, compressed, heated]) => compressed - heated)
     ),
   ];
 }

@@ -1,5 +1,6 @@
-import { countSpecies } from '@/src/chemistry/species';
+import { getLibraryMolecule } from '@/src/chemistry/library';
 import type { SystemState } from '@/src/chemistry/system';
+import { perceiveTopology } from '@/src/chemistry/topology';
 import { SimulationDriver } from '@/src/engine/SimulationDriver';
 import type { Potential } from '@/src/potential/potential';
 import { computeMean } from '@/src/simulation/statistics';
@@ -10,6 +11,8 @@ import { createRunConfig } from '../cli/runConfig';
 const SAMPLES_PER_STAGE = 80;
 /** The first samples of a stage still have the composition of the previous one. */
 const SKIPPED_SAMPLE_COUNT = 20;
+/** Of O₂N–NO₂. A hot, dense gas also has isomers such as ONO–NO₂, which are not counted. */
+const DIMER_KEY = perceiveTopology(getLibraryMolecule('Dinitrogen tetroxide'), 0).molecules[0].key;
 
 export interface Stage extends Pick<SystemState, 'boxLength' | 'targetTemperature'> {
   durationPs: number;
@@ -44,7 +47,7 @@ export function runEquilibriumStages(
         throw new Error(`The run with seed ${seed} became unstable at step ${frame.step}`);
       }
       frame.analysis.events.forEach(event => equations.add(event.equation));
-      return countSpecies(frame.topology.molecules).N2O4 ?? 0;
+      return frame.topology.molecules.filter(molecule => molecule.key === DIMER_KEY).length;
     });
     return computeMean(counts.slice(SKIPPED_SAMPLE_COUNT));
   });

@@ -9,7 +9,7 @@ export const RATE_EXAMPLES = defineExamples('Rates and equilibrium', [
     keywords: 'nitrogen dioxide dinitrogen tetroxide reversible Le Chatelier',
     gradient: 'orange',
     suggestedTemperature: 1200,
-    boxLength: 8,
+    boxLength: 6,
     suggestedSpeed: 'fast',
   },
   {

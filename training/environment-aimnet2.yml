@@ -8,3 +8,4 @@ dependencies:
   - numpy=1.26
   - pyaimnet2=0.0.1
   - pytorch=2.0.0=cpu*
+  - scipy=1.17

@@ -13,7 +13,7 @@ from bondfire_training.model.potential import Prediction, predict_energies, pred
 FORCE_TERM = LossTerm(weight=1, delta=0.03)
 # An electron that moves between two levels at the chemical potential changes no true energy.
 # Without this term, such a transfer can be a step in the energy that dynamics cannot integrate.
-STATIONARITY_TERM = LossTerm(weight=0.4, delta=0.5)
+STATIONARITY_TERM = LossTerm(weight=1, delta=0.5)
 # Of the energy divided by √N.
 ENERGY_TERM = LossTerm(weight=10, delta=0.015)
 DIFFERENCE_TERM = LossTerm(weight=32, delta=0.015)

@@ -16,6 +16,9 @@ from bondfire_training.model.arrays import Array, IndexArray
 
 CONFIG_TYPE = "pair-curves"
 POINT_COUNT = 40
+# Of those, how many lie within WELL_RANGE, in multiples of the bond length.
+WELL_POINT_COUNT = 12
+WELL_RANGE = (0.95, 1.08)
 # Closer labels would turn their noise into oscillations.
 MINIMUM_SPACING_ANGSTROM = 0.03
 # A curve ignores the labels beyond this fraction of its range, and ends in a smooth tail.
@@ -52,7 +55,9 @@ def add_ionic_point(points: Array, transfer_energy: float, distance: float) -> A
 
 def sample_curve(curve: CubicHermiteSpline, pair: IndexArray, cutoff: float) -> Structures:
     """Return POINT_COUNT diatomics along the z axis, from the first label to `cutoff`."""
-    distances = np.geomspace(curve.x[0], cutoff, POINT_COUNT, endpoint=False)
+    spread = np.geomspace(curve.x[0], cutoff, POINT_COUNT - WELL_POINT_COUNT, endpoint=False)
+    bond_length = spread[np.argmin(curve(np.minimum(spread, curve.x[-1])))]
+    distances = np.append(spread, bond_length * np.linspace(*WELL_RANGE, WELL_POINT_COUNT))
     curve_distances = np.minimum(distances, curve.x[-1])
     positions, forces = np.zeros((2, POINT_COUNT, 2, 3), np.float32)
     positions[:, 1, 2] = distances

@@ -15,11 +15,11 @@ class Source(NamedTuple):
 
 DFT_WEIGHTS = {
     "alkali-clusters": 3, "alkali-water": 3, "atoms": 3, "cation-complexes": 2, "crystals": 3,
-    "diels-alder": 5, "hot-dynamics": 2, "hot-molecules": 1.5, "hot-nitrogen": 1.5,
-    "hot-unsaturated": 1.5, "hydrated-acids": 4, "hydrated-salts": 4, "pair-curves": 0.15,
+    "diels-alder": 5, "hot-dynamics": 2.5, "hot-molecules": 2, "hot-nitrogen": 1.5,
+    "hot-unsaturated": 1.5, "hydrated-acids": 4, "hydrated-salts": 4, "pair-curves": 0.22,
     "pairs": 0.2, "pericyclic": 6, "radical-pairs": 3, "salt-molecules": 25,
     "hydrogen-ions": 2.5, "rotors": 4, "protonated": 3, "radical-ions": 1.5,
-    "associations": 3, "trajectories": 3,
+    "associations": 3, "trajectories": 3, "compounds": 1.5, "library": 3,
 }  # fmt: skip
 # AIMNet2 overestimates pericyclic barriers by up to 0.5 eV.
 AIMNET2_WEIGHTS = {
@@ -53,7 +53,7 @@ HEAD_PENALTIES = {
 
 # The scans among our own labels, and public sets that are accurate enough for head 0.
 DIFFERENCE_SOURCES = (
-    Source("dft", 6, 1, {"rotors": 4}),
+    Source("dft", 6, 1, {"rotors": 8}),
     Source("ionisations", 3, 0.1),
     Source(
         "aimnet2", 30, 0.7, {"conformers": 4, "organic-torsions": 3, "rotors": 10, "torsions": 3}

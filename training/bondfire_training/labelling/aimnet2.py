@@ -12,6 +12,7 @@ import numpy as np
 import torch
 from ase import Atoms
 from pyaimnet2 import load_model
+from scipy.spatial.distance import pdist
 
 from bondfire_training.geometry import FloatArray, count_electrons
 from bondfire_training.labelling.result import Label
@@ -20,6 +21,8 @@ IN_DOMAIN_CONFIG_TYPES = """
     conformers dimers drops organic-torsions organics relaxed-dimers solutions
 """.split()
 BATCH_ATOM_COUNT = 400
+# AIMNet2 has no nuclear repulsion, and gives overlapping atoms a low energy.
+MINIMUM_DISTANCE_ANGSTROM = 0.55
 OUTPUT_NAMES = ("energy", "forces", "charges")
 ENERGY_DISAGREEMENT_LIMIT_EV = 0.2
 # Root mean square over the force components, in eV/Å.
@@ -72,6 +75,8 @@ def label_frames(frames: list[Atoms]) -> list[Label | None]:
             logger.warning(
                 "Dropped %s at charge %s: a radical", frame.symbols, frame.info["charge"]
             )
+            continue
+        if pdist(frame.positions).min(initial=np.inf) < MINIMUM_DISTANCE_ANGSTROM:
             continue
         member_count = 1 if frame.info["config_type"] in IN_DOMAIN_CONFIG_TYPES else 2
         index_groups[len(frame), member_count].append(index)

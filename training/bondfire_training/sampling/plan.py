@@ -112,7 +112,7 @@ DFT_SAMPLERS = (
     Sampler("library", library_molecules.sample_cold_entry, 450),
     Sampler("test-rotors", partial(scans.sample_methyl_rotor, is_test=True), 20, priority=8),
     Sampler("radical-pairs", radical_pairs.sample_radical_pair, 1200),
-    Sampler("associations", radical_pairs.sample_association_scan, 12, priority=20),
+    Sampler("associations", radical_pairs.sample_association_scan, 20, priority=20),
     Sampler("alkali-water", alkali_water.sample_alkali_with_water, 1000),
     Sampler("salt-molecules", crystals.sample_salt_molecule, 8, priority=1000),
     Sampler("crystals", crystals.sample_small_crystal, 700),

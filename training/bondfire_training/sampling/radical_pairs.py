@@ -23,11 +23,13 @@ COURSE_PAIRS = """
     [N+](=O)[O-].[N+](=O)[O-] [N+](=O)[O-].[N+](=O)[O-] [N+](=O)[O-].[O]N=O [O].O=O [O].O=O
     [N+](=O)[O-].[N+](=O)[O-] [O]N=O.[O]N=O [N]=O.[N+](=O)[O-] [N]=O.O=O O=O.O=O
 """.split()
-# Pairs whose partial charges repel, so that only their new bond keeps the path downhill.
+# Pairs in which a model easily has a false barrier: their partial charges repel, or an electron
+# moves on the way.
 SCANNED_PAIRS = """
     [N+](=O)[O-].[N+](=O)[O-] [CH3].[N+](=O)[O-] [N]=O.[N+](=O)[O-] [N+](=O)[O-].[N+](=O)[O-]
     [OH].[N+](=O)[O-] [NH2].[N+](=O)[O-] [CH]=O.[CH]=O [CH3].[N]=O [CH3].[CH]=O [O].O=O
-    [Cl].[N+](=O)[O-] [CH3].O=O
+    [Cl].[N+](=O)[O-] [CH3].O=O [Na].[OH] [Li].[OH] [Na].[NH2] [Na].[OH] [Na].[CH3] [Na].[SH]
+    [Li].[NH2] [Na].[O]O
 """.split()
 # In Å between covalent spheres.
 SCAN_GAPS = (0.15, 0.55, 0.9, 1.25, 1.65, 2.2)

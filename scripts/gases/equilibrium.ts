@@ -12,7 +12,8 @@ const SAMPLES_PER_STAGE = 80;
 /** The first samples of a stage still have the composition of the previous one. */
 const SKIPPED_SAMPLE_COUNT = 20;
 /** Of O₂N–NO₂. A hot, dense gas also has isomers such as ONO–NO₂, which are not counted. */
-const DIMER_KEY = perceiveTopology(getLibraryMolecule('Dinitrogen tetroxide'), 0).molecules[0].key;
+const DIMER_KEY = perceiveTopology(getLibraryMolecule('Dinitrogen tetroxide').structure, 0)
+  .molecules[0].key;
 
 export interface Stage extends Pick<SystemState, 'boxLength' | 'targetTemperature'> {
   durationPs: number;

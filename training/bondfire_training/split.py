@@ -17,7 +17,7 @@ GUIDED_REACTION_COMPOSITIONS = [
 
 
 def is_guided_reaction_composition(counts: Counter[str]) -> bool:
-    """Return whether `counts` belongs to a reaction that the app demonstrates."""
+    """Return whether `counts` belongs to the guided water, SN2, Diels-Alder or lactide reaction."""
     halogen_count = sum(counts[symbol] for symbol in HALOGEN_SYMBOLS)
     is_methyl_halide = counts["C"] == 1 and counts["H"] == 3 and counts.total() == 4 + halogen_count
     is_water_formation = set(counts) <= {"H", "O"}

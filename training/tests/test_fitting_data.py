@@ -1,14 +1,17 @@
+from dataclasses import replace
+
 import numpy as np
 import pytest
 from ase import Atoms
 
 from bondfire_training.fitting.benchmark_overlap import find_benchmark_systems
-from bondfire_training.fitting.dataset import convert_frames
-from bondfire_training.fitting.differences import extract_scan_differences
+from bondfire_training.fitting.dataset import convert_frames, load_structures
+from bondfire_training.fitting.differences import extract_ionisations, extract_scan_differences
 from bondfire_training.fitting.manifest import find_public_set
 from bondfire_training.fitting.pair_curves import fit_curve
 from bondfire_training.fitting.sources import STRUCTURE_SOURCES
 from bondfire_training.fitting.training_data import FREE_STRUCTURE_CAPACITY, create_pool
+from bondfire_training.paths import LABEL_DIRECTORIES
 
 CUTOFF = 4.4
 
@@ -49,6 +52,13 @@ def test_a_batch_never_holds_a_test_structure():
     structures = create_structures(["H2", "CH4", "H2O"])
 
     assert set(draw_indices(structures, [False, True, False])) == {0, 2}
+
+
+@pytest.mark.parametrize("config_type", ["test-dynamics", "test-molecules", "test-rotors"])
+def test_every_label_of_a_test_sampler_is_held_out(config_type):
+    labels = load_structures(LABEL_DIRECTORIES["dft"] / f"{config_type}.extxyz.gz")
+
+    assert set(labels.find_test_structures()) == {True}
 
 
 def test_a_batch_never_exceeds_its_capacity():
@@ -95,6 +105,35 @@ def test_a_scan_gives_the_difference_of_every_two_frames():
     differences = extract_scan_differences(create_structures(["H4O2"] * 3, "dimers"))
 
     assert differences.energies.tolist() == [1, 2, 1]
+
+
+def list_ionisations(formula, frontier_levels):
+    """Return each difference of a neutral molecule as ({charge: coefficient}, energy)."""
+    labels = replace(create_structures([formula]), frontier_levels=np.array([frontier_levels]))
+    differences = extract_ionisations(labels)
+    charges = differences.structures.charges
+    return [
+        ({charges[column]: row[column] for column in np.flatnonzero(row)}, energy)
+        for row, energy in zip(
+            differences.coefficients.toarray(), differences.energies, strict=True
+        )
+    ]
+
+
+def test_an_ionisation_energy_leads_from_the_molecule_to_its_cation():
+    assert list_ionisations("C6H6", [9.2, np.nan]) == [({0: -1, 1: 1}, 9.2)]
+
+
+def test_an_electron_affinity_leads_from_the_anion_to_the_molecule():
+    assert list_ionisations("C6H4O2", [np.nan, 1.9]) == [({-1: -1, 0: 1}, 1.9)]
+
+
+def test_levels_outside_the_ionisation_range_give_no_difference():
+    assert list_ionisations("SF6", [15.7, 0.4]) == []
+
+
+def test_a_molecule_small_enough_for_dft_gives_no_ionisation():
+    assert list_ionisations("NO2", [11.2, 2.3]) == []
 
 
 def test_a_pair_curve_interpolates_between_its_labels():

@@ -5,12 +5,14 @@ import numpy as np
 import pytest
 from scipy.spatial.transform import Rotation
 
-from bondfire_training.export import build_cluster, evaluate_structures
+from bondfire_training.export import CAPACITY, build_cluster, evaluate_structures
 from bondfire_training.fitting.dataset import concatenate_structures, convert_frames
 from bondfire_training.geometry import create_frame
 from bondfire_training.model.parameters import create_parameters
+from bondfire_training.model.potential import predict_forces
 
 STEP_ANGSTROM = 2e-3
+STEP_EV = 0.01
 
 
 def create_nonzero_parameters():
@@ -36,9 +38,21 @@ def compute_energy(positions):
     return energy
 
 
+def create_distant_atoms(symbols, charge):
+    return convert_frames([create_frame(symbols, [[0, 0, 0], [0, 0, 30]], charge)])
+
+
 def compute_distant_charges(symbols, charge):
-    atoms = convert_frames([create_frame(symbols, [[0, 0, 0], [0, 0, 30]], charge)])
-    return evaluate_structures(PARAMETERS, atoms)[2]
+    return evaluate_structures(PARAMETERS, create_distant_atoms(symbols, charge))[2]
+
+
+def shift_first_levels(atoms, offset_ev):
+    """Return the energy and the force on the first atom's levels, when they are shifted."""
+    graph = atoms.build_graph(np.zeros(1, int), CAPACITY)
+    is_first = graph.input_indices == 0
+    shifted_graph = graph._replace(level_offsets=np.float32(offset_ev) * is_first)
+    forces, prediction = jax.jit(predict_forces)(PARAMETERS, shifted_graph)
+    return float(prediction.energies[0]), forces.on_levels[is_first].item()
 
 
 def test_forces_match_finite_differences_of_the_energy():
@@ -51,6 +65,23 @@ def test_forces_match_finite_differences_of_the_energy():
     _, forces, _ = evaluate_structures(PARAMETERS, CLUSTER)
 
     assert forces.ravel() == pytest.approx(np.array(changes) / (2 * STEP_ANGSTROM), abs=0.01)
+
+
+def test_the_level_force_on_a_shared_charge_matches_finite_differences():
+    atoms = create_distant_atoms(["Li", "Na"], 1)
+    lower_energy, _ = shift_first_levels(atoms, -STEP_EV)
+    upper_energy, _ = shift_first_levels(atoms, STEP_EV)
+
+    _, force = shift_first_levels(atoms, 0)
+
+    assert force == pytest.approx((lower_energy - upper_energy) / (2 * STEP_EV), rel=0.02)
+    assert abs(force) > 0.01
+
+
+def test_a_whole_charge_has_no_level_force():
+    _, force = shift_first_levels(create_distant_atoms(["Na", "N"], 1), 0)
+
+    assert force == pytest.approx(0, abs=1e-3)
 
 
 def test_rotation_keeps_the_energy():

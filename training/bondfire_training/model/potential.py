@@ -47,7 +47,7 @@ class Forces(NamedTuple):
     on_levels: jax.Array
 
 
-def read_out(
+def compute_readout(
     parameters: Parameters, features: jax.Array, graph: Graph
 ) -> tuple[jax.Array, jax.Array]:
     """Return each atom's energy, from its structure's head, and its two electronegativities."""
@@ -75,7 +75,7 @@ def predict_energies(parameters: Parameters, graph: Graph) -> Prediction:
             stage = get_group(parameters, "charge")
             state, charge_state = apply_charge_stage(stage, state, far.pairs, pairs, graph)
 
-    energies, electronegativities = read_out(
+    energies, electronegativities = compute_readout(
         get_group(parameters, "readout"), state.features, graph
     )
     transfers = compute_charge_transfer(electronegativities, far.pairs, graph)

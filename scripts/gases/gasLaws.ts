@@ -4,6 +4,7 @@ import type { Potential } from '@/src/potential/potential';
 import { computeIdealPressure, computeMoleculeSpeed } from '@/src/simulation/idealGas';
 import { createMasses } from '@/src/simulation/kinetics';
 import { computeMean } from '@/src/simulation/statistics';
+import type { SimulationStatus } from '@/src/simulation/types';
 import { BOLTZMANN_EV_PER_K, convertPsToSteps } from '@/src/simulation/units';
 
 import { createRunConfig } from '../cli/runConfig';
@@ -16,13 +17,14 @@ const SAMPLE_INTERVAL_STEPS = 200;
 
 /** Returns PV/NkT over the second half of a run, where N counts molecules. */
 export function measureCompressibility(potential: Potential, system: SystemState): number {
-  const { pressureBar, molecules } = simulateSystem(potential, system, {
+  const { status, pressureBar, molecules } = simulateSystem(potential, system, {
     relax: false,
     durationPs: PRESSURE_DURATION_PS,
     seed: 0,
     thermostatEnabled: true,
     frameIntervalSteps: SAMPLE_INTERVAL_STEPS,
   });
+  assertCompleted(status);
   const { targetTemperature, boxLength } = system;
   return (
     (pressureBar ?? NaN) / computeIdealPressure(molecules.length, targetTemperature, boxLength)
@@ -44,9 +46,16 @@ export function measureSpeedRatios(potential: Potential, system: SystemState): [
       (energiesByFormula[formula] ??= []).push(0.5 * mass * speed ** 2);
     }
   }
+  assertCompleted(frame.status);
   const expectedEnergyEv = 1.5 * BOLTZMANN_EV_PER_K * system.targetTemperature;
   return Object.entries(energiesByFormula).map(([formula, energiesEv]) => [
     formula,
     Math.sqrt(computeMean(energiesEv) / expectedEnergyEv),
   ]);
+}
+
+function assertCompleted(status: SimulationStatus): void {
+  if (status !== 'completed') {
+    throw new Error(`The status of the run must be completed, got ${status}`);
+  }
 }

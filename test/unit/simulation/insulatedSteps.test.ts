@@ -1,4 +1,5 @@
 import { createFakePotential } from '@/dev/potential.fake';
+import { createStructure } from '@/src/chemistry/structure';
 import { createPotentialResult, type Potential } from '@/src/potential/potential';
 import { Simulation } from '@/src/simulation/Simulation';
 import {
@@ -79,5 +80,35 @@ describe('an insulated run', () => {
     advanceSteps(simulation, 60);
 
     expect(state.kineticEnergyEv - initialKineticEnergyEv).toBeCloseTo(1, 1);
+  });
+
+  it('does not take the heat of an earlier thermostat for drift', () => {
+    const simulation = startAtom(IDEAL_GAS_POTENTIAL, 5);
+    advanceSteps(simulation, 500);
+    const insulatedSettings = simulation.settings;
+    simulation.settings = { ...insulatedSettings, thermostatEnabled: true, targetTemperature: 900 };
+    advanceSteps(simulation, 500);
+
+    simulation.settings = insulatedSettings;
+
+    expect(countEvaluations(IDEAL_GAS_POTENTIAL, simulation, 200)).toBe(200);
+  });
+
+  it('counts the wall impulse of a repeated step once', () => {
+    const atoms = createStructure([
+      ['H', 0.98, 0, 0],
+      ['H', 0, 4.94, 0],
+    ]);
+    const measurePressure = (potential: Potential) => {
+      const velocities = Float64Array.of(55, 0, 0, 0, 50, 0);
+      const config = createConfig(atoms, { velocities, settings: INSULATED_BOX });
+      const simulation = new Simulation(potential, config);
+      simulation.advanceStep();
+      return simulation.state.pressureBar;
+    };
+
+    const ratio = measurePressure(STEP_POTENTIAL) / measurePressure(IDEAL_GAS_POTENTIAL);
+
+    expect(ratio).toBeCloseTo(1, 1);
   });
 });

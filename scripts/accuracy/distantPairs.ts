@@ -25,6 +25,10 @@ const CATIONS = `[Li+] [Na+] [NH4+] [OH3+] CC[NH3+] CC[N+](C)(C)C C1=CC=[NH+]C=C
   NC(N)=[NH2+] CN1C=C[N+](C)=C1 C[P+](C)(C)C C[C+](C)CC C1COCC[NH2+]1`;
 const ANIONS = `[F-] [Cl-] [Br-] [I-] [OH-] CC(=O)[O-] CCC[O-] [O-][N+](=O)[O-] [C-]#N CC[S-]
   F[P-](F)(F)(F)(F)F F[B-](F)(F)F OS(=O)(=O)[O-] [O-]c1ccccc1 ClCC(=O)[O-] [O-]Cl(=O)(=O)=O`;
+// Most other bare ions of opposite charge are more stable as two radicals at these distances.
+const WEAK_ACCEPTOR_CATIONS = `CC[NH3+] CC[N+](C)(C)C C[S+](C)CC NC(N)=[NH2+] CN1C=C[N+](C)=C1
+  C[P+](C)(C)C C1COCC[NH2+]1`;
+const WEAK_DONOR_ANIONS = `F[P-](F)(F)(F)(F)F F[B-](F)(F)F OS(=O)(=O)[O-] [O-]Cl(=O)(=O)=O`;
 const MOLECULES = `water ammonia methane benzene ethanol acetone nitrogen O=C=O CC#N ClCCl CCCC`;
 const RADICALS = `[H] [O] [Cl] [Br] [Na] [OH] [CH3] [NH2] O[O] [N]=O [O]N=O C[CH2]`;
 const HYDRATED_CATIONS = '[Li+] [Na+] [NH4+] [OH3+] C[NH3+]';
@@ -46,6 +50,10 @@ export function scoreDistantPairs(potential: Potential): Score {
   const groups = {
     'Ion–molecule pairs': listProducts([...cations, ...anions], readList(MOLECULES)),
     'Pairs of like ions': [...listCombinations(cations), ...listCombinations(anions)],
+    'Pairs of opposite ions': listProducts(
+      readList(WEAK_ACCEPTOR_CATIONS),
+      readList(WEAK_DONOR_ANIONS)
+    ),
     'Hydrated ion pairs': listProducts(
       readList(HYDRATED_CATIONS, WATER_COUNT),
       readList(HYDRATED_ANIONS, WATER_COUNT)

@@ -17,7 +17,7 @@ const BOND_CHECK_INTERVAL_STEPS = 20;
 /** In Å. A molecule has left a cluster when it is this far from all its other atoms. */
 const CLUSTER_GAP = 5;
 
-export interface RunPlan {
+export interface ObservationPlan {
   relax: boolean;
   durationPs: number;
 }
@@ -44,7 +44,11 @@ export interface RunOutcome {
 }
 
 /** Runs `system` with the thermostat, and inspects every step. */
-export function observeRun(potential: Potential, system: SystemState, plan: RunPlan): RunOutcome {
+export function observeRun(
+  potential: Potential,
+  system: SystemState,
+  plan: ObservationPlan
+): RunOutcome {
   // A simulation discards a non-finite result, so only the potential's caller can see it.
   let isFinite = true;
   const observedPotential: Potential = {
@@ -80,7 +84,7 @@ export function observeRun(potential: Potential, system: SystemState, plan: RunP
 }
 
 /** Yields the current simulation before its first step and after each step. */
-function* generateSteps(potential: Potential, system: SystemState, plan: RunPlan) {
+function* generateSteps(potential: Potential, system: SystemState, plan: ObservationPlan) {
   const config = { ...createRunConfig(system), endStep: convertPsToSteps(plan.durationPs) };
   if (plan.relax) {
     const relaxation = new Simulation(potential, createRunConfig(system, 'relaxation'));

@@ -65,6 +65,7 @@ function createCube([cation, anion, spacing]: Salt): Structure {
   return createStructure(rows);
 }
 
+/** Both figures are NaN for an unstable run, which stops with its lattice still in place. */
 function heatCube(
   potential: Potential,
   salt: Salt,
@@ -74,6 +75,9 @@ function heatCube(
   const cube = createCube(salt);
   const system = createSystem(cube, { targetTemperature: temperatureK });
   const result = simulateSystem(potential, system, { ...RUN_PLAN, durationPs });
+  if (result.status === 'unstable') {
+    return { neighborFraction: NaN, clusterCount: NaN };
+  }
   const positions = new Float64Array(result.positions.flat());
 
   const neighbors = findContacts(

@@ -7,7 +7,7 @@ import type { DftLabel } from './dftLabels';
 import { computeEnergy, readFragment, relaxFragment, type Fragment } from './fragments';
 import type { Score } from './score';
 
-/** The sampler of the alkali halide molecules' dipoles. */
+/** The sampler of the alkali halide molecules' dipoles. They are training data, as all diatomics are. */
 const DIPOLE_CONFIG_TYPE = 'salt-molecules';
 const DIPOLE_TOLERANCE = 0.15;
 const CHARGES = [-5, -4, -3, -2, 1, 2, 3, 4, 5];

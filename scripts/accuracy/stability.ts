@@ -5,12 +5,12 @@ import type { SystemState } from '@/src/chemistry/system';
 
 import { checkSuccessRate } from '../cli/checkResults';
 import { withWorkerPool } from '../cli/workerPool';
-import type { RunOutcome, RunPlan } from './observeRun';
+import type { RunOutcome, ObservationPlan } from './observeRun';
 import type { Score } from './score';
 import {
   createHydrides,
   createLongRunSystems,
-  createMixture,
+  createRandomMixture,
   createPairSystems,
 } from './stabilitySystems';
 import type * as StabilityWorker from './stabilityWorker';
@@ -23,7 +23,7 @@ type StabilityPool = JestWorkerFarm<typeof StabilityWorker>;
 interface StabilityCheck {
   figure: string;
   systems: SystemState[];
-  plan: RunPlan;
+  plan: ObservationPlan;
   /** Returns null for a run that passes. */
   describeFailure(outcome: RunOutcome): string | null;
   /** By default every run must pass. */
@@ -66,7 +66,7 @@ export function scoreLongRuns(workerCount: number): Promise<Score> {
 export function scoreMixtures(mixtureCount: number, workerCount: number): Promise<Score> {
   const check = {
     figure: `Mixtures that survive Relax and 5 ps at 3000 K, with no two atoms within ${MIN_ATOM_DISTANCE} Å`,
-    systems: Array.from({ length: mixtureCount }, (_, seed) => createMixture(seed)),
+    systems: Array.from({ length: mixtureCount }, (_, seed) => createRandomMixture(seed)),
     plan: { relax: true, durationPs: 5 },
     describeFailure: describeInstability,
     minSuccessRate: MIN_MIXTURE_SUCCESS_RATE,

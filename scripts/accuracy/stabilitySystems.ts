@@ -47,7 +47,7 @@ export function createLongRunSystems(): SystemState[] {
 }
 
 /** Returns 2 to 300 atoms (log-uniform) of random elements in a box, at a random charge. */
-export function createMixture(seed: number): SystemState {
+export function createRandomMixture(seed: number): SystemState {
   const random = new RandomGenerator(seed);
   const drawInteger = (min: number, max: number) =>
     min + Math.floor(random.drawUniform() * (max - min + 1));

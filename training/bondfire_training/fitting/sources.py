@@ -15,15 +15,16 @@ class Source(NamedTuple):
 
 DFT_WEIGHTS = {
     "alkali-clusters": 3, "alkali-water": 3, "atoms": 3, "cation-complexes": 2, "crystals": 3,
-    "diels-alder": 5, "hot-dynamics": 2.5, "hot-molecules": 2, "hot-nitrogen": 1.5,
-    "hot-unsaturated": 1.5, "hydrated-acids": 4, "hydrated-salts": 4, "pair-curves": 0.22,
+    "diels-alder": 5, "hot-dynamics": 3, "hot-molecules": 3, "hot-nitrogen": 2,
+    "hot-unsaturated": 2, "hydrated-acids": 4, "hydrated-salts": 4, "pair-curves": 0.22,
     "pairs": 0.2, "pericyclic": 6, "radical-pairs": 3, "salt-molecules": 25,
     "hydrogen-ions": 2.5, "rotors": 4, "protonated": 3, "radical-ions": 1.5,
     "associations": 3, "trajectories": 3, "compounds": 1.5, "library": 3,
+    "shallow-pair-curves": 2,
 }  # fmt: skip
 # AIMNet2 overestimates pericyclic barriers by up to 0.5 eV.
 AIMNET2_WEIGHTS = {
-    "drops": 3, "esterification": 3, "hot-molecules": 2.5, "inversions": 3, "organic-ions": 2,
+    "drops": 3, "esterification": 3, "hot-molecules": 4, "inversions": 3, "organic-ions": 2,
     "pericyclic": 0.4, "proton-transfer": 3, "protonated": 2, "solutions": 3, "ionic-steps": 2.5,
     "trajectories": 2.5,
 }  # fmt: skip
@@ -34,12 +35,12 @@ XTB_WEIGHTS = {
 
 # Sets of energies and forces. Each has the output head of its index, and head 0 ships.
 STRUCTURE_SOURCES = (
-    Source("dft", 28, 1.5, DFT_WEIGHTS),
-    Source("aimnet2", 44, 1, AIMNET2_WEIGHTS),
-    Source("xtb", 13, 0.25, XTB_WEIGHTS),
-    Source("pyseqm-reactive", 12, 1),
+    Source("dft", 31, 1.5, DFT_WEIGHTS),
+    Source("aimnet2", 54, 1, AIMNET2_WEIGHTS),
+    Source("xtb", 12, 0.25, XTB_WEIGHTS),
+    Source("pyseqm-reactive", 10, 1),
     Source("h2-combustion", 4, 1),
-    Source("sn2", 4, 0.7),
+    Source("sn2", 3, 0.7),
     Source("coll", 1.5, 0.5),
     Source("transition1x-stationary", 6, 1),
     Source("comp6-gdb07to09", 1.5, 1),

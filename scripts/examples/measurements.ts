@@ -15,7 +15,7 @@ import {
 import { computeMean } from '@/src/simulation/statistics';
 
 /** The largest distance in Å between adjacent Na and Cl, and between two hydrogen-bonded O. */
-export const CONTACT_LENGTH = 3.5;
+const CONTACT_LENGTH = 3.5;
 
 export function listAtoms({ elements }: Structure, element: ElementSymbol): number[] {
   return [...elements.keys()].filter(atomIndex => elements[atomIndex] === element);
@@ -39,16 +39,32 @@ export function computeRadius({ elements, positions }: Structure): number {
   return Math.max(...elements.map((_, index) => computeLength(getPosition(positions, index))));
 }
 
+function listContacts(
+  structure: Structure,
+  [first, second]: [ElementSymbol, ElementSymbol]
+): number[][] {
+  return listAtoms(structure, first).flatMap(a =>
+    listAtomsNear(structure, a, second, CONTACT_LENGTH).map(b => [a, b])
+  );
+}
+
+/** Returns the number of contacts between two elements in `structure`, over that in `initial`. */
+export function computeContactRatio(
+  structure: Structure,
+  initial: Structure,
+  elements: [ElementSymbol, ElementSymbol]
+): number {
+  return listContacts(structure, elements).length / listContacts(initial, elements).length;
+}
+
 /** Returns the fraction of the contacts between two elements in `initial` that `structure` has. */
 export function computeKeptContactFraction(
   structure: Structure,
   initial: Structure,
-  [first, second]: [ElementSymbol, ElementSymbol]
+  elements: [ElementSymbol, ElementSymbol]
 ): number {
-  const isContactKept = listAtoms(initial, first).flatMap(a =>
-    listAtomsNear(initial, a, second, CONTACT_LENGTH).map(
-      b => computeDistance(structure.positions, a, b) < CONTACT_LENGTH
-    )
+  const isContactKept = listContacts(initial, elements).map(
+    ([a, b]) => computeDistance(structure.positions, a, b) < CONTACT_LENGTH
   );
   return computeMean(isContactKept.map(Number));
 }

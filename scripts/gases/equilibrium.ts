@@ -1,6 +1,6 @@
 import { getLibraryMolecule } from '@/src/chemistry/library';
 import type { SystemState } from '@/src/chemistry/system';
-import { perceiveTopology } from '@/src/chemistry/topology';
+import { perceiveTopology, type Molecule } from '@/src/chemistry/topology';
 import { SimulationDriver } from '@/src/engine/SimulationDriver';
 import type { Potential } from '@/src/potential/potential';
 import { computeMean } from '@/src/simulation/statistics';
@@ -26,6 +26,10 @@ export interface EquilibriumRun {
   equations: Set<string>;
 }
 
+export function countDimers(molecules: readonly Molecule[]): number {
+  return molecules.filter(molecule => molecule.key === DIMER_KEY).length;
+}
+
 /** Runs `system` through `stages` in turn, with the piston and the thermostat. */
 export function runEquilibriumStages(
   potential: Potential,
@@ -48,7 +52,7 @@ export function runEquilibriumStages(
         throw new Error(`The run with seed ${seed} became unstable at step ${frame.step}`);
       }
       frame.analysis.events.forEach(event => equations.add(event.equation));
-      return frame.topology.molecules.filter(molecule => molecule.key === DIMER_KEY).length;
+      return countDimers(frame.topology.molecules);
     });
     return computeMean(counts.slice(SKIPPED_SAMPLE_COUNT));
   });

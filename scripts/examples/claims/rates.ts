@@ -1,3 +1,4 @@
+import { countDimers } from '../../gases/equilibrium';
 import { requireLastingSpecies, type Claim, type RunPredicate } from '../claim';
 import { createTemperatureControl } from '../controls';
 
@@ -5,8 +6,8 @@ import { createTemperatureControl } from '../controls';
 const requireBothDirections: RunPredicate = snapshots => {
   const directions = new Set<number>();
   let previousCount: number | undefined;
-  for (const { species } of snapshots) {
-    const count = species.N2O4 ?? 0;
+  for (const { molecules } of snapshots) {
+    const count = countDimers(molecules);
     directions.add(Math.sign(count - (previousCount ?? count)));
     previousCount = count;
     if (directions.has(-1) && directions.has(1)) {

@@ -99,7 +99,7 @@ export const SHAPE_CLAIMS: Record<string, Claim> = {
     control: createTemperatureControl(100),
   },
   'hexane-twisting': {
-    statement: 'A bond of the intact chain turns from anti to gauche, and stays there',
+    statement: 'The intact chain leaves its zigzag, and keeps at least one gauche bond',
     durationPs: 5,
     isSatisfied: requireLasting(
       ({ species, positions }) =>

@@ -1,12 +1,39 @@
+import type { ElementSymbol } from '@/src/chemistry/elements';
 import { groupBySpecies } from '@/src/chemistry/species';
 import { computeMoleculeSpeed } from '@/src/simulation/idealGas';
 import { createMasses } from '@/src/simulation/kinetics';
 import { computeMean } from '@/src/simulation/statistics';
 
-import { requireIntactRun, requireLasting, requireThroughout, type Claim } from '../claim';
+import {
+  requireIntactRun,
+  requireLasting,
+  requireThroughout,
+  type Claim,
+  type RunPredicate,
+} from '../claim';
 import { createMixtureControl, createTemperatureControl } from '../controls';
-import { computeKeptContactFraction, listAtoms, listAtomsNear } from '../measurements';
+import {
+  computeContactRatio,
+  computeKeptContactFraction,
+  listAtoms,
+  listAtomsNear,
+} from '../measurements';
 import type { Snapshot } from '../snapshots';
+
+/** A liquid has new contacts for most that it has lost, and a vapour does not. */
+const MIN_LIQUID_CONTACT_RATIO = 0.6;
+
+/** Holds once a liquid keeps under `maxKeptFraction` of the solid's contacts between `elements`. */
+function requireMelting(
+  elements: [ElementSymbol, ElementSymbol],
+  maxKeptFraction: number
+): RunPredicate {
+  return requireLasting(
+    (snapshot, initial) =>
+      computeKeptContactFraction(snapshot, initial, elements) < maxKeptFraction &&
+      computeContactRatio(snapshot, initial, elements) > MIN_LIQUID_CONTACT_RATIO
+  );
+}
 
 /** Returns the number of O atoms that have no other within `radius` Å. */
 function countIsolatedOxygens(snapshot: Snapshot, radius: number): number {
@@ -37,11 +64,9 @@ function computeSpeedRatio({ elements, velocities, molecules }: Snapshot): numbe
 
 export const STATE_CLAIMS: Record<string, Claim> = {
   'melting-ice': {
-    statement: 'Over 40% of the initial O–O contacts are lost',
+    statement: 'Over 40% of the initial O–O contacts give way to new ones',
     durationPs: 5,
-    isSatisfied: requireLasting(
-      (snapshot, initial) => computeKeptContactFraction(snapshot, initial, ['O', 'O']) < 0.6
-    ),
+    isSatisfied: requireMelting(['O', 'O'], 0.6),
     control: createTemperatureControl(50),
   },
   'evaporating-drop': {
@@ -54,11 +79,9 @@ export const STATE_CLAIMS: Record<string, Claim> = {
     control: createTemperatureControl(200),
   },
   'melting-salt': {
-    statement: 'Half of the initial Na–Cl contacts are lost',
+    statement: 'Half of the initial Na–Cl contacts give way to new ones',
     durationPs: 15,
-    isSatisfied: requireLasting(
-      (snapshot, initial) => computeKeptContactFraction(snapshot, initial, ['Na', 'Cl']) < 0.5
-    ),
+    isSatisfied: requireMelting(['Na', 'Cl'], 0.5),
     control: createTemperatureControl(300),
   },
   'water-drop': {

@@ -79,6 +79,14 @@ describe('the claims', () => {
     expect(CLAIMS[id].isSatisfied(run, TIMING)).toBe(PERSISTENT_IDS.includes(id));
   });
 
+  it.each(['melting-ice', 'melting-salt'])('reject a %s that turns into vapour', id => {
+    const { elements, positions } = parseTrustedXyz(getExample(id).xyz);
+    const solid = createSnapshot({ elements, positions });
+    const vapor = { ...solid, positions: positions.map(coordinate => 2 * coordinate) };
+
+    expect(CLAIMS[id].isSatisfied([solid, vapor, vapor], TIMING)).toBe(false);
+  });
+
   it('reject salt water whose shells face the wrong ions', () => {
     const { elements, positions } = parseTrustedXyz(getExample('salt-in-water').xyz);
     const [sodium, chlorine, ...water] = elements;

@@ -49,7 +49,7 @@ OVERFLOW_CAPACITY = 6.0
 FULL_LEVEL_WEIGHT = 0.002
 MINIMUM_WEIGHT_SUM = 1e-6
 # A site's capacity is exactly 0 or 1 beyond this logit.
-SITE_LOGIT_RANGE = 3.0
+SITE_LOGIT_RANGE = 2.7
 # The trial filling moves every level this far towards ionisation, as a counter-ion would.
 TRIAL_SHIFT_EV = 1.5
 

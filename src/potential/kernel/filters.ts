@@ -21,7 +21,7 @@ export function getSpline(interval: usize, degree: Degree, index: i32): usize {
 
 /** Returns f of four channels. */
 export function computeFilter(pair: Pair, spline: usize): v128 {
-  const s = pair.loadPosition();
+  const s = pair.intervalPosition;
   const inner = multiplyAdd(loadTerm(spline, 3), s, loadTerm(spline, 2));
   const outer = multiplyAdd(inner, s, loadTerm(spline, 1));
   return multiplyAdd(outer, s, loadTerm(spline, 0));
@@ -29,7 +29,7 @@ export function computeFilter(pair: Pair, spline: usize): v128 {
 
 /** Returns df/ds. Directly after `computeFilter`, the compiler reuses `inner` and `outer`. */
 export function computeFilterSlope(pair: Pair, spline: usize): v128 {
-  const s = pair.loadPosition();
+  const s = pair.intervalPosition;
   const inner = multiplyAdd(loadTerm(spline, 3), s, loadTerm(spline, 2));
   const outer = multiplyAdd(inner, s, loadTerm(spline, 1));
   return multiplyAdd(multiplyAdd(loadTerm(spline, 3), s, inner), s, outer);

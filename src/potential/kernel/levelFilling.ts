@@ -123,7 +123,7 @@ export class LevelFilling {
     }
   }
 
-  /** Newton's method from μ₀, with a bisection wherever a step would not halve the bracket. */
+  /** Newton's method from μ₀, with each step limited to half of the bracket. */
   private solvePotential(totalCharge: f32): void {
     let lower: f32 = -SEARCH_RADIUS_EV;
     let upper: f32 = SEARCH_RADIUS_EV;

@@ -6,6 +6,9 @@ import { LANE_COUNT } from './simd';
 /** The addend of a plain product, as wide as the widest one: the mixing of the experts. */
 export const ZEROS = Matrix.allocate(1, FILTER_COUNT * UPDATE_HIDDEN_COUNT).repeatRow(0);
 
+/** JavaScriptCore keeps a tile of 2 × 5 in registers. V8, which runs the relaxed build, does not. */
+const HAS_WIDE_TILE = !ASC_FEATURE_RELAXED_SIMD;
+
 /**
  * Sets output = input · weights + addend in rows [startRow, endRow). `addend` may be `output`.
  * `weights.columnCount` must be a multiple of 4.
@@ -21,7 +24,9 @@ export function multiplyRows(
   // A tile of 2 rows × 4 vectors and its operands fit the 16 registers of x86-64.
   for (let column = 0; column < weights.columnCount;) {
     const vectorCount = (weights.columnCount - column) / LANE_COUNT;
-    if (vectorCount >= 4 && vectorCount !== 6) {
+    if (HAS_WIDE_TILE && vectorCount % 5 === 0) {
+      column = multiplyColumns(output, input, weights, addend, startRow, endRow, column, 5);
+    } else if (vectorCount >= 4 && vectorCount !== 6) {
       column = multiplyColumns(output, input, weights, addend, startRow, endRow, column, 4);
     } else if (vectorCount >= 3) {
       column = multiplyColumns(output, input, weights, addend, startRow, endRow, column, 3);

@@ -23,7 +23,7 @@ import {
   multiplyAddReversed,
 } from './harmonics';
 import { multiplyRows } from './matrixProduct';
-import { Pair } from './pair';
+import { POSITION_GRADIENT_INDEX, Pair, getHarmonicIndex } from './pair';
 import { PairList, farPairs, nearPairs } from './pairList';
 import {
   LANE_COUNT,
@@ -36,12 +36,8 @@ import {
 } from './simd';
 import { LayerWeights } from './weights';
 
-/**
- * Vectors whose lanes sum to one degree's ∂E/∂Y[m], and then to the pair's ∂E/∂s. In registers they
- * would leave too few for the rest.
- */
-const SUMS = memory.data(2 * LANE_COUNT * VECTOR_BYTES, VECTOR_BYTES);
-const POSITION_SUM_INDEX = 2 * LANE_COUNT - 1;
+/** For each gradient of the current pair, a vector whose lanes sum to it. */
+const SUMS = memory.data(4 * LANE_COUNT * VECTOR_BYTES, VECTOR_BYTES);
 
 export function backpropagateMoments(layer: LayerWeights, activations: LayerActivations): void {
   // The first layer's sources are constants.
@@ -71,7 +67,7 @@ function backpropagateAlongPairs(
     const first = gradients + pair.first * COMPONENT_ROW_BYTES;
     const second = gradients + pair.second * COMPONENT_ROW_BYTES;
     const interval = splines + pair.intervalOffset;
-    storeVector(SUMS, POSITION_SUM_INDEX, f32x4.splat(0));
+    storeVector(SUMS, POSITION_GRADIENT_INDEX, f32x4.splat(0));
     backpropagateDegree(pair, first, second, interval, sourceShift, isFirstLayer, Degree.Scalar);
     if (highestDegree > Degree.Dipole) {
       backpropagateDegree(
@@ -83,8 +79,6 @@ function backpropagateAlongPairs(
         isFirstLayer,
         Degree.Quadrupole
       );
-      pair.addGradients(Degree.Quadrupole, 0, reduceSums(0, 1, 2, 3));
-      pair.addGradients(Degree.Quadrupole, LANE_COUNT, reduceSums(4, 4, 4, 4));
       backpropagateDegree(
         pair,
         first,
@@ -94,22 +88,25 @@ function backpropagateAlongPairs(
         isFirstLayer,
         Degree.Octupole
       );
-      pair.addGradients(Degree.Octupole, 0, reduceSums(0, 1, 2, 3));
-      pair.addGradients(Degree.Octupole, LANE_COUNT, reduceSums(4, 5, 6, 6));
+      reduceSums(pair, 1);
+      reduceSums(pair, 2);
+      reduceSums(pair, 3);
     }
     backpropagateDegree(pair, first, second, interval, sourceShift, isFirstLayer, Degree.Dipole);
-    pair.addGradients(Degree.Dipole, 0, reduceSums(0, 1, 2, POSITION_SUM_INDEX));
+    reduceSums(pair, 0);
   }
 }
 
-/** Returns the lane sums of the vectors of SUMS with the given indices. */
-function reduceSums(a: i32, b: i32, c: i32, d: i32): v128 {
-  return sumLanesOfEach(
-    loadVector(SUMS, a),
-    loadVector(SUMS, b),
-    loadVector(SUMS, c),
-    loadVector(SUMS, d)
+/** Adds four of SUMS to one vector of the pair's gradients. */
+function reduceSums(pair: Pair, vectorIndex: i32): void {
+  const sums = SUMS + vectorIndex * LANE_COUNT * VECTOR_BYTES;
+  const gradients = sumLanesOfEach(
+    loadVector(sums, 0),
+    loadVector(sums, 1),
+    loadVector(sums, 2),
+    loadVector(sums, 3)
   );
+  pair.addGradients(vectorIndex, gradients);
 }
 
 // Below, `first` and `second` address the atoms' G, and adding `sourceShift` gives their sources.
@@ -161,7 +158,7 @@ function backpropagateChannels(
   const secondSource = loadVector(secondRow + sourceShift, index);
   const firstTerm = f32x4.mul(firstProjection, secondSource);
   const filterGradient = multiplyAddReversed(secondProjection, firstSource, firstTerm, degree);
-  accumulateProduct(SUMS + POSITION_SUM_INDEX * VECTOR_BYTES, filterGradient, slope);
+  accumulateProduct(SUMS + POSITION_GRADIENT_INDEX * VECTOR_BYTES, filterGradient, slope);
 
   const toFirst = f32x4.mul(filter, secondSource);
   const toSecond = f32x4.mul(filter, firstSource);
@@ -206,9 +203,10 @@ function addHarmonicTerm(
   }
   const firstGradient = loadComponent(first, degree, component);
   const secondGradient = loadComponent(second, degree, component);
+  const sumIndex = getHarmonicIndex(degree, component);
   const sum =
     index === 0
       ? f32x4.mul(toFirst, firstGradient)
-      : multiplyAdd(toFirst, firstGradient, loadVector(SUMS, component));
-  storeVector(SUMS, component, multiplyAddReversed(toSecond, secondGradient, sum, degree));
+      : multiplyAdd(toFirst, firstGradient, loadVector(SUMS, sumIndex));
+  storeVector(SUMS, sumIndex, multiplyAddReversed(toSecond, secondGradient, sum, degree));
 }

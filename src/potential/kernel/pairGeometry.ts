@@ -28,29 +28,30 @@ export function addPair(first: i32, second: i32, weights: Weights): void {
   pair.first = first;
   pair.second = second;
   pair.intervalOffset = (elementPair * SPLINE_INTERVAL_COUNT + interval) * INTERVAL_BYTES;
-  pair.intervalPosition = knotPosition - f32(interval);
+  pair.intervalPosition = f32x4.splat(knotPosition - f32(interval));
   pair.distance = distance;
   pair.inverseCutoff = inverseCutoff;
   pair.reducedDistance = reducedDistance;
   pair.distanceGradient = 0;
   const direction = f32x4.div(f32x4(dx, dy, dz, 0), f32x4.splat(distance));
   v128.store(pair.getHarmonicAddress(Degree.Dipole), direction);
-  pair.clearGradients(Degree.Dipole);
+  pair.clearGradients(0);
 }
 
 /** Gives each near pair degrees 2 and 3. */
 export function completeNearPairs(): void {
   for (let pair = nearPairs.start; pair !== nearPairs.end; pair = nearPairs.getNext(pair)) {
     setHigherHarmonics(pair);
-    pair.clearGradients(Degree.Quadrupole);
-    pair.clearGradients(Degree.Octupole);
+    pair.clearGradients(1);
+    pair.clearGradients(2);
+    pair.clearGradients(3);
   }
 }
 
 /** Turns the gradients of every pair into forces on its atoms. */
 export function applyPairForces(): void {
   for (let pair = nearPairs.start; pair !== nearPairs.end; pair = nearPairs.getNext(pair)) {
-    pair.addGradients(Degree.Dipole, 0, backpropagateHigherHarmonics(pair));
+    pair.addGradients(0, backpropagateHigherHarmonics(pair));
     applyForce(pair);
   }
   for (let pair = farPairs.start; pair !== farPairs.end; pair = farPairs.getNext(pair)) {

@@ -38,16 +38,6 @@ export function accumulateProduct(address: usize, a: v128, b: v128): void {
   v128.store(address, multiplyAdd(a, b, v128.load(address)));
 }
 
-/** Returns one lane of the vector at `address` in every lane. A constant `lane` costs nothing. */
-export function loadLaneSplat(address: usize, lane: i32): v128 {
-  if (lane < 2) {
-    return lane === 0 ? v128.load32_splat(address) : v128.load32_splat(address, FLOAT_BYTES);
-  }
-  return lane === 2
-    ? v128.load32_splat(address, 2 * FLOAT_BYTES)
-    : v128.load32_splat(address, 3 * FLOAT_BYTES);
-}
-
 export function computeInnerProducts(
   ax: v128,
   ay: v128,

@@ -4,8 +4,10 @@ import { removeFrozenComponents, type FrozenSpace } from './frozenSpace';
 import { ModelHessian } from './ModelHessian';
 import {
   addScaledArray,
+  combineArrays,
   computeArrayNorm,
   computeInnerProduct,
+  computeMaxNorm,
   computeSquaredNorm,
   scaleArray,
 } from './vectorArrays';
@@ -19,6 +21,8 @@ const INITIAL_MIXING = 0.4;
 const MIXING_DECAY = 0.99;
 /** Building the model Hessian costs half as much as an evaluation, and it changes slowly. */
 const STEPS_PER_HESSIAN = 4;
+/** In Å. It is rebuilt sooner when an atom moves this far, because the bonds' axes rotate. */
+const HESSIAN_RANGE = 0.19;
 /** In Å, per atom and step. */
 export const MAX_DISPLACEMENT = 0.2;
 
@@ -31,6 +35,7 @@ export class FireMinimizer {
   private timestep = INITIAL_TIMESTEP;
   private mixing = INITIAL_MIXING;
   private hessian: ModelHessian | null = null;
+  private hessianPositions: Float64Array = new Float64Array(0);
   private stepCount = 0;
 
   constructor(private readonly elements: readonly ElementSymbol[]) {
@@ -46,12 +51,9 @@ export class FireMinimizer {
     forces: Float64Array,
     frozenSpace: FrozenSpace = {}
   ): void {
-    const { elements, velocities } = this;
-    if (!this.hessian || this.stepCount % STEPS_PER_HESSIAN === 0) {
-      this.hessian = new ModelHessian({ elements, positions });
-    }
+    const { velocities } = this;
+    const accelerations = this.updateHessian(positions).solveSystem(forces, frozenSpace);
     this.stepCount++;
-    const accelerations = this.hessian.solveSystem(forces, frozenSpace);
 
     removeFrozenComponents(velocities, frozenSpace);
     if (computeInnerProduct(forces, velocities) >= 0) {
@@ -63,6 +65,42 @@ export class FireMinimizer {
     this.limitSpeeds();
     removeFrozenComponents(velocities, frozenSpace);
     addScaledArray(positions, velocities, this.timestep);
+  }
+
+  /**
+   * Returns the coordinates that the last step took beyond ±`maxCoordinate` to that bound, as in an
+   * inelastic collision. Their bonded atoms follow, since a strained bond would reset the velocities.
+   */
+  resolveWallCollisions(
+    positions: Float64Array,
+    maxCoordinate: number,
+    { fixedIndices = [] }: FrozenSpace
+  ): void {
+    const outsideIndices = [...positions.keys()].filter(
+      index => Math.abs(positions[index]) > maxCoordinate
+    );
+    if (!this.hessian || outsideIndices.length === 0) {
+      return;
+    }
+    const corrections = new Float64Array(positions.length);
+    for (const index of outsideIndices) {
+      corrections[index] = Math.sign(positions[index]) * maxCoordinate - positions[index];
+    }
+    this.hessian.minimizeStrain(corrections, fixedIndices.concat(outsideIndices));
+    addScaledArray(positions, corrections, 1);
+    addScaledArray(this.velocities, corrections, 1 / this.timestep);
+  }
+
+  private updateHessian(positions: Float64Array): ModelHessian {
+    if (
+      !this.hessian ||
+      this.stepCount % STEPS_PER_HESSIAN === 0 ||
+      computeMaxNorm(combineArrays([positions, this.hessianPositions], [1, -1])) > HESSIAN_RANGE
+    ) {
+      this.hessian = new ModelHessian({ elements: this.elements, positions });
+      this.hessianPositions = positions.slice();
+    }
+    return this.hessian;
   }
 
   /** Limits each atom by itself, so that one strained site does not slow all the others. */

@@ -5,6 +5,7 @@ import { normalizeVector, subtractVectors } from '@/src/chemistry/vector';
 
 import { solveByConjugateGradient } from './conjugateGradient';
 import { removeFrozenComponents, type FrozenSpace } from './frozenSpace';
+import { addScaledArray, zeroComponents } from './vectorArrays';
 
 /** Pairs get a spring within this multiple of their covalent radii, as in a hydrogen bond. */
 export const CONTACT_FACTOR = 2;
@@ -21,18 +22,8 @@ const MAX_COORDINATION_NUMBER = 12;
 /** In eV/Å². It ties each atom to its position, which makes the matrix positive definite. */
 const DIAGONAL_STIFFNESS = 0.4;
 
-/** Stiffnesses are in eV/Å². */
-interface Spring {
-  /** The indices of the two atoms' x components. */
-  firstOffset: number;
-  secondOffset: number;
-  /** A unit vector. Separate fields are faster to read than an array. */
-  axisX: number;
-  axisY: number;
-  axisZ: number;
-  axialStiffness: number;
-  transverseStiffness: number;
-}
+/** A spring's values: its unit axis x, y, z, then its axial and transverse stiffness in eV/Å². */
+const VALUES_PER_SPRING = 5;
 
 interface Bond {
   neighborIndex: number;
@@ -44,7 +35,10 @@ interface Bond {
  * close contacts and bond angles.
  */
 export class ModelHessian {
-  private readonly springs: Spring[] = [];
+  // Flat arrays, because V8 allocates each floating-point field of an object separately.
+  /** For each spring, the indices of its two atoms' x components. */
+  private readonly springOffsets: number[] = [];
+  private readonly springValues: number[] = [];
 
   constructor(private readonly structure: Structure) {
     for (const bonds of this.addPairSprings()) {
@@ -62,19 +56,35 @@ export class ModelHessian {
     }, forces);
   }
 
+  /** Changes `displacements` outside `fixedIndices` to those that strain the springs least. */
+  minimizeStrain(displacements: Float64Array, fixedIndices: readonly number[]): void {
+    const gradient = new Float64Array(displacements.length);
+    this.multiplyVectors(displacements, gradient);
+    zeroComponents(gradient, fixedIndices);
+    addScaledArray(displacements, this.solveSystem(gradient, { fixedIndices }), -1);
+  }
+
   /** product = H·vectors */
   multiplyVectors(vectors: Float64Array, product: Float64Array): void {
     for (let index = 0; index < vectors.length; index++) {
       product[index] = DIAGONAL_STIFFNESS * vectors[index];
     }
-    for (const spring of this.springs) {
-      const { firstOffset, secondOffset, axisX, axisY, axisZ, transverseStiffness } = spring;
+    const { springOffsets, springValues } = this;
+    for (let index = 0; index < springOffsets.length / 2; index++) {
+      const firstOffset = springOffsets[2 * index];
+      const secondOffset = springOffsets[2 * index + 1];
+      const valueOffset = VALUES_PER_SPRING * index;
+      const axisX = springValues[valueOffset];
+      const axisY = springValues[valueOffset + 1];
+      const axisZ = springValues[valueOffset + 2];
+      const axialStiffness = springValues[valueOffset + 3];
+      const transverseStiffness = springValues[valueOffset + 4];
       const dx = vectors[firstOffset] - vectors[secondOffset];
       const dy = vectors[firstOffset + 1] - vectors[secondOffset + 1];
       const dz = vectors[firstOffset + 2] - vectors[secondOffset + 2];
       // F = k⊥·d + (k∥ − k⊥)·(d·u)·u
       const tension =
-        (spring.axialStiffness - transverseStiffness) * (dx * axisX + dy * axisY + dz * axisZ);
+        (axialStiffness - transverseStiffness) * (dx * axisX + dy * axisY + dz * axisZ);
       const fx = transverseStiffness * dx + tension * axisX;
       const fy = transverseStiffness * dy + tension * axisY;
       const fz = transverseStiffness * dz + tension * axisZ;
@@ -127,14 +137,7 @@ export class ModelHessian {
     const [axisX, axisY, axisZ] = normalizeVector(
       subtractVectors(getPosition(positions, firstIndex), getPosition(positions, secondIndex))
     );
-    this.springs.push({
-      firstOffset: 3 * firstIndex,
-      secondOffset: 3 * secondIndex,
-      axisX,
-      axisY,
-      axisZ,
-      axialStiffness,
-      transverseStiffness,
-    });
+    this.springOffsets.push(3 * firstIndex, 3 * secondIndex);
+    this.springValues.push(axisX, axisY, axisZ, axialStiffness, transverseStiffness);
   }
 }

@@ -13,7 +13,7 @@ import {
   listCoordinateIndices,
   zeroComponents,
 } from './vectorArrays';
-import { clampToWalls, findBlockedCoordinates } from './walls';
+import { clampToWalls, findBlockedCoordinates, getMaxCoordinate } from './walls';
 
 /** In eV/Å. */
 const DEFAULT_FORCE_TOLERANCE = 0.05;
@@ -60,6 +60,7 @@ export class Relaxation {
       this.minimizer = new FireMinimizer(elements);
     } else {
       this.minimizer.advancePositions(positions, result.forces, this.frozenSpace);
+      this.minimizer.resolveWallCollisions(positions, getMaxCoordinate(settings), this.frozenSpace);
     }
     enforceConstraints(positions, this.constraints, gradients => gradients);
     clampToWalls(this.particles, settings);

@@ -18,9 +18,13 @@ export function clampToWalls({ positions }: Particles, box: Box): void {
   }
 }
 
+export function getMaxCoordinate(box: Box): number {
+  return box.boxEnabled ? box.boxLength / 2 : Infinity;
+}
+
 /** Returns the index of each coordinate that its force presses against a wall. */
 export function findBlockedCoordinates({ positions, result }: Particles, box: Box): number[] {
-  const maxCoordinate = box.boxEnabled ? box.boxLength / 2 : Infinity;
+  const maxCoordinate = getMaxCoordinate(box);
   const indices: number[] = [];
   for (let index = 0; index < positions.length; index++) {
     const coordinate = positions[index];

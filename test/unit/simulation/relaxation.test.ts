@@ -113,6 +113,25 @@ describe('relaxation', () => {
     expect([status, state.positions[0]]).toEqual(['converged', 3]);
   });
 
+  it('keeps the length of a bond whose atom hits a wall', () => {
+    const potential: Potential = {
+      evaluate(_elements, _positions, _charge, output = createPotentialResult(2)) {
+        output.forces.set([0.15, 0, 0, 0.15, 0, 0]);
+        return output;
+      },
+    };
+    const dimer = createStructure([
+      ['H', 2.25, 0, 0],
+      ['H', 2.99, 0, 0],
+    ]);
+    const settings = { boxEnabled: true, boxLength: 6 };
+
+    const { state } = relaxStructure(potential, dimer, { settings, endStep: 1 });
+
+    expect(state.positions[3]).toBe(3);
+    expect(computeDistance(state.positions, 0, 1)).toBeCloseTo(0.74, 2);
+  });
+
   it('converges with a molecule that the walls compress', () => {
     const dimer = createStructure([
       ['Na', -1, 0.1, 0],

@@ -119,7 +119,7 @@ export class SceneBuffers {
     }
     sticks.removeContacts();
     sticks.addContacts(topology.stretchedBonds, STICK_STYLES.stretched);
-    sticks.addContacts(topology.ionicContacts, STICK_STYLES.ionic);
+    sticks.addIonicContacts(topology);
     if (options.showHydrogenBonds) {
       sticks.addContacts(topology.hydrogenBonds, STICK_STYLES.hydrogen);
     }

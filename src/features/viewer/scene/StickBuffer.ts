@@ -44,6 +44,17 @@ export class StickBuffer {
     }
   }
 
+  /** Skips ions of like charge, such as the two Na⁺ across a square of a salt's lattice. */
+  addIonicContacts({ ionicContacts, formalCharges }: Topology): void {
+    for (let index = 0, length = ionicContacts.length; index < length; index += 2) {
+      const firstAtom = ionicContacts[index];
+      const secondAtom = ionicContacts[index + 1];
+      if (formalCharges[firstAtom] * formalCharges[secondAtom] <= 0) {
+        this.addSticks(firstAtom, secondAtom, NO_ATOM, STICK_STYLES.ionic);
+      }
+    }
+  }
+
   /** Marks the sticks of `pair`. A pair that has none gets a dashed one. */
   markPair(pair: AtomPair): void {
     const { data, count } = this.atoms;

@@ -3,7 +3,7 @@ import type { Topology } from '@/src/chemistry/topology';
 
 import { BondGraph } from '../scene/BondGraph';
 import { StickBuffer } from '../scene/StickBuffer';
-import { STICK_PATTERNS, STICK_STYLES } from '../scene/stickStyles';
+import { STICK_PATTERNS } from '../scene/stickStyles';
 import type { ScreenPoint } from '../types';
 import type { Ball, ThumbnailLayout } from './layout';
 
@@ -50,7 +50,7 @@ export function listHalfSticks(
 ): HalfStick[][] {
   const sticks = new StickBuffer();
   sticks.writeBonds(topology, new BondGraph(topology));
-  sticks.addContacts(topology.ionicContacts, STICK_STYLES.ionic);
+  sticks.addIonicContacts(topology);
   const findBallIndex = (atom: number) => balls.findIndex(ball => ball.atomIndex === atom);
 
   const halfSticks = balls.map((): HalfStick[] => []);

@@ -90,6 +90,19 @@ it('draws an ionic contact as a thin stick', () => {
   expect(stick.radius).toBeLessThan(STICK_RADIUS / 2);
 });
 
+it('draws the sides of a square of NaCl, but no Na⁺–Na⁺ diagonal', () => {
+  const square = buildScene([
+    ['Na', 0, 0, 0],
+    ['Cl', 2.6, 0, 0],
+    ['Na', 2.6, 2.6, 0],
+    ['Cl', 0, 2.6, 0],
+  ]);
+
+  const buffers = writeBuffers(square);
+
+  expect([1, 2, 3].map(atom => listSticks(buffers, 0, atom).length)).toEqual([1, 0, 1]);
+});
+
 it('draws a hydrogen bond as dots', () => {
   expect(listSticks(writeBuffers(HYDROGEN_BONDED_PAIR), 0, 3)).toMatchObject([{ pattern: dotted }]);
 });

@@ -20,6 +20,7 @@ interface SystemSummaryProps {
   measuredAtoms: readonly number[];
   /** Shown in place of the status. */
   toolHint: string | null;
+  isSheetOpen: boolean;
   onShowUnavailableNotice: () => void;
   onOpenCard: (atomIndex: number) => void;
 }
@@ -28,11 +29,14 @@ interface SystemSummaryProps {
 export function SystemSummary({
   measuredAtoms,
   toolHint,
+  isSheetOpen,
   onShowUnavailableNotice,
   onOpenCard,
 }: SystemSummaryProps) {
-  const notice = useOverlayNotice();
-  const { isShort, isPhoneLandscape } = useScreenLayout();
+  const { isShort, isPhoneLandscape, hasSidePanel } = useScreenLayout();
+  // Without a side panel, a sheet covers the lower half of the 3D view.
+  const hasRoomForNote = hasSidePanel || !isSheetOpen;
+  const notice = useOverlayNotice(hasRoomForNote);
   const isCompact = useIsCompact();
   const isEngineUnavailable = useEngineStatus().state === 'unavailable';
 
@@ -63,7 +67,7 @@ export function SystemSummary({
           </SpeciesChips>
         </View>
         <MeasurementChip atomIndices={measuredAtoms} />
-        {measuredAtoms.length === 0 && <NoteChip />}
+        {hasRoomForNote && measuredAtoms.length === 0 && <NoteChip />}
       </View>
       {notice && <OverlayNotice {...notice} />}
     </>

@@ -67,6 +67,7 @@ export function ViewOverlay({
     <SystemSummary
       measuredAtoms={measuredAtoms}
       toolHint={isCompact ? toolHint : null}
+      isSheetOpen={isSheetOpen}
       onShowUnavailableNotice={() => setIsNoticeHidden(false)}
       onOpenCard={onOpenCard}
     />

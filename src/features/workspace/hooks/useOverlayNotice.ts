@@ -35,7 +35,8 @@ function useNoteNotice(): OverlayNoticeProps | null {
 }
 
 /** Returns the one notice to show over the 3D view: the first that applies. */
-export function useOverlayNotice(): OverlayNoticeProps | undefined {
-  const notices = [useErrorNotice(), useGatherNotice(), useNoteNotice()];
+export function useOverlayNotice(hasRoomForNote: boolean): OverlayNoticeProps | undefined {
+  const noteNotice = useNoteNotice();
+  const notices = [useErrorNotice(), useGatherNotice(), hasRoomForNote ? noteNotice : null];
   return notices.find(notice => notice !== null);
 }

@@ -53,6 +53,17 @@ it.each([
   expect(screen.queryByText(NOTE) !== null).toBe(isNoteVisible);
 });
 
+it('hides the note only while a sheet covers part of the 3D view', async () => {
+  act(() => setWindowSize(390, 844));
+  await openLesson();
+
+  await pressAndFlush('View options');
+  expect(screen.queryByText(NOTE)).toBeNull();
+
+  await pressAndFlush('Close');
+  expect(screen.getByText(NOTE)).toBeVisible();
+});
+
 it('warns of a failing autosave until a retry succeeds', async () => {
   storageFaults.rejectsWrites = true;
   await openLesson();

@@ -52,7 +52,13 @@ export function SidePanel({ toolbar, ...paletteProps }: PaletteProps & { toolbar
           </>
         )}
       </ScrollView>
-      <View style={[styles.content, { paddingBottom }]}>
+      <View
+        style={[
+          styles.content,
+          isTall && styles.footer,
+          { paddingBottom, borderColor: colors.border },
+        ]}
+      >
         <RunActions />
       </View>
     </View>
@@ -63,5 +69,6 @@ const styles = StyleSheet.create({
   panel: { flex: 1, borderLeftWidth: StyleSheet.hairlineWidth },
   content: { paddingHorizontal: SPACING.md },
   spreadContent: { flexGrow: 1, justifyContent: 'space-between' },
+  footer: { paddingTop: SPACING.sm, borderTopWidth: StyleSheet.hairlineWidth },
   toolbar: { paddingTop: SPACING.sm, paddingBottom: SPACING.xxs },
 });

@@ -68,7 +68,8 @@ export function ReactionOverlay(props: ReactionOverlayProps) {
         <Chip
           variant="overlay"
           icon="hexagon"
-          label="Open in Workspace"
+          label={isPhoneLandscape ? 'Workspace' : 'Open in Workspace'}
+          accessibilityLabel="Open in Workspace"
           onPress={onOpenInWorkspace}
         />
       </View>

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/Layout';
+import { insertNoBreakSpaces } from '@/src/chemistry/labels';
 
 import { PresentationText } from './PresentationText';
 import { TextPanel } from './TextPanel';
@@ -16,15 +17,10 @@ export function PresentationHeadline({ text }: { text: string }) {
   return (
     <TextPanel style={styles.panel}>
       <PresentationText testID="presentation-headline" {...sizeProps} style={styles.text}>
-        {joinCoefficients(text)}
+        {insertNoBreakSpaces(text)}
       </PresentationText>
     </TextPanel>
   );
-}
-
-/** Keeps a coefficient on the line of its formula. */
-function joinCoefficients(text: string): string {
-  return text.replace(/(\d) /g, '$1\u00A0');
 }
 
 const styles = StyleSheet.create({

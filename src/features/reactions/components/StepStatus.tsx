@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { SPACING } from '@/constants/Layout';
+import { insertNoBreakSpaces } from '@/src/chemistry/labels';
 import { Chip } from '@/src/components/ui/Chip';
 import { Notice } from '@/src/components/ui/Notice';
 import { ControlText } from '@/src/components/ui/Text';
@@ -23,7 +24,13 @@ export function StepStatus({ player }: { player: ReactionPlayer }) {
   const { steps, equation } = player.reaction;
 
   if (status === 'reactionComplete') {
-    return <Notice tone="success" title="Guided reaction complete" message={equation} />;
+    return (
+      <Notice
+        tone="success"
+        title="Guided reaction complete"
+        message={insertNoBreakSpaces(equation)}
+      />
+    );
   }
   if (failureNotice) {
     return <Notice {...failureNotice} />;

@@ -3,6 +3,7 @@ import { memo, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/Layout';
+import { insertNoBreakSpaces } from '@/src/chemistry/labels';
 import { ListRow } from '@/src/components/ui/ListRow';
 import { Text } from '@/src/components/ui/Text';
 import { useTheme } from '@/src/context/theme';
@@ -77,7 +78,7 @@ const LogList = memo(function LogList({
         <>
           {netReaction !== null && (
             <ListRow
-              title={netReaction}
+              title={insertNoBreakSpaces(netReaction)}
               style={[styles.row, { backgroundColor: accentTint, borderColor: accentTint }]}
             />
           )}

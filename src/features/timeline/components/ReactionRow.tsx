@@ -1,5 +1,6 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import { insertNoBreakSpaces } from '@/src/chemistry/labels';
 import { ListRow } from '@/src/components/ui/ListRow';
 
 import { selectNextReplay, type LogRow } from '../logRows';
@@ -30,7 +31,7 @@ export function ReactionRow({ row, isCurrent, style }: ReactionRowProps) {
 
   return (
     <ListRow
-      title={equation}
+      title={insertNoBreakSpaces(equation)}
       subtitle={describeReplay()}
       badge={events.length > 1 ? `×${events.length}` : undefined}
       detail={time}

@@ -25,6 +25,9 @@ import { ResultChart } from './ResultChart';
 
 const LEGEND = [{ label: `% transmitted · gas · wavenumbers × ${WAVENUMBER_SCALE_FACTOR}` }];
 
+/** The characters that fit between the arrows on a 360 pt screen. */
+const MAX_BUTTON_LABEL_LENGTH = 21;
+
 interface VibrationsPanelProps {
   state: ExperimentState<VibrationAnalysis>;
   onCancel?: () => void;
@@ -52,6 +55,7 @@ function Spectrum({ analysis }: { analysis: VibrationAnalysis }) {
   const name = mode.name ?? 'Mixed motion';
   const wavenumber = Math.round(mode.wavenumber);
   const modeNumber = modes.length - modeIndex;
+  const numberedName = `${name} · ${modeNumber}/${modes.length}`;
   useModeAnimation(analysis, mode, isPlaying);
   useAnnouncement(`${name}, ${wavenumber} per centimetre`);
 
@@ -84,7 +88,7 @@ function Spectrum({ analysis }: { analysis: VibrationAnalysis }) {
         <Button
           variant="secondary"
           icon={isPlaying ? 'pause' : 'play'}
-          label={`${name} · ${modeNumber}/${modes.length}`}
+          label={numberedName.length > MAX_BUTTON_LABEL_LENGTH ? name : numberedName}
           accessibilityLabel={`${isPlaying ? 'Pause' : 'Play'} ${name} · ${modeNumber} of ${modes.length}`}
           onPress={() => setIsPlaying(!isPlaying)}
           style={styles.modeButton}

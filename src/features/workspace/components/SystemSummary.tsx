@@ -97,5 +97,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   wrapping: { flexWrap: 'wrap' },
-  species: { flexGrow: 1, flexBasis: 130, pointerEvents: 'box-none' },
+  species: { flexGrow: 1, flexBasis: 130, maxWidth: '100%', pointerEvents: 'box-none' },
 });

@@ -6,6 +6,7 @@ import { insertNoBreakSpaces } from '@/src/chemistry/labels';
 import { Chip } from '@/src/components/ui/Chip';
 import { Notice } from '@/src/components/ui/Notice';
 import { ControlText } from '@/src/components/ui/Text';
+import { useScreenLayout } from '@/src/components/ui/useScreenLayout';
 import { useEngineStatus } from '@/src/context/useEngineStatus';
 
 import { formatBondLabels } from '../bondLabels';
@@ -21,6 +22,7 @@ export function StepStatus({ player }: { player: ReactionPlayer }) {
   const { stepIndex, status, reactionState } = useStore(player.store);
   const isEngineStarting = useEngineStatus().state === 'starting';
   const failureNotice = useFailureNotice(player);
+  const { isShort } = useScreenLayout();
   const { steps, equation } = player.reaction;
 
   if (status === 'reactionComplete') {
@@ -36,16 +38,20 @@ export function StepStatus({ player }: { player: ReactionPlayer }) {
     return <Notice {...failureNotice} />;
   }
 
-  const { changes } = steps[stepIndex];
+  const bondLabels = formatBondLabels(steps[stepIndex].changes, reactionState.structure);
+  // On a short screen, a third row would cover the molecule.
+  const hasCaption = !isShort || bondLabels.length < 2;
   return (
     <View style={styles.bonds}>
       <View style={styles.labels}>
-        <ControlText numberOfLines={2} variant="caption" color="textMuted">
-          {isEngineStarting
-            ? 'Starting the simulation…'
-            : `Guided: springs of up to ${BOND_SPRING.maxForce} eV/Å steer reacting bonds`}
-        </ControlText>
-        {formatBondLabels(changes, reactionState.structure).map((label, index) => (
+        {hasCaption && (
+          <ControlText numberOfLines={2} variant="caption" color="textMuted">
+            {isEngineStarting
+              ? 'Starting the simulation…'
+              : `Guided: springs of up to ${BOND_SPRING.maxForce} eV/Å steer reacting bonds`}
+          </ControlText>
+        )}
+        {bondLabels.map((label, index) => (
           <Chip key={index} variant="overlay" color="warningText" label={label} />
         ))}
       </View>

@@ -1,6 +1,5 @@
-import { toByteArray } from 'base64-js';
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { File, Paths, type FileWriteOptions } from 'expo-file-system';
 import { GLView } from 'expo-gl';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
@@ -35,18 +34,19 @@ const deviceFiles: FileService = {
   async sharePicture(fileName, viewRef) {
     // iOS's default method can return a blank image for a view that is larger than the screen.
     const base64 = await captureRef(viewRef, { result: 'base64', useRenderInContext: true });
-    await shareFile(fileName, toByteArray(base64), 'png');
+    await shareFile(fileName, base64, 'png', { encoding: 'base64' });
   },
 };
 
 async function shareFile(
   fileName: string,
-  content: string | Uint8Array,
-  type: FileType
+  content: string,
+  type: FileType,
+  writeOptions?: FileWriteOptions
 ): Promise<void> {
   const file = new File(Paths.cache, fileName);
   file.create({ overwrite: true });
-  await file.write(content);
+  await file.write(content, writeOptions);
   await shareAsync(file.uri, FILE_TYPES[type]);
 }
 

@@ -9,7 +9,8 @@ import jax.numpy as jnp
 
 from bondfire_training.fitting.batches import StructureBatch
 from bondfire_training.fitting.pseudo_huber import LossTerm
-from bondfire_training.model.charge_stage import ChargeState
+from bondfire_training.model.architecture import SITE_LOGIT_RANGE
+from bondfire_training.model.charge_stage import ChargeState, compute_capacities
 from bondfire_training.model.graph import Graph, broadcast_to_atoms, sum_structures
 from bondfire_training.model.level_filling import (
     LEVEL_SIGNS,
@@ -39,6 +40,16 @@ LOWEST_ELECTRON_AFFINITY = -2.0
 SMALL_LEVEL_DENSITY = 0.1
 
 
+def convert_to_probabilities(capacities: jax.Array) -> jax.Array:
+    """Return the sigmoid of the logit that gives each of `capacities`.
+
+    As a target of the cross-entropy, it makes the shares of one proton add up to a whole charge.
+    """
+    logits = jnp.linspace(-SITE_LOGIT_RANGE, SITE_LOGIT_RANGE, 41)
+    probabilities = jax.nn.sigmoid(logits).at[0].set(0).at[-1].set(1)
+    return jnp.interp(capacities, compute_capacities(logits), probabilities)
+
+
 def compute_site_loss(state: ChargeState, batch: StructureBatch) -> jax.Array:
     """Return the cross-entropies against the formal charges.
 
@@ -47,7 +58,8 @@ def compute_site_loss(state: ChargeState, batch: StructureBatch) -> jax.Array:
     signed_charges = jnp.nan_to_num(batch.ionic_charges)[:, None] * LEVEL_SIGNS[:SITE_LEVEL_COUNT]
     is_labelled = broadcast_to_atoms(batch.has_lewis_structure, batch.graph)[:, None]
     targets = jnp.clip(signed_charges, 0, 1)
-    capacity_losses = jax.nn.softplus(state.site_logits) - targets * state.site_logits
+    probabilities = convert_to_probabilities(targets)
+    capacity_losses = jax.nn.softplus(state.site_logits) - probabilities * state.site_logits
     filling_losses = targets * jax.nn.softplus(-state.filling.logits[:, :SITE_LEVEL_COUNT])
     losses = CAPACITY_WEIGHT * capacity_losses + FILLING_WEIGHT * filling_losses
     return jnp.sum(losses * is_labelled * (signed_charges >= 0))

@@ -1,4 +1,4 @@
-"""The training objective. Weights are relative to the force term of one atom."""
+"""The training objective. The force term is per atom, and the energy terms per structure."""
 
 import jax
 import jax.numpy as jnp
@@ -10,7 +10,7 @@ from bondfire_training.model.arrays import Parameters
 from bondfire_training.model.graph import broadcast_to_atoms
 from bondfire_training.model.potential import Prediction, predict_energies, predict_forces
 
-FORCE_TERM = LossTerm(weight=1, delta=0.03)
+FORCE_TERM = LossTerm(weight=1.4, delta=0.03)
 # An electron that moves between two levels at the chemical potential changes no true energy.
 # Without this term, such a transfer can be a step in the energy that dynamics cannot integrate.
 STATIONARITY_TERM = LossTerm(weight=1, delta=0.5)

@@ -15,8 +15,8 @@ class Source(NamedTuple):
 
 DFT_WEIGHTS = {
     "alkali-clusters": 3, "alkali-water": 3, "atoms": 3, "cation-complexes": 2, "crystals": 3,
-    "diels-alder": 5, "hot-dynamics": 3, "hot-molecules": 3, "hot-nitrogen": 2,
-    "hot-unsaturated": 2, "hydrated-acids": 4, "hydrated-salts": 4, "pair-curves": 0.22,
+    "diels-alder": 5, "hot-dynamics": 2, "hot-molecules": 1.5, "hot-nitrogen": 1.5,
+    "hot-unsaturated": 1.5, "hydrated-acids": 4, "hydrated-salts": 4, "pair-curves": 0.22,
     "pairs": 0.2, "pericyclic": 6, "radical-pairs": 3, "salt-molecules": 25,
     "hydrogen-ions": 2.5, "rotors": 4, "protonated": 3, "radical-ions": 1.5,
     "associations": 3, "trajectories": 3, "compounds": 1.5, "library": 3,
@@ -35,7 +35,7 @@ XTB_WEIGHTS = {
 
 # Sets of energies and forces. Each has the output head of its index, and head 0 ships.
 STRUCTURE_SOURCES = (
-    Source("dft", 31, 1.5, DFT_WEIGHTS),
+    Source("dft", 26, 1.5, DFT_WEIGHTS),
     Source("aimnet2", 54, 1, AIMNET2_WEIGHTS),
     Source("xtb", 12, 0.25, XTB_WEIGHTS),
     Source("pyseqm-reactive", 10, 1),

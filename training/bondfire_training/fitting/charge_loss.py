@@ -28,7 +28,7 @@ TRIAL_CHARGE_TERM = LossTerm(weight=0.3, delta=0.05)
 IONIC_CHARGE_TERM = LossTerm(weight=1, delta=0.05)
 DIPOLE_TERM = LossTerm(weight=8, delta=0.03)
 LEVEL_TERM = LossTerm(weight=2, delta=0.2)
-BALANCE_TERM = LossTerm(weight=6, delta=0.01)
+BALANCE_TERM = LossTerm(weight=14, delta=0.01)
 PLATEAU_TERM = LossTerm(weight=4, delta=0.02)
 # Of the cross-entropies of the sites' capacities, and of their being filled.
 CAPACITY_WEIGHT = 2.0

@@ -15,8 +15,9 @@ from bondfire_training.model.architecture import COULOMB_EV_ANGSTROM, CUTOFF_RAD
 from bondfire_training.model.arrays import Array, IndexArray
 
 CONFIG_TYPE = "pair-curves"
-# In a shallow well, a small force error moves the minimum far, so these curves weigh more.
-SHALLOW_CONFIG_TYPE = "shallow-pair-curves"
+# These curves weigh more. In a shallow well, a small force error moves the minimum far, and an ion
+# pair easily gets a barrier where it turns into two atoms.
+SENSITIVE_CONFIG_TYPE = "sensitive-pair-curves"
 SHALLOW_DEPTH_EV = 1.3
 POINT_COUNT = 40
 # Of those, how many lie within WELL_RANGE, in multiples of the bond length.
@@ -62,7 +63,7 @@ def sample_curve(curve: CubicHermiteSpline, pair: IndexArray, cutoff: float) -> 
     bond_length = spread[np.argmin(curve(np.minimum(spread, curve.x[-1])))]
     distances = np.append(spread, bond_length * np.linspace(*WELL_RANGE, WELL_POINT_COUNT))
     curve_distances = np.minimum(distances, curve.x[-1])
-    is_shallow = curve(bond_length) > -SHALLOW_DEPTH_EV
+    is_sensitive = curve(bond_length) > -SHALLOW_DEPTH_EV or cutoff > CUTOFF_RADII[pair].sum()
     positions, forces = np.zeros((2, POINT_COUNT, 2, 3), np.float32)
     positions[:, 1, 2] = distances
     forces[:, :, 2] = np.outer(curve(curve_distances, nu=1), [1, -1])
@@ -71,7 +72,7 @@ def sample_curve(curve: CubicHermiteSpline, pair: IndexArray, cutoff: float) -> 
         create_unlabelled(symbols, positions.reshape(-1, 3), [0] * POINT_COUNT),
         forces=forces.reshape(-1, 3),
         energies=curve(curve_distances),
-        config_types=np.full(POINT_COUNT, SHALLOW_CONFIG_TYPE if is_shallow else CONFIG_TYPE),
+        config_types=np.full(POINT_COUNT, SENSITIVE_CONFIG_TYPE if is_sensitive else CONFIG_TYPE),
     )
 
 

@@ -42,7 +42,12 @@ function updateManifest(videoId: string, metadata: VideoMetadata): void {
   writeFileSync(MANIFEST_PATH, `${JSON.stringify(manifest, null, 2)}\n`);
 }
 
-async function recordVideos(ids: string[], { frameRate }: { frameRate: number }): Promise<void> {
+interface CommandOptions {
+  frameRate: number;
+  useMesa: boolean;
+}
+
+async function recordVideos(ids: string[], { frameRate, useMesa }: CommandOptions): Promise<void> {
   const jobs = JOBS.filter(({ video }) => ids.length === 0 || ids.includes(video.id));
   const server = new StaticServer(EXPORT_DIRECTORY);
   await server.start();
@@ -57,6 +62,7 @@ async function recordVideos(ids: string[], { frameRate }: { frameRate: number })
         system: video.createStartingSystem(),
         scenario,
         frameRate,
+        useMesa,
         outputPath: draftPath,
       });
       if (frameRate === FINAL_FRAME_RATE) {
@@ -82,5 +88,6 @@ void program
     createNumberParser({ min: 1, max: FINAL_FRAME_RATE }, { isInteger: true }),
     FINAL_FRAME_RATE
   )
+  .option('--use-mesa', "draw with Mesa's llvmpipe, on Linux without a GPU", false)
   .action(recordVideos)
   .parseAsync();

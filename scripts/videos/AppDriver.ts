@@ -14,10 +14,21 @@ import type { FrameRecorder } from './FrameRecorder';
 
 const TOUCH_FADE_IN_SEC = 0.4;
 const TOUCH_FADE_OUT_SEC = 0.2;
-const TYPING_INTERVAL_SEC = 0.1;
+const TYPING_INTERVAL_SEC = 0.08;
+const SCROLL_DURATION_SEC = 0.5;
 
 function easeInOut(progress: number): number {
   return progress * progress * (3 - 2 * progress);
+}
+
+/** Runs in the page. */
+function findScrollContainer(element: Element): Element {
+  for (let node = element.parentElement; node; node = node.parentElement) {
+    if (getComputedStyle(node).overflowY === 'auto') {
+      return node;
+    }
+  }
+  throw new Error('element must be inside a vertical scroll view');
 }
 
 /** Operates the app by touch while it records. Every duration is in video time. */
@@ -86,6 +97,20 @@ export class AppDriver {
     });
     await this.touch.release();
     await this.fadeOutTouches(strokes.map(stroke => stroke.to));
+  }
+
+  /** Scrolls the list that holds `locator` as far as is needed to show all of it. */
+  async scrollToElement(locator: Locator): Promise<void> {
+    const list = await locator.evaluateHandle(findScrollContainer);
+    const startOffset = await list.evaluate(node => node.scrollTop);
+    await locator.evaluate(node => node.scrollIntoView({ block: 'nearest' }));
+    const distance = (await list.evaluate(node => node.scrollTop)) - startOffset;
+    await this.recorder.recordAnimation(SCROLL_DURATION_SEC, progress =>
+      list.evaluate(
+        (node, top) => void (node.scrollTop = top),
+        startOffset + easeInOut(progress) * distance
+      )
+    );
   }
 
   /** Replaces the text of the focused field. */

@@ -5,6 +5,8 @@ import { getCenter, offsetPoint, type Point } from '@/test/support/e2e/touch';
 import type { AppDriver } from './AppDriver';
 
 const SLIDER_THUMB_SIZE = 22;
+/** In px from the view's centre along each axis. It keeps both fingers off the view's controls. */
+const PINCH_OFFSET = 90;
 
 /** Matches the lit part of an element's balls in the dark theme. */
 const PIXEL_FILTERS = {
@@ -34,9 +36,9 @@ export async function rotateView(app: AppDriver, distance: number): Promise<void
 /** Pinches the 3D view. A `factor` under 1 zooms out. */
 export async function zoomView(app: AppDriver, factor: number): Promise<void> {
   const center = await getCenter(findView(app));
-  const strokes = [-150, 150].map(deltaX => ({
-    from: offsetPoint(center, deltaX, 0),
-    to: offsetPoint(center, factor * deltaX, 0),
+  const strokes = [-PINCH_OFFSET, PINCH_OFFSET].map(offset => ({
+    from: offsetPoint(center, offset, -offset),
+    to: offsetPoint(center, factor * offset, -factor * offset),
   }));
   await app.dragFingers(strokes, 1);
 }
@@ -49,6 +51,7 @@ export async function dragSlider(
   durationSec: number
 ): Promise<void> {
   const slider = app.findControl('slider', name);
+  await app.waitUntilVisible(slider);
   const center = await getCenter(slider);
   const trackWidth = (await slider.evaluate(node => node.clientWidth)) - SLIDER_THUMB_SIZE;
   const [from, to] = fractions.map(fraction =>

@@ -20,6 +20,19 @@ import { VideoEncoder } from './VideoEncoder';
 /** Gives 624 × 1248 pixels, a whole number of H.264 macroblocks. */
 const DEVICE_SCALE_FACTOR = 1.6;
 
+const CHROMIUM_ARGUMENTS = [
+  `--force-device-scale-factor=${DEVICE_SCALE_FACTOR}`,
+  // By default Chromium withholds a drag's first 15 px, which would show as a jump.
+  '--touch-slop-distance=1',
+];
+
+/** Mesa draws the 3D view, and Chromium composites in software, which is faster without a GPU. */
+const MESA_ARGUMENTS = [
+  '--use-angle=gl-egl',
+  '--ignore-gpu-blocklist',
+  '--disable-gpu-compositing',
+];
+
 /** A caption stays on screen for at least as long as reading it at this rate takes. */
 const CHARACTERS_PER_SECOND = 14;
 
@@ -37,14 +50,15 @@ interface RecordingOptions {
   system: SystemState;
   scenario: Scenario;
   frameRate: number;
+  useMesa: boolean;
   outputPath: string;
 }
 
 export async function recordVideo(options: RecordingOptions): Promise<VideoMetadata> {
+  const { executablePath, args = [] } = getChromiumLaunchOptions();
   const browser = await chromium.launch({
-    ...getChromiumLaunchOptions(),
-    // By default Chromium withholds a drag's first 15 px, which would show as a jump.
-    args: [`--force-device-scale-factor=${DEVICE_SCALE_FACTOR}`, '--touch-slop-distance=1'],
+    executablePath,
+    args: [...args, ...CHROMIUM_ARGUMENTS, ...(options.useMesa ? MESA_ARGUMENTS : [])],
   });
   const encoder = new VideoEncoder(options.outputPath, options.frameRate);
 

@@ -6,7 +6,7 @@ import { rotateView } from './gestures';
 import type { Scenario, ScenarioStep } from './recordVideo';
 
 /** Leaves time to read the guided screen's own text. */
-const READING_TIME_SEC = 2;
+const READING_TIME_SEC = 1.5;
 
 async function startRun(app: AppDriver): Promise<void> {
   await app.waitSeconds(2.5);
@@ -65,7 +65,7 @@ const OPEN_IN_WORKSPACE: ScenarioStep = {
 };
 
 const WATER_FORMATION: Scenario = [
-  { text: 'This hot box holds H₂, O₂ and three radicals. Press Run MD.', runActions: startRun },
+  { text: 'This hot box holds H₂, O₂ and a few radicals. Press Run MD.', runActions: startRun },
   {
     text: 'Water appears, but too fast to see how.',
     async runActions(app) {
@@ -114,7 +114,7 @@ const LACTIDE_FORMATION: Scenario = [
   },
   ...createGuidedSteps('lactide-formation', 'lactide', [
     'An alcohol group lines up with an acid group.',
-    'It adds to the C=O bond, over the first peak.',
+    'It adds to the C=O bond: a tetrahedral intermediate.',
     'Water leaves. That is the first ester link.',
     'The two free ends of the chain find each other.',
     'The same addition closes the ring.',

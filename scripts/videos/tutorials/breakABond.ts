@@ -47,7 +47,7 @@ export const BREAK_A_BOND: Scenario = [
     async runActions(app) {
       await app.tapControl('button', 'Undo');
       await app.waitSeconds(1);
-      await zoomView(app, 0.6);
+      await zoomView(app, 0.45);
     },
   },
   {

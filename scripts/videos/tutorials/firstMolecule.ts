@@ -35,7 +35,7 @@ export const FIRST_MOLECULE: Scenario = [
     async runActions(app) {
       await app.waitSeconds(0.5);
       await app.tapControl('button', 'Add H');
-      await app.waitUntilVisible(app.findControl('button', 'C₂H₆O'));
+      await app.waitUntilVisible(app.findControl('button', 'C₂H₅OH'));
       await app.waitSeconds(3);
     },
   },

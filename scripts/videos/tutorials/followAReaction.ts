@@ -51,7 +51,7 @@ export const FOLLOW_A_REACTION: Scenario = [
     },
   },
   {
-    text: 'Open the Timeline. It lists every reaction of the run.',
+    text: 'The Timeline charts the run and lists every reaction.',
     async runActions(app) {
       await app.waitSeconds(0.5);
       await app.tapControl('button', 'Timeline');
@@ -63,7 +63,7 @@ export const FOLLOW_A_REACTION: Scenario = [
     async runActions(app) {
       await app.waitSeconds(0.5);
       const eventRow = await findClearestEvent(app);
-      await eventRow.evaluate(row => row.scrollIntoView({ block: 'nearest' }));
+      await app.scrollToElement(eventRow);
       await app.tapElement(eventRow);
       await app.waitUntilVisible(app.findControl('button', 'Show all atoms'));
       await app.waitSeconds(2.5);

@@ -18,7 +18,9 @@ const BUNDLED_FILES: Record<TutorialId, number> = {
   'first-molecule': require('@/assets/videos/first-molecule.mp4'),
   'heat-is-motion': require('@/assets/videos/heat-is-motion.mp4'),
   'break-a-bond': require('@/assets/videos/break-a-bond.mp4'),
+  'find-a-molecule': require('@/assets/videos/find-a-molecule.mp4'),
   'follow-a-reaction': require('@/assets/videos/follow-a-reaction.mp4'),
+  'run-an-experiment': require('@/assets/videos/run-an-experiment.mp4'),
   'prepare-a-lesson': require('@/assets/videos/prepare-a-lesson.mp4'),
 };
 

@@ -25,3 +25,14 @@ export const HYDROGEN_AND_CHLORINE = createStructure([
   ['Cl', 0, -0.55, 0],
   ['Cl', 1.66, 0.55, 0],
 ]);
+
+export const HYDROGEN_CHLORIDE_AND_ETHENE = createStructure([
+  ['Cl', 0.9, 2.9, 0],
+  ['H', -0.2, 2.25, 0],
+  ['C', 0.665, 0, 0],
+  ['C', -0.665, 0, 0],
+  ['H', 1.23, 0, 0.92],
+  ['H', 1.23, 0, -0.92],
+  ['H', -1.23, 0, 0.92],
+  ['H', -1.23, 0, -0.92],
+]);

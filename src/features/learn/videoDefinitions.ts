@@ -5,7 +5,12 @@ import { createSystem, EMPTY_SYSTEM, type SystemState } from '@/src/chemistry/sy
 import { getExample } from '@/src/features/examples/catalog';
 import { createExampleSystem } from '@/src/features/examples/example';
 
-import { CHLOROMETHANE, HYDROGEN_AND_CHLORINE, WATER_PAIR } from './structures';
+import {
+  CHLOROMETHANE,
+  HYDROGEN_AND_CHLORINE,
+  HYDROGEN_CHLORIDE_AND_ETHENE,
+  WATER_PAIR,
+} from './structures';
 
 /** What is known about a video before it is recorded. The recording script also reads this. */
 export interface VideoDefinition {
@@ -17,9 +22,9 @@ export interface VideoDefinition {
   createStartingSystem(): SystemState;
 }
 
-/** The video says what to do, so the example's note is left out. */
+/** Drops the example's note, which the captions replace, and Fast speed, which cannot be recorded. */
 function createVideoSystem(exampleId: string): SystemState {
-  return { ...createExampleSystem(getExample(exampleId)), note: '' };
+  return { ...createExampleSystem(getExample(exampleId)), note: '', speed: 'normal' };
 }
 
 /** Bundled from assets/videos. */
@@ -48,10 +53,22 @@ export const TUTORIAL_DEFINITIONS = [
     createStartingSystem: () => createSystem(CHLOROMETHANE),
   },
   {
+    id: 'find-a-molecule',
+    title: 'Find it in the library',
+    poster: { gradient: 'green', structure: getLibraryMolecule('Caffeine').structure },
+    createStartingSystem: () => EMPTY_SYSTEM,
+  },
+  {
     id: 'follow-a-reaction',
     title: 'Follow a reaction',
     poster: { gradient: 'purple', structure: HYDROGEN_AND_CHLORINE },
     createStartingSystem: () => createVideoSystem('hydrogen-chloride'),
+  },
+  {
+    id: 'run-an-experiment',
+    title: 'Run an experiment',
+    poster: { gradient: 'orange', structure: HYDROGEN_CHLORIDE_AND_ETHENE },
+    createStartingSystem: () => createSystem(HYDROGEN_CHLORIDE_AND_ETHENE),
   },
   {
     id: 'prepare-a-lesson',

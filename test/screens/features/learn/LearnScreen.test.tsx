@@ -13,6 +13,7 @@ import { loadSystem, undo } from '@/src/store/history';
 import { getSystem } from '@/src/store/workspace';
 import type { FakeVideoPlayer } from '@/test/support/expoVideoMock';
 import { fireSliderChange } from '@/test/support/gestures';
+import { perceiveSystem } from '@/test/support/librarySystem';
 import { advanceTime, pressButton, renderRoutes } from '@/test/support/render';
 
 const [FIRST_MOLECULE, HEAT_IS_MOTION, BREAK_A_BOND] = TUTORIALS;
@@ -259,6 +260,15 @@ describe('Try it', () => {
 
     expect(getWorkspaceFormula()).toBe('CH3Cl');
     expect(getPathname()).toBe('/');
+  });
+
+  it('opens the reactants of the Experiments tutorial', async () => {
+    await renderLearn('/video/run-an-experiment');
+
+    pressButton('Try it');
+
+    const { molecules } = perceiveSystem(getSystem()).topology;
+    expect(molecules.map(molecule => molecule.label)).toEqual(['HCl', 'C₂H₄']);
   });
 
   it('pauses the video under the confirmation', async () => {

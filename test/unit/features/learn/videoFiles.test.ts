@@ -53,4 +53,8 @@ describe.each([
 
     expect(setBox(system, system.boxEnabled, system.boxLength)).toEqual({ ok: true, system });
   });
+
+  it.each([...videos])('starts $id at Normal speed, which the recording clock paces', video => {
+    expect(video.createStartingSystem().speed).toBe('normal');
+  });
 });

@@ -24,24 +24,24 @@ export const ESTER_HYDROLYSIS: GuidedReaction = {
     {
       title: 'A nucleophile nears',
       caption:
-        'The ester’s C=O carbon is slightly positive. With no solvent in the way, it draws hydroxide straight in.',
+        'The ester’s C=O carbon is slightly positive. With no solvent in the way, the ester draws hydroxide close.',
       rampDurationsPs: [0.7],
-      changes: [formBond([CARBONYL_C, HYDROXIDE_O], 2.9)],
-      // Closer to the CH₃ group, bare hydroxide takes one of its protons.
+      changes: [formBond([CARBONYL_C, HYDROXIDE_O], 3.5)],
+      // The complex between both CH₃ groups. Closer to them, bare hydroxide takes a proton.
       heldDistances: [
-        holdDistance([ALPHA_C, HYDROXIDE_O], 3.5),
-        holdDistance([CARBONYL_O, HYDROXIDE_H], 3.4),
+        holdDistance([ALPHA_C, HYDROXIDE_O], 3.1),
+        holdDistance([METHOXY_C, HYDROXIDE_O], 3.05),
       ],
     },
     {
       title: 'A tetrahedral intermediate',
       caption:
         'Hydroxide bonds to the carbon. The double bond opens, and its oxygen takes the negative charge.',
-      rampDurationsPs: [0.7],
-      changes: [formBond([CARBONYL_C, HYDROXIDE_O], 1.48)],
+      rampDurationsPs: [0.4, 0.7],
+      changes: [formBond([CARBONYL_C, HYDROXIDE_O], 2.7, 1.48)],
       heldDistances: [
-        holdDistance([ALPHA_C, HYDROXIDE_O], 2.4),
-        holdDistance([CARBONYL_O, HYDROXIDE_H], 2.15),
+        holdDistance([ALPHA_C, HYDROXIDE_O], 3.2, 2.4),
+        holdDistance([CARBONYL_O, HYDROXIDE_H], 3.3, 2.15),
       ],
     },
     {

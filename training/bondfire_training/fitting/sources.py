@@ -20,7 +20,7 @@ DFT_WEIGHTS = {
     "pairs": 0.2, "pericyclic": 6, "radical-pairs": 3, "salt-molecules": 25,
     "hydrogen-ions": 2.5, "rotors": 4, "protonated": 3, "radical-ions": 1.5,
     "associations": 3, "trajectories": 3, "compounds": 1.5, "library": 3,
-    "sensitive-pair-curves": 2,
+    "sensitive-pair-curves": 2, "inversions": 8,
 }  # fmt: skip
 # AIMNet2 overestimates pericyclic barriers by up to 0.5 eV.
 AIMNET2_WEIGHTS = {
@@ -30,14 +30,14 @@ AIMNET2_WEIGHTS = {
 }  # fmt: skip
 XTB_WEIGHTS = {
     "active-learning": 2, "atoms": 0, "fragments": 4, "pairs": 0.2, "solutions": 2,
-    "trajectories": 4,
+    "radical-fragments": 20, "trajectories": 4,
 }  # fmt: skip
 
 # Sets of energies and forces. Each has the output head of its index, and head 0 ships.
 STRUCTURE_SOURCES = (
     Source("dft", 26, 1.5, DFT_WEIGHTS),
     Source("aimnet2", 54, 1, AIMNET2_WEIGHTS),
-    Source("xtb", 12, 0.25, XTB_WEIGHTS),
+    Source("xtb", 15, 0.25, XTB_WEIGHTS),
     Source("pyseqm-reactive", 10, 1),
     Source("h2-combustion", 4, 1),
     Source("sn2", 3, 0.7),

@@ -24,7 +24,7 @@ SPIN_FLIP_GAP_LIMIT_EV = 2.2
 SMALL_RADICAL_ATOM_COUNTS = range(3, 7)
 COMMON_RADICAL_SYMBOLS = {"H", "C", "N", "O", "F", "Cl"}
 # The sampler whose labels include the levels, at two further SCFs each.
-LEVELS_CONFIG_TYPE = "fragments"
+LEVELS_CONFIG_TYPES = ("fragments", "radical-fragments")
 # GFN2-xTB binds every electron by about this much too strongly.
 LEVEL_SHIFT_EV = 4.85
 
@@ -149,11 +149,12 @@ def compute_frontier_levels(frame: Atoms, energy: float) -> FloatArray:
 def label_frame(frame: Atoms) -> Label | None:
     """Return the label of `frame`, or None if there is none."""
     label = find_lowest_label(frame)
-    if label is None or is_small_common_radical(frame, label):
+    if label is None:
         return None
-    if frame.info.get("config_type") == LEVELS_CONFIG_TYPE:
+    # A radical without labelled levels can exchange an electron with any other.
+    if frame.info.get("config_type") in LEVELS_CONFIG_TYPES:
         return replace(label, frontier_levels=compute_frontier_levels(frame, label.energy))
-    return label
+    return None if is_small_common_radical(frame, label) else label
 
 
 def label_frames(frames: list[Atoms]) -> list[Label | None]:

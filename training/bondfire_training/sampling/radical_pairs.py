@@ -18,6 +18,11 @@ RADICALS = """
     [H] [O] [F] [Cl] [Br] [OH] [OH] [CH3] [CH3] [NH2] [SH] [O]O O=O [N]=O [N+](=O)[O-] [C]#N
     [CH]=O [O]C [O]Cl [O]N=O [SiH3] [C](F)(F)F [CH]=C [S](=O)=O
 """.split()
+# Repeats raise the share of the labels.
+POLYATOMIC_RADICALS = """
+    [N+](=O)[O-] [N+](=O)[O-] [N+](=O)[O-] [N+](=O)[O-] [O]O [O]O [CH3] [NH2] [CH]=O [O]C [CH2]O
+    [O][N+](=O)[O-] [O]OC [CH]=C [O]OO O=[C]O
+""".split()
 # The pairs of a course's equilibria: 2 NO₂ ⇌ N₂O₄, 2 NO + O₂ → 2 NO₂, and O + O₂ ⇌ O₃.
 COURSE_PAIRS = """
     [N+](=O)[O-].[N+](=O)[O-] [N+](=O)[O-].[N+](=O)[O-] [N+](=O)[O-].[O]N=O [O].O=O [O].O=O
@@ -38,6 +43,7 @@ GAP_TRIANGLE = (-0.15, 0.7, 2.4)
 BONDED_GAP_LIMIT = 0.6
 RELAXATION_STEP_COUNT = 10
 TEMPERATURE_RANGE_K = (100, 800)
+FRAGMENT_TEMPERATURE_RANGE_K = (100, 2000)
 
 
 def relax_at_distance(frame: Atoms, contact: tuple[int, int]) -> Atoms:
@@ -75,3 +81,11 @@ def sample_association_scan(index: int, rng: Generator) -> list[Atoms]:
         frame.positions[len(first) :] += increment * direction
         frames.append(relax_at_distance(frame, contact))
     return [displace_thermally(frame, COLD_TEMPERATURE_K, rng) for frame in frames]
+
+
+def sample_radical_fragment(index: int, rng: Generator) -> list[Atoms]:
+    """Return a warm radical or, for every third `index`, a pair of them."""
+    if index % 3 == 0:
+        return sample_radical_pair(3 * (index // 6) + index % 2, rng)
+    radical = build_compound(draw_item(POLYATOMIC_RADICALS, rng))
+    return [displace_thermally(radical, rng.uniform(*FRAGMENT_TEMPERATURE_RANGE_K), rng)]

@@ -88,7 +88,12 @@ export const WATER_FORMATION: GuidedReaction = {
         'Two radicals pair up into a second water. Overall much heat is given out, and one H is left to start again.',
       rampDurationsPs: [0.8],
       changes: [formBond([LEFT_O, UPPER_OUTER_H], 0.96)],
-      heldDistances: [OXYGENS_APART, ...holdHydrogen(LOWER_OUTER_H)],
+      heldDistances: [
+        OXYGENS_APART,
+        ...holdHydrogen(LOWER_OUTER_H),
+        // Keeps the two free H atoms from meeting on the way.
+        holdDistance([UPPER_OUTER_H, LOWER_OUTER_H], 4.4),
+      ],
     },
   ],
 };

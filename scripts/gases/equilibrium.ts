@@ -26,7 +26,7 @@ export interface EquilibriumRun {
   equations: Set<string>;
 }
 
-export function countDimers(molecules: readonly Molecule[]): number {
+function countDimers(molecules: readonly Molecule[]): number {
   return molecules.filter(molecule => molecule.key === DIMER_KEY).length;
 }
 

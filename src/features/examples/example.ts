@@ -14,7 +14,7 @@ export const EXAMPLE_GROUPS = [
   'Organic',
   'Radicals',
   'Acids and bases',
-  'Rates and equilibrium',
+  'Rates of reaction',
   'States of matter',
   'Bonding',
   'Shapes',

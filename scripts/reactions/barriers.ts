@@ -57,17 +57,16 @@ export function findModelBarrierEv(
     positions,
   }));
   const { peakTimePs } = measureGuidedBarrier(run, steps, charge);
-  const path = runTask(
-    guideReaction(potential, {
-      structure: start,
-      charge,
-      guidedBonds: listBondChanges(start, end),
-      pose: findMinimum(frames, frame => Math.abs(frame.timePs - peakTimePs)).positions,
-    })
-  );
-  return path.ok && path.hasExpectedProducts
-    ? path.activationEnergyKjPerMol / convertEnergy(1, 'kJ/mol')
-    : null;
+  const peakPose = findMinimum(frames, frame => Math.abs(frame.timePs - peakTimePs)).positions;
+  const guidedBonds = listBondChanges(start, end);
+  // One pose can miss a flat saddle point. The search then tries its own poses, as in the app.
+  for (const pose of [peakPose, undefined]) {
+    const path = runTask(guideReaction(potential, { structure: start, charge, guidedBonds, pose }));
+    if (path.ok && path.hasExpectedProducts) {
+      return path.activationEnergyKjPerMol / convertEnergy(1, 'kJ/mol');
+    }
+  }
+  return null;
 }
 
 function listFrames({ stepFrames }: GuidedRun, [first, last]: StepRange): GuidedFrame[] {

@@ -13,7 +13,7 @@ const SEEDS = [...Array(10).keys()];
 const MIN_IGNITION_RATE = 0.9;
 /** Each box has 43 to 57 Å³ per molecule. */
 const FLAME_MIXTURES = {
-  'CH₄ + 2 O₂': { names: ['methane', 'oxygen', 'oxygen'], repeatCount: 1, boxLength: 5.5 },
+  'CH₄ + 2 O₂': { names: ['methane', 'oxygen', 'oxygen'], repeatCount: 1, boxLength: 5 },
   '2 H₂ + O₂': { names: ['hydrogen', 'hydrogen', 'oxygen'], repeatCount: 1, boxLength: 5.5 },
   '3 CH₄ + 6 O₂': { names: ['methane', 'oxygen', 'oxygen'], repeatCount: 3, boxLength: 8 },
   '8 H₂ + 4 O₂': { names: ['hydrogen', 'hydrogen', 'oxygen'], repeatCount: 4, boxLength: 8 },

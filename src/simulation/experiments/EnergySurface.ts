@@ -1,5 +1,4 @@
 import type { ElementSymbol } from '@/src/chemistry/elements';
-import type { Structure } from '@/src/chemistry/structure';
 import { perceiveTopology, type Topology } from '@/src/chemistry/topology';
 import type { Potential, PotentialResult } from '@/src/potential/potential';
 

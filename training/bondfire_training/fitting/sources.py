@@ -20,7 +20,7 @@ DFT_WEIGHTS = {
     "pairs": 0.2, "pericyclic": 6, "radical-pairs": 3, "salt-molecules": 25,
     "hydrogen-ions": 2.5, "rotors": 4, "protonated": 3, "radical-ions": 1.5,
     "associations": 3, "trajectories": 3, "compounds": 1.5, "library": 3,
-    "sensitive-pair-curves": 2, "inversions": 8,
+    "sensitive-pair-curves": 2, "inversions": 8, "high-charges": 25,
 }  # fmt: skip
 # AIMNet2 overestimates pericyclic barriers by up to 0.5 eV.
 AIMNET2_WEIGHTS = {

@@ -11,7 +11,7 @@ import { createMixture } from './gases/mixture';
 
 const SEEDS = [...Array(10).keys()];
 const MIN_IGNITION_RATE = 0.9;
-/** Each box has 43 to 57 Å³ per molecule. */
+/** Each box has 42 to 57 Å³ per molecule. */
 const FLAME_MIXTURES = {
   'CH₄ + 2 O₂': { names: ['methane', 'oxygen', 'oxygen'], repeatCount: 1, boxLength: 5 },
   '2 H₂ + O₂': { names: ['hydrogen', 'hydrogen', 'oxygen'], repeatCount: 1, boxLength: 5.5 },

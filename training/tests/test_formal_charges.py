@@ -47,3 +47,14 @@ def test_a_central_proton_splits_the_charge():
 
 def test_distant_atoms_are_no_ion_pair():
     assert estimate_formal_charges(create_diatomic(("Na", "H"), 6.0)) is None
+
+
+def test_stretched_dinitrogen_tetroxide_is_no_ion_pair():
+    frame = build_compound("[O-][N+](=O)[N+](=O)[O-]")
+    frame.set_distance(1, 3, 2.2, fix=0, indices=[3, 4, 5])
+
+    assert estimate_formal_charges(frame) is None
+
+
+def test_a_zwitterion_keeps_both_charges():
+    assert list_charged_atoms("[NH3+]CCCC(=O)[O-]") == [("N", 1), ("C", -1)]

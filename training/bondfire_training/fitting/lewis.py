@@ -6,7 +6,8 @@ from typing import NamedTuple
 import numpy as np
 from scipy.optimize import Bounds, LinearConstraint, milp
 
-from bondfire_training.model.arrays import IndexArray
+from bondfire_training.elements import ALKALI_SYMBOLS
+from bondfire_training.model.arrays import Array, IndexArray
 
 Bond = tuple[int, int]
 
@@ -41,8 +42,8 @@ VALENCE_STATES: dict[str, tuple[tuple[int, int, float], ...]] = {
     "Br": HEAVY_HALOGEN,
     "I": HEAVY_HALOGEN,
 }
-# A cation at least this costly lacks an octet. Beside an anion, two radicals are more likely.
-OPEN_CATION_COST = 2.5
+# An anion at least this costly, such as H⁻ or CH₃⁻, exists only beside a metal.
+UNSTABLE_ANION_COST = 2.5
 
 
 def solve_structure(
@@ -80,6 +81,27 @@ def cancel_bonded_charges(charges: IndexArray, bonds: tuple[Bond, ...]) -> None:
             charges[[first, second]] -= np.sign(charges[[first, second]])
 
 
+def is_onium(atom: int, symbols: tuple[str, ...], order_matrix: IndexArray) -> bool:
+    """Return whether the cation `atom` is protonated N or O, or a quaternary N."""
+    neighbours = [symbols[index] for index in np.flatnonzero(order_matrix[atom])]
+    return symbols[atom] in ("N", "O") and ("H" in neighbours or len(neighbours) == 4)
+
+
+def may_be_radical_pair(
+    symbols: tuple[str, ...], charges: IndexArray, costs: Array, order_matrix: IndexArray
+) -> bool:
+    """Return whether opposite `charges` may only stand for a stretched bond that splits evenly.
+
+    Stretched N₂O₄ has the closed-shell structure NO₂⁺ NO₂⁻, but is two radicals. As a label, the
+    ions would close the gap between the levels of NO₂.
+    """
+    cations = [atom for atom in np.flatnonzero(charges > 0) if symbols[atom] not in ALKALI_SYMBOLS]
+    if not cations or charges.min() >= 0:
+        return False
+    has_unstable_anion = costs[charges < 0].max() >= UNSTABLE_ANION_COST
+    return has_unstable_anion or not all(is_onium(atom, symbols, order_matrix) for atom in cations)
+
+
 def centre_resonant_charges(
     charges: IndexArray, symbols: tuple[str, ...], order_matrix: IndexArray
 ) -> IndexArray:
@@ -112,10 +134,10 @@ def assign_formal_charges(
     states, orders = structure
     charges = np.array([state.charge for state in states])
     cancel_bonded_charges(charges, bonds)
-    is_open_cation = (charges > 0) & [state.cost >= OPEN_CATION_COST for state in states]
-    if is_open_cation.any() and charges.min() < 0:
-        return None
     order_matrix = np.zeros((len(symbols), len(symbols)), int)
     for (first, second), order in zip(bonds, orders, strict=True):
         order_matrix[first, second] = order_matrix[second, first] = order
+    costs = np.array([state.cost for state in states])
+    if may_be_radical_pair(symbols, charges, costs, order_matrix):
+        return None
     return centre_resonant_charges(charges, symbols, order_matrix)

@@ -20,7 +20,7 @@ DFT_WEIGHTS = {
     "pairs": 0.2, "pericyclic": 6, "radical-pairs": 3, "salt-molecules": 25,
     "hydrogen-ions": 2.5, "rotors": 4, "protonated": 3, "radical-ions": 1.5,
     "associations": 3, "trajectories": 3, "compounds": 1.5, "library": 3,
-    "sensitive-pair-curves": 2, "inversions": 8, "high-charges": 25,
+    "sensitive-pair-curves": 2, "inversions": 8,
 }  # fmt: skip
 # AIMNet2 overestimates pericyclic barriers by up to 0.5 eV.
 AIMNET2_WEIGHTS = {
@@ -30,7 +30,7 @@ AIMNET2_WEIGHTS = {
 }  # fmt: skip
 XTB_WEIGHTS = {
     "active-learning": 2, "atoms": 0, "fragments": 4, "pairs": 0.2, "solutions": 2,
-    "radical-fragments": 20, "trajectories": 4,
+    "multiple-ions": 1.5, "radical-fragments": 10, "trajectories": 4,
 }  # fmt: skip
 
 # Sets of energies and forces. Each has the output head of its index, and head 0 ships.

@@ -32,6 +32,7 @@ SMALL_SHAPES = (
 SMALL_CRYSTAL_ELECTRON_LIMIT = 260
 # Small clusters have shorter bonds than the bulk.
 SPACING_FACTOR_RANGE = (0.86, 1.04)
+COMPRESSED_FACTOR_RANGE = (0.66, 0.86)
 MOLECULE_SPACING_FACTOR = 0.81
 # Standard deviations of each coordinate, as fractions of the spacing.
 DISPLACEMENT_FRACTIONS = (0.01, 0.03, 0.05, 0.08)
@@ -62,9 +63,14 @@ def build_crystal(salt: Salt, shape: Shape, spacing: float) -> Atoms:
     return create_frame(symbols, spacing * sites, charge)
 
 
-def draw_crystal(salt: Salt, shapes: Sequence[Shape], rng: Generator) -> Atoms:
+def draw_crystal(
+    salt: Salt,
+    shapes: Sequence[Shape],
+    rng: Generator,
+    spacing_factor_range: tuple[float, float] = SPACING_FACTOR_RANGE,
+) -> Atoms:
     """Return a strained block of one of `shapes` with displaced ions."""
-    spacing = LATTICE_SPACINGS[salt] * rng.uniform(*SPACING_FACTOR_RANGE)
+    spacing = LATTICE_SPACINGS[salt] * rng.uniform(*spacing_factor_range)
     crystal = build_crystal(draw_item((salt, salt[::-1]), rng), draw_item(shapes, rng), spacing)
     deviation = spacing * draw_item(DISPLACEMENT_FRACTIONS, rng)
     return replace_positions(crystal, rng.normal(crystal.positions, deviation))
@@ -94,6 +100,12 @@ def sample_large_crystal(index: int, rng: Generator) -> list[Atoms]:
             )
         )
     return frames
+
+
+def sample_compressed_crystal(index: int, rng: Generator) -> list[Atoms]:
+    """Return a block that is far denser than its crystal, as a pasted or hand-built one can be."""
+    salt = get_cyclic_item(HALIDES, index)
+    return [draw_crystal(salt, LARGE_SHAPES, rng, COMPRESSED_FACTOR_RANGE)]
 
 
 def sample_salt_molecule(index: int, _rng: Generator) -> list[Atoms]:

@@ -1,4 +1,4 @@
-"""Molecules that have gained or lost an electron, as the app's Charge control leaves them."""
+"""Molecules that have gained or lost electrons, as the app's Charge control leaves them."""
 
 from itertools import combinations, product
 
@@ -6,7 +6,7 @@ from ase import Atoms
 from numpy.random import Generator
 
 from bondfire_training.elements import ELEMENT_SYMBOLS
-from bondfire_training.geometry import replace_charge
+from bondfire_training.geometry import replace_charge, replace_positions
 from bondfire_training.sampling import compounds
 from bondfire_training.sampling.draws import draw_item, get_cyclic_item
 from bondfire_training.sampling.graphs import build_compound
@@ -26,6 +26,8 @@ CURVE_POINTS = tuple(product(CURVE_FACTORS, PAIRS, CHARGES))
 IONISED_COMPOUNDS = tuple(product(compounds.IONISABLE_MOLECULES, CHARGES))
 TEMPERATURE_RANGE_K = (100, 2000)
 RELAXATION_STEP_LIMIT = 15
+HIGH_CHARGES = (2, 3, 4, 5, 5, -2, -3)
+EXPANSION_FACTOR_TRIANGLE = (0.85, 1.05, 2.2)
 
 
 def draw_partly_relaxed_ion(frame: Atoms, rng: Generator) -> list[Atoms]:
@@ -54,3 +56,11 @@ def sample_hydrogen_ion(index: int, rng: Generator) -> list[Atoms]:
     return draw_partly_relaxed_ion(
         build_mixture(symbols, get_cyclic_item(CHARGES, index), rng), rng
     )
+
+
+def sample_multiple_ion(index: int, rng: Generator) -> list[Atoms]:
+    """Return a small molecule with one of `HIGH_CHARGES`, on its way to a Coulomb explosion."""
+    smiles = get_cyclic_item(compounds.IONISABLE_MOLECULES, index)
+    molecule = displace_thermally(build_compound(smiles), rng.uniform(*TEMPERATURE_RANGE_K), rng)
+    positions = molecule.positions * rng.triangular(*EXPANSION_FACTOR_TRIANGLE)
+    return [replace_charge(replace_positions(molecule, positions), draw_item(HIGH_CHARGES, rng))]

@@ -176,11 +176,15 @@ XTB_SAMPLERS = (
     Sampler("alkali-molecules", small_molecules.sample_alkali_molecule, 1000),
     Sampler("alkali-clusters", clusters.sample_alkali_cluster, 200),
     Sampler("fragments", ions.sample_fragment, 6000),
+    Sampler("multiple-ions", ionised_molecules.sample_multiple_ion, 1500),
     Sampler("radical-fragments", radical_pairs.sample_radical_fragment, 600),
     Sampler("solutions", partial(sample_solution, solutions.SMALL_SALTS, range(5, 21)), 300),
 )
 
-IONIC_SAMPLERS = (Sampler("crystals", crystals.sample_large_crystal, 160),)
+IONIC_SAMPLERS = (
+    Sampler("crystals", crystals.sample_large_crystal, 160),
+    Sampler("compressed-crystals", crystals.sample_compressed_crystal, 120),
+)
 
 SAMPLERS_BY_LEVEL = {
     "ionic": IONIC_SAMPLERS,

@@ -8,6 +8,7 @@ dependencies:
   - dftd3-python=1.2
   - jax=0.10
   - jaxlib=0.10=cpu*
+  - jemalloc=5
   - numpy=2.4
   - pyscf=2.14
   - rdkit=2026.03

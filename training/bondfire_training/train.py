@@ -70,6 +70,14 @@ def create_start_parameters(recipe: Recipe) -> NamedArrays:
     return create_parameters(len(STRUCTURE_SOURCES), np.random.default_rng(recipe.seed))
 
 
+def draw_step_batches(
+    recipe: Recipe, data: TrainingData, step: int
+) -> list[tuple[StructureBatch, DifferenceBatch]]:
+    """Return the batches of `step`, which a resumed run draws identically."""
+    rng = np.random.default_rng([recipe.seed, step])
+    return [data.draw_batches(rng) for _ in range(recipe.batches_per_step)]
+
+
 def train_model(
     recipe: Recipe, data: TrainingData, checkpoint_path: Path, executor: ProcessPoolExecutor
 ) -> None:
@@ -83,11 +91,13 @@ def train_model(
     averages = {name: array.copy() for name, array in parameters.items()}
     recent_terms = []
     start_time = time.monotonic()
+    batches = draw_step_batches(recipe, data, start_step + 1)
 
     for step in range(start_step + 1, recipe.step_count + 1):
-        rng = np.random.default_rng([recipe.seed, step])
-        batches = (data.draw_batches(rng) for _ in range(recipe.batches_per_step))
-        results = list(executor.map(partial(compute_gradients, parameters), batches))
+        pending_results = executor.map(partial(compute_gradients, parameters), batches)
+        # Drawn while the workers compute.
+        batches = draw_step_batches(recipe, data, step + 1)
+        results = list(pending_results)
         gradients = average_arrays([gradients for gradients, _ in results])
         rate = recipe.get_learning_rate(step) * min(1, (step - start_step) / WARMUP_STEP_COUNT)
         parameters = optimizer.apply_gradients(parameters, gradients, rate)

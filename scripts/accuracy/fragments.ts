@@ -1,12 +1,12 @@
 import { computeCentroid } from '@/src/chemistry/geometry';
-import { getLibraryEntry, getLibraryStructure } from '@/src/chemistry/library';
+import { getLibraryMolecule } from '@/src/chemistry/library';
 import {
   concatenateStructures,
   EMPTY_STRUCTURE,
   translateStructure,
   type Structure,
 } from '@/src/chemistry/structure';
-import { createSystem } from '@/src/chemistry/system';
+import { createSystem, type SystemSettings } from '@/src/chemistry/system';
 import { addVectors, subtractVectors } from '@/src/chemistry/vector';
 import type { Potential } from '@/src/potential/potential';
 import { packMolecules } from '@/src/simulation/packing/packMolecules';
@@ -33,7 +33,8 @@ export function hydrateFragment(
   potential: Potential,
   fragment: Fragment,
   waterCount: number,
-  count = 1
+  count = 1,
+  box: Partial<Pick<SystemSettings, 'boxEnabled' | 'boxLength'>> = {}
 ): Fragment {
   const charge = count * fragment.charge;
   const structure = runTask(
@@ -41,9 +42,9 @@ export function hydrateFragment(
       existing: EMPTY_STRUCTURE,
       molecule: fragment,
       count,
-      solvent: getLibraryStructure(getLibraryEntry('Water')),
+      solvent: getLibraryMolecule('Water').structure,
       solventCount: waterCount,
-      settings: createSystem(EMPTY_STRUCTURE, { charge }),
+      settings: createSystem(EMPTY_STRUCTURE, { ...box, charge }),
     })
   );
   if (!structure) {

@@ -25,8 +25,8 @@ export function runSolution(caseIndex: number, seed: number): boolean {
     expectation,
     isInState,
   } = SOLUTION_CASES[caseIndex];
-  const drop = hydrateFragment(potential, readFragment(solute), WATER_COUNT, soluteCount);
   const box = boxLength === undefined ? {} : { boxEnabled: true, boxLength };
+  const drop = hydrateFragment(potential, readFragment(solute), WATER_COUNT, soluteCount, box);
   const config = createRunConfig(createSystem(drop, { targetTemperature: temperatureK, ...box }));
   const driver = new SimulationDriver(potential, { ...config, seed });
 

@@ -1,4 +1,4 @@
-import { getLibraryEntry, getLibraryStructure } from '@/src/chemistry/library';
+import { getLibraryMolecule } from '@/src/chemistry/library';
 import { concatenateStructures, translateStructure } from '@/src/chemistry/structure';
 import { createSystem, type SystemState } from '@/src/chemistry/system';
 
@@ -15,11 +15,8 @@ export function createMixture(
       const cellIndex = Math.floor(index / edgeCount ** axis) % edgeCount;
       return settings.boxLength * ((cellIndex + 0.5) / edgeCount - 0.5);
     });
-    return translateStructure(getLibraryStructure(getLibraryEntry(names[index % names.length])), [
-      x,
-      y,
-      z,
-    ]);
+    const { structure } = getLibraryMolecule(names[index % names.length]);
+    return translateStructure(structure, [x, y, z]);
   });
   return createSystem(molecules.reduce(concatenateStructures), { ...settings, boxEnabled: true });
 }

@@ -30,7 +30,7 @@ function computeBarrier(potential: Potential, smiles: string): number {
   let fragment = relaxFragment(potential, readFragment(smiles));
   let peakEnergy = -Infinity;
   let barrier = 0;
-  const bondLength = computeDistance(fragment.positions, 0, 1);
+  const bondLength = computeDistance(fragment.structure.positions, 0, 1);
   for (let value = bondLength; value < END_DISTANCE_ANGSTROM; value += STEP_ANGSTROM) {
     fragment = relaxFragment(potential, fragment, {
       constraints: [{ atomIndices: [0, 1], value }],

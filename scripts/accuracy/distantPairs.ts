@@ -1,14 +1,15 @@
 import { computeDistance } from '@/src/chemistry/geometry';
+import type { ChargedStructure } from '@/src/chemistry/structure';
 import { sumValues } from '@/src/chemistry/sum';
 import type { Potential } from '@/src/potential/potential';
 
 import { checkSuccessRate } from '../cli/checkResults';
 import {
+  evaluateFragment,
   hydrateFragment,
   readFragment,
   relaxFragment,
   separateFragments,
-  type Fragment,
 } from './fragments';
 import type { Score } from './score';
 
@@ -34,7 +35,7 @@ const RADICALS = `[H] [O] [Cl] [Br] [Na] [OH] [CH3] [NH2] O[O] [N]=O [O]N=O C[CH
 const HYDRATED_CATIONS = '[Li+] [Na+] [NH4+] [OH3+] C[NH3+]';
 const HYDRATED_ANIONS = '[F-] [Cl-] [Br-] [I-] [OH-] CC(=O)[O-] [O-][N+](=O)[O-]';
 
-interface NamedFragment extends Fragment {
+interface NamedFragment extends ChargedStructure {
   name: string;
 }
 type FragmentPair = readonly [NamedFragment, NamedFragment];
@@ -96,19 +97,17 @@ function describeFailure(
   distance: number
 ): string | null {
   const [first, second] = pair;
-  const { elements, positions, charge: totalCharge } = separateFragments(first, second, distance);
-  const together = potential.evaluate(elements, positions, totalCharge);
-  const [firstAlone, secondAlone] = pair.map(item =>
-    potential.evaluate(item.elements, item.positions, item.charge)
-  );
+  const combined = separateFragments(first, second, distance);
+  const together = evaluateFragment(potential, combined);
+  const [firstAlone, secondAlone] = pair.map(item => evaluateFragment(potential, item));
 
-  const firstCount = first.elements.length;
+  const firstCount = first.structure.elements.length;
   let expectedEnergy = firstAlone.energy + secondAlone.energy;
   for (const [i, firstCharge] of firstAlone.partialCharges.entries()) {
     for (const [j, secondCharge] of secondAlone.partialCharges.entries()) {
       expectedEnergy +=
         (COULOMB_EV_ANGSTROM * firstCharge * secondCharge) /
-        computeDistance(positions, i, firstCount + j);
+        computeDistance(combined.structure.positions, i, firstCount + j);
     }
   }
   const charge = sumValues([...together.partialCharges.subarray(0, firstCount)]);

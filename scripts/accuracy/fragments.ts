@@ -4,43 +4,39 @@ import {
   concatenateStructures,
   EMPTY_STRUCTURE,
   translateStructure,
-  type Structure,
+  type ChargedStructure,
 } from '@/src/chemistry/structure';
 import { createSystem, type SystemSettings } from '@/src/chemistry/system';
 import { addVectors, subtractVectors } from '@/src/chemistry/vector';
-import type { Potential } from '@/src/potential/potential';
+import type { Potential, PotentialResult } from '@/src/potential/potential';
 import { packMolecules } from '@/src/simulation/packing/packMolecules';
 import { relaxStructure, type RelaxationOptions } from '@/src/simulation/relaxStructure';
 import { runTask } from '@/src/simulation/task';
 
 import { readText } from '../cli/xyzInput';
 
-export interface Fragment extends Structure {
-  charge: number;
-}
-
 /** `text` is a library name or a SMILES. */
-export function readFragment(text: string): Fragment {
+export function readFragment(text: string): ChargedStructure {
   const result = readText(text);
   if (!result.ok) {
     throw new Error(`text must be a library name or a SMILES, got "${text}"`);
   }
-  return { ...result.structure, charge: result.charge };
+  return { structure: result.structure, charge: result.charge };
 }
 
 /** Returns `count` copies of `fragment` in a drop, as the library sheet packs them. */
 export function hydrateFragment(
   potential: Potential,
-  fragment: Fragment,
+  fragment: ChargedStructure,
   waterCount: number,
   count = 1,
   box: Partial<Pick<SystemSettings, 'boxEnabled' | 'boxLength'>> = {}
-): Fragment {
+): ChargedStructure {
   const charge = count * fragment.charge;
   const structure = runTask(
     packMolecules(potential, {
       existing: EMPTY_STRUCTURE,
-      molecule: fragment,
+      molecule: fragment.structure,
       count,
       solvent: getLibraryMolecule('Water').structure,
       solventCount: waterCount,
@@ -50,35 +46,46 @@ export function hydrateFragment(
   if (!structure) {
     throw new Error(`packing failed for waterCount ${waterCount}`);
   }
-  return { ...structure, charge };
+  return { structure, charge };
 }
 
 /** Returns both fragments, with the centre of `second` at `distance` along z from that of `first`. */
-export function separateFragments(first: Fragment, second: Fragment, distance: number): Fragment {
+export function separateFragments(
+  first: ChargedStructure,
+  second: ChargedStructure,
+  distance: number
+): ChargedStructure {
   const centering = subtractVectors(
-    computeCentroid(first.positions),
-    computeCentroid(second.positions)
+    computeCentroid(first.structure.positions),
+    computeCentroid(second.structure.positions)
   );
-  const movedSecond = translateStructure(second, addVectors(centering, [0, 0, distance]));
-  return { ...concatenateStructures(first, movedSecond), charge: first.charge + second.charge };
+  const movedSecond = translateStructure(second.structure, addVectors(centering, [0, 0, distance]));
+  return {
+    structure: concatenateStructures(first.structure, movedSecond),
+    charge: first.charge + second.charge,
+  };
 }
 
 export function relaxFragment(
   potential: Potential,
-  fragment: Fragment,
+  { structure, charge }: ChargedStructure,
   options: Partial<RelaxationOptions> = {}
-): Fragment {
-  const { state } = relaxStructure(potential, fragment, {
-    charge: fragment.charge,
+): ChargedStructure {
+  const { state } = relaxStructure(potential, structure, {
+    charge,
     minimumCheckEnabled: false,
     ...options,
   });
-  return { ...fragment, positions: state.positions };
+  return { structure: { elements: structure.elements, positions: state.positions }, charge };
 }
 
-export function computeEnergy(
+export function evaluateFragment(
   potential: Potential,
-  { elements, positions, charge }: Fragment
-): number {
-  return potential.evaluate(elements, positions, charge).energy;
+  { structure, charge }: ChargedStructure
+): PotentialResult {
+  return potential.evaluate(structure.elements, structure.positions, charge);
+}
+
+export function computeEnergy(potential: Potential, fragment: ChargedStructure): number {
+  return evaluateFragment(potential, fragment).energy;
 }

@@ -1,10 +1,11 @@
 import { ELEMENT_SYMBOLS, ELEMENTS, type ElementSymbol } from '@/src/chemistry/elements';
 import { computeDistance } from '@/src/chemistry/geometry';
+import { createStructure, type ChargedStructure } from '@/src/chemistry/structure';
 import type { Potential } from '@/src/potential/potential';
 
 import { checkSuccessRate } from '../cli/checkResults';
 import type { DftLabel } from './dftLabels';
-import { computeEnergy, readFragment, relaxFragment, type Fragment } from './fragments';
+import { computeEnergy, readFragment, relaxFragment } from './fragments';
 import type { Score } from './score';
 
 /** The sampler of the alkali halide molecules' dipoles. They are training data, as all diatomics are. */
@@ -57,14 +58,14 @@ function hasAccurateDipole(
 }
 
 function hasNoChargeWell(potential: Potential, element: ElementSymbol): boolean {
-  const computeIonEnergy = (charge: number) =>
-    computeEnergy(potential, { elements: [element], positions: new Float64Array(3), charge });
+  const structure = createStructure([[element, 0, 0, 0]]);
+  const computeIonEnergy = (charge: number) => computeEnergy(potential, { structure, charge });
   return CHARGES.filter(charge => charge <= ELEMENTS[element].atomicNumber).every(
     charge => computeIonEnergy(charge) > Math.max(0, computeIonEnergy(charge - Math.sign(charge)))
   );
 }
 
-function hasUnboundDianion(potential: Potential, molecule: Fragment): boolean {
+function hasUnboundDianion(potential: Potential, molecule: ChargedStructure): boolean {
   return (
     computeEnergy(potential, { ...molecule, charge: -2 }) >
     computeEnergy(potential, { ...molecule, charge: -1 })

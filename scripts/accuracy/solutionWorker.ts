@@ -27,7 +27,8 @@ export function runSolution(caseIndex: number, seed: number): boolean {
   } = SOLUTION_CASES[caseIndex];
   const box = boxLength === undefined ? {} : { boxEnabled: true, boxLength };
   const drop = hydrateFragment(potential, readFragment(solute), WATER_COUNT, soluteCount, box);
-  const config = createRunConfig(createSystem(drop, { targetTemperature: temperatureK, ...box }));
+  const settings = { charge: drop.charge, targetTemperature: temperatureK, ...box };
+  const config = createRunConfig(createSystem(drop.structure, settings));
   const driver = new SimulationDriver(potential, { ...config, seed });
 
   const states: boolean[] = [];

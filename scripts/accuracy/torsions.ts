@@ -1,9 +1,10 @@
+import type { ChargedStructure } from '@/src/chemistry/structure';
 import type { Potential } from '@/src/potential/potential';
 import type { Constraint } from '@/src/simulation/constraints';
 import { convertEnergy } from '@/src/simulation/energyUnits';
 
 import type { DftLabel } from './dftLabels';
-import { computeEnergy, readFragment, relaxFragment, type Fragment } from './fragments';
+import { computeEnergy, readFragment, relaxFragment } from './fragments';
 import { checkErrorLimit, computeMeanAbsolute, type Score } from './score';
 
 /** Its labels come in twos: a held-out molecule, and the same with a methyl group turned by 60°. */
@@ -24,7 +25,10 @@ const TWIST_BOAT_ANGLES = [31, -63, 31];
 export function scoreTorsions(potential: Potential, labels: readonly DftLabel[]): Score {
   const errors = labels
     .filter(label => label.configType === ROTOR_CONFIG_TYPE)
-    .map(label => KJ_PER_MOL_PER_EV * (computeEnergy(potential, label) - label.energy));
+    .map(label => {
+      const energy = computeEnergy(potential, { structure: label, charge: label.charge });
+      return KJ_PER_MOL_PER_EV * (energy - label.energy);
+    });
   const barrierErrors = errors.flatMap((error, index) =>
     index % 2 === 1 ? error - errors[index - 1] : []
   );
@@ -37,8 +41,8 @@ export function scoreTorsions(potential: Potential, labels: readonly DftLabel[])
   const twistBoat = relaxTightly(potential, twistChain(potential, chair, TWIST_BOAT_ANGLES));
   const checkConformer = (
     name: string,
-    conformer: Fragment,
-    lowest: Fragment,
+    conformer: ChargedStructure,
+    lowest: ChargedStructure,
     expected: number
   ) => {
     const energy =
@@ -71,7 +75,11 @@ export function scoreTorsions(potential: Potential, labels: readonly DftLabel[])
 }
 
 /** Holds the consecutive dihedrals of the chain of the first atoms at `angles`, in degrees. */
-function twistChain(potential: Potential, fragment: Fragment, angles: number[]): Fragment {
+function twistChain(
+  potential: Potential,
+  fragment: ChargedStructure,
+  angles: number[]
+): ChargedStructure {
   const constraints = angles.map((value, start) => ({
     value,
     atomIndices: [start, start + 1, start + 2, start + 3],
@@ -81,8 +89,8 @@ function twistChain(potential: Potential, fragment: Fragment, angles: number[]):
 
 function relaxTightly(
   potential: Potential,
-  fragment: Fragment,
+  fragment: ChargedStructure,
   constraints?: Constraint[]
-): Fragment {
+): ChargedStructure {
   return relaxFragment(potential, fragment, { constraints, forceTolerance: FORCE_TOLERANCE });
 }

@@ -57,11 +57,11 @@ export function scoreTransfers(potential: Potential): Score {
 /** Sends the second fragment at the first, along the z axis. */
 function runCollision(potential: Potential, firstSmiles: string, secondSmiles: string): Collision {
   const [target, projectile] = [firstSmiles, secondSmiles].map(readFragment);
-  const { charge, ...structure } = separateFragments(target, projectile, START_DISTANCE_ANGSTROM);
+  const { structure, charge } = separateFragments(target, projectile, START_DISTANCE_ANGSTROM);
   const system = createSystem(structure, { charge });
   const velocities = Float64Array.from([
-    ...target.elements.flatMap(() => [0, 0, APPROACH_SPEED / 2]),
-    ...projectile.elements.flatMap(() => [0, 0, -APPROACH_SPEED / 2]),
+    ...target.structure.elements.flatMap(() => [0, 0, APPROACH_SPEED / 2]),
+    ...projectile.structure.elements.flatMap(() => [0, 0, -APPROACH_SPEED / 2]),
   ]);
   const simulation = new Simulation(potential, {
     ...createRunConfig(system, 'dynamics', false),
@@ -72,7 +72,7 @@ function runCollision(potential: Potential, firstSmiles: string, secondSmiles: s
   const { state } = simulation;
   const getEnergy = () => state.potentialEnergyEv + state.kineticEnergyEv;
   const getTargetCharge = () =>
-    sumValues([...state.partialCharges.subarray(0, target.elements.length)]);
+    sumValues([...state.partialCharges.subarray(0, target.structure.elements.length)]);
   const [initialEnergy, initialCharge] = [getEnergy(), getTargetCharge()];
   let transferredCharge = 0;
   while (simulation.status === 'running') {

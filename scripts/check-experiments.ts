@@ -3,11 +3,9 @@ import { program } from 'commander';
 import { createNeuralPotential } from '@/src/potential/neuralPotential';
 
 import { printCheckResults } from './cli/checkResults';
-import { createNumberParser } from './cli/numberOptions';
+import { parseSeed } from './cli/numberOptions';
 import { checkPaths } from './experiments/checkPaths';
 import { checkVibrations } from './experiments/checkVibrations';
-
-const parseSeed = createNumberParser({ min: 0, max: 1e9 }, { isInteger: true });
 
 program
   .name('check:experiments')

@@ -13,7 +13,7 @@ import { createExampleSystem } from '@/src/features/examples/example';
 import { createNeuralPotential } from '@/src/potential/neuralPotential';
 
 import { printJsonLine } from './cli/jsonOutput';
-import { createNumberParser } from './cli/numberOptions';
+import { createNumberParser, parseSeed } from './cli/numberOptions';
 import { readSystem, type SystemInput } from './cli/xyzInput';
 import { simulateSystem, type SimulationPlan } from './simulate/simulateSystem';
 
@@ -33,7 +33,6 @@ const parseDuration = createNumberParser({ min: 0, max: 1e6 });
 // Sampling for active learning goes beyond the app's temperature range.
 const parseTemperature = createNumberParser({ min: 0, max: 100_000 });
 const parseBoxLength = createNumberParser(BOX_LENGTH_RANGE);
-const parseSeed = createNumberParser({ min: 0, max: 2 ** 32 - 1 }, { isInteger: true });
 const parseInterval = createNumberParser({ min: 1, max: 10_000 }, { isInteger: true });
 
 function loadInputs(filePaths: string[], exampleId: string | undefined): SystemInput[] {

@@ -13,3 +13,5 @@ export function createNumberParser(range: NumericRange, { isInteger = false } = 
     return value;
   };
 }
+
+export const parseSeed = createNumberParser({ min: 0, max: 2 ** 32 - 1 }, { isInteger: true });

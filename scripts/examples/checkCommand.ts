@@ -2,7 +2,7 @@ import { Argument, Command } from 'commander';
 import type { JestWorkerFarm } from 'jest-worker';
 
 import { printCheckResults, type CheckResult } from '../cli/checkResults';
-import { createNumberParser } from '../cli/numberOptions';
+import { createNumberParser, parseSeed } from '../cli/numberOptions';
 import { createWorkerCountOption, withWorkerPool } from '../cli/workerPool';
 import type { CheckRequest } from './checkContext';
 import type * as CheckWorker from './checkWorker';
@@ -28,7 +28,6 @@ interface Options {
 }
 
 const parseSeedCount = createNumberParser({ min: 1, max: 10_000 }, { isInteger: true });
-const parseSeed = createNumberParser({ min: 0, max: 1e9 }, { isInteger: true });
 
 /** Parses the command line, prints the results as a table, and exits with 1 if any failed. */
 export function runCheckCommand(definition: CheckDefinition): void {

@@ -8,7 +8,10 @@ const FRAMES_PER_SECOND = 60;
 const ATOM_STEPS_PER_SECOND = 100_000;
 
 /** Returns how long `durationPs` of `example` takes at its suggested speed. */
-export function computePlaybackDurationSec(example: Example, durationPs: number): number {
+export function computePlaybackDurationSec(
+  example: Pick<Example, 'xyz' | 'suggestedSpeed'>,
+  durationPs: number
+): number {
   const atomCount = parseTrustedXyz(example.xyz).elements.length;
   const stepCount = convertPsToSteps(durationPs);
   const pacedStepsPerSecond = FRAMES_PER_SECOND * MAX_STEPS_PER_FRAME[example.suggestedSpeed];

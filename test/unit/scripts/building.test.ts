@@ -1,4 +1,4 @@
-import { runBuild, tapChain } from '@/scripts/building/builds';
+import { appendAddHydrogens, runBuild, tapChain } from '@/scripts/building/builds';
 import { survivesFirstRun } from '@/scripts/building/firstRuns';
 import { relaxesToShape, SHAPES } from '@/scripts/building/shapes';
 import { createSystem, extractStructure } from '@/src/chemistry/system';
@@ -11,6 +11,13 @@ it.each(SHAPES)('builds $name by taps and Relax', shape => {
 
 it('rejects tapped methane that no force has moved', () => {
   expect(relaxesToShape(IDEAL_GAS_POTENTIAL, SHAPES[0], 0)).toBe(false);
+});
+
+it.each([
+  ['Na and Cl', tapChain(['Na', 'Cl'])],
+  ['I with Add H', appendAddHydrogens(tapChain(['I']))],
+])('keeps the bond of tapped %s in a first run without Relax', (_name, build) => {
+  expect(survivesFirstRun(NEURAL_POTENTIAL, runBuild(build, 0))).toBe(true);
 });
 
 describe('two Cl atoms 1.5 Å apart', () => {

@@ -98,3 +98,31 @@ it('starts a run with Spark, as one undo entry', async () => {
   expect(getRunState().status).toBe('running');
   expect(getUndoLabels()).toEqual(['Load', 'Spark']);
 });
+
+describe('Guide a reaction', () => {
+  async function findPath(moleculeNames: string[], atomLabels: string[]) {
+    await renderModelWorkspace(createLibrarySystem(...moleculeNames));
+    await pressButtons('Experiments', /^Guide a reaction/, ...atomLabels, 'Find the path');
+  }
+
+  it('shows the compared profile beside the next one', async () => {
+    await findPath(['Hydrogen', 'Chlorine'], ['Hydrogen 1', 'Hydrogen 2']);
+
+    await pressButtons('Compare', 'Chlorine 3', 'Chlorine 4', 'Find the path');
+
+    const legendLabels = screen.getAllByText(/^\w+ atom$/).map(label => label.props.children);
+    expect(legendLabels).toEqual(['Chlorine atom', 'Hydrogen atom']);
+  });
+
+  it('says when the path ends in other products', async () => {
+    await findPath(['Hydrogen chloride', 'Hydroxide'], ['Hydrogen 2', 'Oxygen 3']);
+
+    expect(screen.getByText('Not as you chose: Cl–H broke too.')).toBeOnTheScreen();
+  });
+
+  it('says when no path is found', async () => {
+    await findPath(['Chloride', 'Chloride'], ['Chlorine 1', 'Chlorine 2']);
+
+    expect(screen.getByText(/^No path was found/)).toBeOnTheScreen();
+  });
+});

@@ -20,6 +20,14 @@ it('describes the highlighted species alone', async () => {
   expect(screen.getByLabelText(/^Molar mass, 18\.0\d g\/mol$/)).toBeOnTheScreen();
 });
 
+it('gives water its enthalpy of formation of about −242 kJ/mol', async () => {
+  await openCard('H₂O');
+
+  expect(
+    screen.getByLabelText(/^Enthalpy of formation of the gas, −2[2-5]\d kJ\/mol$/)
+  ).toBeOnTheScreen();
+});
+
 it('animates a mode that absorbs no infrared', async () => {
   await openCard('N₂');
   const { positions } = sheetSceneStore.getState().structure;

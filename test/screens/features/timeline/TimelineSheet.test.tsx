@@ -2,11 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createSystem, EMPTY_SYSTEM } from '@/src/chemistry/system';
 import { parseXyz } from '@/src/chemistry/xyz';
+import { ReactionRow } from '@/src/features/timeline/components/ReactionRow';
+import { listLogRows } from '@/src/features/timeline/logRows';
 import { loadSystem, undo } from '@/src/store/history';
 import { workspaceSceneStore } from '@/src/store/scene';
 import { setSetupOptions } from '@/src/store/settings';
 import { getRunState, getSystem, useWorkspaceStore } from '@/src/store/workspace';
-import { advanceTime, pressAndFlush } from '@/test/support/render';
+import { advanceTime, pressAndFlush, renderScreen } from '@/test/support/render';
 import { HYDROGEN } from '@/test/support/simulation';
 import {
   performAction,
@@ -14,6 +16,7 @@ import {
   renderTimeline,
   scrubToFrame,
 } from '@/test/support/timeline';
+import { logTransfers } from '@/test/support/trajectories';
 
 const EVENT_ROW = /^H₂ → 2 H/;
 
@@ -149,6 +152,14 @@ describe('event replay', () => {
     await pressAndFlush('Show all atoms');
 
     expect(screen.getByLabelText('Playback speed 1×')).toBeOnTheScreen();
+  });
+
+  it('is declared unavailable in the row of an event without a clip', async () => {
+    const [row] = listLogRows([{ ...logTransfers([10]).events[0], clip: null }]);
+
+    await renderScreen(<ReactionRow row={row} isCurrent={false} style={null} />);
+
+    expect(screen.getByText('Too long ago to replay')).toBeOnTheScreen();
   });
 
   it('ends when the sheet closes', async () => {

@@ -1,6 +1,9 @@
 import { pasteContent } from '@/src/chemistry/editing/paste';
+import { getLibraryMolecule } from '@/src/chemistry/library';
+import { findSpecies } from '@/src/chemistry/species';
 import { createStructure } from '@/src/chemistry/structure';
-import { buildSystem } from '@/test/support/chemistry';
+import { createSystem, extractStructure } from '@/src/chemistry/system';
+import { buildSystem, unwrapEdit } from '@/test/support/chemistry';
 
 const cation = { ...buildSystem([['C', 0, 0, 0]]), charge: 1, targetTemperature: 900, note: 'Old' };
 
@@ -65,5 +68,20 @@ describe('append', () => {
     expect(pasteContent(cation, createFluoride(1.4), 'appendBonded')).toMatchObject({
       system: { atoms: [{ x: 0 }, { x: 1.4 }] },
     });
+  });
+});
+
+describe('O₂ and CH₄, both centred on the origin', () => {
+  const methane = createSystem(getLibraryMolecule('Methane').structure);
+  const oxygen = getLibraryMolecule('Oxygen');
+
+  it('are not fused by append', () => {
+    expect(pasteContent(methane, oxygen, 'append').ok).toBe(false);
+  });
+
+  it('are two molecules after placeBeside', () => {
+    const { atoms } = unwrapEdit(pasteContent(methane, oxygen, 'placeBeside'));
+
+    expect(findSpecies(extractStructure(atoms))).toEqual({ CH4: 1, O2: 1 });
   });
 });

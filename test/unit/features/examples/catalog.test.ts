@@ -7,8 +7,11 @@ import { EXAMPLES, getExample } from '@/src/features/examples/catalog';
 import { createExampleSystem, EXAMPLE_GROUPS } from '@/src/features/examples/example';
 import { systemSchema } from '@/src/storage/systemSchema';
 
-it('has at least 20 examples, each with its own id', () => {
+it('has at least 20 examples', () => {
   expect(EXAMPLES.length).toBeGreaterThanOrEqual(20);
+});
+
+it('gives each example its own id', () => {
   expect(new Set(EXAMPLES.map(example => example.id)).size).toBe(EXAMPLES.length);
 });
 

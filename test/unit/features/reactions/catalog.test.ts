@@ -1,14 +1,11 @@
+import { computePlaybackDurationSec } from '@/scripts/examples/playback';
 import { runGuidedReaction } from '@/scripts/reactions/runGuidedReaction';
 import { findBonds, listNeighbors } from '@/src/chemistry/bonds';
 import { parseTrustedXyz } from '@/src/chemistry/xyz';
-import { MAX_STEPS_PER_FRAME } from '@/src/engine/EngineRun';
 import { getGuidedReaction, GUIDED_REACTIONS } from '@/src/features/reactions/catalog';
 import { computeDurationPs } from '@/src/features/reactions/guidedReaction';
 import { createNeuralPotential } from '@/src/potential/neuralPotential';
 import { removePairs } from '@/src/simulation/experiments/bondGraph';
-import { convertPsToSteps } from '@/src/simulation/units';
-
-const FRAMES_PER_SECOND = 60;
 
 describe.each(GUIDED_REACTIONS)('$example.id', reaction => {
   it('puts no unmarked spring on a bond that stays', () => {
@@ -25,10 +22,11 @@ describe.each(GUIDED_REACTIONS)('$example.id', reaction => {
   });
 
   it('plays within 30 s at normal speed', () => {
-    const frameCount =
-      convertPsToSteps(computeDurationPs(reaction.steps)) / MAX_STEPS_PER_FRAME.normal;
+    const run = { xyz: reaction.xyz, suggestedSpeed: 'normal' } as const;
 
-    expect(frameCount / FRAMES_PER_SECOND).toBeLessThanOrEqual(30);
+    expect(computePlaybackDurationSec(run, computeDurationPs(reaction.steps))).toBeLessThanOrEqual(
+      30
+    );
   });
 
   it('has a ramp for every target length', () => {

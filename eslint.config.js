@@ -106,6 +106,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // Nothing imports a test, and the rule would walk the app's whole import graph for each one.
+    files: ['test/**/*.{test,spec}.{ts,tsx}'],
+    rules: { 'import/no-cycle': 'off' },
+  },
+  {
     files: ['**/*.config.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },

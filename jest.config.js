@@ -26,11 +26,14 @@ const commonOptions = {
   sandboxInjectedGlobals: ['Array', 'Error', 'Float64Array', 'Math', 'Number', 'Object'],
 };
 
+/** A dependency loads only the modules that a test uses. The app's imports run eagerly, as in Metro. */
+const LAZY_IMPORTS = { lazy: { patterns: ['.'] } };
+
 /**
- * Returns the transformer for node_modules. SWC is much faster than Babel on a cold cache, and lazy
- * imports load only the modules that a test uses. The app's own code goes through Babel, as in Metro.
+ * Returns an SWC transformer, which is much faster than Babel on a cold cache. The end-to-end tests
+ * run the output of Metro's Babel preset.
  */
-function createDependencyTransformer(platform, parser) {
+function createScreenTransformer(platform, parser, moduleOptions = {}) {
   const transform = {
     react: { runtime: 'automatic' },
     useDefineForClassFields: false,
@@ -40,7 +43,7 @@ function createDependencyTransformer(platform, parser) {
     '@swc/jest',
     {
       jsc: { parser, transform, target: 'es2022' },
-      module: { lazy: { patterns: ['.'] } },
+      module: moduleOptions,
       inputSourceMap: false,
       sourceMaps: true,
     },
@@ -65,8 +68,13 @@ function createScreenProject(platform) {
       '<rootDir>/test/support/setupScreens.ts',
     ],
     transform: {
-      '/node_modules/.+\\.m?js$': createDependencyTransformer(platform, FLOW_PARSER),
-      '/node_modules/.+\\.tsx?$': createDependencyTransformer(platform, TYPESCRIPT_PARSER),
+      '/node_modules/.+\\.m?js$': createScreenTransformer(platform, FLOW_PARSER, LAZY_IMPORTS),
+      '/node_modules/.+\\.tsx?$': createScreenTransformer(
+        platform,
+        TYPESCRIPT_PARSER,
+        LAZY_IMPORTS
+      ),
+      '\\.tsx?$': createScreenTransformer(platform, TYPESCRIPT_PARSER),
     },
     transformIgnorePatterns: [
       createIgnorePattern([...ES_MODULE_PACKAGES, ...REACT_NATIVE_PACKAGES]),

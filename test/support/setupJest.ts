@@ -6,6 +6,9 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock')
 );
 
+// Each `expect` and each React element captures a stack trace, whose depth Jest raises to 100.
+Error.stackTraceLimit = 10;
+
 const consoleMessages: string[] = [];
 
 /** A test that expects a message replaces the console method with `jest.spyOn`. */

@@ -35,9 +35,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
 
-// React captures a stack trace for each element, and Jest raises Node's depth from 10 to 100.
-Error.stackTraceLimit = 10;
-
 beforeEach(async () => {
   resetStores();
   await AsyncStorage.clear();

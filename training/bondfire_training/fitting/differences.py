@@ -26,7 +26,7 @@ from bondfire_training.model.arrays import Array, IndexArray
 # Samplers whose consecutive frames of one formula differ only in a distance or in torsions.
 SCAN_CONFIG_TYPES = """
     associations complexes conformers dimers halogen-bonds hydrogen-bonds inversions ion-pairs
-    organic-torsions relaxed-dimers rotors test-rotors torsions
+    organic-torsions relaxed-dimers relaxed-torsions rotors test-rotors torsions twisted-alkenes
 """.split()
 # Outside this range, GFN2-xTB's values are those of unbound or of core electrons.
 IONISATION_RANGE_EV = (1.0, 14.0)

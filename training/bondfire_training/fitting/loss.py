@@ -15,8 +15,8 @@ FORCE_TERM = LossTerm(weight=1.4, delta=0.03)
 # Without this term, such a transfer can be a step in the energy that dynamics cannot integrate.
 STATIONARITY_TERM = LossTerm(weight=1, delta=0.5)
 # Of the energy divided by √N.
-ENERGY_TERM = LossTerm(weight=10, delta=0.015)
-DIFFERENCE_TERM = LossTerm(weight=32, delta=0.015)
+ENERGY_TERM = LossTerm(weight=13, delta=0.015)
+DIFFERENCE_TERM = LossTerm(weight=64, delta=0.015)
 # A difference of this many eV counts half as much as a small one.
 LARGE_DIFFERENCE_EV = 1.0
 

@@ -20,13 +20,16 @@ DFT_WEIGHTS = {
     "pairs": 0.2, "pericyclic": 6, "radical-pairs": 3, "salt-molecules": 25,
     "hydrogen-ions": 2.5, "rotors": 4, "protonated": 3, "radical-ions": 1.5,
     "associations": 3, "trajectories": 3, "compounds": 1.5, "library": 3,
-    "sensitive-pair-curves": 2, "inversions": 8,
+    "sensitive-pair-curves": 2, "inversions": 8, "pair-cores": 0.25, "twisted-alkenes": 5,
 }  # fmt: skip
 # AIMNet2 overestimates pericyclic barriers by up to 0.5 eV.
 AIMNET2_WEIGHTS = {
     "drops": 3, "esterification": 3, "hot-molecules": 4, "inversions": 3, "organic-ions": 2,
     "pericyclic": 0.4, "proton-transfer": 3, "protonated": 2, "solutions": 3, "ionic-steps": 2.5,
     "trajectories": 2.5,
+}  # fmt: skip
+AIMNET2_SCAN_WEIGHTS = {
+    "conformers": 4, "organic-torsions": 3, "relaxed-torsions": 4, "rotors": 10, "torsions": 3,
 }  # fmt: skip
 XTB_WEIGHTS = {
     "active-learning": 2, "atoms": 0, "fragments": 4, "pairs": 0.2, "solutions": 2,
@@ -56,9 +59,7 @@ HEAD_PENALTIES = {
 DIFFERENCE_SOURCES = (
     Source("dft", 6, 1, {"rotors": 8}),
     Source("ionisations", 3, 0.1),
-    Source(
-        "aimnet2", 30, 0.7, {"conformers": 4, "organic-torsions": 3, "rotors": 10, "torsions": 3}
-    ),
+    Source("aimnet2", 34, 0.7, AIMNET2_SCAN_WEIGHTS),
     Source("nciatlas-ccsdt", 30, 1),
     Source("cmm-ion-water", 14, 1, {f"{ion}-cluster": 4 for ion in "F Cl Br I Li Na".split()}),
     Source("mbnrg-ion-water", 3, 1),

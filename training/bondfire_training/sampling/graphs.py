@@ -113,14 +113,20 @@ def embed_graph(
     return create_frame(symbols, positions, Chem.GetFormalCharge(graph))
 
 
-def relax_with_force_field(frame: Atoms, graph: Chem.Mol, step_count: int) -> Atoms:
-    """Relax `frame` by MMFF94, or briefly by GFN2-xTB if MMFF94 has no parameters for `graph`."""
-    conformer_graph = Chem.Mol(graph)
-    if not rdForceFieldHelpers.MMFFHasAllMoleculeParams(conformer_graph):
-        return relax_frame(frame, CONFORMER_RELAXATION_STEP_COUNT)
+def attach_conformer(graph: Chem.Mol, frame: Atoms) -> Chem.Mol:
+    """Return a copy of `graph` that has the positions of `frame`."""
     conformer = Chem.Conformer(len(frame))
     conformer.SetPositions(frame.positions)
+    conformer_graph = Chem.Mol(graph)
     conformer_graph.AddConformer(conformer)
+    return conformer_graph
+
+
+def relax_with_force_field(frame: Atoms, graph: Chem.Mol, step_count: int) -> Atoms:
+    """Relax `frame` by MMFF94, or briefly by GFN2-xTB if MMFF94 has no parameters for `graph`."""
+    conformer_graph = attach_conformer(graph, frame)
+    if not rdForceFieldHelpers.MMFFHasAllMoleculeParams(conformer_graph):
+        return relax_frame(frame, CONFORMER_RELAXATION_STEP_COUNT)
     rdForceFieldHelpers.MMFFOptimizeMolecule(
         conformer_graph, maxIters=step_count, ignoreInterfragInteractions=False
     )

@@ -109,6 +109,7 @@ DFT_SAMPLERS = (
         "test-dynamics", partial(small_molecules.sample_hot_dynamics, is_test=True), 150, priority=8
     ),
     Sampler("rotors", scans.sample_methyl_rotor, 150),
+    Sampler("twisted-alkenes", scans.sample_twisted_alkene, len(scans.ALKENES), priority=20),
     Sampler("library", library_molecules.sample_cold_entry, 450),
     Sampler("test-rotors", partial(scans.sample_methyl_rotor, is_test=True), 20, priority=8),
     Sampler("radical-pairs", radical_pairs.sample_radical_pair, 1200),
@@ -157,6 +158,7 @@ AIMNET2_SAMPLERS = (
     Sampler("library", library_molecules.sample_closed_shell_entry, 750),
     Sampler("organic-ions", ions.sample_organic_ion, 2000),
     Sampler("conformers", conformers.sample_conformers, 2000),
+    Sampler("relaxed-torsions", conformers.sample_relaxed_torsion, 700),
     Sampler("rotors", scans.sample_methyl_rotor, 1000),
     Sampler("solutions", partial(sample_solution, solutions.NONMETAL_SOLUTES, range(5, 19)), 1000),
     Sampler("drops", partial(sample_solution, solutions.NONMETAL_SOLUTES[::-1], (26, 32)), 100),

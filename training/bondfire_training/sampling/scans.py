@@ -29,6 +29,11 @@ METHYL_BOND_PATTERN = Chem.MolFromSmarts("[!D1]-[CH3]")
 ROTOR_WEIGHTS = {**NONMETAL_WEIGHTS, "C": 12.0, "Br": 0.3, "I": 0.2}
 ROTOR_ATOM_LIMIT = 11
 ROTOR_RELAXATION_STEP_COUNT = 15
+DOUBLE_BOND_PATTERN = Chem.MolFromSmarts("C=C")
+ALKENES = """
+    C=C=C C=C CC=CC C=CC C=C=CC FC=C=C ClC=CCl C=CO CC=C=CC C=CC=O CC=CF C=C=CCl C=C(C)C
+""".split()
+TWIST_ANGLES_DEGREES = (0, 40, 65, 85)
 INVERTING_CENTRE_PATTERN = Chem.MolFromSmarts("[R0;$([#7,#15,#16;X3;+0]),$([#7,#8,#16;X2;+0])]")
 BENDING_FACTORS = (0.0, 0.0, 0.3, 0.6, 1.0, 1.25)
 # The first atom of each is bonded to the other three.
@@ -59,6 +64,15 @@ def sample_methyl_rotor(index: int, rng: Generator, is_test: bool = False) -> li
         if bonds and required_symbol in symbols and is_test_formula(symbols) == is_test:
             frame = relax_frame(build_conformer(graph, rng), ROTOR_RELAXATION_STEP_COUNT)
             return mark_closed_shells(rotate_about_bond(frame, graph, bonds[0], (0, 60)))
+
+
+def sample_twisted_alkene(index: int, rng: Generator) -> list[Atoms]:
+    """Return one of `ALKENES` on its way from cis to trans, where its π bond breaks."""
+    smiles = get_cyclic_item(ALKENES, index)
+    graph = parse_smiles(smiles)
+    first, second = graph.GetSubstructMatch(DOUBLE_BOND_PATTERN)
+    frames = rotate_about_bond(build_compound(smiles), graph, (second, first), TWIST_ANGLES_DEGREES)
+    return [displace_thermally(frame, COLD_TEMPERATURE_K, rng) for frame in frames]
 
 
 def rotate_about_bond(

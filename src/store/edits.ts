@@ -3,6 +3,7 @@ import { acceptEdit } from '@/src/chemistry/editing/result';
 import type { ElementSymbol } from '@/src/chemistry/elements';
 import { getLibraryStructure, type LibraryEntry } from '@/src/chemistry/library';
 
+import { syncSystem } from './activeRun';
 import { applyEdit } from './applyEdit';
 import { loadSystem, undo } from './history';
 import { dismissToast, showToast, useToastStore } from './toast';
@@ -25,11 +26,13 @@ export function deleteAtom(atomIndex: number): void {
 }
 
 export function addHydrogens(): void {
-  const previousSystem = getSystem();
+  syncSystem();
+  const previousMolecules = useWorkspaceStore.getState().molecules;
   const result = applyEdit(editing.addHydrogens, { label: 'Add H' });
   reportRefusal(result);
   if (result.ok) {
-    showUndoToast(editing.describeAddedHydrogens(previousSystem, result.system));
+    const { molecules } = useWorkspaceStore.getState();
+    showUndoToast(editing.describeAddedHydrogens(previousMolecules, molecules));
   }
 }
 

@@ -1,8 +1,10 @@
 import { listNeighbors } from '../bonds';
 import { ELEMENTS, type ElementSymbol } from '../elements';
-import { formatFormula } from '../formula';
+import { formatComposition } from '../equation';
 import { MAX_ATOM_COUNT, MIN_ATOM_DISTANCE } from '../limits';
+import { groupBySpecies } from '../species';
 import { getAtomPosition, type SystemState } from '../system';
+import { listAtomIndices, type Molecule } from '../topology';
 import {
   addScaledVector,
   computeSquaredDistance,
@@ -27,6 +29,9 @@ const OUTSIDE_BOX_COST = 1;
 
 /** A hydrogen whose ideal site is occupied deviates from it by this angle. */
 const DEVIATION_RADIANS = Math.PI / 4;
+
+/** A longer equation would not fit in a toast. */
+const MAX_LISTED_SPECIES_COUNT = 3;
 
 /** Adds hydrogens until every heavy atom has as many bonded neighbours as its usual valence. */
 export function addHydrogens(system: SystemState): EditResult {
@@ -61,12 +66,18 @@ export function addHydrogens(system: SystemState): EditResult {
   return appendAnchoredAtoms(system, 'H', sites);
 }
 
-/** Returns a message such as `Added 6 H: C₆H₆ → C₆H₁₂`. */
-export function describeAddedHydrogens(before: SystemState, after: SystemState): string {
-  const [formulaBefore, formulaAfter] = [before, after].map(({ atoms }) =>
-    formatFormula(atoms.map(atom => atom.element))
+/** Returns a message such as `Added 6 H: C₂O → C₂H₅OH`, with only the molecules that changed. */
+export function describeAddedHydrogens(before: Molecule[], after: Molecule[]): string {
+  const previousAtomCount = listAtomIndices(before).length;
+  const products = after.filter(({ atomIndices }) =>
+    atomIndices.some(atomIndex => atomIndex >= previousAtomCount)
   );
-  return `Added ${after.atoms.length - before.atoms.length} H: ${formulaBefore} → ${formulaAfter}`;
+  const productAtoms = listAtomIndices(products);
+  const reactants = before.filter(({ atomIndices }) => productAtoms.includes(atomIndices[0]));
+  const summary = `Added ${listAtomIndices(after).length - previousAtomCount} H`;
+  return groupBySpecies(reactants).length > MAX_LISTED_SPECIES_COUNT
+    ? `${summary} to ${reactants.length} molecules`
+    : `${summary}: ${formatComposition(reactants)} → ${formatComposition(products)}`;
 }
 
 /** Returns the least crowded positions that complete the valence of one heavy atom. */

@@ -7,7 +7,7 @@ import { computeAngleDegrees, computeDistance } from '@/src/chemistry/geometry';
 import { getLibraryMolecule } from '@/src/chemistry/library';
 import { findSpecies } from '@/src/chemistry/species';
 import type { AtomRow } from '@/src/chemistry/structure';
-import { createSystem, extractStructure } from '@/src/chemistry/system';
+import { createSystem, extractStructure, type SystemState } from '@/src/chemistry/system';
 import {
   buildSystem,
   createLatticeRows,
@@ -15,6 +15,7 @@ import {
   SEEDED,
   unwrapEdit,
 } from '@/test/support/chemistry';
+import { createLibrarySystem, perceiveSystem } from '@/test/support/librarySystem';
 
 const HEAVY_ELEMENTS = ELEMENT_SYMBOLS.filter(element => element !== 'H');
 
@@ -128,10 +129,31 @@ it('adds nothing on a second press, for any structure', () => {
   fc.assert(property, SEEDED);
 });
 
-it('describes the change in formula', () => {
-  const benzene = createSystem(getLibraryMolecule('benzene').structure);
+describe('describeAddedHydrogens', () => {
+  function describeAddition(system: SystemState): string {
+    return describeAddedHydrogens(
+      perceiveSystem(system).topology.molecules,
+      perceiveSystem(unwrapEdit(addHydrogens(system))).topology.molecules
+    );
+  }
 
-  const message = describeAddedHydrogens(benzene, unwrapEdit(addHydrogens(benzene)));
+  it('describes the change in formula', () => {
+    expect(describeAddition(createLibrarySystem('benzene'))).toBe('Added 6 H: C₆H₆ → C₆H₁₂');
+  });
 
-  expect(message).toBe('Added 6 H: C₆H₆ → C₆H₁₂');
+  it('uses the labels of the species chips', () => {
+    expect(describeAddition(createLibrarySystem('ethanal'))).toBe('Added 2 H: CH₃CHO → C₂H₅OH');
+  });
+
+  it('omits molecules that gained no hydrogen', () => {
+    const system = createLibrarySystem('ethene', 'water', 'ethene');
+
+    expect(describeAddition(system)).toBe('Added 4 H: 2 C₂H₄ → 2 C₂H₆');
+  });
+
+  it('counts the molecules when more than three species changed', () => {
+    const system = createLibrarySystem('ethene', 'ethanal', 'oxygen', 'benzene');
+
+    expect(describeAddition(system)).toBe('Added 12 H to 4 molecules');
+  });
 });

@@ -139,6 +139,7 @@ export class ViewController implements CameraHandle {
 
   alignWithAxes(): void {
     this.camera.orientation = WORLD_ORIENTATION;
+    this.framer.fitScene(this.scene);
     this.requestFrames();
   }
 

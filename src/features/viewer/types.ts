@@ -100,7 +100,7 @@ export interface ImageLayout {
 export interface CameraHandle {
   /** Eases to show the box, or all atoms when there is none. Resets the zoom and stops following. */
   fitView(): void;
-  /** Turns the camera so that x points right and y up. */
+  /** Turns the camera so that x points right and y up, and fits the scene. */
   alignWithAxes(): void;
   /** Returns the point in Å at the centre of the view. */
   getViewCenter(): Vector3;

@@ -36,7 +36,8 @@ export function PathResult(props: PathResultProps) {
     const [{ positions, topology }] = points;
     const elements = atomIndices.map(index => subsystem.structure.elements[index]);
     const alignmentAtoms = [...new Set(bonds.flatMap(bond => bond.atoms))];
-    return { structure: { elements, positions }, topology, alignmentAtoms };
+    const followedAtoms = [...elements.keys()];
+    return { structure: { elements, positions }, topology, alignmentAtoms, followedAtoms };
   }, [points, atomIndices, subsystem, bonds]);
   const playback = useProfilePlayback(points, {
     peak: transitionState ? points[transitionState.pointIndex] : undefined,

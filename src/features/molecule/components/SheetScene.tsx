@@ -12,7 +12,7 @@ type SceneOptions = Partial<Pick<DisplayOptions, 'ringedAtoms' | 'markedBonds' |
 
 interface SheetSceneProps extends SceneOptions {
   /** The camera fits the atoms whenever its identity changes. */
-  scene: PerceivedStructure & Partial<Pick<Scene, 'alignmentAtoms'>>;
+  scene: PerceivedStructure & Partial<Pick<Scene, 'alignmentAtoms' | 'followedAtoms'>>;
   onTapAtom?: (atomIndex: number) => void;
   /** Shown at the top of the 3D view. */
   children?: ReactNode;
@@ -21,8 +21,14 @@ interface SheetSceneProps extends SceneOptions {
 /** While it is mounted, the Workspace's 3D view shows `scene`. Mount only one at a time. */
 export function SheetScene({ scene, onTapAtom, children, ...options }: SheetSceneProps) {
   useLayoutEffect(() => {
-    const { structure, topology, alignmentAtoms = null } = scene;
-    sheetSceneStore.setState({ ...EMPTY_SCENE, structure, topology, alignmentAtoms });
+    const { structure, topology, alignmentAtoms = null, followedAtoms = null } = scene;
+    sheetSceneStore.setState({
+      ...EMPTY_SCENE,
+      structure,
+      topology,
+      alignmentAtoms,
+      followedAtoms,
+    });
   }, [scene]);
 
   function handleTap({ atomIndex }: ViewTap): void {

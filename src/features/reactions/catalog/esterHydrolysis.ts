@@ -32,6 +32,7 @@ export const ESTER_HYDROLYSIS: GuidedReaction = {
         holdDistance([ALPHA_C, HYDROXIDE_O], 3.1),
         holdDistance([METHOXY_C, HYDROXIDE_O], 3.05),
       ],
+      alignmentAtoms: OUTER_ATOMS,
     },
     {
       title: 'A tetrahedral intermediate',
@@ -43,6 +44,7 @@ export const ESTER_HYDROLYSIS: GuidedReaction = {
         holdDistance([ALPHA_C, HYDROXIDE_O], 3.2, 2.4),
         holdDistance([CARBONYL_O, HYDROXIDE_H], 3.3, 2.15),
       ],
+      alignmentAtoms: OUTER_ATOMS,
     },
     {
       title: 'Methoxide leaves',
@@ -54,6 +56,7 @@ export const ESTER_HYDROLYSIS: GuidedReaction = {
         holdDistance([METHOXY_O, HYDROXIDE_H], 2.3),
         holdDistance([CARBONYL_C, METHOXY_C], 3.7),
       ],
+      alignmentAtoms: OUTER_ATOMS,
     },
     {
       title: 'The proton crosses',

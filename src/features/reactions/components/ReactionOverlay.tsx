@@ -8,36 +8,33 @@ import { IconButton } from '@/src/components/ui/IconButton';
 import { FixedTextArea } from '@/src/components/ui/Text';
 import { LocalToastHost } from '@/src/components/ui/ToastHost';
 import { useScreenLayout } from '@/src/components/ui/useScreenLayout';
-import { ZERO_INSETS } from '@/src/features/viewer/displayOptions';
 import type { ViewInsets } from '@/src/features/viewer/types';
 
 import type { ReactionPlayer } from '../ReactionPlayer';
 import { StepStatus } from './StepStatus';
 
-/** The height in pt that the camera keeps free for the buttons. */
-const BOTTOM_INSET = 28;
-
 interface ReactionOverlayProps {
   player: ReactionPlayer;
   onPresent: () => void;
   onOpenInWorkspace: () => void;
-  onInsetsChange: (insets: ViewInsets) => void;
+  onInsetsChange: (changes: Partial<ViewInsets>) => void;
 }
 
 /** The status and the buttons over a guided reaction's 3D view. */
 export function ReactionOverlay(props: ReactionOverlayProps) {
   const { player, onPresent, onOpenInWorkspace, onInsetsChange } = props;
   const speed = useStore(player.store, state => state.speed);
-  const { hasSidePanel, isPhoneLandscape } = useScreenLayout();
+  const { hasSidePanel, isPhoneLandscape, isShort } = useScreenLayout();
   const safeArea = useSafeAreaInsets();
   const marginBottom = hasSidePanel ? safeArea.bottom : 0;
 
   function handleStatusLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    onInsetsChange({
-      ...ZERO_INSETS,
-      topInset: layout.height,
-      bottomInset: BOTTOM_INSET + marginBottom,
-    });
+    onInsetsChange({ topInset: layout.height, leftInset: 0, rightInset: 0 });
+  }
+
+  function handleActionsLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // The chips are drawn smaller than their touch targets.
+    onInsetsChange({ bottomInset: layout.height - SPACING.sm + marginBottom });
   }
 
   return (
@@ -47,14 +44,7 @@ export function ReactionOverlay(props: ReactionOverlayProps) {
           <StepStatus player={player} />
         </FixedTextArea>
       </View>
-      <IconButton
-        icon="maximize"
-        variant="overlay"
-        accessibilityLabel="Present"
-        onPress={onPresent}
-        style={styles.presentButton}
-      />
-      <View style={styles.actions}>
+      <View testID="reaction-actions" onLayout={handleActionsLayout} style={styles.actions}>
         <View style={styles.speedChip}>
           <Chip
             variant="overlay"
@@ -68,9 +58,15 @@ export function ReactionOverlay(props: ReactionOverlayProps) {
         <Chip
           variant="overlay"
           icon="hexagon"
-          label={isPhoneLandscape ? 'Workspace' : 'Open in Workspace'}
+          label={isShort ? 'Workspace' : 'Open in Workspace'}
           accessibilityLabel="Open in Workspace"
           onPress={onOpenInWorkspace}
+        />
+        <IconButton
+          icon="maximize"
+          variant="overlay"
+          accessibilityLabel="Present"
+          onPress={onPresent}
         />
       </View>
       <LocalToastHost style={styles.toastHost} />
@@ -86,13 +82,15 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   status: { paddingTop: 10, pointerEvents: 'none' },
-  presentButton: { alignSelf: 'flex-end', marginTop: 'auto' },
   toastHost: { bottom: MIN_TOUCH_SIZE + SPACING.sm },
-  speedChip: { flexShrink: 0 },
+  speedChip: { flexGrow: 1, alignItems: 'flex-start', pointerEvents: 'box-none' },
   actions: {
     flexDirection: 'row',
-    justifyContent: 'space-between',
+    // In a narrow view, Present moves above the chips.
+    flexWrap: 'wrap-reverse',
+    justifyContent: 'flex-end',
     gap: SPACING.xs,
+    marginTop: 'auto',
     pointerEvents: 'box-none',
   },
 });

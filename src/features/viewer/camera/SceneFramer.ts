@@ -1,12 +1,12 @@
 import { getPosition } from '@/src/chemistry/structure';
-import { ZERO_VECTOR } from '@/src/chemistry/vector';
+import { addScaledVector, ZERO_VECTOR } from '@/src/chemistry/vector';
 import type { Scene } from '@/src/store/scene';
 
 import { findLoadedAtoms, hasSameElements, hasUnchangedAtom } from '../scene/structureDiff';
 import { computeBounds, findAtomsNear, findInlierAtoms } from './bounds';
-import { EMPTY_FRAMING, getFreeArea, type Framing } from './framing';
+import { DISTANCE_PER_SYSTEM_RADIUS, EMPTY_FRAMING, getFreeArea, type Framing } from './framing';
 import type { OrbitCamera } from './OrbitCamera';
-import { DEFAULT_ORIENTATION } from './orientation';
+import { DEFAULT_ORIENTATION, type Orientation } from './orientation';
 import { computePrincipalOrientation } from './principalOrientation';
 import { projectPoint } from './projection';
 
@@ -25,7 +25,7 @@ const SHRINK_THRESHOLD = 0.65;
 const ESCAPE_FACTOR = 1.3;
 const ESCAPE_MARGIN = 4;
 
-type FramedBounds = Pick<Framing, 'center' | 'radius' | 'contentRadius'>;
+type FramedBounds = Pick<Framing, 'center' | 'radius' | 'verticalRadius' | 'contentRadius'>;
 
 function computePaddedBounds(
   scene: Scene,
@@ -33,28 +33,59 @@ function computePaddedBounds(
   padding: number,
   minRadius = MIN_RADIUS
 ): FramedBounds {
-  const { center, radius } = computeBounds(scene.structure.positions, atomIndices);
-  const contentRadius = PERSPECTIVE_MARGIN * radius + padding;
-  return { center, contentRadius, radius: Math.max(contentRadius, minRadius) };
+  const bounds = computeBounds(scene.structure.positions, atomIndices);
+  const contentRadius = PERSPECTIVE_MARGIN * bounds.radius + padding;
+  const radius = Math.max(contentRadius, minRadius);
+  return { center: bounds.center, radius, verticalRadius: radius, contentRadius };
 }
 
 function computeSystemBounds(scene: Scene, padding: number): FramedBounds {
   if (scene.boxLength !== null) {
     const radius = (PERSPECTIVE_MARGIN * Math.sqrt(3) * scene.boxLength) / 2;
-    return { center: ZERO_VECTOR, radius, contentRadius: radius };
+    return { center: ZERO_VECTOR, radius, verticalRadius: radius, contentRadius: radius };
   }
   if (scene.structure.elements.length === 0) {
-    const { center, radius, contentRadius } = EMPTY_FRAMING;
-    return { center, radius, contentRadius };
+    const { center, radius, verticalRadius, contentRadius } = EMPTY_FRAMING;
+    return { center, radius, verticalRadius, contentRadius };
   }
   return computePaddedBounds(scene, findInlierAtoms(scene.structure.positions), padding);
 }
 
-function computeFollowedBounds(scene: Scene, padding: number): FramedBounds | null {
-  const atomIndices = scene.followedAtoms?.filter(index => index < scene.structure.elements.length);
-  return atomIndices?.length
-    ? computePaddedBounds(scene, atomIndices, padding, MIN_FOLLOW_RADIUS)
-    : null;
+/** Fits the height that the atoms have on screen, because their sphere wastes a wide view. */
+function computeFollowedBounds(
+  scene: Scene,
+  padding: number,
+  orientation: Orientation
+): FramedBounds | null {
+  const { elements, positions } = scene.structure;
+  const atomIndices = scene.followedAtoms?.filter(index => index < elements.length);
+  if (!atomIndices?.length) {
+    return null;
+  }
+  const bounds = computePaddedBounds(scene, atomIndices, padding, MIN_FOLLOW_RADIUS);
+  const { center } = bounds;
+  const distance = DISTANCE_PER_SYSTEM_RADIUS * bounds.radius;
+  // A focal length equal to the distance gives screen coordinates in Å.
+  const projection = {
+    center,
+    origin: { x: 0, y: 0 },
+    orientation,
+    distance,
+    focalLength: distance,
+  };
+  const heights = atomIndices.map(
+    index => -projectPoint(projection, getPosition(positions, index)).y
+  );
+  const [bottom, top] = [Math.min(...heights), Math.max(...heights)];
+  return {
+    ...bounds,
+    center: addScaledVector(center, orientation.up, (top + bottom) / 2),
+    verticalRadius: Math.max((top - bottom) / 2 + padding, MIN_RADIUS),
+  };
+}
+
+function isAdequateRadius(radius: number, requiredRadius: number): boolean {
+  return requiredRadius <= radius && requiredRadius >= SHRINK_THRESHOLD * radius;
 }
 
 function hasMovingWalls(scene: Scene, previous: Scene): boolean {
@@ -89,7 +120,7 @@ export class SceneFramer {
     this.escapeRadius = ESCAPE_FACTOR * bounds.radius + ESCAPE_MARGIN;
     this.camera.resetZoom();
     this.camera.setTarget({
-      ...(computeFollowedBounds(scene, this.atomPadding) ?? bounds),
+      ...(computeFollowedBounds(scene, this.atomPadding, this.camera.orientation) ?? bounds),
       systemRadius: bounds.radius,
     });
   }
@@ -140,14 +171,14 @@ export class SceneFramer {
   }
 
   /**
-   * An append, or a reload of the same atoms, keeps the user's orientation. One that followed
-   * `alignmentAtoms` is reset, because it suits only the previous positions.
+   * An append, or a reload of the same atoms, keeps the user's orientation. A scene with
+   * `alignmentAtoms` has an orientation of its own, so entering or leaving one resets it.
    */
-  private orientCamera({ structure, boxLength }: Scene, previous: Scene): void {
+  private orientCamera({ structure, boxLength, alignmentAtoms }: Scene, previous: Scene): void {
     const keptAtomCount = findLoadedAtoms(previous.structure, structure).start;
     const isAppend = keptAtomCount > 0 && keptAtomCount === previous.structure.elements.length;
     const isReload = hasSameElements(previous.structure, structure);
-    if ((isAppend || isReload) && !previous.alignmentAtoms) {
+    if ((isAppend || isReload) && !alignmentAtoms && !previous.alignmentAtoms) {
       return;
     }
     const hasShape = boxLength === null && structure.elements.length > 1;
@@ -160,7 +191,7 @@ export class SceneFramer {
     if (scene.alignmentAtoms) {
       this.camera.turnTowardAtoms(scene.structure.positions, scene.alignmentAtoms);
     }
-    const followedBounds = computeFollowedBounds(scene, this.atomPadding);
+    const followedBounds = computeFollowedBounds(scene, this.atomPadding, this.camera.orientation);
     if (followedBounds) {
       this.camera.trackTarget(this.applyHysteresis(followedBounds));
     } else if (scene.boxLength === null) {
@@ -176,16 +207,16 @@ export class SceneFramer {
     return findAtomsNear(scene.structure.positions, sphere);
   }
 
-  private applyHysteresis({ center, radius, contentRadius }: FramedBounds): FramedBounds {
+  private applyHysteresis(bounds: FramedBounds): FramedBounds {
     const { target } = this.camera;
-    const isAdequate = radius <= target.radius && radius >= SHRINK_THRESHOLD * target.radius;
-    if (!isAdequate) {
-      return { center, radius: GROWTH_MARGIN * radius, contentRadius };
-    }
+    const keepsRadius = isAdequateRadius(target.radius, bounds.radius);
     return {
-      center,
-      radius: target.radius,
-      contentRadius: Math.max(contentRadius, target.contentRadius),
+      center: bounds.center,
+      radius: keepsRadius ? target.radius : GROWTH_MARGIN * bounds.radius,
+      verticalRadius: isAdequateRadius(target.verticalRadius, bounds.verticalRadius)
+        ? target.verticalRadius
+        : GROWTH_MARGIN * bounds.verticalRadius,
+      contentRadius: Math.max(bounds.contentRadius, keepsRadius ? target.contentRadius : 0),
     };
   }
 }

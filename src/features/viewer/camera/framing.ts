@@ -19,6 +19,8 @@ export interface ViewSize {
 
 /** The sphere that fills the part of the view between the insets. */
 export interface Framing extends Bounds, ViewInsets {
+  /** Half of the height in Å that must fit. It is below `radius` for wide, followed atoms. */
+  verticalRadius: number;
   /** Radius in Å that the atoms or the box occupy. The rest of `radius` is room to build. */
   contentRadius: number;
   /** Radius in Å of the whole system, which the camera stays outside at any zoom. */
@@ -31,7 +33,7 @@ export const DISTANCE_PER_SYSTEM_RADIUS = 4;
 /** The insets never reduce the framed diameter below this fraction of the view's height. */
 const MIN_HEIGHT_FRACTION = 0.25;
 
-const RADIUS_FIELDS = ['radius', 'contentRadius', 'systemRadius'] as const;
+const RADIUS_FIELDS = ['radius', 'verticalRadius', 'contentRadius', 'systemRadius'] as const;
 const INSET_FIELDS = ['topInset', 'rightInset', 'bottomInset', 'leftInset'] as const;
 
 const RELATIVE_TOLERANCE = 0.002;
@@ -41,6 +43,7 @@ const INSET_TOLERANCE_POINTS = 0.3;
 export const EMPTY_FRAMING: Framing = {
   center: ZERO_VECTOR,
   radius: 3.8,
+  verticalRadius: 3.8,
   contentRadius: 0,
   systemRadius: 3.8,
   ...ZERO_INSETS,
@@ -51,13 +54,13 @@ export function createProjection(
   orientation: Orientation,
   size: ViewSize
 ): Projection {
-  const { center, radius, contentRadius, systemRadius } = framing;
+  const { center, radius, verticalRadius, contentRadius, systemRadius } = framing;
   const { left, right, top, bottom } = getFreeArea(framing, size);
-  const diameter = Math.max(
-    Math.min(right - left, bottom - top),
-    MIN_HEIGHT_FRACTION * size.height
+  const minDiameter = MIN_HEIGHT_FRACTION * size.height;
+  const pointsPerAngstrom = Math.min(
+    Math.max(right - left, minDiameter) / (2 * radius),
+    Math.max(bottom - top, minDiameter) / (2 * verticalRadius)
   );
-  const pointsPerAngstrom = diameter / (2 * radius);
   const distance = DISTANCE_PER_SYSTEM_RADIUS * Math.max(systemRadius, radius);
 
   // The content leaves the middle of the view only as far as a side inset requires.
@@ -81,7 +84,12 @@ export function getFreeArea(insets: ViewInsets, size: ViewSize) {
 
 /** Changes the scale by the factor `zoom`, and keeps the projection's origin. */
 export function magnifyFraming(framing: Framing, zoom: number): Framing {
-  return { ...framing, radius: framing.radius / zoom, contentRadius: framing.contentRadius / zoom };
+  return {
+    ...framing,
+    radius: framing.radius / zoom,
+    verticalRadius: framing.verticalRadius / zoom,
+    contentRadius: framing.contentRadius / zoom,
+  };
 }
 
 export function interpolateFraming(start: Framing, end: Framing, fraction: number): Framing {

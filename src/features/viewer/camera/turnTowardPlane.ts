@@ -8,8 +8,8 @@ import { rotateOrientation, type Orientation } from './orientation';
 const TURN_FRACTION = 0.06;
 
 /**
- * Returns `orientation` after one step of gradient descent on the variance in depth of two or more
- * atoms. Repeated calls show their plane face on, by the shortest rotation.
+ * Returns `orientation` after one step of gradient descent on the variances in depth and height of
+ * two or more atoms. Repeated calls show their plane face on, with its long axis across the screen.
  */
 export function turnTowardPlane(
   orientation: Orientation,
@@ -17,14 +17,21 @@ export function turnTowardPlane(
   atomIndices: readonly number[]
 ): Orientation {
   const { center } = computeBounds(positions, atomIndices);
-  let [sumXZ, sumYZ, sumSquaredDistance] = [0, 0, 0];
+  let [sumXY, sumXZ, sumYZ, sumSquaredDistance] = [0, 0, 0, 0];
   for (const atomIndex of atomIndices) {
     const offset = subtractVectors(getPosition(positions, atomIndex), center);
-    const depth = computeDotProduct(offset, orientation.back);
-    sumXZ += computeDotProduct(offset, orientation.right) * depth;
-    sumYZ += computeDotProduct(offset, orientation.up) * depth;
+    const x = computeDotProduct(offset, orientation.right);
+    const y = computeDotProduct(offset, orientation.up);
+    const z = computeDotProduct(offset, orientation.back);
+    sumXY += x * y;
+    sumXZ += x * z;
+    sumYZ += y * z;
     sumSquaredDistance += computeDotProduct(offset, offset);
   }
   const factor = TURN_FRACTION / sumSquaredDistance;
-  return rotateOrientation(orientation, { yaw: factor * sumXZ, pitch: -factor * sumYZ });
+  return rotateOrientation(orientation, {
+    yaw: factor * sumXZ,
+    pitch: -factor * sumYZ,
+    roll: factor * sumXY,
+  });
 }

@@ -181,6 +181,17 @@ describe('a complete reaction', () => {
     expect(screen.UNSAFE_getByType(MoleculeView).props.topInset).toBe(96);
   });
 
+  it('frames the product above two rows of buttons', async () => {
+    await renderReaction();
+    await completeReaction();
+
+    fireEvent(screen.getByTestId('reaction-actions'), 'layout', {
+      nativeEvent: { layout: { height: 92 } },
+    });
+
+    expect(screen.UNSAFE_getByType(MoleculeView).props.bottomInset).toBe(84);
+  });
+
   it('closes on Done', async () => {
     const { onClose } = await renderReaction();
     await completeReaction();

@@ -7,6 +7,7 @@ import {
   createTestView,
   isInView,
   VIEW_CENTER,
+  VIEW_SIZE,
   WATER_ROWS,
 } from '@/test/support/viewer';
 
@@ -166,6 +167,37 @@ describe('followedAtoms', () => {
     expect(view.controller.getViewCenter()).toEqual([0, 0, 0]);
   });
 
+  describe('in a wide, low view', () => {
+    const FREE_HEIGHT = 160;
+    const CHAIN_ROWS = [-4, -2, 0, 2, 4].map((x): AtomRow => ['C', x, 0, 0]);
+
+    function createLowView() {
+      const followedAtoms = [...CHAIN_ROWS.keys()];
+      const view = createTestView(buildScene(CHAIN_ROWS, { followedAtoms }));
+      const bottomInset = VIEW_SIZE.height - FREE_HEIGHT;
+      view.controller.setOptions({ ...DEFAULT_DISPLAY_OPTIONS, bottomInset });
+      view.controller.alignWithAxes();
+      view.finishAnimations();
+      return view;
+    }
+
+    it('spreads a horizontal chain over most of the width', () => {
+      const view = createLowView();
+
+      expect(view.projectAtom(4).x - view.projectAtom(0).x).toBeGreaterThan(0.6 * VIEW_SIZE.width);
+    });
+
+    it('keeps an atom that leaves downward above the inset', () => {
+      const view = createLowView();
+
+      view.publishAtoms([...CHAIN_ROWS.slice(0, 4), ['C', 0, -8, 0]], 'motion');
+      view.finishAnimations();
+
+      expect(view.projectAtom(0).y).toBeGreaterThan(0);
+      expect(view.projectAtom(4).y).toBeLessThan(FREE_HEIGHT);
+    });
+  });
+
   it('ends with fitView', () => {
     const view = createTestView(buildScene(WATER_ROWS, { boxLength: 20, followedAtoms: [1] }));
 
@@ -199,10 +231,29 @@ describe('alignmentAtoms', () => {
     expect(view.camera.orientation.back).toEqual(expectedNormal);
   });
 
+  it('turns their long axis across the screen', () => {
+    const view = createTestView(buildScene(rows, { alignmentAtoms: [1, 2] }));
+    view.controller.alignWithAxes();
+
+    publishMotion(view);
+
+    expect(view.projectAtom(1).y).toBeCloseTo(view.projectAtom(2).y);
+  });
+
   it('resets the orientation when the same atoms are loaded in other positions', () => {
     const loadedScene = buildScene(rows.map(([element, x, y, z]) => [element, -x, y, z]));
     const view = createTestView(buildScene(rows, { alignmentAtoms: [0, 1, 2] }));
     publishMotion(view);
+
+    view.store.setState(loadedScene);
+
+    expect(view.camera.orientation).toEqual(createTestView(loadedScene).camera.orientation);
+  });
+
+  it('resets the orientation when they are set on a reload of the same atoms', () => {
+    const loadedScene = buildScene(rows, { alignmentAtoms: [0, 1, 2] });
+    const view = createTestView(buildScene(rows));
+    view.controller.alignWithAxes();
 
     view.store.setState(loadedScene);
 

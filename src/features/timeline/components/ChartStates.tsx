@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { RADII } from '@/constants/Layout';
@@ -39,7 +40,12 @@ function TooFewMoleculesState() {
   return (
     <EmptyChart
       title="Too few molecules"
-      message={`Add at least ${MIN_MOLECULE_COUNT} molecules of one kind and run again to see how their speeds spread.`}
+      message={`This chart needs at least ${MIN_MOLECULE_COUNT} of one kind.`}
+      action={{
+        label: 'Add molecules',
+        icon: 'search',
+        onPress: () => router.navigate('/library'),
+      }}
     />
   );
 }

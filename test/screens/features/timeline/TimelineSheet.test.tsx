@@ -73,6 +73,15 @@ describe('states', () => {
     expect(screen.getByText('Too few molecules')).toBeOnTheScreen();
   });
 
+  it('offers the library when there are too few molecules', async () => {
+    const { getPathname } = await renderRecordedRun();
+    selectTab('Speeds');
+
+    await pressAndFlush('Add molecules');
+
+    expect(getPathname()).toBe('/library');
+  });
+
   it('says how far back a long run can be rewound', async () => {
     await renderRecordedRun(createSystem(HYDROGEN));
     await performAction(() => setSetupOptions({ speed: 'fast' }));

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { MIN_TOUCH_SIZE } from '@/constants/Layout';
 import { MAX_NOTE_LENGTH } from '@/src/chemistry/limits';
@@ -52,6 +52,10 @@ async function measureMolecule(page: Page) {
   return { leftEnd, rightEnd, width: rightEnd.x - leftEnd.x, uncoveredSize: 2 * clearance };
 }
 
+async function getBox(locator: Locator) {
+  return (await locator.boundingBox())!;
+}
+
 async function showChargeLegend(page: Page) {
   await tapButton(page, 'View options');
   await selectOption(page, 'Charge');
@@ -70,8 +74,8 @@ test.describe('the Workspace on a small phone with system bars', () => {
   test('the header and the tabs clear the system bars', async ({ page }) => {
     await openWorkspace(page, CHAIN_ANION);
 
-    const headerButton = (await page.getByRole('button', { name: 'XYZ' }).boundingBox())!;
-    const tab = (await page.getByRole('tab', { name: 'Workspace' }).boundingBox())!;
+    const headerButton = await getBox(page.getByRole('button', { name: 'XYZ' }));
+    const tab = await getBox(page.getByRole('tab', { name: 'Workspace' }));
 
     expect(headerButton.y).toBeGreaterThanOrEqual(24);
     expect(tab.y + tab.height).toBeLessThanOrEqual(640 - 48);
@@ -108,6 +112,20 @@ test.describe('the Workspace on a small phone with system bars', () => {
     expect(uncoveredSize).toBeGreaterThanOrEqual(Math.max(width, MIN_UNCOVERED_SIZE));
   });
 
+  test('the empty hint lies below the autosave warning', async ({ page }) => {
+    await page.addInitScript(() => {
+      Storage.prototype.getItem = () => {
+        throw new Error('getItem failed');
+      };
+    });
+    await openWorkspace(page);
+
+    const chip = await getBox(page.getByRole('button', { name: 'Not autosaved' }));
+    const hint = await getBox(page.getByText('Pick an element'));
+
+    expect(hint.y).toBeGreaterThanOrEqual(chip.y + chip.height);
+  });
+
   test('a nonzero charge shows while Box and Charge are collapsed', async ({ page }) => {
     await openWorkspace(page, CHAIN_ANION);
 
@@ -117,11 +135,37 @@ test.describe('the Workspace on a small phone with system bars', () => {
   });
 });
 
+test.describe('without WebAssembly on a small phone in landscape', () => {
+  test.use({ viewport: { width: 640, height: 360 } });
+
+  test('Retry is in view without scrolling', async ({ page }) => {
+    await setSafeAreaInsets(page, { top: 24, right: 48 });
+    await page.addInitScript(() => {
+      // The preview's engine is a Worker whose script is one blob.
+      window.Blob = class extends Blob {
+        constructor(parts: BlobPart[] = [], options?: BlobPropertyBag) {
+          super(['delete globalThis.WebAssembly;', ...parts], options);
+        }
+      };
+    });
+
+    await openWorkspace(page, CHAIN_ANION);
+
+    await expect(page.getByRole('button', { name: 'Retry' })).toBeInViewport({ ratio: 1 });
+  });
+});
+
 test.describe('the Workspace on a small phone in landscape', () => {
   test.use({ viewport: { width: 640, height: 360 } });
   test.beforeEach(async ({ page }) => {
     await setSafeAreaInsets(page, { top: 24, right: 48 });
-    await openWorkspace(page, CHAIN_ANION);
+    await openWorkspace(page, { ...CHAIN_ANION, note: 'Heat it.' });
+  });
+
+  test('a short note fits on one line', async ({ page }) => {
+    const note = await getBox(page.getByText('Heat it.'));
+
+    expect(note.height).toBeLessThan(20);
   });
 
   test('every control has the minimum touch size', async ({ page }) => {
@@ -129,6 +173,24 @@ test.describe('the Workspace on a small phone in landscape', () => {
     await expect(page.getByRole('button', { name: 'Fit view' })).toBeVisible();
 
     expect(await listSmallControls(page)).toEqual([]);
+  });
+
+  test('a toast is wider than the 3D view', async ({ page }) => {
+    await tapButton(page, 'Add H');
+
+    const toast = await getBox(page.getByTestId('toast'));
+    const view = await getBox(page.getByTestId('molecule-view'));
+
+    expect(toast.width).toBeGreaterThan(view.width);
+  });
+
+  test('a toast leaves Undo uncovered', async ({ page }) => {
+    await tapButton(page, 'Add H');
+
+    const toast = await getBox(page.getByTestId('toast'));
+    const undoButton = await getBox(page.getByRole('button', { name: 'Undo' }));
+
+    expect(toast.x + toast.width).toBeLessThanOrEqual(undoButton.x);
   });
 
   test('a sheet leaves the size of the 3D view unchanged', async ({ page }) => {

@@ -8,6 +8,7 @@ import { useOverlayStyle } from '@/src/components/ui/useOverlayStyle';
 import { useScreenLayout } from '@/src/components/ui/useScreenLayout';
 import { useWorkspaceStore } from '@/src/store/workspace';
 
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { HistoryButtons } from './HistoryButtons';
 
 export interface RailAction {
@@ -25,7 +26,7 @@ interface ActionRailProps {
   onOpenMenu: () => void;
 }
 
-/** The capsules at the right edge of the 3D view. In landscape, the header holds the history. */
+/** The capsules at an edge of the 3D view. In landscape, the header holds the history. */
 export function ActionRail({ actions, isFolded, onOpenMenu }: ActionRailProps) {
   const { isPhoneLandscape } = useScreenLayout();
   const hasAtoms = useWorkspaceStore(state => state.system.atoms.length > 0);
@@ -53,7 +54,8 @@ export function ActionRail({ actions, isFolded, onOpenMenu }: ActionRailProps) {
 }
 
 function Capsule({ children }: PropsWithChildren) {
-  return <View style={[styles.capsule, useOverlayStyle()]}>{children}</View>;
+  const flexDirection = useIsNarrow() ? 'row' : 'column';
+  return <View style={[styles.capsule, useOverlayStyle(), { flexDirection }]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({

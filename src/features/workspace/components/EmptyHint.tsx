@@ -6,10 +6,15 @@ import { MIN_TOUCH_SIZE } from '@/constants/Layout';
 import { MAX_FONT_SCALE } from '@/constants/Typography';
 import { EmptyState } from '@/src/components/ui/EmptyState';
 import { useScreenLayout } from '@/src/components/ui/useScreenLayout';
+import { useEngineStatus } from '@/src/context/useEngineStatus';
+import { useAutosaveStore } from '@/src/store/persistence';
 import { useWorkspaceStore } from '@/src/store/workspace';
 
 /** Below this height in pt, the hint drops its icon and moves beside the history rail. */
 const MIN_REGULAR_HEIGHT = 280;
+
+/** In pt, from the top of the 3D view to the bottom of the chips. */
+const CHIP_ROW_BOTTOM = 48;
 
 export function EmptyHint({ bottomInset }: { bottomInset: number }) {
   const isEmpty = useWorkspaceStore(state => state.isRestored && state.system.atoms.length === 0);
@@ -17,13 +22,16 @@ export function EmptyHint({ bottomInset }: { bottomInset: number }) {
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.fixedArea);
   const { isPhoneLandscape } = useScreenLayout();
   const isCompact = isPhoneLandscape || height < MIN_REGULAR_HEIGHT * fontScale;
+  const hasAutosaveChip = useAutosaveStore(state => state.outage !== null);
+  const hasEngineChip = useEngineStatus().state === 'unavailable';
+  const top = hasAutosaveChip || hasEngineChip ? CHIP_ROW_BOTTOM : 0;
   if (!isEmpty) {
     return null;
   }
   return (
     <View
       onLayout={event => setHeight(event.nativeEvent.layout.height)}
-      style={[styles.area, { bottom: bottomInset }]}
+      style={[styles.area, { top, bottom: bottomInset }]}
     >
       <EmptyState
         icon={isCompact ? undefined : 'plus'}
@@ -41,7 +49,7 @@ export function EmptyHint({ bottomInset }: { bottomInset: number }) {
 }
 
 const styles = StyleSheet.create({
-  area: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
+  area: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
   narrow: { paddingVertical: 0, paddingHorizontal: '8%' },
   besideRail: { marginRight: MIN_TOUCH_SIZE },
 });

@@ -10,6 +10,7 @@ import { useAnnouncement } from '@/src/components/ui/useAnnouncement';
 import { useTheme } from '@/src/context/theme';
 
 import { useIsCompact } from '../hooks/useIsCompact';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 
 /** In pt. Longer text scrolls. */
 const MAX_HEIGHTS = { regular: 136, compact: 72 };
@@ -26,13 +27,17 @@ export interface OverlayNoticeProps {
 export function OverlayNotice({ tone, title, message, action, onDismiss }: OverlayNoticeProps) {
   const { colors } = useTheme();
   const isCompact = useIsCompact();
+  const isNarrow = useIsNarrow();
   const { icon, color, fill } = NOTICE_TONES[tone];
-  const variant = isCompact ? 'caption' : 'label';
+  const variant = isCompact || isNarrow ? 'caption' : 'label';
   useAnnouncement([title, message].filter(text => text !== undefined).join('. '));
 
   return (
-    <View aria-live="polite" style={[styles.notice, { backgroundColor: colors[fill] }]}>
-      {action === undefined && <Icon name={icon} size={18} color={color} />}
+    <View
+      aria-live="polite"
+      style={[styles.notice, isNarrow && styles.wrapping, { backgroundColor: colors[fill] }]}
+    >
+      {action === undefined && !isNarrow && <Icon name={icon} size={18} color={color} />}
       <ScrollView
         alwaysBounceVertical={false}
         style={[styles.body, { maxHeight: MAX_HEIGHTS[isCompact ? 'compact' : 'regular'] }]}
@@ -72,7 +77,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
     borderRadius: RADII.tile,
   },
-  body: { flex: 1 },
+  wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0 },
+  // Buttons that would leave less than this width move to a second row.
+  body: { flex: 1, minWidth: 80 },
   text: { flexGrow: 1, justifyContent: 'center', paddingVertical: 6 },
   dismissButton: { marginHorizontal: -SPACING.sm },
 });

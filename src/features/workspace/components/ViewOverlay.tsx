@@ -11,6 +11,7 @@ import { useSheetViewStore } from '@/src/features/molecule/sheetScene';
 import type { ViewInsets } from '@/src/features/viewer/types';
 
 import { useIsCompact } from '../hooks/useIsCompact';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { useToolHint } from '../hooks/useToolHint';
 import type { Tool } from '../tools';
 import { HighChargeNotice } from './ChargeNotices';
@@ -39,7 +40,8 @@ interface ViewOverlayProps {
 
 /**
  * Everything that lies over the 3D view. Touches between its controls reach the view. The compact
- * view is wider than it is high, so its legend and long notice go beside the molecule.
+ * view is wider than it is high, so its legend and long notice go beside the molecule. The narrow
+ * view has its action rail at the bottom, which leaves its whole width to a notice.
  */
 export function ViewOverlay({
   tool,
@@ -51,8 +53,9 @@ export function ViewOverlay({
   onInsetsChange,
   onOpenCard,
 }: ViewOverlayProps) {
-  const { isPhoneLandscape } = useScreenLayout();
+  const { hasSidePanel, isPhoneLandscape, isShort } = useScreenLayout();
   const isCompact = useIsCompact();
+  const isNarrow = useIsNarrow();
   const safeArea = useSafeAreaInsets();
   const toolHint = useToolHint(tool);
   const engineStatus = useEngineStatus();
@@ -80,16 +83,16 @@ export function ViewOverlay({
   );
   const bottom = (
     <View
-      aria-hidden={isSheetOpen}
+      aria-hidden={isSheetOpen && !hasSidePanel}
       style={[styles.bottom, isPhoneLandscape && { paddingBottom: safeArea.bottom }]}
     >
       {!isCompact && <OverlayLegend width={LEGEND_WIDTH} />}
-      {toolbar}
+      {isNarrow ? actionRail : toolbar}
     </View>
   );
   const edges = sheetView.viewProps
     ? { top: sheetView.overlay, right: null, bottom: null, left: null }
-    : { top, right: actionRail, bottom, left };
+    : { top, right: !isNarrow && actionRail, bottom, left };
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
@@ -99,7 +102,7 @@ export function ViewOverlay({
         {!isCompact && toolHint !== null && (
           <ToolHint text={toolHint} style={[styles.toolHint, aboveBottomEdge]} />
         )}
-        {!isCompact && <LocalToastHost style={aboveBottomEdge} />}
+        {!isShort && <LocalToastHost style={aboveBottomEdge} />}
       </FixedTextArea>
     </View>
   );

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { extractSubsystem, type Subsystem } from '@/src/chemistry/subsystem';
-import { LocalToastHost } from '@/src/components/ui/ToastHost';
 import { useScreenLayout } from '@/src/components/ui/useScreenLayout';
 import { useTheme } from '@/src/context/theme';
 import { ExperimentsSheet } from '@/src/features/experiments/components/ExperimentsSheet';
@@ -22,6 +21,7 @@ import { useSheets } from '../hooks/useSheets';
 import { useTools } from '../hooks/useTools';
 import { ActionRail, type RailAction } from './ActionRail';
 import { Dock } from './Dock';
+import { HeaderToastHost } from './HeaderToastHost';
 import { KeepAwake } from './KeepAwake';
 import { SidePanel } from './SidePanel';
 import { Toolbar } from './Toolbar';
@@ -34,7 +34,7 @@ import { WorkspaceView } from './WorkspaceView';
 
 export function WorkspaceScreen() {
   const { colors } = useTheme();
-  const { hasSidePanel, sidePanelWidth } = useScreenLayout();
+  const { hasSidePanel, sidePanelWidth, isShort } = useScreenLayout();
   const insets = useSafeAreaInsets();
   const cameraRef = useRef<CameraHandle>(null);
   const [isPresenting, setIsPresenting] = useState(false);
@@ -174,9 +174,7 @@ export function WorkspaceScreen() {
           )}
         </View>
       </View>
-      {isCompact && !isPresenting && (
-        <LocalToastHost style={[styles.headerToast, { top: insets.top }]} />
-      )}
+      {isShort && !isPresenting && <HeaderToastHost />}
       {modalName && (
         <WorkspaceModal
           name={modalName}
@@ -194,7 +192,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   hidden: { display: 'none' },
   row: { flexDirection: 'row' },
-  headerToast: { paddingHorizontal: 6 },
   sheetHost: {
     position: 'absolute',
     top: 0,

@@ -11,3 +11,5 @@ export const BUTTON_HEIGHT = 46;
 export const MAX_CONTENT_WIDTH = 640;
 
 export const DISABLED_OPACITY = 0.4;
+
+export const SLIDER_THUMB_SIZE = 22;

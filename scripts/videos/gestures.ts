@@ -1,10 +1,10 @@
+import { SLIDER_THUMB_SIZE } from '@/constants/Layout';
 import { TEMPERATURE_RANGE_K } from '@/src/chemistry/limits';
 import { computeCentroid, readCanvasPixels, type Pixel } from '@/test/support/e2e/pixels';
 import { getCenter, offsetPoint, type Point } from '@/test/support/e2e/touch';
 
 import type { AppDriver } from './AppDriver';
 
-const SLIDER_THUMB_SIZE = 22;
 /** In px from the view's centre along each axis. It keeps both fingers off the view's controls. */
 const PINCH_OFFSET = 90;
 

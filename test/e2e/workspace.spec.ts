@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { SLIDER_THUMB_SIZE } from '@/constants/Layout';
 import { computeDistance } from '@/src/chemistry/geometry';
 import { TEMPERATURE_RANGE_K } from '@/src/chemistry/limits';
 import type { AtomRow } from '@/src/chemistry/structure';
@@ -24,7 +25,6 @@ import {
 } from '@/test/support/e2e/workspace';
 import { WATER } from '@/test/support/simulation';
 
-const SLIDER_THUMB_SIZE = 22;
 const CARBON_ATOM = buildSystem([['C', 0, 0, 0]]);
 
 async function tapTemperature(page: Page, targetK: number): Promise<void> {

@@ -10,14 +10,13 @@ import {
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { SHADOWS, type Gradient } from '@/constants/Colors';
-import { DISABLED_OPACITY, MIN_TOUCH_SIZE } from '@/constants/Layout';
+import { DISABLED_OPACITY, MIN_TOUCH_SIZE, SLIDER_THUMB_SIZE } from '@/constants/Layout';
 import { clampToRange } from '@/src/chemistry/limits';
 import { useTheme } from '@/src/context/theme';
 
 import { useSliderGesture } from './useSliderGesture';
 
 const TRACK_HEIGHT = 6;
-const THUMB_SIZE = 22;
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 /** A screen reader crosses the range in this many actions. */
@@ -72,7 +71,8 @@ export function Slider({
 
   const gesture = useSliderGesture(!disabled, {
     onStart: onSlidingStart,
-    onMove: x => reportValue(min + ((max - min) * (x - THUMB_SIZE / 2)) / (width - THUMB_SIZE)),
+    onMove: x =>
+      reportValue(min + ((max - min) * (x - SLIDER_THUMB_SIZE / 2)) / (width - SLIDER_THUMB_SIZE)),
     onEnd: onSlidingComplete,
   });
 
@@ -123,14 +123,14 @@ const styles = StyleSheet.create({
     top: 0,
     bottom: 0,
     left: 0,
-    right: THUMB_SIZE,
+    right: SLIDER_THUMB_SIZE,
     justifyContent: 'center',
   },
   thumb: {
     position: 'absolute',
-    width: THUMB_SIZE,
-    height: THUMB_SIZE,
-    borderRadius: THUMB_SIZE / 2,
+    width: SLIDER_THUMB_SIZE,
+    height: SLIDER_THUMB_SIZE,
+    borderRadius: SLIDER_THUMB_SIZE / 2,
     boxShadow: SHADOWS.thumb,
   },
 });

@@ -37,13 +37,22 @@ async function openAndSearch(query: string) {
 
 const countSpecies = () => findSpecies(extractStructure(getSystem().atoms));
 
-it('adds 20 ethanol and their box as one undo entry', async () => {
+async function addBoxOfEthanol() {
   await openAndSearch('ethanol');
   for (const label of [/^Ethanol,/, '20 molecules', 'In a box', 'Add · 180 atoms']) {
     await pressAndSettle(label);
   }
+}
+
+it('adds 20 ethanol in a box', async () => {
+  await addBoxOfEthanol();
+
   expect(countSpecies()).toEqual({ C2H6O: 20 });
   expect(getSystem().boxEnabled).toBe(true);
+});
+
+it('removes the molecules and their box with one Undo', async () => {
+  await addBoxOfEthanol();
 
   await pressAndSettle(/^Undo/);
 

@@ -9,11 +9,16 @@ async function openCard(chipLabel: string) {
   await pressButtons(chipLabel, 'Details');
 }
 
-it('describes the highlighted species alone', async () => {
+it('shows the highlighted species alone', async () => {
   await openCard('H₂O');
 
   expect(screen.getByRole('heading', { name: 'Water' })).toBeOnTheScreen();
   expect(screen.getByLabelText('3D view, 3 atoms')).toBeOnTheScreen();
+});
+
+it('gives the formula, shape and mass of the species', async () => {
+  await openCard('H₂O');
+
   expect(screen.getByLabelText('Skeletal formula')).toBeOnTheScreen();
   expect(screen.getByText('Bent')).toBeOnTheScreen();
   expect(screen.getByText(/^10[45]\.\d°$/)).toBeOnTheScreen();

@@ -229,13 +229,20 @@ describe('sheets', () => {
   it('changes the preferences from View options', () => {
     pressButton('View options');
 
-    ['Fast', 'Charge', 'Element labels', 'Box outline', 'Insulated'].forEach(pressButton);
+    ['Charge', 'Element labels', 'Box outline'].forEach(pressButton);
 
     expect(usePreferencesStore.getState()).toMatchObject({
       colorMode: 'charge',
       showLabels: true,
       showBox: false,
     });
+  });
+
+  it('changes the set-up from View options', () => {
+    pressButton('View options');
+
+    ['Fast', 'Insulated'].forEach(pressButton);
+
     expect(getSystem()).toMatchObject({ speed: 'fast', isInsulated: true });
   });
 

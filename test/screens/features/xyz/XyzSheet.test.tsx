@@ -222,14 +222,21 @@ describe('Append', () => {
     });
   });
 
-  it('places overlapping atoms beside the structure only on request', async () => {
+  it('refuses to append overlapping atoms', async () => {
     await typeXyz(WATER_XYZ, water);
 
     await pressAndFlush('Append');
+
     expect(screen.getByText('Atoms cannot be closer than 0.5 Å')).toBeOnTheScreen();
     expect(getSystem()).toEqual(water);
+  });
+
+  it('places overlapping atoms beside the structure on request', async () => {
+    await typeXyz(WATER_XYZ, water);
+    await pressAndFlush('Append');
 
     await pressAndFlush('Place beside');
+
     expect(getSystem().atoms).toHaveLength(6);
   });
 

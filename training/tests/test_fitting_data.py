@@ -5,6 +5,7 @@ import pytest
 from ase import Atoms
 
 from bondfire_training.fitting.benchmark_overlap import find_benchmark_systems
+from bondfire_training.fitting.compression import compress_structures
 from bondfire_training.fitting.dataset import convert_frames, load_structures
 from bondfire_training.fitting.differences import extract_ionisations, extract_scan_differences
 from bondfire_training.fitting.manifest import find_public_set
@@ -12,6 +13,7 @@ from bondfire_training.fitting.pair_curves import fit_curve
 from bondfire_training.fitting.sources import STRUCTURE_SOURCES
 from bondfire_training.fitting.training_data import FREE_STRUCTURE_CAPACITY, create_pool
 from bondfire_training.paths import LABEL_DIRECTORIES
+from bondfire_training.sampling.pairs import create_diatomic
 
 CUTOFF = 4.4
 
@@ -151,3 +153,23 @@ def test_a_pair_curve_rises_monotonically_to_zero():
 
     assert np.all(np.diff(energies) > 0)
     assert energies[-1] == pytest.approx(0)
+
+
+def compress_salt_molecule():
+    frame = create_diatomic(("Na", "Cl"), 2.4)
+    frame.info |= {"energy": -4.2, "multiplicity": 1}
+    return compress_structures(convert_frames([frame]), np.array([0]), (0.5, 0.25))
+
+
+def test_compression_scales_each_copy_by_its_factor():
+    positions = compress_salt_molecule().positions
+
+    assert np.linalg.norm(positions[1::2] - positions[::2], axis=1) == pytest.approx([1.2, 0.6])
+
+
+def test_a_compressed_copy_keeps_its_ionic_charges():
+    assert compress_salt_molecule().ionic_charges.tolist() == [1, -1, 1, -1]
+
+
+def test_a_compressed_copy_has_no_energy_label():
+    assert np.isnan(compress_salt_molecule().energies).all()

@@ -11,6 +11,7 @@ from bondfire_training.sampling.complexes import (
     sample_ion_pair,
     scan_contact,
 )
+from bondfire_training.sampling.conformers import CHAINS, sample_relaxed_torsion
 from bondfire_training.sampling.edits import add_proton, attach_molecule, dock_molecule
 from bondfire_training.sampling.errors import SamplingError
 from bondfire_training.sampling.graphs import build_compound, parse_smiles
@@ -18,7 +19,7 @@ from bondfire_training.sampling.ionised_molecules import sample_radical_ion
 from bondfire_training.sampling.mechanisms import create_proton_relay, create_transfer
 from bondfire_training.sampling.pairs import sample_dense_curve
 from bondfire_training.sampling.reaction_paths import trace_reaction
-from bondfire_training.sampling.scans import bend_substituents
+from bondfire_training.sampling.scans import ALKENES, bend_substituents, sample_twisted_alkene
 from bondfire_training.sampling.small_molecules import (
     sample_hot_molecule,
     sample_hot_substructure,
@@ -151,3 +152,15 @@ def test_a_hot_molecule_comes_from_the_requested_split(is_test: bool) -> None:
     [frame] = sample_hot_molecule(0, np.random.default_rng(0), is_test)
 
     assert is_test_formula(frame.symbols) == is_test
+
+
+def test_a_twisted_alkene_turns_about_its_double_bond() -> None:
+    *_, frame = sample_twisted_alkene(ALKENES.index("CC=CC"), np.random.default_rng(0))
+
+    assert abs(np.sin(np.radians(frame.get_dihedral(0, 1, 2, 3)))) > 0.95
+
+
+def test_a_relaxed_torsion_of_a_chain_ends_eclipsed() -> None:
+    anti, *_, eclipsed = sample_relaxed_torsion(CHAINS.index("NCCX"), np.random.default_rng(0))
+
+    assert eclipsed.get_distance(0, 3) < anti.get_distance(0, 3) - 0.5

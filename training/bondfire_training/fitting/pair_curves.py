@@ -10,6 +10,7 @@ from scipy.interpolate import CubicHermiteSpline
 
 from bondfire_training.elements import ELEMENT_SYMBOLS
 from bondfire_training.fitting.atomic_labels import compute_atomic_levels
+from bondfire_training.fitting.compression import PAIR_FACTORS, compress_structures
 from bondfire_training.fitting.dataset import Structures, concatenate_structures, create_unlabelled
 from bondfire_training.model.architecture import COULOMB_EV_ANGSTROM, CUTOFF_RADII
 from bondfire_training.model.arrays import Array, IndexArray
@@ -19,9 +20,6 @@ CONFIG_TYPE = "pair-curves"
 # pair easily gets a barrier where it turns into two atoms.
 SENSITIVE_CONFIG_TYPE = "sensitive-pair-curves"
 SHALLOW_DEPTH_EV = 1.3
-CORE_CONFIG_TYPE = "pair-cores"
-# Fractions of the shortest labelled distance.
-CORE_FACTORS = np.linspace(0.3, 0.9, 7)
 POINT_COUNT = 40
 # Of those, how many lie within WELL_RANGE, in multiples of the bond length.
 WELL_POINT_COUNT = 12
@@ -79,22 +77,6 @@ def sample_curve(curve: CubicHermiteSpline, pair: IndexArray, cutoff: float) -> 
     )
 
 
-def sample_core(diatomic: Structures) -> Structures:
-    """Return `diatomic` at shorter distances, labelled only with its own ionic charges.
-
-    Otherwise an electron can jump inside the repulsive wall, which leaves a well there.
-    """
-    copies = diatomic.select_structures(np.zeros(len(CORE_FACTORS), int))
-    symbols = [[ELEMENT_SYMBOLS[element] for element in diatomic.elements]] * len(copies)
-    positions = copies.positions * np.repeat(CORE_FACTORS, 2)[:, None]
-    return replace(
-        create_unlabelled(symbols, positions, [0] * len(copies)),
-        ionic_charges=copies.ionic_charges,
-        has_lewis_structure=copies.has_lewis_structure,
-        config_types=np.full(len(copies), CORE_CONFIG_TYPE),
-    )
-
-
 def interpolate_pair_curves(labels: Structures) -> Structures:
     """Return the curve of each pair in `labels`, whose energies are relative to the free atoms."""
     is_diatomic = (labels.atom_counts == 2) & (labels.charges == 0)
@@ -118,6 +100,8 @@ def interpolate_pair_curves(labels: Structures) -> Structures:
             tail_start = TAIL_START * cutoff - MINIMUM_SPACING_ANGSTROM
             points = add_ionic_point(points, transfer_energy, tail_start)
         curve = fit_curve(points[:, 0], points[:, 1], points[:, 2], cutoff)
-        closest = diatomics.select_structures(indices[[distances[indices].argmin()]])
-        curves += [sample_curve(curve, pair, cutoff), sample_core(closest)]
+        curves.append(sample_curve(curve, pair, cutoff))
+        curves.append(
+            compress_structures(diatomics, indices[[distances[indices].argmin()]], PAIR_FACTORS)
+        )
     return concatenate_structures(curves)

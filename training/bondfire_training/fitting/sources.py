@@ -20,7 +20,7 @@ DFT_WEIGHTS = {
     "pairs": 0.2, "pericyclic": 6, "radical-pairs": 3, "salt-molecules": 25,
     "hydrogen-ions": 2.5, "rotors": 4, "protonated": 3, "radical-ions": 1.5,
     "associations": 3, "trajectories": 3, "compounds": 1.5, "library": 3,
-    "sensitive-pair-curves": 2, "inversions": 8, "pair-cores": 0.25, "twisted-alkenes": 5,
+    "sensitive-pair-curves": 2, "inversions": 8, "compressed": 0.25, "twisted-alkenes": 5,
 }  # fmt: skip
 # AIMNet2 overestimates pericyclic barriers by up to 0.5 eV.
 AIMNET2_WEIGHTS = {
@@ -32,7 +32,7 @@ AIMNET2_SCAN_WEIGHTS = {
     "conformers": 4, "organic-torsions": 3, "relaxed-torsions": 4, "rotors": 10, "torsions": 3,
 }  # fmt: skip
 XTB_WEIGHTS = {
-    "active-learning": 2, "atoms": 0, "fragments": 4, "pairs": 0.2, "solutions": 2,
+    "active-learning": 10, "atoms": 0, "fragments": 4, "pairs": 0.2, "solutions": 2,
     "multiple-ions": 1.5, "radical-fragments": 10, "trajectories": 4,
 }  # fmt: skip
 
@@ -47,7 +47,7 @@ STRUCTURE_SOURCES = (
     Source("coll", 1.5, 0.5),
     Source("transition1x-stationary", 6, 1),
     Source("comp6-gdb07to09", 1.5, 1),
-    Source("ionic", 0.8, 1),
+    Source("ionic", 1, 1, {"compressed": 0.2}),
 )
 # Ties each other head to head 0: more for a more accurate level of theory.
 HEAD_PENALTIES = {

@@ -12,6 +12,7 @@ from bondfire_training.fitting import batches
 from bondfire_training.fitting.atomic_labels import find_atom_energies, label_free_atoms
 from bondfire_training.fitting.batches import DifferenceBatch, Pool, StructureBatch
 from bondfire_training.fitting.benchmark_overlap import BENCHMARK_SUBSETS, find_benchmark_systems
+from bondfire_training.fitting.compression import compress_crystals
 from bondfire_training.fitting.dataset import Structures, concatenate_structures, load_structures
 from bondfire_training.fitting.differences import (
     Differences,
@@ -88,8 +89,10 @@ def load_structure_sets(data_directory: Path) -> dict[str, Structures]:
     for name, structures in sets.items():
         references = structures.count_elements() @ own_references.get(name, dft_references)
         sets[name] = replace(structures, energies=structures.energies - references)
-    dft_parts = [sets["dft"], interpolate_pair_curves(sets["dft"])]
-    return sets | {"dft": concatenate_structures(dft_parts)}
+    return sets | {
+        "dft": concatenate_structures([sets["dft"], interpolate_pair_curves(sets["dft"])]),
+        "ionic": concatenate_structures([sets["ionic"], compress_crystals(sets["ionic"])]),
+    }
 
 
 def load_difference_source(

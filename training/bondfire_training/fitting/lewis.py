@@ -95,7 +95,11 @@ def may_be_radical_pair(
     Stretched N₂O₄ has the closed-shell structure NO₂⁺ NO₂⁻, but is two radicals. As a label, the
     ions would close the gap between the levels of NO₂.
     """
-    cations = [atom for atom in np.flatnonzero(charges > 0) if symbols[atom] not in ALKALI_SYMBOLS]
+    cations = [
+        atom
+        for atom, symbol in enumerate(symbols)
+        if charges[atom] > 0 and symbol not in ALKALI_SYMBOLS
+    ]
     if not cations or charges.min() >= 0:
         return False
     has_unstable_anion = costs[charges < 0].max() >= UNSTABLE_ANION_COST

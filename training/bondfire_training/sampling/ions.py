@@ -4,7 +4,7 @@ from ase import Atoms
 from numpy.random import Generator
 
 from bondfire_training.sampling import compounds, molecules, small_molecules
-from bondfire_training.sampling.clusters import CONTACT_GAP_RANGE, pack_salt
+from bondfire_training.sampling.clusters import CONTACT_GAP_RANGE, pack_molecules, pack_salt
 from bondfire_training.sampling.draws import draw_item, get_cyclic_item
 from bondfire_training.sampling.edits import attach_molecule
 from bondfire_training.sampling.graphs import (
@@ -34,8 +34,12 @@ INORGANIC_IONS = """
     N#C[O-] [O-]S(=O)(=O)[O-] [O-]C(=O)[O-] [O-]S(=O)[O-] [O+]#N O=[N+]=O [NH2-] [PH4+] [SH3+]
     [CH3+] [CH3-] [BH4-] [O][O-]
 """.split()
+ATOMIC_IONS = "[Na+] [Na+] [Li+] [F-] [Cl-] [Cl-] [Br-] [I-]".split()
+POLAR_MOLECULES = "O N P S Cl O=S=O O=S=O O=C=O C=O C#N CO CCl O=S(=O)=O CS(C)=O".split()
+ION_GAP_RANGE = (0.6, 1.35)
 ION_ATOM_LIMIT = 20
 ION_TEMPERATURES_K = (60, 400, 1200)
+ION_TEMPERATURE_RANGE_K = (300, 2500)
 FRAGMENT_TEMPERATURE_RANGE_K = (20, 700)
 WATER_COUNTS = (0, 0, 0, 1, 2, 3, 4, 6)
 RELAXATION_STEP_COUNT = 6
@@ -61,6 +65,14 @@ def build_hydrated_ion(index: int, rng: Generator) -> Atoms:
     for _ in range(max(draw_item(WATER_COUNTS, rng), len(frame) == 1)):
         frame = attach_molecule(frame, build_compound("O"), CONTACT_GAP_RANGE[0], rng)
     return relax_frame(frame, 3 * RELAXATION_STEP_COUNT)
+
+
+def sample_molecules_among_ions(index: int, rng: Generator) -> list[Atoms]:
+    """Return two warm molecules in contact with a few atomic ions of either sign."""
+    species = [get_cyclic_item(POLAR_MOLECULES, index), draw_item(POLAR_MOLECULES, rng)]
+    species += [draw_item(ATOMIC_IONS, rng) for _ in range(rng.integers(2, 5))]
+    frame = pack_molecules(species, ION_GAP_RANGE, rng)
+    return [displace_thermally(frame, rng.uniform(*ION_TEMPERATURE_RANGE_K), rng)]
 
 
 def sample_fragment(index: int, rng: Generator) -> list[Atoms]:

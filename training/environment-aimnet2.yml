@@ -5,6 +5,7 @@ channels:
 dependencies:
   - python=3.11
   - ase=3.29
+  - jemalloc=5
   - numpy=1.26
   - pyaimnet2=0.0.1
   - pytorch=2.0.0=cpu*

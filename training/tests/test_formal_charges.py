@@ -2,6 +2,7 @@ import numpy as np
 import pytest
 
 from bondfire_training.fitting.formal_charges import estimate_formal_charges
+from bondfire_training.fitting.lewis import assign_formal_charges
 from bondfire_training.geometry import create_frame
 from bondfire_training.sampling.graphs import build_compound
 from bondfire_training.sampling.pairs import create_diatomic
@@ -58,3 +59,11 @@ def test_stretched_dinitrogen_tetroxide_is_no_ion_pair():
 
 def test_a_zwitterion_keeps_both_charges():
     assert list_charged_atoms("C[N+](C)(C)CC(=O)[O-]") == [("N", 1), ("C", -1)]
+
+
+def test_ammonium_and_chloride_are_an_ion_pair():
+    bonds = tuple((hydrogen, 0) for hydrogen in range(1, 5))
+
+    charges = assign_formal_charges(("N", "H", "H", "H", "H", "Cl"), bonds, 0)
+
+    assert charges.tolist() == [1, 0, 0, 0, 0, -1]

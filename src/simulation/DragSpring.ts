@@ -33,6 +33,10 @@ export class DragSpring {
     this.drag = drag;
   }
 
+  isAttached(): boolean {
+    return this.drag !== null || this.cleavage !== null;
+  }
+
   addForces(): void {
     const { drag } = this;
     if (this.cleavage?.isComplete() && !drag?.cleavageDirection) {

@@ -54,6 +54,9 @@ export class Dynamics {
       this.thermostat.rescaleVelocities(this.particles, settings);
       this.timestepSelector.resetMeans();
     } else {
+      if (this.piston.isMoving() || this.dragSpring.isAttached()) {
+        this.timestepSelector.resetMeans();
+      }
       for (const timestepPs of this.timestepSelector.selectTimesteps()) {
         this.advanceInsulated(settings, timestepPs);
       }

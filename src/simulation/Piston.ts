@@ -29,6 +29,10 @@ export class Piston implements Box {
     this.targetLength = targetLength;
   }
 
+  isMoving(): boolean {
+    return this.wallVelocity !== 0;
+  }
+
   /** Call at the start of a step. Moves the walls to where they are at its end. */
   advanceWalls(): void {
     const { boxLength, targetLength } = this;

@@ -50,7 +50,7 @@ export class TimestepSelector {
     this.lastHalvedStep = this.particles.step + HOLD_STEP_COUNT;
   }
 
-  /** Call after a step with the thermostat, whose heat is no drift. */
+  /** Call at each step with the thermostat, a moving wall or a drag, whose energy is no drift. */
   resetMeans(): void {
     this.recentEnergyEv.reset();
     this.meanEnergyEv.reset();

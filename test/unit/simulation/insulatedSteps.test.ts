@@ -94,6 +94,14 @@ describe('an insulated run', () => {
     expect(countEvaluations(IDEAL_GAS_POTENTIAL, simulation, 200)).toBe(200);
   });
 
+  it('does not take the work of the piston for drift', () => {
+    const simulation = startAtom(IDEAL_GAS_POTENTIAL, 45);
+
+    simulation.setTargetBoxLength(5);
+
+    expect(countEvaluations(IDEAL_GAS_POTENTIAL, simulation, 2000)).toBe(2000);
+  });
+
   it('counts the wall impulse of a repeated step once', () => {
     const atoms = createStructure([
       ['H', 0.98, 0, 0],

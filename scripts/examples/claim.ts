@@ -106,6 +106,14 @@ export function requireChanges(
   };
 }
 
+/** Holds when each of `predicates` does. The run always reaches its time limit. */
+export function requireAll(...predicates: RunPredicate[]): RunPredicate {
+  return (snapshots, timing) => {
+    const run = [...snapshots];
+    return predicates.every(predicate => predicate(run, timing));
+  };
+}
+
 /** Holds when nothing reacts, and `condition` does for the list of all snapshots. */
 export function requireIntactRun(condition: (run: Snapshot[]) => boolean): RunPredicate {
   return snapshots => {

@@ -1,6 +1,12 @@
 import { computeDistance } from '@/src/chemistry/geometry';
 
-import { requireLasting, requireLastingSpecies, type Claim } from '../claim';
+import {
+  requireAll,
+  requireLasting,
+  requireLastingSpecies,
+  requireThroughout,
+  type Claim,
+} from '../claim';
 import { createMixtureControl, createRemovalControl, createTemperatureControl } from '../controls';
 import { listAtoms, listAtomsNear } from '../measurements';
 import type { Snapshot } from '../snapshots';
@@ -19,9 +25,12 @@ function countTransferredProtons(snapshot: Snapshot, initial: Snapshot): number 
 
 export const ACID_CLAIMS: Record<string, Claim> = {
   'strong-and-weak-acids': {
-    statement: 'Cl⁻ and H₃O⁺ appear beside intact CH₃COOH',
+    statement: 'Cl⁻ and H₃O⁺ appear, and CH₃COOH stays intact',
     durationPs: 2,
-    isSatisfied: requireLastingSpecies({ Cl: 1, H3O: 1, C2H4O2: 1 }),
+    isSatisfied: requireAll(
+      requireLastingSpecies({ Cl: 1, H3O: 1, C2H4O2: 1 }),
+      requireThroughout(({ species }) => 'C2H4O2' in species)
+    ),
     control: createRemovalControl('H₂O'),
   },
   neutralisation: {
@@ -31,10 +40,10 @@ export const ACID_CLAIMS: Record<string, Claim> = {
     control: createRemovalControl('OH⁻'),
   },
   'proton-hopping': {
-    statement: 'A proton stays on another O',
-    durationPs: 5,
+    statement: 'Two protons each stay on another O',
+    durationPs: 15,
     isSatisfied: requireLasting(
-      (snapshot, initial) => countTransferredProtons(snapshot, initial) > 0
+      (snapshot, initial) => countTransferredProtons(snapshot, initial) >= 2
     ),
     control: createRemovalControl('H₃O⁺'),
   },

@@ -86,7 +86,7 @@ export const STATE_CLAIMS: Record<string, Claim> = {
   },
   'water-drop': {
     statement: 'Every H₂O keeps a neighbour within 4 Å',
-    durationPs: 0.5,
+    durationPs: 2,
     isSatisfied: requireThroughout(snapshot => countIsolatedOxygens(snapshot, 4) === 0),
     control: createTemperatureControl(3000),
   },

@@ -1,6 +1,7 @@
 import { createFakePotential } from '@/dev/potential.fake';
 import { checkSeed } from '@/scripts/examples/checkExample';
 import {
+  requireAll,
   requireChanges,
   requireIntactRun,
   requireLasting,
@@ -173,4 +174,13 @@ describe('checkSeed', () => {
       /unstable/
     );
   });
+});
+
+it('requireAll rejects a run that meets only one predicate', () => {
+  expect(
+    requireAll(
+      () => true,
+      () => false
+    )([], TIMING)
+  ).toBe(false);
 });

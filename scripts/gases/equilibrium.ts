@@ -26,7 +26,7 @@ export interface EquilibriumRun {
   equations: Set<string>;
 }
 
-function countDimers(molecules: readonly Molecule[]): number {
+export function countDimers(molecules: readonly Molecule[]): number {
   return molecules.filter(molecule => molecule.key === DIMER_KEY).length;
 }
 

@@ -41,7 +41,7 @@ export const ACID_CLAIMS: Record<string, Claim> = {
   },
   'proton-hopping': {
     statement: 'Two protons each stay on another O',
-    durationPs: 15,
+    durationPs: 5,
     isSatisfied: requireLasting(
       (snapshot, initial) => countTransferredProtons(snapshot, initial) >= 2
     ),

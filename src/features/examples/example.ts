@@ -14,7 +14,7 @@ export const EXAMPLE_GROUPS = [
   'Organic',
   'Radicals',
   'Acids and bases',
-  'Rates of reaction',
+  'Rates and equilibrium',
   'States of matter',
   'Bonding',
   'Shapes',

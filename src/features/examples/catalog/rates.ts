@@ -1,6 +1,17 @@
 import { defineExamples } from './defineExamples';
 
-export const RATE_EXAMPLES = defineExamples('Rates of reaction', [
+export const RATE_EXAMPLES = defineExamples('Rates and equilibrium', [
+  {
+    id: 'nitrogen-dioxide',
+    title: 'Dynamic equilibrium',
+    description: 'N₂O₄ splits while NO₂ pairs up.',
+    note: 'Watch N₂O₄ split and form again. Then heat it, or widen the box.',
+    keywords: 'nitrogen dioxide dinitrogen tetroxide reversible Le Chatelier',
+    gradient: 'orange',
+    suggestedTemperature: 1200,
+    boxLength: 6,
+    suggestedSpeed: 'fast',
+  },
   {
     id: 'peroxide-splitting',
     title: 'Peroxide breaks down',

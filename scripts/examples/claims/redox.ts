@@ -1,5 +1,5 @@
 import { requireLasting, requireLastingSpecies, type Claim } from '../claim';
-import { createMixtureControl, createRemovalControl, createTemperatureControl } from '../controls';
+import { createMixtureControl, createTemperatureControl } from '../controls';
 import { listAtoms, listAtomsNear } from '../measurements';
 import type { Snapshot } from '../snapshots';
 
@@ -49,6 +49,6 @@ export const REDOX_CLAIMS: Record<string, Claim> = {
     isSatisfied: requireLasting(
       ({ species: { H2 = 0, HO = 0, HNaO = 0 } }) => H2 >= 1 && HO + HNaO >= 2
     ),
-    control: createRemovalControl('Na'),
+    control: createMixtureControl(['water'], 6),
   },
 };

@@ -78,7 +78,7 @@ export const ORGANIC_EXAMPLES = defineExamples('Organic', [
     keywords: 'elimination hydroxide haloalkane tert-butyl bromide',
     products: 'C₄H₈ methylpropene alkene H₂O water',
     gradient: 'cyan',
-    suggestedTemperature: 500,
+    suggestedTemperature: 1000,
     charge: -1,
     boxLength: 8,
   },

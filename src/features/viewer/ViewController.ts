@@ -158,6 +158,7 @@ export class ViewController implements CameraHandle {
   drawFrame(elapsedMs: number): boolean {
     const { camera, animations, buffers, options, scene } = this;
     const stepMs = this.environment.isMotionReduced ? Infinity : elapsedMs;
+    this.framer.trackRotation(scene);
     const isCameraMoving = camera.advanceTime(stepMs);
     const isAnimating = animations.advanceTime(stepMs);
     buffers.writeScene(scene, options, animations.glows);

@@ -100,6 +100,7 @@ function hasMovingWalls(scene: Scene, previous: Scene): boolean {
 /** Decides what the camera frames as the scene changes. */
 export class SceneFramer {
   private escapeRadius = Infinity;
+  private trackedOrientation = DEFAULT_ORIENTATION;
 
   /** `atomPadding` is the room in Å around each atom's centre. */
   constructor(
@@ -150,6 +151,18 @@ export class SceneFramer {
         this.trackMotion(scene);
       } else {
         this.revealAtoms(scene);
+      }
+    }
+  }
+
+  /** Call before each frame. The followed atoms' height on screen changes as the camera turns. */
+  trackRotation(scene: Scene): void {
+    const { orientation } = this.camera;
+    if (orientation !== this.trackedOrientation) {
+      this.trackedOrientation = orientation;
+      const bounds = computeFollowedBounds(scene, this.atomPadding, orientation);
+      if (bounds) {
+        this.camera.setTarget(this.applyHysteresis(bounds));
       }
     }
   }

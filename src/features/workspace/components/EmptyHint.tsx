@@ -13,7 +13,7 @@ import { useWorkspaceStore } from '@/src/store/workspace';
 /** Below this height in pt, the hint drops its icon and moves beside the history rail. */
 const MIN_REGULAR_HEIGHT = 280;
 
-/** In pt, from the top of the 3D view to the bottom of the chips. */
+/** In pt, from the top of the 3D view to the bottom of the chips, at a font scale of 1. */
 const CHIP_ROW_BOTTOM = 48;
 
 export function EmptyHint({ bottomInset }: { bottomInset: number }) {
@@ -24,7 +24,7 @@ export function EmptyHint({ bottomInset }: { bottomInset: number }) {
   const isCompact = isPhoneLandscape || height < MIN_REGULAR_HEIGHT * fontScale;
   const hasAutosaveChip = useAutosaveStore(state => state.outage !== null);
   const hasEngineChip = useEngineStatus().state === 'unavailable';
-  const top = hasAutosaveChip || hasEngineChip ? CHIP_ROW_BOTTOM : 0;
+  const top = hasAutosaveChip || hasEngineChip ? CHIP_ROW_BOTTOM * fontScale : 0;
   if (!isEmpty) {
     return null;
   }

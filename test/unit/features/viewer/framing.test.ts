@@ -1,4 +1,5 @@
 import type { AtomRow } from '@/src/chemistry/structure';
+import { rotateOrientation, WORLD_ORIENTATION } from '@/src/features/viewer/camera/orientation';
 import { DEFAULT_DISPLAY_OPTIONS } from '@/src/features/viewer/displayOptions';
 import type { ViewInsets } from '@/src/features/viewer/types';
 import { createLatticeRows } from '@/test/support/chemistry';
@@ -185,6 +186,17 @@ describe('followedAtoms', () => {
       const view = createLowView();
 
       expect(view.projectAtom(4).x - view.projectAtom(0).x).toBeGreaterThan(0.6 * VIEW_SIZE.width);
+    });
+
+    it('keeps the chain in view when the user turns it upright', () => {
+      const view = createLowView();
+
+      view.controller.camera.orientation = rotateOrientation(WORLD_ORIENTATION, {
+        roll: Math.PI / 2,
+      });
+      view.finishAnimations();
+
+      expect(Math.abs(view.projectAtom(4).y - view.projectAtom(0).y)).toBeLessThan(FREE_HEIGHT);
     });
 
     it('keeps an atom that leaves downward above the inset', () => {

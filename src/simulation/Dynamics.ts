@@ -55,7 +55,7 @@ export class Dynamics {
       this.timestepSelector.resetMeans();
     } else {
       if (this.piston.isMoving() || this.dragSpring.isAttached()) {
-        this.timestepSelector.resetMeans();
+        this.timestepSelector.resetEnergyMeans();
       }
       for (const timestepPs of this.timestepSelector.selectTimesteps()) {
         this.advanceInsulated(settings, timestepPs);

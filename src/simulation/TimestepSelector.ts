@@ -50,11 +50,16 @@ export class TimestepSelector {
     this.lastHalvedStep = this.particles.step + HOLD_STEP_COUNT;
   }
 
-  /** Call at each step with the thermostat, a moving wall or a drag, whose energy is no drift. */
+  /** Call after a step with the thermostat, whose heat is no drift. */
   resetMeans(): void {
+    this.resetEnergyMeans();
+    this.recentTemperatureK.reset();
+  }
+
+  /** Call before a step in which a wall or a drag does work, which is no drift either. */
+  resetEnergyMeans(): void {
     this.recentEnergyEv.reset();
     this.meanEnergyEv.reset();
-    this.recentTemperatureK.reset();
   }
 
   private updateMeans(): void {

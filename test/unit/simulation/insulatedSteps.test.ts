@@ -102,6 +102,15 @@ describe('an insulated run', () => {
     expect(countEvaluations(IDEAL_GAS_POTENTIAL, simulation, 2000)).toBe(2000);
   });
 
+  it('does not take the work of a drag for drift', () => {
+    const simulation = startAtom(IDEAL_GAS_POTENTIAL, 50);
+    advanceSteps(simulation, 100);
+
+    simulation.setDrag({ atomIndex: 0, target: [2.5, 0, 0] });
+
+    expect(countEvaluations(IDEAL_GAS_POTENTIAL, simulation, 400)).toBe(400);
+  });
+
   it('counts the wall impulse of a repeated step once', () => {
     const atoms = createStructure([
       ['H', 0.98, 0, 0],

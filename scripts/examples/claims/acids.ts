@@ -25,7 +25,7 @@ function countTransferredProtons(snapshot: Snapshot, initial: Snapshot): number 
 
 export const ACID_CLAIMS: Record<string, Claim> = {
   'strong-and-weak-acids': {
-    statement: 'Cl⁻ and H₃O⁺ appear, and CH₃COOH stays intact',
+    statement: 'Cl⁻ and H₃O⁺ appear, and CH₃COOH is intact in 90% of frames',
     durationPs: 2,
     isSatisfied: requireAll(
       requireLastingSpecies({ Cl: 1, H3O: 1, C2H4O2: 1 }),

@@ -3,7 +3,7 @@ import { requireLastingSpecies, type Claim, type RunPredicate } from '../claim';
 import { createTemperatureControl } from '../controls';
 
 /** Holds once the number of N₂O₄ has both fallen and risen. */
-const requireBothDirections: RunPredicate = snapshots => {
+const hasBothDirections: RunPredicate = snapshots => {
   const directions = new Set<number>();
   let previousCount: number | undefined;
   for (const { molecules } of snapshots) {
@@ -21,7 +21,7 @@ export const RATE_CLAIMS: Record<string, Claim> = {
   'nitrogen-dioxide': {
     statement: 'N₂O₄ both splits and forms',
     durationPs: 50,
-    isSatisfied: requireBothDirections,
+    isSatisfied: hasBothDirections,
     control: createTemperatureControl(200),
   },
   'peroxide-splitting': {

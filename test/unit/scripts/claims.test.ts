@@ -184,3 +184,10 @@ it('requireAll rejects a run that meets only one predicate', () => {
     )([], TIMING)
   ).toBe(false);
 });
+
+it('requireAll gives each predicate the whole of a run that can be read only once', () => {
+  const hasHydrogen = requireThroughout(({ species }) => 'H2' in species);
+  const snapshots = createRun({ H2: 1 }, { H2: 1 }, { H2: 1 }, { H2: 1 }).values();
+
+  expect(requireAll(hasHydrogen, requireLastingSpecies({ H2: 1 }))(snapshots, TIMING)).toBe(true);
+});

@@ -29,9 +29,9 @@ export const ACID_EXAMPLES = defineExamples('Acids and bases', [
     note: 'Follow the + charge from water to water. Then cool it down.',
     keywords: 'hydronium Grotthuss acid',
     gradient: 'blue',
-    suggestedTemperature: 700,
+    suggestedTemperature: 600,
     // Without walls the outer water evaporates, and the proton stays on one oxygen.
-    boxLength: 8,
+    boxLength: 6.5,
     charge: 1,
   },
   {

@@ -29,7 +29,7 @@ export const ACID_EXAMPLES = defineExamples('Acids and bases', [
     note: 'Follow the + charge from water to water. Then cool it down.',
     keywords: 'hydronium Grotthuss acid',
     gradient: 'blue',
-    suggestedTemperature: 600,
+    suggestedTemperature: 900,
     // Without walls the outer water evaporates, and the proton stays on one oxygen.
     boxLength: 6.5,
     charge: 1,

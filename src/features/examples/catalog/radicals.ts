@@ -10,7 +10,7 @@ export const RADICAL_EXAMPLES = defineExamples('Radicals', [
     products: 'HCl hydrogen chloride',
     gradient: 'blue',
     suggestedTemperature: 2500,
-    boxLength: 7,
+    boxLength: 6.5,
   },
   {
     id: 'fluorine-attack',

@@ -47,7 +47,7 @@ export const SHAPE_EXAMPLES = defineExamples('Shapes', [
     note: 'Watch N pass through its three H atoms. Then cool it to 100 K.',
     keywords: 'inversion umbrella pyramid',
     gradient: 'orange',
-    suggestedTemperature: 2500,
+    suggestedTemperature: 3000,
   },
   {
     id: 'hexane-twisting',
@@ -57,7 +57,7 @@ export const SHAPE_EXAMPLES = defineExamples('Shapes', [
     keywords: 'conformation rotation gauche anti alkane',
     gradient: 'purple',
     suggestedTemperature: 1500,
-    boxLength: 9,
+    boxLength: 8,
   },
   {
     id: 'silicone',

@@ -43,8 +43,9 @@ test("plays the mode of a peak that is tapped on a molecule's card", async ({ pa
   await tapButton(page, 'H₂O');
   await tapButton(page, 'Details');
   await selectOption(page, 'Vibrations');
-  await expect(page.getByText(/bend · 3\/3/)).toBeVisible();
   const center = await getSettledCenter(page.getByLabel(/^Infrared spectrum/));
+  await touch.tap(offsetPoint(center, 60, 0));
+  await expect(page.getByText(/bend · 3\/3/)).toBeVisible();
 
   await touch.tap(offsetPoint(center, -110, 0));
 

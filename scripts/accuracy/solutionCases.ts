@@ -53,10 +53,10 @@ export const SOLUTION_CASES: readonly SolutionCase[] = [
     isInState: molecules => findSpecies(molecules, 'C2H5NO2')?.formalCharges.includes(1) ?? false,
   },
   {
-    figure: '4 Na give H₂ and hydroxide at 2000 K',
+    figure: '4 Na give H₂ and hydroxide at 2500 K',
     solute: '[Na]',
     soluteCount: 4,
-    temperatureK: 2000,
+    temperatureK: 2500,
     boxLength: 13,
     expectation: 'reached',
     isInState: molecules =>

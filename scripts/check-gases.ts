@@ -21,7 +21,7 @@ const FLAME_MIXTURES = {
 /** Dilute, compressed, then heated. NO₂ pairs up within picoseconds only at a liquid's density. */
 const EQUILIBRIUM_STAGES = [
   { boxLength: 12, targetTemperature: 1000, durationPs: 10 },
-  { boxLength: 5, targetTemperature: 1000, durationPs: 30 },
+  { boxLength: 5, targetTemperature: 1000, durationPs: 80 },
   { boxLength: 5, targetTemperature: 2000, durationPs: 6 },
 ];
 const DIMER_EQUATIONS = ['N₂O₄ → 2 NO₂•', '2 NO₂• → N₂O₄'];

@@ -33,8 +33,7 @@ AIMNET2_SCAN_WEIGHTS = {
 }  # fmt: skip
 XTB_WEIGHTS = {
     "active-learning": 10, "atoms": 0, "fragments": 4, "pairs": 0.2, "solutions": 2,
-    "molecules-among-ions": 6, "multiple-ions": 1.5,
-    "radical-fragments": 10, "trajectories": 4,
+    "molecules-among-ions": 6, "multiple-ions": 1.5, "radical-fragments": 10, "trajectories": 4,
 }  # fmt: skip
 
 # Sets of energies and forces. Each has the output head of its index, and head 0 ships.

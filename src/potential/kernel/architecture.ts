@@ -18,7 +18,7 @@ export const SOURCE_COUNT = DEGREE_0_CHANNEL_COUNT;
 /** One filter, and one invariant, for each channel of each degree. */
 export const FILTER_COUNT =
   SOURCE_COUNT + DEGREE_1_CHANNEL_COUNT + DEGREE_2_CHANNEL_COUNT + DEGREE_3_CHANNEL_COUNT;
-const TENSOR_COUNT =
+export const TENSOR_COUNT =
   3 * DEGREE_1_CHANNEL_COUNT + 5 * DEGREE_2_CHANNEL_COUNT + 7 * DEGREE_3_CHANNEL_COUNT;
 /** Padded with zeros to a multiple of 16. */
 export const MOMENT_COUNT = ((SOURCE_COUNT + TENSOR_COUNT + 15) / 16) * 16;

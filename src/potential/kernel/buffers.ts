@@ -6,12 +6,14 @@ import {
   FILTER_COUNT,
   MAX_ATOM_COUNT,
   MOMENT_COUNT,
+  TENSOR_COUNT,
   UPDATE_HIDDEN_COUNT,
 } from './architecture';
 import { Matrix } from './matrix';
 import { FLOAT_BYTES } from './simd';
 
-/** A row of moments, of tensors or of their gradients ends with the atom's sources. */
+/** A row of moments, of tensors or of their gradients ends with padding and the atom's sources. */
+export const PADDING_OFFSET = (SOURCE_COUNT + TENSOR_COUNT) * FLOAT_BYTES;
 export const SOURCE_OFFSET = MOMENT_COUNT * FLOAT_BYTES;
 export const COMPONENT_ROW_BYTES = SOURCE_OFFSET + SOURCE_COUNT * FLOAT_BYTES;
 

@@ -6,7 +6,9 @@
 import { SOURCE_COUNT } from './architecture';
 import { atomCount } from './atoms';
 import {
+  COMPONENT_ROW_BYTES,
   LayerActivations,
+  PADDING_OFFSET,
   invariantGradients,
   invariants,
   momentGradients,
@@ -27,14 +29,13 @@ import { Matrix } from './matrix';
 import { ZEROS } from './matrixProduct';
 import { multiplyTile } from './matrixTile';
 import { backpropagateNormalization, normalizeMoments } from './normalization';
-import { VECTOR_BYTES, copyScaled } from './simd';
+import { FLOAT_BYTES, VECTOR_BYTES, clearValues, copyScaled } from './simd';
 import { LayerWeights } from './weights';
 
 export function computeInvariants(layer: LayerWeights, activations: LayerActivations): void {
+  normalizeMoments(activations);
   for (let atom = 0; atom < atomCount; atom++) {
-    const moments = activations.moments.getAddress(atom);
-    activations.momentScales.setValue(atom, 0, normalizeMoments(moments));
-    copyScaled(invariants.getAddress(atom), moments, 1, SOURCE_COUNT);
+    copyScaled(invariants.getAddress(atom), activations.moments.getAddress(atom), 1, SOURCE_COUNT);
     computeDegree(layer, activations, atom, Degree.Dipole);
     computeDegree(layer, activations, atom, Degree.Quadrupole);
     computeDegree(layer, activations, atom, Degree.Octupole);
@@ -43,16 +44,15 @@ export function computeInvariants(layer: LayerWeights, activations: LayerActivat
 
 /** Adds to `tensorGradients`, which holds those of the later layers, and sets `momentGradients`. */
 export function backpropagateInvariants(layer: LayerWeights, activations: LayerActivations): void {
-  momentGradients.clearRows(atomCount);
   for (let atom = 0; atom < atomCount; atom++) {
     const gradients = momentGradients.getAddress(atom);
+    clearValues(gradients + PADDING_OFFSET, (COMPONENT_ROW_BYTES - PADDING_OFFSET) / FLOAT_BYTES);
     copyScaled(gradients, invariantGradients.getAddress(atom), 1, SOURCE_COUNT);
     backpropagateDegree(layer, activations, atom, Degree.Dipole);
     backpropagateDegree(layer, activations, atom, Degree.Quadrupole);
     backpropagateDegree(layer, activations, atom, Degree.Octupole);
-    const scale = activations.momentScales.getValue(atom);
-    backpropagateNormalization(gradients, activations.moments.getAddress(atom), scale);
   }
+  backpropagateNormalization(activations);
 }
 
 function computeDegree(

@@ -6,7 +6,8 @@
 // neighbours' bonds are oriented. A pair serves both of its atoms: f and g are symmetric, and Y[l]
 // changes sign with u for odd l.
 
-import { atomCount } from './atoms';
+import { SOURCE_COUNT } from './architecture';
+import { atomCount, elementStarts, elements } from './atoms';
 import { COMPONENT_ROW_BYTES, LayerActivations, SOURCE_OFFSET, features } from './buffers';
 import { computeFilter, getSpline } from './filters';
 import {
@@ -16,15 +17,20 @@ import {
   getVectorCount,
   multiplyAddReversed,
 } from './harmonics';
+import { Matrix } from './matrix';
 import { ZEROS, multiplyRows } from './matrixProduct';
 import { Pair } from './pair';
 import { PairList, farPairs, nearPairs } from './pairList';
-import { VECTOR_BYTES, accumulateProduct, loadVector, multiplyAdd } from './simd';
+import { VECTOR_BYTES, accumulateProduct, copyScaled, loadVector, multiplyAdd } from './simd';
 import { LayerWeights } from './weights';
 
 export function computeMoments(layer: LayerWeights, activations: LayerActivations): void {
   activations.moments.clearRows(atomCount);
-  multiplyRows(activations.sources, features, layer.source.forward, ZEROS, 0, atomCount);
+  if (layer.isFirst) {
+    computeElementSources(layer, activations.sources);
+  } else {
+    multiplyRows(activations.sources, features, layer.source.forward, ZEROS, 0, atomCount);
+  }
   // Each call has constant flags, for which the compiler specialises the loop.
   if (layer.isFirst) {
     sendAlongPairs(layer, activations, nearPairs, Degree.Octupole, false);
@@ -33,6 +39,17 @@ export function computeMoments(layer: LayerWeights, activations: LayerActivation
   }
   if (layer.isFar) {
     sendAlongPairs(layer, activations, farPairs, Degree.Dipole, false);
+  }
+}
+
+/** In the first layer, all atoms of an element have the same features, and so the same sources. */
+function computeElementSources(layer: LayerWeights, sources: Matrix): void {
+  for (let start = 0, end = 0; start < atomCount; start = end) {
+    end = elementStarts[elements[start] + 1];
+    multiplyRows(sources, features, layer.source.forward, ZEROS, start, start + 1);
+    for (let atom = start + 1; atom < end; atom++) {
+      copyScaled(sources.getAddress(atom), sources.getAddress(start), 1, SOURCE_COUNT);
+    }
   }
 }
 

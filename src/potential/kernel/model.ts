@@ -3,13 +3,14 @@
 import { FEATURE_COUNT, LAYER_COUNT } from './architecture';
 import { loadAtomBlocks } from './atomBlocks';
 import { atomCount, elements } from './atoms';
-import { LayerActivations, allocateComponents, features, tensorGradients } from './buffers';
+import { LayerActivations, features, tensorGradients } from './buffers';
 import { applyChargeStage, backpropagateChargeStage } from './chargeStage';
 import { backpropagateUpdate, updateFeatures } from './featureUpdate';
 import { backpropagateInvariants, computeInvariants } from './invariants';
 import { computeLongRange } from './longRange';
 import { backpropagateMoments } from './messageGradients';
 import { computeMoments } from './messages';
+import { ZEROS } from './matrixProduct';
 import { findPairs } from './neighborList';
 import { applyPairForces } from './pairGeometry';
 import { backpropagateReadout, computeReadout } from './readout';
@@ -18,7 +19,7 @@ import { copyScaled } from './simd';
 import { backpropagateTensorMessages } from './tensorMessageGradients';
 import { Weights } from './weights';
 
-const layerActivations = [new LayerActivations(allocateComponents())];
+const layerActivations = [new LayerActivations(ZEROS)];
 for (let layerIndex = 1; layerIndex < LAYER_COUNT; layerIndex++) {
   layerActivations.push(new LayerActivations(layerActivations[layerIndex - 1].tensors));
 }

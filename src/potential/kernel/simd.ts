@@ -83,6 +83,13 @@ export function computeDotProduct(left: usize, right: usize, count: i32): f32 {
   return sumLanes(sum);
 }
 
+/** For a few values, this is faster than `memory.fill`, which calls the host. */
+export function clearValues(target: usize, count: i32): void {
+  for (let offset = 0; offset < count * FLOAT_BYTES; offset += VECTOR_BYTES) {
+    v128.store(target + offset, f32x4.splat(0));
+  }
+}
+
 /** target = scale · source */
 export function copyScaled(target: usize, source: usize, scale: f32, count: i32): void {
   const scales = f32x4.splat(scale);

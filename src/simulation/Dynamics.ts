@@ -7,6 +7,7 @@ import { Rattle } from './Rattle';
 import { ReflectionCorrector } from './ReflectionCorrector';
 import { addRestraintForces, type DistanceRestraint } from './restraints';
 import { Thermostat } from './Thermostat';
+import { TimestepCorrector } from './TimestepCorrector';
 import { TimestepSelector } from './TimestepSelector';
 import { TrialStep } from './TrialStep';
 import type { SimulationConfig, SimulationSettings, SimulationStatus } from './types';
@@ -23,6 +24,7 @@ export class Dynamics {
   private readonly thermostat: Thermostat;
   private readonly reflectionCorrector: ReflectionCorrector;
   private readonly trialStep: TrialStep;
+  private readonly timestepCorrector: TimestepCorrector;
   private readonly timestepSelector: TimestepSelector;
   private readonly rattle: Rattle | null;
 
@@ -37,6 +39,7 @@ export class Dynamics {
     this.piston = new Piston(settings, config.targetBoxLength);
     this.dragSpring = new DragSpring(particles);
     this.reflectionCorrector = new ReflectionCorrector(particles.elements.length);
+    this.timestepCorrector = new TimestepCorrector(particles);
     this.timestepSelector = new TimestepSelector(particles);
     this.trialStep = new TrialStep(particles);
     this.thermostat = new Thermostat(config.seed ?? 0, settings);
@@ -49,8 +52,7 @@ export class Dynamics {
   advanceStep(settings: SimulationSettings): void {
     this.piston.advanceWalls();
     if (settings.thermostatEnabled) {
-      this.startVerletStep(settings, TIMESTEP_PS);
-      this.finishVerletStep(TIMESTEP_PS);
+      this.advanceThermostatted(settings, TIMESTEP_PS);
       this.thermostat.rescaleVelocities(this.particles, settings);
       this.timestepSelector.resetMeans();
     } else {
@@ -68,21 +70,38 @@ export class Dynamics {
   }
 
   /** Advances by `timestepPs`, in two halves if it proves too long. */
+  private advanceThermostatted(settings: SimulationSettings, timestepPs: number): void {
+    if (!this.tryVerletStep(settings, timestepPs)) {
+      this.advanceThermostatted(settings, timestepPs / 2);
+      this.advanceThermostatted(settings, timestepPs / 2);
+    }
+  }
+
+  /** Like `advanceThermostatted`, and corrects the errors that no thermostat removes. */
   private advanceInsulated(settings: SimulationSettings, timestepPs: number): void {
-    const { piston, trialStep } = this;
-    const { pressureBar } = piston;
-    trialStep.prepareStep(timestepPs);
-    this.startVerletStep(settings, timestepPs);
-    if (trialStep.isTooLong()) {
-      trialStep.undoStep();
-      piston.pressureBar = pressureBar;
+    this.timestepCorrector.adoptTimestep(timestepPs);
+    if (this.tryVerletStep(settings, timestepPs)) {
+      this.reflectionCorrector.correctVelocities(this.particles, timestepPs);
+    } else {
       this.timestepSelector.halveNextSteps();
       this.advanceInsulated(settings, timestepPs / 2);
       this.advanceInsulated(settings, timestepPs / 2);
-    } else {
-      this.finishVerletStep(timestepPs);
-      this.reflectionCorrector.correctVelocities(this.particles, timestepPs);
     }
+  }
+
+  /** Advances by `timestepPs`, or undoes the step and returns false if it proves too long. */
+  private tryVerletStep(settings: SimulationSettings, timestepPs: number): boolean {
+    const { piston, trialStep } = this;
+    const { pressureBar } = piston;
+    trialStep.prepareStep();
+    this.startVerletStep(settings, timestepPs);
+    if (trialStep.isTooLong(settings, timestepPs)) {
+      trialStep.undoStep();
+      piston.pressureBar = pressureBar;
+      return false;
+    }
+    this.finishVerletStep(timestepPs);
+    return true;
   }
 
   private startVerletStep(settings: SimulationSettings, timestepPs: number): void {

@@ -1,6 +1,6 @@
 import { Particles } from '@/src/simulation/Particles';
 import { computeMean } from '@/src/simulation/statistics';
-import { TrialStep } from '@/src/simulation/TrialStep';
+import { TimestepCorrector } from '@/src/simulation/TimestepCorrector';
 import { TIMESTEP_PS } from '@/src/simulation/units';
 import { advancePositions, advanceVelocitiesHalfStep } from '@/src/simulation/velocityVerlet';
 import { HYDROGEN_ATOM } from '@/test/support/simulation';
@@ -12,10 +12,10 @@ const STIFFNESS = 64;
 function createOscillator(): (timestepPs: number) => number {
   const velocities = Float64Array.of(140, 0, 0);
   const particles = new Particles({ structure: HYDROGEN_ATOM, velocities });
-  const trialStep = new TrialStep(particles);
+  const corrector = new TimestepCorrector(particles);
   return timestepPs => {
     particles.step++;
-    trialStep.prepareStep(timestepPs);
+    corrector.adoptTimestep(timestepPs);
     advanceVelocitiesHalfStep(particles, timestepPs);
     advancePositions(particles, timestepPs);
     particles.result.forces[0] = -STIFFNESS * particles.positions[0];

@@ -129,3 +129,25 @@ describe('an insulated run', () => {
     expect(ratio).toBeCloseTo(1, 1);
   });
 });
+
+describe('a thermostatted run', () => {
+  it('evaluates the potential once per step at 3000 K', () => {
+    const potential = createFakePotential();
+    const settings = { targetTemperature: 3000 };
+    const simulation = new Simulation(potential, createConfig(WATER, { settings }));
+
+    expect(countEvaluations(potential, simulation, 2000)).toBe(2000);
+  });
+
+  // A whole step ends in the middle of the fall, where a force of 50 eV/Å would add over 1 eV too much.
+  it('gives an atom only the energy of a fall that is shorter than a step', () => {
+    const atom = createStructure([['H', 0.95, 0, 0]]);
+    const config = createConfig(atom, { velocities: Float64Array.of(100, 0, 0) });
+    const simulation = new Simulation(STEP_POTENTIAL, config);
+    const initialEnergyEv = simulation.state.kineticEnergyEv;
+
+    advanceSteps(simulation, 2);
+
+    expect(simulation.state.kineticEnergyEv - initialEnergyEv).toBeCloseTo(1, 0);
+  });
+});

@@ -7,7 +7,7 @@ import numpy as np
 from ase import Atoms
 from numpy.random import Generator
 
-from bondfire_training.geometry import create_frame
+from bondfire_training.geometry import create_frame, replace_charge
 from bondfire_training.sampling.draws import draw_item, draw_weighted, get_cyclic_item
 from bondfire_training.sampling.edits import attach_molecule, dock_molecule
 from bondfire_training.sampling.graphs import build_compound
@@ -45,6 +45,9 @@ COLLISION_GAP_TRIANGLE = (-0.1, 0.35, 1.9)
 RECOMBINATION_GAP_RANGE = (0.6, 2.6)
 COLLISION_TEMPERATURE_RANGE_K = (300, 3000)
 RECOMBINATION_TEMPERATURE_K = 300
+# In Å. New H₂ can vibrate with its whole dissociation energy, and then turns at 0.41 Å.
+COMPRESSED_HYDROGEN_LENGTH_RANGE = (0.43, 0.62)
+COMPRESSED_HYDROGEN_CHARGES = (0, 0, -1, -1, 1)
 
 
 def draw_atom(rng: Generator) -> Atoms:
@@ -68,6 +71,16 @@ def sample_example_collision(index: int, rng: Generator) -> list[Atoms]:
 def sample_atom_collision(_index: int, rng: Generator) -> list[Atoms]:
     """Return an atom of any element that hits a common molecule."""
     return collide_species(build_compound(draw_item(COMMON_MOLECULES, rng)), draw_atom(rng), rng)
+
+
+def sample_compressed_hydrogen(index: int, rng: Generator) -> list[Atoms]:
+    """Return H₂ at the inner turning point of a strong vibration, beside another species."""
+    length = rng.uniform(*COMPRESSED_HYDROGEN_LENGTH_RANGE)
+    hydrogen = create_frame("HH", [[0, 0, 0], [length, 0, 0]])
+    smiles = draw_item(COMMON_MOLECULES + RADICALS, rng)
+    target = build_compound(smiles) if index % 3 else draw_atom(rng)
+    frame = attach_molecule(target, hydrogen, rng.triangular(*COLLISION_GAP_TRIANGLE), rng)
+    return [replace_charge(frame, get_cyclic_item(COMPRESSED_HYDROGEN_CHARGES, index))]
 
 
 def sample_recombination(index: int, rng: Generator) -> list[Atoms]:

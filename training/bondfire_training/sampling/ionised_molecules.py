@@ -30,6 +30,11 @@ HIGH_CHARGES = (2, 3, 4, 5, 5, -2, -3)
 EXPANSION_FACTOR_TRIANGLE = (0.85, 1.05, 2.2)
 
 
+def draw_warm_molecule(smiles: str, rng: Generator) -> Atoms:
+    """Return one warm frame of a neutral compound."""
+    return displace_thermally(build_compound(smiles), rng.uniform(*TEMPERATURE_RANGE_K), rng)
+
+
 def draw_partly_relaxed_ion(frame: Atoms, rng: Generator) -> list[Atoms]:
     """Return one warm frame from a random point of the relaxation of `frame`."""
     relaxed_frame = relax_frame(frame, int(rng.integers(1, RELAXATION_STEP_LIMIT)))
@@ -45,7 +50,7 @@ def sample_diatomic_ion(index: int, _rng: Generator) -> list[Atoms]:
 def sample_radical_ion(index: int, rng: Generator) -> list[Atoms]:
     """Return one of `IONISED_COMPOUNDS`: at the neutral geometry on the first pass only."""
     smiles, charge = get_cyclic_item(IONISED_COMPOUNDS, index)
-    molecule = displace_thermally(build_compound(smiles), rng.uniform(*TEMPERATURE_RANGE_K), rng)
+    molecule = draw_warm_molecule(smiles, rng)
     ion = replace_charge(molecule, charge)
     return [ion] if index < len(IONISED_COMPOUNDS) else draw_partly_relaxed_ion(ion, rng)
 
@@ -61,6 +66,6 @@ def sample_hydrogen_ion(index: int, rng: Generator) -> list[Atoms]:
 def sample_multiple_ion(index: int, rng: Generator) -> list[Atoms]:
     """Return a small molecule with one of `HIGH_CHARGES`, on its way to a Coulomb explosion."""
     smiles = get_cyclic_item(compounds.IONISABLE_MOLECULES, index)
-    molecule = displace_thermally(build_compound(smiles), rng.uniform(*TEMPERATURE_RANGE_K), rng)
+    molecule = draw_warm_molecule(smiles, rng)
     positions = molecule.positions * rng.triangular(*EXPANSION_FACTOR_TRIANGLE)
     return [replace_charge(replace_positions(molecule, positions), draw_item(HIGH_CHARGES, rng))]

@@ -12,6 +12,9 @@ from bondfire_training.sampling.draws import get_cyclic_item
 from bondfire_training.sampling.harmonic import COLD_TEMPERATURE_K, displace_thermally
 from bondfire_training.sampling.molecules import draw_warming_frames
 
+SMALL_ENTRY_ATOM_COUNTS = range(2, 7)
+SMALL_ENTRY_ELECTRON_LIMIT = 40
+
 
 @cache
 def list_entries() -> list[Atoms]:
@@ -22,6 +25,17 @@ def list_entries() -> list[Atoms]:
 def sample_cold_entry(index: int, rng: Generator) -> list[Atoms]:
     """Return one frame of an entry near equilibrium."""
     return [displace_thermally(get_cyclic_item(list_entries(), index), COLD_TEMPERATURE_K, rng)]
+
+
+def sample_warm_entry(index: int, rng: Generator) -> list[Atoms]:
+    """Return frames of a small entry. The changes of their dipoles set the infrared intensities."""
+    entries = [
+        frame
+        for frame in list_entries()
+        if len(frame) in SMALL_ENTRY_ATOM_COUNTS
+        and count_electrons(frame) <= SMALL_ENTRY_ELECTRON_LIMIT
+    ]
+    return draw_warming_frames(get_cyclic_item(entries, index), rng)
 
 
 def sample_closed_shell_entry(index: int, rng: Generator) -> list[Atoms]:

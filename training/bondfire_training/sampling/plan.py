@@ -111,6 +111,8 @@ DFT_SAMPLERS = (
     Sampler("rotors", scans.sample_methyl_rotor, 150),
     Sampler("twisted-alkenes", scans.sample_twisted_alkene, len(scans.ALKENES), priority=20),
     Sampler("library", library_molecules.sample_cold_entry, 450),
+    Sampler("warm-library", library_molecules.sample_warm_entry, 180),
+    Sampler("compressed-hydrogen", collisions.sample_compressed_hydrogen, 200),
     Sampler("test-rotors", partial(scans.sample_methyl_rotor, is_test=True), 20, priority=8),
     Sampler("radical-pairs", radical_pairs.sample_radical_pair, 1200),
     Sampler("associations", radical_pairs.sample_association_scan, 20, priority=20),

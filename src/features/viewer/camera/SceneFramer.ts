@@ -204,7 +204,8 @@ export class SceneFramer {
     if (scene.alignmentAtoms) {
       this.camera.turnTowardAtoms(scene.structure.positions, scene.alignmentAtoms);
     }
-    const followedBounds = computeFollowedBounds(scene, this.atomPadding, this.camera.orientation);
+    this.trackedOrientation = this.camera.orientation;
+    const followedBounds = computeFollowedBounds(scene, this.atomPadding, this.trackedOrientation);
     if (followedBounds) {
       this.camera.trackTarget(this.applyHysteresis(followedBounds));
     } else if (scene.boxLength === null) {

@@ -30,6 +30,8 @@ interface ViewOverlayProps {
   tool: Tool;
   measuredAtoms: readonly number[];
   isSheetOpen: boolean;
+  /** The height in pt that the chips cover. */
+  topInset: number;
   /** The height in pt that the toolbar, the legend or a sheet covers. */
   bottomInset: number;
   toolbar: ReactNode;
@@ -47,6 +49,7 @@ export function ViewOverlay({
   tool,
   measuredAtoms,
   isSheetOpen,
+  topInset,
   bottomInset,
   toolbar,
   actionRail,
@@ -97,7 +100,9 @@ export function ViewOverlay({
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
       <FixedTextArea>
-        {!isSheetOpen && !hasUnavailableNotice && <EmptyHint bottomInset={bottomInset} />}
+        {!isSheetOpen && !hasUnavailableNotice && (
+          <EmptyHint topInset={topInset} bottomInset={bottomInset} />
+        )}
         <OverlayFrame {...edges} onInsetsChange={onInsetsChange} />
         {!isCompact && toolHint !== null && (
           <ToolHint text={toolHint} style={[styles.toolHint, aboveBottomEdge]} />

@@ -77,7 +77,7 @@ export class Dynamics {
     }
   }
 
-  /** Like `advanceThermostatted`, and corrects the errors that no thermostat removes. */
+  /** Like `advanceThermostatted`, and corrects the energy for timestep changes and reflections. */
   private advanceInsulated(settings: SimulationSettings, timestepPs: number): void {
     this.timestepCorrector.adoptTimestep(timestepPs);
     if (this.tryVerletStep(settings, timestepPs)) {

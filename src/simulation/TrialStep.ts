@@ -8,10 +8,7 @@ import { TIMESTEP_PS } from './units';
  * only if all its steps are equally long.
  */
 const INSULATED_TOLERANCE_EV = 0.04;
-/**
- * The thermostat removes the heat of smaller errors. It is above the error of H₂ that vibrates with
- * its dissociation energy.
- */
+/** The thermostat removes smaller errors. It is above that of H₂ with 3.5 eV of vibrational energy. */
 const THERMOSTATTED_TOLERANCE_EV = 0.2;
 const MIN_TIMESTEP_PS = TIMESTEP_PS / 32;
 
@@ -27,6 +24,7 @@ export class TrialStep {
   private readonly startForces: Float64Array;
   private readonly modelForces: Float64Array;
   private readonly insulatedToleranceEv: number;
+  private readonly thermostattedToleranceEv: number;
   private modelEnergyEv = 0;
 
   constructor(private readonly particles: Particles) {
@@ -35,7 +33,9 @@ export class TrialStep {
     this.startVelocities = new Float64Array(length);
     this.startForces = new Float64Array(length);
     this.modelForces = new Float64Array(length);
-    this.insulatedToleranceEv = scaleTolerance(INSULATED_TOLERANCE_EV, particles.elements.length);
+    const atomCount = particles.elements.length;
+    this.insulatedToleranceEv = scaleTolerance(INSULATED_TOLERANCE_EV, atomCount);
+    this.thermostattedToleranceEv = scaleTolerance(THERMOSTATTED_TOLERANCE_EV, atomCount);
   }
 
   /** Call after each accepted evaluation, before any other force is added to the model's. */
@@ -63,7 +63,7 @@ export class TrialStep {
       errorEv += meanForce * (positions[index] - startPositions[index]);
     }
     const toleranceEv = settings.thermostatEnabled
-      ? THERMOSTATTED_TOLERANCE_EV
+      ? this.thermostattedToleranceEv
       : this.insulatedToleranceEv * (timestepPs / TIMESTEP_PS) ** 2;
     return Math.abs(errorEv) > toleranceEv && timestepPs > MIN_TIMESTEP_PS;
   }

@@ -17,7 +17,7 @@ export const PADDING_OFFSET = (SOURCE_COUNT + TENSOR_COUNT) * FLOAT_BYTES;
 export const SOURCE_OFFSET = MOMENT_COUNT * FLOAT_BYTES;
 export const COMPONENT_ROW_BYTES = SOURCE_OFFSET + SOURCE_COUNT * FLOAT_BYTES;
 
-export function allocateComponents(): Matrix {
+function allocateComponents(): Matrix {
   return Matrix.allocate(MAX_ATOM_COUNT, COMPONENT_ROW_BYTES / FLOAT_BYTES);
 }
 
@@ -29,7 +29,7 @@ export class LayerActivations {
   readonly tensors: Matrix = allocateComponents();
   readonly activationSlopes: Matrix = Matrix.allocate(MAX_ATOM_COUNT, UPDATE_HIDDEN_COUNT);
 
-  /** `previousTensors` is zero for the first layer. */
+  /** For the first layer, `previousTensors` repeats one row of zeros, so only `getAddress` may index it. */
   constructor(readonly previousTensors: Matrix) {}
 }
 

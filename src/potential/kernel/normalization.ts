@@ -1,5 +1,5 @@
 // moment ← s · moment for each atom, with s = (1 + |moment|² / MOMENT_NORM_SCALE)^(−1/2).
-// It has loops of its own, which are short enough for the latencies of two atoms to overlap.
+// Separate short loops let the CPU overlap the sqrt and division latencies of consecutive atoms.
 
 import { MOMENT_COUNT, MOMENT_NORM_SCALE } from './architecture';
 import { atomCount } from './atoms';

@@ -139,8 +139,8 @@ describe('a thermostatted run', () => {
     expect(countEvaluations(potential, simulation, 2000)).toBe(2000);
   });
 
-  // A whole step ends in the middle of the fall, where a force of 50 eV/Å would add over 1 eV too much.
-  it('gives an atom only the energy of a fall that is shorter than a step', () => {
+  // A whole step ends in the middle of the drop, where a force of 50 eV/Å would add over 1 eV too much.
+  it('conserves energy across a 1 eV drop that is narrower than one step', () => {
     const atom = createStructure([['H', 0.95, 0, 0]]);
     const config = createConfig(atom, { velocities: Float64Array.of(100, 0, 0) });
     const simulation = new Simulation(STEP_POTENTIAL, config);

@@ -30,7 +30,7 @@ interface ViewOverlayProps {
   tool: Tool;
   measuredAtoms: readonly number[];
   isSheetOpen: boolean;
-  /** The height in pt that the chips cover. */
+  /** The height in pt that the status line, chips and notices cover. */
   topInset: number;
   /** The height in pt that the toolbar, the legend or a sheet covers. */
   bottomInset: number;

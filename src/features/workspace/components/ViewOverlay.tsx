@@ -30,8 +30,6 @@ interface ViewOverlayProps {
   tool: Tool;
   measuredAtoms: readonly number[];
   isSheetOpen: boolean;
-  /** The height in pt that the status line, chips and notices cover. */
-  topInset: number;
   /** The height in pt that the toolbar, the legend or a sheet covers. */
   bottomInset: number;
   toolbar: ReactNode;
@@ -49,7 +47,6 @@ export function ViewOverlay({
   tool,
   measuredAtoms,
   isSheetOpen,
-  topInset,
   bottomInset,
   toolbar,
   actionRail,
@@ -100,9 +97,7 @@ export function ViewOverlay({
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
       <FixedTextArea>
-        {!isSheetOpen && !hasUnavailableNotice && (
-          <EmptyHint topInset={topInset} bottomInset={bottomInset} />
-        )}
+        {!isSheetOpen && !hasUnavailableNotice && <EmptyHint bottomInset={bottomInset} />}
         <OverlayFrame {...edges} onInsetsChange={onInsetsChange} />
         {!isCompact && toolHint !== null && (
           <ToolHint text={toolHint} style={[styles.toolHint, aboveBottomEdge]} />

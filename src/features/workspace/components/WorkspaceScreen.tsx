@@ -137,7 +137,6 @@ export function WorkspaceScreen() {
               tool={tools.tool}
               measuredAtoms={measuredAtoms}
               isSheetOpen={sheets.activeSheet !== null}
-              topInset={overlayInsets.topInset}
               bottomInset={bottomInset}
               toolbar={hasSidePanel ? null : toolbar}
               actionRail={actionRail}

@@ -11,8 +11,13 @@ from bondfire_training.fitting.differences import extract_ionisations, extract_s
 from bondfire_training.fitting.manifest import find_public_set
 from bondfire_training.fitting.pair_curves import fit_curve
 from bondfire_training.fitting.sources import STRUCTURE_SOURCES
-from bondfire_training.fitting.training_data import FREE_STRUCTURE_CAPACITY, create_pool
+from bondfire_training.fitting.training_data import (
+    FREE_STRUCTURE_CAPACITY,
+    create_pool,
+    remove_ozone_energies,
+)
 from bondfire_training.paths import LABEL_DIRECTORIES
+from bondfire_training.sampling.collisions import create_triatomic
 from bondfire_training.sampling.pairs import create_diatomic
 
 CUTOFF = 4.4
@@ -173,3 +178,15 @@ def test_a_compressed_copy_keeps_its_ionic_charges():
 
 def test_a_compressed_copy_has_no_energy_label():
     assert np.isnan(compress_salt_molecule().energies).all()
+
+
+@pytest.mark.parametrize(
+    ("angle_degrees", "charge", "keeps_energy"), [(117, 0, False), (117, -1, True), (60, 0, True)]
+)
+def test_only_neutral_open_ozone_loses_its_dft_energy(angle_degrees, charge, keeps_energy):
+    frame = create_triatomic("OOO", 1.3, 1.3, angle_degrees)
+    frame.info.update(charge=charge, energy=1.0)
+
+    [energy] = remove_ozone_energies(convert_frames([frame])).energies
+
+    assert np.isfinite(energy) == keeps_energy

@@ -23,10 +23,11 @@ from bondfire_training.fitting.dataset import (
 )
 from bondfire_training.model.arrays import Array, IndexArray
 
-# Samplers whose consecutive frames of one formula differ only in a distance or in torsions.
+# Samplers whose consecutive frames of one formula differ only in a few internal coordinates.
 SCAN_CONFIG_TYPES = """
     associations complexes conformers dimers halogen-bonds hydrogen-bonds inversions ion-pairs
-    organic-torsions relaxed-dimers relaxed-torsions rotors test-rotors torsions twisted-alkenes
+    organic-torsions ozone relaxed-dimers relaxed-torsions rotors test-rotors torsions
+    twisted-alkenes
 """.split()
 # Outside this range, GFN2-xTB's values are those of unbound or of core electrons.
 IONISATION_RANGE_EV = (1.0, 14.0)

@@ -21,6 +21,7 @@ DFT_WEIGHTS = {
     "hydrogen-ions": 2.5, "rotors": 4, "protonated": 3, "radical-ions": 1.5,
     "associations": 3, "trajectories": 3, "compounds": 1.5, "library": 3,
     "sensitive-pair-curves": 2, "inversions": 8, "compressed": 0.25, "twisted-alkenes": 5,
+    "warm-library": 2.5, "compressed-hydrogen": 1.5,
 }  # fmt: skip
 # AIMNet2 overestimates pericyclic barriers by up to 0.5 eV.
 AIMNET2_WEIGHTS = {
@@ -32,8 +33,9 @@ AIMNET2_SCAN_WEIGHTS = {
     "conformers": 4, "organic-torsions": 3, "relaxed-torsions": 4, "rotors": 10, "torsions": 3,
 }  # fmt: skip
 XTB_WEIGHTS = {
-    "active-learning": 10, "atoms": 0, "fragments": 4, "pairs": 0.2, "solutions": 2,
+    "active-learning": 4, "atoms": 0, "fragments": 4, "pairs": 0.2, "solutions": 2,
     "molecules-among-ions": 6, "multiple-ions": 1.5, "radical-fragments": 10, "trajectories": 4,
+    "hydrated-fragments": 7,
 }  # fmt: skip
 
 # Sets of energies and forces. Each has the output head of its index, and head 0 ships.
@@ -57,8 +59,9 @@ HEAD_PENALTIES = {
 
 # The scans among our own labels, and public sets that are accurate enough for head 0.
 DIFFERENCE_SOURCES = (
-    Source("dft", 6, 1, {"rotors": 8}),
+    Source("dft", 6, 1, {"rotors": 8, "twisted-alkenes": 8}),
     Source("ionisations", 3, 0.1),
+    Source("ozone", 3, 0.5),
     Source("aimnet2", 34, 0.7, AIMNET2_SCAN_WEIGHTS),
     Source("nciatlas-ccsdt", 30, 1),
     Source("cmm-ion-water", 14, 1, {f"{ion}-cluster": 4 for ion in "F Cl Br I Li Na".split()}),

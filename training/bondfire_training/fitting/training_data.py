@@ -8,6 +8,7 @@ import numpy as np
 from numpy.random import Generator
 from numpy.typing import NDArray
 
+from bondfire_training.elements import ELEMENT_SYMBOLS
 from bondfire_training.fitting import batches
 from bondfire_training.fitting.atomic_labels import find_atom_energies, label_free_atoms
 from bondfire_training.fitting.batches import DifferenceBatch, Pool, StructureBatch
@@ -26,10 +27,12 @@ from bondfire_training.fitting.pair_curves import interpolate_pair_curves
 from bondfire_training.fitting.sources import DIFFERENCE_SOURCES, STRUCTURE_SOURCES, Source
 from bondfire_training.model.architecture import ELEMENT_COUNT
 from bondfire_training.model.arrays import IndexArray
-from bondfire_training.paths import LABEL_DIRECTORIES
+from bondfire_training.paths import LABEL_DIRECTORIES, OZONE_LABEL_PATH
 
 # Channels of h2-combustion whose spin state is not the lowest.
 EXCITED_STATE_PREFIXES = ("rxn01_", "rxn06a_", "rxn11_", "rxn12a_irc_q")
+# DFT describes cyclic O₃ well, in which all three distances are below this.
+RING_BOND_LIMIT_ANGSTROM = 1.8
 HEAD_INDICES = {source.name: index for index, source in enumerate(STRUCTURE_SOURCES)}
 FREE_STRUCTURE_CAPACITY = batches.STRUCTURE_CAPACITY - batches.FREE_ATOMS.sizes.sum(axis=0)
 FREE_DIFFERENCE_CAPACITY = np.array(batches.DIFFERENCE_CAPACITY)
@@ -77,6 +80,18 @@ def load_source(name: str, data_directory: Path) -> Structures:
     return structures.select_structures(np.flatnonzero(~is_excited.any(axis=1)))
 
 
+def remove_ozone_energies(labels: Structures) -> Structures:
+    """Return `labels` without the energies of open-chain O₃, which `label_ozone` replaces."""
+    oxygen_counts = labels.count_elements()[:, ELEMENT_SYMBOLS.index("O")]
+    is_ozone = (labels.atom_counts == 3) & (oxygen_counts == 3) & (labels.charges == 0)
+    indices = np.flatnonzero(is_ozone)
+    positions = labels.select_structures(indices).positions.reshape(-1, 3, 3)
+    distances = np.linalg.norm(positions - np.roll(positions, 1, axis=1), axis=2)
+    energies = labels.energies.copy()
+    energies[indices[distances.max(axis=1) > RING_BOND_LIMIT_ANGSTROM]] = np.nan
+    return replace(labels, energies=energies)
+
+
 def load_structure_sets(data_directory: Path) -> dict[str, Structures]:
     """Return each of STRUCTURE_SOURCES by name."""
     sets = {source.name: load_source(source.name, data_directory) for source in STRUCTURE_SOURCES}
@@ -89,8 +104,9 @@ def load_structure_sets(data_directory: Path) -> dict[str, Structures]:
     for name, structures in sets.items():
         references = structures.count_elements() @ own_references.get(name, dft_references)
         sets[name] = replace(structures, energies=structures.energies - references)
+    dft_labels = remove_ozone_energies(sets["dft"])
     return sets | {
-        "dft": concatenate_structures([sets["dft"], interpolate_pair_curves(sets["dft"])]),
+        "dft": concatenate_structures([dft_labels, interpolate_pair_curves(dft_labels)]),
         "ionic": concatenate_structures([sets["ionic"], compress_crystals(sets["ionic"])]),
     }
 
@@ -101,6 +117,8 @@ def load_difference_source(
     """Return the source of DIFFERENCE_SOURCES called `name`."""
     if name == "ionisations":
         return extract_ionisations(structure_sets["xtb"])
+    if name == "ozone":
+        return extract_scan_differences(load_structures(OZONE_LABEL_PATH))
     if name in structure_sets:
         return extract_scan_differences(structure_sets[name])
     return load_differences(find_public_set(name, data_directory))

@@ -24,7 +24,7 @@ SPIN_FLIP_GAP_LIMIT_EV = 2.2
 SMALL_RADICAL_ATOM_COUNTS = range(3, 7)
 COMMON_RADICAL_SYMBOLS = {"H", "C", "N", "O", "F", "Cl"}
 # The sampler whose labels include the levels, at two further SCFs each.
-LEVELS_CONFIG_TYPES = ("fragments", "radical-fragments")
+LEVELS_CONFIG_TYPES = ("fragments", "hydrated-fragments", "radical-fragments")
 # GFN2-xTB binds every electron by about this much too strongly.
 LEVEL_SHIFT_EV = 4.85
 

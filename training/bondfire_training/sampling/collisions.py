@@ -45,7 +45,7 @@ COLLISION_GAP_TRIANGLE = (-0.1, 0.35, 1.9)
 RECOMBINATION_GAP_RANGE = (0.6, 2.6)
 COLLISION_TEMPERATURE_RANGE_K = (300, 3000)
 RECOMBINATION_TEMPERATURE_K = 300
-# In Å. New H₂ can vibrate with its whole dissociation energy, and then turns at 0.41 Å.
+# In Å. These are the inner turning points of H₂ with 4 to 0.4 eV of vibrational energy.
 COMPRESSED_HYDROGEN_LENGTH_RANGE = (0.43, 0.62)
 COMPRESSED_HYDROGEN_CHARGES = (0, 0, -1, -1, 1)
 

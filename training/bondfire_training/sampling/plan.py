@@ -180,6 +180,7 @@ XTB_SAMPLERS = (
     Sampler("alkali-molecules", small_molecules.sample_alkali_molecule, 1000),
     Sampler("alkali-clusters", clusters.sample_alkali_cluster, 200),
     Sampler("fragments", ions.sample_fragment, 6000),
+    Sampler("hydrated-fragments", solutions.sample_hydrated_fragment, 16),
     Sampler("molecules-among-ions", ions.sample_molecules_among_ions, 500),
     Sampler("multiple-ions", ionised_molecules.sample_multiple_ion, 1500),
     Sampler("radical-fragments", radical_pairs.sample_radical_fragment, 600),

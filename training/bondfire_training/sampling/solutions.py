@@ -52,6 +52,8 @@ PROTON_SHIFT_RANGE = (0.15, 1.0)
 PROTON_SHIFT_PROBABILITY = 0.4
 # A hydrogen bond is drawn with weight exp(−gap / this), in Å, so mostly among the shortest.
 PROTON_GAP_SCALE = 0.08
+PROTIC_IONS = "[OH3+] [OH-] [OH3+] C[OH2+] [OH3+] [NH4+] [OH3+] [F-]".split()
+FRAGMENT_WATER_COUNTS = range(3, 11)
 CLUSTER_RELAXATION_STEP_COUNT = 25
 CLUSTER_DYNAMICS_STEP_COUNT = 25
 
@@ -128,6 +130,15 @@ def sample_solution(
     frames = equilibrate_drop(get_cyclic_item(solutions, index), max(water_counts), rng)
     clusters = [cut_cluster(frame, draw_item(water_counts, rng)) for frame in frames]
     return shift_some_protons(clusters, rng)
+
+
+def sample_hydrated_fragment(index: int, rng: Generator) -> list[Atoms]:
+    """Return clusters around one of `PROTIC_IONS`, as in the liquid and relaxed.
+
+    A shared proton spreads the ion's site over several atoms, which all need the ion's level.
+    """
+    clusters = sample_solution(PROTIC_IONS, FRAGMENT_WATER_COUNTS, index, rng)
+    return clusters + [relax_frame(frame, CLUSTER_RELAXATION_STEP_COUNT) for frame in clusters]
 
 
 def sample_small_solution(

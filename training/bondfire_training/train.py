@@ -13,12 +13,7 @@ import numpy as np
 from jax.experimental.compilation_cache import compilation_cache
 
 from bondfire_training.fitting.batches import DifferenceBatch, StructureBatch
-from bondfire_training.fitting.checkpoint import (
-    Checkpoint,
-    load_checkpoint,
-    mix_checkpoints,
-    save_checkpoint,
-)
+from bondfire_training.fitting.checkpoint import Checkpoint, load_checkpoint, save_checkpoint
 from bondfire_training.fitting.loss import compute_loss
 from bondfire_training.fitting.metrics import print_errors
 from bondfire_training.fitting.optimizer import Optimizer
@@ -83,19 +78,6 @@ def draw_step_batches(
     return [data.draw_batches(rng) for _ in range(recipe.batches_per_step)]
 
 
-def apply_mixing(recipe: Recipe, checkpoint: Checkpoint, checkpoint_path: Path) -> Checkpoint:
-    """Store the recipe's mixed checkpoint beside `checkpoint_path`, and mix it in at the end."""
-    if recipe.mixed_checkpoint is None:
-        return checkpoint
-    step, weight = recipe.mixed_checkpoint
-    earlier_path = checkpoint_path.with_stem(f"{checkpoint_path.stem}-{step}")
-    if checkpoint.step == step:
-        save_checkpoint(earlier_path, checkpoint)
-    if checkpoint.step == recipe.step_count:
-        return mix_checkpoints(checkpoint, load_checkpoint(earlier_path), weight)
-    return checkpoint
-
-
 def train_model(
     recipe: Recipe, data: TrainingData, checkpoint_path: Path, executor: ProcessPoolExecutor
 ) -> None:
@@ -124,8 +106,7 @@ def train_model(
         recent_terms += [terms for _, terms in results]
 
         if step % CHECKPOINT_INTERVAL == 0 or step == recipe.step_count:
-            checkpoint = Checkpoint(averages, step, configuration)
-            save_checkpoint(checkpoint_path, apply_mixing(recipe, checkpoint, checkpoint_path))
+            save_checkpoint(checkpoint_path, Checkpoint(averages, step, configuration))
             losses = [f"{name} {value:.3f}" for name, value in average_arrays(recent_terms).items()]
             print(f"step {step}, {time.monotonic() - start_time:.0f} s:", *losses, flush=True)
             recent_terms.clear()

@@ -3,6 +3,7 @@ import { statSync } from 'node:fs';
 import { createDiatomic } from '@/scripts/accuracy/diatomics';
 import { ELEMENT_SYMBOLS } from '@/src/chemistry/elements';
 import { createStructure } from '@/src/chemistry/structure';
+import { convertEnergy } from '@/src/simulation/energyUnits';
 import {
   computeEnergy,
   expectBetween,
@@ -22,6 +23,21 @@ describe('the trained model', () => {
 
   it('binds O₂ by 5.2 ± 0.3 eV', () => {
     expectBetween(-computeEnergy(relaxStructure(createDiatomic(['O', 'O'], 1.3))), 4.9, 5.5);
+  });
+
+  it('needs 285 ± 25 kJ/mol to turn 3 O₂ into 2 O₃', () => {
+    const oxygen = relaxStructure(createDiatomic(['O', 'O'], 1.3));
+    const ozone = relaxStructure(
+      createStructure([
+        ['O', 0, 0, 0],
+        ['O', 1.1, 0.7, 0],
+        ['O', -1.1, 0.7, 0],
+      ])
+    );
+
+    const energyEv = 2 * computeEnergy(ozone) - 3 * computeEnergy(oxygen);
+
+    expectBetween(convertEnergy(energyEv, 'kJ/mol'), 260, 310);
   });
 
   it('gives H + H₂ a barrier of 0.3 to 0.55 eV', () => {

@@ -32,15 +32,6 @@ def save_checkpoint(path: Path, checkpoint: Checkpoint) -> None:
     save_arrays(path, checkpoint.parameters | {"header": np.array(header)})
 
 
-def mix_checkpoints(last: Checkpoint, earlier: Checkpoint, earlier_weight: float) -> Checkpoint:
-    """Return `last` with its parameters moved by `earlier_weight` towards those of `earlier`."""
-    parameters = {
-        name: (1 - earlier_weight) * array + earlier_weight * earlier.parameters[name]
-        for name, array in last.parameters.items()
-    }
-    return last._replace(parameters=parameters)
-
-
 def load_checkpoint(path: Path) -> Checkpoint:
     """Read a file that `save_checkpoint` wrote."""
     with np.load(path) as arrays:

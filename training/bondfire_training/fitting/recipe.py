@@ -15,8 +15,6 @@ class Recipe(NamedTuple):
     learning_rates: list[tuple[int, float]]
     # A checkpoint file in the training directory. Without one, the run starts from random values.
     initial_parameters: str | None = None
-    # (step, weight). The run ends by mixing this earlier checkpoint into the last one.
-    mixed_checkpoint: tuple[int, float] | None = None
 
     @property
     def step_count(self) -> int:

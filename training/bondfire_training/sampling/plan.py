@@ -30,6 +30,7 @@ from bondfire_training.sampling import (
 )
 from bondfire_training.sampling import reaction_templates as templates
 from bondfire_training.sampling.small_molecules import (
+    MIGRATING_ALKALI_PATTERNS,
     NITROGEN_PATTERNS,
     RING_PATTERNS,
     UNSATURATED_PATTERNS,
@@ -113,6 +114,8 @@ DFT_SAMPLERS = (
     Sampler("library", library_molecules.sample_cold_entry, 450),
     Sampler("warm-library", library_molecules.sample_warm_entry, 180),
     Sampler("compressed-hydrogen", collisions.sample_compressed_hydrogen, 200),
+    Sampler("hot-alkali-molecules", small_molecules.sample_hot_alkali_molecule, 500),
+    Sampler("migrating-alkali", partial(sample_hot_substructure, MIGRATING_ALKALI_PATTERNS), 180),
     Sampler("test-rotors", partial(scans.sample_methyl_rotor, is_test=True), 20, priority=8),
     Sampler("radical-pairs", radical_pairs.sample_radical_pair, 1200),
     Sampler("associations", radical_pairs.sample_association_scan, 20, priority=20),

@@ -55,6 +55,8 @@ DYNAMICS_MOLECULE_SYMBOLS = (*ELEMENT_WEIGHTS, *ALKALI_SYMBOLS * 2, "N", "S", "S
 UNSATURATED_PATTERNS = ("*=,#*",)
 NITROGEN_PATTERNS = ("[#7]=,#*", "[#7]~[#7,#8]~[!#1]", "[!#1]~[#7]~[!#1]", "[#7]=,#*~[!#1]")
 RING_PATTERNS = ("[R]",)
+# The metal of these groups moves to an electronegative neighbour as they relax.
+MIGRATING_ALKALI_PATTERNS = ("[Li,Na]~[#15;X5]", "[Li,Na]~[#14,#15,#16]=*", "[Li,Na]~*~[F,Cl,O]")
 ATOM_LIMIT = 7
 HEAVY_ATOM_LIMIT = 4
 CARBON_RADICAL_ATOM_LIMIT = 8
@@ -129,6 +131,12 @@ def sample_alkali_molecule(index: int, rng: Generator) -> list[Atoms]:
     symbol = get_cyclic_item(ALKALI_SYMBOLS, index)
     frame = build_split_molecule(symbol, is_test=False, rng=rng)
     return draw_thermal_frames(frame, HOT_MOLECULE_TEMPERATURES_K, rng)
+
+
+def sample_hot_alkali_molecule(index: int, rng: Generator) -> list[Atoms]:
+    """Return one frame of a molecule with lithium or sodium at `HOT_TEMPERATURE_K`."""
+    frame = build_split_molecule(get_cyclic_item(ALKALI_SYMBOLS, index), is_test=False, rng=rng)
+    return [displace_thermally(frame, HOT_TEMPERATURE_K, rng)]
 
 
 def sample_ion(index: int, rng: Generator) -> list[Atoms]:

@@ -1,5 +1,7 @@
 // A string only suggests a path. These functions accept one when free descents confirm its ends.
 
+import { findMinimum } from '@/src/chemistry/editing/findMinimum';
+
 import type { Task } from '../../task';
 import { combineArrays } from '../../vectorArrays';
 import type { SurfacePoint } from '../EnergySurface';
@@ -35,11 +37,32 @@ export function* connectThroughSaddle(
     descendToMinimum(plan.surface, combineArrays([saddle.positions, saddle.direction], [1, step]));
   const first = yield* descendAlongMode(-DESCENT_STEP_LENGTH);
   const second = yield* descendAlongMode(DESCENT_STEP_LENGTH);
-  const measureExtent = (branch: SurfacePoint[]) => plan.measureExtent(getEnd(branch).positions);
+  const measureExtent = (branch: SurfacePoint[]) =>
+    plan.measureExtent(findFarthestPoint(plan, branch).positions);
   const [backward, forward] = [first, second].sort((a, b) => measureExtent(a) - measureExtent(b));
   backward.push(...(yield* leaveShallowWell(plan, getEnd(backward), 'reactants', saddle)));
-  forward.push(...(yield* leaveShallowWell(plan, getEnd(forward), 'products', saddle)));
-  return yield* completePath(plan, [...backward.reverse(), saddle, ...forward], saddle);
+  const productBranch = yield* extendToProducts(plan, forward, saddle);
+  return yield* completePath(plan, [...backward.reverse(), saddle, ...productBranch], saddle);
+}
+
+/** Returns the point of `branch` at which the reaction has advanced most. */
+function findFarthestPoint(plan: ReactionPlan, branch: SurfacePoint[]): SurfacePoint {
+  return findMinimum(branch, point => -plan.measureExtent(point.positions));
+}
+
+/**
+ * Returns `branch` with the way out of its shallow well, if there is one. A relaxation can leave such
+ * a well toward the reactants, and the way out then starts where it turned.
+ */
+function* extendToProducts(
+  plan: ReactionPlan,
+  branch: SurfacePoint[],
+  saddle: SaddlePoint
+): Task<SurfacePoint[]> {
+  const hasTurnedBack = isOnSide(plan, getEnd(branch), 'reactants');
+  const well = hasTurnedBack ? findFarthestPoint(plan, branch) : getEnd(branch);
+  const exit = yield* leaveShallowWell(plan, well, 'products', saddle);
+  return exit.length > 0 ? [...branch.slice(0, branch.indexOf(well) + 1), ...exit] : branch;
 }
 
 /**

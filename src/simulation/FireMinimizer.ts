@@ -1,4 +1,6 @@
+import { findOverlaps } from '@/src/chemistry/contacts';
 import type { ElementSymbol } from '@/src/chemistry/elements';
+import { computeDistance } from '@/src/chemistry/geometry';
 
 import { removeFrozenComponents, type FrozenSpace } from './frozenSpace';
 import { ModelHessian } from './ModelHessian';
@@ -9,6 +11,7 @@ import {
   computeInnerProduct,
   computeMaxNorm,
   computeSquaredNorm,
+  listCoordinateIndices,
   scaleArray,
 } from './vectorArrays';
 
@@ -89,6 +92,23 @@ export class FireMinimizer {
     this.hessian.minimizeStrain(corrections, fixedIndices.concat(outsideIndices));
     addScaledArray(positions, corrections, 1);
     addScaledArray(this.velocities, corrections, 1 / this.timestep);
+  }
+
+  /**
+   * Returns the atoms that the last step made overlap to `startPositions`, and stops them. In a large
+   * system, the rise of their energy would not reset the velocities.
+   */
+  resolveAtomCollisions(positions: Float64Array, startPositions: Float64Array): void {
+    const overlaps = findOverlaps(positions);
+    for (let offset = 0; offset < overlaps.length; offset += 2) {
+      const [a, b] = overlaps.slice(offset, offset + 2);
+      if (computeDistance(positions, a, b) < computeDistance(startPositions, a, b)) {
+        for (const index of listCoordinateIndices([a, b])) {
+          positions[index] = startPositions[index];
+          this.velocities[index] = 0;
+        }
+      }
+    }
   }
 
   private updateHessian(positions: Float64Array): ModelHessian {

@@ -59,8 +59,10 @@ export class Relaxation {
       addScaledArray(positions, this.descentDisplacements, 1);
       this.minimizer = new FireMinimizer(elements);
     } else {
+      const startPositions = positions.slice();
       this.minimizer.advancePositions(positions, result.forces, this.frozenSpace);
       this.minimizer.resolveWallCollisions(positions, getMaxCoordinate(settings), this.frozenSpace);
+      this.minimizer.resolveAtomCollisions(positions, startPositions);
     }
     enforceConstraints(positions, this.constraints, gradients => gradients);
     clampToWalls(this.particles, settings);

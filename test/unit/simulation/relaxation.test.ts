@@ -7,8 +7,10 @@ import { ETHANOL, NEURAL_POTENTIAL } from '@/test/support/potential';
 import {
   advanceSteps,
   createConfig,
+  HYDROGEN,
   HYDROGEN_ATOM,
   METHANE,
+  sampleSteps,
   type ConfigOverrides,
 } from '@/test/support/simulation';
 
@@ -17,6 +19,15 @@ const SLOPE_POTENTIAL: Potential = {
   evaluate(_elements, positions, _charge, output = createPotentialResult(1)) {
     output.energy = -positions[0];
     output.forces.set([1, 0, 0]);
+    return output;
+  },
+};
+
+/** A constant attraction of 20 eV/Å between two atoms on the x axis. */
+const ATTRACTIVE_POTENTIAL: Potential = {
+  evaluate(_elements, positions, _charge, output = createPotentialResult(2)) {
+    output.energy = 20 * (positions[3] - positions[0]);
+    output.forces.set([20, 0, 0, -20, 0, 0]);
     return output;
   },
 };
@@ -34,6 +45,17 @@ describe('relaxation', () => {
 
     expect(status).toBe('converged');
     expect(state.maxForce).toBeLessThan(0.05);
+  });
+
+  it('never moves two atoms within 0.5 Å of each other', () => {
+    const config = createConfig(HYDROGEN, { task: 'relaxation', endStep: 20 });
+    const simulation = new Simulation(ATTRACTIVE_POTENTIAL, config);
+
+    const distances = sampleSteps(simulation, Infinity, () =>
+      computeDistance(simulation.state.positions, 0, 1)
+    );
+
+    expect(Math.min(...distances)).toBeGreaterThanOrEqual(0.5);
   });
 
   it.each([0.6, 2.5])('finds the bond length of a dimer that starts at %f Å', distance => {

@@ -22,7 +22,7 @@ DFT_WEIGHTS = {
     "associations": 3, "trajectories": 3, "compounds": 1.5, "library": 3,
     "sensitive-pair-curves": 2, "inversions": 8, "compressed": 0.25, "twisted-alkenes": 5,
     "warm-library": 2.5, "compressed-hydrogen": 1.5, "hot-alkali-molecules": 2,
-    "migrating-alkali": 4,
+    "migrating-alkali": 4, "halide-pairs": 6,
 }  # fmt: skip
 # AIMNet2 overestimates pericyclic barriers by up to 0.5 eV.
 AIMNET2_WEIGHTS = {

@@ -1,6 +1,6 @@
 """Molecules that have gained or lost electrons, as the app's Charge control leaves them."""
 
-from itertools import combinations, product
+from itertools import combinations, combinations_with_replacement, product
 
 from ase import Atoms
 from numpy.random import Generator
@@ -9,11 +9,13 @@ from bondfire_training.elements import ELEMENT_SYMBOLS
 from bondfire_training.geometry import replace_charge, replace_positions
 from bondfire_training.sampling import compounds
 from bondfire_training.sampling.draws import draw_item, get_cyclic_item
+from bondfire_training.sampling.edits import mark_closed_shells
 from bondfire_training.sampling.graphs import build_compound
 from bondfire_training.sampling.harmonic import displace_thermally
 from bondfire_training.sampling.mixtures import build_mixture
 from bondfire_training.sampling.pairs import create_diatomic, estimate_bond_length
 from bondfire_training.sampling.relaxation import relax_frame
+from bondfire_training.split import HALOGEN_SYMBOLS
 
 CHARGES = (1, -1)
 PAIRS = (
@@ -23,6 +25,9 @@ PAIRS = (
 # Multiples of the neutral bond length, the most informative first.
 CURVE_FACTORS = (1.08, 1.35, 0.92, 1.75)
 CURVE_POINTS = tuple(product(CURVE_FACTORS, PAIRS, CHARGES))
+HALIDE_POINTS = tuple(
+    product((1.42, 1.27, 1.58, 1.75), combinations_with_replacement(HALOGEN_SYMBOLS, 2))
+)
 IONISED_COMPOUNDS = tuple(product(compounds.IONISABLE_MOLECULES, CHARGES))
 TEMPERATURE_RANGE_K = (100, 2000)
 RELAXATION_STEP_LIMIT = 15
@@ -45,6 +50,13 @@ def sample_diatomic_ion(index: int, _rng: Generator) -> list[Atoms]:
     """Return one of `CURVE_POINTS`."""
     factor, pair, charge = get_cyclic_item(CURVE_POINTS, index)
     return [replace_charge(create_diatomic(pair, factor * estimate_bond_length(pair)), charge)]
+
+
+def sample_halide_pair(index: int, _rng: Generator) -> list[Atoms]:
+    """Return two halide ions at one of `HALIDE_POINTS`. They repel at every distance."""
+    factor, pair = get_cyclic_item(HALIDE_POINTS, index)
+    frame = create_diatomic(pair, factor * estimate_bond_length(pair))
+    return mark_closed_shells([replace_charge(frame, -2)])
 
 
 def sample_radical_ion(index: int, rng: Generator) -> list[Atoms]:

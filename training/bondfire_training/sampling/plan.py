@@ -116,6 +116,9 @@ DFT_SAMPLERS = (
     Sampler("compressed-hydrogen", collisions.sample_compressed_hydrogen, 200),
     Sampler("hot-alkali-molecules", small_molecules.sample_hot_alkali_molecule, 500),
     Sampler("migrating-alkali", partial(sample_hot_substructure, MIGRATING_ALKALI_PATTERNS), 180),
+    Sampler(
+        "halide-pairs", ionised_molecules.sample_halide_pair, len(ionised_molecules.HALIDE_POINTS)
+    ),
     Sampler("test-rotors", partial(scans.sample_methyl_rotor, is_test=True), 20, priority=8),
     Sampler("radical-pairs", radical_pairs.sample_radical_pair, 1200),
     Sampler("associations", radical_pairs.sample_association_scan, 20, priority=20),
